@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { build as buildWithVite } from 'vite';
+import { packagePath } from '../src/server/paths.ts';
+import { buildGazetteer } from './build-gazetteer.ts';
+
+interface Step {
+  name: string;
+  label: string;
+  inputs: string[];
+  run(): unknown;
+}
+
+const STEPS: Step[] = [
+  {
+    name: 'gazetteer',
+    label: 'Indexing the world’s cities',
+    inputs: ['scripts/build-gazetteer.ts', 'src/contract/text.ts'],
+    run: buildGazetteer,
+  },
+  {
+    name: 'server',
+    label: 'Building the server',
+    inputs: ['src/contract', 'src/server', 'package-lock.json'],
+    run() {
+      for (const folder of ['dist/contract', 'dist/server'])
+        rmSync(packagePath(folder), { recursive: true, force: true });
+      const tsc = packagePath('node_modules/typescript/bin/tsc');
+      execFileSync(process.execPath, [tsc, '-p', packagePath('tsconfig.build.json')], { stdio: 'inherit' });
+    },
+  },
+  {
+    name: 'app',
+    label: 'Building the app',
+    inputs: ['src/contract', 'src/app', 'vite.config.ts', 'package-lock.json'],
+    run: () => buildWithVite({ configFile: packagePath('vite.config.ts'), logLevel: 'error' }),
+  },
+];
+
+function lastChangeOf(input: string): number {
+  const path = packagePath(input);
+  const inner = statSync(path).isDirectory() ? readdirSync(path, { recursive: true, encoding: 'utf8' }) : [];
+  return Math.max(...['', ...inner].map((name) => statSync(join(path, name)).mtimeMs));
+}
+
+const wanted = process.argv.slice(2);
+for (const { name, label, inputs, run } of STEPS.filter((step) => wanted.length === 0 || wanted.includes(step.name))) {
+  const stamp = packagePath(`dist/.${name}-built`);
+  const lastChange = String(Math.max(...inputs.map(lastChangeOf)));
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lastChange) continue;
+  console.error(`${label}…`);
+  await run();
+  writeFileSync(stamp, lastChange);
+}

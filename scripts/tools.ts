@@ -1,0 +1,27 @@
+import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { chromium } from '@playwright/test';
+import which from 'which';
+
+const DEBIAN_POSTGRES = '/usr/lib/postgresql';
+
+export function findOnPath(...names: string[]): string | undefined {
+  return names.map((name) => which.sync(name, { nothrow: true })).find(Boolean) ?? undefined;
+}
+
+export function findChromium(): string | undefined {
+  const downloaded = chromium.executablePath();
+  const installed = process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
+  return installed ?? (existsSync(downloaded) ? downloaded : undefined);
+}
+
+/** The folder of `initdb` and `postgres`, which Debian keeps off the PATH. */
+export function findPostgres(): string | undefined {
+  const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).sort().reverse() : [];
+  const debian = versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin/initdb')).find(existsSync);
+  const initdb = debian ?? findOnPath('initdb');
+  return initdb && dirname(realpathSync(initdb));
+}
+
+/** Keeps Chromium from calling its maker's services. */
+export const CHROMIUM_FLAGS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];

@@ -1,0 +1,120 @@
+import * as z from 'zod';
+import { endpoint, Id, NoReply, Role, Timestamp } from './endpoint.ts';
+import { eventKind } from './realtime.ts';
+import { fitsLength, requiredText, textUpTo } from './text.ts';
+
+export const MIN_PASSWORD_LENGTH = 8;
+
+export const ROLE_NAMES: Record<Role, string> = {
+  traveller: 'Traveller',
+  local_expert: 'Local expert',
+  medical_expert: 'Medical expert',
+  operator: 'Assistance operator',
+  editor: 'Content editor',
+};
+
+export const Email = z
+  .string('Enter your e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.org.');
+export const NewPassword = z
+  .string('Choose a password.')
+  .max(256, 'Use at most 256 characters.')
+  .refine((text) => !fitsLength(text, MIN_PASSWORD_LENGTH - 1), `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
+export const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
+export const DisplayName = requiredText(60, 'Enter the name that others will see.');
+
+export const User = z.object({
+  id: Id,
+  email: z.string(),
+  displayName: z.string(),
+  role: Role,
+  admin: z.boolean(),
+  /** The region being browsed. */
+  regionId: Id.nullable(),
+  /** Where a member of staff works. Only an administrator sets it. */
+  dutyRegionId: Id.nullable(),
+  available: z.boolean(),
+  createdAt: Timestamp,
+});
+export type User = z.infer<typeof User>;
+
+export const SignedIn = z.object({ token: z.string(), refreshToken: z.string(), user: User });
+export type SignedIn = z.infer<typeof SignedIn>;
+const WithRefreshToken = z.object({ refreshToken: textUpTo(400) });
+
+export function isStaff(user: Pick<User, 'role'>): boolean {
+  return user.role !== 'traveller';
+}
+
+export const accountChanged = eventKind('account', User);
+
+export const accountApi = {
+  signUp: endpoint({
+    method: 'POST',
+    path: '/auth/sign-up',
+    summary: 'Create a traveller’s account, accepting the terms',
+    access: 'public',
+    body: z.object({ email: Email, password: NewPassword, displayName: DisplayName }),
+    reply: SignedIn,
+  }),
+  signIn: endpoint({
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in with an e-mail address and password',
+    access: 'public',
+    body: z.object({ email: Email, password: CurrentPassword }),
+    reply: SignedIn,
+  }),
+  refresh: endpoint({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for a new pair of tokens',
+    access: 'public',
+    body: WithRefreshToken,
+    reply: SignedIn,
+  }),
+  signOut: endpoint({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End the session of a refresh token',
+    access: 'public',
+    body: WithRefreshToken,
+    reply: NoReply,
+  }),
+  changePassword: endpoint({
+    method: 'POST',
+    path: '/auth/change-password',
+    summary: 'Change the password and sign out everywhere else',
+    access: 'user',
+    body: z.object({ currentPassword: CurrentPassword, password: NewPassword }),
+    reply: SignedIn,
+  }),
+  requestReset: endpoint({
+    method: 'POST',
+    path: '/auth/request-reset',
+    summary: 'E-mail a reset link, if the address has an account',
+    access: 'public',
+    body: z.object({ email: Email }),
+    reply: NoReply,
+  }),
+  resetPassword: endpoint({
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a new password with the token of a reset link',
+    access: 'public',
+    body: z.object({ token: z.string().max(1000), password: NewPassword }),
+    reply: SignedIn,
+  }),
+  getMe: endpoint({ method: 'GET', path: '/me', summary: 'Read one’s own account', access: 'user', reply: User }),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change one’s name, region or availability',
+    access: 'user',
+    body: z.object({ displayName: DisplayName, regionId: Id, available: z.boolean() }).partial(),
+    reply: User,
+  }),
+};

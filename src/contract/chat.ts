@@ -1,0 +1,212 @@
+import * as z from 'zod';
+import {
+  ById,
+  ClientId,
+  Cursor,
+  endpoint,
+  Id,
+  NoReply,
+  pageOf,
+  queryNumber,
+  type Role,
+  Timestamp,
+} from './endpoint.ts';
+import { Lat, Lon } from './geo.ts';
+import { MediaUrl } from './media.ts';
+import { eventKind } from './realtime.ts';
+import { requiredText, textUpTo } from './text.ts';
+
+export const MAX_MESSAGE_LENGTH = 1600;
+export const MESSAGE_PAGE_SIZE = 100;
+export const WAITING_NOTICE_MS = 120_000;
+/** The typist repeats the signal this often, and a reader drops it after twice as long. */
+export const TYPING_INTERVAL_MS = 3000;
+
+export const CHAT_CATEGORIES = ['local', 'medical', 'roadside'] as const;
+export const ChatCategory = z.enum(CHAT_CATEGORIES);
+export type ChatCategory = z.infer<typeof ChatCategory>;
+
+export const ANSWERING_ROLE = {
+  local: 'local_expert',
+  medical: 'medical_expert',
+  roadside: 'operator',
+} as const satisfies Record<ChatCategory, Role>;
+const ANSWERING_ROLES = Object.values(ANSWERING_ROLE);
+
+export function categoryAnsweredBy(role: Role): ChatCategory | undefined {
+  return CHAT_CATEGORIES.find((category) => ANSWERING_ROLE[category] === role);
+}
+
+const Seq = z.number().int().min(0).max(2_000_000_000);
+export const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
+
+export const Conversation = z.object({
+  id: Id,
+  travellerId: Id,
+  travellerName: z.string(),
+  expertId: Id.nullable(),
+  expertName: z.string().nullable(),
+  category: ChatCategory,
+  regionId: Id,
+  status: z.enum(['queued', 'active', 'closed']),
+  rating: Rating.nullable(),
+  createdAt: Timestamp,
+  queuedAt: Timestamp,
+  lastMessageAt: Timestamp,
+  /** Messages are numbered 1 to `lastSeq` with no gaps. */
+  lastSeq: Seq,
+  travellerReadSeq: Seq,
+  expertReadSeq: Seq,
+  /** Grows with every change but a new message, so that a late copy never replaces a newer one. */
+  version: z.number(),
+});
+export type Conversation = z.infer<typeof Conversation>;
+
+const NoCoordinate = z.null().optional();
+export const MessageContent = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('text'),
+    body: requiredText(MAX_MESSAGE_LENGTH, 'Type a message.'),
+    lat: NoCoordinate,
+    lon: NoCoordinate,
+  }),
+  z.object({ kind: z.literal('image'), body: MediaUrl, lat: NoCoordinate, lon: NoCoordinate }),
+  z.object({ kind: z.literal('location'), body: textUpTo(MAX_MESSAGE_LENGTH).default(''), lat: Lat, lon: Lon }),
+]);
+export type MessageContent = z.infer<typeof MessageContent>;
+
+export const Message = z.object({
+  id: Id,
+  conversationId: Id,
+  seq: Seq,
+  senderId: Id,
+  kind: z.enum(['text', 'image', 'location']),
+  body: z.string(),
+  lat: Lat.nullable(),
+  lon: Lon.nullable(),
+  sentAt: Timestamp,
+  /** Always false from the server. A message is pending only while it is in a device's outbox. */
+  pending: z.boolean(),
+});
+export type Message = z.infer<typeof Message>;
+
+export const ConversationSummary = Conversation.extend({
+  unread: z.number(),
+  lastMessage: Message.pick({ kind: true, body: true, senderId: true }).nullable(),
+});
+export type ConversationSummary = z.infer<typeof ConversationSummary>;
+
+/** All that staff may know of a conversation before they accept it. */
+export const QueueItem = Conversation.pick({ id: true, category: true, queuedAt: true }).extend({
+  question: z.string().nullable(),
+});
+export type QueueItem = z.infer<typeof QueueItem>;
+
+export function isParticipant(conversation: Pick<Conversation, 'travellerId' | 'expertId'>, userId: string): boolean {
+  return conversation.travellerId === userId || conversation.expertId === userId;
+}
+
+export function canRate(conversation: Pick<Conversation, 'travellerId' | 'status'>, userId: string): boolean {
+  return conversation.status === 'closed' && conversation.travellerId === userId;
+}
+
+export const messageAdded = eventKind('message', Message);
+export const conversationChanged = eventKind('conversation', Conversation);
+export const typingStarted = eventKind('typing', z.object({ conversationId: Id }));
+/** Carries nothing, since what staff may see of a queue depends on who fetches it. */
+export const queueChanged = eventKind('queue', z.null());
+
+export const chatApi = {
+  start: endpoint({
+    method: 'POST',
+    path: '/conversations',
+    summary: 'Start a conversation, or get the open one of that category',
+    access: ['traveller'],
+    body: z.object({ category: ChatCategory }),
+    reply: Conversation,
+  }),
+  list: endpoint({
+    method: 'GET',
+    path: '/conversations',
+    summary: 'List one’s conversations: open ones first, then the latest',
+    access: 'user',
+    query: z.object({ cursor: Cursor }),
+    reply: pageOf(ConversationSummary),
+  }),
+  queue: endpoint({
+    method: 'GET',
+    path: '/queue',
+    summary: 'List the conversations waiting for one’s role and duty region, oldest first',
+    access: ANSWERING_ROLES,
+    query: z.object({ cursor: Cursor }),
+    reply: pageOf(QueueItem),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/conversations/:id',
+    summary: 'Read a conversation',
+    access: 'user',
+    params: ById,
+    reply: Conversation,
+  }),
+  accept: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/accept',
+    summary: 'Take a queued conversation',
+    access: ANSWERING_ROLES,
+    params: ById,
+    reply: Conversation,
+  }),
+  close: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/close',
+    summary: 'Close a conversation',
+    access: 'user',
+    params: ById,
+    reply: Conversation,
+  }),
+  rate: endpoint({
+    method: 'PUT',
+    path: '/conversations/:id/rating',
+    summary: 'Rate a closed conversation',
+    access: 'user',
+    params: ById,
+    body: z.object({ rating: Rating }),
+    reply: Conversation,
+  }),
+  markRead: endpoint({
+    method: 'PUT',
+    path: '/conversations/:id/read',
+    summary: 'Mark messages as read, up to a sequence number',
+    access: 'user',
+    params: ById,
+    body: z.object({ seq: Seq }),
+    reply: Conversation,
+  }),
+  typing: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/typing',
+    summary: 'Tell the other side that one is typing',
+    access: 'user',
+    params: ById,
+    reply: NoReply,
+  }),
+  send: endpoint({
+    method: 'PUT',
+    path: '/conversations/:id/messages/:messageId',
+    summary: 'Send a message; repeating the call returns the stored one',
+    access: 'user',
+    params: ById.extend({ messageId: ClientId }),
+    body: MessageContent,
+    reply: Message,
+  }),
+  messages: endpoint({
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    summary: 'List messages, oldest first, after a sequence number',
+    access: 'user',
+    params: ById,
+    query: z.object({ after: queryNumber(Seq).optional(), cursor: queryNumber(Seq).optional() }),
+    reply: pageOf(Message),
+  }),
+};

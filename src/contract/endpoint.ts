@@ -1,0 +1,58 @@
+import * as z from 'zod';
+
+export const ROLES = ['traveller', 'local_expert', 'medical_expert', 'operator', 'editor'] as const;
+export const Role = z.enum(ROLES);
+export type Role = z.infer<typeof Role>;
+
+/** Who may call at all. Whether they may touch a given record is the handler's first question. */
+export type Access = 'public' | 'user' | 'admin' | readonly Role[];
+
+/** Marks a reply that is not JSON. The client receives it as a Blob. */
+export const FileReply = z.custom<Blob>();
+export const NoReply = z.void();
+
+export interface Endpoint {
+  readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Below `/api`, with `:name` for each of `params`. */
+  readonly path: string;
+  readonly summary: string;
+  /** `optional` serves everyone, and tells the handler who is asking when a token is sent. */
+  readonly access: Access | 'optional';
+  readonly params?: z.ZodObject;
+  readonly query?: z.ZodObject;
+  readonly body?: z.ZodType;
+  /** Takes one file, in the multipart field `file`. */
+  readonly upload?: { readonly maxBytes: number };
+  readonly reply: z.ZodType;
+}
+
+export function endpoint<const E extends Endpoint>(definition: E): E {
+  return definition;
+}
+
+export const Id = z.string().min(1).max(128);
+/** Clients make the ids of what they create, so that a retry is harmless. */
+export const ClientId = z.uuid('Use a UUID.').toLowerCase();
+export const ById = z.object({ id: Id });
+export const Timestamp = z.string().meta({ format: 'date-time' });
+export const Cursor = z.string().max(400).optional();
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), next: z.string().nullable() });
+}
+
+/** A number in a query string. An empty value is refused rather than read as zero. */
+export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | string> {
+  return z.union([z.number(), z.string().trim().min(1, 'Give a number.').transform(Number)]).pipe(schema);
+}
+
+export function toTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { ById, endpoint, FileReply, queryNumber } from './endpoint.ts';
+
+export const MAX_PHOTO_BYTES = 25_000_000;
+export const MAX_PHOTO_PIXELS = 120_000_000;
+/** The longest side of each stored copy of a photo, smallest first. */
+export const PHOTO_SIZES_PX = [480, 960, 1600] as const;
+
+const MEDIA_PREFIX = '/api/media/';
+export const MediaUrl = z.string().regex(/^\/api\/media\/[\w-]{1,64}$/, 'Use the address that the upload returned.');
+
+export function mediaUrl(id: string): string {
+  return MEDIA_PREFIX + id;
+}
+
+export function mediaIdOf(url: string): string {
+  return url.slice(MEDIA_PREFIX.length);
+}
+
+export const Photo = z.object({
+  url: MediaUrl,
+  width: z.number(),
+  height: z.number(),
+  /** Its main colour, to show while it loads. */
+  colour: z.string(),
+});
+export type Photo = z.infer<typeof Photo>;
+
+export const mediaApi = {
+  upload: endpoint({
+    method: 'POST',
+    path: '/media',
+    summary: 'Upload a photo, private to its uploader until it is attached to something',
+    access: 'user',
+    upload: { maxBytes: MAX_PHOTO_BYTES },
+    reply: Photo,
+  }),
+  read: endpoint({
+    method: 'GET',
+    path: '/media/:id',
+    summary: 'Read a file; `size` picks the smallest copy of a photo whose longest side is at least that',
+    access: 'optional',
+    params: ById,
+    query: z.object({ size: queryNumber(z.number().positive()).optional() }),
+    reply: FileReply,
+  }),
+};

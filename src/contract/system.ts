@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { endpoint, Role } from './endpoint.ts';
+import { Position } from './geo.ts';
+
+export const Demo = z.object({
+  accounts: z.array(z.object({ role: Role, displayName: z.string(), email: z.string(), password: z.string() })),
+  pretendPosition: Position,
+});
+export type Demo = z.infer<typeof Demo>;
+
+/** What the app needs to know about a deployment. It holds no secret. */
+export const PublicSettings = z.object({
+  canSendMail: z.boolean().default(true),
+  demo: Demo.optional(),
+});
+export type PublicSettings = z.infer<typeof PublicSettings>;
+
+export const systemApi = {
+  health: endpoint({
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server is running',
+    access: 'public',
+    reply: z.object({ status: z.literal('ok') }),
+  }),
+  settings: endpoint({
+    method: 'GET',
+    path: '/settings',
+    summary: 'The public settings that the app starts from',
+    access: 'public',
+    reply: PublicSettings,
+  }),
+  openApi: endpoint({
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This API as an OpenAPI 3.1 document',
+    access: 'public',
+    reply: z.record(z.string(), z.unknown()),
+  }),
+};

@@ -1,0 +1,39 @@
+import { deburr } from 'es-toolkit';
+import * as z from 'zod';
+
+/** The longest emoji sequences are about half this; more is a pile of combining marks. */
+const MAX_UNITS_PER_CHARACTER = 32;
+const segmenter = new Intl.Segmenter();
+
+/** Counts what a reader sees as characters. Stops early once the count is past `stopAfter`. */
+export function countCharacters(text: string, stopAfter = Number.POSITIVE_INFINITY): number {
+  let count = 0;
+  for (const _ of segmenter.segment(text)) if (++count > stopAfter) break;
+  return count;
+}
+
+export function fitsLength(text: string, max: number): boolean {
+  if (text.length <= max) return true;
+  return text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text, max) <= max;
+}
+
+/** Trimmed text of at most `max` characters, which may be empty. */
+export function textUpTo(max: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine((text) => fitsLength(text, max), `Use at most ${max.toLocaleString('en')} characters.`)
+    .meta({ description: `At most ${max} characters, counted as graphemes` });
+}
+
+export function requiredText(max: number, whenEmpty: string): z.ZodString {
+  return textUpTo(max).min(1, whenEmpty);
+}
+
+/** Lower case with no accents or punctuation, so that Łódź, lodz and LODZ compare equal. */
+export function fold(text: string): string {
+  return deburr(text.normalize('NFKC').toLowerCase())
+    .replace(/['’]/g, '')
+    .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
+    .trim();
+}

@@ -1,0 +1,19 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+
+const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
+
+export default defineConfig({
+  root: `${import.meta.dirname}/src/app`,
+  plugins: [react(), compression({ algorithms: ['gzip'] })],
+  server: { proxy: { '/api': { target: 'http://127.0.0.1:8080', ws: true } } },
+  build: {
+    outDir: '../../dist/app',
+    emptyOutDir: true,
+    // Fonts as data: addresses would need a looser content security policy.
+    assetsInlineLimit: (file) => (file.endsWith('.woff2') ? false : undefined),
+    // Ionic does not declare its components free of side effects, so all of them would be bundled.
+    rolldownOptions: { treeshake: { moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) ? false : undefined) } },
+  },
+});
