@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { Problem } from '../../contract/problem.ts';
+import { SetupError } from '../setup-error.ts';
+import { VERSION } from '../version.ts';
+import { addDemoCommand } from './demo.ts';
+import { addRegionCommands } from './region.ts';
+import { addServeCommand } from './serve.ts';
+import { addUserCommands } from './user.ts';
+
+const program = new Command('travel-assistant')
+  .description('Runs and manages a Travel Assistant service')
+  .version(VERSION);
+addDemoCommand(program);
+addServeCommand(program);
+addUserCommands(program);
+addRegionCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError || error instanceof Problem)) throw error;
+  program.error(`error: ${error.message}`);
+}

@@ -1,0 +1,104 @@
+import { access, constants, mkdir } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import type { Context } from './context.ts';
+import type { Db } from './db/db.ts';
+import { createJobs } from './jobs/jobs.ts';
+import { createLog, type Log } from './log.ts';
+import { gazetteer } from './ports/geocoder/gazetteer.ts';
+import { createBuiltInIdentity } from './ports/identity/built-in.ts';
+import { createSmtpMail } from './ports/mail/smtp.ts';
+import { createFileStore } from './ports/media/files.ts';
+import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
+import type { Settings } from './settings.ts';
+import { reasonOf, SetupError } from './setup-error.ts';
+
+export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>>;
+
+export interface Server {
+  url: string;
+  ctx: Context;
+  close(): Promise<void>;
+}
+
+async function prepareDataFolder(path: string): Promise<void> {
+  try {
+    await mkdir(path, { recursive: true, mode: 0o700 });
+    await access(path, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(`Cannot write to the data folder ${path} (${reasonOf(error)}). Choose another with --data.`);
+  }
+}
+
+async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Db> {
+  const file = join(DATA_DIR, 'travel-assistant.sqlite');
+  try {
+    if (DATABASE_URL) return await (await import('./db/postgres.ts')).openPostgres(DATABASE_URL, log);
+    return await (await import('./db/sqlite.ts')).openSqlite(file);
+  } catch (error) {
+    throw new SetupError(`Cannot open the database at ${DATABASE_URL ? 'DATABASE_URL' : file}: ${reasonOf(error)}.`);
+  }
+}
+
+/** The only place that chooses adapters. Commands stop here; a server goes on to listen. */
+export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<Context> {
+  const { clock = Date, log = createLog(settings.LOG_LEVEL), demo } = overrides;
+  const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
+  await prepareDataFolder(DATA_DIR);
+  const db = await openDatabase(settings, log);
+  return {
+    settings,
+    clock,
+    log,
+    db,
+    demo,
+    jobs: createJobs(db, clock),
+    identity: await createBuiltInIdentity(db, clock),
+    realtime: createWebSocketRealtime(db.bus, clock),
+    geocoder: gazetteer,
+    media: await createFileStore(join(DATA_DIR, 'media')),
+    mail: SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined,
+  };
+}
+
+export async function closeContext({ realtime, jobs, db }: Context): Promise<void> {
+  realtime.close();
+  await jobs.stop();
+  await db.close();
+}
+
+function cannotListen({ HOST, PORT }: Settings, error: NodeJS.ErrnoException): SetupError {
+  if (error.code === 'EADDRINUSE') return new SetupError(`Port ${PORT} is in use. Choose another with --port.`);
+  return new SetupError(`Cannot listen on ${HOST}, port ${PORT} (${error.code ?? error.message}).`);
+}
+
+export async function createServer(settings: Settings, overrides: Overrides = {}): Promise<Server> {
+  const [ctx, { features }, { createHttpApp }] = await Promise.all([
+    openContext(settings, overrides),
+    import('./features/all.ts'),
+    import('./http/app.ts'),
+  ]);
+  const app = await createHttpApp(
+    ctx,
+    features.flatMap((feature) => feature.routes),
+  );
+  await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: NodeJS.ErrnoException) => {
+    await closeContext(ctx);
+    throw cannotListen(settings, error);
+  });
+  await ctx.jobs.start(
+    ctx,
+    features.flatMap((feature) => feature.jobs ?? []),
+  );
+
+  const { address, port } = app.server.address() as AddressInfo;
+  return {
+    url: `http://${address.includes(':') ? `[${address}]` : address}:${port}`,
+    ctx,
+    async close() {
+      ctx.realtime.close();
+      await app.close();
+      await closeContext(ctx);
+    },
+  };
+}

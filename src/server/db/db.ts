@@ -1,0 +1,33 @@
+import type { QueryCreator } from 'kysely';
+import type { Tables } from './tables.ts';
+
+/** Builds queries. Outside a transaction it sees committed rows only, and cannot write. */
+export type Sql = QueryCreator<Tables>;
+
+export interface Transaction {
+  sql: Sql;
+  /** No listener may hear of a write that could still roll back. */
+  afterCommit(effect: () => void): void;
+}
+
+/** Messages between all the servers on one database, this one included. One may be lost. */
+export interface Bus {
+  send(topic: string, message: unknown): void;
+  listen<Message>(topic: string, listener: (message: Message) => void): void;
+}
+
+/** Sent on the bus when messages from other servers may have been missed. */
+export const BUS_GAP = 'gap';
+
+export interface Db {
+  dialect: 'sqlite' | 'postgres';
+  sql: Sql;
+  /**
+   * Resolves once the work is on disk. Writers take turns on SQLite, so `work` awaits nothing but
+   * its own queries. They run side by side on PostgreSQL, so it first updates the row that it
+   * decides on, or lets a constraint decide.
+   */
+  write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  bus: Bus;
+  close(): Promise<void>;
+}

@@ -1,0 +1,69 @@
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Log } from '../log.ts';
+import type { Db } from './db.ts';
+import { migrate } from './migrate.ts';
+import { openPostgresBus } from './postgres-bus.ts';
+import type { Tables } from './tables.ts';
+
+const MAX_PREPARED_STATEMENTS = 500;
+const MAX_PREPARED_LENGTH = 4000;
+
+function createPool(connectionString: string, log: Log): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // Times and counts fit a double, and SQLite returns them as numbers too.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  pool.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
+  // A connection that drops while in use fails its query, which is where it is reported.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
+
+/** Names each statement, so that a connection parses and plans it once. */
+function preparing(pool: pg.Pool): PostgresDialect {
+  const names = new Map<string, string>();
+  function nameOf(text: string): string | undefined {
+    const hasRoom = names.size < MAX_PREPARED_STATEMENTS && text.length < MAX_PREPARED_LENGTH;
+    if (hasRoom && !names.has(text)) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]): unknown =>
+      client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+    return { query: query as PostgresPoolClient['query'], release: () => client.release() };
+  }
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Db> {
+  const pool = createPool(connectionString, log);
+  const sql = new Kysely<Tables>({ dialect: preparing(pool) });
+  try {
+    await migrate(sql);
+  } catch (error) {
+    await sql.destroy();
+    throw error;
+  }
+  const bus = await openPostgresBus(connectionString, pool, log);
+
+  return {
+    dialect: 'postgres',
+    sql,
+    bus,
+    async write(work) {
+      const effects: (() => void)[] = [];
+      const result = await sql
+        .transaction()
+        .execute((transaction) => work({ sql: transaction, afterCommit: (effect) => effects.push(effect) }));
+      for (const effect of effects) effect();
+      return result;
+    },
+    async close() {
+      await bus.close();
+      await sql.destroy();
+    },
+  };
+}

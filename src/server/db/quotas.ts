@@ -1,0 +1,41 @@
+import { createHash } from 'node:crypto';
+import { Problem } from '../../contract/problem.ts';
+import { HOUR_MS, MINUTE_MS } from '../clock.ts';
+import type { Transaction } from './db.ts';
+
+/** A cap that survives restarts and holds across servers. */
+export interface Quota {
+  name: string;
+  max: number;
+  windowMs: number;
+  /** The start of the refusal, such as "Too many wrong passwords". */
+  refusal: string;
+}
+
+/** Hashed, since the subject may be an e-mail or network address. */
+function keyOf(quota: Quota, subject: string): string {
+  return `${quota.name}:${createHash('sha256').update(subject).digest('base64url')}`;
+}
+
+function describeWait(waitMs: number): string {
+  const [size, unit] = waitMs > 2 * HOUR_MS ? [HOUR_MS, 'hour' as const] : [MINUTE_MS, 'minute' as const];
+  return new Intl.RelativeTimeFormat('en').format(Math.ceil(waitMs / size), unit);
+}
+
+export async function spendQuota({ sql }: Transaction, quota: Quota, subject: string, now: number): Promise<void> {
+  const key = keyOf(quota, subject);
+  await sql.deleteFrom('quotas').where('key', '=', key).where('resetsAt', '<=', now).execute();
+  const { used, resetsAt } = await sql
+    .insertInto('quotas')
+    .values({ key, used: 1, resetsAt: now + quota.windowMs })
+    .onConflict((clash) => clash.column('key').doUpdateSet((row) => ({ used: row('quotas.used', '+', 1) })))
+    .returning(['used', 'resetsAt'])
+    .executeTakeFirstOrThrow();
+  if (used > quota.max) {
+    throw new Problem(429, 'too_many_requests', `${quota.refusal}. Try again ${describeWait(resetsAt - now)}.`);
+  }
+}
+
+export async function resetQuota({ sql }: Transaction, quota: Quota, subject: string): Promise<void> {
+  await sql.deleteFrom('quotas').where('key', '=', keyOf(quota, subject)).execute();
+}

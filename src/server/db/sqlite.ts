@@ -1,0 +1,112 @@
+import { EventEmitter } from 'node:events';
+import { closeSync, openSync } from 'node:fs';
+import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Db, Transaction } from './db.ts';
+import { migrate } from './migrate.ts';
+import type { Tables } from './tables.ts';
+
+const LOCK_WAIT_MS = 30_000;
+const LOCK_RETRY_MS = 5;
+
+interface QueuedWrite {
+  work: (tx: Transaction) => Promise<unknown>;
+  resolve: (result: unknown) => void;
+  reject: (error: unknown) => void;
+}
+
+interface Connection {
+  database: Sqlite.Database;
+  sql: Kysely<Tables>;
+  run(statement: string): void;
+}
+
+function connect(file: string, pragmas: string[]): Connection {
+  const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+  for (const pragma of pragmas) database.pragma(pragma);
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => database.prepare(text) });
+  const prepare = (text: string): Sqlite.Statement => statements.memo(text);
+  const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
+  return { database, sql: new Kysely<Tables>({ dialect }), run: (statement) => prepare(statement).run() };
+}
+
+/** Waits for another process's write, such as a command's, without blocking the event loop. */
+async function begin(writer: Connection): Promise<void> {
+  for (const deadline = performance.now() + LOCK_WAIT_MS; ; await delay(LOCK_RETRY_MS)) {
+    try {
+      return writer.run('begin immediate');
+    } catch (error) {
+      const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!isBusy || performance.now() > deadline) throw error;
+    }
+  }
+}
+
+/** The writes share one sync to disk. Each has a savepoint, so that one's failure spares the rest. */
+async function commitTogether(writer: Connection, writes: QueuedWrite[]): Promise<void> {
+  const outcomes: (() => void)[] = [];
+  try {
+    await begin(writer);
+    for (const { work, resolve, reject } of writes) {
+      const effects: (() => void)[] = [];
+      writer.run('savepoint work');
+      try {
+        const result = await work({ sql: writer.sql, afterCommit: (effect) => effects.push(effect) });
+        outcomes.push(...effects, () => resolve(result));
+      } catch (error) {
+        // A full disk makes SQLite roll back the whole transaction by itself.
+        if (!writer.database.inTransaction) throw error;
+        writer.run('rollback to work');
+        outcomes.push(() => reject(error));
+      }
+      writer.run('release work');
+    }
+    writer.run('commit');
+  } catch (error) {
+    if (writer.database.inTransaction) writer.run('rollback');
+    for (const { reject } of writes) reject(error);
+    return;
+  }
+  for (const outcome of outcomes) outcome();
+}
+
+export async function openSqlite(file: string): Promise<Db> {
+  closeSync(openSync(file, 'a', 0o600));
+  const writer = connect(file, ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']);
+  // Kysely runs SQLite migrations bare. The transaction makes them whole, and one process's alone.
+  writer.run('begin immediate');
+  await migrate(writer.sql);
+  writer.run('commit');
+  writer.database.pragma('busy_timeout = 0');
+  const reader = connect(file, ['query_only = ON']);
+
+  const events = new EventEmitter();
+  const queue: QueuedWrite[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function drain(): Promise<void> {
+    do {
+      await nextTurn();
+      await commitTogether(writer, queue.splice(0));
+    } while (queue.length > 0);
+    draining = undefined;
+  }
+
+  return {
+    dialect: 'sqlite',
+    sql: reader.sql,
+    write: <Result>(work: (tx: Transaction) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        queue.push({ work, resolve: (result) => resolve(result as Result), reject });
+        draining ??= drain();
+      }),
+    bus: { send: (topic, message) => events.emit(topic, message), listen: (topic, on) => events.on(topic, on) },
+    async close() {
+      await draining;
+      reader.database.close();
+      writer.database.close();
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import type { AccountTables } from './tables/account.ts';
+import type { ChatTables } from './tables/chat.ts';
+import type { CoreTables } from './tables/core.ts';
+import type { MediaTables } from './tables/media.ts';
+import type { RegionTables } from './tables/regions.ts';
+
+export type Tables = CoreTables & RegionTables & AccountTables & MediaTables & ChatTables;

@@ -1,0 +1,23 @@
+import type { Context } from './context.ts';
+import type { Transaction } from './db/db.ts';
+import type { UserRow } from './db/tables/account.ts';
+import type { Route } from './http/route.ts';
+import type { Job } from './jobs/jobs.ts';
+
+/** Whether a user may read the files attached to a record. `public` files need no token and may be cached. */
+export type MediaReaders = 'public' | ((ctx: Context, user: UserRow, subjectId: string) => Promise<boolean>);
+
+/** All that a feature holds about one user. */
+export interface PersonalData {
+  export(ctx: Context, userId: string): Promise<Record<string, unknown>>;
+  /** Part of deleting the account. It may run again after a crash. */
+  erase(ctx: Context, tx: Transaction, userId: string): Promise<void>;
+}
+
+export interface Feature {
+  routes: Route[];
+  jobs?: Job[];
+  personalData?: PersonalData;
+  /** By the kind of record, as given to `attachMedia`. */
+  mediaReaders?: Record<string, MediaReaders>;
+}

@@ -1,0 +1,24 @@
+import { accountApi, isStaff } from '../../../contract/account.ts';
+import { invalid } from '../../../contract/problem.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { authRoutes } from './auth-routes.ts';
+import { mailResetLink } from './passwords.ts';
+import { changeUser, toUser } from './users.ts';
+
+export { confirmPassword, issueResetLink, setPassword } from './passwords.ts';
+export { changeUser, createUser, findUserByEmail, loadUser, type NewUser, staffOf, toUser } from './users.ts';
+
+export const account: Feature = {
+  routes: [
+    ...authRoutes,
+
+    route(accountApi.getMe, async (_ctx, { user }) => toUser(user)),
+
+    route(accountApi.updateMe, async (ctx, { user, body }) => {
+      if (body.available && !isStaff(user)) throw invalid('available', 'Only staff can go on duty.');
+      return toUser(await ctx.db.write((tx) => changeUser(ctx, tx, user.id, body)));
+    }),
+  ],
+  jobs: [mailResetLink],
+};

@@ -1,0 +1,97 @@
+import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
+import {
+  ANSWERING_ROLE,
+  type Conversation,
+  conversationChanged,
+  isParticipant,
+  queueChanged,
+} from '../../../contract/chat.ts';
+import { toTimestamp } from '../../../contract/endpoint.ts';
+import { notFound } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
+import type { Tables } from '../../db/tables.ts';
+import { staffOf } from '../account/index.ts';
+
+export type NamedConversation = ConversationRow & { travellerName: string | null; expertName: string | null };
+
+export function selectConversations(sql: Sql): SelectQueryBuilder<Tables, 'conversations', NamedConversation> {
+  const nameOf = (row: ExpressionBuilder<Tables, 'conversations'>, side: 'travellerId' | 'expertId') =>
+    row.selectFrom('users').select('displayName').whereRef('users.id', '=', side);
+  return sql
+    .selectFrom('conversations')
+    .selectAll('conversations')
+    .select((row) => [nameOf(row, 'travellerId').as('travellerName'), nameOf(row, 'expertId').as('expertName')]);
+}
+
+export function toConversation({ acceptedAt: _accepted, closedAt: _closed, ...row }: NamedConversation): Conversation {
+  return {
+    ...row,
+    travellerName: row.travellerName ?? '',
+    createdAt: toTimestamp(row.createdAt),
+    queuedAt: toTimestamp(row.queuedAt),
+    lastMessageAt: toTimestamp(row.lastMessageAt),
+  };
+}
+
+/** Only its two participants can read a conversation: no administrator, no other expert. */
+export async function loadOwnConversation(sql: Sql, user: UserRow, id: string): Promise<NamedConversation> {
+  const conversation = await selectConversations(sql).where('id', '=', id).executeTakeFirst();
+  if (!conversation || !isParticipant(conversation, user.id)) throw notFound('conversation');
+  return conversation;
+}
+
+/** Holds the row until the transaction ends, so that what is decided from it stays true. */
+export async function lockConversation({ sql }: Transaction, id: string): Promise<ConversationRow> {
+  const conversation = await sql
+    .updateTable('conversations')
+    .set((row) => ({ version: row.ref('version') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!conversation) throw notFound('conversation');
+  return conversation;
+}
+
+export async function lockOwnConversation(tx: Transaction, user: UserRow, id: string): Promise<ConversationRow> {
+  const conversation = await lockConversation(tx, id);
+  if (!isParticipant(conversation, user.id)) throw notFound('conversation');
+  return conversation;
+}
+
+export async function announceQueue(
+  ctx: Context,
+  tx: Transaction,
+  { regionId, category }: ConversationRow,
+): Promise<void> {
+  await ctx.realtime.publish(tx, await staffOf(tx.sql, regionId, ANSWERING_ROLE[category]), queueChanged, null);
+}
+
+/** Every change to a locked conversation but a new message goes through here, so none goes unannounced. */
+export async function changeConversation(
+  ctx: Context,
+  tx: Transaction,
+  before: ConversationRow,
+  changes: Updateable<Tables['conversations']>,
+): Promise<Conversation> {
+  const { id, version } = before;
+  await tx.sql
+    .updateTable('conversations')
+    .set({ ...changes, version: version + 1 })
+    .where('id', '=', id)
+    .execute();
+  const after = await selectConversations(tx.sql).where('id', '=', id).executeTakeFirstOrThrow();
+  const conversation = toConversation(after);
+  await ctx.realtime.publish(tx, [after.travellerId, after.expertId], conversationChanged, conversation);
+  if ((before.status === 'queued') !== (after.status === 'queued')) await announceQueue(ctx, tx, after);
+  return conversation;
+}
+
+export function closeConversation(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<Conversation> {
+  return changeConversation(ctx, tx, conversation, {
+    status: 'closed',
+    closedAt: conversation.closedAt ?? ctx.clock.now(),
+  });
+}

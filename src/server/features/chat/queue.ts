@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import {
+  ANSWERING_ROLE,
+  type ChatCategory,
+  type Conversation,
+  categoryAnsweredBy,
+  conversationChanged,
+  type QueueItem,
+} from '../../../contract/chat.ts';
+import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import { conflict, notFound } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import { readCursor, toPage } from '../../db/paging.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import {
+  announceQueue,
+  changeConversation,
+  lockConversation,
+  selectConversations,
+  toConversation,
+} from './conversations.ts';
+
+const PAGE_SIZE = 50;
+const QueueKey = z.tuple([z.int(), z.string()]);
+
+export async function startConversation(
+  ctx: Context,
+  tx: Transaction,
+  traveller: Pick<UserRow, 'id' | 'regionId'>,
+  category: ChatCategory,
+): Promise<Conversation> {
+  if (!traveller.regionId) throw conflict('no_region', 'Choose a region first.');
+  const now = ctx.clock.now();
+  const started = await tx.sql
+    .insertInto('conversations')
+    .values({
+      id: randomUUID(),
+      travellerId: traveller.id,
+      category,
+      regionId: traveller.regionId,
+      status: 'queued',
+      createdAt: now,
+      queuedAt: now,
+      lastMessageAt: now,
+      lastSeq: 0,
+      travellerReadSeq: 0,
+      expertReadSeq: 0,
+      version: 1,
+    })
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  const open = await selectConversations(tx.sql)
+    .where((row) => row.and({ travellerId: traveller.id, category }))
+    .where('status', '<>', 'closed')
+    .executeTakeFirst();
+  // The one in the way was closed between the two statements.
+  if (!open) return startConversation(ctx, tx, traveller, category);
+  const conversation = toConversation(open);
+  if (started) {
+    await announceQueue(ctx, tx, started);
+    await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation);
+  }
+  return conversation;
+}
+
+export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undefined): Promise<Page<QueueItem>> {
+  const category = categoryAnsweredBy(staff.role);
+  if (!category || !staff.dutyRegionId) return { items: [], next: null };
+  let query = sql
+    .selectFrom('conversations')
+    .select(['id', 'category', 'queuedAt'])
+    .select((row) =>
+      row
+        .selectFrom('messages')
+        .select('body')
+        .whereRef('conversationId', '=', 'conversations.id')
+        .whereRef('senderId', '=', 'travellerId')
+        .where('kind', '=', 'text')
+        // What a traveller wrote of their health or their car is for whoever accepts.
+        .where('category', '=', 'local')
+        .orderBy('seq')
+        .limit(1)
+        .as('question'),
+    )
+    .where('regionId', '=', staff.dutyRegionId)
+    .where('category', '=', category)
+    .where('status', '=', 'queued')
+    .orderBy('queuedAt')
+    .orderBy('id')
+    .limit(PAGE_SIZE + 1);
+  const after = readCursor(cursor, QueueKey);
+  if (after) query = query.where((row) => row(row.refTuple('queuedAt', 'id'), '>', row.tuple(...after)));
+  return toPage(
+    await query.execute(),
+    PAGE_SIZE,
+    (row) => [row.queuedAt, row.id],
+    (row) => ({ ...row, queuedAt: toTimestamp(row.queuedAt) }),
+  );
+}
+
+export async function acceptConversation(
+  ctx: Context,
+  tx: Transaction,
+  staff: UserRow,
+  id: string,
+): Promise<Conversation> {
+  const conversation = await lockConversation(tx, id);
+  const isTheirQueue =
+    ANSWERING_ROLE[conversation.category] === staff.role && conversation.regionId === staff.dutyRegionId;
+  if (!isTheirQueue || conversation.travellerId === staff.id) throw notFound('conversation');
+  if (conversation.status === 'closed') throw conflict('closed', 'This chat has been closed.');
+  if (conversation.expertId === staff.id) return changeConversation(ctx, tx, conversation, {});
+  if (conversation.status !== 'queued') throw conflict('taken', 'Someone else has taken this chat.');
+  if (!staff.available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
+  return changeConversation(ctx, tx, conversation, {
+    status: 'active',
+    expertId: staff.id,
+    acceptedAt: ctx.clock.now(),
+  });
+}

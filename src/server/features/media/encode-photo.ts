@@ -1,0 +1,71 @@
+import { Semaphore } from 'es-toolkit';
+import sharp, { type Sharp } from 'sharp';
+import { MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { fieldProblem, type Problem } from '../../../contract/problem.ts';
+import { runInSubprocess } from '../../subprocess/run.ts';
+
+const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
+const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
+/** Bounds memory, and leaves Node's worker threads free for passwords and files. */
+const turns = new Semaphore(2);
+sharp.cache(false);
+
+export interface Pixels {
+  data: Buffer;
+  info: { width: number; height: number; channels: 1 | 2 | 3 | 4 };
+}
+
+export interface EncodedPhoto {
+  /** One JPEG for each of `PHOTO_SIZES_PX`. */
+  copies: Buffer[];
+  width: number;
+  height: number;
+  colour: string;
+}
+
+function refuse(message: string, status = 400): Problem {
+  return fieldProblem(status, status === 413 ? 'too_large' : 'bad_photo', 'file', message);
+}
+
+function fitWithin(image: Sharp, px: number): Sharp {
+  return image.resize(px, px, { fit: 'inside', withoutEnlargement: true });
+}
+
+export function shrink(image: Sharp): Promise<Pixels> {
+  return fitWithin(image, LARGEST_PX).flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true });
+}
+
+async function decode(bytes: Buffer): Promise<Pixels> {
+  const facts =
+    bytes.length > 0 &&
+    (await sharp(bytes, { limitInputPixels: false })
+      .metadata()
+      .catch(() => undefined));
+  if (!facts || !FORMATS.has(facts.format))
+    throw refuse('That file is not a photo. Use a JPEG, PNG, WebP or HEIC picture.');
+  if (facts.width * facts.height > MAX_PHOTO_PIXELS) {
+    throw refuse(`The photo is larger than the limit of ${MAX_PHOTO_PIXELS / 1e6} megapixels.`, 413);
+  }
+  await turns.acquire();
+  try {
+    // sharp reads a HEIC's size but cannot decode it.
+    if (facts.compression === 'hevc') return await runInSubprocess(new URL('./decode-heic', import.meta.url), bytes);
+    return await shrink(sharp(bytes, { autoOrient: true, failOn: 'truncated' }));
+  } catch {
+    throw refuse('The photo is damaged or cut short.');
+  } finally {
+    turns.release();
+  }
+}
+
+/** Only the upright pixels are carried over, so no copy holds a position or any other metadata. */
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  const { data, info } = await decode(bytes);
+  const { width, height, channels } = info;
+  const image = (): Sharp => sharp(data, { raw: { width, height, channels } });
+  const [dot, ...copies] = await Promise.all([
+    image().resize(1, 1, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer(),
+    ...PHOTO_SIZES_PX.map((px) => fitWithin(image(), px).jpeg({ quality: 80 }).toBuffer()),
+  ]);
+  return { copies, width, height, colour: `#${dot.toString('hex', 0, 3)}` };
+}

@@ -1,0 +1,44 @@
+import { mediaApi } from '../../../contract/media.ts';
+import { notFound, unauthorised } from '../../../contract/problem.ts';
+import { DAY_MS } from '../../clock.ts';
+import { type Quota, spendQuota } from '../../db/quotas.ts';
+import type { Feature, MediaReaders } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { keyOf, removeFiles, storePhoto } from './files.ts';
+import { sendStoredFile } from './send.ts';
+
+export { attachMedia, type MediaSubject, removeMedia, storeFile, storePhoto, toPhoto } from './files.ts';
+export { sendStoredFile } from './send.ts';
+
+const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };
+
+export function createMediaFeature(others: Feature[]): Feature {
+  const readersByKind = new Map<string | null, MediaReaders>(
+    others.flatMap((feature) => Object.entries(feature.mediaReaders ?? {})),
+  );
+
+  return {
+    routes: [
+      route(mediaApi.upload, async (ctx, { user, file }) => {
+        await ctx.db.write((tx) => spendQuota(tx, UPLOADS, user.id, ctx.clock.now()));
+        return storePhoto(ctx, user.id, file.bytes);
+      }),
+
+      route(mediaApi.read, async (ctx, { user, params, query, headers }) => {
+        const media = await ctx.db.sql.selectFrom('media').selectAll().where('id', '=', params.id).executeTakeFirst();
+        if (!media) throw notFound('file');
+        const readers = readersByKind.get(media.subjectKind);
+        if (readers !== 'public') {
+          if (!user) throw unauthorised();
+          const mayRead = readers ? await readers(ctx, user, media.subjectId ?? '') : media.ownerId === user.id;
+          if (!mayRead) throw notFound('file');
+        }
+        return sendStoredFile(ctx, keyOf(media, query.size), headers.range, {
+          'content-type': media.contentType,
+          'cache-control': readers === 'public' ? 'public, max-age=31536000, immutable' : 'no-store',
+        });
+      }),
+    ],
+    jobs: [removeFiles],
+  };
+}

@@ -1,0 +1,50 @@
+import { distanceM } from '../../../contract/geo.ts';
+import { conflict, invalid, notFound } from '../../../contract/problem.ts';
+import { centreOf } from '../../../contract/regions.ts';
+import { fold } from '../../../contract/text.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { RegionRow } from '../../db/tables/regions.ts';
+import { findCities } from '../../ports/geocoder/gazetteer.ts';
+
+export function listRegions(sql: Sql): Promise<RegionRow[]> {
+  return sql.selectFrom('regions').selectAll().orderBy('id').execute();
+}
+
+export async function loadRegion(sql: Sql, id: string): Promise<RegionRow> {
+  const region = await sql.selectFrom('regions').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!region) throw notFound('region');
+  return region;
+}
+
+/** The region that a city's name would make. Nothing is stored yet. */
+export async function planRegion(sql: Sql, name: string, countryCode?: string): Promise<RegionRow> {
+  const city = findCities(name).find((each) => countryCode === undefined || each.countryCode === countryCode);
+  if (!city) throw invalid('name', `No city called “${name}” was found${countryCode ? ` in ${countryCode}` : ''}.`);
+  const served = await listRegions(sql);
+  const same = served.find((region) => distanceM(centreOf(region), city) < 1);
+  if (same) throw conflict('region_exists', `${same.name} is already served, as the region “${same.id}”.`);
+
+  const plain = fold(city.name).replaceAll(' ', '-');
+  let id = plain;
+  for (let copy = 2; served.some((region) => region.id === id); copy++) id = `${plain}-${copy}`;
+  return {
+    id,
+    name: city.name,
+    countryCode: city.countryCode,
+    centreLat: city.lat,
+    centreLon: city.lon,
+    emergencyNumber: '',
+    timezone: city.timezone,
+  };
+}
+
+export async function addRegion({ sql }: Transaction, region: RegionRow): Promise<RegionRow> {
+  const added = await sql
+    .insertInto('regions')
+    .values(region)
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!added) throw conflict('region_exists', `The region “${region.id}” was added a moment ago.`);
+  return added;
+}

@@ -1,0 +1,22 @@
+import { once } from 'es-toolkit';
+import { systemApi } from '../../../contract/system.ts';
+import type { Feature } from '../../feature.ts';
+import { describeApi } from '../../http/openapi.ts';
+import { type Route, route } from '../../http/route.ts';
+import { VERSION } from '../../version.ts';
+
+export function createSystemFeature(others: Feature[]): Feature {
+  const describe = once(() => {
+    const all = [...others.flatMap((feature) => feature.routes), ...routes];
+    return describeApi(
+      all.map(({ endpoint }) => endpoint),
+      VERSION,
+    );
+  });
+  const routes: Route[] = [
+    route(systemApi.health, async () => ({ status: 'ok' as const })),
+    route(systemApi.settings, async ({ mail, demo }) => ({ canSendMail: mail !== undefined, demo })),
+    route(systemApi.openApi, async () => describe()),
+  ];
+  return { routes };
+}

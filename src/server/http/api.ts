@@ -1,0 +1,56 @@
+import type { FastifyInstance } from 'fastify';
+import { FileReply, NoReply } from '../../contract/endpoint.ts';
+import type { Context } from '../context.ts';
+import type { UserRow } from '../db/tables/account.ts';
+import { admit } from './authenticate.ts';
+import { readInput, readUpload } from './input.ts';
+import type { FileAnswer, Route } from './route.ts';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: UserRow | undefined;
+  }
+}
+
+/** Callers with no account are counted by address, which a whole hotel may share. */
+const GUESTS_PER_ADDRESS = 10;
+
+export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): void {
+  const { RATE_LIMIT_PER_MINUTE } = ctx.settings;
+  const limitRate = app.rateLimit({
+    timeWindow: '1 minute',
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    max: (request) => RATE_LIMIT_PER_MINUTE * (request.user ? 1 : GUESTS_PER_ADDRESS),
+  });
+  app.decorateRequest('user', undefined);
+
+  for (const { endpoint, handle } of routes) {
+    app.route({
+      method: endpoint.method,
+      url: `/api${endpoint.path}`,
+      onRequest: [
+        async (request) => {
+          request.user = await admit(ctx, endpoint.access, request.headers.authorization);
+        },
+        limitRate,
+      ],
+      async handler(request, reply) {
+        const answer = await handle(ctx, {
+          user: request.user,
+          params: readInput(endpoint.params, request.params),
+          query: readInput(endpoint.query, request.query),
+          body: readInput(endpoint.body, request.body),
+          file: endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes)),
+          ip: request.ip,
+          headers: request.headers,
+        });
+        reply.header('cache-control', 'no-store');
+        if (endpoint.reply === NoReply) return reply.code(204).send();
+        // Parsing drops every field that the contract does not name.
+        if (endpoint.reply !== FileReply) return endpoint.reply.parse(answer);
+        const { status = 200, headers, content } = answer as FileAnswer;
+        return reply.code(status).headers(headers).send(content);
+      },
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import { SERVER_TIME_HEADER } from '../../contract/client.ts';
+import { forbidden } from '../../contract/problem.ts';
+import { SOCKET_PATH } from '../../contract/realtime.ts';
+import { MINUTE_MS } from '../clock.ts';
+import type { Context } from '../context.ts';
+import { mountApi } from './api.ts';
+import { authenticate } from './authenticate.ts';
+import { sendProblem } from './errors.ts';
+import { appOrigins, isForeignToDemo, isOwnOrigin } from './origins.ts';
+import type { Route } from './route.ts';
+import { serveWebApp } from './web-app.ts';
+
+const MAX_JSON_BYTES = 1_000_000;
+
+const CONTENT_SECURITY_POLICY = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  workerSrc: ["'self'", 'blob:'],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  mediaSrc: ["'self'", 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  objectSrc: ["'none'"],
+  baseUri: ["'self'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'none'"],
+};
+
+export async function createHttpApp(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    // An address can hold a position or a search.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 10 * MINUTE_MS,
+    trustProxy: (_address, hop) => hop < ctx.settings.TRUSTED_PROXIES,
+    forceCloseConnections: true,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem);
+  app.removeContentTypeParser('text/plain');
+  // Many clients name JSON on every request, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, ctx.clock.now());
+    done(isForeignToDemo(ctx, request.headers) ? forbidden('The demo answers only its own pages.') : undefined);
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    // The phone app shows media from another origin.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(cors, {
+    origin: appOrigins(ctx),
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: [SERVER_TIME_HEADER],
+    maxAge: 7200,
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(multipart);
+  mountApi(app, ctx, routes);
+  await serveWebApp(app);
+
+  app.server.on('upgrade', (request, socket, head) => {
+    const { url, headers } = request;
+    if (url === SOCKET_PATH && isOwnOrigin(ctx, headers) && !isForeignToDemo(ctx, headers)) {
+      ctx.realtime.accept(request, socket, head, (token) => authenticate(ctx, token));
+    } else {
+      socket.on('error', () => socket.destroy()).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n');
+    }
+  });
+  return app;
+}

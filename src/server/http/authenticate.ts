@@ -1,0 +1,31 @@
+import type { Endpoint } from '../../contract/endpoint.ts';
+import { forbidden, unauthorised } from '../../contract/problem.ts';
+import type { Context } from '../context.ts';
+import type { UserRow } from '../db/tables/account.ts';
+
+export interface Caller {
+  user: UserRow;
+  expiresAt: number;
+}
+
+/** Reads the user's row on every call, since a token's role can be out of date. */
+export async function authenticate({ identity, db }: Pick<Context, 'identity' | 'db'>, token: string): Promise<Caller> {
+  const { userId, issuedAt, expiresAt } = await identity.verify(token);
+  const user = await db.sql.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  if (!user || issuedAt < user.tokensValidFrom) throw unauthorised();
+  return { user, expiresAt };
+}
+
+export async function admit(
+  ctx: Context,
+  access: Endpoint['access'],
+  authorization: string | undefined,
+): Promise<UserRow | undefined> {
+  if (access === 'public' || (access === 'optional' && !authorization)) return undefined;
+  const token = authorization?.match(/^bearer (.+)$/i)?.[1];
+  if (!token) throw unauthorised();
+  const { user } = await authenticate(ctx, token);
+  if (access === 'admin' && !user.admin) throw forbidden('Only an administrator can do that.');
+  if (typeof access !== 'string' && !access.includes(user.role)) throw forbidden();
+  return user;
+}

@@ -1,0 +1,20 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { invalid, Problem, type ProblemBody } from '../../contract/problem.ts';
+
+function toProblem(error: FastifyError): Problem {
+  if (error instanceof Problem) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Problem(413, 'too_large', 'The request is larger than the limit of 1 MB.');
+  if (status === 415) return new Problem(415, 'unsupported_type', 'Send the body as application/json.');
+  if (status === 429) return new Problem(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+  if (error.code?.includes('JSON_BODY')) return invalid('body', 'The body is not valid JSON.');
+  if (status >= 400 && status < 500) return new Problem(status, 'bad_request', error.message);
+  return new Problem(500, 'internal', 'Something went wrong on our side. Please try again.');
+}
+
+export function sendProblem(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, errors } = toProblem(error);
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const body: ProblemBody = { status, code, detail: message, errors: errors.length > 0 ? errors : undefined };
+  reply.code(status).type('application/problem+json').header('cache-control', 'no-store').send(JSON.stringify(body));
+}

@@ -1,0 +1,44 @@
+import type { Readable } from 'node:stream';
+import type * as z from 'zod';
+import type { Endpoint } from '../../contract/endpoint.ts';
+import type { Context } from '../context.ts';
+import type { UserRow } from '../db/tables/account.ts';
+
+type Parsed<E, Name extends string> = E extends Record<Name, infer Schema> ? z.output<Schema> : undefined;
+
+export interface Upload {
+  bytes: Buffer;
+  filename: string;
+}
+
+export interface Call<E extends Endpoint> {
+  /** The caller's row as it is now. */
+  user: E['access'] extends 'public' | 'optional' ? UserRow | undefined : UserRow;
+  params: Parsed<E, 'params'>;
+  query: Parsed<E, 'query'>;
+  body: Parsed<E, 'body'>;
+  file: E extends { upload: object } ? Upload : undefined;
+  ip: string;
+  headers: Record<string, string | string[] | undefined>;
+}
+
+/** What the handler of an endpoint with a `FileReply` returns. */
+export interface FileAnswer {
+  status?: number;
+  headers: Record<string, string | number>;
+  content: Readable | Buffer | string;
+}
+
+type Answer<E extends Endpoint> = z.input<E['reply']> extends Blob ? FileAnswer : z.input<E['reply']>;
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(ctx: Context, call: Record<keyof Call<Endpoint>, unknown>): Promise<unknown>;
+}
+
+export function route<E extends Endpoint>(
+  endpoint: E,
+  handle: (ctx: Context, call: Call<E>) => Promise<Answer<E>>,
+): Route {
+  return { endpoint, handle: handle as Route['handle'] };
+}

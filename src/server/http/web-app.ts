@@ -1,0 +1,23 @@
+import { sep } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { notFound } from '../../contract/problem.ts';
+import { packagePath } from '../paths.ts';
+
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
+  const root = packagePath('dist/app');
+  await app.register(fastifyStatic, {
+    root,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(reply, path) {
+      const isNamedByContent = path.startsWith(`${root}${sep}assets${sep}`);
+      reply.header('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+  });
+  app.setNotFoundHandler((request, reply) => {
+    const isScreen = request.method === 'GET' && !/^\/(api|assets)\/|^[^?]*\.\w+(\?|$)/.test(request.url);
+    if (!isScreen) throw notFound('address');
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,9 @@
+import type { Position } from '../../../contract/geo.ts';
+import type { City } from '../../../contract/regions.ts';
+
+export interface Geocoder {
+  attribution: string;
+  /** The likeliest first. */
+  searchCities(query: string): Promise<City[]>;
+  cityAt(position: Position): Promise<City | undefined>;
+}

@@ -1,0 +1,101 @@
+import { type WebSocket, WebSocketServer } from 'ws';
+import { Problem } from '../../../contract/problem.ts';
+import {
+  CLOSE_TOKEN_REFUSED,
+  HEARTBEAT_INTERVAL_MS,
+  SOCKET_HEARTBEAT,
+  SOCKET_READY,
+  SocketHello,
+} from '../../../contract/realtime.ts';
+import type { Clock } from '../../clock.ts';
+import { BUS_GAP, type Bus } from '../../db/db.ts';
+import type { Authenticate, Realtime, Recipients } from './port.ts';
+
+const MAX_FRAME_BYTES = 8192;
+const HELLO_WAIT_MS = 10_000;
+/** A reader this far behind is dropped. It catches up by fetching. */
+const MAX_UNSENT_BYTES = 1_000_000;
+const CLOSE_TRY_AGAIN = 1013;
+
+interface Connection {
+  socket: WebSocket;
+  expiresAt: number;
+  hasAnswered: boolean;
+}
+
+function toFrame(type: string, data: unknown = null): string {
+  return JSON.stringify({ type, data });
+}
+
+export function createWebSocketRealtime(bus: Bus, clock: Clock): Realtime {
+  const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
+  const connections = new Map<string, Set<Connection>>();
+
+  function send({ socket, expiresAt }: Connection, frame: string): void {
+    if (expiresAt <= clock.now()) socket.close(CLOSE_TOKEN_REFUSED);
+    else if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
+    else socket.send(frame);
+  }
+
+  async function greet(socket: WebSocket, hello: string, authenticate: Authenticate): Promise<void> {
+    const { user, expiresAt } = await authenticate(SocketHello.parse(JSON.parse(hello)).token);
+    if (socket.readyState !== socket.OPEN) return;
+    const connection = { socket, expiresAt, hasAnswered: true };
+    const own = connections.get(user.id) ?? new Set();
+    connections.set(user.id, own.add(connection));
+    socket.on('pong', () => {
+      connection.hasAnswered = true;
+    });
+    socket.on('close', () => {
+      own.delete(connection);
+      if (own.size === 0) connections.delete(user.id);
+    });
+    send(connection, toFrame(SOCKET_READY));
+  }
+
+  const heartbeat = setInterval(() => {
+    for (const own of connections.values()) {
+      for (const connection of own) {
+        if (!connection.hasAnswered) connection.socket.terminate();
+        connection.hasAnswered = false;
+        connection.socket.ping();
+        send(connection, toFrame(SOCKET_HEARTBEAT));
+      }
+    }
+  }, HEARTBEAT_INTERVAL_MS).unref();
+
+  bus.listen<[Recipients, string]>('event', ([to, frame]) => {
+    for (const userId of to) for (const connection of connections.get(userId ?? '') ?? []) send(connection, frame);
+  });
+  bus.listen<string>('disconnect', (userId) => {
+    for (const { socket } of connections.get(userId) ?? []) socket.close(CLOSE_TOKEN_REFUSED);
+  });
+  bus.listen(BUS_GAP, () => {
+    for (const socket of server.clients) socket.close(CLOSE_TRY_AGAIN);
+  });
+
+  const signal: Realtime['signal'] = (to, kind, data) => bus.send('event', [to, toFrame(kind.type, data)]);
+
+  return {
+    signal,
+    publish: async (tx, to, kind, data) => tx.afterCommit(() => signal(to, kind, data)),
+    disconnect: (tx, userId) => tx.afterCommit(() => bus.send('disconnect', userId)),
+    accept(request, stream, head, authenticate) {
+      server.handleUpgrade(request, stream, head, (socket) => {
+        const silence = setTimeout(() => socket.terminate(), HELLO_WAIT_MS).unref();
+        socket.on('error', () => socket.terminate());
+        socket.once('message', (hello) => {
+          clearTimeout(silence);
+          greet(socket, String(hello), authenticate).catch((error: unknown) =>
+            socket.close(error instanceof Problem && error.status === 401 ? CLOSE_TOKEN_REFUSED : CLOSE_TRY_AGAIN),
+          );
+        });
+      });
+    },
+    close() {
+      clearInterval(heartbeat);
+      for (const socket of server.clients) socket.terminate();
+      server.close();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { setPriority } from 'node:os';
+import { Problem } from '../../contract/problem.ts';
+import type { ChildMessage, Task } from './run.ts';
+
+const BELOW_THE_SERVER = 19;
+
+function send(message: ChildMessage<unknown, unknown>): void {
+  process.send?.(message);
+}
+
+process.on('disconnect', () => process.exit());
+setPriority(BELOW_THE_SERVER);
+try {
+  const [{ input }] = await once(process, 'message');
+  const { run }: { run: Task<unknown, unknown, unknown> } = await import(process.argv[2] ?? '');
+  send({ type: 'done', output: await run(input, (progress) => send({ type: 'progress', progress })) });
+} catch (error) {
+  if (error instanceof Problem) {
+    send({ type: 'refused', status: error.status, code: error.code, detail: error.message, errors: error.errors });
+  } else {
+    send({ type: 'failed', error: error instanceof Error ? error : new Error(String(error)) });
+  }
+}

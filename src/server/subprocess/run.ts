@@ -1,0 +1,46 @@
+import { fork } from 'node:child_process';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { type FieldError, Problem } from '../../contract/problem.ts';
+
+/** The `run` export of a module that does heavy work. It throws a Problem for bad input. */
+export type Task<Input, Output, Progress = never> = (
+  input: Input,
+  report: (progress: Progress) => void,
+) => Promise<Output>;
+
+export type ChildMessage<Output, Progress> =
+  | { type: 'progress'; progress: Progress }
+  | { type: 'done'; output: Output }
+  | { type: 'refused'; status: number; code: string; detail: string; errors: FieldError[] }
+  | { type: 'failed'; error: Error };
+
+const EXTENSION = extname(import.meta.url);
+
+/**
+ * Runs a task in a process of its own, so that it neither stalls chat nor leaves the server's
+ * memory grown. `module` has no extension, as in `new URL('./decode', import.meta.url)`.
+ */
+export function runInSubprocess<Input, Output, Progress = never>(
+  module: URL,
+  input: Input,
+  options: { onProgress?: (progress: Progress) => void; signal?: AbortSignal } = {},
+): Promise<Output> {
+  const child = fork(fileURLToPath(new URL(`./child${EXTENSION}`, import.meta.url)), [module.href + EXTENSION], {
+    execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
+    serialization: 'advanced',
+    signal: options.signal,
+  });
+  return new Promise<Output>((resolve, reject) => {
+    child.on('message', (message: ChildMessage<Output, Progress>) => {
+      if (message.type === 'progress') return options.onProgress?.(message.progress);
+      if (message.type === 'done') resolve(message.output);
+      else if (message.type === 'failed') reject(message.error);
+      else reject(new Problem(message.status, message.code, message.detail, message.errors));
+      child.kill();
+    });
+    child.on('error', reject);
+    child.on('close', (code, signal) => reject(new Error(`A subprocess ended early (${signal ?? code})`)));
+    child.send({ input });
+  });
+}
