@@ -1,0 +1,47 @@
+import { keyOutline, mailOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { accountApi } from '../../../contract/account.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty } from '../../ui/States.tsx';
+
+function RequestLink(): ReactNode {
+  const { identity } = useServices();
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useCheckedForm(accountApi.requestReset.body, { email: '' }, async ({ email }) => {
+    await identity.requestReset(email);
+    setSentTo(email);
+  });
+  if (sentTo) {
+    return (
+      <Empty icon={mailOutline} title="Check your e-mail">
+        If {sentTo} has an account, a link is on its way. It works for an hour.
+      </Empty>
+    );
+  }
+  return (
+    <Form form={form}>
+      <p>We’ll e-mail you a link to choose a new password.</p>
+      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+      <Button type="submit" busy={form.isBusy}>
+        Send the link
+      </Button>
+    </Form>
+  );
+}
+
+export default function ForgotPasswordScreen(): ReactNode {
+  return (
+    <Screen title="Reset your password" back="/sign-in">
+      {useServices().settings.canSendMail ? (
+        <RequestLink />
+      ) : (
+        <Empty icon={keyOutline} title="Ask for a reset link">
+          This service sends no e-mail. The organisation that runs it can give you a link to choose a new password.
+        </Empty>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { accountApi, DisplayName } from '../../../contract/account.ts';
+import { useSession, useUser } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { NEW_PASSWORD } from './new-password.ts';
+
+const Name = z.object({ displayName: DisplayName });
+
+export function NameForm({ onDone }: { onDone(): void }): ReactNode {
+  const { api, updateUser } = useSession();
+  const form = useCheckedForm(Name, { displayName: useUser().displayName }, async (body) => {
+    updateUser(await api(accountApi.updateMe, { body }));
+    onDone();
+  });
+  return (
+    <Form form={form}>
+      <TextField form={form} name="displayName" label="Display name" autoComplete="nickname" />
+      <Button type="submit" busy={form.isBusy}>
+        Save
+      </Button>
+    </Form>
+  );
+}
+
+export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
+  const { identity } = useSession();
+  const form = useCheckedForm(
+    accountApi.changePassword.body,
+    { currentPassword: '', password: '' },
+    async (passwords) => {
+      await identity.changePassword(passwords);
+      showToast('Password changed. Other devices are signed out.');
+      onDone();
+    },
+  );
+  return (
+    <Form form={form}>
+      <TextField
+        form={form}
+        name="currentPassword"
+        label="Current password"
+        type="password"
+        autoComplete="current-password"
+      />
+      <TextField form={form} name="password" label="New password" {...NEW_PASSWORD} />
+      <Button type="submit" busy={form.isBusy}>
+        Save
+      </Button>
+    </Form>
+  );
+}

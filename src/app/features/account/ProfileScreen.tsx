@@ -1,0 +1,59 @@
+import { keyOutline, locationOutline, logOutOutline, pencilOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { ROLE_NAMES } from '../../../contract/account.ts';
+import { useServices, useUser } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { List, Row, Section } from '../../ui/List.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Confirm, Sheet } from '../../ui/Sheet.tsx';
+import { useRegion } from '../regions/index.ts';
+import { NameForm, PasswordForm } from './ProfileForms.tsx';
+import './account.css';
+
+export default function ProfileScreen(): ReactNode {
+  const { sessions } = useServices();
+  const user = useUser();
+  const region = useRegion();
+  const [sheet, setSheet] = useState<'name' | 'password' | 'signOut'>();
+  const onClose = (): void => setSheet(undefined);
+  return (
+    <Screen title="Profile">
+      <div className="welcome tiled">
+        <h2 dir="auto">{user.displayName}</h2>
+        <p>
+          {ROLE_NAMES[user.role]}
+          <br />
+          {user.email}
+        </p>
+      </div>
+      <List>
+        <Row icon={locationOutline} title="Region" detail={region?.name} to="/region" />
+        <Slot name="profileRows" />
+      </List>
+      <Slot name="profileSections" />
+      <Section title="Account">
+        <List>
+          <Row icon={pencilOutline} tone="plain" title="Edit name" onClick={() => setSheet('name')} />
+          <Row icon={keyOutline} tone="plain" title="Change password" onClick={() => setSheet('password')} />
+          <Slot name="accountRows" />
+          <Row icon={logOutOutline} tone="plain" title="Sign out" onClick={() => setSheet('signOut')} />
+        </List>
+      </Section>
+      <Sheet title="Edit name" isOpen={sheet === 'name'} onClose={onClose}>
+        <NameForm onDone={onClose} />
+      </Sheet>
+      <Sheet title="Change password" isOpen={sheet === 'password'} onClose={onClose}>
+        <PasswordForm onDone={onClose} />
+      </Sheet>
+      <Confirm
+        title="Sign out?"
+        action="Sign out"
+        isOpen={sheet === 'signOut'}
+        onClose={onClose}
+        onConfirm={sessions.signOut}
+      >
+        <Slot name="signOutWarning" /> Your chats are removed from this device, and come back when you sign in again.
+      </Confirm>
+    </Screen>
+  );
+}

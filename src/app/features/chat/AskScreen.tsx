@@ -1,0 +1,62 @@
+import { useIonRouter } from '@ionic/react';
+import { chatbubbleEllipsesOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useIsOnline } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Section } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty } from '../../ui/States.tsx';
+import { useRegion } from '../regions/index.ts';
+import { ConversationList } from './ConversationList.tsx';
+import { CATEGORIES } from './categories.ts';
+import { createChats } from './chats.ts';
+import { useConversations } from './queries.ts';
+import './ask.css';
+
+export default function AskScreen(): ReactNode {
+  const router = useIonRouter();
+  const chats = useEngine(createChats);
+  const isOnline = useIsOnline();
+  const conversations = useConversations().data;
+  const open = (id: string): void => router.push(`/chat/${id}`);
+  const ask = useAction(async (category: ChatCategory) => {
+    const saved = conversations?.find((each) => each.category === category && each.status !== 'closed');
+    open((saved && !isOnline ? saved : await chats.start(category)).id);
+  });
+  return (
+    <Screen title="Ask" subtitle={useRegion()?.name}>
+      <Slot name="askTop" />
+      <div className="ask-buttons">
+        {CHAT_CATEGORIES.map((category) => {
+          const { label, about, icon, tone } = CATEGORIES[category];
+          return (
+            <button
+              key={category}
+              type="button"
+              className={`ask-button ask-${category} tiled tone-${tone}`}
+              onClick={() => ask.run(category)}
+            >
+              <Icon icon={icon} />
+              <span className="ask-text">
+                <strong>{label}</strong>
+                <span>{about}</span>
+                <Slot name="askButton" category={category} />
+              </span>
+            </button>
+          );
+        })}
+        <Failure error={ask.error} />
+      </div>
+      <Section title="Your chats">
+        <ConversationList
+          onOpen={open}
+          whenEmpty={<Empty icon={chatbubbleEllipsesOutline} title="No chats yet – ask anything" />}
+        />
+      </Section>
+    </Screen>
+  );
+}

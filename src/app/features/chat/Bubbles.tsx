@@ -1,0 +1,105 @@
+import { useIonRouter } from '@ionic/react';
+import { checkmark, checkmarkDone, location, timeOutline } from 'ionicons/icons';
+import { memo, type ReactNode } from 'react';
+import type { Conversation, Message } from '../../../contract/chat.ts';
+import { formatPosition } from '../../../contract/geo.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useServices, useUser } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import type { Times } from '../regions/index.ts';
+import { ChatPhoto, LocalPhoto } from './ChatPhoto.tsx';
+import { createChats } from './chats.ts';
+import type { Unsent } from './outbox.ts';
+
+function Content({
+  kind,
+  body,
+  lat,
+  lon,
+}: Pick<Message, 'kind' | 'body'> & Partial<Pick<Message, 'lat' | 'lon'>>): ReactNode {
+  const { device } = useServices();
+  if (kind === 'image') return <ChatPhoto url={body} />;
+  if (lat == null || lon == null) return <p dir="auto">{body}</p>;
+  return (
+    <button type="button" className="bubble-place tiled" onClick={() => device.openDirections({ lat, lon }, body)}>
+      <Icon icon={location} />
+      <span>
+        <strong dir="auto">{body || 'Shared location'}</strong>
+        <span>{formatPosition({ lat, lon })}</span>
+        <u>Directions</u>
+      </span>
+    </button>
+  );
+}
+
+interface SentProps {
+  message: Message;
+  times: Times;
+  sender: string;
+  /** Given for one's own messages. */
+  mark: 'Sent' | 'Read' | undefined;
+}
+
+export const SentBubble = memo(function SentBubble({ message, times, sender, mark }: SentProps): ReactNode {
+  return (
+    <article className={`bubble ${mark ? 'bubble-mine' : ''}`}>
+      <span className="unseen">{sender}: </span>
+      <Content {...message} />
+      <footer>
+        <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>
+        {mark && <Icon icon={mark === 'Read' ? checkmarkDone : checkmark} />}
+        {mark}
+      </footer>
+    </article>
+  );
+});
+
+function Refused({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
+  const chats = useEngine(createChats);
+  const router = useIonRouter();
+  const isClosed = conversation.status === 'closed';
+  const isTraveller = conversation.travellerId === useUser().id;
+  const resend = useAction(async () => {
+    const { id } = isClosed ? await chats.start(conversation.category) : conversation;
+    await chats.outbox.resend(message, id);
+    if (isClosed) router.push(`/chat/${id}`, 'forward', 'replace');
+  });
+  return (
+    <div className="bubble-refusal">
+      <p role="alert">
+        <strong>Not sent.</strong> {message.failure?.message}
+      </p>
+      <div className="cluster">
+        <Button small look="quiet" onClick={() => void chats.outbox.discard(message.id)}>
+          Remove
+        </Button>
+        {(isTraveller || !isClosed) && (
+          <Button small look="outline" busy={resend.isBusy} onClick={resend.run}>
+            {isClosed ? 'Send in a new chat' : 'Try again'}
+          </Button>
+        )}
+      </div>
+      <Failure error={resend.error} />
+    </div>
+  );
+}
+
+export function UnsentBubble({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
+  const { photo, content, failure } = message;
+  return (
+    <>
+      <article className="bubble bubble-mine bubble-unsent">
+        {photo ? <LocalPhoto photo={photo} /> : content && <Content {...content} />}
+        {!failure && (
+          <footer>
+            <Icon icon={timeOutline} />
+            Pending
+          </footer>
+        )}
+      </article>
+      {failure && <Refused message={message} conversation={conversation} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { type Conversation, chatApi } from '../../../contract/chat.ts';
+import { useEngine, useSession } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { createChats } from './chats.ts';
+
+export function ChatActions({ conversation }: { conversation: Conversation }): ReactNode {
+  const { api } = useSession();
+  const chats = useEngine(createChats);
+  const [isAsking, setIsAsking] = useState(false);
+  const close = async (): Promise<unknown> =>
+    chats.receive(await api(chatApi.close, { params: { id: conversation.id } }));
+  return (
+    <div className="chat-actions">
+      {conversation.status !== 'closed' && (
+        <Button small look="quiet" onClick={() => setIsAsking(true)}>
+          Close
+        </Button>
+      )}
+      <Slot name="chatActions" conversation={conversation} />
+      <Confirm
+        title="Close this chat?"
+        action="Close chat"
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onConfirm={close}
+      >
+        Neither of you can write in it afterwards. Its messages stay readable.
+      </Confirm>
+    </div>
+  );
+}

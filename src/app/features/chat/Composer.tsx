@@ -1,0 +1,97 @@
+import { throttle } from 'es-toolkit';
+import { add, arrowUp, cameraOutline, imageOutline, locationOutline } from 'ionicons/icons';
+import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
+import * as z from 'zod';
+import { chatApi, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
+import { MAX_PHOTO_BYTES } from '../../../contract/media.ts';
+import { invalid } from '../../../contract/problem.ts';
+import { fitsLength } from '../../../contract/text.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useSession } from '../../runtime/context.ts';
+import { useDraft } from '../../runtime/draft.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { List, Row } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { createChats } from './chats.ts';
+
+const Text = z.string();
+const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
+
+export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+  const { api, device } = useSession();
+  const { outbox } = useEngine(createChats);
+  const [text = '', setText] = useDraft(`chat ${conversationId}`, Text, '');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const box = useRef<HTMLTextAreaElement>(null);
+  const body = text.trim().toWellFormed();
+  const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
+
+  const signalTyping = useMemo(() => {
+    const signal = (): void => void api(chatApi.typing, { params: { id: conversationId } }).catch(() => undefined);
+    return throttle(signal, TYPING_INTERVAL_MS, { edges: ['leading'] });
+  }, [api, conversationId]);
+
+  const send = useAction(async () => {
+    setText('');
+    await outbox.add(conversationId, { content: { kind: 'text', body } }).catch((error: unknown) => {
+      setText(text);
+      throw error;
+    });
+  });
+  const attach = useAction(async (what: 'camera' | 'gallery' | 'location') => {
+    setIsChoosing(false);
+    if (what === 'location') {
+      const { lat, lon } = await device.location.getFix();
+      return outbox.add(conversationId, { content: { kind: 'location', body: '', lat, lon } });
+    }
+    const photo = await device.pickPhoto(what);
+    if (photo && photo.size > MAX_PHOTO_BYTES)
+      throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
+    // A copy of the bytes, since the picked file may be gone by the time there is a signal.
+    if (photo) await outbox.add(conversationId, { photo: new Blob([await photo.arrayBuffer()], { type: photo.type }) });
+  });
+
+  function submit(event: FormEvent): void {
+    event.preventDefault();
+    if (body && !isTooLong) send.run();
+    box.current?.focus();
+  }
+
+  function sendOnEnter(event: KeyboardEvent): void {
+    const hasKeyboard = matchMedia('(pointer: fine)').matches;
+    if (hasKeyboard && event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing) submit(event);
+  }
+
+  return (
+    <div className="chat-bottom">
+      <Failure error={isTooLong ? TOO_LONG : (send.error ?? attach.error)} />
+      <form className="composer" onSubmit={submit}>
+        <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
+        <textarea
+          ref={box}
+          className="input"
+          rows={1}
+          dir="auto"
+          aria-label="Message"
+          aria-invalid={isTooLong}
+          placeholder="Write a message"
+          value={text}
+          onKeyDown={sendOnEnter}
+          onChange={(event) => {
+            setText(event.target.value);
+            signalTyping();
+          }}
+        />
+        <IconButton look="main" type="submit" icon={arrowUp} label="Send" disabled={!body || isTooLong} />
+      </form>
+      <Sheet title="Add to the chat" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
+        <List>
+          <Row icon={cameraOutline} title="Take a photo" onClick={() => attach.run('camera')} />
+          <Row icon={imageOutline} title="Choose a photo" onClick={() => attach.run('gallery')} />
+          <Row icon={locationOutline} title="Share my location" onClick={() => attach.run('location')} />
+        </List>
+      </Sheet>
+    </div>
+  );
+}

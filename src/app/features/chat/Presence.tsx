@@ -1,0 +1,48 @@
+import { IonSpinner } from '@ionic/react';
+import { timeOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useState } from 'react';
+import {
+  type Conversation,
+  messageAdded,
+  TYPING_INTERVAL_MS,
+  typingStarted,
+  WAITING_NOTICE_MS,
+} from '../../../contract/chat.ts';
+import { useEvent, useUser } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+
+export function Waiting({ conversation }: { conversation: Conversation }): ReactNode {
+  const waitedMs = useNow(1000) - Date.parse(conversation.createdAt);
+  return (
+    <div className="chat-waiting stack">
+      <div className="chat-waiting-line" role="status">
+        <IonSpinner name="dots" aria-hidden="true" />
+        <strong>Waiting for an expert…</strong>
+        <span className="soft">They will see all that you write meanwhile.</span>
+      </div>
+      {waitedMs >= WAITING_NOTICE_MS && (
+        <Notice tone="caution" icon={timeOutline}>
+          Still finding an expert – for emergencies call the emergency number
+        </Notice>
+      )}
+      <Slot name="chatWaiting" conversation={conversation} />
+    </div>
+  );
+}
+
+export function Typing({ conversationId, name }: { conversationId: string; name: string }): ReactNode {
+  const me = useUser().id;
+  const [signal, setSignal] = useState<object>();
+  useEvent(typingStarted, (typing) => typing.conversationId === conversationId && setSignal(typing));
+  useEvent(
+    messageAdded,
+    (message) => message.conversationId === conversationId && message.senderId !== me && setSignal(undefined),
+  );
+  useEffect(() => {
+    const timer = signal && setTimeout(() => setSignal(undefined), 2 * TYPING_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [signal]);
+  return <p className="chat-typing soft">{signal && `${name} is typing…`}</p>;
+}

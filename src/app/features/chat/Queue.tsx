@@ -1,0 +1,64 @@
+import { cafeOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { chatApi } from '../../../contract/chat.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useSession, useUser } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Empty, Loaded } from '../../ui/States.tsx';
+import { CATEGORIES } from './categories.ts';
+import { createChats } from './chats.ts';
+import { useQueue } from './queries.ts';
+
+function describeWait(waitedMs: number): string {
+  const minutes = Math.floor(waitedMs / 60_000);
+  if (minutes < 1) return 'Just now';
+  return `Waiting ${minutes < 120 ? `${minutes} min` : `${Math.floor(minutes / 60)} h`}`;
+}
+
+export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
+  const { api } = useSession();
+  const { available } = useUser();
+  const chats = useEngine(createChats);
+  const queue = useQueue();
+  const now = useNow(10_000);
+  const accept = useAction(async (id: string) => {
+    const accepted = await api(chatApi.accept, { params: { id } }).finally(queue.retry);
+    onOpen(chats.receive(accepted).id);
+  });
+  return (
+    <Section title="Queue">
+      <Failure error={accept.error} />
+      <Loaded from={queue}>
+        {(items) => (
+          <>
+            {items.length === 0 && (
+              <Empty icon={cafeOutline} title="Nobody is waiting">
+                New chats appear here by themselves.
+              </Empty>
+            )}
+            <List>
+              {items.map(({ id, category, question, queuedAt }) => (
+                <Row
+                  key={id}
+                  icon={CATEGORIES[category].icon}
+                  tone={CATEGORIES[category].tone}
+                  title={<span className="queue-question">{question ?? CATEGORIES[category].label}</span>}
+                  detail={describeWait(now - Date.parse(queuedAt))}
+                  action={
+                    <Button small disabled={!available || accept.isBusy} onClick={() => accept.run(id)}>
+                      Accept
+                    </Button>
+                  }
+                />
+              ))}
+            </List>
+            <ShowMore of={queue} />
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { useIonRouter } from '@ionic/react';
+import { chatbubblesOutline, locationOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { ROLE_NAMES } from '../../../contract/account.ts';
+import { categoryAnsweredBy } from '../../../contract/chat.ts';
+import { useUser } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { List, Section } from '../../ui/List.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty } from '../../ui/States.tsx';
+import { useIsWide } from '../../ui/wide.ts';
+import { useRegion } from '../regions/index.ts';
+import { Availability } from './Availability.tsx';
+import { ChatPane } from './ChatScreen.tsx';
+import { ConversationList } from './ConversationList.tsx';
+import { Queue } from './Queue.tsx';
+import './staff.css';
+
+export default function StaffScreen(): ReactNode {
+  const { role, dutyRegionId } = useUser();
+  const router = useIonRouter();
+  const region = useRegion(dutyRegionId ?? '');
+  const answersChats = categoryAnsweredBy(role) !== undefined;
+  const isSplit = useIsWide() && answersChats;
+  const [openId, setOpenId] = useState<string>();
+  const open = isSplit ? setOpenId : (id: string): void => router.push(`/chat/${id}`);
+
+  const work = (
+    <>
+      {!dutyRegionId && (
+        <Notice tone="caution" icon={locationOutline}>
+          You have no duty region yet. Ask an administrator to set one.
+        </Notice>
+      )}
+      {answersChats && <Availability />}
+      <Slot name="staffWork" />
+      {answersChats && (
+        <>
+          <Queue onOpen={open} />
+          <Section title="Your chats">
+            <ConversationList
+              openId={openId}
+              onOpen={open}
+              whenEmpty={<p className="soft">Chats that you accept are kept here.</p>}
+            />
+          </Section>
+        </>
+      )}
+      <List>
+        <Slot name="staffTools" />
+      </List>
+    </>
+  );
+  return (
+    <Screen title="Staff" subtitle={[ROLE_NAMES[role], region?.name].filter(Boolean).join(' · ')} fill={isSplit}>
+      {isSplit ? (
+        <div className="desk">
+          <div className="desk-work">{work}</div>
+          <div className="desk-chat">
+            {openId ? (
+              <ChatPane key={openId} id={openId} />
+            ) : (
+              <Empty icon={chatbubblesOutline} title="Accept or open a chat" />
+            )}
+          </div>
+        </div>
+      ) : (
+        work
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,198 @@
+.chat {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}
+
+.chat-top {
+  flex: none;
+  max-height: 40%;
+  overflow-y: auto;
+}
+
+.chat-actions {
+  display: flex;
+  flex: none;
+}
+
+/* Reversed, so that the latest message stays in view as the keyboard opens or earlier ones load. */
+.chat-scroller {
+  display: flex;
+  flex: 1;
+  flex-direction: column-reverse;
+  overflow-y: auto;
+  outline-offset: -3px;
+}
+
+.chat-column,
+.chat-log {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+}
+
+.chat-column {
+  width: 100%;
+  max-width: var(--column);
+  margin-inline: auto;
+  padding: 12px 12px 4px;
+}
+
+.chat-day {
+  margin: 8px auto;
+  color: var(--ink-soft);
+  font-size: var(--text-xs);
+  font-weight: 650;
+}
+
+.chat-waiting {
+  padding-block: var(--gap);
+}
+
+.chat-waiting-line {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  color: var(--cobalt);
+}
+
+.chat-typing {
+  min-height: 1.4em;
+}
+
+.bubble {
+  position: relative;
+  align-self: flex-start;
+  max-width: min(85%, 30rem);
+  padding: 8px 12px 5px;
+  border: 1px solid var(--line);
+  border-radius: 12px 12px 12px 2px;
+  background: var(--surface);
+  white-space: pre-wrap;
+  user-select: text;
+}
+
+.bubble footer {
+  display: flex;
+  align-items: center;
+  justify-content: flex-end;
+  gap: 4px;
+  margin-top: 2px;
+  font-size: var(--text-xs);
+  opacity: 0.8;
+}
+
+.bubble-mine {
+  align-self: flex-end;
+  border-color: transparent;
+  border-radius: 12px 12px 2px;
+  background: var(--panel);
+  color: var(--on-panel);
+}
+
+.bubble-unsent {
+  border: 1px dashed var(--cobalt);
+  background: var(--cobalt-wash);
+  color: var(--ink);
+}
+
+.bubble-refusal {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-end;
+  gap: 4px;
+  color: var(--caution);
+  font-size: var(--text-s);
+  text-align: end;
+}
+
+.bubble-photo-button {
+  display: block;
+  padding: 0;
+}
+
+.bubble-photo {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  width: min(240px, 62vw);
+  aspect-ratio: 4 / 3;
+  margin: -4px -8px 0;
+  border-radius: 8px;
+  background: var(--sunken);
+  color: var(--ink-soft);
+  overflow: hidden;
+}
+
+.bubble-photo img {
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+
+.chat-photo-large {
+  max-height: 72dvh;
+  object-fit: contain;
+}
+
+.bubble-place {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  margin: -4px -8px 0;
+  padding: 10px 28px 10px 8px;
+  border-radius: 8px;
+  line-height: 1.35;
+  text-align: start;
+}
+
+.bubble-place > ion-icon {
+  font-size: 28px;
+}
+
+.bubble-place > span {
+  display: flex;
+  flex-direction: column;
+}
+
+.chat-bottom {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding: 8px max(8px, (100% - var(--column)) / 2);
+  border-top: 1px solid var(--line);
+  background: var(--surface);
+}
+
+.composer {
+  display: flex;
+  align-items: flex-end;
+  gap: 6px;
+}
+
+.composer textarea.input {
+  min-height: 44px;
+  max-height: 25dvh;
+  padding-block: 10px;
+  resize: none;
+  field-sizing: content;
+}
+
+.chat-closed {
+  align-items: center;
+  gap: 2px;
+  padding-block: 12px;
+}
+
+.chat-closed fieldset {
+  margin: 0;
+  padding: 0;
+  border: 0;
+  text-align: center;
+}
+
+.chat-closed legend {
+  margin-inline: auto;
+}

@@ -1,0 +1,16 @@
+import { lazy } from 'react';
+import type { AppFeature } from '../../runtime/slots.tsx';
+
+export const chat: AppFeature = {
+  name: 'chat',
+  screens: [
+    { path: '/ask', Screen: lazy(() => import('./AskScreen.tsx')) },
+    { path: '/staff', Screen: lazy(() => import('./StaffScreen.tsx')) },
+    { path: '/chat/:id', Screen: lazy(() => import('./ChatScreen.tsx')), hidesTabs: true },
+  ],
+  slots: {
+    background: lazy(() => import('./ChatBackground.tsx')),
+    homeTabBadge: lazy(() => import('./TabBadge.tsx')),
+    signOutWarning: lazy(() => import('./UnsentWarning.tsx')),
+  },
+};

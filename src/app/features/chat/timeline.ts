@@ -1,0 +1,142 @@
+import * as z from 'zod';
+import { Conversation, chatApi, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
+import { isTemporary } from '../../../contract/client.ts';
+import type { Session } from '../../runtime/session.ts';
+import { createStore, type Store } from '../../runtime/store.ts';
+
+const SavedTimeline = z.object({ conversation: Conversation, messages: z.array(Message) });
+
+export interface TimelineState {
+  conversation: Conversation | undefined;
+  /** In the server's order. */
+  messages: Message[];
+  /** No message up to this one is missing. */
+  completeTo: number;
+  hasEarlier: boolean;
+  error: unknown;
+}
+
+/** One conversation as this device knows it. Events only hurry what a fetch would bring. */
+export interface Timeline {
+  state: Store<TimelineState>;
+  receiveMessage(message: Message): void;
+  receiveConversation(conversation: Conversation): void;
+  catchUp(): Promise<void>;
+  loadEarlier(): Promise<void>;
+}
+
+export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, id: string): Timeline {
+  const params = { id };
+  const savedKey = `chat ${id}`;
+  const state = createStore<TimelineState>({
+    conversation: undefined,
+    messages: [],
+    completeTo: 0,
+    hasEarlier: false,
+    error: undefined,
+  });
+  const known = new Map<number, Message>();
+  let conversation: Conversation | undefined;
+  /** Every message after `from`, up to `to`, is known. Unset until the first fetch. */
+  let range: { from: number; to: number } | undefined;
+  let fetching: Promise<void> | undefined;
+  let isStale = false;
+
+  function show(error?: unknown): void {
+    while (range && known.has(range.to + 1)) range.to++;
+    const from = range?.from ?? 0;
+    const messages = [...known.values()].filter(({ seq }) => seq > from).sort((a, b) => a.seq - b.seq);
+    state.set({ conversation, messages, completeTo: range?.to ?? 0, hasEarlier: from > 0, error });
+    if (!conversation || !range) return;
+    saved.set(savedKey, { conversation, messages: messages.slice(-MESSAGE_PAGE_SIZE) }).catch(() => undefined);
+  }
+
+  function keepNewer(candidate: Conversation): void {
+    if (!conversation || candidate.version >= conversation.version) conversation = candidate;
+  }
+
+  async function fetchAfter(after: number): Promise<{ lastSeq: number | undefined; hasMore: boolean }> {
+    const { items, next } = await api(chatApi.messages, { params, query: { after } });
+    for (const message of items) known.set(message.seq, message);
+    return { lastSeq: items.at(-1)?.seq, hasMore: next !== null };
+  }
+
+  async function fetchMissing(): Promise<void> {
+    const fresh = await api(chatApi.get, { params });
+    keepNewer(fresh);
+    const from = Math.max(0, fresh.lastSeq - MESSAGE_PAGE_SIZE);
+    const reached = range ?? { from, to: from };
+    for (let isBehind = reached.to < fresh.lastSeq; isBehind; ) {
+      const { lastSeq = fresh.lastSeq, hasMore } = await fetchAfter(reached.to);
+      reached.to = Math.max(reached.to, lastSeq);
+      isBehind = hasMore;
+    }
+    range = reached;
+  }
+
+  async function fetchUntilFresh(): Promise<void> {
+    try {
+      // What prompted a second call may have happened after the first one's fetch.
+      while (isStale) {
+        isStale = false;
+        await fetchMissing();
+        show();
+      }
+    } catch (error) {
+      if (!isTemporary(error)) forget();
+      show(error);
+    } finally {
+      fetching = undefined;
+    }
+  }
+
+  function forget(): void {
+    conversation = undefined;
+    range = undefined;
+    known.clear();
+    saved.remove(savedKey).catch(() => undefined);
+  }
+
+  function catchUp(): Promise<void> {
+    isStale = true;
+    fetching ??= fetchUntilFresh();
+    return fetching;
+  }
+
+  function showAndFillGap(lastSeq: number): void {
+    show();
+    if (!range || range.to < lastSeq) void catchUp();
+  }
+
+  saved.get(savedKey, SavedTimeline).then(
+    (copy) => {
+      const { error } = state.get();
+      if (!copy || range || (error && !isTemporary(error))) return;
+      keepNewer(copy.conversation);
+      for (const message of copy.messages) if (!known.has(message.seq)) known.set(message.seq, message);
+      show(error);
+    },
+    () => undefined,
+  );
+
+  return {
+    state,
+    catchUp,
+    receiveMessage(message) {
+      known.set(message.seq, message);
+      showAndFillGap(message.seq);
+    },
+    receiveConversation(changed) {
+      keepNewer(changed);
+      showAndFillGap(changed.lastSeq);
+    },
+    async loadEarlier() {
+      const extended = range;
+      if (!extended) return;
+      const from = Math.max(0, extended.from - MESSAGE_PAGE_SIZE);
+      await fetchAfter(from);
+      extended.from = Math.min(extended.from, from);
+      show();
+    },
+  };
+}

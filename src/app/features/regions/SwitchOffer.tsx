@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { close, navigateOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { centreOf, isWithinReach, regionCovering } from '../../../contract/regions.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useOptionalSession, useSession, useStore } from '../../runtime/context.ts';
+import { messageOf } from '../../runtime/errors.ts';
+import { createStore, type WritableStore } from '../../runtime/store.ts';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { switchRegion, useRegion, useRegions } from './queries.ts';
+
+const CHECK_EVERY_MS = 600_000;
+
+/** The region that the person has chosen to keep although they are far from it. */
+export function createKeptRegion(): WritableStore<string | undefined> {
+  return createStore<string | undefined>(undefined);
+}
+
+function Offer(): ReactNode {
+  const session = useSession();
+  const { location } = session.device;
+  const region = useRegion();
+  const regions = useRegions().data ?? [];
+  const kept = useEngine(createKeptRegion);
+  const keptId = useStore(kept);
+  const change = useAction((id: string) => switchRegion(session, id));
+  const { data: fix } = useQuery({
+    queryKey: ['position'],
+    queryFn: async () => ((await location.isAllowed()) ? location.getFix() : null),
+    staleTime: CHECK_EVERY_MS,
+    refetchInterval: CHECK_EVERY_MS,
+  });
+  if (!region || !fix || keptId === region.id || isWithinReach(region, fix)) return null;
+
+  const here = regionCovering(regions, fix);
+  const actions = (
+    <span className="cluster">
+      <Button
+        small
+        look="quiet"
+        busy={change.isBusy}
+        {...(here ? { onClick: () => change.run(here.id) } : { to: '/region' })}
+      >
+        {here ? `Switch to ${here.name}` : 'Switch region'}
+      </Button>
+      <IconButton icon={close} label={`Stay in ${region.name}`} onClick={() => kept.set(region.id)} />
+    </span>
+  );
+  return (
+    <Notice banner icon={navigateOutline} action={actions}>
+      {change.error
+        ? messageOf(change.error)
+        : `You are ${formatDistance(distanceM(centreOf(region), fix))} from ${region.name}.`}
+    </Notice>
+  );
+}
+
+export function SwitchOffer(): ReactNode {
+  return useOptionalSession() && <Offer />;
+}

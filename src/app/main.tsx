@@ -1,0 +1,42 @@
+import './configure.ts';
+import './ui/theme.css';
+import { createRoot } from 'react-dom/client';
+import { createClient } from '../contract/client.ts';
+import { withPretendPosition } from './features/demo/index.ts';
+import { webDevice } from './ports/device/web/index.ts';
+import { createBuiltInIdentity } from './ports/identity/built-in.ts';
+import type { Identity } from './ports/identity/port.ts';
+import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
+import { createConnection } from './runtime/connection.ts';
+import { openSaved } from './runtime/saved.ts';
+import type { Services } from './runtime/services.ts';
+import { createSessions } from './runtime/session.ts';
+import { loadSettings } from './runtime/settings.ts';
+import { App } from './shell/App.tsx';
+
+async function start(root: HTMLElement): Promise<void> {
+  const serverUrl = location.origin;
+  const connection = createConnection(serverUrl);
+  const settings = await loadSettings(serverUrl, connection);
+  const device = settings.demo ? withPretendPosition(webDevice, settings.demo.pretendPosition) : webDevice;
+
+  const onRefused = (): void => sessions.expire();
+  const api = createClient({ serverUrl, ...connection, onRefused, getToken: (refused) => identity.getToken(refused) });
+  const identity: Identity = createBuiltInIdentity(api, device.secrets, onRefused);
+  const realtime = createWebSocketRealtime(serverUrl, identity);
+
+  const services: Services = {
+    serverUrl,
+    settings,
+    api,
+    connection,
+    identity,
+    realtime,
+    device,
+    savedShared: openSaved('shared'),
+  };
+  const sessions = createSessions(services);
+  createRoot(root).render(<App services={{ ...services, sessions }} />);
+}
+
+void start(document.getElementById('root') ?? document.body);

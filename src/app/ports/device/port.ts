@@ -1,0 +1,40 @@
+import type { Position } from '../../../contract/geo.ts';
+
+/** Its message is written for the person. */
+export class DeviceError extends Error {
+  readonly reason: 'denied' | 'unavailable';
+
+  constructor(reason: 'denied' | 'unavailable', message: string) {
+    super(message);
+    this.reason = reason;
+  }
+}
+
+export interface Fix extends Position {
+  accuracyM: number;
+  /** By the device's own clock. */
+  takenAt: number;
+}
+
+export interface Locator {
+  /** Whether a fix can be had without asking the person. */
+  isAllowed(): Promise<boolean>;
+  /** Fails with a DeviceError within ten seconds of the permission being given. */
+  getFix(): Promise<Fix>;
+  watch(onFix: (fix: Fix) => void, onError: (error: DeviceError) => void): () => void;
+}
+
+export interface Secrets {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface Device {
+  location: Locator;
+  secrets: Secrets;
+  /** Undefined if the person backs out. */
+  pickPhoto(source: 'camera' | 'gallery'): Promise<Blob | undefined>;
+  /** Hands over to the device's maps app. */
+  openDirections(to: Position, name?: string): void;
+}

@@ -1,0 +1,20 @@
+import type { User } from '../../../contract/account.ts';
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+export interface Identity {
+  /** Names the user whose tokens this window uses. It never waits for the network. */
+  resume(userId: string): void;
+  /** Given a token that was refused, it gets a fresh one. A network failure is never a sign-out. */
+  getToken(refused?: string): Promise<string | undefined>;
+  signUp(details: Credentials & { displayName: string }): Promise<User>;
+  signIn(credentials: Credentials): Promise<User>;
+  /** Works offline too. */
+  signOut(): Promise<void>;
+  changePassword(passwords: { currentPassword: string; password: string }): Promise<void>;
+  requestReset(email: string): Promise<void>;
+  resetPassword(token: string, password: string): Promise<User>;
+}

@@ -1,0 +1,29 @@
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import type * as z from 'zod';
+
+/** Data on the device. An older build may have written it, so it is read through a schema. */
+export interface Saved {
+  get<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
+  /** The readable values whose keys start with `prefix`, in the order of their keys. */
+  list<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]>;
+  set(key: string, value: unknown): Promise<void>;
+  remove(key: string): Promise<void>;
+  removeAll(prefix?: string): Promise<void>;
+}
+
+/** Once `until` is aborted nothing more is written, so a late reply cannot outlive a sign-out. */
+export function openSaved(scope: string, until?: AbortSignal): Saved {
+  const store = createStore('travel-assistant', 'saved');
+  const full = (key: string): string => `${scope}/${key}`;
+  const range = (prefix: string): IDBKeyRange => IDBKeyRange.bound(full(prefix), `${full(prefix)}\uffff`);
+  return {
+    get: async (key, schema) => schema.safeParse(await get(full(key), store)).data,
+    async list(prefix, schema) {
+      const values = await store('readonly', (objects) => promisifyRequest(objects.getAll(range(prefix))));
+      return values.flatMap((value) => schema.safeParse(value).data ?? []);
+    },
+    set: async (key, value) => (until?.aborted ? undefined : set(full(key), value, store)),
+    remove: (key) => del(full(key), store),
+    removeAll: (prefix = '') => del(range(prefix) as unknown as IDBValidKey, store),
+  };
+}

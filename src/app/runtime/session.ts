@@ -1,0 +1,115 @@
+import { QueryClient } from '@tanstack/react-query';
+import { accountApi, accountChanged, User } from '../../contract/account.ts';
+import { createLive, type Live } from './live.ts';
+import { readJson } from './local.ts';
+import { openSaved, type Saved } from './saved.ts';
+import type { Services } from './services.ts';
+import { createStore, type Store } from './store.ts';
+
+/** All that belongs to one signed-in user. It ends as a whole, so nothing reaches the next one. */
+export interface Session extends Services {
+  user: Store<User>;
+  updateUser(user: User): void;
+  live: Live;
+  queries: QueryClient;
+  /** Removed at sign-out. */
+  saved: Saved;
+  ended: AbortSignal;
+  /** The session's one instance of a long-lived part, such as the outbox. */
+  engine<Engine>(create: (session: Session) => Engine): Engine;
+}
+
+export interface Sessions {
+  current: Store<Session | undefined>;
+  begin(user: User): void;
+  /** For refused tokens. Unsent messages stay on the device, for the same user's next sign-in. */
+  expire(): void;
+  signOut(): Promise<void>;
+}
+
+const userKey = (id: string): string => `user ${id}`;
+/** Each window keeps its own choice of account, and a new one starts with the latest. */
+const ACCOUNT_KEY = 'account';
+
+function startSession(services: Services, first: User, ended: AbortSignal): Session {
+  const user = createStore(first);
+  const engines = new Map<unknown, unknown>();
+  const live = createLive(services.realtime, services.connection.isOnline, ended);
+  const queries = new QueryClient({
+    defaultOptions: { queries: { retry: false, networkMode: 'always', staleTime: 5000 } },
+  });
+  const session: Session = {
+    ...services,
+    // The next user's token must never carry this user's late request.
+    api: (endpoint, ...input) => (ended.aborted ? Promise.reject(ended.reason) : services.api(endpoint, ...input)),
+    user,
+    live,
+    queries,
+    ended,
+    saved: openSaved(userKey(first.id), ended),
+    updateUser(changed) {
+      if (ended.aborted) return;
+      localStorage.setItem(userKey(first.id), JSON.stringify(changed));
+      user.set(changed);
+    },
+    engine<Engine>(create: (session: Session) => Engine): Engine {
+      if (!engines.has(create)) engines.set(create, create(session));
+      return engines.get(create) as Engine;
+    },
+  };
+  session.updateUser(first);
+  live.on(accountChanged, session.updateUser);
+  live.onCatchUp(() => {
+    const before = user.get();
+    session.api(accountApi.getMe).then(
+      (fresh) => user.get() === before && session.updateUser(fresh),
+      () => undefined,
+    );
+    void queries.invalidateQueries({
+      predicate: (query) => query.meta?.live === true || query.state.status === 'error',
+    });
+  });
+  return session;
+}
+
+export function createSessions(services: Services): Sessions {
+  const current = createStore<Session | undefined>(undefined);
+  let ending = new AbortController();
+
+  function begin(user: User): void {
+    if (current.get()?.user.get().id === user.id) return;
+    ending.abort();
+    ending = new AbortController();
+    services.identity.resume(user.id);
+    for (const storage of [sessionStorage, localStorage]) storage.setItem(ACCOUNT_KEY, user.id);
+    current.set(startSession(services, user, ending.signal));
+  }
+
+  function expire(): void {
+    const session = current.get();
+    if (!session) return;
+    ending.abort();
+    localStorage.removeItem(userKey(session.user.get().id));
+    current.set(undefined);
+  }
+
+  const lastId = sessionStorage.getItem(ACCOUNT_KEY) ?? localStorage.getItem(ACCOUNT_KEY) ?? '';
+  const last = readJson(localStorage.getItem(userKey(lastId)), User);
+  if (last) begin(last);
+  // The same user signed out in another window.
+  addEventListener('storage', ({ key, newValue }) => {
+    if (newValue === null && key === userKey(current.get()?.user.get().id ?? '')) expire();
+  });
+
+  return {
+    current,
+    begin,
+    expire,
+    async signOut() {
+      const session = current.get();
+      const forgetting = services.identity.signOut();
+      ending.abort();
+      await Promise.all([forgetting, session?.saved.removeAll()]).finally(expire);
+    },
+  };
+}

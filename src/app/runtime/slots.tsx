@@ -1,0 +1,58 @@
+import { type ComponentType, createContext, type ReactNode, Suspense, use } from 'react';
+import type { ChatCategory, Conversation } from '../../contract/chat.ts';
+import type { City } from '../../contract/regions.ts';
+
+/** The places where one feature shows something on another's screen, with what each is given. */
+interface SlotProps {
+  /** On every screen, signed in or not: beside the title, under it, and at the bottom. */
+  headerEnd: object;
+  banner: object;
+  dock: object;
+  /** Mounted once for a session, above the router's screens. */
+  background: object;
+  signIn: object;
+  signOutWarning: object;
+  regionPicker: object;
+  uncoveredCity: { city: City };
+  askTop: object;
+  askButton: { category: ChatCategory };
+  chatTop: { conversation: Conversation };
+  chatActions: { conversation: Conversation };
+  chatWaiting: { conversation: Conversation };
+  staffWork: object;
+  /** Rows of a list. */
+  staffTools: object;
+  profileRows: object;
+  accountRows: object;
+  profileSections: object;
+  /** Inside the Ask or Staff tab's button. */
+  homeTabBadge: object;
+}
+
+export interface AppFeature {
+  name: string;
+  screens?: {
+    path: string;
+    /** Made with `lazy`, unless it is needed for the first screen. */
+    Screen: ComponentType;
+    /** By default, people who are signed in and have a region. A newcomer has none yet. */
+    for?: 'signedOut' | 'newcomer' | 'anyone';
+    hidesTabs?: boolean;
+  }[];
+  slots?: { [Name in keyof SlotProps]?: ComponentType<SlotProps[Name]> };
+}
+
+export const FeaturesContext = createContext<AppFeature[]>([]);
+
+export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: Name } & SlotProps[Name]): ReactNode {
+  return use(FeaturesContext).map((feature) => {
+    const Part = feature.slots?.[name] as ComponentType<object> | undefined;
+    return (
+      Part && (
+        <Suspense key={feature.name}>
+          <Part {...props} />
+        </Suspense>
+      )
+    );
+  });
+}

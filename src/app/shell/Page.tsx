@@ -1,0 +1,55 @@
+import { IonPage, useIonViewDidLeave, useIonViewWillEnter } from '@ionic/react';
+import { refreshOutline } from 'ionicons/icons';
+import { Component, type ReactNode, Suspense, useState } from 'react';
+import { IsOnTopContext } from '../runtime/shown.ts';
+import { Button } from '../ui/Button.tsx';
+import { Screen } from '../ui/Screen.tsx';
+import { Empty, Loading } from '../ui/States.tsx';
+
+/** A screen that breaks still leaves its header, and with it the emergency number. */
+class Fallback extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasFailed) return this.props.children;
+    return (
+      <Screen title="Travel Assistant" back="/">
+        <Empty
+          icon={refreshOutline}
+          title="This screen didn’t open"
+          action={<Button onClick={() => location.reload()}>Reload</Button>}
+        >
+          Nothing that you saved or typed is lost.
+        </Empty>
+      </Screen>
+    );
+  }
+}
+
+/** Ionic needs the page at once, even while its screen's code is still loading. */
+export function Page({ children }: { children: ReactNode }): ReactNode {
+  const [isOnTop, setIsOnTop] = useState(true);
+  useIonViewWillEnter(() => setIsOnTop(true));
+  useIonViewDidLeave(() => setIsOnTop(false));
+  return (
+    <IonPage>
+      <IsOnTopContext value={isOnTop}>
+        <Fallback>
+          <Suspense
+            fallback={
+              <Screen title=" ">
+                <Loading />
+              </Screen>
+            }
+          >
+            {children}
+          </Suspense>
+        </Fallback>
+      </IsOnTopContext>
+    </IonPage>
+  );
+}

@@ -1,0 +1,39 @@
+.tabs-shown {
+  --bottom-inset: 0px;
+}
+
+.tabs-hidden ion-tab-bar {
+  display: none;
+}
+
+ion-tab-bar {
+  height: 58px;
+  --border: 1px solid var(--line);
+}
+
+ion-tab-button {
+  position: relative;
+  font-size: 12px;
+  font-weight: 650;
+  letter-spacing: 0;
+  --padding-start: 0;
+  --padding-end: 0;
+}
+
+ion-tab-button ion-icon {
+  margin: 4px 0 2px;
+  font-size: 24px;
+}
+
+ion-tab-button ion-label {
+  margin: 0;
+  font-size: inherit;
+}
+
+ion-tab-button.tab-selected::after {
+  content: "";
+  position: absolute;
+  inset: 0 25% auto;
+  height: 3px;
+  background: var(--ochre);
+}

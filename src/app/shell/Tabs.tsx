@@ -1,0 +1,49 @@
+import { IonLabel, IonRouterOutlet, IonTabBar, IonTabButton, IonTabs } from '@ionic/react';
+import {
+  briefcaseOutline,
+  chatbubblesOutline,
+  compassOutline,
+  imagesOutline,
+  mapOutline,
+  personOutline,
+} from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
+import { isStaff } from '../../contract/account.ts';
+import { useUser } from '../runtime/context.ts';
+import { Slot } from '../runtime/slots.tsx';
+import { Icon } from '../ui/Icon.tsx';
+import { signedInScreens, toRoute } from './routes.tsx';
+import './Tabs.css';
+
+const ASK = { name: 'ask', label: 'Ask', icon: chatbubblesOutline };
+const STAFF = { name: 'staff', label: 'Staff', icon: briefcaseOutline };
+const OTHER_TABS = [
+  { name: 'explore', label: 'Explore', icon: compassOutline },
+  { name: 'map', label: 'Map', icon: mapOutline },
+  { name: 'feed', label: 'Feed', icon: imagesOutline },
+  { name: 'profile', label: 'Profile', icon: personOutline },
+];
+
+export function Tabs(): ReactNode {
+  const [home, foreign] = isStaff(useUser()) ? [STAFF, ASK] : [ASK, STAFF];
+  const { pathname } = useLocation();
+  const hidesTabs = signedInScreens.some((screen) => screen.hidesTabs && matchPath(screen.path, pathname));
+  return (
+    <IonTabs key={home.name} className={hidesTabs ? 'tabs-hidden' : 'tabs-shown'}>
+      <IonRouterOutlet>
+        {signedInScreens.filter(({ path }) => path !== `/${foreign.name}`).map(toRoute)}
+        <Route path="*" element={<Navigate to={`/${home.name}`} replace />} />
+      </IonRouterOutlet>
+      <IonTabBar slot="bottom">
+        {[home, ...OTHER_TABS].map((tab) => (
+          <IonTabButton key={tab.name} tab={tab.name} href={`/${tab.name}`}>
+            <Icon icon={tab.icon} />
+            <IonLabel>{tab.label}</IonLabel>
+            {tab === home && <Slot name="homeTabBadge" />}
+          </IonTabButton>
+        ))}
+      </IonTabBar>
+    </IonTabs>
+  );
+}

@@ -1,0 +1,15 @@
+import { account } from '../features/account/index.ts';
+import { chat } from '../features/chat/index.ts';
+import { demo } from '../features/demo/index.ts';
+import { regions } from '../features/regions/index.ts';
+import type { AppFeature } from '../runtime/slots.tsx';
+import { OfflineBanner } from './OfflineBanner.tsx';
+
+/** Their order is the order of their parts within a slot. */
+export const features: AppFeature[] = [
+  demo,
+  { name: 'shell', slots: { banner: OfflineBanner } },
+  account,
+  regions,
+  chat,
+];

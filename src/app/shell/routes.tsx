@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { Route } from 'react-router-dom';
+import { features } from './features.ts';
+import { Page } from './Page.tsx';
+
+const screens = features.flatMap((feature) => feature.screens ?? []);
+
+function screensFor(audience: (typeof screens)[number]['for']): typeof screens {
+  return screens.filter((screen) => screen.for === audience || screen.for === 'anyone');
+}
+
+export const signedInScreens = screensFor(undefined);
+export const signedOutScreens = screensFor('signedOut');
+export const newcomerScreens = screensFor('newcomer');
+
+export function toRoute({ path, Screen }: (typeof screens)[number]): ReactNode {
+  const page = (
+    <Page>
+      <Screen />
+    </Page>
+  );
+  return <Route key={path} path={path} element={page} />;
+}

@@ -1,0 +1,96 @@
+.form {
+  display: flex;
+  flex-direction: column;
+  gap: var(--gap);
+}
+
+.field {
+  display: flex;
+  flex-direction: column;
+}
+
+.field > label {
+  margin-bottom: 6px;
+  font-size: var(--text-s);
+  font-weight: 650;
+}
+
+.field > p:not(:empty) {
+  margin-top: 6px;
+}
+
+.input {
+  width: 100%;
+  min-height: var(--target);
+  padding: 11px 12px;
+  border: 1px solid var(--edge);
+  border-radius: var(--radius);
+  background: var(--surface);
+  color: var(--ink);
+  font: inherit;
+  outline-offset: -1px;
+  outline-width: 2px;
+}
+
+.input::placeholder {
+  color: var(--ink-soft);
+  opacity: 1;
+}
+
+textarea.input {
+  resize: vertical;
+}
+
+.input[aria-invalid="true"] {
+  border-color: var(--caution);
+  outline-color: var(--caution);
+  box-shadow: inset 0 0 0 1px var(--caution);
+}
+
+.field-error {
+  color: var(--caution);
+  font-size: var(--text-s);
+  font-weight: 650;
+}
+
+.switch {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+}
+
+.switch label {
+  font-weight: 650;
+}
+
+.switch button {
+  position: relative;
+  flex: none;
+  width: 52px;
+  height: 44px;
+  padding: 0;
+}
+
+.switch button::before,
+.switch button::after {
+  content: "";
+  position: absolute;
+  inset: 7px 0;
+  border-radius: 15px;
+  background: var(--edge);
+}
+
+.switch button::after {
+  inset: 10px 25px 10px 3px;
+  background: var(--surface);
+  transition: translate 0.15s;
+}
+
+.switch [aria-checked="true"]::before {
+  background: var(--good);
+}
+
+.switch [aria-checked="true"]::after {
+  translate: 22px;
+}

@@ -1,0 +1,105 @@
+.section-head {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+}
+
+.card,
+.list {
+  border: 1px solid var(--line);
+  border-radius: var(--radius);
+  background: var(--surface);
+}
+
+.card {
+  padding: var(--gap);
+}
+
+.list {
+  padding: 0;
+  list-style: none;
+}
+
+.list:empty {
+  display: none;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+}
+
+.row + .row {
+  border-top: 1px solid var(--line);
+}
+
+.row-body {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  gap: 12px;
+  min-width: 0;
+  min-height: 56px;
+  padding: 10px 12px;
+  color: inherit;
+  line-height: 1.35;
+  text-align: start;
+  text-decoration: none;
+  outline-offset: -3px;
+}
+
+:is(a, button).row-body:active,
+.row-body[aria-current="true"] {
+  background: var(--sunken);
+}
+
+.row-body > ion-icon {
+  color: var(--edge);
+}
+
+.row-text {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+}
+
+.row-title {
+  font-weight: 650;
+  text-align: left;
+}
+
+.row-detail {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.row-end {
+  display: flex;
+  flex-direction: column;
+  align-items: flex-end;
+  gap: 4px;
+  max-width: 40%;
+  text-align: end;
+}
+
+.row-action {
+  display: flex;
+  flex: none;
+  padding-right: 12px;
+}
+
+.tile {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 42px;
+  height: 42px;
+  border-radius: 4px;
+  background: var(--wash);
+  color: var(--tone);
+  font-size: 22px;
+}

@@ -1,0 +1,58 @@
+.notice {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 10px;
+  padding: 0 12px;
+  border-radius: var(--radius);
+  background: var(--wash);
+  font-size: var(--text-s);
+}
+
+.notice > ion-icon {
+  color: var(--tone);
+  font-size: 20px;
+}
+
+.notice-text {
+  flex: 1 1 9em;
+  padding-block: 12px;
+}
+
+.notice-banner {
+  padding-inline: var(--gap) 4px;
+  border-radius: 0;
+}
+
+.notice-banner .notice-text {
+  padding-block: 6px;
+}
+
+.badge {
+  padding: 2px 8px;
+  border-radius: 4px;
+  background: var(--wash);
+  color: var(--tone);
+  font-size: var(--text-xs);
+  font-weight: 700;
+  white-space: nowrap;
+}
+
+.count {
+  min-width: 1.7em;
+  padding: 0 0.45em;
+  border-radius: 1em;
+  background: var(--ochre);
+  color: var(--on-ochre);
+  font-size: 12px;
+  font-weight: 750;
+  line-height: 1.7;
+  text-align: center;
+  white-space: nowrap;
+}
+
+ion-tab-button .count {
+  position: absolute;
+  top: 4px;
+  left: calc(50% + 6px);
+}

@@ -1,0 +1,71 @@
+import { IonContent, IonFooter, IonHeader, useIonRouter } from '@ionic/react';
+import { chevronBack } from 'ionicons/icons';
+import { type ReactNode, type Ref, useEffect } from 'react';
+import { useIsShown } from '../runtime/shown.ts';
+import { Slot } from '../runtime/slots.tsx';
+import { IconButton } from './Button.tsx';
+import './Screen.css';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Where Back leads when the screen was opened directly. A tab has none. */
+  back?: string;
+  actions?: ReactNode;
+  /** Stays under the title while the content scrolls. */
+  toolbar?: ReactNode;
+  /** The main action, within reach of a thumb. */
+  footer?: ReactNode;
+  /** The content fills the screen and does its own scrolling, as a map or a chat does. */
+  fill?: boolean;
+  contentRef?: Ref<HTMLIonContentElement>;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  toolbar,
+  footer,
+  fill,
+  contentRef,
+  children,
+}: ScreenProps): ReactNode {
+  const router = useIonRouter();
+  const isShown = useIsShown();
+  useEffect(() => {
+    if (isShown) document.title = `${title} · Travel Assistant`;
+  }, [isShown, title]);
+
+  function goBack(to: string): void {
+    if (router.canGoBack()) router.goBack();
+    else router.push(to, 'back', 'replace');
+  }
+
+  return (
+    <>
+      <IonHeader className="screen-header ion-no-border">
+        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''}`}>
+          {back && <IconButton icon={chevronBack} label="Back" onClick={() => goBack(back)} />}
+          <div className="screen-title">
+            <h1 dir="auto">{title}</h1>
+            {subtitle && <p className="soft">{subtitle}</p>}
+          </div>
+          {actions}
+          <Slot name="headerEnd" />
+        </div>
+        <Slot name="banner" />
+        {toolbar && <div className="screen-toolbar">{toolbar}</div>}
+      </IonHeader>
+      <IonContent ref={contentRef} scrollY={!fill}>
+        <div className={fill ? 'screen-fill' : 'screen-column'}>{children}</div>
+      </IonContent>
+      <IonFooter className="screen-footer ion-no-border">
+        {footer && <div className="screen-actions">{footer}</div>}
+        <Slot name="dock" />
+      </IonFooter>
+    </>
+  );
+}

@@ -1,0 +1,211 @@
+@import "@ionic/react/css/core.css";
+@import "@ionic/react/css/normalize.css";
+@import "@ionic/react/css/structure.css";
+@import "@fontsource-variable/figtree/wght.css";
+@import "@fontsource-variable/fraunces/wght.css";
+
+:root {
+  --ground: #faf6ee;
+  --surface: #fff;
+  --sunken: #f1ebdd;
+  --line: #ddd5c3;
+  --edge: #837c6c;
+  --ink: #17213a;
+  --ink-soft: #535b70;
+  --cobalt: #1b44a0;
+  --on-cobalt: #fff;
+  --cobalt-wash: #e5ebf8;
+  --panel: #1b44a0;
+  --on-panel: #fff;
+  --ochre: #e8ab2e;
+  --on-ochre: #17213a;
+  --caution: #7d4700;
+  --caution-wash: #fcefcf;
+  --good: #0b6556;
+  --good-wash: #dff1ea;
+  --emergency: #bd1f17;
+  --on-emergency: #fff;
+  --emergency-wash: #fce8e4;
+
+  --font-title: "Fraunces Variable", georgia, serif;
+  --font-text: "Figtree Variable", system-ui, sans-serif;
+  --text-xs: 0.75rem;
+  --text-s: 0.875rem;
+  --text-m: 1rem;
+  --text-l: 1.25rem;
+  --text-xl: 1.75rem;
+  --radius: 6px;
+  --gap: 16px;
+  --target: 48px;
+  --column: 44rem;
+
+  --ion-font-family: var(--font-text);
+  --ion-background-color: var(--ground);
+  --ion-text-color: var(--ink);
+  --ion-border-color: var(--line);
+  --ion-color-primary: var(--cobalt);
+  --ion-color-primary-contrast: var(--on-cobalt);
+  --ion-color-primary-shade: var(--cobalt);
+  --ion-color-primary-tint: var(--cobalt);
+  --ion-toolbar-background: var(--ground);
+  --ion-tab-bar-background: var(--surface);
+  --ion-tab-bar-color: var(--ink-soft);
+  --ion-overlay-background-color: var(--surface);
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --ground: #0f1626;
+    --surface: #19233a;
+    --sunken: #222e49;
+    --line: #2e3b59;
+    --edge: #7d89a6;
+    --ink: #f1eee6;
+    --ink-soft: #adb6cb;
+    --cobalt: #a3bdff;
+    --on-cobalt: #0f1a36;
+    --cobalt-wash: #1f3160;
+    --panel: #1d3a80;
+    --caution: #f5c96b;
+    --caution-wash: #3a2e12;
+    --good: #79d6bd;
+    --good-wash: #123a35;
+    --emergency: #ff8f84;
+    --on-emergency: #2b0603;
+    --emergency-wash: #43191a;
+  }
+}
+
+body {
+  font-family: var(--font-text);
+  line-height: 1.4;
+  background: var(--ground);
+  color: var(--ink);
+  overflow-wrap: anywhere;
+}
+
+h1,
+h2,
+h3,
+p,
+ul,
+figure {
+  margin: 0;
+}
+
+h1,
+h2 {
+  font-family: var(--font-title);
+  font-weight: 600;
+  line-height: 1.2;
+}
+
+h2 {
+  font-size: var(--text-l);
+}
+
+h3 {
+  font-size: var(--text-m);
+}
+
+label {
+  line-height: inherit;
+}
+
+a {
+  color: var(--cobalt);
+}
+
+button {
+  color: inherit;
+  font: inherit;
+  background: none;
+  cursor: pointer;
+}
+
+:focus-visible {
+  outline: 3px solid var(--cobalt);
+  outline-offset: 2px;
+}
+
+ion-icon {
+  flex: none;
+}
+
+.soft {
+  color: var(--ink-soft);
+  font-size: var(--text-s);
+}
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+
+.unseen {
+  position: absolute;
+  width: 1px;
+  height: 1px;
+  overflow: hidden;
+  clip-path: inset(50%);
+}
+
+/* Lays the tile pattern over a block, in its text colour. */
+.tiled {
+  position: relative;
+  isolation: isolate;
+  overflow: hidden;
+}
+
+.tiled::before {
+  content: "";
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+  background: currentcolor;
+  opacity: 0.16;
+  mask:
+    url("./tiles.svg") right top / 56px,
+    linear-gradient(to left, #000 10%, transparent 75%);
+  mask-composite: intersect;
+}
+
+.tone-plain {
+  --tone: var(--ink-soft);
+  --wash: var(--sunken);
+}
+
+.tone-info {
+  --tone: var(--cobalt);
+  --wash: var(--cobalt-wash);
+}
+
+.tone-good {
+  --tone: var(--good);
+  --wash: var(--good-wash);
+}
+
+.tone-caution {
+  --tone: var(--caution);
+  --wash: var(--caution-wash);
+}
+
+.tone-emergency {
+  --tone: var(--emergency);
+  --wash: var(--emergency-wash);
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    scroll-behavior: auto;
+    transition: none;
+  }
+}

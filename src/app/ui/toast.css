@@ -1,0 +1,13 @@
+.toast {
+  position: fixed;
+  inset: auto var(--gap) calc(76px + env(safe-area-inset-bottom));
+  z-index: 1000;
+  width: fit-content;
+  margin-inline: auto;
+  padding: 12px var(--gap);
+  border-radius: var(--radius);
+  background: var(--ink);
+  color: var(--ground);
+  font-size: var(--text-s);
+  pointer-events: none;
+}
