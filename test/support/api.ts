@@ -1,0 +1,28 @@
+import { test as base, expect, inject, onTestFinished } from 'vitest';
+import { createDatabase } from './postgres.ts';
+import { startWorld } from './world.ts';
+
+/** The settings for an empty database of the kind that this run is on. */
+export async function databaseEnvironment() {
+  const postgresUrl = inject('postgresUrl');
+  if (!postgresUrl) return {};
+  const database = await createDatabase(postgresUrl);
+  onTestFinished(database.drop);
+  return { DATABASE_URL: database.url };
+}
+
+/** For a test that needs settings of its own. */
+export async function openWorld({ environment = {}, ...options } = {}) {
+  const world = await startWorld({ environment: { ...(await databaseEnvironment()), ...environment }, ...options });
+  onTestFinished(world.close);
+  return world;
+}
+
+export const test = base.extend({
+  // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's needs from this pattern
+  world: async ({}, use) => use(await openWorld()),
+});
+
+export function expectProblem(call, status, code, field = undefined) {
+  return expect(call).rejects.toMatchObject({ status, code, ...(field && { errors: [{ field }] }) });
+}

@@ -1,0 +1,80 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { PASSWORD } from './people.ts';
+import { startWorld } from './world.ts';
+
+export { expect };
+
+export const test = base.extend({
+  worldOptions: [{}, { option: true }],
+
+  async world({ worldOptions }, use) {
+    const world = await startWorld(worldOptions);
+    await use(world);
+    await world.close();
+  },
+
+  /** Opens a browser context of its own, on which any uncaught error or outside request fails the test. */
+  async newPage({ browser }, use) {
+    const contexts = [];
+    const faults = [];
+    await use(async (url, options = {}) => {
+      const context = await browser.newContext({ baseURL: url, ...options });
+      contexts.push(context);
+      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on('request', (request) => {
+        if (/^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()))
+          faults.push(`Outside request: ${request.url()}`);
+      });
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+
+  /** The app, signed in as `person` (or signed out without one), on a phone of their own. */
+  async phone({ world, newPage }, use) {
+    await use(async (person, { prepare = async (_page) => {}, ...options } = {}) => {
+      const page = await newPage(world.url, options);
+      await prepare(page);
+      await page.goto('/');
+      if (person) await signIn(page, person);
+      return page;
+    });
+  },
+});
+
+/** Screens that were left stay in the page, hidden, so these look at what is shown. */
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const text = (page, words) => page.getByText(words).filter({ visible: true });
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function signIn(page, { email }, password = PASSWORD) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+}
+
+/** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */
+export async function checkScreen(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    // Contrast cannot be judged halfway through a change of colour.
+    await page.evaluate(() => {
+      const roots = [document, ...[...document.querySelectorAll('*')].flatMap((node) => node.shadowRoot ?? [])];
+      for (const each of roots.flatMap((root) => root.getAnimations()))
+        if (each instanceof CSSTransition) each.finish();
+    });
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    if (colorScheme === 'dark') axe.withRules('color-contrast');
+    else axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+    const { violations } = await axe.analyze();
+    expect(
+      violations.flatMap(({ id, nodes }) => nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`)),
+    ).toEqual([]);
+  }
+}

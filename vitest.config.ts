@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+const ON_BOTH_DATABASES = ['test/api/**/*.test.ts'];
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { requireAssertions: true },
+    projects: [
+      { extends: true, test: { name: 'rules', include: ['test/{rules,ports,cli}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'sqlite', include: ON_BOTH_DATABASES } },
+      {
+        extends: true,
+        test: { name: 'postgres', include: ON_BOTH_DATABASES, globalSetup: 'test/support/postgres-setup.ts' },
+      },
+    ],
+  },
+});
