@@ -26,6 +26,10 @@ export const NewPassword = z
 export const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
 export const DisplayName = requiredText(60, 'Enter the name that others will see.');
 
+/** Shows that the caller owns the account. With Firebase it is empty, and the token must come from a fresh sign-in. */
+export const Proof = z.object({ password: CurrentPassword.optional() });
+export type Proof = z.infer<typeof Proof>;
+
 export const User = z.object({
   id: Id,
   email: z.string(),

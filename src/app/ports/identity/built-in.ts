@@ -68,6 +68,7 @@ export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () 
       await secrets.remove(keyOf(id));
       if (tokens) api(accountApi.signOut, { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
     },
+    prove: async (password) => ({ password }),
     async changePassword(body) {
       // Finds out first that the session is alive, since its end goes unnoticed during the change.
       await api(accountApi.getMe);

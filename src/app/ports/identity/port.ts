@@ -1,4 +1,4 @@
-import type { User } from '../../../contract/account.ts';
+import type { Proof, User } from '../../../contract/account.ts';
 
 export interface Credentials {
   email: string;
@@ -14,6 +14,8 @@ export interface Identity {
   signIn(credentials: Credentials): Promise<User>;
   /** Works offline too. */
   signOut(): Promise<void>;
+  /** Turns the typed password into the body of a call that the server guards with `confirmIdentity`. */
+  prove(password: string): Promise<Proof>;
   changePassword(passwords: { currentPassword: string; password: string }): Promise<void>;
   requestReset(email: string): Promise<void>;
   resetPassword(token: string, password: string): Promise<User>;

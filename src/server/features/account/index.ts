@@ -6,7 +6,7 @@ import { authRoutes } from './auth-routes.ts';
 import { mailResetLink } from './passwords.ts';
 import { changeUser, toUser } from './users.ts';
 
-export { confirmPassword, issueResetLink, setPassword } from './passwords.ts';
+export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
 export { changeUser, createUser, findUserByEmail, loadUser, type NewUser, staffOf, toUser } from './users.ts';
 
 export const account: Feature = {

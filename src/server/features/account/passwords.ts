@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { fieldProblem } from '../../../contract/problem.ts';
+import type { Proof } from '../../../contract/account.ts';
+import { fieldProblem, invalid } from '../../../contract/problem.ts';
 import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, resetQuota, spendQuota } from '../../db/quotas.ts';
@@ -38,6 +39,15 @@ export async function confirmPassword(
 ): Promise<void> {
   if (await checkPassword(ctx, { email: user.email, password, ip })) return;
   throw fieldProblem(403, 'wrong_password', field, 'That is not your current password.');
+}
+
+/** Guards what cannot be undone, since a token alone may be on a lost phone. Pass it the handler's call. */
+export async function confirmIdentity(
+  ctx: Context,
+  call: { user: UserRow; ip: string; headers: Record<string, unknown>; body: Proof },
+): Promise<void> {
+  if (call.body.password === undefined) throw invalid('password', 'Enter your password.');
+  await confirmPassword(ctx, call, 'password', call.body.password);
 }
 
 /** Signs the user out everywhere. */

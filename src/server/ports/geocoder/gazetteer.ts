@@ -55,4 +55,5 @@ export const gazetteer: Geocoder = {
   attribution: 'Place names from GeoNames (CC BY 4.0)',
   searchCities: async (query) => findCities(query, { orStartingWith: true }).slice(0, MAX_RESULTS),
   cityAt: async (position) => cityAt(position),
+  placeAt: async (position) => cityAt(position)?.name,
 };

@@ -6,4 +6,6 @@ export interface Geocoder {
   /** The likeliest first. */
   searchCities(query: string): Promise<City[]>;
   cityAt(position: Position): Promise<City | undefined>;
+  /** A name that is safe to publish: never a house number. A failure gives no name rather than an error. */
+  placeAt(position: Position): Promise<string | undefined>;
 }

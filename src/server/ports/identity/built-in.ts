@@ -66,6 +66,12 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Ident
       return claims;
     },
 
+    remove: (userId) =>
+      db.write(async ({ sql }) => {
+        await sql.deleteFrom('passwords').where('userId', '=', userId).execute();
+        await sql.deleteFrom('sessions').where('userId', '=', userId).execute();
+      }),
+
     async preparePassword(password) {
       const row = { hash: await hash(password.normalize('NFKC')) };
       return async ({ sql }, userId) => {

@@ -18,6 +18,8 @@ export type SavePassword = (tx: Transaction, userId: string) => Promise<void>;
 export interface Identity {
   /** Refuses with 401, or with 503 when it cannot tell. */
   verify(token: string): Promise<VerifiedToken>;
+  /** Ends the user's means of signing in. Call it from a job, outside a transaction. Repeating it does no harm. */
+  remove(userId: string): Promise<void>;
   /** Saving it ends all of the user's sessions and reset links. */
   preparePassword(password: string): Promise<SavePassword>;
   /** Takes as long when there is no such user. */
