@@ -1,12 +1,14 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
 import * as core from './migrations/001-core.ts';
 import * as chat from './migrations/002-chat.ts';
+import * as walkabouts from './migrations/007-walkabouts.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
   '002-chat': chat,
+  '007-walkabouts': walkabouts,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

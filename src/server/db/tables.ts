@@ -3,5 +3,6 @@ import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
+import type { WalkaboutTables } from './tables/walkabouts.ts';
 
-export type Tables = CoreTables & RegionTables & AccountTables & MediaTables & ChatTables;
+export type Tables = CoreTables & RegionTables & AccountTables & MediaTables & ChatTables & WalkaboutTables;

@@ -4,8 +4,9 @@ import { chat } from './chat/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { regions } from './regions/index.ts';
 import { createSystemFeature } from './system/index.ts';
+import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, chat];
+const product: Feature[] = [account, regions, chat, walkabouts];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];
