@@ -1,0 +1,85 @@
+import { union } from 'es-toolkit';
+import type { Business, ListingFields } from '../../../contract/explore.ts';
+import { notFound } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { ListingRow } from '../../db/tables/explore.ts';
+import { removeMedia } from '../media/index.ts';
+import { setAttachments } from './attachments.ts';
+import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';
+import { differences, editedFields, findRow, putRows, toBusiness, toColumns } from './listing-rows.ts';
+
+export async function findListing(sql: Sql, id: string): Promise<Business | undefined> {
+  const row = await findRow(sql, id);
+  return row && !row.removedBy ? toBusiness(row) : undefined;
+}
+
+export async function loadListing(sql: Sql, id: string): Promise<Business> {
+  const listing = await findListing(sql, id);
+  if (!listing) throw notFound('listing');
+  return listing;
+}
+
+export async function listListings(sql: Sql, regionId: string): Promise<Business[]> {
+  const rows = await sql
+    .selectFrom('listings')
+    .selectAll()
+    .where('regionId', '=', regionId)
+    .where('removedBy', 'is', null)
+    .execute();
+  return rows.map(toBusiness);
+}
+
+function editedRow(
+  before: ListingRow | undefined,
+  { id, regionId, fields }: Pick<Save<ListingFields>, 'id' | 'regionId' | 'fields'>,
+  version: number,
+): ListingRow {
+  const columns = toColumns(fields);
+  const edited = JSON.stringify(before ? union(editedFields(before), differences(before, columns)) : []);
+  return { id, regionId, sourceId: before?.sourceId ?? null, ...columns, edited, removedBy: null, version };
+}
+
+/** Refuses with 409 if the listing has changed since `save.version`. Repeating a save is harmless. */
+export async function saveListing(ctx: Context, tx: Transaction, save: Save<ListingFields>): Promise<Business> {
+  const version = await beginChange(tx, save.regionId);
+  const before = await findRow(tx.sql, save.id);
+  if (before && before.regionId !== save.regionId) throw notFound('listing');
+  if (before?.removedBy) throw deletedElsewhere('listing');
+  const row = editedRow(before, save, version);
+  if (before && differences(before, row).length === 0) return toBusiness(before);
+  if ((before?.version ?? null) !== save.version) throw changedElsewhere('listing');
+  await setAttachments(ctx, tx, { kind: 'listing', id: save.id }, save.editorId, save.fields);
+  await putRows(tx, [row]);
+  return toBusiness(row);
+}
+
+/** An editor's file, as one change. Each listing keeps its audio, and one that was deleted comes back. */
+export async function saveListings(
+  tx: Transaction,
+  regionId: string,
+  listings: { id: string; fields: ListingFields }[],
+): Promise<void> {
+  const version = await beginChange(tx, regionId);
+  const stored = await tx.sql.selectFrom('listings').selectAll().where('regionId', '=', regionId).execute();
+  const byId = new Map(stored.map((row) => [row.id, row]));
+  const changed = new Map<string, ListingRow>();
+  for (const { id, fields } of listings) {
+    const before = byId.get(id);
+    const row = editedRow(before, { id, regionId, fields: { ...fields, audioUrl: before?.audioUrl ?? null } }, version);
+    if (!before || before.removedBy || differences(before, row).length > 0) changed.set(id, row);
+  }
+  await putRows(tx, [...changed.values()]);
+}
+
+/** With a `version`, refuses with 409 if the listing has changed since. Repeating it is harmless. */
+export async function deleteListing(ctx: Context, tx: Transaction, id: string, version?: number): Promise<void> {
+  const found = await findRow(tx.sql, id);
+  if (!found) throw notFound('listing');
+  const change = await beginChange(tx, found.regionId);
+  const before = (await findRow(tx.sql, id)) ?? found;
+  if (before.removedBy === 'editor') return;
+  if (version !== undefined && version !== before.version) throw changedElsewhere('listing');
+  await removeMedia(ctx, tx, { subjectKind: 'listing', subjectId: id });
+  await putRows(tx, [{ ...before, audioUrl: null, removedBy: 'editor', version: change }]);
+}
