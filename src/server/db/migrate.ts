@@ -1,6 +1,7 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
 import * as core from './migrations/001-core.ts';
 import * as chat from './migrations/002-chat.ts';
+import * as explore from './migrations/003-explore.ts';
 import * as walkabouts from './migrations/007-walkabouts.ts';
 import type { Tables } from './tables.ts';
 
@@ -8,6 +9,7 @@ import type { Tables } from './tables.ts';
 const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
   '002-chat': chat,
+  '003-explore': explore,
   '007-walkabouts': walkabouts,
 };
 

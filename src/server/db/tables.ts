@@ -1,8 +1,15 @@
 import type { AccountTables } from './tables/account.ts';
 import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
+import type { ExploreTables } from './tables/explore.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
 import type { WalkaboutTables } from './tables/walkabouts.ts';
 
-export type Tables = CoreTables & RegionTables & AccountTables & MediaTables & ChatTables & WalkaboutTables;
+export type Tables = CoreTables &
+  RegionTables &
+  AccountTables &
+  MediaTables &
+  ChatTables &
+  ExploreTables &
+  WalkaboutTables;

@@ -1,12 +1,13 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
 import { chat } from './chat/index.ts';
+import { explore } from './explore/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { regions } from './regions/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, chat, walkabouts];
+const product: Feature[] = [account, regions, chat, explore, walkabouts];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];

@@ -10,7 +10,11 @@ export type FieldColumns = Pick<ListingRow, FieldName>;
 const ROWS_PER_STATEMENT = 250;
 
 export function toColumns(fields: ListingFields): FieldColumns {
-  return { ...pick(fields, LISTING_FIELDS), cuisine: JSON.stringify(fields.cuisine), diet: JSON.stringify(fields.diet) };
+  return {
+    ...pick(fields, LISTING_FIELDS),
+    cuisine: JSON.stringify(fields.cuisine),
+    diet: JSON.stringify(fields.diet),
+  };
 }
 
 export function toBusiness({ edited: _edited, removedBy: _removedBy, ...row }: ListingRow): Business {
