@@ -1,0 +1,55 @@
+import { decodeBuffer } from 'encoding-sniffer';
+import { SaxesParser } from 'saxes';
+import { badFile } from './bad-file.ts';
+
+const MAX_DEPTH = 64;
+
+export interface XmlElement {
+  /** Without its namespace prefix. */
+  name: string;
+  attributes: Record<string, string | undefined>;
+  /** The text directly inside it, complete once it closes. */
+  text: string;
+  line: number;
+  parent: XmlElement | undefined;
+}
+
+export interface XmlVisitor {
+  open?(element: XmlElement): void;
+  close(element: XmlElement): void;
+}
+
+/** Visits each element without building a tree. Entities of the file's own are refused, so nothing can expand. */
+export function walkXml(bytes: Buffer, visitor: XmlVisitor): void {
+  const parser = new SaxesParser();
+  const text = decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
+  const start = Math.max(0, text.search(/\S/));
+  const skippedLines = text.slice(0, start).split('\n').length - 1;
+  let current: XmlElement | undefined;
+  let depth = 0;
+
+  const addText = (piece: string): void => {
+    if (current) current.text += piece;
+  };
+  parser.on('text', addText);
+  parser.on('cdata', addText);
+  parser.on('doctype', (doctype) => {
+    if (doctype.includes('<!ENTITY')) throw badFile('The file declares XML entities, which are not allowed.');
+  });
+  parser.on('opentag', ({ name, attributes }) => {
+    if (++depth > MAX_DEPTH) throw badFile(`The file nests its XML more than ${MAX_DEPTH} levels deep.`);
+    const line = parser.line + skippedLines;
+    current = { name: name.slice(name.indexOf(':') + 1), attributes, text: '', line, parent: current };
+    visitor.open?.(current);
+  });
+  parser.on('closetag', () => {
+    if (current) visitor.close(current);
+    current = current?.parent;
+    depth--;
+  });
+  parser.on('error', ({ message }) => {
+    const cause = message.replace(/^\d+:\d+: /, '').slice(0, 200);
+    throw badFile(`The file is not valid XML at line ${parser.line + skippedLines}: ${cause}`);
+  });
+  parser.write(text.slice(start)).close();
+}

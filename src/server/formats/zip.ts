@@ -1,0 +1,51 @@
+import { buffer } from 'node:stream/consumers';
+import { type Entry, fromBufferPromise } from 'yauzl';
+import { Problem } from '../../contract/problem.ts';
+import { badFile } from './bad-file.ts';
+
+const MAX_ENTRIES = 5_000;
+const MAX_UNPACKED_BYTES = 200_000_000;
+/** Spreadsheets and map files shrink about 20 times; only filler shrinks this much. */
+const MAX_RATIO = 200;
+const ANY_RATIO_BELOW_BYTES = 5_000_000;
+
+export interface Zip {
+  names: string[];
+  read(name: string): Promise<Buffer>;
+}
+
+export function isZip(bytes: Buffer): boolean {
+  return bytes.toString('latin1', 0, 4) === 'PK\x03\x04';
+}
+
+function refuseDamaged(error: unknown): never {
+  throw error instanceof Problem ? error : badFile('The file is damaged or cut short. Save it again.');
+}
+
+async function open(bytes: Buffer): Promise<Zip> {
+  const zip = await fromBufferPromise(bytes);
+  if (zip.entryCount > MAX_ENTRIES) throw badFile(`The file holds more than ${MAX_ENTRIES} parts.`);
+  const entries = new Map<string, Entry>();
+  for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+  const allowedBytes = Math.min(MAX_UNPACKED_BYTES, Math.max(ANY_RATIO_BELOW_BYTES, bytes.length * MAX_RATIO));
+  let unpackedBytes = 0;
+
+  return {
+    names: [...entries.keys()],
+    async read(name) {
+      const entry = entries.get(name);
+      if (!entry) throw badFile(`The file lacks its part ${name}. Save it again.`);
+      // yauzl stops a part that outgrows its stated size, so that size can be trusted.
+      unpackedBytes += entry.uncompressedSize;
+      if (unpackedBytes > allowedBytes) {
+        throw badFile(`The file unpacks to more than ${Math.floor(allowedBytes / 1e6)} MB, the limit for its size.`);
+      }
+      return zip.openReadStreamPromise(entry).then(buffer).catch(refuseDamaged);
+    },
+  };
+}
+
+/** Unpacks only the parts that are asked for, and no more in all than an honest file would hold. */
+export function openZip(bytes: Buffer): Promise<Zip> {
+  return open(bytes).catch(refuseDamaged);
+}
