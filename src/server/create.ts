@@ -4,11 +4,13 @@ import { join } from 'node:path';
 import type { Context } from './context.ts';
 import type { Db } from './db/db.ts';
 import { createJobs } from './jobs/jobs.ts';
+import { relayEvent } from './jobs/relay.ts';
 import { createLog, type Log } from './log.ts';
 import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import { createBuiltInIdentity } from './ports/identity/built-in.ts';
 import { createSmtpMail } from './ports/mail/smtp.ts';
 import { createFileStore } from './ports/media/files.ts';
+import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
@@ -45,13 +47,15 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
   const { clock = Date, log = createLog(settings.LOG_LEVEL), demo } = overrides;
   const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   await prepareDataFolder(DATA_DIR);
-  const db = await openDatabase(settings, log);
+  const [db, { features }] = await Promise.all([openDatabase(settings, log), import('./features/all.ts')]);
   return {
     settings,
     clock,
     log,
     db,
     demo,
+    features,
+    push: { web: createWebPush(db, settings) },
     jobs: createJobs(db, clock),
     identity: await createBuiltInIdentity(db, clock),
     realtime: createWebSocketRealtime(db.bus, clock),
@@ -73,23 +77,16 @@ function cannotListen({ HOST, PORT }: Settings, error: NodeJS.ErrnoException): S
 }
 
 export async function createServer(settings: Settings, overrides: Overrides = {}): Promise<Server> {
-  const [ctx, { features }, { createHttpApp }] = await Promise.all([
-    openContext(settings, overrides),
-    import('./features/all.ts'),
-    import('./http/app.ts'),
-  ]);
+  const [ctx, { createHttpApp }] = await Promise.all([openContext(settings, overrides), import('./http/app.ts')]);
   const app = await createHttpApp(
     ctx,
-    features.flatMap((feature) => feature.routes),
+    ctx.features.flatMap((feature) => feature.routes),
   );
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: NodeJS.ErrnoException) => {
     await closeContext(ctx);
     throw cannotListen(settings, error);
   });
-  await ctx.jobs.start(
-    ctx,
-    features.flatMap((feature) => feature.jobs ?? []),
-  );
+  await ctx.jobs.start(ctx, [relayEvent, ...ctx.features.flatMap((feature) => feature.jobs ?? [])]);
 
   const { address, port } = app.server.address() as AddressInfo;
   return {

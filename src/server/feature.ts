@@ -18,6 +18,10 @@ export interface Feature {
   routes: Route[];
   jobs?: Job[];
   personalData?: PersonalData;
+  /** Runs in the transaction of every change to a user's row, with that row locked. */
+  userChanged?(ctx: Context, tx: Transaction, before: UserRow, after: UserRow): Promise<void>;
+  /** A member of staff has lost their role, duty region or account, so what they were handling returns to its queue. */
+  releaseWork?(ctx: Context, tx: Transaction, staffId: string): Promise<void>;
   /** By the kind of record, as given to `attachMedia`. */
   mediaReaders?: Record<string, MediaReaders>;
 }

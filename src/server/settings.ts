@@ -16,6 +16,8 @@ const Environment = z
     TRUSTED_PROXIES: count.min(0, 'must not be negative').default(0),
     RATE_LIMIT_PER_MINUTE: count.min(1, 'must be at least 1').default(1200),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    SHIFT_HOURS: count.min(1, 'must be at least 1').max(168, 'must be at most 168').default(8),
+    PUSH_SERVICE_URL: origin.optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   })

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import type { Context } from '../context.ts';
 import { closeContext, openContext, type Server } from '../create.ts';
+import { withRelayedEvents } from '../jobs/relay.ts';
 import { readSettings, type Settings } from '../settings.ts';
 
 export interface DataOptions {
@@ -33,7 +34,7 @@ export function settingsFrom(
 
 export async function withContext(options: DataOptions, work: (ctx: Context) => Promise<void>): Promise<void> {
   const ctx = await openContext(settingsFrom(options));
-  await work(ctx).finally(() => closeContext(ctx));
+  await work(withRelayedEvents(ctx)).finally(() => closeContext(ctx));
 }
 
 /** People's own text must not steer the terminal. */

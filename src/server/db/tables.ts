@@ -4,6 +4,7 @@ import type { CoreTables } from './tables/core.ts';
 import type { ExploreTables } from './tables/explore.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
+import type { StaffingTables } from './tables/staffing.ts';
 import type { WalkaboutTables } from './tables/walkabouts.ts';
 
 export type Tables = CoreTables &
@@ -11,5 +12,6 @@ export type Tables = CoreTables &
   AccountTables &
   MediaTables &
   ChatTables &
+  StaffingTables &
   ExploreTables &
   WalkaboutTables;

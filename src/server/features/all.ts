@@ -1,13 +1,15 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
+import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
 import { explore } from './explore/index.ts';
 import { createMediaFeature } from './media/index.ts';
+import { notifications } from './notifications/index.ts';
 import { regions } from './regions/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, chat, explore, walkabouts];
+const product: Feature[] = [account, regions, auditLog, notifications, chat, explore, walkabouts];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];

@@ -7,7 +7,18 @@ import { mailResetLink } from './passwords.ts';
 import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
-export { changeUser, createUser, findUserByEmail, loadUser, type NewUser, staffOf, toUser } from './users.ts';
+export {
+  changeUser,
+  createUser,
+  findUserByEmail,
+  loadUser,
+  lockUser,
+  type NewUser,
+  onDuty,
+  releaseWork,
+  staffOf,
+  toUser,
+} from './users.ts';
 
 export const account: Feature = {
   routes: [

@@ -55,6 +55,16 @@ export async function staffOf(sql: Sql, regionId: string, role: Role): Promise<s
   return rows.map(({ id }) => id);
 }
 
+/** The ids of those among them who are on duty now. */
+export async function onDuty(sql: Sql, regionId: string, role: Role): Promise<string[]> {
+  const rows = await sql
+    .selectFrom('users')
+    .select('id')
+    .where((row) => row.and({ dutyRegionId: regionId, role, available: 1 }))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 async function checkRegion(sql: Sql, field: string, id: string | null | undefined): Promise<void> {
   if (!id || (await sql.selectFrom('regions').select('id').where('id', '=', id).executeTakeFirst())) return;
   throw invalid(field, `There is no region “${id}”.`);
@@ -88,21 +98,44 @@ export async function createUser(ctx: Context, details: NewUser): Promise<UserRo
   });
 }
 
+/** Holds the row until the transaction ends. Take it before the row of any work that the user accepts. */
+export async function lockUser({ sql }: Transaction, id: string): Promise<UserRow> {
+  const user = await sql
+    .updateTable('users')
+    .set((row) => ({ role: row.ref('role') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  if (!user) throw notFound('account');
+  return user;
+}
+
+export async function releaseWork(ctx: Context, tx: Transaction, staffId: string): Promise<void> {
+  for (const feature of ctx.features) await feature.releaseWork?.(ctx, tx, staffId);
+}
+
 export async function changeUser(ctx: Context, tx: Transaction, id: string, changes: UserChanges): Promise<UserRow> {
-  const { admin, available, ...plain } = changes;
   await checkRegion(tx.sql, 'regionId', changes.regionId);
   await checkRegion(tx.sql, 'dutyRegionId', changes.dutyRegionId);
+  const before = await lockUser(tx, id);
+  const { role = before.role, dutyRegionId: region = before.dutyRegionId, admin, available, ...plain } = changes;
+  const dutyRegionId = isStaff({ role }) ? region : null;
+  const hasMoved = role !== before.role || dutyRegionId !== before.dutyRegionId;
   const user = await tx.sql
     .updateTable('users')
     .set({
-      id,
       ...plain,
-      admin: admin === undefined ? undefined : toFlag(admin),
-      available: available === undefined ? undefined : toFlag(available),
+      role,
+      dutyRegionId,
+      admin: toFlag(admin ?? before.admin === 1),
+      // A shift is for one role and region.
+      available: toFlag(available ?? (before.available === 1 && !hasMoved)),
     })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (hasMoved) await releaseWork(ctx, tx, id);
+  for (const feature of ctx.features) await feature.userChanged?.(ctx, tx, before, user);
   await ctx.realtime.publish(tx, [id], accountChanged, toUser(user));
   return user;
 }

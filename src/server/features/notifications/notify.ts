@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import { Notification, PushTarget } from '../../../contract/notifications.ts';
+import { HOUR_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import type { PushChannel } from '../../ports/push/port.ts';
+import type { Recipients } from '../../ports/realtime/port.ts';
+
+/** News of a queue or a tow truck misleads when it is older. */
+const LIFETIME_MS = HOUR_MS;
+
+export function channelFor({ push }: Context, target: PushTarget): PushChannel<PushTarget> {
+  return push[target.channel];
+}
+
+export const deliverNotification = defineJob({
+  kind: 'deliver-notification',
+  payload: z.object({ deviceId: z.string(), userId: z.string(), notification: Notification, expiresAt: z.number() }),
+  async run(ctx, { deviceId, userId, notification, expiresAt }) {
+    // The device may have been signed out, or passed to someone else, since.
+    const device = await ctx.db.sql
+      .selectFrom('pushDevices')
+      .select('target')
+      .where((row) => row.and({ id: deviceId, userId }))
+      .executeTakeFirst();
+    const lifetimeMs = expiresAt - ctx.clock.now();
+    if (!device || lifetimeMs <= 0) return;
+    const target = PushTarget.parse(JSON.parse(device.target));
+    const channel = channelFor(ctx, target);
+    if (channel.accepts(target) && (await channel.send(target, notification, lifetimeMs)) === 'sent') return;
+    await ctx.db.write(({ sql }) => sql.deleteFrom('pushDevices').where('id', '=', deviceId).execute());
+  },
+});
+
+/** Reaches the users' devices once the transaction has committed, even where the app is closed. */
+export async function notify(ctx: Context, tx: Transaction, to: Recipients, notification: Notification): Promise<void> {
+  const userIds = to.filter((id) => id !== null);
+  if (userIds.length === 0) return;
+  const devices = await tx.sql
+    .selectFrom('pushDevices')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['pushDevices.id as deviceId', 'userId'])
+    .where('userId', 'in', userIds)
+    // A new password signs every other device out.
+    .whereRef('subscribedAt', '>=', 'tokensValidFrom')
+    .execute();
+  const expiresAt = ctx.clock.now() + LIFETIME_MS;
+  for (const device of devices) {
+    // A retry of older news must not land on top of newer.
+    const key = `${device.deviceId}:${notification.tag ?? notification.path}`;
+    await ctx.jobs.add(tx, deliverNotification, { ...device, notification, expiresAt }, { key });
+  }
+}
