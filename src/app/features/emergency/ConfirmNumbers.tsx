@@ -1,0 +1,84 @@
+import { alertCircleOutline, checkmarkCircleOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import {
+  Confirmation,
+  EmergencyLines,
+  emergencyApi,
+  emergencyNumbersIn,
+  listedLines,
+  type ServiceArea,
+} from '../../../contract/emergency.ts';
+import { countryName, regionsApi } from '../../../contract/regions.ts';
+import { useSession } from '../../runtime/context.ts';
+import { refetch, useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Card, Section } from '../../ui/List.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { refreshServiceAreas } from './areas.ts';
+
+const Typed = EmergencyLines.extend({ serviceRadiusKm: z.string().transform(Number) }).pipe(Confirmation);
+
+function Standing({ area }: { area: ServiceArea }): ReactNode {
+  const numbers = emergencyNumbersIn(area.countryCode, [area]);
+  if (area.confirmed) {
+    return (
+      <Notice tone="good" icon={checkmarkCircleOutline}>
+        Confirmed by {numbers?.source}.
+      </Notice>
+    );
+  }
+  const shown = numbers && [...numbers.first, ...numbers.others].map(({ number }) => number).join(', ');
+  return (
+    <Notice tone="caution" icon={alertCircleOutline}>
+      <strong>Please confirm these against an official source for {countryName(area.countryCode)}.</strong>{' '}
+      {numbers ? `Until then travellers see ${shown}, from ${numbers.source}.` : 'Until then travellers see no number.'}
+    </Notice>
+  );
+}
+
+function NumbersForm({ area }: { area: ServiceArea }): ReactNode {
+  const session = useSession();
+  const lines = area.confirmed ?? listedLines(area.countryCode) ?? { general: '', police: '', ambulance: '', fire: '' };
+  const form = useCheckedForm(Typed, { ...lines, serviceRadiusKm: String(area.serviceRadiusKm) }, async (body) => {
+    await session.api(emergencyApi.confirm, { params: { id: area.id }, body });
+    await Promise.all([refreshServiceAreas(session.api), refetch(session, emergencyApi.areas, regionsApi.list)]);
+    showToast('Emergency numbers confirmed');
+  });
+  return (
+    <Card>
+      <Standing area={area} />
+      <Form form={form}>
+        <div className="call-fields">
+          <TextField form={form} name="general" label="General number" type="tel" />
+          <TextField form={form} name="police" label="Police" type="tel" />
+          <TextField form={form} name="ambulance" label="Ambulance" type="tel" />
+          <TextField form={form} name="fire" label="Fire" type="tel" />
+        </div>
+        <TextField
+          form={form}
+          name="serviceRadiusKm"
+          label="Service radius in km"
+          hint="A request for assistance from further away is refused."
+          inputMode="numeric"
+        />
+        <Button type="submit" busy={form.isBusy}>
+          Confirm numbers
+        </Button>
+      </Form>
+    </Card>
+  );
+}
+
+export default function ConfirmNumbers({ regionId }: { regionId: string }): ReactNode {
+  return (
+    <Section title="Emergency numbers">
+      <Loaded from={useApi(emergencyApi.areas, {})}>
+        {({ items }) => items.map((area) => area.id === regionId && <NumbersForm key={area.id} area={area} />)}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { locateOutline } from 'ionicons/icons';
+import { type ReactNode, useMemo } from 'react';
+import { COUNTRIES_WITH_NUMBERS } from '../../../contract/emergency.ts';
+import { countryName } from '../../../contract/regions.ts';
+import { DeviceError } from '../../ports/device/port.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Field } from '../../ui/Form.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { countryAt, setCountry } from './country.ts';
+
+export default function CountryChoice({ current = '', onDone }: { current?: string; onDone(): void }): ReactNode {
+  const { location } = useServices().device;
+  const countries = useMemo(
+    () =>
+      COUNTRIES_WITH_NUMBERS.map((code) => ({ code, name: countryName(code) })).sort((a, b) =>
+        a.name.localeCompare(b.name, 'en'),
+      ),
+    [],
+  );
+  const locate = useAction(async () => {
+    const found = await countryAt(await location.getFix());
+    if (!found) throw new DeviceError('unavailable', 'Your position is not in any country. Choose the nearest.');
+    setCountry(found, 'position');
+    onDone();
+  });
+  return (
+    <>
+      <Field label="Country">
+        {(control) => (
+          <select {...control} value={current} onChange={({ target }) => setCountry(target.value, 'choice')}>
+            <option value="" disabled>
+              Choose a country
+            </option>
+            {countries.map(({ code, name }) => (
+              <option key={code} value={code}>
+                {name}
+              </option>
+            ))}
+          </select>
+        )}
+      </Field>
+      <Failure error={locate.error} />
+      <Button look="outline" icon={locateOutline} busy={locate.isBusy} onClick={locate.run}>
+        Use my position
+      </Button>
+    </>
+  );
+}

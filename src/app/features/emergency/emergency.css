@@ -1,0 +1,67 @@
+.btn.sos {
+  flex: none;
+  font-size: min(var(--text-s), 20px);
+  font-weight: 800;
+  letter-spacing: 0.06em;
+}
+
+.call-numbers {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+}
+
+.call-country {
+  font-size: var(--text-s);
+  font-weight: 650;
+}
+
+.call-buttons {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.call-buttons .btn {
+  flex: 1 1 0;
+  flex-direction: column;
+  gap: 0;
+  min-width: min-content;
+  min-height: 56px;
+  padding: 6px 8px;
+}
+
+.call-buttons .btn:has(ion-icon) {
+  flex-direction: row;
+  gap: 10px;
+}
+
+.call-buttons strong {
+  font-size: min(1.5rem, 32px);
+  font-weight: 750;
+  white-space: nowrap;
+}
+
+.call-buttons small {
+  font-size: var(--text-xs);
+}
+
+.call-minor .btn {
+  min-height: var(--target);
+  color: var(--emergency);
+}
+
+.call-minor strong {
+  font-size: var(--text-l);
+}
+
+.call-source {
+  margin-top: auto;
+  font-size: var(--text-xs);
+}
+
+.call-fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
+  gap: 12px;
+}

@@ -1,0 +1,57 @@
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { type EmergencyNumbers, emergencyNumbersIn } from '../../../contract/emergency.ts';
+import { useOptionalSession, useServices, useStore } from '../../runtime/context.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { createStore, type Store } from '../../runtime/store.ts';
+import { useServiceAreas } from './areas.ts';
+import { countryOfTimeZone, followPosition, isCurrent, whereabouts } from './country.ts';
+
+const NOBODY: Store<undefined> = createStore(undefined);
+
+/** Somewhere other than where this device is. A region alone stands for its country. */
+export interface Elsewhere {
+  countryCode?: string;
+  regionId?: string;
+}
+
+export interface LocalNumbers {
+  countryCode: string | undefined;
+  from: 'given' | 'position' | 'choice' | 'region' | 'time zone';
+  numbers: EmergencyNumbers | undefined;
+}
+
+export function useBrowsedRegionId(): string | undefined {
+  const user = useOptionalSession()?.user ?? NOBODY;
+  return useSyncExternalStore(user.subscribe, () => user.get()?.regionId ?? undefined);
+}
+
+/** Answers at once from what is known, and follows the device's position when that needs no question. */
+export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
+  const { location } = useServices().device;
+  const browsedId = useBrowsedRegionId();
+  const regionId = elsewhere?.regionId ?? browsedId;
+  const areas = useServiceAreas(regionId);
+  const known = useStore(whereabouts);
+  const isFollowing = useIsShown() && !elsewhere;
+
+  useEffect(() => {
+    if (!isFollowing) return;
+    location
+      .isAllowed()
+      .then(async (isAllowed) => isAllowed && followPosition(await location.getFix()))
+      .catch(() => undefined);
+  }, [location, isFollowing]);
+
+  const regionCountry = areas?.find(({ id }) => id === regionId)?.countryCode;
+  const given = elsewhere && (elsewhere.countryCode ?? regionCountry ?? '');
+  return useMemo(() => {
+    function locate(): Omit<LocalNumbers, 'numbers'> {
+      if (given !== undefined) return { countryCode: given || undefined, from: 'given' };
+      if (isCurrent(known)) return known;
+      if (regionCountry) return { countryCode: regionCountry, from: 'region' };
+      return { countryCode: countryOfTimeZone(), from: 'time zone' };
+    }
+    const { countryCode, from } = locate();
+    return { countryCode, from, numbers: countryCode ? emergencyNumbersIn(countryCode, areas, regionId) : undefined };
+  }, [given, known, regionCountry, areas, regionId]);
+}
