@@ -14,6 +14,8 @@ interface SlotProps {
   signOutWarning: object;
   regionPicker: object;
   uncoveredCity: { city: City };
+  /** Under the emergency numbers, signed in or not. */
+  emergencyHelp: object;
   askTop: object;
   askButton: { category: ChatCategory };
   chatTop: { conversation: Conversation };

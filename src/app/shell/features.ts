@@ -1,6 +1,7 @@
 import { account } from '../features/account/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
+import { emergency } from '../features/emergency/index.ts';
 import { regions } from '../features/regions/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
@@ -11,5 +12,6 @@ export const features: AppFeature[] = [
   { name: 'shell', slots: { banner: OfflineBanner } },
   account,
   regions,
+  emergency,
   chat,
 ];

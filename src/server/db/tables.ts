@@ -1,4 +1,5 @@
 import type { AccountTables } from './tables/account.ts';
+import type { AssistTables } from './tables/assist.ts';
 import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
 import type { ExploreTables } from './tables/explore.ts';
@@ -12,6 +13,7 @@ export type Tables = CoreTables &
   AccountTables &
   MediaTables &
   ChatTables &
+  AssistTables &
   StaffingTables &
   ExploreTables &
   WalkaboutTables;

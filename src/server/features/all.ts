@@ -2,6 +2,7 @@ import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
 import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
+import { emergency } from './emergency/index.ts';
 import { explore } from './explore/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
@@ -9,7 +10,7 @@ import { regions } from './regions/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, auditLog, notifications, chat, explore, walkabouts];
+const product: Feature[] = [account, regions, auditLog, notifications, chat, emergency, explore, walkabouts];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];

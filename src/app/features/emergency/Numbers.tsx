@@ -13,7 +13,12 @@ export function CallButtons({ lines, minor }: { lines: EmergencyNumber[]; minor?
   return (
     <div className={`call-buttons ${minor ? 'call-minor' : ''}`}>
       {lines.map(({ number, label }) => (
-        <Button key={number} look={minor ? 'outline' : 'emergency'} icon={isAlone ? call : undefined} href={`tel:${number}`}>
+        <Button
+          key={number}
+          look={minor ? 'outline' : 'emergency'}
+          icon={isAlone ? call : undefined}
+          href={`tel:${number}`}
+        >
           <strong>
             <span className={isAlone ? '' : 'unseen'}>Call </span>
             {number}
@@ -41,7 +46,13 @@ export function EmergencyNumbers({ of }: { of?: Elsewhere }): ReactNode {
   const local = useEmergencyNumbers(of);
   return (
     <div className="call-numbers">
-      {local.countryCode ? <NumbersHeading of={local} /> : <Button look="emergency" to="/emergency">Find the emergency number</Button>}
+      {local.countryCode ? (
+        <NumbersHeading of={local} />
+      ) : (
+        <Button look="emergency" to="/emergency">
+          Find the emergency number
+        </Button>
+      )}
       <CallButtons lines={local.numbers?.first ?? []} />
       <CallButtons lines={local.numbers?.others ?? []} minor />
     </div>

@@ -13,7 +13,11 @@ export const emergency: Feature = {
     route(emergencyApi.confirm, (ctx, { params, body }) =>
       ctx.db.write(async (tx) => {
         const { sql } = tx;
-        await sql.updateTable('regions').set('emergencyNumber', mainNumberOf(body)).where('id', '=', params.id).execute();
+        await sql
+          .updateTable('regions')
+          .set('emergencyNumber', mainNumberOf(body))
+          .where('id', '=', params.id)
+          .execute();
         const region = await loadRegion(sql, params.id);
         const row = { ...body, regionId: region.id, confirmedAt: ctx.clock.now() };
         await sql

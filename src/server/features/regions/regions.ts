@@ -1,3 +1,4 @@
+import { mainNumberIn } from '../../../contract/emergency.ts';
 import { distanceM } from '../../../contract/geo.ts';
 import { conflict, invalid, notFound } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
@@ -33,7 +34,7 @@ export async function planRegion(sql: Sql, name: string, countryCode?: string): 
     countryCode: city.countryCode,
     centreLat: city.lat,
     centreLon: city.lon,
-    emergencyNumber: '',
+    emergencyNumber: mainNumberIn(city.countryCode),
     timezone: city.timezone,
   };
 }
