@@ -63,8 +63,9 @@ export function createWebSocketRealtime(serverUrl: string, identity: Identity): 
           const token = await identity.getToken(refused).catch(() => undefined);
           if (token && !signal.aborted) {
             const { wasReady, wasRefused } = await runSocket(url, token, signal, listener);
+            // A token that expired during a long sleep says nothing about the network.
+            if (wasReady || (wasRefused && !refused)) failures = 0;
             refused = wasRefused ? token : undefined;
-            if (wasReady) failures = 0;
           }
           listener.onLost();
           // Spread out, so that a restarted server is not met by everyone at once.
