@@ -17,6 +17,7 @@ const TOOLS: Tool[] = [
     download: ['npx', 'playwright', 'install', 'chromium'],
   },
   { name: 'PostgreSQL', find: findPostgres, debianPackage: 'postgresql' },
+  { name: 'ffmpeg', find: () => findOnPath('ffmpeg'), debianPackage: 'ffmpeg' },
 ];
 
 function run([command = '', ...args]: string[]): void {

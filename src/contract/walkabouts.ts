@@ -1,7 +1,11 @@
+import { round } from 'es-toolkit';
 import * as z from 'zod';
-import { ById, endpoint, Id, pageOf } from './endpoint.ts';
-import { Position } from './geo.ts';
-import { MediaUrl } from './media.ts';
+import { ById, endpoint, Id, NoReply, pageOf } from './endpoint.ts';
+import { Lat, Lon, Position } from './geo.ts';
+import { MediaUrl, PHOTO_SIZES_PX } from './media.ts';
+
+/** The copy of a stop's picture that is shown and downloaded. */
+export const STOP_PICTURE_PX = PHOTO_SIZES_PX[1];
 
 export const WalkaboutSummary = z.object({
   id: Id,
@@ -20,6 +24,58 @@ export const WalkaboutSummary = z.object({
 });
 export type WalkaboutSummary = z.infer<typeof WalkaboutSummary>;
 
+export const Stop = Position.extend({
+  /** From 1. */
+  order: z.number(),
+  title: z.string(),
+  /** The words of the audio, or a note where there is none. */
+  transcript: z.string(),
+  imageUrl: MediaUrl.nullable(),
+  /** Null only in a private walk or a draft. */
+  audioUrl: MediaUrl.nullable(),
+  durationSec: z.number(),
+});
+export type Stop = z.infer<typeof Stop>;
+
+export const Coordinates = z.array(z.tuple([Lon, Lat]));
+export type Coordinates = z.infer<typeof Coordinates>;
+
+export const WalkRoute = z.object({
+  route: z.object({ type: z.literal('LineString'), coordinates: Coordinates }),
+  distanceM: z.number(),
+  /** The stops, by `order`, that are reached by a straight line because no path is known. */
+  straightTo: z.array(z.number()),
+});
+export type WalkRoute = z.infer<typeof WalkRoute>;
+
+export const WalkFile = z.object({ url: MediaUrl, sizeBytes: z.number(), sha256: z.string() });
+export type WalkFile = z.infer<typeof WalkFile>;
+
+export const Walkabout = WalkaboutSummary.extend({
+  ...WalkRoute.shape,
+  stops: z.array(Stop),
+  /** The audio of all the stops as one file, for streaming. A draft has none. */
+  trackUrl: MediaUrl.nullable(),
+  /** What a download holds beside the map. */
+  files: z.array(WalkFile),
+  isPrivate: z.boolean(),
+});
+export type Walkabout = z.infer<typeof Walkabout>;
+
+export function toPositions(coordinates: Coordinates): Position[] {
+  return coordinates.map(([lon, lat]) => ({ lat, lon }));
+}
+
+/** To six decimals, which is about a hand's width. */
+export function toCoordinates(positions: Position[]): Coordinates {
+  return positions.map(({ lat, lon }) => [round(lon, 6), round(lat, 6)]);
+}
+
+export function formatMinutes(minutes: number): string {
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 > 0 ? ` ${minutes % 60} min` : ''}`;
+}
+
 export const walkaboutsApi = {
   list: endpoint({
     method: 'GET',
@@ -28,5 +84,21 @@ export const walkaboutsApi = {
     access: 'user',
     params: ById,
     reply: pageOf(WalkaboutSummary),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/walkabouts/:id',
+    summary: 'Read a published walkabout, or a private one of your own',
+    access: 'user',
+    params: ById,
+    reply: Walkabout,
+  }),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/walkabouts/:id',
+    summary: 'Delete a walkabout of your duty region, or a private one of your own',
+    access: 'user',
+    params: ById,
+    reply: NoReply,
   }),
 };

@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
+import { audio } from './audio/index.ts';
 import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
 import { emergency } from './emergency/index.ts';
@@ -10,7 +11,7 @@ import { regions } from './regions/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, auditLog, notifications, chat, emergency, explore, walkabouts];
+const product: Feature[] = [account, regions, auditLog, notifications, chat, emergency, explore, audio, walkabouts];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];

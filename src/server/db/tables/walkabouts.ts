@@ -1,3 +1,4 @@
+import type { Selectable } from 'kysely';
 import type { EpochMs } from './core.ts';
 
 export interface WalkaboutTables {
@@ -16,3 +17,5 @@ export interface WalkaboutTables {
     published: string | null;
   };
 }
+
+export type WalkaboutRow = Selectable<WalkaboutTables['walkabouts']>;

@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import * as z from 'zod';
 import { mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
-import { invalid } from '../../../contract/problem.ts';
+import { invalid, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { MediaRow } from '../../db/tables/media.ts';
@@ -72,6 +73,34 @@ export async function attachMedia(
     .executeTakeFirst();
   if (!media) throw invalid(field, 'That upload was not found, or is in use elsewhere. Add the file again.');
   return media;
+}
+
+/** Gives a subject's files, or those of them in `only`, other readers. They outlive their uploader's account from now on. */
+export async function moveMedia(
+  { sql }: Transaction,
+  from: MediaSubject,
+  toKind: string,
+  only?: string[],
+): Promise<void> {
+  if (only?.length === 0) return;
+  await sql
+    .updateTable('media')
+    .set({ subjectKind: toKind, ownerId: null })
+    .where('subjectKind', '=', from.kind)
+    .where('subjectId', '=', from.id)
+    .$if(only !== undefined, (query) => query.where('id', 'in', (only ?? []).map(mediaIdOf)))
+    .execute();
+}
+
+/** For the server's own use: it checks no one's right to read. */
+export async function readMedia({ db, media }: Context, url: string, wantedPx?: number): Promise<Buffer> {
+  const row = await db.sql
+    .selectFrom('media')
+    .select(['id', 'width'])
+    .where('id', '=', mediaIdOf(url))
+    .executeTakeFirst();
+  if (!row) throw notFound('file');
+  return buffer(await media.read(keyOf(row, wantedPx)));
 }
 
 export const removeFiles = defineJob({

@@ -7,7 +7,16 @@ import { route } from '../../http/route.ts';
 import { keyOf, removeFiles, storePhoto } from './files.ts';
 import { sendStoredFile } from './send.ts';
 
-export { attachMedia, type MediaSubject, removeMedia, storeFile, storePhoto, toPhoto } from './files.ts';
+export {
+  attachMedia,
+  type MediaSubject,
+  moveMedia,
+  readMedia,
+  removeMedia,
+  storeFile,
+  storePhoto,
+  toPhoto,
+} from './files.ts';
 export { sendStoredFile } from './send.ts';
 
 const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };

@@ -1,7 +1,27 @@
+import { forbidden, notFound } from '../../../contract/problem.ts';
+import { type Draft, draftsApi } from '../../../contract/walkabout-drafts.ts';
 import { walkaboutsApi } from '../../../contract/walkabouts.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { runInSubprocess } from '../../subprocess/run.ts';
 import { loadRegion } from '../regions/index.ts';
+import {
+  assembleDraft,
+  DRAFT_FILES,
+  findEditable,
+  loadEditable,
+  PUBLIC_FILES,
+  publish,
+  removeWalkabout,
+  saveDraft,
+  toSavedDraft,
+  unpublish,
+} from './drafts.ts';
+import { privateWalks } from './private.ts';
+import { dutyRegionOf, refuseOutside, routeThrough } from './routes.ts';
+
+export { publish, saveDraft } from './drafts.ts';
+export { type PrivateWalk, savePrivateWalk } from './private.ts';
 
 export const walkabouts: Feature = {
   routes: [
@@ -16,5 +36,58 @@ export const walkabouts: Feature = {
         .execute();
       return { items: rows.flatMap(({ summary }) => (summary ? [JSON.parse(summary)] : [])), next: null };
     }),
+
+    route(walkaboutsApi.get, async ({ db }, { user, params }) => {
+      const row = await db.sql
+        .selectFrom('walkabouts')
+        .select(['ownerId', 'published'])
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      if (!row?.published || (row.ownerId ?? user.id) !== user.id) throw notFound('walkabout');
+      return JSON.parse(row.published);
+    }),
+
+    route(walkaboutsApi.remove, (ctx, { user, params }) => removeWalkabout(ctx, user, params.id)),
+
+    route(draftsApi.list, async ({ db }, { user }) => {
+      const rows = await db.sql
+        .selectFrom('walkabouts')
+        .select(['id', 'revision', 'publishedRevision', 'draft'])
+        .where('regionId', '=', (await dutyRegionOf(db.sql, user)).id)
+        .where('ownerId', 'is', null)
+        .orderBy('createdAt', 'desc')
+        .execute();
+      const items = rows
+        .map(toSavedDraft)
+        .map(({ draft, ...state }) => ({ ...state, title: draft.title, stopCount: draft.stops.length }));
+      return { items, next: null };
+    }),
+
+    route(draftsApi.get, async ({ db }, { user, params }) => toSavedDraft(await loadEditable(db.sql, user, params.id))),
+    route(draftsApi.save, (ctx, { user, params, body }) => saveDraft(ctx, user, params.id, body)),
+    route(draftsApi.publish, (ctx, { user, params, body }) => publish(ctx, user, params.id, body.revision)),
+    route(draftsApi.unpublish, (ctx, { user, params }) => unpublish(ctx, user, params.id)),
+
+    route(draftsApi.preview, async (ctx, { user, params }) => {
+      const { walkabout } = await assembleDraft(ctx, await loadEditable(ctx.db.sql, user, params.id));
+      return walkabout;
+    }),
+
+    route(draftsApi.route, async (ctx, { user, body }) => {
+      const region = await dutyRegionOf(ctx.db.sql, user);
+      refuseOutside(region, { stops: body.stops.map((stop) => ({ ...stop, title: '' })), line: null });
+      return routeThrough(ctx, region.id, body.stops);
+    }),
+
+    route(draftsApi.readTrack, async ({ db }, { user, params, file }) => {
+      if (params.id !== user.dutyRegionId) throw forbidden('You can edit only your duty region.');
+      const input = { bytes: file.bytes, region: await dutyRegionOf(db.sql, user) };
+      return runInSubprocess<typeof input, Draft>(new URL('./track-file', import.meta.url), input);
+    }),
   ],
+  personalData: privateWalks,
+  mediaReaders: {
+    [PUBLIC_FILES]: 'public',
+    [DRAFT_FILES]: async ({ db }, user, id) => (await findEditable(db.sql, user, id)) !== undefined,
+  },
 };

@@ -1,0 +1,51 @@
+import { distanceM, type Position } from './geo.ts';
+
+const ARRIVAL_RADIUS_M = 30;
+const MAX_ACCURACY_M = 50;
+/** How long the fixes must agree. A reflection off a wall rarely lasts as long. */
+export const DWELL_MS = 3000;
+/** A brisk run. Anything faster is the fix jumping, not the person moving. */
+const MAX_SPEED_M_PER_SEC = 7;
+/** After this, a jump that has stayed put is taken to be the truth. */
+const SETTLE_MS = 15_000;
+
+export interface Sighting extends Position {
+  accuracyM: number;
+  takenAt: number;
+}
+
+export interface Approach {
+  /** The last fix that a walker could have reached from the one before. */
+  trusted?: Sighting;
+  /** The stop that the fixes have been at without a break, and when that will count as arriving. */
+  near?: { order: number; dueAt: number };
+}
+
+function isReachable(from: Sighting, to: Sighting): boolean {
+  const seconds = Math.max(0, to.takenAt - from.takenAt) / 1000;
+  return distanceM(from, to) <= seconds * MAX_SPEED_M_PER_SEC + from.accuracyM + to.accuracyM;
+}
+
+/** `waiting` holds the stops that may start, in the order of preference. */
+export function approach(before: Approach, fix: Sighting, waiting: (Position & { order: number })[]): Approach {
+  if (fix.accuracyM > MAX_ACCURACY_M) return { trusted: before.trusted };
+  const isJump = before.trusted !== undefined && !isReachable(before.trusted, fix);
+  const trusted = isJump ? before.trusted : fix;
+  const stop = waiting.find((each) => distanceM(each, fix) <= ARRIVAL_RADIUS_M);
+  if (!stop) return { trusted };
+  if (stop.order === before.near?.order) return { trusted, near: before.near };
+  return { trusted, near: { order: stop.order, dueAt: fix.takenAt + (isJump ? SETTLE_MS : DWELL_MS) } };
+}
+
+const WINDS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
+
+/** Over the length of a walk, the ground is flat enough. */
+export function directionTo(from: Position, to: Position): { degrees: number; name: string } {
+  const east = (((to.lon - from.lon + 540) % 360) - 180) * Math.cos((from.lat * Math.PI) / 180);
+  const degrees = ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
+  return { degrees, name: WINDS[Math.round(degrees / 45) % WINDS.length] ?? '' };
+}
+
+export function isAt(fix: Position, stop: Position): boolean {
+  return distanceM(fix, stop) <= ARRIVAL_RADIUS_M;
+}

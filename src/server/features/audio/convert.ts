@@ -1,0 +1,56 @@
+import { execFile } from 'node:child_process';
+import { Semaphore } from 'es-toolkit';
+import { AUDIO_BYTES_PER_SEC, MAX_RECORDING_MIN } from '../../../contract/audio.ts';
+import { fieldProblem, type Problem } from '../../../contract/problem.ts';
+import { MINUTE_MS } from '../../clock.ts';
+
+/** Ends each recording, so that a player which stops a moment late is still in silence. */
+const SILENCE_SEC = 0.7;
+const MAX_OUTPUT_BYTES = MAX_RECORDING_MIN * 60 * AUDIO_BYTES_PER_SEC;
+const turns = new Semaphore(2);
+
+const ARGUMENTS = [
+  '-loglevel error',
+  // An upload can name nothing else to read: ffmpeg may open only its standard input, and no kind of playlist.
+  '-protocol_whitelist cache,pipe -format_whitelist mp3,aac,mov,wav,ogg,matroska',
+  // The cache lets it seek, as it must in an M4A whose index is at the end.
+  '-read_ahead_limit -1 -i cache:pipe:0',
+  `-map 0:a:0 -map_metadata -1 -af apad=pad_dur=${SILENCE_SEC}`,
+  `-ac 1 -ar 32000 -c:a libmp3lame -b:a ${AUDIO_BYTES_PER_SEC * 8} -write_xing 0 -id3v2_version 0 -f mp3 pipe:1`,
+].flatMap((group) => group.split(' '));
+
+function refuse(message: string): Problem {
+  return fieldProblem(400, 'bad_audio', 'file', message);
+}
+
+function explain(error: { code?: unknown; killed?: boolean }, complaint: string): Problem {
+  if (error.code === 'ENOENT' || complaint.includes('Unknown encoder')) {
+    const message = 'This server cannot convert audio. Ask its administrator to install ffmpeg, with MP3 encoding.';
+    return fieldProblem(501, 'no_ffmpeg', 'file', message);
+  }
+  if (error.code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER' && complaint.length < MAX_OUTPUT_BYTES) {
+    return fieldProblem(413, 'too_large', 'file', `The recording is longer than ${MAX_RECORDING_MIN} minutes.`);
+  }
+  if (error.killed) return refuse('The audio took too long to convert. Try a shorter recording.');
+  if (complaint.includes('matches no streams')) return refuse('That file has no sound in it.');
+  return refuse('That file is not audio, or is damaged. Use an MP3, M4A, WAV, Ogg or WebM recording.');
+}
+
+function runFfmpeg(input: Uint8Array): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    const limits = { maxBuffer: MAX_OUTPUT_BYTES, timeout: 4 * MINUTE_MS, killSignal: 'SIGKILL' } as const;
+    const { stdin } = execFile('ffmpeg', ARGUMENTS, { encoding: 'buffer', ...limits }, (error, output, complaint) =>
+      error ? reject(explain(error, complaint.toString())) : resolve(output),
+    );
+    // ffmpeg closes its input as soon as it refuses it, and says why through its exit.
+    stdin?.on('error', () => undefined).end(input);
+  });
+}
+
+/** MP3 is the one format that every iPhone, Android phone and browser plays. */
+export async function convertAudio(input: Uint8Array): Promise<Buffer> {
+  await turns.acquire();
+  const output = await runFfmpeg(input).finally(() => turns.release());
+  if (output.length < (SILENCE_SEC + 0.2) * AUDIO_BYTES_PER_SEC) throw refuse('That file has no sound in it.');
+  return output;
+}

@@ -1,0 +1,64 @@
+import { createHash } from 'node:crypto';
+import { sumBy, uniq } from 'es-toolkit';
+import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
+import { invalid } from '../../../contract/problem.ts';
+import { type Draft, MAX_WALK_AUDIO_MIN, walkMinutes } from '../../../contract/walkabout-drafts.ts';
+import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
+import type { Context } from '../../context.ts';
+import { readMedia } from '../media/index.ts';
+import { routeAlong, routeThrough } from './routes.ts';
+
+export function urlsOf({ stops }: Draft): string[] {
+  return uniq(stops.flatMap(({ audio, imageUrl }) => [audio?.url ?? [], imageUrl ?? []].flat()));
+}
+
+/** A draft as travellers read it, and the audio of its stops in order. */
+export async function assemble(
+  ctx: Context,
+  known: Pick<Walkabout, 'id' | 'regionId' | 'version' | 'isPrivate'>,
+  draft: Draft,
+): Promise<{ walkabout: Walkabout; recordings: Buffer[] }> {
+  const [first] = draft.stops;
+  if (!first) throw invalid('stops', 'Add a stop first.');
+  const contents = new Map<string | undefined, Buffer>();
+  const recordings: Buffer[] = [];
+  for (const { audio, imageUrl } of draft.stops) {
+    for (const url of [audio?.url, imageUrl])
+      if (url && !contents.has(url)) contents.set(url, await readMedia(ctx, url, STOP_PICTURE_PX));
+    recordings.push(contents.get(audio?.url) ?? Buffer.alloc(0));
+    if (sumBy(recordings, ({ length }) => length) > MAX_WALK_AUDIO_MIN * 60 * AUDIO_BYTES_PER_SEC)
+      throw invalid('stops', `A walkabout holds at most ${MAX_WALK_AUDIO_MIN / 60} hours of audio.`);
+  }
+  const stops = draft.stops.map(({ audio, ...stop }, index) => ({
+    ...stop,
+    order: index + 1,
+    audioUrl: audio?.url ?? null,
+    durationSec: (recordings[index]?.length ?? 0) / AUDIO_BYTES_PER_SEC,
+  }));
+  const way = draft.line ? routeAlong(draft.line) : await routeThrough(ctx, known.regionId, stops);
+  const walkabout = {
+    ...known,
+    ...way,
+    title: draft.title,
+    description: draft.description,
+    durationMin: walkMinutes(
+      way.distanceM,
+      stops.map((stop) => stop.durationSec),
+    ),
+    stops,
+    stopCount: stops.length,
+    start: { lat: first.lat, lon: first.lon },
+    imageUrl: stops.find((stop) => stop.imageUrl)?.imageUrl ?? null,
+    trackUrl: null,
+    files: [...contents].map(([url = '', bytes]) => ({
+      url,
+      sizeBytes: bytes.length,
+      sha256: createHash('sha256').update(bytes).digest('hex'),
+    })),
+  };
+  return { walkabout, recordings };
+}
+
+export function publishedColumns(walkabout: Walkabout): { published: string; summary: string } {
+  return { published: JSON.stringify(walkabout), summary: JSON.stringify(WalkaboutSummary.parse(walkabout)) };
+}

@@ -1,0 +1,56 @@
+import type { Position } from '../../../contract/geo.ts';
+import { notFound, parseInput } from '../../../contract/problem.ts';
+import { Draft } from '../../../contract/walkabout-drafts.ts';
+import type { Walkabout } from '../../../contract/walkabouts.ts';
+import type { Context } from '../../context.ts';
+import type { PersonalData } from '../../feature.ts';
+import { loadRegion } from '../regions/index.ts';
+import { assemble, publishedColumns } from './assemble.ts';
+import { refuseOutside } from './routes.ts';
+
+export interface PrivateWalk {
+  id: string;
+  ownerId: string;
+  regionId: string;
+  title: string;
+  description?: string;
+  stops: (Position & { title: string; note?: string })[];
+}
+
+/** Makes a walk with notes and no audio, which its owner alone may read. The same id replaces it. */
+export async function savePrivateWalk(
+  ctx: Context,
+  { id, ownerId, regionId, ...walk }: PrivateWalk,
+): Promise<Walkabout> {
+  const stops = walk.stops.map(({ lat, lon, title, note }) => ({ lat, lon, title, transcript: note }));
+  const draft = parseInput(Draft, { ...walk, stops });
+  refuseOutside(await loadRegion(ctx.db.sql, regionId), draft);
+  const { walkabout } = await assemble(ctx, { id, regionId, version: 0, isPrivate: true }, draft);
+  return ctx.db.write(async ({ sql }) => {
+    const content = { regionId, draft: JSON.stringify(draft) };
+    const { revision } = await sql
+      .insertInto('walkabouts')
+      .values({ id, ownerId, revision: 1, createdAt: ctx.clock.now(), ...content })
+      .onConflict((clash) =>
+        clash
+          .column('id')
+          .doUpdateSet((row) => ({ ...content, revision: row('walkabouts.revision', '+', 1) }))
+          .where('walkabouts.ownerId', '=', ownerId),
+      )
+      .returning('revision')
+      .executeTakeFirstOrThrow(() => notFound('walkabout'));
+    const saved = { ...walkabout, version: revision };
+    await sql.updateTable('walkabouts').set(publishedColumns(saved)).where('id', '=', id).execute();
+    return saved;
+  });
+}
+
+export const privateWalks: PersonalData = {
+  async export({ db }, userId) {
+    const rows = await db.sql.selectFrom('walkabouts').select('draft').where('ownerId', '=', userId).execute();
+    return { walks: rows.map(({ draft }) => JSON.parse(draft)) };
+  },
+  async erase(_ctx, { sql }, userId) {
+    await sql.deleteFrom('walkabouts').where('ownerId', '=', userId).execute();
+  },
+};

@@ -1,0 +1,37 @@
+import type { Position } from '../../../contract/geo.ts';
+import { forbidden, invalid } from '../../../contract/problem.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { lineLengthM, nameOfStop, whyOutside } from '../../../contract/walkabout-drafts.ts';
+import { type Coordinates, toCoordinates, toPositions, type WalkRoute } from '../../../contract/walkabouts.ts';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/db.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import { loadRegion } from '../regions/index.ts';
+
+export async function dutyRegionOf(sql: Sql, { dutyRegionId }: UserRow): Promise<Region> {
+  if (!dutyRegionId) throw forbidden('You have no duty region yet. Ask an administrator to set one.');
+  return loadRegion(sql, dutyRegionId);
+}
+
+export function refuseOutside(
+  region: Region,
+  { stops, line }: { stops: (Position & { title: string })[]; line: Coordinates | null },
+): void {
+  for (const [index, stop] of stops.entries()) {
+    const reason = whyOutside(region, nameOfStop(stop, index), stop);
+    if (reason) throw invalid(`stops.${index}`, reason);
+  }
+  for (const point of toPositions(line ?? [])) {
+    const reason = whyOutside(region, 'Part of the track', point);
+    if (reason) throw invalid('line', reason);
+  }
+}
+
+export function routeAlong(coordinates: Coordinates): WalkRoute {
+  const distanceM = Math.round(lineLengthM(toPositions(coordinates)));
+  return { route: { type: 'LineString', coordinates }, distanceM, straightTo: [] };
+}
+
+export async function routeThrough(_ctx: Context, _regionId: string, stops: Position[]): Promise<WalkRoute> {
+  return { ...routeAlong(toCoordinates(stops)), straightTo: stops.slice(1).map((_, index) => index + 2) };
+}

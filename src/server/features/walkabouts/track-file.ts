@@ -1,0 +1,75 @@
+import { minBy, sortBy } from 'es-toolkit';
+import { distanceM, type Position } from '../../../contract/geo.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { Draft, lineLengthM, MAX_LINE_POINTS, MAX_STOPS, TOO_MANY_STOPS } from '../../../contract/walkabout-drafts.ts';
+import { toCoordinates } from '../../../contract/walkabouts.ts';
+import { badFile } from '../../formats/bad-file.ts';
+import { type GeoFile, readGeoFile } from '../../formats/geo-file.ts';
+import type { Task } from '../../subprocess/run.ts';
+import { refuseOutside } from './routes.ts';
+
+/** Lines further apart than this are different walks, not one walk recorded in parts. */
+const MAX_GAP_M = 500;
+/** A stop is taken to be visited the first time that the line comes about as near as it ever does. */
+const PASSING_M = 10;
+
+type Place = Position & { name: string; description: string };
+
+function joinLines(lines: GeoFile['lines']): Position[] {
+  for (const [index, { positions, line }] of lines.entries()) {
+    const [end, start] = [lines[index - 1]?.positions.at(-1), positions[0]];
+    if (end && start && distanceM(end, start) > MAX_GAP_M)
+      throw badFile(`The track at line ${line} starts far from where the one before it ends. Keep one walk in a file.`);
+  }
+  return lines.flatMap(({ positions }) => positions);
+}
+
+/** A recording may hold a point for every second, which is more than a map can show. */
+function thin(line: Position[]): Position[] {
+  if (line.length <= MAX_LINE_POINTS) return line;
+  const spacingM = lineLengthM(line) / (MAX_LINE_POINTS - 2);
+  const kept = line.slice(0, 1);
+  for (const point of line.slice(1, -1)) if (distanceM(kept.at(-1) ?? point, point) > spacingM) kept.push(point);
+  return [...kept, ...line.slice(-1)];
+}
+
+function inWalkingOrder(places: Place[], line: Position[]): Place[] {
+  function passedAt(place: Place): number {
+    const nearestM = distanceM(minBy(line, (point) => distanceM(point, place)) ?? place, place);
+    return line.findIndex((point) => distanceM(point, place) <= nearestM + PASSING_M);
+  }
+  const passed = places.map((place) => ({ place, at: passedAt(place) }));
+  return sortBy(passed, ['at']).map(({ place }) => place);
+}
+
+function placesOf({ points, lines }: GeoFile, line: Position[]): Place[] {
+  const named = points.length > 0 ? points : lines.flatMap(({ stops }) => stops);
+  // Route planners name every bend, and those are not stops.
+  if (named.length > MAX_STOPS && points.length > 0)
+    throw badFile(`The file has ${named.length} waypoints. ${TOO_MANY_STOPS}`);
+  if (named.length > 0 && named.length <= MAX_STOPS) return inWalkingOrder(named, line);
+  const ends = [...line.slice(0, 1), ...line.slice(1).slice(-1)];
+  return ends.map((end, index) => ({ ...end, name: index === 0 ? 'Start' : 'Finish', description: '' }));
+}
+
+export const run: Task<{ bytes: Buffer; region: Region }, Draft> = async ({ bytes, region }) => {
+  const file = await readGeoFile(bytes);
+  const [fault] = file.faults;
+  if (fault) throw badFile(`${fault.name || 'The place or track'} at line ${fault.line}: ${fault.reason}`);
+  if (file.points.length + file.lines.length === 0) throw badFile('The file has no points: no track and no waypoints.');
+  const line = thin(joinLines(file.lines));
+  const stops = placesOf(file, line).map(({ lat, lon, name, description }) => ({
+    lat,
+    lon,
+    title: name,
+    transcript: description,
+  }));
+  const draft = Draft.safeParse({
+    title: file.lines[0]?.name ?? '',
+    stops,
+    line: line.length > 1 ? toCoordinates(line) : null,
+  });
+  if (!draft.success) throw badFile(`A name or description in the file is too long. ${draft.error.issues[0]?.message}`);
+  refuseOutside(region, draft.data);
+  return draft.data;
+};
