@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { type AnyInput, addressOf, type Input, isTemporary, type Reply } from '../../contract/client.ts';
 import type { Endpoint, Page } from '../../contract/endpoint.ts';
 import { useSession } from './context.ts';
+import type { Saved } from './saved.ts';
 import type { Session } from './session.ts';
 
 export interface FetchOptions {
@@ -40,6 +41,18 @@ export async function refetch({ queries }: Session, ...endpoints: Endpoint[]): P
   );
 }
 
+const savedKeyOf = <E extends Endpoint>(endpoint: E, input: Input<E>): string =>
+  `reply ${queryKeyOf(endpoint, input)[1]}`;
+
+/** The last reply that a query with `save` kept on the device. */
+export async function readSavedReply<E extends Endpoint>(
+  place: Saved,
+  endpoint: E,
+  input: Input<E>,
+): Promise<Reply<E> | undefined> {
+  return (await place.get(savedKeyOf(endpoint, input), endpoint.reply)) as Reply<E> | undefined;
+}
+
 function useSavedReply<E extends Endpoint>(
   endpoint: E,
   input: Input<E>,
@@ -47,7 +60,7 @@ function useSavedReply<E extends Endpoint>(
 ): { copy: Reply<E> | undefined; isReading: boolean; fetchAndSave(): Promise<Reply<E>> } {
   const session = useSession();
   const place = save && (save === 'private' ? session.saved : session.savedShared);
-  const key = `reply ${queryKeyOf(endpoint, input)[1]}`;
+  const key = savedKeyOf(endpoint, input);
   const { data, isLoading } = useQuery({
     queryKey: ['saved', key],
     queryFn: async () => (await place?.get(key, endpoint.reply)) ?? null,

@@ -3,7 +3,7 @@ import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useEngine, useIsOnline } from '../../runtime/context.ts';
+import { useSession } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Section } from '../../ui/List.tsx';
@@ -13,20 +13,14 @@ import { Empty } from '../../ui/States.tsx';
 import { useRegion } from '../regions/index.ts';
 import { ConversationList } from './ConversationList.tsx';
 import { CATEGORIES } from './categories.ts';
-import { createChats } from './chats.ts';
-import { useConversations } from './queries.ts';
+import { openChat } from './open-chat.ts';
 import './ask.css';
 
 export default function AskScreen(): ReactNode {
   const router = useIonRouter();
-  const chats = useEngine(createChats);
-  const isOnline = useIsOnline();
-  const conversations = useConversations().data;
+  const session = useSession();
   const open = (id: string): void => router.push(`/chat/${id}`);
-  const ask = useAction(async (category: ChatCategory) => {
-    const saved = conversations?.find((each) => each.category === category && each.status !== 'closed');
-    open((saved && !isOnline ? saved : await chats.start(category)).id);
-  });
+  const ask = useAction(async (category: ChatCategory) => open(await openChat(session, category)));
   return (
     <Screen title="Ask" subtitle={useRegion()?.name}>
       <Slot name="askTop" />

@@ -1,27 +1,25 @@
 import { throttle } from 'es-toolkit';
-import { add, arrowUp, cameraOutline, imageOutline, locationOutline } from 'ionicons/icons';
+import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
-import * as z from 'zod';
 import { chatApi, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
 import { MAX_PHOTO_BYTES } from '../../../contract/media.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
-import { useDraft } from '../../runtime/draft.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { createChats } from './chats.ts';
+import { useUnsentDraft } from './unsent-draft.ts';
 
-const Text = z.string();
 const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
 
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
   const { api, device } = useSession();
   const { outbox } = useEngine(createChats);
-  const [text = '', setText] = useDraft(`chat ${conversationId}`, Text, '');
+  const { text, setText, place, setPlace } = useUnsentDraft(conversationId);
   const [isChoosing, setIsChoosing] = useState(false);
   const box = useRef<HTMLTextAreaElement>(null);
   const body = text.trim().toWellFormed();
@@ -38,6 +36,11 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       setText(text);
       throw error;
     });
+    if (!place) return;
+    await outbox.add(conversationId, {
+      content: { kind: 'location', body: place.name, lat: place.lat, lon: place.lon },
+    });
+    setPlace(undefined);
   });
   const attach = useAction(async (what: 'camera' | 'gallery' | 'location') => {
     setIsChoosing(false);
@@ -66,6 +69,14 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   return (
     <div className="chat-bottom">
       <Failure error={isTooLong ? TOO_LONG : (send.error ?? attach.error)} />
+      {place && (
+        <Notice
+          icon={locationOutline}
+          action={<IconButton icon={close} label="Leave out the place" onClick={() => setPlace(undefined)} />}
+        >
+          With the place: {place.name}
+        </Notice>
+      )}
       <form className="composer" onSubmit={submit}>
         <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
         <textarea

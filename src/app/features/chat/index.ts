@@ -1,6 +1,8 @@
 import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
+export { type Question, useAskLocal } from './ask-local.ts';
+
 export const chat: AppFeature = {
   name: 'chat',
   screens: [

@@ -1,4 +1,5 @@
 import type { Position } from '../../../contract/geo.ts';
+import type { Files, Recorder, Speaker } from './audio.ts';
 
 /** Its message is written for the person. */
 export class DeviceError extends Error {
@@ -33,6 +34,11 @@ export interface Secrets {
 export interface Device {
   location: Locator;
   secrets: Secrets;
+  /** Each is one for the whole app, and its code is loaded when it is first asked for. */
+  speaker(): Promise<Speaker>;
+  files(): Promise<Files>;
+  /** Fails with a DeviceError. */
+  startRecording(): Promise<Recorder>;
   /** Undefined if the person backs out. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<Blob | undefined>;
   /** Hands over to the device's maps app. */

@@ -10,6 +10,9 @@ export const webDevice: Device = {
     set: async (key, value) => localStorage.setItem(key, value),
     remove: async (key) => localStorage.removeItem(key),
   },
+  speaker: async () => (await import('./speaker.ts')).webSpeaker,
+  files: async () => (await import('./files.ts')).webFiles,
+  startRecording: async () => (await import('./recorder.ts')).startRecording(),
   pickPhoto,
   openDirections: (to, name) => void open(directionsUrl(to, name), '_blank', 'noreferrer'),
 };
