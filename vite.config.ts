@@ -1,13 +1,15 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
   plugins: [react(), compression({ algorithms: ['gzip'] })],
-  server: { proxy: { '/api': { target: 'http://127.0.0.1:8080', ws: true } } },
+  define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
+  server: { proxy: { '^/(api|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
   build: {
     outDir: '../../dist/app',
     emptyOutDir: true,

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { build as buildWithVite } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
 import { buildGazetteer } from './build-gazetteer.ts';
+import { buildMapSdk, linkMapSdk, MAP_SDK_INPUTS } from './build-map-sdk.ts';
 
 interface Step {
   name: string;
@@ -30,11 +31,12 @@ const STEPS: Step[] = [
       execFileSync(process.execPath, [tsc, '-p', packagePath('tsconfig.build.json')], { stdio: 'inherit' });
     },
   },
+  { name: 'app-map', label: 'Bundling the map', inputs: MAP_SDK_INPUTS, run: buildMapSdk },
   {
     name: 'app',
     label: 'Building the app',
-    inputs: ['src/contract', 'src/app', 'vite.config.ts', 'package-lock.json'],
-    run: () => buildWithVite({ configFile: packagePath('vite.config.ts'), logLevel: 'error' }),
+    inputs: ['src/contract', 'src/app', 'vite.config.ts', 'package-lock.json', ...MAP_SDK_INPUTS],
+    run: () => buildWithVite({ configFile: packagePath('vite.config.ts'), logLevel: 'error' }).then(linkMapSdk),
   },
 ];
 
@@ -45,7 +47,8 @@ function lastChangeOf(input: string): number {
 }
 
 const wanted = process.argv.slice(2);
-for (const { name, label, inputs, run } of STEPS.filter((step) => wanted.length === 0 || wanted.includes(step.name))) {
+const isWanted = (step: Step): boolean => wanted.length === 0 || wanted.some((name) => step.name.startsWith(name));
+for (const { name, label, inputs, run } of STEPS.filter(isWanted)) {
   const stamp = packagePath(`dist/.${name}-built`);
   const lastChange = String(Math.max(...inputs.map(lastChangeOf)));
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lastChange) continue;

@@ -1,0 +1,45 @@
+import type { Position } from '../../../contract/geo.ts';
+import type { Bounds, StreetMap, Tile } from '../../../contract/map.ts';
+
+/** A region's own street map, from the device or the server. */
+export interface Streets {
+  map: StreetMap;
+  /** Empty where there is no tile, or none can be had now. */
+  readTile(tile: Tile): Promise<ArrayBuffer>;
+}
+
+export interface Backdrop {
+  streets: Streets | undefined;
+  isDark: boolean;
+  isOnline: boolean;
+}
+
+export interface Camera {
+  centre: Position;
+  /** As in vector tiles: at 0 the world is 512 pixels wide. */
+  zoom: number;
+}
+
+export interface MapEvents {
+  /** On every frame in which the camera has moved. */
+  onMove(): void;
+  /** A tap anywhere but on a button of the overlay. */
+  onTap(position: Position): void;
+}
+
+export interface LiveMap {
+  /** Covers the map. A drag that starts on one of its buttons still moves the map. */
+  overlay: HTMLElement;
+  camera(): Camera & { bounds: Bounds };
+  toScreen(position: Position): { x: number; y: number };
+  moveTo(camera: Partial<Camera>): void;
+  fit(bounds: Bounds): void;
+  setBackdrop(backdrop: Backdrop): void;
+  setRoute(line: readonly Position[]): void;
+  close(): void;
+}
+
+export const MAX_ZOOM = 19;
+
+/** Fails where there is no WebGL 2, or the map's code cannot be had. */
+export type OpenMap = (container: HTMLElement, label: string, camera: Camera, events: MapEvents) => Promise<LiveMap>;

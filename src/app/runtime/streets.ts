@@ -1,0 +1,53 @@
+import * as z from 'zod';
+import { boundsOfTile, mapApi, overlaps, StreetMap, type Tile, tileName } from '../../contract/map.ts';
+import type { Streets } from '../ports/map/port.ts';
+import type { Services } from './services.ts';
+
+/** How long a slow server is waited for when the device has a copy. */
+const PATIENCE_MS = 2500;
+
+export const SavedTile = z.object({ mapId: z.string(), bytes: z.instanceof(ArrayBuffer) });
+
+export function tileKey(regionId: string, name: string): string {
+  return `map tile ${regionId} ${name}`;
+}
+
+export async function fetchTile(
+  { api }: Services,
+  map: StreetMap,
+  tile: Tile,
+  signal?: AbortSignal,
+): Promise<ArrayBuffer> {
+  return (await api(mapApi.tile, { params: { id: map.id, ...tile }, signal, timeoutMs: 30_000 })).arrayBuffer();
+}
+
+/** The region's street map as the server has it now, or else as the device last heard of it. */
+export async function describeStreets(services: Services, regionId: string): Promise<StreetMap | undefined> {
+  const { api, savedShared, connection } = services;
+  const key = `map of ${regionId}`;
+  const known = await savedShared.get(key, StreetMap);
+  if (known && !connection.isOnline.get()) return known;
+  try {
+    const { map } = await api(mapApi.streetMap, { params: { id: regionId }, timeoutMs: known && PATIENCE_MS });
+    savedShared.set(key, map).catch(() => undefined);
+    return map ?? undefined;
+  } catch {
+    return known;
+  }
+}
+
+/** Tiles come from the device where it has them. An outdated one is still better than none. */
+export async function openStreets(services: Services, regionId: string): Promise<Streets | undefined> {
+  const map = await describeStreets(services, regionId);
+  if (!map) return undefined;
+  return {
+    map,
+    async readTile(tile) {
+      const nothing = new ArrayBuffer(0);
+      if (!overlaps(boundsOfTile(tile), map.bounds)) return nothing;
+      const saved = await services.savedShared.get(tileKey(regionId, tileName(tile)), SavedTile);
+      if (saved && (saved.mapId === map.id || !services.connection.isOnline.get())) return saved.bytes;
+      return fetchTile(services, map, tile).catch(() => saved?.bytes ?? nothing);
+    },
+  };
+}
