@@ -147,8 +147,8 @@ export function Markers({
         ),
       )}
       {stops?.map((stop, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: a stop is known by its number
         <Marker
+          // biome-ignore lint/suspicious/noArrayIndexKey: a stop is known by its number
           key={index}
           map={map}
           at={stop}
