@@ -50,4 +50,11 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('version', 'integer', required)
     .execute();
   await schema.createIndex('guides_changed').on('guides').columns(['regionId', 'version']).execute();
+
+  await schema
+    .createTable('favourites')
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addColumn('listingId', 'text', belongsTo('listings'))
+    .addPrimaryKeyConstraint('favourites_once', ['userId', 'listingId'])
+    .execute();
 }

@@ -51,6 +51,7 @@ export interface ExploreTables {
     status: GuideStatus | 'deleted';
     version: number;
   };
+  favourites: { userId: string; listingId: string };
 }
 
 export type ListingRow = Selectable<ExploreTables['listings']>;

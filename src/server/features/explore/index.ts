@@ -1,12 +1,21 @@
 import type { Feature } from '../../feature.ts';
+import { exploreApi } from '../../../contract/explore/api.ts';
+import { route } from '../../http/route.ts';
 import { mediaReaders } from './attachments.ts';
+import { favouriteRoutes, personalData } from './favourites.ts';
+import { searchRoute } from './search.ts';
+import { changesSince } from './sync.ts';
 
 export type { Save } from './changes.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
 export { deleteListing, findListing, listListings, loadListing, saveListing, saveListings } from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
+export { searchOf } from './search.ts';
 
 export const explore: Feature = {
-  routes: [],
+  routes: [
+ route(exploreApi.changes, ({ db }, { params, query }) => changesSince(db.sql, params.id, query)),
+ searchRoute, ...favouriteRoutes],
+ personalData,
   mediaReaders,
 };

@@ -1,0 +1,128 @@
+import { memoize, range } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
+import type { Region } from '../regions.ts';
+
+// The library is large, so both the app and the server load this file on demand.
+
+export type HoursRegion = Pick<Region, 'timezone' | 'countryCode'>;
+
+export interface OpenState {
+  isOpen: boolean;
+  /** "Open until 02:00", "Open 24 hours" or "Closed, opens 20:00" */
+  summary: string;
+  /** "Closes 02:00" or "Opens Fri 20:00"; empty if nothing changes within a week. */
+  next: string;
+}
+
+export interface DayHours {
+  /** "Monday" */
+  day: string;
+  /** "09:00–13:00", "Open 24 hours"; none if it is closed all day. */
+  times: string[];
+}
+
+/** A reading of the region's clock, held as if it were an instant in UTC. */
+type WallMs = number;
+
+interface Span {
+  from: WallMs;
+  to: WallMs;
+  /** Set where the hours say only "maybe", such as "by appointment". */
+  doubt: string | undefined;
+}
+
+const DAY_MS = 86_400_000;
+const DAYS_AHEAD = 8;
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+/** The library would work these out for the device's zone, or fall back on 06:00 and 18:00. */
+const SUN = /sunrise|sunset|dawn|dusk/i;
+/** "9-5" or "10:00-6:00", which the library reads as open all night. */
+const TWELVE_HOUR_RANGE = /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)?\s*(?:[-–]|to)\s*([1-9])(?:[:.]\d\d)?(?![\d:.]|\s*[ap]\.?m)/gi;
+const GUESSES: opening_hours_warning_type[] = ['ambiguous_word', 'interpreted_as_year', 'nothing_useful', 'vague'];
+
+const clockOf = memoize((timeZone: string) => new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }));
+let lastReading = { timezone: '', at: 0, wall: 0 };
+
+function wallTime({ timezone }: HoursRegion, at: number): WallMs {
+  // Swedish dates are written as in ISO 8601. A list asks for one moment thousands of times.
+  if (lastReading.timezone !== timezone || lastReading.at !== at)
+    lastReading = { timezone, at, wall: Date.parse(`${clockOf(timezone).format(at).replace(' ', 'T')}Z`) };
+  return lastReading.wall;
+}
+
+const dayOf = (wall: WallMs): WallMs => Math.floor(wall / DAY_MS) * DAY_MS;
+const clockText = (wall: WallMs): string => new Date(wall).toISOString().slice(11, 16);
+const weekday = (wall: WallMs): string => WEEKDAYS[new Date(wall).getUTCDay()] ?? '';
+/** The library reads and writes a date's local fields, whatever the zone of the process. */
+const toLocalDate = (wall: WallMs): Date => new Date(new Date(wall).toISOString().slice(0, 16));
+const toWall = (date: Date): WallMs => date.getTime() - date.getTimezoneOffset() * 60_000;
+
+function readSpans(text: string, countryCode: string, today: WallMs): Span[] | false {
+  const isAmbiguous = [...text.matchAll(TWELVE_HOUR_RANGE)].some(([, from, to]) => Number(to) <= Number(from));
+  if (isAmbiguous || SUN.test(text) || /^"[^"]*"$/.test(text)) return false;
+  try {
+    const place = { address: { country_code: countryCode.toLowerCase(), state: '' } } as nominatim_object;
+    const hours = new OpeningHours(text, place);
+    if (hours.getStructuredWarnings().some(({ type }) => GUESSES.includes(type))) return false;
+    const spans: Span[] = [];
+    const intervals = hours.getOpenIntervals(toLocalDate(today - DAY_MS), toLocalDate(today + DAYS_AHEAD * DAY_MS));
+    for (const [from, to, isUnknown, comment = ''] of intervals) {
+      const span = { from: toWall(from), to: toWall(to), doubt: isUnknown ? comment : undefined };
+      const last = spans.at(-1);
+      if (last?.to === span.from && last.doubt === span.doubt) last.to = span.to;
+      else spans.push(span);
+    }
+    return spans;
+  } catch {
+    return false;
+  }
+}
+
+const known = new LRUCache<string, Span[] | false>({ max: 30_000 });
+
+function spansAround(text: string, { countryCode }: HoursRegion, now: WallMs): Span[] | false {
+  if (text.trim() === '') return false;
+  const key = `${countryCode} ${dayOf(now)} ${text}`;
+  if (!known.has(key)) known.set(key, readSpans(text.trim(), countryCode, dayOf(now)));
+  return known.get(key) ?? false;
+}
+
+/** Undefined when the hours cannot be read, or say only "maybe" for that moment. */
+export function openStateAt(text: string, region: HoursRegion, at: number): OpenState | undefined {
+  const now = wallTime(region, at);
+  const spans = spansAround(text, region, now);
+  if (!spans) return undefined;
+  const span = spans.find(({ to }) => to > now);
+  if (!span) return { isOpen: false, summary: 'Closed', next: '' };
+  const withDay = (wall: WallMs): string => `${weekday(wall).slice(0, 3)} ${clockText(wall)}`;
+  if (span.from > now) {
+    const opens = dayOf(span.from) === dayOf(now) ? clockText(span.from) : withDay(span.from);
+    return { isOpen: false, summary: `Closed, opens ${opens}`, next: `Opens ${opens}` };
+  }
+  if (span.doubt !== undefined) return undefined;
+  if (span.to >= dayOf(now) + DAYS_AHEAD * DAY_MS) return { isOpen: true, summary: 'Open 24 hours', next: '' };
+  const closes = span.to - now < DAY_MS ? clockText(span.to) : withDay(span.to);
+  return { isOpen: true, summary: `Open until ${closes}`, next: `Closes ${closes}` };
+}
+
+/** A night out is listed under the day on which it starts. A longer span is cut at each midnight. */
+function timesOn(day: WallMs, span: Span): string[] {
+  const isLong = span.to - span.from >= DAY_MS;
+  const [from, to] = isLong ? [Math.max(span.from, day), Math.min(span.to, day + DAY_MS)] : [span.from, span.to];
+  if (dayOf(from) !== day || to <= from) return [];
+  if (span.doubt?.includes('open end')) return [`From ${clockText(from)}`];
+  const times = `${clockText(from)}–${to === day + DAY_MS ? '24:00' : clockText(to)}`;
+  if (span.doubt === undefined) return [to - from === DAY_MS ? 'Open 24 hours' : times];
+  return [`${times} (${span.doubt || 'not certain'})`];
+}
+
+/** Seven days from the region's today, with holidays applied. Undefined when the hours cannot be read. */
+export function weekFrom(text: string, region: HoursRegion, at: number): DayHours[] | undefined {
+  const now = wallTime(region, at);
+  const spans = spansAround(text, region, now);
+  if (!spans) return undefined;
+  return range(7)
+    .map((offset) => dayOf(now) + offset * DAY_MS)
+    .map((day) => ({ day: weekday(day), times: spans.flatMap((span) => timesOn(day, span)) }));
+}
