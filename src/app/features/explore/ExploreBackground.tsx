@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useEngine } from '../../runtime/context.ts';
+import { createFavourites } from './favourites.ts';
+import { useCatalogue } from './queries.ts';
+
+/** Saves a region as soon as it is chosen, and sends favourites marked offline, whichever screen is open. */
+export default function ExploreBackground(): ReactNode {
+  useCatalogue();
+  useEngine(createFavourites);
+  return null;
+}

@@ -1,0 +1,102 @@
+import { isEqual, memoize } from 'es-toolkit';
+import type { Business, Guide } from '../../../contract/explore.ts';
+import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
+import type { Session } from '../../runtime/session.ts';
+import { createStore, type Store } from '../../runtime/store.ts';
+import { savePictures } from './pictures.ts';
+
+/** A check for changes that takes longer counts as offline. The next try is patient, in case there is much to fetch. */
+const QUICK_MS = 6000;
+const PATIENT_MS = 120_000;
+
+/** A region's listings and published guides. A change makes a new object. */
+export interface Catalogue {
+  regionId: string;
+  listings: readonly Business[];
+  /** The last changed first. */
+  guides: readonly Guide[];
+  osmDate: string | null;
+  listing(id: string): Business | undefined;
+}
+
+export interface RegionCatalogue {
+  state: Store<{ data: Catalogue | undefined; error: unknown }>;
+  /** Resolves, and never fails, once the changes made before the call are shown or the server is found to be away. */
+  refresh(): Promise<void>;
+}
+
+function toCatalogue(regionId: string, { listings, guides, osmDate }: CatalogueCopy): Catalogue {
+  const byId = new Map(listings.map((listing) => [listing.id, listing]));
+  const newestFirst = guides.toSorted((one, other) => other.version - one.version);
+  return { regionId, listings, guides: newestFirst, osmDate, listing: (id) => byId.get(id) };
+}
+
+function openCatalogue(session: Session, regionId: string): RegionCatalogue {
+  const key = `catalogue ${regionId}`;
+  const state = createStore<ReturnType<RegionCatalogue['state']['get']>>({ data: undefined, error: undefined });
+  let copy: CatalogueCopy | undefined;
+  let savedMark: string | undefined;
+  let picturesSaved: string[] | undefined;
+  let waiting: Promise<void> | undefined;
+
+  function show(next: CatalogueCopy | undefined): void {
+    if (next && next !== copy) state.set({ data: toCatalogue(regionId, next), error: undefined });
+    else if (state.get().error) state.set({ ...state.get(), error: undefined });
+    copy = next;
+  }
+
+  /** A failure, such as a full disk, is tried again at the next refresh. */
+  async function save(fresh: CatalogueCopy): Promise<void> {
+    if (fresh.mark !== savedMark) await session.savedShared.set(key, fresh);
+    savedMark = fresh.mark;
+    const pictures = fresh.guides.flatMap((guide) => guide.imageUrls);
+    if (isEqual(pictures, picturesSaved)) return;
+    picturesSaved = pictures;
+    await savePictures(session, regionId, pictures);
+  }
+
+  async function fetchChanges(): Promise<void> {
+    waiting = undefined;
+    try {
+      const fresh = await updateCopy(session.api, regionId, copy, copy && !state.get().error ? QUICK_MS : PATIENT_MS);
+      show(fresh);
+      save(fresh).catch(() => {
+        picturesSaved = undefined;
+      });
+    } catch (error) {
+      state.set({ ...state.get(), error });
+    }
+  }
+
+  let last: Promise<void> = session.savedShared.get(key, CatalogueCopy).then(
+    (saved) => {
+      savedMark = saved?.mark;
+      show(saved);
+    },
+    () => undefined,
+  );
+
+  /** One fetch runs, and at most one waits behind it. */
+  function refresh(): Promise<void> {
+    waiting ??= last.then(fetchChanges);
+    last = waiting;
+    return waiting;
+  }
+
+  void refresh();
+  return { state, refresh };
+}
+
+export function createCatalogues(session: Session): (regionId: string) => RegionCatalogue {
+  const of = memoize((regionId: string) => openCatalogue(session, regionId));
+  session.live.onCatchUp(() => {
+    const { regionId } = session.user.get();
+    if (regionId) void of(regionId).refresh();
+  });
+  return of;
+}
+
+/** Fetches a region's changes now, as after an editor's save. */
+export function refreshCatalogue(session: Session, regionId: string): Promise<void> {
+  return session.engine(createCatalogues)(regionId).refresh();
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { createListingSearch, type ListingSearch } from '../../../contract/explore/search.ts';
+import { centreOf } from '../../../contract/regions.ts';
+import { useEngine, useStore } from '../../runtime/context.ts';
+import type { Fetched } from '../../runtime/queries.ts';
+import { useRegion, useRegionId } from '../regions/index.ts';
+import { type Catalogue, createCatalogues } from './catalogues.ts';
+import { workInSlices } from './slices.ts';
+
+/** The saved copy of the given region, or else of the one being browsed. It is there offline too. */
+export function useCatalogue(regionId?: string | null): Fetched<Catalogue> {
+  const browsedId = useRegionId();
+  const catalogue = useEngine(createCatalogues)(regionId ?? browsedId);
+  return { ...useStore(catalogue.state), retry: () => void catalogue.refresh() };
+}
+
+const searches = new WeakMap<Catalogue, ListingSearch>();
+
+/** Searches the saved copy. The same object is returned until the listings change. */
+export function useListingSearch(regionId?: string | null): ListingSearch | undefined {
+  const catalogue = useCatalogue(regionId).data;
+  const region = useRegion(regionId);
+  if (catalogue && region && !searches.has(catalogue))
+    searches.set(catalogue, createListingSearch(catalogue.listings, centreOf(region)));
+  const search = catalogue && searches.get(catalogue);
+  useEffect(() => search && workInSlices(search.prepare), [search]);
+  return search;
+}
