@@ -7,11 +7,17 @@ export const listingFields = (fields = {}) =>
   ListingFields.parse({ name: 'Test café', category: 'food', ...PORTO, ...fields });
 
 /** Saves as an editor would. Given a saved listing with some fields changed, it edits that one. */
-export function putListing({ ctx }, { id = randomUUID(), regionId = 'porto', version = null, editorId = '', ...fields } = {}) {
+export function putListing(
+  { ctx },
+  { id = randomUUID(), regionId = 'porto', version = null, editorId = '', ...fields } = {},
+) {
   return ctx.db.write((tx) => saveListing(ctx, tx, { id, regionId, version, editorId, fields: listingFields(fields) }));
 }
 
-export function putGuide({ ctx }, { id = randomUUID(), regionId = 'porto', version = null, editorId = '', ...rest } = {}) {
+export function putGuide(
+  { ctx },
+  { id = randomUUID(), regionId = 'porto', version = null, editorId = '', ...rest } = {},
+) {
   const fields = GuideFields.parse({ title: 'Test guide', body: 'Words.', status: 'published', ...rest });
   return ctx.db.write((tx) => saveGuide(ctx, tx, { id, regionId, version, editorId, fields }));
 }

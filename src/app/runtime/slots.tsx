@@ -21,6 +21,8 @@ interface SlotProps {
   chatTop: { conversation: Conversation };
   chatActions: { conversation: Conversation };
   chatWaiting: { conversation: Conversation };
+  /** On the screen of a listing or guide that has a recording. `path` leads back to that screen. */
+  audioGuide: { audioUrl: string; title: string; path: string };
   staffWork: object;
   /** Rows of a list. */
   staffTools: object;

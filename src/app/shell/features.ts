@@ -2,6 +2,7 @@ import { account } from '../features/account/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
 import { emergency } from '../features/emergency/index.ts';
+import { explore } from '../features/explore/index.ts';
 import { regions } from '../features/regions/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
@@ -14,4 +15,5 @@ export const features: AppFeature[] = [
   regions,
   emergency,
   chat,
+  explore,
 ];

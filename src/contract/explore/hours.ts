@@ -38,10 +38,13 @@ const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Frida
 /** The library would work these out for the device's zone, or fall back on 06:00 and 18:00. */
 const SUN = /sunrise|sunset|dawn|dusk/i;
 /** "9-5" or "10:00-6:00", which the library reads as open all night. */
-const TWELVE_HOUR_RANGE = /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)?\s*(?:[-–]|to)\s*([1-9])(?:[:.]\d\d)?(?![\d:.]|\s*[ap]\.?m)/gi;
+const TWELVE_HOUR_RANGE =
+  /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)?\s*(?:[-–]|to)\s*([1-9])(?:[:.]\d\d)?(?![\d:.]|\s*[ap]\.?m)/gi;
 const GUESSES: opening_hours_warning_type[] = ['ambiguous_word', 'interpreted_as_year', 'nothing_useful', 'vague'];
 
-const clockOf = memoize((timeZone: string) => new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }));
+const clockOf = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
 let lastReading = { timezone: '', at: 0, wall: 0 };
 
 function wallTime({ timezone }: HoursRegion, at: number): WallMs {

@@ -75,7 +75,7 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
   function scoreTerms(terms: string[], forgivesSlip: boolean): Uint8Array {
     return terms
       .map((term) => scoreTerm(term, forgivesSlip))
-      .reduce((total, scores) => total.map((sum, position) => sum && scores[position] ? sum + scores[position] : 0));
+      .reduce((total, scores) => total.map((sum, position) => (sum && scores[position] ? sum + scores[position] : 0)));
   }
 
   function score(query: string): Uint8Array | undefined {

@@ -1,6 +1,6 @@
 import { isEqual, memoize } from 'es-toolkit';
-import type { Business, Guide } from '../../../contract/explore.ts';
 import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
+import type { Business, Guide } from '../../../contract/explore.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 import { savePictures } from './pictures.ts';

@@ -1,5 +1,5 @@
-import type { Feature } from '../../feature.ts';
 import { exploreApi } from '../../../contract/explore/api.ts';
+import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { mediaReaders } from './attachments.ts';
 import { favouriteRoutes, personalData } from './favourites.ts';
@@ -14,8 +14,10 @@ export { searchOf } from './search.ts';
 
 export const explore: Feature = {
   routes: [
- route(exploreApi.changes, ({ db }, { params, query }) => changesSince(db.sql, params.id, query)),
- searchRoute, ...favouriteRoutes],
- personalData,
+    route(exploreApi.changes, ({ db }, { params, query }) => changesSince(db.sql, params.id, query)),
+    searchRoute,
+    ...favouriteRoutes,
+  ],
+  personalData,
   mediaReaders,
 };

@@ -41,7 +41,8 @@ export async function searchOf(sql: Sql, region: RegionRow): Promise<ListingSear
 
 export const searchRoute = route(exploreApi.search, async ({ db, clock }, { params, query }) => {
   const { q, category, lat, lon, at = clock.now() } = query;
-  if ((lat === undefined) !== (lon === undefined)) throw invalid(lat === undefined ? 'lat' : 'lon', 'Give both lat and lon.');
+  if ((lat === undefined) !== (lon === undefined))
+    throw invalid(lat === undefined ? 'lat' : 'lon', 'Give both lat and lon.');
   const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
   const start = readCursor(query.cursor, z.int().nonnegative()) ?? 0;
   const region = await loadRegion(db.sql, params.id);
