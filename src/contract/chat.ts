@@ -19,6 +19,10 @@ import { requiredText, textUpTo } from './text.ts';
 export const MAX_MESSAGE_LENGTH = 1600;
 export const MESSAGE_PAGE_SIZE = 100;
 export const WAITING_NOTICE_MS = 120_000;
+/** A chat returns to the queue when its expert has not written this long after accepting, */
+export const FIRST_ANSWER_MS = 180_000;
+/** or later leaves a message unread for this long. */
+export const UNREAD_LIMIT_MS = 600_000;
 /** The typist repeats the signal this often, and a reader drops it after twice as long. */
 export const TYPING_INTERVAL_MS = 3000;
 
@@ -31,7 +35,7 @@ export const ANSWERING_ROLE = {
   medical: 'medical_expert',
   roadside: 'operator',
 } as const satisfies Record<ChatCategory, Role>;
-const ANSWERING_ROLES = Object.values(ANSWERING_ROLE);
+export const ANSWERING_ROLES = Object.values(ANSWERING_ROLE);
 
 export function categoryAnsweredBy(role: Role): ChatCategory | undefined {
   return CHAT_CATEGORIES.find((category) => ANSWERING_ROLE[category] === role);
@@ -39,6 +43,9 @@ export function categoryAnsweredBy(role: Role): ChatCategory | undefined {
 
 const Seq = z.number().int().min(0).max(2_000_000_000);
 export const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
+
+const ReturnReason = z.enum(['silent', 'left', 'handed_back']);
+export type ReturnReason = z.infer<typeof ReturnReason>;
 
 export const Conversation = z.object({
   id: Id,
@@ -49,6 +56,10 @@ export const Conversation = z.object({
   category: ChatCategory,
   regionId: Id,
   status: z.enum(['queued', 'active', 'closed']),
+  /** Why it last went back to the queue, where it then comes first. */
+  returnReason: ReturnReason.nullable(),
+  /** The expert has suggested that the traveller ask a medical expert instead. */
+  isMedicalOffered: z.boolean(),
   rating: Rating.nullable(),
   createdAt: Timestamp,
   queuedAt: Timestamp,
@@ -97,7 +108,7 @@ export const ConversationSummary = Conversation.extend({
 export type ConversationSummary = z.infer<typeof ConversationSummary>;
 
 /** All that staff may know of a conversation before they accept it. */
-export const QueueItem = Conversation.pick({ id: true, category: true, queuedAt: true }).extend({
+export const QueueItem = Conversation.pick({ id: true, category: true, queuedAt: true, returnReason: true }).extend({
   question: z.string().nullable(),
 });
 export type QueueItem = z.infer<typeof QueueItem>;
@@ -112,6 +123,8 @@ export function canRate(conversation: Pick<Conversation, 'travellerId' | 'status
 
 export const messageAdded = eventKind('message', Message);
 export const conversationChanged = eventKind('conversation', Conversation);
+/** Tells an expert that a conversation is no longer theirs to read. */
+export const conversationLost = eventKind('conversation-lost', ById);
 export const typingStarted = eventKind('typing', z.object({ conversationId: Id }));
 /** Carries nothing, since what staff may see of a queue depends on who fetches it. */
 export const queueChanged = eventKind('queue', z.null());
@@ -136,7 +149,7 @@ export const chatApi = {
   queue: endpoint({
     method: 'GET',
     path: '/queue',
-    summary: 'List the conversations waiting for one’s role and duty region, oldest first',
+    summary: 'List the conversations waiting for one’s role and duty region: returned ones, then oldest first',
     access: ANSWERING_ROLES,
     query: z.object({ cursor: Cursor }),
     reply: pageOf(QueueItem),
@@ -154,6 +167,22 @@ export const chatApi = {
     path: '/conversations/:id/accept',
     summary: 'Take a queued conversation',
     access: ANSWERING_ROLES,
+    params: ById,
+    reply: Conversation,
+  }),
+  handBack: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/hand-back',
+    summary: 'Return one’s conversation to the head of the queue',
+    access: ANSWERING_ROLES,
+    params: ById,
+    reply: NoReply,
+  }),
+  offerMedical: endpoint({
+    method: 'POST',
+    path: '/conversations/:id/medical-offer',
+    summary: 'Offer the traveller a medical chat instead',
+    access: [ANSWERING_ROLE.local, ANSWERING_ROLE.roadside],
     params: ById,
     reply: Conversation,
   }),

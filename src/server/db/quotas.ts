@@ -12,8 +12,10 @@ export interface Quota {
   refusal: string;
 }
 
+type Allowance = Omit<Quota, 'refusal'>;
+
 /** Hashed, since the subject may be an e-mail or network address. */
-function keyOf(quota: Quota, subject: string): string {
+function keyOf(quota: Allowance, subject: string): string {
   return `${quota.name}:${createHash('sha256').update(subject).digest('base64url')}`;
 }
 
@@ -22,15 +24,29 @@ function describeWait(waitMs: number): string {
   return new Intl.RelativeTimeFormat('en').format(Math.ceil(waitMs / size), unit);
 }
 
-export async function spendQuota({ sql }: Transaction, quota: Quota, subject: string, now: number): Promise<void> {
+async function countUse(
+  { sql }: Transaction,
+  quota: Allowance,
+  subject: string,
+  now: number,
+): Promise<{ used: number; resetsAt: number }> {
   const key = keyOf(quota, subject);
   await sql.deleteFrom('quotas').where('key', '=', key).where('resetsAt', '<=', now).execute();
-  const { used, resetsAt } = await sql
+  return sql
     .insertInto('quotas')
     .values({ key, used: 1, resetsAt: now + quota.windowMs })
     .onConflict((clash) => clash.column('key').doUpdateSet((row) => ({ used: row('quotas.used', '+', 1) })))
     .returning(['used', 'resetsAt'])
     .executeTakeFirstOrThrow();
+}
+
+/** Counts one use, for work that is skipped rather than refused past the cap. */
+export async function fitsQuota(tx: Transaction, quota: Allowance, subject: string, now: number): Promise<boolean> {
+  return (await countUse(tx, quota, subject, now)).used <= quota.max;
+}
+
+export async function spendQuota(tx: Transaction, quota: Quota, subject: string, now: number): Promise<void> {
+  const { used, resetsAt } = await countUse(tx, quota, subject, now);
   if (used > quota.max) {
     throw new Problem(429, 'too_many_requests', `${quota.refusal}. Try again ${describeWait(resetsAt - now)}.`);
   }

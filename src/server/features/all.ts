@@ -8,10 +8,22 @@ import { explore } from './explore/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
 import { regions } from './regions/index.ts';
+import { staffing } from './staffing/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
-const product: Feature[] = [account, regions, auditLog, notifications, chat, emergency, explore, audio, walkabouts];
+const product: Feature[] = [
+  account,
+  regions,
+  auditLog,
+  notifications,
+  chat,
+  staffing,
+  emergency,
+  explore,
+  audio,
+  walkabouts,
+];
 const described: Feature[] = [...product, createMediaFeature(product)];
 
 export const features: Feature[] = [...described, createSystemFeature(described)];

@@ -27,6 +27,8 @@ export const rows = [
   { endpoint: chatApi.accept, allowed: ['assigned'], arrange: inActiveChat() },
   { endpoint: chatApi.get, allowed: ['owner'], arrange: async ({ owner }) => ({ params: await owner.ask() }) },
   { endpoint: chatApi.get, allowed: PARTICIPANTS, arrange: inActiveChat() },
+  { endpoint: chatApi.handBack, allowed: ['assigned'], arrange: inActiveChat() },
+  { endpoint: chatApi.offerMedical, allowed: ['assigned'], arrange: inActiveChat() },
   { endpoint: chatApi.close, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.typing, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.messages, allowed: PARTICIPANTS, arrange: inActiveChat() },

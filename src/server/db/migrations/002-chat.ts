@@ -10,6 +10,9 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('category', 'text', required)
     .addColumn('regionId', 'text', refersTo('regions'))
     .addColumn('status', 'text', required)
+    .addColumn('returnReason', 'text')
+    .addColumn('isMedicalOffered', 'integer', required)
+    .addColumn('waitedMs', 'bigint')
     .addColumn('rating', 'integer')
     .addColumn('createdAt', 'bigint', required)
     .addColumn('queuedAt', 'bigint', required)
@@ -19,6 +22,8 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('lastSeq', 'integer', required)
     .addColumn('travellerReadSeq', 'integer', required)
     .addColumn('expertReadSeq', 'integer', required)
+    .addColumn('travellerToldSeq', 'integer', required)
+    .addColumn('expertToldSeq', 'integer', required)
     .addColumn('version', 'integer', required)
     .execute();
   await schema
@@ -33,7 +38,12 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createIndex('conversations_queue')
     .on('conversations')
-    .columns(['regionId', 'category', 'status', 'queuedAt'])
+    .columns(['status', 'regionId', 'category', 'queuedAt'])
+    .execute();
+  await schema
+    .createIndex('conversations_history')
+    .on('conversations')
+    .columns(['regionId', 'category', 'createdAt'])
     .execute();
 
   await schema

@@ -1,7 +1,31 @@
 import type { Kysely } from 'kysely';
-import { belongsTo, key, required } from './columns.ts';
+import { belongsTo, key, mayReferTo, required } from './columns.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema.createIndex('users_admin').on('users').column('admin').execute();
+
+  await schema
+    .createTable('shifts')
+    .addColumn('id', 'text', key)
+    .addColumn('userId', 'text', mayReferTo('users'))
+    .addColumn('role', 'text', required)
+    .addColumn('regionId', 'text', mayReferTo('regions'))
+    .addColumn('startedAt', 'bigint', required)
+    .addColumn('endsAt', 'bigint', required)
+    .addColumn('isOpen', 'integer', required)
+    .execute();
+  await schema.createIndex('shifts_user').on('shifts').columns(['userId', 'isOpen']).execute();
+  await schema.createIndex('shifts_history').on('shifts').columns(['regionId', 'role', 'endsAt']).execute();
+
+  await schema
+    .createTable('savedReplies')
+    .addColumn('id', 'text', required)
+    .addColumn('userId', 'text', belongsTo('users'))
+    .addColumn('text', 'text', required)
+    .addColumn('createdAt', 'bigint', required)
+    .addPrimaryKeyConstraint('savedReplies_own', ['userId', 'id'])
+    .execute();
+
   await schema
     .createTable('pushDevices')
     .addColumn('id', 'text', key)

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { ChatCategory, Conversation, Message } from '../../../contract/chat.ts';
-import type { EpochMs } from './core.ts';
+import type { EpochMs, Flag } from './core.ts';
 
 export interface ChatTables {
   conversations: {
@@ -10,6 +10,10 @@ export interface ChatTables {
     category: ChatCategory;
     regionId: string;
     status: Conversation['status'];
+    returnReason: Conversation['returnReason'];
+    isMedicalOffered: Flag;
+    /** From its start until it was first accepted. */
+    waitedMs: number | null;
     rating: number | null;
     createdAt: EpochMs;
     queuedAt: EpochMs;
@@ -19,6 +23,9 @@ export interface ChatTables {
     lastSeq: number;
     travellerReadSeq: number;
     expertReadSeq: number;
+    /** A side that was notified of a message is not notified again until it has read up to here. */
+    travellerToldSeq: number;
+    expertToldSeq: number;
     version: number;
   };
   messages: {

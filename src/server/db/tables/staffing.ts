@@ -1,6 +1,18 @@
-import type { EpochMs } from './core.ts';
+import type { Role } from '../../../contract/endpoint.ts';
+import type { EpochMs, Flag } from './core.ts';
 
 export interface StaffingTables {
+  shifts: {
+    id: string;
+    userId: string | null;
+    role: Role;
+    regionId: string | null;
+    startedAt: EpochMs;
+    /** When it will lapse while it is open, and when it ended after that. */
+    endsAt: EpochMs;
+    isOpen: Flag;
+  };
+  savedReplies: { id: string; userId: string; text: string; createdAt: EpochMs };
   pushDevices: { id: string; userId: string; target: string; subscribedAt: EpochMs };
   auditLog: {
     id: string;

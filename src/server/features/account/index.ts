@@ -8,6 +8,7 @@ import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
 export {
+  administrators,
   changeUser,
   createUser,
   findUserByEmail,

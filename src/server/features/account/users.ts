@@ -65,6 +65,10 @@ export async function onDuty(sql: Sql, regionId: string, role: Role): Promise<st
   return rows.map(({ id }) => id);
 }
 
+export async function administrators(sql: Sql): Promise<string[]> {
+  return (await sql.selectFrom('users').select('id').where('admin', '=', 1).execute()).map(({ id }) => id);
+}
+
 async function checkRegion(sql: Sql, field: string, id: string | null | undefined): Promise<void> {
   if (!id || (await sql.selectFrom('regions').select('id').where('id', '=', id).executeTakeFirst())) return;
   throw invalid(field, `There is no region “${id}”.`);

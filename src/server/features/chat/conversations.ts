@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
 import {
   ANSWERING_ROLE,
@@ -7,7 +8,7 @@ import {
   queueChanged,
 } from '../../../contract/chat.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
-import { notFound } from '../../../contract/problem.ts';
+import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -26,9 +27,10 @@ export function selectConversations(sql: Sql): SelectQueryBuilder<Tables, 'conve
     .select((row) => [nameOf(row, 'travellerId').as('travellerName'), nameOf(row, 'expertId').as('expertName')]);
 }
 
-export function toConversation({ acceptedAt: _accepted, closedAt: _closed, ...row }: NamedConversation): Conversation {
+export function toConversation(row: NamedConversation): Conversation {
   return {
-    ...row,
+    ...omit(row, ['acceptedAt', 'closedAt', 'waitedMs', 'travellerToldSeq', 'expertToldSeq']),
+    isMedicalOffered: row.isMedicalOffered === 1,
     travellerName: row.travellerName ?? '',
     createdAt: toTimestamp(row.createdAt),
     queuedAt: toTimestamp(row.queuedAt),
@@ -94,4 +96,12 @@ export function closeConversation(ctx: Context, tx: Transaction, conversation: C
     status: 'closed',
     closedAt: conversation.closedAt ?? ctx.clock.now(),
   });
+}
+
+/** For what only the expert of an active conversation may do. */
+export async function lockAnsweredConversation(tx: Transaction, expert: UserRow, id: string): Promise<ConversationRow> {
+  const conversation = await lockConversation(tx, id);
+  if (conversation.expertId !== expert.id) throw notFound('conversation');
+  if (conversation.status === 'closed') throw conflict('closed', 'This chat has been closed.');
+  return conversation;
 }

@@ -2,16 +2,23 @@ import { canRate, chatApi, isParticipant, typingStarted } from '../../../contrac
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { notifyOfChat } from './alerts.ts';
 import {
   changeConversation,
   closeConversation,
   loadOwnConversation,
+  lockAnsweredConversation,
   lockOwnConversation,
   toConversation,
 } from './conversations.ts';
+import { returnChatsOf, returnToQueue, watchExpert, withdrawClosedChats } from './hand-back.ts';
 import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
 import { acceptConversation, listQueue, startConversation } from './queue.ts';
+import { notifyOfUnread } from './unread.ts';
+
+export { alertUncovered } from './alerts.ts';
+export { returnChatsOf } from './hand-back.ts';
 
 export const chat: Feature = {
   routes: [
@@ -31,8 +38,28 @@ export const chat: Feature = {
       ctx.db.write((tx) => acceptConversation(ctx, tx, user, params.id)),
     ),
 
+    route(chatApi.handBack, (ctx, { user, params }) =>
+      ctx.db.write(async (tx) =>
+        returnToQueue(ctx, tx, await lockAnsweredConversation(tx, user, params.id), 'handed_back'),
+      ),
+    ),
+
+    route(chatApi.offerMedical, (ctx, { user, params }) =>
+      ctx.db.write(async (tx) => {
+        const conversation = await lockAnsweredConversation(tx, user, params.id);
+        if (!conversation.isMedicalOffered)
+          await notifyOfChat(ctx, tx, [conversation.travellerId], params.id, 'message');
+        return changeConversation(ctx, tx, conversation, { isMedicalOffered: 1 });
+      }),
+    ),
+
     route(chatApi.close, (ctx, { user, params }) =>
-      ctx.db.write(async (tx) => closeConversation(ctx, tx, await lockOwnConversation(tx, user, params.id))),
+      ctx.db.write(async (tx) => {
+        const conversation = await lockOwnConversation(tx, user, params.id);
+        const { id, status, travellerId } = conversation;
+        if (status === 'active' && user.id !== travellerId) await notifyOfChat(ctx, tx, [travellerId], id, 'closed');
+        return closeConversation(ctx, tx, conversation);
+      }),
     ),
 
     route(chatApi.rate, (ctx, { user, params, body }) =>
@@ -68,6 +95,14 @@ export const chat: Feature = {
       return listMessages(db.sql, params.id, query.cursor ?? query.after ?? 0);
     }),
   ],
+
+  jobs: [watchExpert, notifyOfUnread],
+
+  releaseWork: returnChatsOf,
+
+  async userChanged(_ctx, tx, before, after) {
+    if (before.role !== after.role) await withdrawClosedChats(tx, before.id);
+  },
 
   mediaReaders: {
     async [CHAT_MEDIA]({ db }, user, id) {

@@ -6,6 +6,7 @@ import {
   type Conversation,
   categoryAnsweredBy,
   conversationChanged,
+  FIRST_ANSWER_MS,
   type QueueItem,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
@@ -14,6 +15,8 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import { lockUser } from '../account/index.ts';
+import { callForExpert, notifyOfChat } from './alerts.ts';
 import {
   announceQueue,
   changeConversation,
@@ -21,9 +24,10 @@ import {
   selectConversations,
   toConversation,
 } from './conversations.ts';
+import { watchExpert } from './hand-back.ts';
 
 const PAGE_SIZE = 50;
-const QueueKey = z.tuple([z.int(), z.string()]);
+const QueueKey = z.tuple([z.int32(), z.int(), z.string()]);
 
 export async function startConversation(
   ctx: Context,
@@ -47,6 +51,9 @@ export async function startConversation(
       lastSeq: 0,
       travellerReadSeq: 0,
       expertReadSeq: 0,
+      travellerToldSeq: 0,
+      expertToldSeq: 0,
+      isMedicalOffered: 0,
       version: 1,
     })
     .onConflict((clash) => clash.doNothing())
@@ -61,6 +68,7 @@ export async function startConversation(
   const conversation = toConversation(open);
   if (started) {
     await announceQueue(ctx, tx, started);
+    await callForExpert(ctx, tx, started);
     await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation);
   }
   return conversation;
@@ -69,9 +77,10 @@ export async function startConversation(
 export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undefined): Promise<Page<QueueItem>> {
   const category = categoryAnsweredBy(staff.role);
   if (!category || !staff.dutyRegionId) return { items: [], next: null };
-  let query = sql
+  const waiting = sql
     .selectFrom('conversations')
-    .select(['id', 'category', 'queuedAt'])
+    .select(['id', 'category', 'queuedAt', 'returnReason'])
+    .select((row) => row.case().when('returnReason', 'is', null).then(1).else(0).end().as('isNew'))
     .select((row) =>
       row
         .selectFrom('messages')
@@ -87,16 +96,20 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
     )
     .where('regionId', '=', staff.dutyRegionId)
     .where('category', '=', category)
-    .where('status', '=', 'queued')
+    .where('status', '=', 'queued');
+  let query = sql
+    .selectFrom(waiting.as('waiting'))
+    .selectAll()
+    .orderBy('isNew')
     .orderBy('queuedAt')
     .orderBy('id')
     .limit(PAGE_SIZE + 1);
   const after = readCursor(cursor, QueueKey);
-  if (after) query = query.where((row) => row(row.refTuple('queuedAt', 'id'), '>', row.tuple(...after)));
+  if (after) query = query.where((row) => row(row.refTuple('isNew', 'queuedAt', 'id'), '>', row.tuple(...after)));
   return toPage(
     await query.execute(),
     PAGE_SIZE,
-    (row) => [row.queuedAt, row.id],
+    (row) => [row.isNew, row.queuedAt, row.id],
     (row) => ({ ...row, queuedAt: toTimestamp(row.queuedAt) }),
   );
 }
@@ -104,9 +117,11 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
 export async function acceptConversation(
   ctx: Context,
   tx: Transaction,
-  staff: UserRow,
+  { id: staffId }: Pick<UserRow, 'id'>,
   id: string,
 ): Promise<Conversation> {
+  // Read again under a lock, so that a demotion or the end of a shift cannot miss this chat.
+  const staff = await lockUser(tx, staffId);
   const conversation = await lockConversation(tx, id);
   const isTheirQueue =
     ANSWERING_ROLE[conversation.category] === staff.role && conversation.regionId === staff.dutyRegionId;
@@ -115,9 +130,13 @@ export async function acceptConversation(
   if (conversation.expertId === staff.id) return changeConversation(ctx, tx, conversation, {});
   if (conversation.status !== 'queued') throw conflict('taken', 'Someone else has taken this chat.');
   if (!staff.available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
+  const now = ctx.clock.now();
+  await ctx.jobs.add(tx, watchExpert, id, { runAt: now + FIRST_ANSWER_MS, key: id });
+  await notifyOfChat(ctx, tx, [conversation.travellerId], id, 'accepted');
   return changeConversation(ctx, tx, conversation, {
     status: 'active',
     expertId: staff.id,
-    acceptedAt: ctx.clock.now(),
+    acceptedAt: now,
+    waitedMs: conversation.waitedMs ?? now - conversation.createdAt,
   });
 }

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { conversationLost, FIRST_ANSWER_MS, type ReturnReason, UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import { callForExpert, notifyOfChat } from './alerts.ts';
+import { changeConversation, lockConversation } from './conversations.ts';
+
+/** Puts a locked, active conversation at the head of its queue. Its expert loses access. */
+export async function returnToQueue(
+  ctx: Context,
+  tx: Transaction,
+  conversation: ConversationRow,
+  returnReason: ReturnReason,
+): Promise<void> {
+  const { id, expertId, travellerId } = conversation;
+  await changeConversation(ctx, tx, conversation, {
+    status: 'queued',
+    expertId: null,
+    acceptedAt: null,
+    expertReadSeq: 0,
+    expertToldSeq: 0,
+    returnReason,
+  });
+  await ctx.realtime.publish(tx, [expertId], conversationLost, { id });
+  await notifyOfChat(ctx, tx, [travellerId], id, 'returned');
+  if (returnReason === 'silent') await notifyOfChat(ctx, tx, [expertId], id, 'lost');
+  await callForExpert(ctx, tx, conversation);
+}
+
+export async function returnChatsOf(ctx: Context, tx: Transaction, expertId: string): Promise<void> {
+  const theirs = await tx.sql
+    .selectFrom('conversations')
+    .select('id')
+    .where((row) => row.and({ expertId, status: 'active' }))
+    .orderBy('id')
+    .execute();
+  for (const { id } of theirs) {
+    const conversation = await lockConversation(tx, id);
+    if (conversation.status === 'active' && conversation.expertId === expertId) {
+      await returnToQueue(ctx, tx, conversation, 'left');
+    }
+  }
+}
+
+/** The earliest time at which the expert could count as gone. */
+async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number): Promise<number> {
+  const { id, expertId, travellerId, expertReadSeq } = conversation;
+  const acceptedAt = conversation.acceptedAt ?? now;
+  const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
+  const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();
+  if (!answer || answer.sentAt < acceptedAt) return acceptedAt + FIRST_ANSWER_MS;
+  // Reading is enough from then on, since a "thank you" needs no reply.
+  const unread = await messages
+    .where('senderId', '=', travellerId)
+    .where('seq', '>', Math.max(answer.seq, expertReadSeq))
+    .orderBy('seq')
+    .executeTakeFirst();
+  return (unread?.sentAt ?? now) + UNREAD_LIMIT_MS;
+}
+
+/** It looks at the messages when it fires and sets itself again, so that sending one never has to move it. */
+export const watchExpert = defineJob({
+  kind: 'watch-expert',
+  payload: z.string(),
+  run: (ctx, id): Promise<void> =>
+    ctx.db.write(async (tx) => {
+      if (!(await tx.sql.selectFrom('conversations').select('id').where('id', '=', id).executeTakeFirst())) return;
+      const conversation = await lockConversation(tx, id);
+      if (conversation.status !== 'active') return;
+      const now = ctx.clock.now();
+      const runAt = await deadlineOf(tx.sql, conversation, now);
+      if (runAt <= now) await returnToQueue(ctx, tx, conversation, 'silent');
+      else await ctx.jobs.add(tx, watchExpert, id, { runAt, key: id });
+    }),
+});
+
+/** The right to read a closed chat came with the role too. */
+export async function withdrawClosedChats({ sql }: Transaction, expertId: string): Promise<void> {
+  await sql
+    .updateTable('conversations')
+    .set((row) => ({ expertId: null, version: row('version', '+', 1) }))
+    .where((row) => row.and({ expertId, status: 'closed' }))
+    .execute();
+}

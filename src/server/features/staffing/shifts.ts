@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { categoryAnsweredBy, UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
+import { dutyChanged } from '../../../contract/staffing.ts';
+import { HOUR_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import { administrators, changeUser, lockUser, onDuty } from '../account/index.ts';
+import { alertUncovered, returnChatsOf } from '../chat/index.ts';
+import { notify } from '../notifications/index.ts';
+
+export async function shiftEndOf(sql: Sql, userId: string): Promise<number | undefined> {
+  const shift = await sql
+    .selectFrom('shifts')
+    .select('endsAt')
+    .where((row) => row.and({ userId, isOpen: 1 }))
+    .executeTakeFirst();
+  return shift?.endsAt;
+}
+
+async function setShiftEnd(ctx: Context, tx: Transaction, userId: string, endsAt: number): Promise<void> {
+  await tx.sql
+    .updateTable('shifts')
+    .set({ endsAt })
+    .where((row) => row.and({ userId, isOpen: 1 }))
+    .execute();
+  await ctx.jobs.add(tx, lapseShift, userId, { runAt: endsAt, key: userId });
+}
+
+/** Those who wait in this user's queue learn whether anyone is left to answer it. */
+async function announceDuty(ctx: Context, tx: Transaction, { role, dutyRegionId: regionId }: UserRow): Promise<void> {
+  const category = categoryAnsweredBy(role);
+  if (!category || !regionId) return;
+  const waiting = await tx.sql
+    .selectFrom('conversations')
+    .select('travellerId')
+    .where((row) => row.and({ regionId, category, status: 'queued' }))
+    .execute();
+  const told = [...waiting.map((each) => each.travellerId), ...(await administrators(tx.sql))];
+  await ctx.realtime.publish(tx, told, dutyChanged, null);
+  if (waiting.length > 0 && (await onDuty(tx.sql, regionId, role)).length === 0) {
+    await alertUncovered(ctx, tx, regionId, category);
+  }
+}
+
+export async function beginShift(ctx: Context, tx: Transaction, user: UserRow): Promise<void> {
+  const { id: userId, role, dutyRegionId: regionId } = user;
+  const startedAt = ctx.clock.now();
+  const endsAt = startedAt + ctx.settings.SHIFT_HOURS * HOUR_MS;
+  await tx.sql
+    .insertInto('shifts')
+    .values({ id: randomUUID(), userId, role, regionId, startedAt, endsAt, isOpen: 1 })
+    .execute();
+  await ctx.jobs.add(tx, lapseShift, userId, { runAt: endsAt, key: userId });
+  await announceDuty(ctx, tx, user);
+}
+
+/** `user` is their row as it was during the shift. */
+export async function endShift(ctx: Context, tx: Transaction, user: UserRow): Promise<void> {
+  const now = ctx.clock.now();
+  // A server that was down at the end of a shift closes it late.
+  const endsAt = Math.min(now, (await shiftEndOf(tx.sql, user.id)) ?? now);
+  await tx.sql
+    .updateTable('shifts')
+    .set({ endsAt, isOpen: 0 })
+    .where((row) => row.and({ userId: user.id, isOpen: 1 }))
+    .execute();
+  await returnChatsOf(ctx, tx, user.id);
+  await announceDuty(ctx, tx, user);
+}
+
+export async function renewShift(ctx: Context, tx: Transaction, userId: string): Promise<number> {
+  await changeUser(ctx, tx, userId, { available: true });
+  const endsAt = ctx.clock.now() + ctx.settings.SHIFT_HOURS * HOUR_MS;
+  await setShiftEnd(ctx, tx, userId, endsAt);
+  return endsAt;
+}
+
+async function lastWroteAt(sql: Sql, expertId: string): Promise<number> {
+  const { sentAt } = await sql
+    .selectFrom('conversations')
+    .innerJoin('messages', 'conversationId', 'conversations.id')
+    .select((row) => row.fn.max<number | null>('sentAt').as('sentAt'))
+    .where((row) => row.and({ expertId, status: 'active', senderId: expertId }))
+    .executeTakeFirstOrThrow();
+  return sentAt ?? 0;
+}
+
+export const lapseShift = defineJob({
+  kind: 'lapse-shift',
+  payload: z.string(),
+  run: (ctx, userId): Promise<void> =>
+    ctx.db.write(async (tx) => {
+      if ((await shiftEndOf(tx.sql, userId)) === undefined) return;
+      await lockUser(tx, userId);
+      const planned = await shiftEndOf(tx.sql, userId);
+      if (planned === undefined) return;
+      // Nobody is cut off in the middle of a conversation.
+      const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId)) + UNREAD_LIMIT_MS);
+      if (endsAt > ctx.clock.now()) return setShiftEnd(ctx, tx, userId, endsAt);
+      await changeUser(ctx, tx, userId, { available: false });
+      const body = 'Switch on “Available” to start another.';
+      await notify(ctx, tx, [userId], { title: 'Your shift has ended', body, path: '/staff' });
+    }),
+});
