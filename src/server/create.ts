@@ -32,7 +32,7 @@ async function prepareDataFolder(path: string): Promise<void> {
   }
 }
 
-async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Db> {
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Db> {
   const file = join(DATA_DIR, 'travel-assistant.sqlite');
   try {
     if (DATABASE_URL) return await (await import('./db/postgres.ts')).openPostgres(DATABASE_URL, log);

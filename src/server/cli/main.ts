@@ -4,6 +4,7 @@ import { Problem } from '../../contract/problem.ts';
 import { SetupError } from '../setup-error.ts';
 import { VERSION } from '../version.ts';
 import { addDemoCommand } from './demo.ts';
+import { addListingsCommands } from './listings.ts';
 import { addRegionCommands } from './region.ts';
 import { addServeCommand } from './serve.ts';
 import { addUserCommands } from './user.ts';
@@ -15,6 +16,7 @@ addDemoCommand(program);
 addServeCommand(program);
 addUserCommands(program);
 addRegionCommands(program);
+addListingsCommands(program);
 
 try {
   await program.parseAsync();

@@ -3,6 +3,7 @@ import { account } from './account/index.ts';
 import { audio } from './audio/index.ts';
 import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
+import { editing } from './editing/index.ts';
 import { emergency } from './emergency/index.ts';
 import { explore } from './explore/index.ts';
 import { createMediaFeature } from './media/index.ts';
@@ -21,6 +22,7 @@ const product: Feature[] = [
   staffing,
   emergency,
   explore,
+  editing,
   audio,
   walkabouts,
 ];

@@ -54,22 +54,31 @@ export async function saveListing(ctx: Context, tx: Transaction, save: Save<List
   return toBusiness(row);
 }
 
-/** An editor's file, as one change. Each listing keeps its audio, and one that was deleted comes back. */
+/**
+ * Up to a few thousand listings, as one change. Each keeps its audio, and one that was deleted comes back. Those that
+ * have changed since the `version` they name are left alone, and their ids are returned.
+ */
 export async function saveListings(
   tx: Transaction,
   regionId: string,
-  listings: { id: string; fields: ListingFields }[],
-): Promise<void> {
+  listings: { id: string; fields: ListingFields; version?: number | null }[],
+): Promise<string[]> {
   const version = await beginChange(tx, regionId);
-  const stored = await tx.sql.selectFrom('listings').selectAll().where('regionId', '=', regionId).execute();
+  const ids = listings.map(({ id }) => id);
+  const stored = ids.length > 0 ? await tx.sql.selectFrom('listings').selectAll().where('id', 'in', ids).execute() : [];
   const byId = new Map(stored.map((row) => [row.id, row]));
   const changed = new Map<string, ListingRow>();
-  for (const { id, fields } of listings) {
+  const refused: string[] = [];
+  for (const { id, fields, version: from } of listings) {
     const before = byId.get(id);
     const row = editedRow(before, { id, regionId, fields: { ...fields, audioUrl: before?.audioUrl ?? null } }, version);
-    if (!before || before.removedBy || differences(before, row).length > 0) changed.set(id, row);
+    if (before && !before.removedBy && differences(before, row).length === 0) continue;
+    const isStale = from !== undefined && from !== (before && !before.removedBy ? before.version : null);
+    if (isStale) refused.push(id);
+    else changed.set(id, row);
   }
   await putRows(tx, [...changed.values()]);
+  return refused;
 }
 
 /** With a `version`, refuses with 409 if the listing has changed since. Repeating it is harmless. */

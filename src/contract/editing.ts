@@ -1,0 +1,159 @@
+import * as z from 'zod';
+import { ById, endpoint, FileReply, Id, NoReply, pageOf, queryNumber } from './endpoint.ts';
+import { Business, Guide, GuideFields, ListingCategory, ListingFields, Version } from './explore.ts';
+
+export const MAX_LISTING_FILE_BYTES = 50_000_000;
+export const MAX_LISTING_FILE_ROWS = 200_000;
+
+/** A cash machine or a fountain goes by its type, but a listing needs one or the other. */
+export const NamedListing = ListingFields.refine(({ name, type }) => name !== '' || type !== '', {
+  path: ['name'],
+  message: 'Give a name.',
+});
+
+export const PublishableGuide = GuideFields.refine(({ status, body }) => status === 'draft' || body !== '', {
+  path: ['body'],
+  message: 'Write the guide before you publish it.',
+});
+
+/** What Excel’s plain “CSV” is saved in, by the language of the computer. */
+export const FILE_ENCODINGS = {
+  'utf-8': 'Unicode (UTF-8)',
+  'windows-1252': 'Western European',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+  'windows-1253': 'Greek',
+  'windows-1254': 'Turkish',
+  'windows-1255': 'Hebrew',
+  'windows-1256': 'Arabic',
+  'windows-1257': 'Baltic',
+  'windows-1258': 'Vietnamese',
+  'windows-874': 'Thai',
+  shift_jis: 'Japanese',
+  'euc-kr': 'Korean',
+  gbk: 'Simplified Chinese',
+  big5: 'Traditional Chinese',
+  macintosh: 'Western European (Mac)',
+} as const;
+
+export const ImportOptions = z.object({
+  dryRun: z.union([z.boolean(), z.stringbool()]).default(false),
+  /** For rows whose own category is missing or unknown. */
+  category: ListingCategory.optional(),
+  /** Of a CSV file with no byte-order mark. */
+  encoding: z.enum(Object.keys(FILE_ENCODINGS)).optional(),
+});
+export type ImportOptions = z.output<typeof ImportOptions>;
+
+/** Where a row is in its file, such as “Row 7” or “Line 120”, and what it is called. */
+const RowLabel = z.object({ where: z.string(), name: z.string() });
+const RowRemark = RowLabel.extend({ reason: z.string() });
+export type RowRemark = z.infer<typeof RowRemark>;
+
+export const ImportReport = z.object({
+  dryRun: z.boolean(),
+  added: z.number(),
+  updated: z.number(),
+  unchanged: z.number(),
+  skipped: z.number(),
+  /** The rows that were skipped. */
+  problems: z.array(RowRemark),
+  /** Rows that are imported, but look wrong. */
+  warnings: z.array(RowRemark),
+  notes: z.array(z.string()),
+  /** The first rows that add or change a listing, as they are stored. */
+  preview: z.array(
+    RowLabel.extend({
+      outcome: z.enum(['added', 'updated']),
+      changes: z.array(z.string()),
+      ...Business.pick({ category: true, lat: true, lon: true, hours: true, phone: true, description: true }).shape,
+    }),
+  ),
+});
+export type ImportReport = z.infer<typeof ImportReport>;
+
+const EDITORS = ['editor'] as const;
+/** The version that the editor started from; null for a new record. */
+const Started = { regionId: Id, version: Version.nullable() };
+const FromVersion = z.object({ version: queryNumber(Version) });
+
+export const editingApi = {
+  readListing: endpoint({
+    method: 'GET',
+    path: '/editor/listings/:id',
+    summary: 'Read a listing of one’s duty region, to edit it',
+    access: EDITORS,
+    params: ById,
+    reply: Business,
+  }),
+  saveListing: endpoint({
+    method: 'PUT',
+    path: '/editor/listings/:id',
+    summary: 'Create or change a listing; 409 if it has changed since `version`',
+    access: EDITORS,
+    params: ById,
+    body: NamedListing.safeExtend(Started),
+    reply: Business,
+  }),
+  deleteListing: endpoint({
+    method: 'DELETE',
+    path: '/editor/listings/:id',
+    summary: 'Delete a listing; 409 if it has changed since `version`',
+    access: EDITORS,
+    params: ById,
+    query: FromVersion,
+    reply: NoReply,
+  }),
+  listGuides: endpoint({
+    method: 'GET',
+    path: '/editor/regions/:id/guides',
+    summary: 'List a region’s guides, drafts included',
+    access: EDITORS,
+    params: ById,
+    reply: pageOf(Guide.pick({ id: true, title: true, summary: true, status: true })),
+  }),
+  readGuide: endpoint({
+    method: 'GET',
+    path: '/editor/guides/:id',
+    summary: 'Read a guide of one’s duty region, to edit it',
+    access: EDITORS,
+    params: ById,
+    reply: Guide,
+  }),
+  saveGuide: endpoint({
+    method: 'PUT',
+    path: '/editor/guides/:id',
+    summary: 'Create, change, publish or unpublish a guide; 409 if it has changed since `version`',
+    access: EDITORS,
+    params: ById,
+    body: PublishableGuide.safeExtend(Started),
+    reply: Guide,
+  }),
+  deleteGuide: endpoint({
+    method: 'DELETE',
+    path: '/editor/guides/:id',
+    summary: 'Delete a guide; 409 if it has changed since `version`',
+    access: EDITORS,
+    params: ById,
+    query: FromVersion,
+    reply: NoReply,
+  }),
+  importListings: endpoint({
+    method: 'POST',
+    path: '/editor/regions/:id/import',
+    summary: 'Import listings from CSV, XLSX, KML, KMZ, GPX or GeoJSON; `dryRun` only reports',
+    access: EDITORS,
+    params: ById,
+    query: ImportOptions,
+    upload: { maxBytes: MAX_LISTING_FILE_BYTES },
+    reply: ImportReport,
+  }),
+  exportListings: endpoint({
+    method: 'GET',
+    path: '/editor/regions/:id/export',
+    summary: 'Export a region’s listings as CSV',
+    access: EDITORS,
+    params: ById,
+    reply: FileReply,
+  }),
+};

@@ -1,0 +1,114 @@
+import { Semaphore } from 'es-toolkit';
+import { editingApi, type ImportReport } from '../../../contract/editing.ts';
+import { ClientId } from '../../../contract/endpoint.ts';
+import { forbidden, invalid } from '../../../contract/problem.ts';
+import type { Sql } from '../../db/db.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { runInSubprocess } from '../../subprocess/run.ts';
+import { audit } from '../audit/index.ts';
+import {
+  deleteGuide,
+  deleteListing,
+  listGuides,
+  loadGuide,
+  loadListing,
+  type Save,
+  saveGuide,
+  saveListing,
+} from '../explore/index.ts';
+import type { Transfer } from './transfer-task.ts';
+
+/** Its parsers are loaded only when a file is read or written. */
+export function loadTransfer(): Promise<typeof import('./transfer.ts')> {
+  return import('./transfer.ts');
+}
+
+/** Bounds the memory that files take at one time. */
+const turns = new Semaphore(2);
+
+async function transfer<Output>(input: Transfer): Promise<Output> {
+  await turns.acquire();
+  const task = new URL('./transfer-task', import.meta.url);
+  return runInSubprocess<Transfer, Output>(task, input).finally(() => turns.release());
+}
+
+function onDuty<Record extends { regionId: string }>(user: UserRow, record: Record): Record {
+  if (user.dutyRegionId !== record.regionId) throw forbidden('You can edit only your own duty region.');
+  return record;
+}
+
+function toSave<Fields>(
+  user: UserRow,
+  id: string,
+  body: Fields & Pick<Save<Fields>, 'regionId' | 'version'>,
+): Save<Fields> {
+  const { regionId, version } = onDuty(user, body);
+  // Other ids are kept for imports.
+  if (version === null && !ClientId.safeParse(id).success) throw invalid('id', 'Use a UUID.');
+  return { id, regionId, editorId: user.id, version, fields: body };
+}
+
+/** Deleted records count, so that repeating a deletion is harmless. */
+async function checkDuty(sql: Sql, user: UserRow, table: 'listings' | 'guides', id: string): Promise<void> {
+  const record = await sql.selectFrom(table).select('regionId').where('id', '=', id).executeTakeFirst();
+  if (record) onDuty(user, record);
+}
+
+export const editing: Feature = {
+  routes: [
+    route(editingApi.readListing, async ({ db }, { user, params }) =>
+      onDuty(user, await loadListing(db.sql, params.id)),
+    ),
+
+    route(editingApi.saveListing, async (ctx, { user, params, body }) => {
+      return ctx.db.write((tx) => saveListing(ctx, tx, toSave(user, params.id, body)));
+    }),
+
+    route(editingApi.deleteListing, async (ctx, { user, params, query }) => {
+      await checkDuty(ctx.db.sql, user, 'listings', params.id);
+      await ctx.db.write((tx) => deleteListing(ctx, tx, params.id, query.version));
+    }),
+
+    route(editingApi.listGuides, async ({ db }, { user, params }) => {
+      const { regionId } = onDuty(user, { regionId: params.id });
+      return { items: await listGuides(db.sql, regionId), next: null };
+    }),
+
+    route(editingApi.readGuide, async ({ db }, { user, params }) => onDuty(user, await loadGuide(db.sql, params.id))),
+
+    route(editingApi.saveGuide, async (ctx, { user, params, body }) => {
+      return ctx.db.write((tx) => saveGuide(ctx, tx, toSave(user, params.id, body)));
+    }),
+
+    route(editingApi.deleteGuide, async (ctx, { user, params, query }) => {
+      await checkDuty(ctx.db.sql, user, 'guides', params.id);
+      await ctx.db.write((tx) => deleteGuide(ctx, tx, params.id, query.version));
+    }),
+
+    route(editingApi.importListings, async (ctx, { user, params, query, file }) => {
+      const { regionId } = onDuty(user, { regionId: params.id });
+      const upload = { bytes: file.bytes, options: query };
+      const report = await transfer<ImportReport>({ settings: ctx.settings, regionId, upload });
+      if (!report.dryRun && report.added + report.updated > 0) {
+        const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
+        await ctx.db.write((tx) =>
+          audit(ctx, tx, { actorId: user.id, action: 'listings.imported', summary, regionId }),
+        );
+      }
+      return report;
+    }),
+
+    route(editingApi.exportListings, async ({ settings }, { user, params }) => {
+      const { regionId } = onDuty(user, { regionId: params.id });
+      return {
+        headers: {
+          'content-type': 'text/csv; charset=utf-8',
+          'content-disposition': 'attachment; filename="listings.csv"',
+        },
+        content: await transfer<Buffer>({ settings, regionId }),
+      };
+    }),
+  ],
+};

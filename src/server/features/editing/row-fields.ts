@@ -1,0 +1,73 @@
+import type { ListingFields } from '../../../contract/explore.ts';
+import { withoutHtml } from '../../formats/html.ts';
+import { categoryIn } from './categories.ts';
+import type { Cells } from './columns.ts';
+import { BadRow, looksLikePosition, quote, readPosition } from './coordinates.ts';
+import { unguard } from './csv.ts';
+
+const TEXT_FIELDS = ['name', 'nameEn', 'type', 'description', 'address', 'phone', 'website', 'hours'] as const;
+const SPREADSHEET_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
+const NOTHING = /^(?:n\/a|null|nan|-|–|—)$/i;
+
+/** Our own export has these columns. Its cells are taken as they are, and an empty one clears the field. */
+export function isExportedRow(cells: Cells): boolean {
+  return cells.id !== undefined && cells.version !== undefined;
+}
+
+/** Drops what no reader sees and no database stores. */
+export function visibleText(text: string): string {
+  return text
+    .toWellFormed()
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\P{Cc}\n\t]|[\u200B\uFEFF\u00AD]/gu, '')
+    .normalize('NFC')
+    .trim();
+}
+
+function tidy(field: (typeof TEXT_FIELDS)[number], cell: string): string {
+  if (SPREADSHEET_ERROR.test(cell)) throw new BadRow(`Its ${field} is the spreadsheet error ${cell}.`);
+  if (field === 'phone' && /^\d[.,]\d+E\+\d+$/i.test(cell)) {
+    throw new BadRow(`A spreadsheet has rounded its phone number to ${cell}. Format that column as text.`);
+  }
+  if (NOTHING.test(cell)) return '';
+  const text = withoutHtml(cell);
+  if (field === 'description') return text;
+  if (field === 'website' && /^[^\s:/@]+\.\p{L}{2,}(?:\/\S*)?$/u.test(text.slice(0, 500))) return `https://${text}`;
+  if (field === 'type') return text.toLowerCase().replace(/\s+/g, '_');
+  return text.replace(/\s+/g, (gap) => (field === 'hours' && gap.includes('\n') ? '; ' : ' '));
+}
+
+function withAddress(cells: Cells): Cells {
+  const { address, houseNumber, location } = cells;
+  if (address && houseNumber) return { ...cells, address: `${address} ${houseNumber}` };
+  return !address && location && !looksLikePosition(location) ? { ...cells, address: location } : cells;
+}
+
+/** The fields that a row gives. One that it leaves out stays as it is in a listing that exists. */
+export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<ListingFields> {
+  const cells = withAddress(given);
+  const isExported = isExportedRow(cells);
+  const fields: Partial<ListingFields> = { ...readPosition(cells) };
+
+  for (const field of TEXT_FIELDS) {
+    const cell = cells[field];
+    if (cell === undefined) continue;
+    const text = visibleText(unguard(cell));
+    const value = isExported ? text : tidy(field, text);
+    if (value !== '' || isExported) fields[field] = value;
+  }
+  for (const field of ['cuisine', 'diet'] as const) {
+    const tags = visibleText(unguard(cells[field] ?? '')).split(isExported ? ';' : /[;,]/);
+    const value = tags.map((tag) => (isExported ? tag.trim() : tidy('type', tag.trim()))).filter(Boolean);
+    if (value.length > 0 || (isExported && field in cells)) fields[field] = value;
+  }
+  if (!fields.name && fields.nameEn && !('name' in cells)) fields.name = fields.nameEn;
+
+  const named = visibleText(cells.category ?? '');
+  const category = categoryIn(named);
+  if (category) fields.category = category;
+  else if (named !== '' && !NOTHING.test(named) && !hasFallbackCategory) {
+    throw new BadRow(`${quote(named)} is not a category. Use food, stay, shop, sight, transport or health.`);
+  }
+  return fields;
+}

@@ -1,0 +1,108 @@
+import { posix } from 'node:path';
+import { badFile } from './bad-file.ts';
+import { walkXml } from './xml.ts';
+import type { Zip } from './zip.ts';
+
+const MAX_COLUMNS = 200;
+const MAX_CELLS = 10_000_000;
+const WORKBOOK = 'xl/workbook.xml';
+
+export interface SheetRow {
+  /** As a spreadsheet shows it. */
+  number: number;
+  cells: string[];
+}
+
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+}
+
+export function isWorkbook(zip: Zip): boolean {
+  return zip.names.includes(WORKBOOK);
+}
+
+/** Excel writes a control character as `_x000D_`. */
+function unescapeText(text: string): string {
+  return text.replace(/_x([\dA-F]{4})_/g, (_, code: string) => String.fromCharCode(Number.parseInt(code, 16)));
+}
+
+function columnOf(reference: string): number {
+  const letters = reference.match(/^[A-Z]{1,3}/)?.[0] ?? 'A';
+  return [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+}
+
+function readSharedStrings(xml: Buffer): string[] {
+  const strings: string[] = [];
+  let pieces = '';
+  walkXml(xml, {
+    close({ name, text, parent }) {
+      // `rPh` holds the pronunciation of Japanese text.
+      if (name === 't' && parent?.name !== 'rPh') pieces += text;
+      if (name !== 'si') return;
+      strings.push(unescapeText(pieces));
+      pieces = '';
+    },
+  });
+  return strings;
+}
+
+function readRows(xml: Buffer, shared: string[], count: (cells: number) => void): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let cells: string[] = [];
+  let [number, column, value] = [0, -1, ''];
+  walkXml(xml, {
+    close({ name, text, attributes, parent }) {
+      if (name === 'v' || (name === 't' && parent?.name !== 'rPh')) value += text;
+      else if (name === 'c') {
+        column = attributes.r ? columnOf(attributes.r) : column + 1;
+        if (value !== '' && column < MAX_COLUMNS) {
+          if (attributes.t === 's') cells[column] = shared[Number(value)] ?? '';
+          else cells[column] = (attributes.t ?? 'n') === 'n' ? String(Number(value)) : unescapeText(value);
+        }
+        value = '';
+      } else if (name === 'row') {
+        number = Number(attributes.r ?? number + 1);
+        count(cells.length);
+        if (cells.length > 0) rows.push({ number, cells: Array.from(cells, (cell) => cell ?? '') });
+        [cells, column] = [[], -1];
+      }
+    },
+  });
+  return rows;
+}
+
+/**
+ * The visible sheets' cells as text; a formula gives its last result. Spreadsheet libraries unpack without a limit
+ * and fill the grid up to the farthest cell, so a file of a few kilobytes can exhaust their memory.
+ */
+export async function readWorkbook(zip: Zip): Promise<Sheet[]> {
+  const parts = new Map<string | undefined, string>();
+  let shared: string[] = [];
+  let sharedPart: string | undefined;
+  walkXml(await zip.read('xl/_rels/workbook.xml.rels'), {
+    close({ attributes: { Id, Type, Target = '' } }) {
+      parts.set(Id, posix.resolve('/xl', Target).slice(1));
+      if (Type?.endsWith('/sharedStrings')) sharedPart = parts.get(Id);
+    },
+  });
+  if (sharedPart) shared = readSharedStrings(await zip.read(sharedPart));
+
+  const names = new Map<string, string>();
+  walkXml(await zip.read(WORKBOOK), {
+    close({ name, attributes }) {
+      if (name !== 'sheet' || (attributes.state ?? 'visible') !== 'visible') return;
+      const part = parts.get(Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1]);
+      if (part) names.set(part, attributes.name ?? '');
+    },
+  });
+
+  let total = 0;
+  function count(cells: number): void {
+    total += cells;
+    if (total > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);
+  }
+  const sheets: Sheet[] = [];
+  for (const [part, name] of names) sheets.push({ name, rows: readRows(await zip.read(part), shared, count) });
+  return sheets;
+}
