@@ -13,6 +13,12 @@ export const ROLE_NAMES: Record<Role, string> = {
   editor: 'Content editor',
 };
 
+/** Stands in for a deleted account in what outlives it. */
+export const DELETED_USER = { id: 'deleted', displayName: 'Deleted user' } as const;
+
+export const SUSPENSION_NOTE =
+  'Your account is suspended from posting and local advice. Medical, roadside and emergency help still work.';
+
 export const Email = z
   .string('Enter your e-mail address.')
   .trim()
@@ -41,6 +47,8 @@ export const User = z.object({
   /** Where a member of staff works. Only an administrator sets it. */
   dutyRegionId: Id.nullable(),
   available: z.boolean(),
+  /** Set while an editor has suspended the account. */
+  suspensionReason: z.string().nullable(),
   createdAt: Timestamp,
 });
 export type User = z.infer<typeof User>;

@@ -101,6 +101,13 @@ export const Message = z.object({
 });
 export type Message = z.infer<typeof Message>;
 
+/** What is left of an erased message. No message that was sent is an empty text. */
+export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null } as const;
+
+export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boolean {
+  return kind === REMOVED_CONTENT.kind && body === REMOVED_CONTENT.body;
+}
+
 export const ConversationSummary = Conversation.extend({
   unread: z.number(),
   lastMessage: Message.pick({ kind: true, body: true, senderId: true }).nullable(),

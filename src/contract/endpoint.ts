@@ -15,6 +15,8 @@ export interface Endpoint {
   readonly method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Below `/api`, with `:name` for each of `params`. */
   readonly path: string;
+  /** A second address, outside `/api`, for a page that people link to. */
+  readonly alsoAt?: string;
   readonly summary: string;
   /** `optional` serves everyone, and tells the handler who is asking when a token is sent. */
   readonly access: Access | 'optional';

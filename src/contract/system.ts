@@ -11,6 +11,9 @@ export type Demo = z.infer<typeof Demo>;
 /** What the app needs to know about a deployment. It holds no secret. */
 export const PublicSettings = z.object({
   canSendMail: z.boolean().default(true),
+  termsUrl: z.string().optional(),
+  /** An e-mail address or a web address. */
+  supportContact: z.string().optional(),
   demo: Demo.optional(),
 });
 export type PublicSettings = z.infer<typeof PublicSettings>;

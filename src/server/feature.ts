@@ -4,8 +4,16 @@ import type { UserRow } from './db/tables/account.ts';
 import type { Route } from './http/route.ts';
 import type { Job } from './jobs/jobs.ts';
 
-/** Whether a user may read the files attached to a record. `public` files need no token and may be cached. */
-export type MediaReaders = 'public' | ((ctx: Context, user: UserRow, subjectId: string) => Promise<boolean>);
+type MayRead = (ctx: Context, user: UserRow, subjectId: string) => Promise<boolean>;
+
+/**
+ * Whether a user may read the files attached to a record. `public` files need no token and may be cached for good.
+ * Those that are public for now can be withdrawn, so a browser asks again each time before it shows its copy.
+ */
+export type MediaReaders =
+  | 'public'
+  | MayRead
+  | { isPublicNow(ctx: Context, subjectId: string, mediaId: string): Promise<boolean>; otherwise: MayRead };
 
 /** All that a feature holds about one user. */
 export interface PersonalData {

@@ -18,6 +18,8 @@ const Environment = z
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SHIFT_HOURS: count.min(1, 'must be at least 1').max(168, 'must be at most 168').default(8),
     PUSH_SERVICE_URL: origin.optional(),
+    TERMS_URL: webAddress.optional(),
+    SUPPORT_CONTACT: z.union([z.email(), webAddress], 'must be an e-mail address or a web address').optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   })

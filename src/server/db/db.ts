@@ -29,5 +29,7 @@ export interface Db {
    */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   bus: Bus;
+  /** Overwrites the copies of deleted rows that the database's own files still hold, where it can. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }

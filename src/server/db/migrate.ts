@@ -5,6 +5,7 @@ import * as explore from './migrations/003-explore.ts';
 import * as assist from './migrations/005-assist.ts';
 import * as staffing from './migrations/006-staffing.ts';
 import * as walkabouts from './migrations/007-walkabouts.ts';
+import * as feed from './migrations/008-feed.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '005-assist': assist,
   '006-staffing': staffing,
   '007-walkabouts': walkabouts,
+  '008-feed': feed,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

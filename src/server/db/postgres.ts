@@ -61,6 +61,8 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
       for (const effect of effects) effect();
       return result;
     },
+    // Its autovacuum reclaims them.
+    scrub: async () => undefined,
     async close() {
       await bus.close();
       await sql.destroy();

@@ -55,3 +55,11 @@ export async function spendQuota(tx: Transaction, quota: Quota, subject: string,
 export async function resetQuota({ sql }: Transaction, quota: Quota, subject: string): Promise<void> {
   await sql.deleteFrom('quotas').where('key', '=', keyOf(quota, subject)).execute();
 }
+
+/** Removes every count that is kept under the subject. */
+export async function forgetQuotas({ sql }: Transaction, subject: string): Promise<void> {
+  await sql
+    .deleteFrom('quotas')
+    .where('key', 'like', keyOf({ name: '%' }, subject))
+    .execute();
+}

@@ -103,6 +103,11 @@ export async function openSqlite(file: string): Promise<Db> {
         draining ??= drain();
       }),
     bus: { send: (topic, message) => events.emit(topic, message), listen: (topic, on) => events.on(topic, on) },
+    async scrub() {
+      while (draining) await draining;
+      const isBusy = writer.database.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
+      if (isBusy) throw new Error('Another process is using the write-ahead log');
+    },
     async close() {
       await draining;
       reader.database.close();

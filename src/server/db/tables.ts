@@ -3,6 +3,7 @@ import type { AssistTables } from './tables/assist.ts';
 import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
 import type { ExploreTables } from './tables/explore.ts';
+import type { FeedTables } from './tables/feed.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
 import type { StaffingTables } from './tables/staffing.ts';
@@ -13,6 +14,7 @@ export type Tables = CoreTables &
   AccountTables &
   MediaTables &
   ChatTables &
+  FeedTables &
   AssistTables &
   StaffingTables &
   ExploreTables &

@@ -6,9 +6,12 @@ import { chat } from './chat/index.ts';
 import { editing } from './editing/index.ts';
 import { emergency } from './emergency/index.ts';
 import { explore } from './explore/index.ts';
+import { feed } from './feed/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
+import { privacy } from './privacy/index.ts';
 import { regions } from './regions/index.ts';
+import { safety } from './safety/index.ts';
 import { staffing } from './staffing/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
@@ -25,6 +28,9 @@ const product: Feature[] = [
   editing,
   audio,
   walkabouts,
+  feed,
+  safety,
+  privacy,
 ];
 const described: Feature[] = [...product, createMediaFeature(product)];
 

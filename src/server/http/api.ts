@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import { FileReply, NoReply } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
@@ -25,7 +25,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
   app.decorateRequest('user', undefined);
 
   for (const { endpoint, handle } of routes) {
-    app.route({
+    const options: RouteOptions = {
       method: endpoint.method,
       url: `/api${endpoint.path}`,
       onRequest: [
@@ -51,6 +51,8 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
         const { status = 200, headers, content } = answer as FileAnswer;
         return reply.code(status).headers(headers).send(content);
       },
-    });
+    };
+    app.route(options);
+    if (endpoint.alsoAt) app.route({ ...options, url: endpoint.alsoAt });
   }
 }

@@ -1,12 +1,13 @@
 import { type Kysely, sql } from 'kysely';
-import { belongsTo, key, mayReferTo, refersTo, required } from './columns.ts';
+import { belongsTo, key, refersTo, required } from './columns.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable('conversations')
     .addColumn('id', 'text', key)
-    .addColumn('travellerId', 'text', refersTo('users'))
-    .addColumn('expertId', 'text', mayReferTo('users'))
+    // No foreign keys, since a conversation outlives the accounts in it.
+    .addColumn('travellerId', 'text', required)
+    .addColumn('expertId', 'text')
     .addColumn('category', 'text', required)
     .addColumn('regionId', 'text', refersTo('regions'))
     .addColumn('status', 'text', required)

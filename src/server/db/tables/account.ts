@@ -14,6 +14,9 @@ export interface AccountTables {
     available: Flag;
     /** Tokens issued earlier are refused. */
     tokensValidFrom: EpochMs;
+    /** The region whose editor suspended the account. */
+    suspendedIn: string | null;
+    suspensionReason: string | null;
     createdAt: EpochMs;
   };
   passwords: { userId: string; hash: string };

@@ -4,6 +4,7 @@ import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { authRoutes } from './auth-routes.ts';
 import { mailResetLink } from './passwords.ts';
+import { personalData } from './personal-data.ts';
 import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
@@ -32,5 +33,6 @@ export const account: Feature = {
       return toUser(await ctx.db.write((tx) => changeUser(ctx, tx, user.id, body)));
     }),
   ],
+  personalData,
   jobs: [mailResetLink],
 };

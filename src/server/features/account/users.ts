@@ -30,6 +30,7 @@ export function toUser(row: UserRow): User {
     regionId: row.regionId,
     dutyRegionId: row.dutyRegionId,
     available: row.available === 1,
+    suspensionReason: row.suspensionReason,
     createdAt: toTimestamp(row.createdAt),
   };
 }

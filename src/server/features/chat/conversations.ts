@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
+import { DELETED_USER } from '../../../contract/account.ts';
 import {
   ANSWERING_ROLE,
   type Conversation,
@@ -31,7 +32,8 @@ export function toConversation(row: NamedConversation): Conversation {
   return {
     ...omit(row, ['acceptedAt', 'closedAt', 'waitedMs', 'travellerToldSeq', 'expertToldSeq']),
     isMedicalOffered: row.isMedicalOffered === 1,
-    travellerName: row.travellerName ?? '',
+    travellerName: row.travellerName ?? DELETED_USER.displayName,
+    expertName: row.expertId && (row.expertName ?? DELETED_USER.displayName),
     createdAt: toTimestamp(row.createdAt),
     queuedAt: toTimestamp(row.queuedAt),
     lastMessageAt: toTimestamp(row.lastMessageAt),

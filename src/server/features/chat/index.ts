@@ -14,10 +14,13 @@ import {
 import { returnChatsOf, returnToQueue, watchExpert, withdrawClosedChats } from './hand-back.ts';
 import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
+import { personalData } from './personal-data.ts';
 import { acceptConversation, listQueue, startConversation } from './queue.ts';
 import { notifyOfUnread } from './unread.ts';
 
 export { alertUncovered } from './alerts.ts';
+export { closeLocalChats } from './barriers.ts';
+export { loadOwnConversation } from './conversations.ts';
 export { returnChatsOf } from './hand-back.ts';
 
 export const chat: Feature = {
@@ -103,6 +106,8 @@ export const chat: Feature = {
   async userChanged(_ctx, tx, before, after) {
     if (before.role !== after.role) await withdrawClosedChats(tx, before.id);
   },
+
+  personalData,
 
   mediaReaders: {
     async [CHAT_MEDIA]({ db }, user, id) {

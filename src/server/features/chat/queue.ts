@@ -15,8 +15,9 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { lockUser } from '../account/index.ts';
+import { blockedWith, lockUser, refuseSuspended } from '../account/index.ts';
 import { callForExpert, notifyOfChat } from './alerts.ts';
+import { refuseBarred } from './barriers.ts';
 import {
   announceQueue,
   changeConversation,
@@ -32,9 +33,10 @@ const QueueKey = z.tuple([z.int32(), z.int(), z.string()]);
 export async function startConversation(
   ctx: Context,
   tx: Transaction,
-  traveller: Pick<UserRow, 'id' | 'regionId'>,
+  traveller: Pick<UserRow, 'id' | 'regionId' | 'suspendedIn'>,
   category: ChatCategory,
 ): Promise<Conversation> {
+  if (category === 'local') refuseSuspended(traveller);
   if (!traveller.regionId) throw conflict('no_region', 'Choose a region first.');
   const now = ctx.clock.now();
   const started = await tx.sql
@@ -129,6 +131,7 @@ export async function acceptConversation(
   if (conversation.status === 'closed') throw conflict('closed', 'This chat has been closed.');
   if (conversation.expertId === staff.id) return changeConversation(ctx, tx, conversation, {});
   if (conversation.status !== 'queued') throw conflict('taken', 'Someone else has taken this chat.');
+  await refuseBarred(tx.sql, staff, conversation);
   if (!staff.available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
   const now = ctx.clock.now();
   await ctx.jobs.add(tx, watchExpert, id, { runAt: now + FIRST_ANSWER_MS, key: id });

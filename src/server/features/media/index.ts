@@ -5,6 +5,7 @@ import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { Feature, MediaReaders } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { keyOf, removeFiles, storePhoto } from './files.ts';
+import { personalData } from './personal-data.ts';
 import { sendStoredFile } from './send.ts';
 
 export {
@@ -17,6 +18,7 @@ export {
   storePhoto,
   toPhoto,
 } from './files.ts';
+export { readUploads } from './personal-data.ts';
 export { sendStoredFile } from './send.ts';
 
 const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };
@@ -37,17 +39,29 @@ export function createMediaFeature(others: Feature[]): Feature {
         const media = await ctx.db.sql.selectFrom('media').selectAll().where('id', '=', params.id).executeTakeFirst();
         if (!media) throw notFound('file');
         const readers = readersByKind.get(media.subjectKind);
+        const key = keyOf(media, query.size);
+        if (typeof readers === 'object' && (await readers.isPublicNow(ctx, media.subjectId ?? '', media.id))) {
+          const revalidated = {
+            'content-type': media.contentType,
+            'cache-control': 'private, no-cache',
+            etag: `"${key}"`,
+          };
+          if (headers['if-none-match'] === revalidated.etag) return { status: 304, headers: revalidated, content: '' };
+          return sendStoredFile(ctx, key, headers.range, revalidated);
+        }
         if (readers !== 'public') {
           if (!user) throw unauthorised();
-          const mayRead = readers ? await readers(ctx, user, media.subjectId ?? '') : media.ownerId === user.id;
+          const check = typeof readers === 'object' ? readers.otherwise : readers;
+          const mayRead = check ? await check(ctx, user, media.subjectId ?? '') : media.ownerId === user.id;
           if (!mayRead) throw notFound('file');
         }
-        return sendStoredFile(ctx, keyOf(media, query.size), headers.range, {
+        return sendStoredFile(ctx, key, headers.range, {
           'content-type': media.contentType,
           'cache-control': readers === 'public' ? 'public, max-age=31536000, immutable' : 'no-store',
         });
       }),
     ],
+    personalData,
     jobs: [removeFiles],
   };
 }

@@ -15,7 +15,12 @@ export function createSystemFeature(others: Feature[]): Feature {
   });
   const routes: Route[] = [
     route(systemApi.health, async () => ({ status: 'ok' as const })),
-    route(systemApi.settings, async ({ mail, demo }) => ({ canSendMail: mail !== undefined, demo })),
+    route(systemApi.settings, async ({ mail, settings, demo }) => ({
+      canSendMail: mail !== undefined,
+      termsUrl: settings.TERMS_URL,
+      supportContact: settings.SUPPORT_CONTACT,
+      demo,
+    })),
     route(systemApi.openApi, async () => describe()),
   ];
   return { routes };

@@ -1,0 +1,65 @@
+import { DELETED_USER } from '../../../contract/account.ts';
+import { REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { toTimestamp } from '../../../contract/endpoint.ts';
+import type { PersonalData } from '../../feature.ts';
+import { removeMedia } from '../media/index.ts';
+import {
+  changeConversation,
+  closeConversation,
+  lockConversation,
+  selectConversations,
+  toConversation,
+} from './conversations.ts';
+import { CHAT_MEDIA } from './messages.ts';
+
+export const personalData: PersonalData = {
+  async export({ db: { sql } }, userId) {
+    const conversations = await selectConversations(sql)
+      .where('travellerId', '=', userId)
+      .orderBy('createdAt')
+      .execute();
+    // Staff get what they wrote, and not what travellers told them.
+    const asTraveller = sql.selectFrom('conversations').select('id').where('travellerId', '=', userId);
+    const messages = await sql
+      .selectFrom('messages')
+      .selectAll()
+      .where('senderId', '=', userId)
+      .union(sql.selectFrom('messages').selectAll().where('conversationId', 'in', asTraveller))
+      .orderBy('conversationId')
+      .orderBy('seq')
+      .execute();
+    return {
+      conversations: conversations.map(toConversation),
+      messages: messages.map((message) => ({ ...message, sentAt: toTimestamp(message.sentAt) })),
+    };
+  },
+
+  async erase(ctx, tx, userId) {
+    const own = tx.sql
+      .selectFrom('conversations')
+      .select('id')
+      .where((row) => row.or({ travellerId: userId, expertId: userId }));
+    for (const { id } of await own.execute()) {
+      const conversation = await lockConversation(tx, id);
+      const side = conversation.travellerId === userId ? 'travellerId' : 'expertId';
+      if (conversation[side] !== userId) continue;
+      if (conversation.status !== 'closed') await closeConversation(ctx, tx, conversation);
+      await changeConversation(ctx, tx, await lockConversation(tx, id), { [side]: DELETED_USER.id });
+    }
+
+    // Blanked, not deleted: devices rely on sequence numbers having no gaps.
+    const sent = tx.sql.updateTable('messages').where('senderId', '=', userId);
+    await sent
+      .set(REMOVED_CONTENT)
+      .where((row) => {
+        const category = row
+          .selectFrom('conversations')
+          .select('category')
+          .whereRef('conversations.id', '=', 'conversationId');
+        return row('kind', '<>', 'text').or(category, '=', 'medical');
+      })
+      .execute();
+    await sent.set({ senderId: DELETED_USER.id }).execute();
+    await removeMedia(ctx, tx, { ownerId: userId, subjectKind: CHAT_MEDIA });
+  },
+};

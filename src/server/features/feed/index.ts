@@ -1,0 +1,60 @@
+import { feedApi } from '../../../contract/feed.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { loadRegion } from '../regions/index.ts';
+import { personalData } from './personal-data.ts';
+import { POST_MEDIA, photoReaders } from './photos.ts';
+import { findNearbyListings } from './places.ts';
+import { findPost, loadPost, readNewestFirst, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
+import { renderPublicPage } from './public-page.ts';
+import { setSmile } from './smiles.ts';
+import { deletePost, savePost } from './writing.ts';
+
+export { NO_PHOTO, prunePhotos } from './photos.ts';
+export { isEditorOf, loadPost, lockPost, selectPosts, toPost } from './posts.ts';
+export { setSmile } from './smiles.ts';
+export { announceReports, savePost } from './writing.ts';
+
+export const feed: Feature = {
+  routes: [
+    route(feedApi.list, async ({ db }, { user, params, query }) => {
+      const posts = selectVisiblePosts(db.sql, user.id).where('posts.regionId', '=', params.id);
+      const page = await readNewestFirst(posts, query.cursor);
+      if (page.items.length === 0) await loadRegion(db.sql, params.id);
+      return page;
+    }),
+
+    route(feedApi.own, ({ db }, { user, query }) =>
+      readNewestFirst(selectPosts(db.sql, user.id).where('authorId', '=', user.id), query.cursor),
+    ),
+
+    route(feedApi.get, async ({ db }, { user, params }) => {
+      const own = await findPost(selectPosts(db.sql, user.id).where('authorId', '=', user.id), params.id);
+      return own ? toPost(own) : loadPost(selectVisiblePosts(db.sql, user.id), params.id);
+    }),
+
+    route(feedApi.save, (ctx, { user, params, body }) =>
+      ctx.db.write((tx) => savePost(ctx, tx, user, params.id, body)),
+    ),
+
+    route(feedApi.remove, (ctx, { user, params }) => ctx.db.write((tx) => deletePost(ctx, tx, user, params.id))),
+
+    route(feedApi.smile, ({ db }, { user, params }) => db.write((tx) => setSmile(tx, user, params.id, true))),
+
+    route(feedApi.unsmile, ({ db }, { user, params }) => db.write((tx) => setSmile(tx, user, params.id, false))),
+
+    route(feedApi.nearbyListings, async (ctx, { params, query }) => ({
+      items: await findNearbyListings(ctx, params.id, query),
+      next: null,
+    })),
+
+    route(feedApi.placeName, async ({ geocoder }, { query }) => ({
+      name: (await geocoder.placeAt(query)) ?? null,
+      attribution: geocoder.attribution,
+    })),
+
+    route(feedApi.publicPage, (ctx, { params, headers }) => renderPublicPage(ctx, params.id, headers.host)),
+  ],
+  personalData,
+  mediaReaders: { [POST_MEDIA]: photoReaders },
+};

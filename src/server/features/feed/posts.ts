@@ -1,0 +1,102 @@
+import type { SelectQueryBuilder } from 'kysely';
+import * as z from 'zod';
+import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import { FEED_PAGE_SIZE, type Post } from '../../../contract/feed.ts';
+import { notFound } from '../../../contract/problem.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import { readCursor, toPage } from '../../db/paging.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import type { PostRow } from '../../db/tables/feed.ts';
+import type { Tables } from '../../db/tables.ts';
+import { blockedWith } from '../account/index.ts';
+
+/** Neither part ever changes, so paging by it repeats and skips nothing. */
+const PostKey = z.tuple([z.int(), z.string()]);
+
+export type ViewedPost = PostRow & { authorName: string; authorSuspendedIn: string | null; smiledBy: string | null };
+type PostQuery = SelectQueryBuilder<Tables, 'posts' | 'users', ViewedPost>;
+
+export function selectPosts(sql: Sql, viewerId: string): PostQuery {
+  return sql
+    .selectFrom('posts')
+    .innerJoin('users', 'users.id', 'posts.authorId')
+    .selectAll('posts')
+    .select((row) => [
+      'users.displayName as authorName',
+      'users.suspendedIn as authorSuspendedIn',
+      row
+        .selectFrom('smiles')
+        .select('userId')
+        .whereRef('postId', '=', 'posts.id')
+        .where('userId', '=', viewerId)
+        .as('smiledBy'),
+    ]);
+}
+
+export function selectPublicPosts(sql: Sql, viewerId = ''): PostQuery {
+  return selectPosts(sql, viewerId).where('posts.hidden', '=', 0).where('users.suspendedIn', 'is', null);
+}
+
+export function selectVisiblePosts(sql: Sql, viewerId: string): PostQuery {
+  return selectPublicPosts(sql, viewerId).where('posts.authorId', 'not in', blockedWith(viewerId));
+}
+
+export function toPost(row: ViewedPost): Post {
+  return {
+    id: row.id,
+    authorId: row.authorId,
+    authorName: row.authorName,
+    regionId: row.regionId,
+    text: row.text,
+    photoUrl: row.photoUrl,
+    photoAlt: row.photoAlt,
+    photo: row.photoUrl
+      ? { width: row.photoWidth ?? 1, height: row.photoHeight ?? 1, colour: row.photoColour ?? '' }
+      : null,
+    placeName: row.placeName,
+    lat: row.lat,
+    lon: row.lon,
+    businessId: row.businessId,
+    smileCount: row.smileCount,
+    smiled: row.smiledBy !== null,
+    hidden: row.hidden === 1,
+    removed: row.removed === 1,
+    edited: row.edited === 1,
+    sample: row.sample === 1,
+    createdAt: toTimestamp(row.createdAt),
+  };
+}
+
+export async function readNewestFirst(posts: PostQuery, cursor: string | undefined): Promise<Page<Post>> {
+  let query = posts
+    .orderBy('posts.createdAt', 'desc')
+    .orderBy('posts.id', 'desc')
+    .limit((row) => row.lit(FEED_PAGE_SIZE + 1));
+  const after = readCursor(cursor, PostKey);
+  if (after) query = query.where((row) => row(row.refTuple('posts.createdAt', 'posts.id'), '<', row.tuple(...after)));
+  return toPage(await query.execute(), FEED_PAGE_SIZE, (row) => [row.createdAt, row.id], toPost);
+}
+
+export function findPost(posts: PostQuery, id: string): Promise<ViewedPost | undefined> {
+  return posts.where('posts.id', '=', id).executeTakeFirst();
+}
+
+export async function loadPost(posts: PostQuery, id: string): Promise<Post> {
+  const post = await findPost(posts, id);
+  if (!post) throw notFound('post');
+  return toPost(post);
+}
+
+/** Holds the row until the transaction ends. Without it, simultaneous reports would each count too few. */
+export function lockPost({ sql }: Transaction, id: string): Promise<PostRow | undefined> {
+  return sql
+    .updateTable('posts')
+    .set((row) => ({ smileCount: row.ref('smileCount') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export function isEditorOf(user: UserRow, regionId: string): boolean {
+  return user.role === 'editor' && user.dutyRegionId === regionId;
+}

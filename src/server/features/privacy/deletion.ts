@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { DELETED_USER } from '../../../contract/account.ts';
+import { SECOND_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import { forgetQuotas } from '../../db/quotas.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import { lockUser, releaseWork } from '../account/index.ts';
+
+/** Long enough for the erasing job's own row, which names the user, to have gone. */
+const SCRUB_AFTER_MS = 5 * SECOND_MS;
+
+export const scrubDatabase = defineJob({ kind: 'scrub-database', payload: z.null(), run: ({ db }) => db.scrub() });
+
+async function eraseEverywhere(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  for (const feature of ctx.features) await feature.personalData?.erase(ctx, tx, userId);
+}
+
+export const eraseAccount = defineJob({
+  kind: 'erase-account',
+  payload: z.object({ userId: z.string() }),
+  async run(ctx, { userId }) {
+    // First, so that an identity service that is down holds nothing else up.
+    await ctx.db.write((tx) => eraseEverywhere(ctx, tx, userId));
+    await ctx.identity.remove(userId);
+    await ctx.db.write(async (tx) => {
+      // Again, for what a request that was already under way has written since.
+      await eraseEverywhere(ctx, tx, userId);
+      await tx.sql.deleteFrom('users').where('id', '=', userId).execute();
+      await ctx.jobs.add(tx, scrubDatabase, null, { runAt: ctx.clock.now() + SCRUB_AFTER_MS });
+    });
+  },
+});
+
+/** Locks the account for good and takes its name off. The job is saved with that, so a crash only delays it. */
+export async function beginDeletion(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  const { email } = await lockUser(tx, userId);
+  await tx.sql
+    .updateTable('users')
+    .set({
+      email: `${randomUUID()}@deleted.invalid`,
+      displayName: DELETED_USER.displayName,
+      role: 'traveller',
+      admin: 0,
+      dutyRegionId: null,
+      available: 0,
+      tokensValidFrom: Number.MAX_SAFE_INTEGER,
+    })
+    .where('id', '=', userId)
+    .execute();
+  await tx.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
+  await forgetQuotas(tx, email);
+  await releaseWork(ctx, tx, userId);
+  ctx.realtime.disconnect(tx, userId);
+  await ctx.jobs.add(tx, eraseAccount, { userId });
+}

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import type { Page } from '../../../contract/endpoint.ts';
+import { invalid } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import { readCursor, toPage } from '../../db/paging.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import { loadUser } from '../account/index.ts';
+import { closeLocalChats } from '../chat/index.ts';
+
+const PAGE_SIZE = 100;
+
+type Person = Pick<UserRow, 'id' | 'displayName'> & { reason: string };
+
+export async function block(ctx: Context, tx: Transaction, userId: string, blockedId: string): Promise<void> {
+  if (userId === blockedId) throw invalid('id', 'You cannot block yourself.');
+  await loadUser(tx.sql, blockedId);
+  await tx.sql
+    .insertInto('blocks')
+    .values({ userId, blockedId })
+    .onConflict((clash) => clash.doNothing())
+    .execute();
+  await closeLocalChats(ctx, tx, userId, blockedId);
+}
+
+export async function unblock({ sql }: Transaction, userId: string, blockedId: string): Promise<void> {
+  await sql
+    .deleteFrom('blocks')
+    .where((row) => row.and({ userId, blockedId }))
+    .execute();
+}
+
+export async function listPeople(
+  sql: Sql,
+  who: { blockedBy: string } | { suspendedIn: string },
+  cursor: string | undefined,
+): Promise<Page<Person>> {
+  const rows = await sql
+    .selectFrom('users')
+    .select(['id', 'displayName', 'suspensionReason'])
+    .where((row) =>
+      'blockedBy' in who
+        ? row('id', 'in', sql.selectFrom('blocks').select('blockedId').where('userId', '=', who.blockedBy))
+        : row.and(who),
+    )
+    .where('id', '>', readCursor(cursor, z.string()) ?? '')
+    .orderBy('id')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return toPage(
+    rows,
+    PAGE_SIZE,
+    (row) => row.id,
+    (row) => ({ ...row, reason: row.suspensionReason ?? '' }),
+  );
+}

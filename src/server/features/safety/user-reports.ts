@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import * as z from 'zod';
+import { DELETED_USER } from '../../../contract/account.ts';
+import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import { conflict, invalid, notFound } from '../../../contract/problem.ts';
+import { QUOTED_MESSAGES, type UserReport } from '../../../contract/safety.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import { readCursor, toPage } from '../../db/paging.ts';
+import { spendQuota } from '../../db/quotas.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import { loadUser } from '../account/index.ts';
+import { audit } from '../audit/index.ts';
+import { loadOwnConversation } from '../chat/index.ts';
+import { announceReports } from '../feed/index.ts';
+import { alertEditors, REPORTS } from './post-reports.ts';
+
+const PAGE_SIZE = 20;
+const QueueKey = z.tuple([z.int(), z.string()]);
+
+type NewReport = Pick<UserReport, 'userId' | 'about' | 'reason' | 'quotes'> & { regionId: string | null };
+
+/** A second report of the same kind replaces the first. */
+export async function reportUser(ctx: Context, tx: Transaction, reporter: UserRow, report: NewReport): Promise<void> {
+  const { userId, regionId, about, reason } = report;
+  if (userId === reporter.id) throw invalid('id', 'You cannot report yourself.');
+  if (!regionId) throw conflict('no_region', 'Choose a region first.');
+  await loadUser(tx.sql, userId);
+  const createdAt = ctx.clock.now();
+  await spendQuota(tx, REPORTS, reporter.id, createdAt);
+  const latest = { reason, quotes: JSON.stringify(report.quotes) };
+  await tx.sql
+    .insertInto('userReports')
+    .values({ id: randomUUID(), userId, reporterId: reporter.id, regionId, about, createdAt, ...latest })
+    .onConflict((clash) => clash.columns(['userId', 'reporterId', 'regionId', 'about']).doUpdateSet(latest))
+    .execute();
+  await announceReports(ctx, tx, regionId);
+  await alertEditors(ctx, tx, regionId, `Someone has reported a ${about}.`);
+}
+
+export async function reportChat(
+  ctx: Context,
+  tx: Transaction,
+  reporter: UserRow,
+  id: string,
+  reason: string,
+): Promise<void> {
+  const { travellerId, expertId, category, regionId } = await loadOwnConversation(tx.sql, reporter, id);
+  const userId = reporter.id === travellerId ? expertId : travellerId;
+  if (!userId || userId === DELETED_USER.id) throw conflict('nobody_there', 'Nobody else is in this chat.');
+  const latest = tx.sql
+    .selectFrom('messages')
+    .select('body')
+    .where((row) => row.and({ conversationId: id, senderId: userId, kind: 'text' }))
+    .where('body', '<>', '')
+    .orderBy('seq', 'desc')
+    .limit(QUOTED_MESSAGES);
+  // What is said in a medical chat never reaches an editor.
+  const quotes = category === 'medical' ? [] : (await latest.execute()).map(({ body }) => body).reverse();
+  await reportUser(ctx, tx, reporter, { userId, regionId, about: 'chat', reason, quotes });
+}
+
+export async function listUserReports(sql: Sql, editor: UserRow, cursor?: string): Promise<Page<UserReport>> {
+  let query = sql
+    .selectFrom('userReports as report')
+    .innerJoin('users', 'users.id', 'report.userId')
+    .selectAll('report')
+    .select(['users.displayName as userName', 'users.suspendedIn'])
+    .where('report.regionId', '=', editor.dutyRegionId ?? '')
+    .orderBy('report.createdAt')
+    .orderBy('report.id')
+    .limit(PAGE_SIZE + 1);
+  const after = readCursor(cursor, QueueKey);
+  if (after) query = query.where((row) => row(row.refTuple('report.createdAt', 'report.id'), '>', row.tuple(...after)));
+  return toPage(
+    await query.execute(),
+    PAGE_SIZE,
+    (row) => [row.createdAt, row.id],
+    (row) => ({
+      ...row,
+      userSuspended: row.suspendedIn !== null,
+      quotes: JSON.parse(row.quotes),
+      createdAt: toTimestamp(row.createdAt),
+    }),
+  );
+}
+
+export async function dismissUserReport(ctx: Context, tx: Transaction, editor: UserRow, id: string): Promise<void> {
+  const report = await tx.sql
+    .deleteFrom('userReports')
+    .where((row) => row.and({ id, regionId: editor.dutyRegionId ?? '' }))
+    .returning(['userId', 'regionId'])
+    .executeTakeFirst();
+  if (!report) throw notFound('report');
+  await announceReports(ctx, tx, report.regionId);
+  await audit(ctx, tx, {
+    actorId: editor.id,
+    action: 'report.closed',
+    summary: 'Closed a report of a user',
+    ...report,
+  });
+}
