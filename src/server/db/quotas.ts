@@ -15,7 +15,7 @@ export interface Quota {
 type Allowance = Omit<Quota, 'refusal'>;
 
 /** Hashed, since the subject may be an e-mail or network address. */
-function keyOf(quota: Allowance, subject: string): string {
+function keyOf(quota: Pick<Quota, 'name'>, subject: string): string {
   return `${quota.name}:${createHash('sha256').update(subject).digest('base64url')}`;
 }
 

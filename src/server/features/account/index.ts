@@ -8,6 +8,7 @@ import { personalData } from './personal-data.ts';
 import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
+export { blockedWith, refuseSuspended } from './standing.ts';
 export {
   administrators,
   changeUser,

@@ -98,7 +98,8 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
     )
     .where('regionId', '=', staff.dutyRegionId)
     .where('category', '=', category)
-    .where('status', '=', 'queued');
+    .where('status', '=', 'queued')
+    .$if(category === 'local', (local) => local.where('travellerId', 'not in', blockedWith(staff.id)));
   let query = sql
     .selectFrom(waiting.as('waiting'))
     .selectAll()
