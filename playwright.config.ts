@@ -12,6 +12,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // A test that starts the app offline asks for `serviceWorkers: 'allow'`.
+    serviceWorkers: 'block',
     reducedMotion: 'reduce',
     timezoneId: 'Europe/Lisbon',
     screenshot: 'only-on-failure',

@@ -2,12 +2,13 @@ import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
+import { pwa } from './scripts/build-pwa.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
-  plugins: [react(), compression({ algorithms: ['gzip'] })],
+  plugins: [react(), pwa(), compression({ algorithms: ['gzip'] })],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
   server: { proxy: { '^/(api|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
   build: {

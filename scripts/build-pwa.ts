@@ -13,7 +13,10 @@ const drawIcons: Plugin = {
   transformIndexHtml: () => [{ tag: 'link', attrs: { rel: 'apple-touch-icon', href: `/icon-${APPLE_ICON_PX}.png` } }],
   async generateBundle() {
     for (const size of [APPLE_ICON_PX, ...ICON_SIZES_PX]) {
-      const source = await sharp(packagePath('src/app/public/icon.svg'), { density: 400 }).resize(size).png().toBuffer();
+      const source = await sharp(packagePath('src/app/public/icon.svg'), { density: 400 })
+        .resize(size)
+        .png()
+        .toBuffer();
       this.emitFile({ type: 'asset', fileName: `icon-${size}.png`, source });
     }
   },
@@ -31,6 +34,7 @@ export function pwa(): Plugin[] {
       includeManifestIcons: false,
       injectManifest: {
         rollupFormat: 'iife',
+        buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'error' }) }] },
         globPatterns: ['index.html', 'icon.svg', 'icon-192.png', 'assets/**/*'],
         globIgnores: ['**/*.gz', '**/*.br'],
       },
@@ -42,7 +46,12 @@ export function pwa(): Plugin[] {
         background_color: CHALK,
         theme_color: CHALK,
         icons: ['any', 'maskable'].flatMap((purpose) =>
-          ICON_SIZES_PX.map((size) => ({ src: `/icon-${size}.png`, sizes: `${size}x${size}`, type: 'image/png', purpose })),
+          ICON_SIZES_PX.map((size) => ({
+            src: `/icon-${size}.png`,
+            sizes: `${size}x${size}`,
+            type: 'image/png',
+            purpose,
+          })),
         ),
       },
     }),

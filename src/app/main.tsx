@@ -12,6 +12,7 @@ import { openSaved } from './runtime/saved.ts';
 import type { Services } from './runtime/services.ts';
 import { createSessions } from './runtime/session.ts';
 import { loadSettings } from './runtime/settings.ts';
+import { registerServiceWorker } from './service-worker/register.ts';
 import { App } from './shell/App.tsx';
 
 async function start(root: HTMLElement): Promise<void> {
@@ -37,6 +38,7 @@ async function start(root: HTMLElement): Promise<void> {
   };
   const sessions = createSessions(services);
   createRoot(root).render(<App services={{ ...services, sessions }} />);
+  registerServiceWorker();
 }
 
 void start(document.getElementById('root') ?? document.body);

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
@@ -16,6 +17,7 @@ import type { Route } from './route.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 1_000_000;
+const COMPRESS_FROM_BYTES = 16_000;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
@@ -64,6 +66,13 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: 7200,
+  });
+  // Long lists only. Tokens come in short replies, where compression could give them away by length.
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['br', 'gzip'],
+    customTypes: /json/,
+    globalDecompression: false,
   });
   await app.register(rateLimit, { global: false });
   await app.register(multipart);
