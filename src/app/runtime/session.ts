@@ -97,7 +97,7 @@ export function createSessions(services: Services): Sessions {
   const last = readJson(localStorage.getItem(userKey(lastId)), User);
   if (last) begin(last);
   // The same user signed out in another window.
-  addEventListener('storage', ({ key, newValue }) => {
+  window.addEventListener('storage', ({ key, newValue }) => {
     if (newValue === null && key === userKey(current.get()?.user.get().id ?? '')) expire();
   });
 
