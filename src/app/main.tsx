@@ -5,7 +5,9 @@ import { createClient } from '../contract/client.ts';
 import { withPretendPosition } from './features/demo/index.ts';
 import { webDevice } from './ports/device/web/index.ts';
 import { createBuiltInIdentity } from './ports/identity/built-in.ts';
+import { createFirebaseIdentity } from './ports/identity/firebase.ts';
 import type { Identity } from './ports/identity/port.ts';
+import { createTwilioRealtime } from './ports/realtime/twilio.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
 import { createConnection } from './runtime/connection.ts';
 import { openSaved } from './runtime/saved.ts';
@@ -23,8 +25,12 @@ async function start(root: HTMLElement): Promise<void> {
 
   const onRefused = (): void => sessions.expire();
   const api = createClient({ serverUrl, ...connection, onRefused, getToken: (refused) => identity.getToken(refused) });
-  const identity: Identity = createBuiltInIdentity(api, device.secrets, onRefused);
-  const realtime = createWebSocketRealtime(serverUrl, identity);
+  const identity: Identity = settings.firebase
+    ? createFirebaseIdentity(settings.firebase, api, device.secrets, onRefused)
+    : createBuiltInIdentity(api, device.secrets, onRefused);
+  const realtime = settings.twilio
+    ? createTwilioRealtime(settings.twilio, api, onRefused)
+    : createWebSocketRealtime(serverUrl, api, identity);
 
   const services: Services = {
     serverUrl,

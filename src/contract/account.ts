@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint, Id, NoReply, Role, Timestamp } from './endpoint.ts';
+import { fieldProblem, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
 import { fitsLength, requiredText, textUpTo } from './text.ts';
 
@@ -61,6 +62,26 @@ export function isStaff(user: Pick<User, 'role'>): boolean {
   return user.role !== 'traveller';
 }
 
+export function emailTaken(): Problem {
+  return fieldProblem(409, 'email_taken', 'email', 'There is already an account with this address.');
+}
+
+export function wrongCredentials(): Problem {
+  return fieldProblem(401, 'wrong_password', 'password', 'The e-mail address or password is wrong.');
+}
+
+export function notCurrentPassword(field: string): Problem {
+  return fieldProblem(403, 'wrong_password', field, 'That is not your current password.');
+}
+
+export function linkExpired(): Problem {
+  return new Problem(400, 'link_expired', 'This link has expired or was used. Ask for a new one.');
+}
+
+export function signInUnreachable(): Problem {
+  return new Problem(503, 'sign_in_unreachable', "Can't reach sign-in, try again");
+}
+
 export const accountChanged = eventKind('account', User);
 
 export const accountApi = {
@@ -79,6 +100,14 @@ export const accountApi = {
     access: 'public',
     body: z.object({ email: Email, password: CurrentPassword }),
     reply: SignedIn,
+  }),
+  enter: endpoint({
+    method: 'POST',
+    path: '/auth/enter',
+    summary: 'Get the account of a Firebase ID token, creating a traveller’s the first time',
+    access: 'public',
+    body: z.object({ token: z.string().max(8000), displayName: DisplayName.optional() }),
+    reply: User,
   }),
   refresh: endpoint({
     method: 'POST',

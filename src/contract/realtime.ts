@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { endpoint } from './endpoint.ts';
 
 /**
  * A kind of push from the server. The server addresses each one to people by their current rows,
@@ -25,3 +26,13 @@ export const SOCKET_HEARTBEAT = 'heartbeat';
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const CLOSE_TOKEN_REFUSED = 4401;
 export const POLL_INTERVAL_MS = 15_000;
+
+export const realtimeApi = {
+  token: endpoint({
+    method: 'POST',
+    path: '/realtime/token',
+    summary: 'Get a Twilio access token whose identity is one’s user id',
+    access: 'user',
+    reply: z.object({ token: z.string() }),
+  }),
+};

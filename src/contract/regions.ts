@@ -45,7 +45,7 @@ export function regionCovering(regions: readonly Region[], position: Position): 
 }
 
 export function countryName(countryCode: string): string {
-  return new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? countryCode;
+  return countryCode && (new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? countryCode);
 }
 
 const Cities = pageOf(City).extend({ attribution: z.string() });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { endpoint, Role } from './endpoint.ts';
 import { Position } from './geo.ts';
+import { FirebaseSettings, TwilioSettings } from './providers.ts';
 
 export const Demo = z.object({
   accounts: z.array(z.object({ role: Role, displayName: z.string(), email: z.string(), password: z.string() })),
@@ -15,6 +16,8 @@ export const PublicSettings = z.object({
   /** An e-mail address or a web address. */
   supportContact: z.string().optional(),
   demo: Demo.optional(),
+  firebase: FirebaseSettings.optional(),
+  twilio: TwilioSettings.optional(),
 });
 export type PublicSettings = z.infer<typeof PublicSettings>;
 

@@ -8,6 +8,7 @@ import type { Geocoder } from './ports/geocoder/port.ts';
 import type { Identity } from './ports/identity/port.ts';
 import type { Mail } from './ports/mail/port.ts';
 import type { MediaStore } from './ports/media/port.ts';
+import type { Provider } from './ports/provider.ts';
 import type { Push } from './ports/push/port.ts';
 import type { Realtime } from './ports/realtime/port.ts';
 import type { Settings } from './settings.ts';
@@ -22,6 +23,8 @@ export interface Context {
   identity: Identity;
   realtime: Realtime;
   geocoder: Geocoder;
+  /** The outside services in use. */
+  providers: readonly Provider[];
   media: MediaStore;
   push: Push;
   /** For the hooks by which one feature tells those that it cannot import. */

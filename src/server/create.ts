@@ -1,6 +1,7 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
+import { compact } from 'es-toolkit';
 import type { Context } from './context.ts';
 import type { Db } from './db/db.ts';
 import { createJobs } from './jobs/jobs.ts';
@@ -12,6 +13,7 @@ import { createSmtpMail } from './ports/mail/smtp.ts';
 import { createFileStore } from './ports/media/files.ts';
 import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
+import { openFirebase, openNominatim, openTwilio } from './providers.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 
@@ -48,18 +50,22 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
   const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   await prepareDataFolder(DATA_DIR);
   const [db, { features }] = await Promise.all([openDatabase(settings, log), import('./features/all.ts')]);
+  const parts = { clock, log, db, jobs: createJobs(db, clock) };
+  const [firebase, twilio, nominatim] = await Promise.all([
+    openFirebase(settings, parts),
+    openTwilio(settings, parts),
+    openNominatim(settings, parts),
+  ]);
   return {
+    ...parts,
     settings,
-    clock,
-    log,
-    db,
     demo,
     features,
     push: { web: createWebPush(db, settings) },
-    jobs: createJobs(db, clock),
-    identity: await createBuiltInIdentity(db, clock),
-    realtime: createWebSocketRealtime(db.bus, clock),
-    geocoder: gazetteer,
+    providers: compact([firebase, twilio, nominatim]),
+    identity: firebase ?? (await createBuiltInIdentity(db, clock)),
+    realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
+    geocoder: nominatim ?? gazetteer,
     media: await createFileStore(join(DATA_DIR, 'media')),
     mail: SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined,
   };
@@ -86,7 +92,7 @@ export async function createServer(settings: Settings, overrides: Overrides = {}
     await closeContext(ctx);
     throw cannotListen(settings, error);
   });
-  await ctx.jobs.start(ctx, [relayEvent, ...ctx.features.flatMap((feature) => feature.jobs ?? [])]);
+  await ctx.jobs.start(ctx, [relayEvent, ...[...ctx.features, ...ctx.providers].flatMap(({ jobs = [] }) => jobs)]);
 
   const { address, port } = app.server.address() as AddressInfo;
   return {

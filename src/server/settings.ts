@@ -5,6 +5,12 @@ export const Port = z.coerce.number('must be a port number').int().min(0).max(65
 const count = z.coerce.number('must be a number').int('must be a whole number');
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an address such as https://travel.example.org' });
 const origin = webAddress.transform((address) => new URL(address).origin);
+const twilioSid = (prefix: string): z.ZodOptional<z.ZodString> =>
+  z
+    .string()
+    .regex(new RegExp(`^${prefix}[0-9a-f]{32}$`, 'i'), `must be ${prefix} and 32 letters and digits`)
+    .optional();
+const TWILIO_KEYS = ['TWILIO_ACCOUNT_SID', 'TWILIO_API_KEY', 'TWILIO_API_SECRET', 'TWILIO_SERVICE_SID'] as const;
 
 const Environment = z
   .object({
@@ -22,12 +28,44 @@ const Environment = z
     SUPPORT_CONTACT: z.union([z.email(), webAddress], 'must be an e-mail address or a web address').optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
     MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
+    FIREBASE_PROJECT_ID: z
+      .string()
+      .regex(/^[\w.:-]+$/, 'must be a project id, such as my-travel-app')
+      .optional(),
+    FIREBASE_API_KEY: z
+      .string()
+      .regex(/^[\w-]+$/, 'must be the project’s web API key')
+      .optional(),
+    GOOGLE_APPLICATION_CREDENTIALS: z.string().optional(),
+    FIREBASE_AUTH_EMULATOR_HOST: z
+      .string()
+      .regex(/^[^/\s]+:\d+$/, 'must be a host and port')
+      .optional(),
+    TWILIO_ACCOUNT_SID: twilioSid('AC'),
+    TWILIO_API_KEY: twilioSid('SK'),
+    TWILIO_API_SECRET: z.string().optional(),
+    TWILIO_SERVICE_SID: twilioSid('IS'),
+    TWILIO_REST_URL: origin.default('https://conversations.twilio.com'),
+    TWILIO_SOCKET_URL: z
+      .url({ protocol: /^wss?$/, error: 'must be a wss:// address' })
+      .default('wss://tsock.us1.twilio.com/v3/wsconnect'),
+    NOMINATIM_URL: webAddress.optional(),
+    NOMINATIM_CONTACT: z
+      .string()
+      .regex(/^(?=.*(@|:\/\/))[ -~]+$/, 'must be an e-mail or web address, in ASCII')
+      .optional(),
   })
   .superRefine((settings, check) => {
     const needs = (given: keyof typeof settings, needed: (keyof typeof settings)[]): void => {
       const missing = settings[given] === undefined ? undefined : needed.find((name) => settings[name] === undefined);
       if (missing) check.addIssue({ code: 'custom', path: [missing], message: `is needed when ${given} is set` });
     };
+    needs('FIREBASE_PROJECT_ID', ['FIREBASE_API_KEY']);
+    needs('FIREBASE_API_KEY', ['FIREBASE_PROJECT_ID']);
+    if (!settings.FIREBASE_AUTH_EMULATOR_HOST) needs('FIREBASE_API_KEY', ['GOOGLE_APPLICATION_CREDENTIALS']);
+    const twilioKey = TWILIO_KEYS.find((name) => settings[name] !== undefined);
+    if (twilioKey) needs(twilioKey, [...TWILIO_KEYS]);
+    needs('NOMINATIM_URL', ['NOMINATIM_CONTACT']);
     needs('SMTP_URL', ['MAIL_FROM', 'PUBLIC_URL']);
   });
 

@@ -10,6 +10,7 @@ export interface Live {
   on<Data>(kind: EventKind<Data>, listener: (data: Data) => void): () => void;
   /** Called whenever events may have been missed: on connecting, on waking, and by the poll. */
   onCatchUp(listener: () => void): () => void;
+  signalTyping(conversationId: string): void;
 }
 
 export function createLive(realtime: Realtime, isOnline: Store<boolean>, signal: AbortSignal): Live {
@@ -24,6 +25,7 @@ export function createLive(realtime: Realtime, isOnline: Store<boolean>, signal:
 
   const link = realtime.connect(signal, {
     onEvent: ({ type, data }) => events.dispatchEvent(new CustomEvent(`event ${type}`, { detail: data })),
+    onMissed: catchUp,
     onConnected() {
       isConnected.set(true);
       catchUp();
@@ -49,6 +51,7 @@ export function createLive(realtime: Realtime, isOnline: Store<boolean>, signal:
 
   return {
     isConnected,
+    signalTyping: link.signalTyping,
     on: (kind, listener) =>
       listen(`event ${kind.type}`, (event) => {
         const parsed = kind.data.safeParse((event as CustomEvent).detail);

@@ -4,9 +4,11 @@ import { Problem } from '../../contract/problem.ts';
 import { SetupError } from '../setup-error.ts';
 import { VERSION } from '../version.ts';
 import { addDemoCommand } from './demo.ts';
+import { addDoctorCommand } from './doctor.ts';
 import { addListingsCommands } from './listings.ts';
 import { addRegionCommands } from './region.ts';
 import { addServeCommand } from './serve.ts';
+import { addTwilioCommands } from './twilio.ts';
 import { addUserCommands } from './user.ts';
 
 const program = new Command('travel-assistant')
@@ -17,6 +19,8 @@ addServeCommand(program);
 addUserCommands(program);
 addRegionCommands(program);
 addListingsCommands(program);
+addTwilioCommands(program);
+addDoctorCommand(program);
 
 try {
   await program.parseAsync();

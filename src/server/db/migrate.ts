@@ -6,6 +6,7 @@ import * as assist from './migrations/005-assist.ts';
 import * as staffing from './migrations/006-staffing.ts';
 import * as walkabouts from './migrations/007-walkabouts.ts';
 import * as feed from './migrations/008-feed.ts';
+import * as services from './migrations/009-services.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -17,6 +18,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '006-staffing': staffing,
   '007-walkabouts': walkabouts,
   '008-feed': feed,
+  '009-services': services,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

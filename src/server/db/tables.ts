@@ -6,6 +6,7 @@ import type { ExploreTables } from './tables/explore.ts';
 import type { FeedTables } from './tables/feed.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
+import type { ServiceTables } from './tables/services.ts';
 import type { StaffingTables } from './tables/staffing.ts';
 import type { WalkaboutTables } from './tables/walkabouts.ts';
 
@@ -14,6 +15,7 @@ export type Tables = CoreTables &
   AccountTables &
   MediaTables &
   ChatTables &
+  ServiceTables &
   FeedTables &
   AssistTables &
   StaffingTables &

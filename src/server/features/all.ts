@@ -10,6 +10,7 @@ import { feed } from './feed/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
 import { privacy } from './privacy/index.ts';
+import { realtime } from './realtime/index.ts';
 import { regions } from './regions/index.ts';
 import { safety } from './safety/index.ts';
 import { staffing } from './staffing/index.ts';
@@ -18,6 +19,7 @@ import { walkabouts } from './walkabouts/index.ts';
 
 const product: Feature[] = [
   account,
+  realtime,
   regions,
   auditLog,
   notifications,

@@ -56,8 +56,12 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     done(isForeignToDemo(ctx, request.headers) ? forbidden('The demo answers only its own pages.') : undefined);
   });
 
+  const connectSrc = [
+    ...CONTENT_SECURITY_POLICY.connectSrc,
+    ...new Set(ctx.providers.flatMap(({ origins = [] }) => origins)),
+  ];
   await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_SECURITY_POLICY, connectSrc } },
     // The phone app shows media from another origin.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
@@ -81,7 +85,8 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
 
   app.server.on('upgrade', (request, socket, head) => {
     const { url, headers } = request;
-    if (url === SOCKET_PATH && isOwnOrigin(ctx, headers) && !isForeignToDemo(ctx, headers)) {
+    const isWelcome = url === SOCKET_PATH && isOwnOrigin(ctx, headers) && !isForeignToDemo(ctx, headers);
+    if (isWelcome && ctx.realtime.kind === 'built-in') {
       ctx.realtime.accept(request, socket, head, (token) => authenticate(ctx, token));
     } else {
       socket.on('error', () => socket.destroy()).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n');

@@ -16,15 +16,19 @@ export async function authenticate({ identity, db }: Pick<Context, 'identity' | 
   return { user, expiresAt };
 }
 
+export function bearerOf(authorization: string | undefined): string {
+  const token = authorization?.match(/^bearer (.+)$/i)?.[1];
+  if (!token) throw unauthorised();
+  return token;
+}
+
 export async function admit(
   ctx: Context,
   access: Endpoint['access'],
   authorization: string | undefined,
 ): Promise<UserRow | undefined> {
   if (access === 'public' || (access === 'optional' && !authorization)) return undefined;
-  const token = authorization?.match(/^bearer (.+)$/i)?.[1];
-  if (!token) throw unauthorised();
-  const { user } = await authenticate(ctx, token);
+  const { user } = await authenticate(ctx, bearerOf(authorization));
   if (access === 'admin' && !user.admin) throw forbidden('Only an administrator can do that.');
   if (typeof access !== 'string' && !access.includes(user.role)) throw forbidden();
   return user;

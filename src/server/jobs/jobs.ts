@@ -15,6 +15,8 @@ export interface Job<Payload = unknown> {
   payload: z.ZodType<Payload>;
   /** Without it the job is retried until it succeeds, at most an hour apart. */
   maxAttempts?: number;
+  /** In place of that hour, for work that someone is waiting for. */
+  longestWaitMs?: number;
   /** Makes it recur by itself, on one server at a time, with a null payload. */
   everyMs?: number;
   run(ctx: Context, payload: Payload): Promise<void>;
@@ -69,7 +71,7 @@ export function createJobs(db: Db, clock: Clock): Jobs {
       await job.run(ctx, job.payload.parse(JSON.parse(row.payload)));
     } catch (error) {
       ctx.log.warn({ err: error, job: job.kind, attempts: row.attempts }, 'job failed');
-      const runAt = clock.now() + Math.min(HOUR_MS, SECOND_MS * 2 ** row.attempts);
+      const runAt = clock.now() + Math.min(job.longestWaitMs ?? HOUR_MS, SECOND_MS * 2 ** row.attempts);
       if (row.attempts < (job.maxAttempts ?? Number.POSITIVE_INFINITY))
         return finish(row, { runAt, attempts: row.attempts });
     }

@@ -12,7 +12,7 @@ export const relayEvent = defineJob({
 
 /** SQLite has no bus between processes, so a command leaves its events for the server to announce. */
 export function withRelayedEvents(ctx: Context): Context {
-  if (ctx.db.dialect !== 'sqlite') return ctx;
+  if (ctx.db.dialect !== 'sqlite' || ctx.realtime.kind === 'hosted') return ctx;
   const publish: Context['realtime']['publish'] = (tx, to, { type }, data) =>
     ctx.jobs.add(tx, relayEvent, { to, type, data });
   return { ...ctx, realtime: { ...ctx.realtime, publish } };

@@ -13,7 +13,9 @@ const NewPasswordOnly = accountApi.resetPassword.body.omit({ token: true });
 export default function ResetPasswordScreen(): ReactNode {
   const { identity, sessions } = useServices();
   const router = useIonRouter();
-  const token = useLocation().hash.slice(1);
+  const { hash, search } = useLocation();
+  // Firebase's mails put it in the query.
+  const token = new URLSearchParams(search).get('oobCode') ?? hash.slice(1);
   const form = useCheckedForm(NewPasswordOnly, { password: '' }, async ({ password }) => {
     const user = await identity.resetPassword(token, password);
     router.push('/', 'root', 'replace');

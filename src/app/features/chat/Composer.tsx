@@ -1,7 +1,7 @@
 import { throttle } from 'es-toolkit';
 import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
-import { chatApi, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
+import { MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
 import { MAX_PHOTO_BYTES } from '../../../contract/media.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { fitsLength } from '../../../contract/text.ts';
@@ -17,7 +17,7 @@ import { useUnsentDraft } from './unsent-draft.ts';
 const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
 
 export function Composer({ conversationId }: { conversationId: string }): ReactNode {
-  const { api, device } = useSession();
+  const { live, device } = useSession();
   const { outbox } = useEngine(createChats);
   const { text, setText, place, setPlace } = useUnsentDraft(conversationId);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -25,10 +25,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const body = text.trim().toWellFormed();
   const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
 
-  const signalTyping = useMemo(() => {
-    const signal = (): void => void api(chatApi.typing, { params: { id: conversationId } }).catch(() => undefined);
-    return throttle(signal, TYPING_INTERVAL_MS, { edges: ['leading'] });
-  }, [api, conversationId]);
+  const signalTyping = useMemo(
+    () => throttle(() => live.signalTyping(conversationId), TYPING_INTERVAL_MS, { edges: ['leading'] }),
+    [live, conversationId],
+  );
 
   const send = useAction(async () => {
     setText('');

@@ -2,12 +2,21 @@ import type { RealtimeEvent } from '../../../contract/realtime.ts';
 
 export interface RealtimeListener {
   onEvent(event: RealtimeEvent): void;
+  /** Something has changed, and only a fetch can tell what. */
+  onMissed(): void;
   /** Called after every reconnection too. */
   onConnected(): void;
   onLost(): void;
 }
 
+export interface Link {
+  /** Skips the wait before the next try. */
+  hurry(): void;
+  /** Tells the other side of a chat. It may be lost. */
+  signalTyping(conversationId: string): void;
+}
+
 export interface Realtime {
-  /** Keeps reconnecting until `signal` is aborted. `hurry` skips the wait before the next try. */
-  connect(signal: AbortSignal, listener: RealtimeListener): { hurry(): void };
+  /** Keeps reconnecting until `signal` is aborted. */
+  connect(signal: AbortSignal, listener: RealtimeListener): Link;
 }

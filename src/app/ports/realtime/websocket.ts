@@ -1,3 +1,5 @@
+import { chatApi } from '../../../contract/chat.ts';
+import type { Api } from '../../../contract/client.ts';
 import {
   CLOSE_TOKEN_REFUSED,
   HEARTBEAT_INTERVAL_MS,
@@ -9,15 +11,9 @@ import {
 import { readJson } from '../../runtime/local.ts';
 import type { Identity } from '../identity/port.ts';
 import type { Realtime, RealtimeListener } from './port.ts';
+import { type Ending, stayConnected } from './reconnect.ts';
 
 const GREETING_WAIT_MS = 12_000;
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 15_000;
-
-interface Ending {
-  wasReady: boolean;
-  wasRefused: boolean;
-}
 
 /** One socket, from opening to its end. Silence counts as an end, since a dead link may never close. */
 function runSocket(url: string, token: string, signal: AbortSignal, listener: RealtimeListener): Promise<Ending> {
@@ -51,34 +47,17 @@ function runSocket(url: string, token: string, signal: AbortSignal, listener: Re
   });
 }
 
-export function createWebSocketRealtime(serverUrl: string, identity: Identity): Realtime {
+export function createWebSocketRealtime(serverUrl: string, api: Api, identity: Pick<Identity, 'getToken'>): Realtime {
   const url = serverUrl.replace(/^http/, 'ws') + SOCKET_PATH;
   return {
     connect(signal, listener) {
-      let hurry = (): void => undefined;
-
-      async function stayConnected(): Promise<void> {
-        let refused: string | undefined;
-        for (let failures = 0; !signal.aborted; failures++) {
-          const token = await identity.getToken(refused).catch(() => undefined);
-          if (token && !signal.aborted) {
-            const { wasReady, wasRefused } = await runSocket(url, token, signal, listener);
-            // A token that expired during a long sleep says nothing about the network.
-            if (wasReady || (wasRefused && !refused)) failures = 0;
-            refused = wasRefused ? token : undefined;
-          }
-          listener.onLost();
-          // Spread out, so that a restarted server is not met by everyone at once.
-          const waitMs = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * Math.random();
-          await new Promise<void>((resolve) => {
-            hurry = resolve;
-            setTimeout(resolve, waitMs);
-          });
-        }
-      }
-
-      void stayConnected();
-      return { hurry: () => hurry() };
+      let token: string | undefined;
+      const hurry = stayConnected(signal, listener.onLost, async (refusals) => {
+        token = await identity.getToken(refusals > 0 ? token : undefined);
+        if (!token || signal.aborted) return { wasReady: false, wasRefused: false };
+        return runSocket(url, token, signal, listener);
+      });
+      return { hurry, signalTyping: (id) => void api(chatApi.typing, { params: { id } }).catch(() => undefined) };
     },
   };
 }

@@ -1,12 +1,19 @@
-import { accountApi, type SignedIn } from '../../../contract/account.ts';
-import { fieldProblem, Problem } from '../../../contract/problem.ts';
+import {
+  accountApi,
+  DisplayName,
+  emailTaken,
+  linkExpired,
+  type SignedIn,
+  wrongCredentials,
+} from '../../../contract/account.ts';
+import { Problem } from '../../../contract/problem.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { type Route, route } from '../../http/route.ts';
-import { checkPassword, confirmPassword, mailResetLink, setPassword } from './passwords.ts';
-import { createUser, findUserByEmail, loadUser, toUser } from './users.ts';
+import { builtInIdentity, checkPassword, confirmPassword, mailResetLink, setPassword } from './passwords.ts';
+import { createUser, findUserByEmail, insertUser, loadUser, toUser } from './users.ts';
 
 const SIGN_UPS: Quota = { name: 'sign-up', max: 600, windowMs: HOUR_MS, refusal: 'Too many new accounts from here' };
 const RESET_MAILS: Quota = {
@@ -17,27 +24,46 @@ const RESET_MAILS: Quota = {
 };
 
 async function signIn(ctx: Context, user: UserRow): Promise<SignedIn> {
-  return { ...(await ctx.identity.startSession(user)), user: toUser(user) };
+  return { ...(await builtInIdentity(ctx).startSession(user)), user: toUser(user) };
 }
 
 export const authRoutes: Route[] = [
   route(accountApi.signUp, async (ctx, { body, ip }) => {
+    builtInIdentity(ctx);
     await ctx.db.write((tx) => spendQuota(tx, SIGN_UPS, ip, ctx.clock.now()));
     return signIn(ctx, await createUser(ctx, body));
   }),
 
   route(accountApi.signIn, async (ctx, { body, ip }) => {
     const user = await checkPassword(ctx, { ...body, ip });
-    if (!user) throw fieldProblem(401, 'wrong_password', 'password', 'The e-mail address or password is wrong.');
+    if (!user) throw wrongCredentials();
     return signIn(ctx, user);
   }),
 
-  route(accountApi.refresh, async ({ identity, db }, { body }) => {
-    const { userId, ...tokens } = await identity.refreshSession(body.refreshToken);
-    return { ...tokens, user: toUser(await loadUser(db.sql, userId)) };
+  // An address is never enough to reach an account, since Firebase does not verify it.
+  route(accountApi.enter, async (ctx, { body, ip }) => {
+    const { identity, db, clock } = ctx;
+    if (identity.kind !== 'hosted')
+      throw new Problem(404, 'no_provider', 'This service has its own sign-in. Reload the app.');
+    const { id, email, name } = await identity.readSignIn(body.token);
+    const displayName = body.displayName ?? DisplayName.safeParse(name).data ?? 'Traveller';
+    return db.write(async (tx) => {
+      if (await insertUser(ctx, tx, id, { email, displayName })) {
+        await spendQuota(tx, SIGN_UPS, ip, clock.now());
+        await identity.shareRole(tx, id);
+      }
+      const user = await tx.sql.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+      if (!user) throw emailTaken();
+      return toUser(user);
+    });
   }),
 
-  route(accountApi.signOut, ({ identity }, { body }) => identity.endSession(body.refreshToken)),
+  route(accountApi.refresh, async (ctx, { body }) => {
+    const { userId, ...tokens } = await builtInIdentity(ctx).refreshSession(body.refreshToken);
+    return { ...tokens, user: toUser(await loadUser(ctx.db.sql, userId)) };
+  }),
+
+  route(accountApi.signOut, (ctx, { body }) => builtInIdentity(ctx).endSession(body.refreshToken)),
 
   route(accountApi.changePassword, async (ctx, { user, body, ip }) => {
     await confirmPassword(ctx, { user, ip }, 'currentPassword', body.currentPassword);
@@ -57,8 +83,8 @@ export const authRoutes: Route[] = [
   }),
 
   route(accountApi.resetPassword, async (ctx, { body }) => {
-    const userId = await ctx.identity.readResetToken(body.token);
-    if (!userId) throw new Problem(400, 'link_expired', 'This link has expired or was used. Ask for a new one.');
+    const userId = await builtInIdentity(ctx).readResetToken(body.token);
+    if (!userId) throw linkExpired();
     await setPassword(ctx, userId, body.password);
     return signIn(ctx, await loadUser(ctx.db.sql, userId));
   }),

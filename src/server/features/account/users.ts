@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { accountChanged, isStaff, type User } from '../../../contract/account.ts';
+import { accountChanged, emailTaken, isStaff, type User } from '../../../contract/account.ts';
 import { type Role, toTimestamp } from '../../../contract/endpoint.ts';
-import { fieldProblem, invalid, notFound } from '../../../contract/problem.ts';
+import { invalid, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -75,29 +75,41 @@ async function checkRegion(sql: Sql, field: string, id: string | null | undefine
   throw invalid(field, `There is no region “${id}”.`);
 }
 
+/** Undefined if the id or the address is taken. */
+export function insertUser(
+  ctx: Context,
+  tx: Transaction,
+  id: string,
+  { email, displayName, role = 'traveller', admin = false, dutyRegionId }: Omit<NewUser, 'password'>,
+): Promise<UserRow | undefined> {
+  return tx.sql
+    .insertInto('users')
+    .values({
+      id,
+      email,
+      displayName,
+      role,
+      admin: toFlag(admin),
+      regionId: dutyRegionId ?? null,
+      dutyRegionId: isStaff({ role }) ? (dutyRegionId ?? null) : null,
+      available: 0,
+      tokensValidFrom: 0,
+      createdAt: ctx.clock.now(),
+    })
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+}
+
 export async function createUser(ctx: Context, details: NewUser): Promise<UserRow> {
-  const { email, displayName, role = 'traveller', admin = false, dutyRegionId = null } = details;
-  await checkRegion(ctx.db.sql, 'dutyRegionId', dutyRegionId);
-  const savePassword = await ctx.identity.preparePassword(details.password);
+  const account = { id: randomUUID(), email: details.email };
+  await checkRegion(ctx.db.sql, 'dutyRegionId', details.dutyRegionId);
+  // Asked first too, so that a provider is not left with an account that has no row.
+  if (await findUserByEmail(ctx.db.sql, account.email)) throw emailTaken();
+  const savePassword = await ctx.identity.preparePassword(details.password, account);
   return ctx.db.write(async (tx) => {
-    const user = await tx.sql
-      .insertInto('users')
-      .values({
-        id: randomUUID(),
-        email,
-        displayName,
-        role,
-        admin: toFlag(admin),
-        regionId: dutyRegionId,
-        dutyRegionId: isStaff({ role }) ? dutyRegionId : null,
-        available: 0,
-        tokensValidFrom: 0,
-        createdAt: ctx.clock.now(),
-      })
-      .onConflict((clash) => clash.column('email').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!user) throw fieldProblem(409, 'email_taken', 'email', 'There is already an account with this address.');
+    const user = await insertUser(ctx, tx, account.id, details);
+    if (!user) throw emailTaken();
     await savePassword(tx, user.id);
     return user;
   });
@@ -139,6 +151,7 @@ export async function changeUser(ctx: Context, tx: Transaction, id: string, chan
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (role !== before.role && ctx.identity.kind === 'hosted') await ctx.identity.shareRole(tx, id);
   if (hasMoved) await releaseWork(ctx, tx, id);
   for (const feature of ctx.features) await feature.userChanged?.(ctx, tx, before, user);
   await ctx.realtime.publish(tx, [id], accountChanged, toUser(user));

@@ -15,6 +15,7 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
+import type { Channel } from '../../ports/realtime/port.ts';
 import { staffOf } from '../account/index.ts';
 
 export type NamedConversation = ConversationRow & { travellerName: string | null; expertName: string | null };
@@ -65,6 +66,11 @@ export async function lockOwnConversation(tx: Transaction, user: UserRow, id: st
   return conversation;
 }
 
+/** Only local advice may pass through a provider: a roadside chat can be about an injury too. */
+export function channelOf({ id, status, category, travellerId, expertId }: ConversationRow): Channel {
+  return { id, members: status === 'closed' ? [] : [travellerId, expertId], isConfidential: category !== 'local' };
+}
+
 export async function announceQueue(
   ctx: Context,
   tx: Transaction,
@@ -88,7 +94,13 @@ export async function changeConversation(
     .execute();
   const after = await selectConversations(tx.sql).where('id', '=', id).executeTakeFirstOrThrow();
   const conversation = toConversation(after);
-  await ctx.realtime.publish(tx, [after.travellerId, after.expertId], conversationChanged, conversation);
+  await ctx.realtime.publish(
+    tx,
+    [after.travellerId, after.expertId],
+    conversationChanged,
+    conversation,
+    channelOf(after),
+  );
   if ((before.status === 'queued') !== (after.status === 'queued')) await announceQueue(ctx, tx, after);
   return conversation;
 }

@@ -11,7 +11,7 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { MessageRow } from '../../db/tables/chat.ts';
 import { attachMedia } from '../media/index.ts';
-import { announceQueue } from './conversations.ts';
+import { announceQueue, channelOf } from './conversations.ts';
 
 export const CHAT_MEDIA = 'conversation';
 
@@ -48,7 +48,9 @@ async function appendMessage(ctx: Context, tx: Transaction, message: NewMessage)
     await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });
   }
   const stored = toMessage(row);
-  await ctx.realtime.publish(tx, [conversation.travellerId, conversation.expertId], messageAdded, stored);
+  const channel = channelOf(conversation);
+  if (row.kind === 'image') channel.isConfidential = true;
+  await ctx.realtime.publish(tx, channel.members, messageAdded, stored, channel);
   if (conversation.status === 'queued' && conversation.category === 'local') await announceQueue(ctx, tx, conversation);
   return stored;
 }

@@ -21,6 +21,7 @@ import { refuseBarred } from './barriers.ts';
 import {
   announceQueue,
   changeConversation,
+  channelOf,
   lockConversation,
   selectConversations,
   toConversation,
@@ -71,7 +72,7 @@ export async function startConversation(
   if (started) {
     await announceQueue(ctx, tx, started);
     await callForExpert(ctx, tx, started);
-    await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation);
+    await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation, channelOf(started));
   }
   return conversation;
 }

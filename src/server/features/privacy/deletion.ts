@@ -53,6 +53,6 @@ export async function beginDeletion(ctx: Context, tx: Transaction, userId: strin
   await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
   await forgetQuotas(tx, email);
   await releaseWork(ctx, tx, userId);
-  ctx.realtime.disconnect(tx, userId);
+  await ctx.realtime.disconnect(tx, userId);
   await ctx.jobs.add(tx, eraseAccount, { userId });
 }

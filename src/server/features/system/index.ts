@@ -15,11 +15,12 @@ export function createSystemFeature(others: Feature[]): Feature {
   });
   const routes: Route[] = [
     route(systemApi.health, async () => ({ status: 'ok' as const })),
-    route(systemApi.settings, async ({ mail, settings, demo }) => ({
+    route(systemApi.settings, async ({ mail, settings, demo, providers }) => ({
       canSendMail: mail !== undefined,
       termsUrl: settings.TERMS_URL,
       supportContact: settings.SUPPORT_CONTACT,
       demo,
+      ...Object.assign({}, ...providers.map((each) => each.publicSettings)),
     })),
     route(systemApi.openApi, async () => describe()),
   ];

@@ -9,13 +9,13 @@ import { unauthorised } from '../../../contract/problem.ts';
 import { type Clock, DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import { constant } from '../../db/constants.ts';
 import type { Db } from '../../db/db.ts';
-import type { Identity, Tokens, VerifiedToken } from './port.ts';
+import type { BuiltInIdentity, Tokens, VerifiedToken } from './port.ts';
 
 const TOKEN_LIFE_MS = 15 * MINUTE_MS;
 const IDLE_SESSION_LIFE_MS = 180 * DAY_MS;
 const RESET_LIFE_MS = HOUR_MS;
 
-export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Identity> {
+export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<BuiltInIdentity> {
   const key = createSecretKey(await constant(db, 'identity-key', () => randomBytes(32).toString('hex')), 'hex');
   const verified = new LRUCache<string, VerifiedToken>({ max: 20_000 });
   const decoyHash = once(() => hash(randomUUID()));
@@ -60,6 +60,8 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Ident
   }
 
   return {
+    kind: 'built-in',
+
     async verify(token) {
       const claims = verified.get(token) ?? (await readToken(token));
       if (claims.expiresAt <= clock.now()) throw unauthorised();

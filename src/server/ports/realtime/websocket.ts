@@ -9,7 +9,7 @@ import {
 } from '../../../contract/realtime.ts';
 import type { Clock } from '../../clock.ts';
 import { BUS_GAP, type Bus } from '../../db/db.ts';
-import type { Authenticate, Realtime, Recipients } from './port.ts';
+import type { Authenticate, BuiltInRealtime, Recipients } from './port.ts';
 
 const MAX_FRAME_BYTES = 8192;
 const HELLO_WAIT_MS = 10_000;
@@ -27,7 +27,7 @@ function toFrame(type: string, data: unknown = null): string {
   return JSON.stringify({ type, data });
 }
 
-export function createWebSocketRealtime(bus: Bus, clock: Clock): Realtime {
+export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime {
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const connections = new Map<string, Set<Connection>>();
 
@@ -74,12 +74,13 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): Realtime {
     for (const socket of server.clients) socket.close(CLOSE_TRY_AGAIN);
   });
 
-  const signal: Realtime['signal'] = (to, kind, data) => bus.send('event', [to, toFrame(kind.type, data)]);
+  const signal: BuiltInRealtime['signal'] = (to, kind, data) => bus.send('event', [to, toFrame(kind.type, data)]);
 
   return {
+    kind: 'built-in',
     signal,
     publish: async (tx, to, kind, data) => tx.afterCommit(() => signal(to, kind, data)),
-    disconnect: (tx, userId) => tx.afterCommit(() => bus.send('disconnect', userId)),
+    disconnect: async (tx, userId) => tx.afterCommit(() => bus.send('disconnect', userId)),
     accept(request, stream, head, authenticate) {
       server.handleUpgrade(request, stream, head, (socket) => {
         const silence = setTimeout(() => socket.terminate(), HELLO_WAIT_MS).unref();

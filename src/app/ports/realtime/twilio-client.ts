@@ -1,0 +1,98 @@
+import { Client, type ClientOptions, type Conversation, type Message } from '@twilio/conversations';
+import { throttle } from 'es-toolkit';
+import { TYPING_INTERVAL_MS, typingStarted } from '../../../contract/chat.ts';
+import { TWILIO_AUTHOR, TwilioAttributes, type TwilioSettings } from '../../../contract/providers.ts';
+import type { RealtimeListener } from './port.ts';
+import type { Ending } from './reconnect.ts';
+
+const START_WAIT_MS = 30_000;
+const FETCH_GAP_MS = 300;
+
+export interface TwilioLine {
+  ended: Promise<Ending>;
+  signalTyping(conversationId: string): void;
+}
+
+function passOn({ author, body, attributes }: Message, listener: Pick<RealtimeListener, 'onEvent' | 'onMissed'>): void {
+  const parsed = TwilioAttributes.safeParse(attributes);
+  if (author !== TWILIO_AUTHOR || !parsed.success) return;
+  const { event, fetch, ...fields } = parsed.data;
+  if (fetch) listener.onMissed();
+  else listener.onEvent({ type: event, data: Object.keys(fields).length > 0 ? { body, ...fields } : null });
+}
+
+/** One Twilio client, from its start until it first loses its connection. */
+export function openLine(
+  { socketUrl }: TwilioSettings,
+  { token, getToken }: { token: string; getToken(): Promise<string> },
+  signal: AbortSignal,
+  listener: RealtimeListener,
+): TwilioLine {
+  const options: ClientOptions = {
+    Twilsock: { uri: socketUrl },
+    // Nothing of a user's may outlast their session.
+    Sync: { enableSessionStorage: false },
+    typingIndicatorTimeoutOverride: TYPING_INTERVAL_MS / 2,
+    // Has the client put its socket here. Its own `shutdown` waits for a start that may never come.
+    disableDeepClone: true,
+  };
+  const client = new Client(token, options);
+  const joined = new Map<string | null, Conversation>();
+  const onMissed = throttle(listener.onMissed, FETCH_GAP_MS);
+  let wasReady = false;
+
+  const ended = new Promise<Ending>((resolve) => {
+    const slowStart = setTimeout(end, START_WAIT_MS);
+
+    function end(): void {
+      clearTimeout(slowStart);
+      signal.removeEventListener('abort', end);
+      client.removeAllListeners();
+      joined.clear();
+      resolve({ wasReady, wasRefused: !wasReady && options.twilsockClient?.state === 'denied' });
+      options.twilsockClient?.disconnect().catch(() => undefined);
+    }
+
+    signal.addEventListener('abort', end);
+    client.on('initFailed', end);
+    client.on('tokenExpired', end);
+    client.on('connectionStateChanged', (state) => wasReady && state !== 'connected' && end());
+    client.on('initialized', () => {
+      clearTimeout(slowStart);
+      wasReady = true;
+      listener.onConnected();
+      client.getSubscribedConversations().catch(end);
+    });
+  });
+
+  // If this fails the token expires, and the next client fetches its own.
+  client.on('tokenAboutToExpire', () => {
+    getToken()
+      .then((fresh) => client.updateToken(fresh))
+      .catch(() => undefined);
+  });
+  client.on('messageAdded', (message) => passOn(message, { onEvent: listener.onEvent, onMissed }));
+  client.on('typingStarted', ({ conversation, identity }) => {
+    if (identity === client.user.identity) return;
+    listener.onEvent({ type: typingStarted.type, data: { conversationId: conversation.uniqueName } });
+  });
+  // Twilio does not push what was sent before a conversation was opened here.
+  client.on('conversationJoined', (conversation) => {
+    joined.set(conversation.uniqueName, conversation);
+    onMissed();
+  });
+  client.on('conversationRemoved', (conversation) => {
+    joined.delete(conversation.uniqueName);
+    onMissed();
+  });
+
+  return {
+    ended,
+    signalTyping(conversationId) {
+      joined
+        .get(conversationId)
+        ?.typing()
+        .catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+/** Firebase's web API key names a project. It is no secret. */
+export const FirebaseSettings = z.object({
+  projectId: z.string(),
+  apiKey: z.string(),
+  emulatorUrl: z.string().optional(),
+});
+export type FirebaseSettings = z.infer<typeof FirebaseSettings>;
+
+export function firebaseUrl({ emulatorUrl }: FirebaseSettings, api: 'identitytoolkit' | 'securetoken'): string {
+  return `${emulatorUrl ?? 'https:/'}/${api}.googleapis.com`;
+}
+
+export const TwilioSettings = z.object({ socketUrl: z.string() });
+export type TwilioSettings = z.infer<typeof TwilioSettings>;
+
+/** Twilio names a device's user as the author of all that it sends, so only our server writes as this. */
+export const TWILIO_AUTHOR = 'system';
+
+/**
+ * The attributes of a Twilio message. The event's own fields stand beside `event`, such as `kind`, `lat` and `lon`,
+ * and its text is the message's body. With `fetch`, it only says that something has changed.
+ */
+export const TwilioAttributes = z.looseObject({ event: z.string(), fetch: z.boolean().optional() });
+export type TwilioAttributes = z.infer<typeof TwilioAttributes>;

@@ -1,0 +1,119 @@
+import { compact, difference, uniq } from 'es-toolkit';
+import * as z from 'zod';
+import { TwilioAttributes } from '../../../contract/providers.ts';
+import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
+import type { Db, Transaction } from '../../db/db.ts';
+import { defineJob, type Jobs } from '../../jobs/jobs.ts';
+import type { Log } from '../../log.ts';
+import { reasonOf, SetupError } from '../../setup-error.ts';
+import type { Provider } from '../provider.ts';
+import type { HostedRealtime } from './port.ts';
+import { connectTwilio, type TwilioAccount, type TwilioApi, type TwilioMessage } from './twilio-api.ts';
+import { createChannels } from './twilio-channels.ts';
+import { toHint, toMessage } from './twilio-messages.ts';
+import { type DefaultRole, isLocked, lockDefaultRoles, readDefaultRoles } from './twilio-roles.ts';
+
+/** About two minutes of trying. By then the device has fetched of its own accord. */
+const INBOX_ATTEMPTS = 12;
+
+/** Each user's own conversation, for what belongs to no channel, such as a staff queue. It carries no data. */
+const inboxOf = (userId: string): string => `user-${userId}`;
+
+function explain(error: Error & { status?: number }): never {
+  const advice: Record<number, string> = {
+    401: 'Check TWILIO_ACCOUNT_SID, TWILIO_API_KEY and TWILIO_API_SECRET.',
+    404: 'Check TWILIO_SERVICE_SID.',
+  };
+  throw new SetupError(
+    `A call to Twilio failed (${reasonOf(error)}). ${advice[error.status ?? 0] ?? 'Check the network.'}`,
+  );
+}
+
+export function createTwilioRealtime(
+  account: TwilioAccount,
+  { db, jobs, log }: { db: Db; jobs: Jobs; log: Log },
+): HostedRealtime & Provider {
+  const api = connectTwilio(account);
+  let areRolesLocked = false;
+
+  // With Twilio's own default roles, anyone may join a conversation whose name they know.
+  const post: TwilioApi['post'] = async (name, message) => {
+    areRolesLocked ||= (await readDefaultRoles(api)).every(isLocked);
+    if (areRolesLocked) return api.post(name, message);
+    log.warn('Twilio is sent no message text until "travel-assistant twilio set-up" has been run');
+    return api.post(name, toHint(message.attributes.event));
+  };
+  const channels = createChannels({ ...api, post }, db, jobs);
+
+  // Someone who has never connected has no inbox, and has missed nothing.
+  const postToInbox = defineJob({
+    kind: 'twilio-inbox',
+    payload: z.object({ userId: z.string(), body: z.string(), attributes: TwilioAttributes }),
+    maxAttempts: INBOX_ATTEMPTS,
+    longestWaitMs: POLL_INTERVAL_MS,
+    run: async (_ctx, { userId, ...message }) => void (await api.post(inboxOf(userId), message)),
+  });
+
+  const removeUser = defineJob({
+    kind: 'twilio-remove-user',
+    payload: z.string(),
+    run: (_ctx, userId) => api.removeUser(userId),
+  });
+
+  async function tell(tx: Transaction, userIds: string[], message: TwilioMessage): Promise<void> {
+    for (const userId of userIds) await jobs.add(tx, postToInbox, { userId, ...message });
+  }
+
+  const publish: HostedRealtime['publish'] = async (tx, to, { type }, data, channel) => {
+    const recipients = uniq(compact(to));
+    const members = uniq(compact(channel?.members ?? []));
+    const isForAllMembers = difference(members, recipients).length === 0;
+    if (channel) {
+      const message = toMessage(type, data, { mayCarryData: !channel.isConfidential });
+      await channels.update(tx, channel.id, members, isForAllMembers ? message : undefined);
+    }
+    const others = isForAllMembers ? difference(recipients, members) : recipients;
+    await tell(tx, others, toMessage(type, data, { mayCarryData: false }));
+  };
+
+  return {
+    kind: 'hosted',
+    name: 'Twilio',
+    publicSettings: { twilio: { socketUrl: account.socketUrl } },
+    origins: [new URL(account.socketUrl).origin],
+    jobs: [channels.job, postToInbox, removeUser],
+
+    publish,
+    signal(to, kind, data) {
+      db.write((tx) => publish(tx, to, kind, data)).catch((error: unknown) =>
+        log.warn({ err: error }, 'lost a signal'),
+      );
+    },
+    // The fetch that follows is refused, which ends the device's session.
+    disconnect: (tx, userId) => tell(tx, [userId], toHint('session')),
+    close: () => undefined,
+
+    async issueToken(userId) {
+      await db.write((tx) => channels.update(tx, inboxOf(userId), [userId]));
+      return api.issueToken(userId);
+    },
+
+    async forget(tx, userId) {
+      await channels.update(tx, inboxOf(userId), []);
+      await jobs.add(tx, removeUser, userId);
+    },
+
+    async check() {
+      if ((await readDefaultRoles(api).catch(explain)).every(isLocked))
+        return 'The keys work, and the roles are locked down.';
+      throw new SetupError('The default roles let anyone create, join or send. Run: travel-assistant twilio set-up');
+    },
+  };
+}
+
+export async function setUpTwilio(account: TwilioAccount): Promise<DefaultRole[]> {
+  const roles = await lockDefaultRoles(connectTwilio(account)).catch(explain);
+  const open = roles.find((role) => !isLocked(role));
+  if (open) throw new SetupError(`The role “${open.friendlyName}” still allows ${open.permissions.join(', ')}.`);
+  return roles;
+}
