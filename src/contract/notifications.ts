@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint, NoReply } from './endpoint.ts';
+import { eventKind } from './realtime.ts';
 
 /** Shown on a lock screen and carried by an outside service, so it never holds medical text. */
 export const Notification = z.object({
@@ -13,6 +14,9 @@ export const Notification = z.object({
   urgent: z.boolean().optional(),
 });
 export type Notification = z.infer<typeof Notification>;
+
+/** The same news, for an app that is open. */
+export const notified = eventKind('notification', Notification);
 
 const Address = z.string().min(1).max(2000);
 

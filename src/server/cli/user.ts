@@ -13,6 +13,7 @@ import {
   setPassword,
   toUser,
 } from '../features/account/index.ts';
+import { auditPost } from '../features/admin/index.ts';
 import { SetupError } from '../setup-error.ts';
 import { addResultCommand, printResult, type ResultOptions, toTable, withContext } from './command.ts';
 
@@ -62,7 +63,9 @@ export function addUserCommands(program: Command): void {
   withAccountOptions(addResultCommand(user, 'add', 'Create an account')).action(async (options: ResultOptions) => {
     const { name, region, password = await askForPassword(), ...details } = parseInput(AddOptions, options);
     await withContext(options, async (ctx) => {
-      const added = toUser(await createUser(ctx, { ...details, password, displayName: name, dutyRegionId: region }));
+      const row = await createUser(ctx, { ...details, password, displayName: name, dutyRegionId: region });
+      await ctx.db.write((tx) => auditPost(ctx, tx, null, row));
+      const added = toUser(row);
       printResult(options, added, [`Added ${describe(added)}`]);
     });
   });
@@ -72,9 +75,14 @@ export function addUserCommands(program: Command): void {
     .action((options: ResultOptions) =>
       withContext(options, async (ctx) => {
         const { email, name, region, password, role, admin } = parseInput(SetOptions, options);
-        const { id } = await loadByEmail(ctx, email);
+        const before = await loadByEmail(ctx, email);
+        const { id } = before;
         const changes = { displayName: name, dutyRegionId: region, role, admin };
-        const changed = toUser(await ctx.db.write((tx) => changeUser(ctx, tx, id, changes)));
+        const changed = await ctx.db.write(async (tx) => {
+          const after = await changeUser(ctx, tx, id, changes);
+          await auditPost(ctx, tx, null, after, before);
+          return toUser(after);
+        });
         if (password) await setPassword(ctx, id, password);
         printResult(options, changed, [describe(changed)]);
       }),

@@ -1,5 +1,6 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
+import { admin } from './admin/index.ts';
 import { audio } from './audio/index.ts';
 import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
@@ -25,6 +26,7 @@ const product: Feature[] = [
   notifications,
   chat,
   staffing,
+  admin,
   emergency,
   explore,
   editing,

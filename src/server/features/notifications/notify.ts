@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Notification, PushTarget } from '../../../contract/notifications.ts';
+import { Notification, notified, PushTarget } from '../../../contract/notifications.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -37,6 +37,7 @@ export const deliverNotification = defineJob({
 export async function notify(ctx: Context, tx: Transaction, to: Recipients, notification: Notification): Promise<void> {
   const userIds = to.filter((id) => id !== null);
   if (userIds.length === 0) return;
+  await ctx.realtime.publish(tx, userIds, notified, notification);
   const devices = await tx.sql
     .selectFrom('pushDevices')
     .innerJoin('users', 'users.id', 'userId')

@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit';
 import { mainNumberIn } from '../../../contract/emergency.ts';
-import { distanceM } from '../../../contract/geo.ts';
+import { distanceM, type Position } from '../../../contract/geo.ts';
 import { conflict, invalid, notFound } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import { fold } from '../../../contract/text.ts';
@@ -17,9 +18,10 @@ export async function loadRegion(sql: Sql, id: string): Promise<RegionRow> {
   return region;
 }
 
-/** The region that a city's name would make. Nothing is stored yet. */
-export async function planRegion(sql: Sql, name: string, countryCode?: string): Promise<RegionRow> {
-  const city = findCities(name).find((each) => countryCode === undefined || each.countryCode === countryCode);
+/** The region that a city's name would make. `near` tells namesakes apart. Nothing is stored yet. */
+export async function planRegion(sql: Sql, name: string, countryCode?: string, near?: Position): Promise<RegionRow> {
+  const found = findCities(name).filter((each) => countryCode === undefined || each.countryCode === countryCode);
+  const city = near ? minBy(found, (each) => distanceM(each, near)) : found[0];
   if (!city) throw invalid('name', `No city called “${name}” was found${countryCode ? ` in ${countryCode}` : ''}.`);
   const served = await listRegions(sql);
   const same = served.find((region) => distanceM(centreOf(region), city) < 1);

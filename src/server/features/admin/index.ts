@@ -1,0 +1,43 @@
+import { adminApi } from '../../../contract/admin.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { toUser } from '../account/index.ts';
+import { audit } from '../audit/index.ts';
+import { addRegion, loadRegion, planRegion } from '../regions/index.ts';
+import { listAuditLog } from './audit-log.ts';
+import { listDuty } from './duty.ts';
+import { reportOn } from './report.ts';
+import { changeStaff, listStaff } from './staff.ts';
+
+export { auditPost } from './staff.ts';
+
+export const admin: Feature = {
+  routes: [
+    route(adminApi.duty, async ({ db }) => ({ items: await listDuty(db.sql), next: null })),
+
+    route(adminApi.staff, ({ db }, { query }) => listStaff(db.sql, query)),
+
+    route(adminApi.changeStaff, async (ctx, { user, params, body }) =>
+      toUser(await ctx.db.write((tx) => changeStaff(ctx, tx, user.id, params.id, body))),
+    ),
+
+    route(adminApi.addRegion, async (ctx, { user, body }) => {
+      const region = await planRegion(ctx.db.sql, body.name, body.countryCode, body);
+      return ctx.db.write(async (tx) => {
+        await audit(ctx, tx, {
+          actorId: user.id,
+          action: 'region.added',
+          summary: 'Added a region',
+          regionId: region.id,
+        });
+        return addRegion(tx, region);
+      });
+    }),
+
+    route(adminApi.report, async (ctx, { params, query }) =>
+      reportOn(ctx, await loadRegion(ctx.db.sql, params.id), query),
+    ),
+
+    route(adminApi.auditLog, ({ db }, { query }) => listAuditLog(db.sql, query.cursor)),
+  ],
+};

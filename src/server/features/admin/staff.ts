@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { isStaff, ROLE_NAMES, type User } from '../../../contract/account.ts';
+import type { StaffChanges } from '../../../contract/admin.ts';
+import type { Page } from '../../../contract/endpoint.ts';
+import { conflict, forbidden, invalid } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import { readCursor, toPage } from '../../db/paging.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import { changeUser, loadUser, lockUser, toUser } from '../account/index.ts';
+import { audit } from '../audit/index.ts';
+
+const PAGE_SIZE = 100;
+const StaffKey = z.tuple([z.int(), z.string()]);
+
+export async function listStaff(sql: Sql, { email, cursor }: { email?: string; cursor?: string }): Promise<Page<User>> {
+  let query = sql
+    .selectFrom('users')
+    .selectAll()
+    // Travellers cannot be browsed. One is found only by an address that the administrator already knows.
+    .where((row) => (email ? row('email', '=', email) : row('role', '<>', 'traveller').or('admin', '=', 1)))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(PAGE_SIZE + 1);
+  const after = readCursor(cursor, StaffKey);
+  if (after) query = query.where((row) => row(row.refTuple('createdAt', 'id'), '>', row.tuple(...after)));
+  return toPage(await query.execute(), PAGE_SIZE, (row) => [row.createdAt, row.id], toUser);
+}
+
+type Post = Pick<UserRow, 'role' | 'dutyRegionId' | 'admin' | 'available'>;
+const NO_POST: Post = { role: 'traveller', dutyRegionId: null, admin: 0, available: 0 };
+
+/** Logs what differs, if anything. A new account has no `before`. */
+export async function auditPost(
+  ctx: Context,
+  tx: Transaction,
+  actorId: string | null,
+  after: UserRow,
+  before: Post = NO_POST,
+): Promise<void> {
+  const summary = [
+    before.role !== after.role && `Role: ${ROLE_NAMES[before.role]} → ${ROLE_NAMES[after.role]}`,
+    before.dutyRegionId !== after.dutyRegionId &&
+      `Duty region: ${before.dutyRegionId ?? 'none'} → ${after.dutyRegionId ?? 'none'}`,
+    before.admin !== after.admin && (after.admin ? 'Made an administrator' : 'No longer an administrator'),
+    before.available && !after.available && 'Shift ended',
+  ]
+    .filter(Boolean)
+    .join('. ');
+  if (summary) await audit(ctx, tx, { actorId, action: 'staff.changed', summary, userId: after.id });
+}
+
+export async function changeStaff(
+  ctx: Context,
+  tx: Transaction,
+  actorId: string,
+  id: string,
+  changes: StaffChanges,
+): Promise<UserRow> {
+  // Both rows, in a fixed order: two administrators who demote each other at once must leave one.
+  for (const each of [actorId, id].sort()) await lockUser(tx, each);
+  if (!(await loadUser(tx.sql, actorId)).admin) throw forbidden('Only an administrator can do that.');
+  if (id === actorId && changes.admin === false) {
+    throw conflict('own_administration', 'Ask another administrator to take your administration away.');
+  }
+  const before = await loadUser(tx.sql, id);
+  const after = await changeUser(ctx, tx, id, changes);
+  if (changes.role && isStaff(after) && !after.dutyRegionId) throw invalid('dutyRegionId', 'Choose a duty region.');
+  await auditPost(ctx, tx, actorId, after, before);
+  return after;
+}
