@@ -25,7 +25,7 @@ export interface TextIndex {
   /** Indexes a few more items, so that a caller can spread the work. False once none is left. */
   prepare(): boolean;
   /** For each item in order, 0 unless it has every word of the query. Undefined for a query with no words. */
-  score(query: string): Uint8Array | undefined;
+  score(query: string, forgivesSlip?: boolean): Uint8Array | undefined;
 }
 
 function note(places: Map<string, number[]>, word: string, position: number): void {
@@ -78,13 +78,13 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
       .reduce((total, scores) => total.map((sum, position) => (sum && scores[position] ? sum + scores[position] : 0)));
   }
 
-  function score(query: string): Uint8Array | undefined {
+  function score(query: string, forgivesSlip = true): Uint8Array | undefined {
     const terms = wordsOf(query).slice(0, MAX_TERMS);
     if (terms.length === 0) return undefined;
     while (prepare());
     const scores = scoreTerms(terms, false);
     // Only as a last resort, or "cafe" would find cakes.
-    if (!scores.some(Boolean)) return scoreTerms(terms, true);
+    if (forgivesSlip && !scores.some(Boolean)) return scoreTerms(terms, true);
     if (terms.some((term) => !places.kinds.has(term)))
       for (const position of wholeNames.get(terms.join(' ')) ?? []) scores[position] = MAX_SCORE;
     return scores;
@@ -94,8 +94,8 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
 }
 
 /** For short lists, such as a region's guides: those that match, the best first. */
-export function searchAmong<Item>(items: readonly Item[], index: TextIndex, query: string): readonly Item[] {
-  const scores = index.score(query);
+export function searchAmong<Item>(items: readonly Item[], index: TextIndex, query: string, forgivesSlip: boolean): readonly Item[] {
+  const scores = index.score(query, forgivesSlip);
   if (!scores) return items;
   return items
     .map((item, position) => ({ item, score: scores[position] ?? 0 }))

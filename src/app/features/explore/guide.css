@@ -57,3 +57,17 @@
   height: 1px;
   background: var(--line);
 }
+
+.guide-heading > .guide-picture {
+  aspect-ratio: 16 / 9;
+}
+
+.guide-heading > h2 {
+  margin-top: 4px;
+  font-size: var(--text-xl);
+}
+
+.guide-heading > p {
+  color: var(--ink-soft);
+  font-size: 1.125rem;
+}

@@ -16,6 +16,11 @@ export const GuideBody = lazy(() => import('./GuideBody.tsx'));
 
 export const explore: AppFeature = {
   name: 'explore',
-  screens: [],
+  screens: [
+    { path: '/explore', Screen: lazy(() => import('./ExploreScreen.tsx')) },
+    { path: '/explore/listings/:id', Screen: lazy(() => import('./ListingScreen.tsx')) },
+    { path: '/explore/listings/:id/driver', Screen: lazy(() => import('./DriverScreen.tsx')), hidesTabs: true },
+    { path: '/explore/guides/:id', Screen: lazy(() => import('./GuideScreen.tsx')) },
+  ],
   slots: { background: lazy(() => import('./ExploreBackground.tsx')) },
 };

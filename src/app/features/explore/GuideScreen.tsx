@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
+import { guidePath } from '../../../contract/explore.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { List, Section } from '../../ui/List.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import GuideBody from './GuideBody.tsx';
+import { GuidePicture } from './GuidePicture.tsx';
+import { useHours } from './hours.ts';
+import { ListingRow } from './ListingRow.tsx';
+import { Missing } from './Missing.tsx';
+import { useNear } from './near.ts';
+import { useCatalogue } from './queries.ts';
+
+export default function GuideScreen(): ReactNode {
+  const { id = '' } = useParams();
+  const hours = useHours();
+  const { fix } = useNear();
+  const catalogue = useCatalogue().data;
+  const guide = catalogue?.guides.find((each) => each.id === id);
+  if (!catalogue || !guide) return <Missing what="Guide" />;
+
+  const places = guide.businessIds.flatMap((placeId) => catalogue.listing(placeId) ?? []);
+  return (
+    <Screen title={guide.title} back="/explore">
+      <div className="stack guide-heading">
+        {guide.imageUrls.length > 0 && <GuidePicture url={guide.imageUrls[0]} />}
+        <h2 dir="auto">{guide.title}</h2>
+        {guide.summary !== '' && <p dir="auto">{guide.summary}</p>}
+        {guide.audioUrl && <Slot name="audioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />}
+      </div>
+      <GuideBody guide={guide} />
+      {places.length > 0 && (
+        <Section title="Places in this guide">
+          <List>
+            {places.map((listing) => (
+              <ListingRow key={listing.id} listing={listing} from={fix} hours={hours} />
+            ))}
+          </List>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { callOutline, carOutline, heart, heartOutline, mapOutline, navigateOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
+import { phonesIn } from '../../../contract/explore/phones.ts';
+import { listingTitle, tagLabel, typeLabel } from '../../../contract/explore/types.ts';
+import { type Business, LISTING_CATEGORY_LABELS, listingPath } from '../../../contract/explore.ts';
+import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Card, Section } from '../../ui/List.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Pressable, type PressableProps } from '../../ui/Pressable.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { useTimes } from '../regions/index.ts';
+import { Contact } from './Contact.tsx';
+import { DataCredit } from './DataCredit.tsx';
+import { useFavourites } from './favourites.ts';
+import { useHours } from './hours.ts';
+import { iconOf } from './icons.ts';
+import { Missing } from './Missing.tsx';
+import { useNear } from './near.ts';
+import { useCatalogue } from './queries.ts';
+import { GuideRows } from './Readings.tsx';
+import { WeekHours } from './WeekHours.tsx';
+import './explore.css';
+import './listing.css';
+
+function Heading({ listing }: { listing: Business }): ReactNode {
+  const title = listingTitle(listing);
+  const state = useHours()?.stateOf(listing.hours);
+  const { fix } = useNear();
+  const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing)]);
+  return (
+    <div className="listing-heading tiled">
+      <p className="listing-kind">
+        <Icon icon={iconOf(listing)} />
+        {[...kinds].join(' · ')}
+      </p>
+      <h2 dir="auto">{title}</h2>
+      {listing.nameEn !== '' && listing.nameEn !== title && <p>{listing.nameEn}</p>}
+      <p className="cluster listing-state">
+        {state && <Badge tone={state.isOpen ? 'good' : 'caution'}>{state.next ? (state.isOpen ? 'Open' : 'Closed') : state.summary}</Badge>}
+        {[state?.next, fix && `${formatDistance(distanceM(fix, listing))} away`].filter(Boolean).join(' · ')}
+      </p>
+    </div>
+  );
+}
+
+function Action({ icon, children, ...press }: PressableProps & { icon: string }): ReactNode {
+  return (
+    <Pressable className="listing-action" {...press}>
+      <Icon icon={icon} />
+      {children}
+    </Pressable>
+  );
+}
+
+function Actions({ listing }: { listing: Business }): ReactNode {
+  const favourites = useFavourites();
+  const isFavourite = favourites.ids.has(listing.id);
+  const call = phonesIn(listing.phone).find((phone) => phone.href);
+  return (
+    <div className="listing-actions">
+      {call && (
+        <Action icon={callOutline} href={call.href}>
+          Call
+        </Action>
+      )}
+      <Action icon={mapOutline} to={`/map?listing=${encodeURIComponent(listing.id)}`}>
+        Show on map
+      </Action>
+      <Action icon={carOutline} to={`${listingPath(listing.id)}/driver`}>
+        Show a driver
+      </Action>
+      <Action icon={isFavourite ? heart : heartOutline} onClick={() => favourites.set(listing.id, !isFavourite)}>
+        {isFavourite ? 'Saved' : 'Save'}
+      </Action>
+    </div>
+  );
+}
+
+export default function ListingScreen(): ReactNode {
+  const { id = '' } = useParams();
+  const { device } = useServices();
+  const { zoneNote } = useTimes();
+  const catalogue = useCatalogue().data;
+  const listing = catalogue?.listing(id);
+  if (!catalogue || !listing) return <Missing what="Place" />;
+
+  const title = listingTitle(listing);
+  const tags = [...new Set([...listing.cuisine, ...listing.diet])];
+  const guides = catalogue.guides.filter((guide) => guide.businessIds.includes(id));
+  const directions = (
+    <Button icon={navigateOutline} onClick={() => device.openDirections(listing, title)}>
+      Directions
+    </Button>
+  );
+  return (
+    <Screen title={title} back="/explore" footer={directions}>
+      <div className="stack">
+        <Heading listing={listing} />
+        <Actions listing={listing} />
+        {listing.audioUrl && <Slot name="audioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />}
+      </div>
+      {(listing.description !== '' || tags.length > 0) && (
+        <div className="stack listing-story">
+          <p dir="auto">{listing.description}</p>
+          <p className="cluster">
+            {tags.map((tag) => (
+              <Badge key={tag}>{tagLabel(tag)}</Badge>
+            ))}
+          </p>
+        </div>
+      )}
+      <Section title="Opening hours" action={listing.hours !== '' && <span className="soft">{zoneNote}</span>}>
+        {listing.hours === '' ? (
+          <p className="soft">Not known.</p>
+        ) : (
+          <Card>
+            <WeekHours text={listing.hours} />
+          </Card>
+        )}
+      </Section>
+      <Contact listing={listing} />
+      {guides.length > 0 && (
+        <Section title="In these guides">
+          <GuideRows guides={guides} />
+        </Section>
+      )}
+      {listing.sourceId && <DataCredit osmDate={catalogue.osmDate} />}
+    </Screen>
+  );
+}

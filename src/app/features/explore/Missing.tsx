@@ -1,0 +1,36 @@
+import { compassOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useSession } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty, Loaded, Loading } from '../../ui/States.tsx';
+import { useRegion, useRegionId } from '../regions/index.ts';
+import { refreshCatalogue } from './catalogues.ts';
+import { useCatalogue } from './queries.ts';
+
+/** The screen for a place or guide that the saved copy lacks. A link can be newer than the copy, so it checks first. */
+export function Missing({ what }: { what: 'Place' | 'Guide' }): ReactNode {
+  const session = useSession();
+  const regionId = useRegionId();
+  const region = useRegion();
+  const catalogue = useCatalogue();
+  const [isChecked, setIsChecked] = useState(false);
+  useEffect(() => void refreshCatalogue(session, regionId).then(() => setIsChecked(true)), [session, regionId]);
+  const explore = (
+    <Button look="outline" to="/explore">
+      Explore {region?.name}
+    </Button>
+  );
+  const gone = (
+    <Empty icon={compassOutline} title={`${what} not found`} action={explore}>
+      It has been removed, or belongs to another region.
+    </Empty>
+  );
+  return (
+    <Screen title={what} back="/explore">
+      <Loaded from={catalogue.error ? { ...catalogue, data: undefined } : catalogue}>
+        {() => (isChecked ? gone : <Loading />)}
+      </Loaded>
+    </Screen>
+  );
+}
