@@ -94,7 +94,12 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
 }
 
 /** For short lists, such as a region's guides: those that match, the best first. */
-export function searchAmong<Item>(items: readonly Item[], index: TextIndex, query: string, forgivesSlip: boolean): readonly Item[] {
+export function searchAmong<Item>(
+  items: readonly Item[],
+  index: TextIndex,
+  query: string,
+  forgivesSlip: boolean,
+): readonly Item[] {
   const scores = index.score(query, forgivesSlip);
   if (!scores) return items;
   return items

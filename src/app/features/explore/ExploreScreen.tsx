@@ -29,7 +29,11 @@ function Explore(): ReactNode {
       <SearchBox label="Search" placeholder="Places, guides and walkabouts" value={q} onChange={(q) => search({ q })} />
       <Chips label="Categories">
         <CategoryChips value={only} onChange={(only) => search({ only })} />
-        <Chip icon={bookOutline} isOn={only === 'guides'} onChange={(isOn) => search({ only: isOn ? 'guides' : undefined })}>
+        <Chip
+          icon={bookOutline}
+          isOn={only === 'guides'}
+          onChange={(isOn) => search({ only: isOn ? 'guides' : undefined })}
+        >
           Guides
         </Chip>
         <Chip

@@ -27,7 +27,9 @@ export default function GuideScreen(): ReactNode {
         {guide.imageUrls.length > 0 && <GuidePicture url={guide.imageUrls[0]} />}
         <h2 dir="auto">{guide.title}</h2>
         {guide.summary !== '' && <p dir="auto">{guide.summary}</p>}
-        {guide.audioUrl && <Slot name="audioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />}
+        {guide.audioUrl && (
+          <Slot name="audioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />
+        )}
       </div>
       <GuideBody guide={guide} />
       {places.length > 0 && (

@@ -41,7 +41,11 @@ function Heading({ listing }: { listing: Business }): ReactNode {
       <h2 dir="auto">{title}</h2>
       {listing.nameEn !== '' && listing.nameEn !== title && <p>{listing.nameEn}</p>}
       <p className="cluster listing-state">
-        {state && <Badge tone={state.isOpen ? 'good' : 'caution'}>{state.next ? (state.isOpen ? 'Open' : 'Closed') : state.summary}</Badge>}
+        {state && (
+          <Badge tone={state.isOpen ? 'good' : 'caution'}>
+            {state.next ? (state.isOpen ? 'Open' : 'Closed') : state.summary}
+          </Badge>
+        )}
         {[state?.next, fix && `${formatDistance(distanceM(fix, listing))} away`].filter(Boolean).join(' · ')}
       </p>
     </div>
@@ -102,7 +106,9 @@ export default function ListingScreen(): ReactNode {
       <div className="stack">
         <Heading listing={listing} />
         <Actions listing={listing} />
-        {listing.audioUrl && <Slot name="audioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />}
+        {listing.audioUrl && (
+          <Slot name="audioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />
+        )}
       </div>
       {(listing.description !== '' || tags.length > 0) && (
         <div className="stack listing-story">

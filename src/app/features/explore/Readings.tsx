@@ -99,16 +99,18 @@ export function Walkabouts(search: ReadingsProps): ReactNode {
   const found = useMatching(walkabouts.data?.items, walkaboutTexts, search);
   const rows = (
     <List>
-      {found.slice(0, isAlone ? undefined : ROWS_ABOVE_PLACES).map(({ id, title, distanceM, durationMin, stopCount }) => (
-        <Row
-          key={id}
-          icon={footstepsOutline}
-          tone="caution"
-          title={title}
-          detail={`${formatDistance(distanceM)} · ${durationMin} min · ${stopCount} stops`}
-          to={`/explore/walkabouts/${id}`}
-        />
-      ))}
+      {found
+        .slice(0, isAlone ? undefined : ROWS_ABOVE_PLACES)
+        .map(({ id, title, distanceM, durationMin, stopCount }) => (
+          <Row
+            key={id}
+            icon={footstepsOutline}
+            tone="caution"
+            title={title}
+            detail={`${formatDistance(distanceM)} · ${durationMin} min · ${stopCount} stops`}
+            to={`/explore/walkabouts/${id}`}
+          />
+        ))}
     </List>
   );
   if (!isAlone) return found.length > 0 && <Section title="Walkabouts">{rows}</Section>;

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { close, navigateOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
@@ -6,6 +5,7 @@ import { centreOf, isWithinReach, regionCovering } from '../../../contract/regio
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useOptionalSession, useSession, useStore } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
+import { usePosition } from '../../runtime/position.ts';
 import { createStore, type WritableStore } from '../../runtime/store.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -20,18 +20,12 @@ export function createKeptRegion(): WritableStore<string | undefined> {
 
 function Offer(): ReactNode {
   const session = useSession();
-  const { location } = session.device;
   const region = useRegion();
   const regions = useRegions().data ?? [];
   const kept = useEngine(createKeptRegion);
   const keptId = useStore(kept);
   const change = useAction((id: string) => switchRegion(session, id));
-  const { data: fix } = useQuery({
-    queryKey: ['position'],
-    queryFn: async () => ((await location.isAllowed()) ? location.getFix() : null),
-    staleTime: CHECK_EVERY_MS,
-    refetchInterval: CHECK_EVERY_MS,
-  });
+  const { fix } = usePosition(CHECK_EVERY_MS);
   if (!region || !fix || keptId === region.id || isWithinReach(region, fix)) return null;
 
   const here = regionCovering(regions, fix);
