@@ -1,6 +1,7 @@
 import { account } from '../features/account/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
+import { editing } from '../features/editing/index.ts';
 import { emergency } from '../features/emergency/index.ts';
 import { explore } from '../features/explore/index.ts';
 import { regions } from '../features/regions/index.ts';
@@ -16,4 +17,5 @@ export const features: AppFeature[] = [
   emergency,
   chat,
   explore,
+  editing,
 ];

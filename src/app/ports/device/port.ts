@@ -41,6 +41,8 @@ export interface Device {
   startRecording(): Promise<Recorder>;
   /** Undefined if the person backs out. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<Blob | undefined>;
+  /** Gives the person a file to keep. */
+  saveFile(name: string, content: Blob): Promise<void>;
   /** Hands over to the device's maps app. */
   openDirections(to: Position, name?: string): void;
 }

@@ -2,6 +2,7 @@ import { directionsUrl } from '../directions.ts';
 import type { Device } from '../port.ts';
 import { webLocation } from './location.ts';
 import { pickPhoto } from './photos.ts';
+import { saveFile } from './save-file.ts';
 
 export const webDevice: Device = {
   location: webLocation,
@@ -14,5 +15,6 @@ export const webDevice: Device = {
   files: async () => (await import('./files.ts')).webFiles,
   startRecording: async () => (await import('./recorder.ts')).startRecording(),
   pickPhoto,
+  saveFile,
   openDirections: (to, name) => void open(directionsUrl(to, name), '_blank', 'noreferrer'),
 };

@@ -1,0 +1,121 @@
+import { arrowUndoOutline, trashOutline } from 'ionicons/icons';
+import { type ComponentProps, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { Problem } from '../../../contract/problem.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Field } from '../../ui/Form.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import type { Editor } from './editor.ts';
+import { ObstacleSheet } from './ObstacleSheet.tsx';
+
+interface EditorScreenProps<Values> {
+  editor: Editor<Values>;
+  /** Shown while nothing has been changed. */
+  subtitle: string;
+  toolbar?: ReactNode;
+  buttons: ReactNode;
+  children: (values: Values) => ReactNode;
+}
+
+/** The frame of both editors: loading, failures, other editors' changes, discarding and deleting. */
+export function EditorScreen<Values>({
+  editor,
+  subtitle,
+  toolbar,
+  buttons,
+  children,
+}: EditorScreenProps<Values>): ReactNode {
+  const { kind, failure, isNew, isChanged } = editor;
+  const [asking, setAsking] = useState<'discard' | 'delete'>();
+  const form = useRef<HTMLFieldSetElement>(null);
+  const close = (): void => setAsking(undefined);
+  const isRefused = failure instanceof Problem && failure.errors.length > 0;
+  useEffect(() => {
+    if (isRefused) form.current?.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  }, [isRefused]);
+
+  const footer = (
+    <>
+      <Failure error={isRefused ? 'Not saved yet. Correct the marked fields.' : failure} />
+      <div className="editor-buttons">{buttons}</div>
+    </>
+  );
+  return (
+    <Screen
+      title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
+      subtitle={isChanged ? 'Not saved yet' : subtitle}
+      back={kind.listPath}
+      toolbar={editor.data && toolbar}
+      footer={editor.data && footer}
+    >
+      <Loaded from={editor}>
+        {(values) => (
+          <fieldset ref={form} className="editor-form" disabled={editor.isSaving}>
+            {children(values)}
+            <div className="cluster">
+              {isChanged && (
+                <Button look="quiet" icon={arrowUndoOutline} onClick={() => setAsking('discard')}>
+                  Discard changes
+                </Button>
+              )}
+              {!isNew && (
+                <Button look="quiet" icon={trashOutline} onClick={() => setAsking('delete')}>
+                  Delete {kind.noun}
+                </Button>
+              )}
+            </div>
+          </fieldset>
+        )}
+      </Loaded>
+      <ObstacleSheet editor={editor} />
+      <Confirm
+        title="Discard your changes?"
+        action="Discard"
+        isOpen={asking === 'discard'}
+        onClose={close}
+        onConfirm={async () => editor.discard()}
+      >
+        What you typed since the last save is lost.
+      </Confirm>
+      <Confirm
+        title={`Delete this ${kind.noun}?`}
+        action="Delete"
+        isOpen={asking === 'delete'}
+        onClose={close}
+        onConfirm={editor.remove}
+      >
+        Travellers will no longer see it. This cannot be undone.
+      </Confirm>
+    </Screen>
+  );
+}
+
+type TextName<Values> = { [Name in keyof Values]: string extends Values[Name] ? Name : never }[keyof Values] & string;
+
+interface TextProps<Values> extends Pick<ComponentProps<'input'>, 'type' | 'placeholder' | 'autoCapitalize' | 'list'> {
+  editor: Editor<Values>;
+  name: TextName<Values>;
+  hint?: ReactNode;
+  /** Makes it a text area. */
+  rows?: number;
+  areaRef?: Ref<HTMLTextAreaElement>;
+}
+
+export function Text<Values>({ editor, name, hint, rows, areaRef, ...rest }: TextProps<Values>): ReactNode {
+  const typing = {
+    dir: 'auto',
+    autoComplete: 'off',
+    value: String(editor.data?.[name] ?? ''),
+    onChange: ({ target }: { target: { value: string } }) => editor.change({ [name]: target.value } as Partial<Values>),
+    ...rest,
+  };
+  return (
+    <Field label={editor.kind.labels[name]} hint={hint} error={editor.errorOf(name)}>
+      {(control) =>
+        rows ? <textarea ref={areaRef} rows={rows} {...control} {...typing} /> : <input {...control} {...typing} />
+      }
+    </Field>
+  );
+}

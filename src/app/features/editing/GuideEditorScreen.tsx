@@ -1,0 +1,147 @@
+import { union } from 'es-toolkit';
+import { createOutline, eyeOutline } from 'ionicons/icons';
+import { type ReactNode, Suspense, useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
+import { useParams } from 'react-router-dom';
+import { listingTitle } from '../../../contract/explore/types.ts';
+import { type Business, type GuideStatus, listingPath } from '../../../contract/explore.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Chip, Chips } from '../../ui/Chips.tsx';
+import { Loading } from '../../ui/States.tsx';
+import { GuideBody, GuidePicture } from '../explore/index.ts';
+import { EditorScreen, Text } from './EditorScreen.tsx';
+import { type Editor, NEW, useEditor } from './editor.ts';
+import { ForEditors } from './ForEditors.tsx';
+import { GuideImages, GuidePlaces, PlacePicker } from './GuideParts.tsx';
+import { GUIDE, type GuideValues } from './kinds.ts';
+import { applyMarkup, imageOf, linkTo, type Markup } from './markdown.ts';
+
+const FORMATS: Record<string, Markup> = {
+  Heading: { before: '## ', words: 'Heading', after: '', isBlock: true },
+  Bold: { before: '**', words: 'bold words', after: '**' },
+  List: { before: '- ', words: 'First item', after: '', isBlock: true },
+  'Web link': linkTo('https://', 'words to tap'),
+};
+
+interface PartProps {
+  values: GuideValues;
+  regionId: string;
+}
+
+function GuideForm({ editor, values, regionId }: PartProps & { editor: Editor<GuideValues> }): ReactNode {
+  const area = useRef<HTMLTextAreaElement>(null);
+  const [picking, setPicking] = useState<'link' | 'related'>();
+
+  function format(markup: Markup): void {
+    const { selectionStart = 0, selectionEnd = 0 } = area.current ?? {};
+    const { text, from, to } = applyMarkup(values.body, selectionStart, selectionEnd, markup);
+    flushSync(() => editor.change({ body: text }));
+    area.current?.focus();
+    area.current?.setSelectionRange(from, to);
+  }
+
+  function pick(listing: Business): void {
+    flushSync(() => setPicking(undefined));
+    editor.change({ businessIds: union(values.businessIds, [listing.id]) });
+    if (picking === 'link') format(linkTo(listingPath(listing.id), listingTitle(listing)));
+  }
+
+  return (
+    <>
+      <div className="form">
+        <Text editor={editor} name="title" />
+        <Text editor={editor} name="summary" rows={2} hint="One or two sentences, shown in Explore." />
+        <div>
+          <Text editor={editor} name="body" rows={12} areaRef={area} />
+          <fieldset className="editor-formats" aria-label="Format the text">
+            {Object.entries(FORMATS).map(([name, markup]) => (
+              <Button key={name} small look="quiet" onClick={() => format(markup)}>
+                {name}
+              </Button>
+            ))}
+            <Button small look="quiet" onClick={() => setPicking('link')}>
+              Place link
+            </Button>
+          </fieldset>
+        </div>
+      </div>
+      <GuideImages editor={editor} urls={values.imageUrls} onInsert={(url) => format(imageOf(url))} />
+      <GuidePlaces
+        regionId={regionId}
+        ids={values.businessIds}
+        editing={{ editor, onAdd: () => setPicking('related') }}
+      />
+      {picking && <PlacePicker regionId={regionId} onPick={pick} onClose={() => setPicking(undefined)} />}
+    </>
+  );
+}
+
+function GuidePreview({ values, regionId }: PartProps): ReactNode {
+  return (
+    <>
+      <article className="stack">
+        {values.imageUrls[0] && <GuidePicture url={values.imageUrls[0]} />}
+        <h2 className="editor-guide-title" dir="auto">
+          {values.title || 'Untitled guide'}
+        </h2>
+        <p className="soft" dir="auto">
+          {values.summary}
+        </p>
+        <Suspense fallback={<Loading />}>
+          <GuideBody guide={values} />
+        </Suspense>
+      </article>
+      <GuidePlaces regionId={regionId} ids={values.businessIds} />
+    </>
+  );
+}
+
+function GuideEditor({ region, id }: { region: Region; id: string }): ReactNode {
+  const editor = useEditor(GUIDE, region.id, id);
+  const [isPreview, setIsPreview] = useState(false);
+  const isPublished = editor.data?.status === 'published';
+
+  /** With no status, the guide keeps the one that it has, even if another editor has just changed it. */
+  function save(status?: GuideStatus): void {
+    setIsPreview(false);
+    editor.save(status && { status });
+  }
+
+  const buttons = (
+    <>
+      <Button look="outline" disabled={editor.isSaving} onClick={() => save(isPublished ? 'draft' : undefined)}>
+        {isPublished ? 'Unpublish' : 'Save draft'}
+      </Button>
+      <Button busy={editor.isSaving} onClick={() => save(isPublished ? undefined : 'published')}>
+        {isPublished ? 'Save' : 'Publish'}
+      </Button>
+    </>
+  );
+  const toolbar = (
+    <Chips label="View">
+      <Chip icon={createOutline} isOn={!isPreview} onChange={() => setIsPreview(false)}>
+        Write
+      </Chip>
+      <Chip icon={eyeOutline} isOn={isPreview} onChange={() => setIsPreview(true)}>
+        Preview
+      </Chip>
+    </Chips>
+  );
+  return (
+    <EditorScreen editor={editor} subtitle={isPublished ? 'Published' : 'Draft'} toolbar={toolbar} buttons={buttons}>
+      {(values) =>
+        isPreview ? (
+          <GuidePreview values={values} regionId={region.id} />
+        ) : (
+          <GuideForm editor={editor} values={values} regionId={region.id} />
+        )
+      }
+    </EditorScreen>
+  );
+}
+
+export default function GuideEditorScreen(): ReactNode {
+  const { id = NEW } = useParams();
+  return <ForEditors title="Guide">{(region) => <GuideEditor key={id} region={region} id={id} />}</ForEditors>;
+}

@@ -1,0 +1,137 @@
+import { add, close, enterOutline, imageOutline, starOutline, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { type Business, MAX_GUIDE_IMAGES } from '../../../contract/explore.ts';
+import { mediaApi } from '../../../contract/media.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useServices, useSession } from '../../runtime/context.ts';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { List, Section } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { SearchBox } from '../../ui/SearchBox.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { GuidePicture, ListingRow, useCatalogue } from '../explore/index.ts';
+import type { Editor } from './editor.ts';
+import type { GuideValues } from './kinds.ts';
+import { ListingFinder } from './ListingFinder.tsx';
+import { withoutImage } from './markdown.ts';
+
+interface GuideImagesProps {
+  editor: Editor<GuideValues>;
+  urls: string[];
+  onInsert(url: string): void;
+}
+
+export function GuideImages({ editor, urls, onInsert }: GuideImagesProps): ReactNode {
+  const { api } = useSession();
+  const { device } = useServices();
+  const upload = useAction(async () => {
+    const file = await device.pickPhoto('gallery');
+    const photo = file && (await api(mediaApi.upload, { file }));
+    if (photo) editor.change(({ imageUrls }) => ({ imageUrls: [...imageUrls, photo.url] }));
+  });
+  const others = (url: string): string[] => urls.filter((each) => each !== url);
+  const remove = (url: string): void =>
+    editor.change(({ body }) => ({ imageUrls: others(url), body: withoutImage(body, url) }));
+  const addButton = (
+    <Button
+      small
+      look="quiet"
+      icon={imageOutline}
+      busy={upload.isBusy}
+      disabled={urls.length >= MAX_GUIDE_IMAGES}
+      onClick={upload.run}
+    >
+      Add an image
+    </Button>
+  );
+  return (
+    <Section title="Images" action={addButton}>
+      <Failure error={upload.error ?? editor.errorOf('imageUrls')} />
+      <p className="soft">The first is the cover. Those that you don’t place in the text follow it.</p>
+      <div className="editor-images">
+        {urls.map((url, index) => (
+          <figure key={url}>
+            <GuidePicture url={url} alt={`Image ${index + 1}`} />
+            <figcaption>
+              {index === 0 ? (
+                <b>Cover</b>
+              ) : (
+                <IconButton
+                  icon={starOutline}
+                  label={`Make image ${index + 1} the cover`}
+                  onClick={() => editor.change({ imageUrls: [url, ...others(url)] })}
+                />
+              )}
+              <IconButton
+                icon={enterOutline}
+                label={`Place image ${index + 1} in the text`}
+                onClick={() => onInsert(url)}
+              />
+              <IconButton icon={trashOutline} label={`Remove image ${index + 1}`} onClick={() => remove(url)} />
+            </figcaption>
+          </figure>
+        ))}
+      </div>
+    </Section>
+  );
+}
+
+interface PlacePickerProps {
+  regionId: string;
+  onPick(listing: Business): void;
+  onClose(): void;
+}
+
+export function PlacePicker({ regionId, onPick, onClose }: PlacePickerProps): ReactNode {
+  const [q, setQ] = useState('');
+  return (
+    <Sheet title="Choose a place" isOpen onClose={onClose}>
+      <SearchBox label="Find a listing" value={q} onChange={setQ} />
+      <div className="editor-picker stack">
+        <ListingFinder regionId={regionId} q={q}>
+          {(listing) => <ListingRow key={listing.id} listing={listing} onClick={() => onPick(listing)} />}
+        </ListingFinder>
+      </div>
+    </Sheet>
+  );
+}
+
+interface GuidePlacesProps {
+  regionId: string;
+  ids: string[];
+  /** Without it, the places are shown as a traveller sees them. */
+  editing?: { editor: Editor<GuideValues>; onAdd(): void };
+}
+
+export function GuidePlaces({ regionId, ids, editing }: GuidePlacesProps): ReactNode {
+  const catalogue = useCatalogue(regionId).data;
+  const listings = ids.flatMap((id) => catalogue?.listing(id) ?? []);
+  if (!editing && listings.length === 0) return null;
+  const addButton = editing && (
+    <Button small look="quiet" icon={add} onClick={editing.onAdd}>
+      Add a place
+    </Button>
+  );
+  const removeButton = ({ id, name, type }: Business): ReactNode =>
+    editing && (
+      <IconButton
+        icon={close}
+        label={`Remove ${name || type}`}
+        onClick={() => editing.editor.change({ businessIds: ids.filter((each) => each !== id) })}
+      />
+    );
+  return (
+    <Section title="Places" action={addButton}>
+      <Failure error={editing?.editor.errorOf('businessIds')} />
+      {listings.length === 0 ? (
+        <p className="soft">Places that you add are listed under the guide.</p>
+      ) : (
+        <List>
+          {listings.map((listing) => (
+            <ListingRow key={listing.id} listing={listing} action={removeButton(listing)} />
+          ))}
+        </List>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { add, bookOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { editingApi } from '../../../contract/editing.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Row } from '../../ui/List.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty, Loaded } from '../../ui/States.tsx';
+import { NEW } from './editor.ts';
+import { ForEditors } from './ForEditors.tsx';
+import { GUIDE } from './kinds.ts';
+
+function Guides({ region }: { region: Region }): ReactNode {
+  const guides = useApi(editingApi.listGuides, { params: { id: region.id } }, { live: true, save: 'private' });
+  const footer = (
+    <Button icon={add} to={`${GUIDE.listPath}/${NEW}`}>
+      New guide
+    </Button>
+  );
+  return (
+    <Screen title="Guides" subtitle={region.name} back="/staff" footer={footer}>
+      <Loaded from={guides}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Empty icon={bookOutline} title="No guides yet">
+              Write what you would tell a friend who is visiting {region.name}.
+            </Empty>
+          ) : (
+            <List>
+              {items.map(({ id, title, summary, status }) => (
+                <Row
+                  key={id}
+                  icon={bookOutline}
+                  title={title}
+                  detail={summary}
+                  end={status === 'published' ? <Badge tone="good">Published</Badge> : <Badge>Draft</Badge>}
+                  to={`${GUIDE.listPath}/${encodeURIComponent(id)}`}
+                />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export default function GuidesScreen(): ReactNode {
+  return <ForEditors title="Guides">{(region) => <Guides region={region} />}</ForEditors>;
+}

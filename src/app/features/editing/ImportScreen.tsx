@@ -1,0 +1,208 @@
+import { useQuery } from '@tanstack/react-query';
+import { checkmarkCircleOutline, documentOutline, downloadOutline } from 'ionicons/icons';
+import { type ReactNode, useRef, useState } from 'react';
+import {
+  editingApi,
+  FILE_ENCODINGS,
+  type ImportOptions,
+  type ImportReport,
+  MAX_LISTING_FILE_BYTES,
+} from '../../../contract/editing.ts';
+import { LISTING_CATEGORY_LABELS, ListingCategory } from '../../../contract/explore.ts';
+import { invalid, Problem } from '../../../contract/problem.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useServices, useSession } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Field } from '../../ui/Form.tsx';
+import { Card, Section } from '../../ui/List.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Loading } from '../../ui/States.tsx';
+import { refreshCatalogue } from '../explore/index.ts';
+import { ForEditors } from './ForEditors.tsx';
+import { ImportResult } from './ImportResult.tsx';
+
+const TITLE = 'Import and export';
+
+interface Chosen extends Omit<ImportOptions, 'dryRun'> {
+  file: File;
+  /** Tells two picks of one file apart, since it may have been corrected between them. */
+  pickedAt: number;
+}
+
+function Select({
+  label,
+  options,
+  value,
+  onChange,
+}: {
+  label: string;
+  options: Record<string, string>;
+  value: string;
+  onChange(value: string): void;
+}): ReactNode {
+  return (
+    <Field label={label}>
+      {(control) => (
+        <select {...control} value={value} onChange={({ target }) => onChange(target.value)}>
+          {Object.entries(options).map(([key, text]) => (
+            <option key={key} value={key}>
+              {text}
+            </option>
+          ))}
+        </select>
+      )}
+    </Field>
+  );
+}
+
+function Introduction({ region }: { region: Region }): ReactNode {
+  const { api } = useSession();
+  const { device } = useServices();
+  const download = useAction(async () => {
+    const csv = await api(editingApi.exportListings, { params: { id: region.id } });
+    await device.saveFile(`${region.id}-listings.csv`, csv);
+  });
+  return (
+    <>
+      <Section title="Import">
+        <Card>
+          <p>
+            Add many places at once from a CSV, Excel, KML, GPX or GeoJSON file. You see a preview before anything is
+            saved.
+          </p>
+          <p className="soft">
+            A spreadsheet needs the columns <b>name</b>, <b>lat</b> and <b>lon</b>. It may also have category, type,
+            hours, phone, website, address and description.
+          </p>
+        </Card>
+      </Section>
+      <Section title="Export">
+        <Card>
+          <p>All of {region.name}’s listings, for a spreadsheet. Change them there, then import the file again.</p>
+          <Failure error={download.error} />
+          <Button look="outline" icon={downloadOutline} busy={download.isBusy} onClick={download.run}>
+            Export as CSV
+          </Button>
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function Transfer({ region }: { region: Region }): ReactNode {
+  const session = useSession();
+  const input = useRef<HTMLInputElement>(null);
+  const [chosen, setChosen] = useState<Chosen>();
+  const [done, setDone] = useState<ImportReport>();
+
+  async function send(
+    { file, category, encoding }: Chosen,
+    dryRun: boolean,
+    signal?: AbortSignal,
+  ): Promise<ImportReport> {
+    if (file.size > MAX_LISTING_FILE_BYTES) {
+      throw invalid('file', `The file is larger than the limit of ${MAX_LISTING_FILE_BYTES / 1e6} MB.`);
+    }
+    const query = { dryRun, category, encoding };
+    return session.api(editingApi.importListings, { params: { id: region.id }, query, file, signal });
+  }
+
+  const preview = useQuery({
+    queryKey: ['import-preview', chosen?.pickedAt, chosen?.category, chosen?.encoding],
+    queryFn: ({ signal }) => (chosen ? send(chosen, true, signal) : null),
+    staleTime: Number.POSITIVE_INFINITY,
+    retry: false,
+  });
+  const save = useAction(async (what: Chosen) => {
+    setDone(await send(what, false));
+    setChosen(undefined);
+    void refreshCatalogue(session, region.id);
+  });
+
+  function choose(target: HTMLInputElement): void {
+    const file = target.files?.[0];
+    target.value = '';
+    setDone(undefined);
+    if (file) setChosen({ file, pickedAt: Date.now() });
+  }
+
+  const count = (preview.data?.added ?? 0) + (preview.data?.updated ?? 0);
+  const isMisread = preview.error instanceof Problem && preview.error.code === 'bad_encoding';
+  const footer = (
+    <>
+      <Failure error={chosen && save.error} />
+      {chosen && count > 0 ? (
+        <Button busy={save.isBusy} onClick={() => save.run(chosen)}>
+          Import {count.toLocaleString('en')} {count === 1 ? 'listing' : 'listings'}
+        </Button>
+      ) : (
+        <Button icon={documentOutline} onClick={() => input.current?.click()}>
+          {chosen || done ? 'Choose another file' : 'Choose a file'}
+        </Button>
+      )}
+    </>
+  );
+  return (
+    <Screen title={TITLE} subtitle={region.name} back="/staff" footer={footer}>
+      <input ref={input} type="file" hidden onChange={({ target }) => choose(target)} />
+      {!chosen && !done && <Introduction region={region} />}
+      {chosen && (
+        <fieldset className="editor-form" disabled={save.isBusy}>
+          <Notice
+            icon={documentOutline}
+            action={
+              <Button small look="quiet" onClick={() => setChosen(undefined)}>
+                Cancel
+              </Button>
+            }
+          >
+            <b dir="auto">{chosen.file.name}</b>
+            <br />
+            {preview.data && count === 0 ? 'It adds and changes nothing.' : 'Nothing is saved yet.'}
+          </Notice>
+          <Failure error={preview.error} />
+          {(isMisread || chosen.encoding) && (
+            <Select
+              label="Text encoding"
+              options={FILE_ENCODINGS}
+              value={chosen.encoding ?? 'utf-8'}
+              onChange={(encoding) => setChosen({ ...chosen, encoding })}
+            />
+          )}
+          {preview.isPending && <Loading />}
+          {preview.data && <ImportResult report={preview.data} />}
+          {!preview.error && (
+            <Select
+              label="Category for rows without one"
+              options={{ '': 'Guess from the name', ...LISTING_CATEGORY_LABELS }}
+              value={chosen.category ?? ''}
+              onChange={(value) => setChosen({ ...chosen, category: ListingCategory.safeParse(value).data })}
+            />
+          )}
+        </fieldset>
+      )}
+      {done && (
+        <>
+          <Notice
+            tone="good"
+            icon={checkmarkCircleOutline}
+            action={
+              <Button small look="quiet" onClick={() => setDone(undefined)}>
+                Done
+              </Button>
+            }
+          >
+            Imported. Travellers can see these places now.
+          </Notice>
+          <ImportResult report={done} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default function ImportScreen(): ReactNode {
+  return <ForEditors title={TITLE}>{(region) => <Transfer region={region} />}</ForEditors>;
+}

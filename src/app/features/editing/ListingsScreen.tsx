@@ -1,0 +1,52 @@
+import { add } from 'ionicons/icons';
+import { type ReactNode, useEffect, useState } from 'react';
+import type { ListingCategory } from '../../../contract/explore.ts';
+import type { Region } from '../../../contract/regions.ts';
+import { useSession } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Chips } from '../../ui/Chips.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { SearchBox } from '../../ui/SearchBox.tsx';
+import { CategoryChips, ListingRow, refreshCatalogue, useCatalogue } from '../explore/index.ts';
+import { NEW } from './editor.ts';
+import { ForEditors } from './ForEditors.tsx';
+import { LISTING } from './kinds.ts';
+import { ListingFinder } from './ListingFinder.tsx';
+
+function Listings({ region }: { region: Region }): ReactNode {
+  const session = useSession();
+  const [q, setQ] = useState('');
+  const [category, setCategory] = useState<ListingCategory>();
+  const count = useCatalogue(region.id).data?.listings.length;
+  useEffect(() => void refreshCatalogue(session, region.id), [session, region.id]);
+  return (
+    <Screen
+      title="Listings"
+      subtitle={count === undefined ? region.name : `${count.toLocaleString('en')} in ${region.name}`}
+      back="/staff"
+      toolbar={
+        <>
+          <SearchBox label="Find a listing" value={q} onChange={setQ} />
+          <Chips label="Category">
+            <CategoryChips value={category} onChange={setCategory} />
+          </Chips>
+        </>
+      }
+      footer={
+        <Button icon={add} to={`${LISTING.listPath}/${NEW}`}>
+          New listing
+        </Button>
+      }
+    >
+      <ListingFinder regionId={region.id} q={q} category={category}>
+        {(listing) => (
+          <ListingRow key={listing.id} listing={listing} to={`${LISTING.listPath}/${encodeURIComponent(listing.id)}`} />
+        )}
+      </ListingFinder>
+    </Screen>
+  );
+}
+
+export default function ListingsScreen(): ReactNode {
+  return <ForEditors title="Listings">{(region) => <Listings region={region} />}</ForEditors>;
+}

@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { formatPosition, Position } from '../../../contract/geo.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import type { Editor, Obstacle } from './editor.ts';
+import type { Kind } from './kinds.ts';
+import type { Choice } from './merge.ts';
+
+function describe(value: unknown): string {
+  const position = Position.safeParse(value).data;
+  return position ? formatPosition(position) : String(value ?? '') || 'Nothing';
+}
+
+interface ClashesProps<Values> {
+  kind: Kind<Values>;
+  obstacle: Extract<Obstacle<Values>, { type: 'clash' }>;
+}
+
+function Clashes<Values>({ kind, obstacle: { clashes, settle } }: ClashesProps<Values>): ReactNode {
+  const [choices, setChoices] = useState<Partial<Record<keyof Values, Choice>>>({});
+  return (
+    <>
+      <p>You both changed the same thing. Choose what to keep; all other changes, theirs and yours, are kept.</p>
+      {clashes.map(({ field, mine, theirs }) => {
+        const options: [Choice, string, string][] = [
+          ['mine', 'Yours', describe(mine)],
+          ['theirs', 'Theirs', describe(theirs)],
+        ];
+        if (kind.prose.includes(field)) options.push(['both', 'Both', 'Yours, then theirs']);
+        return (
+          <fieldset key={String(field)} className="editor-group">
+            <legend>{kind.labels[field]}</legend>
+            {options.map(([choice, title, text]) => (
+              <label key={choice} className="editor-choice">
+                <input
+                  type="radio"
+                  name={String(field)}
+                  checked={choices[field] === choice}
+                  onChange={() => setChoices({ ...choices, [field]: choice })}
+                />
+                <span>
+                  <b>{title}</b> <span dir="auto">{text}</span>
+                </span>
+              </label>
+            ))}
+          </fieldset>
+        );
+      })}
+      <Button disabled={clashes.some(({ field }) => !choices[field])} onClick={() => settle(choices)}>
+        Save these choices
+      </Button>
+    </>
+  );
+}
+
+export function ObstacleSheet<Values>({ editor: { kind, obstacle, dismiss } }: { editor: Editor<Values> }): ReactNode {
+  if (!obstacle) return null;
+  const happened = obstacle.type === 'clash' ? 'changed' : 'deleted';
+  return (
+    <Sheet title={`Another editor ${happened} this ${kind.noun}`} isOpen onClose={dismiss}>
+      {obstacle.type === 'clash' ? (
+        <Clashes kind={kind} obstacle={obstacle} />
+      ) : (
+        <>
+          <p>What you typed is still here. Its images and audio went with it.</p>
+          <Button onClick={obstacle.saveAsNew}>Save as a new {kind.noun}</Button>
+        </>
+      )}
+    </Sheet>
+  );
+}

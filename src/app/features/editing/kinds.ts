@@ -1,0 +1,118 @@
+import * as z from 'zod';
+import type { Api } from '../../../contract/client.ts';
+import { editingApi } from '../../../contract/editing.ts';
+import { tagLabel } from '../../../contract/explore/types.ts';
+import { Business, Guide, ListingCategory } from '../../../contract/explore.ts';
+import { Position } from '../../../contract/geo.ts';
+import { parseInput } from '../../../contract/problem.ts';
+
+export interface Stored<Values> {
+  version: number;
+  values: Values;
+}
+
+interface Start {
+  id: string;
+  regionId: string;
+  version: number | null;
+}
+
+/** What the editor's screen needs to know of listings, or of guides. */
+export interface Kind<Values> {
+  noun: string;
+  listPath: string;
+  /** The form's values, which may be incomplete. */
+  schema: z.ZodType<Values>;
+  empty: Values;
+  labels: Record<keyof Values, string>;
+  /** Long texts, of which two editors' versions can both be kept. */
+  prose: (keyof Values)[];
+  /** Files are erased with their record, so one that is added again starts without them. */
+  noFiles: Partial<Values>;
+  read(api: Api, id: string): Promise<Stored<Values>>;
+  /** Refuses wrong values before they are sent, as the server would. */
+  save(api: Api, start: Start, values: Values): Promise<unknown>;
+  remove(api: Api, id: string, version: number): Promise<void>;
+}
+
+const RECORD = { id: true, regionId: true, version: true } as const;
+
+const ListingValues = Business.omit({ ...RECORD, sourceId: true, lat: true, lon: true }).extend({
+  category: ListingCategory.nullable(),
+  cuisine: z.string(),
+  diet: z.string(),
+  position: Position.nullable(),
+});
+export type ListingValues = z.infer<typeof ListingValues>;
+
+/** People type “Gluten free” for the value `gluten_free`. */
+const toTag = (text: string): string => text.trim().replace(/\s+/g, '_').toLowerCase();
+const toTags = (text: string): string[] => text.split(/[,;]/).map(toTag).filter(Boolean);
+const fromTags = (tags: string[]): string => tags.map(tagLabel).join(', ');
+
+export const LISTING: Kind<ListingValues> = {
+  noun: 'listing',
+  listPath: '/staff/listings',
+  schema: ListingValues,
+  empty: {
+    ...{ name: '', nameEn: '', type: '', description: '', address: '', phone: '', website: '', hours: '' },
+    ...{ cuisine: '', diet: '', category: null, audioUrl: null, position: null },
+  },
+  labels: {
+    name: 'Name',
+    nameEn: 'English name',
+    category: 'Category',
+    type: 'Type',
+    description: 'Description',
+    address: 'Address',
+    phone: 'Phone',
+    website: 'Website',
+    hours: 'Opening hours',
+    cuisine: 'Cuisines',
+    diet: 'Diets',
+    audioUrl: 'Audio',
+    position: 'Position',
+  },
+  prose: ['description'],
+  noFiles: { audioUrl: null },
+  async read(api, id) {
+    const { version, lat, lon, cuisine, diet, ...rest } = await api(editingApi.readListing, { params: { id } });
+    const values = { ...rest, position: { lat, lon }, cuisine: fromTags(cuisine), diet: fromTags(diet) };
+    return { version, values: ListingValues.parse(values) };
+  },
+  save(api, { id, ...start }, { position, type, cuisine, diet, website, ...rest }) {
+    const tags = { type: toTag(type), cuisine: toTags(cuisine), diet: toTags(diet) };
+    const address = /^[^:]+\.[^:]+$/.test(website) ? `https://${website.trim()}` : website;
+    const body = parseInput(editingApi.saveListing.body, { ...rest, ...tags, website: address, ...position, ...start });
+    return api(editingApi.saveListing, { params: { id }, body });
+  },
+  remove: (api, id, version) => api(editingApi.deleteListing, { params: { id }, query: { version } }),
+};
+
+const GuideValues = Guide.omit(RECORD);
+export type GuideValues = z.infer<typeof GuideValues>;
+
+export const GUIDE: Kind<GuideValues> = {
+  noun: 'guide',
+  listPath: '/staff/guides',
+  schema: GuideValues,
+  empty: { title: '', summary: '', body: '', imageUrls: [], businessIds: [], audioUrl: null, status: 'draft' },
+  labels: {
+    title: 'Title',
+    summary: 'Summary',
+    body: 'Text',
+    imageUrls: 'Images',
+    businessIds: 'Places',
+    audioUrl: 'Audio',
+    status: 'Status',
+  },
+  prose: ['body'],
+  noFiles: { audioUrl: null, imageUrls: [] },
+  async read(api, id) {
+    const guide = await api(editingApi.readGuide, { params: { id } });
+    return { version: guide.version, values: GuideValues.parse(guide) };
+  },
+  save: (api, { id, ...start }, values) =>
+    api(editingApi.saveGuide, { params: { id }, body: parseInput(editingApi.saveGuide.body, { ...values, ...start }) }),
+  remove: (api, id, version) => api(editingApi.deleteGuide, { params: { id }, query: { version } }),
+};
