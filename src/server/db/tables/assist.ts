@@ -1,7 +1,40 @@
+import type { Selectable } from 'kysely';
+import type { AssistStatus, AssistType, Outcome } from '../../../contract/assist.ts';
 import type { EmergencyLines } from '../../../contract/emergency.ts';
-import type { EpochMs } from './core.ts';
+import type { EpochMs, Flag } from './core.ts';
 
 export interface AssistTables {
   /** A region has a row once an administrator has confirmed its numbers. */
   serviceAreas: EmergencyLines & { regionId: string; serviceRadiusKm: number; confirmedAt: EpochMs };
+  assistRequests: {
+    id: string;
+    travellerId: string;
+    operatorId: string | null;
+    regionId: string;
+    type: AssistType;
+    /** 0 for an accident or a medical emergency, which sorts it ahead. */
+    isRoutine: Flag;
+    note: string;
+    phone: string;
+    vehicle: string;
+    plate: string;
+    lat: number;
+    lon: number;
+    /** Null when the position was placed by hand. */
+    accuracyM: number | null;
+    status: AssistStatus;
+    arrivalCode: string;
+    helperName: string;
+    outcome: Outcome | null;
+    createdAt: EpochMs;
+    acceptedAt: EpochMs | null;
+    enRouteAt: EpochMs | null;
+    arrivesAt: EpochMs | null;
+    /** Null while the request is live. */
+    endedAt: EpochMs | null;
+    version: number;
+  };
+  escalations: { conversationId: string; escalatedAt: EpochMs; operatorId: string | null };
 }
+
+export type AssistRequestRow = Selectable<AssistTables['assistRequests']>;

@@ -1,0 +1,16 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+export const PHONE_RULE = 'Give the whole number with its country code, such as +351 912 345 678.';
+
+/**
+ * No country is assumed, since a traveller's phone is seldom a local one. Only the length is checked:
+ * a new range of numbers must not keep anyone from help.
+ */
+export function toInternational(typed: string): string | undefined {
+  const phone = parsePhoneNumberFromString(typed.normalize('NFKC').replace(/^\W*00/, '+').replace(/^\W*\+/, '+'));
+  return phone?.isPossible() ? phone.number : undefined;
+}
+
+export function formatPhone(international: string): string {
+  return parsePhoneNumberFromString(international)?.formatInternational() ?? international;
+}

@@ -1,0 +1,36 @@
+import { toTimestamp } from '../../../contract/endpoint.ts';
+import type { PersonalData } from '../../feature.ts';
+import { changeRequest, selectRequests, toRequest } from './requests.ts';
+import { releaseRequests } from './waiting.ts';
+
+export const personalData: PersonalData = {
+  async export({ db: { sql } }, userId) {
+    const requests = await selectRequests(sql).where('travellerId', '=', userId).orderBy('createdAt').execute();
+    const escalations = await sql
+      .selectFrom('escalations')
+      .innerJoin('conversations', 'conversations.id', 'conversationId')
+      .select(['conversationId', 'escalatedAt'])
+      .where('travellerId', '=', userId)
+      .execute();
+    return {
+      assistRequests: await Promise.all(requests.map((request) => toRequest(sql, request))),
+      escalations: escalations.map((row) => ({ ...row, escalatedAt: toTimestamp(row.escalatedAt) })),
+    };
+  },
+
+  async erase(ctx, tx, userId) {
+    const { sql } = tx;
+    await releaseRequests(ctx, tx, userId);
+    for (const table of ['assistRequests', 'escalations'] as const) {
+      await sql.updateTable(table).set('operatorId', null).where('operatorId', '=', userId).execute();
+    }
+    const own = sql.updateTable('assistRequests').set('travellerId', userId).where('travellerId', '=', userId);
+    // Its operator has to hear that there is no longer anyone to drive to.
+    for (const live of await own.where('endedAt', 'is', null).returningAll().execute()) {
+      await changeRequest(ctx, tx, live, { status: 'cancelled', endedAt: ctx.clock.now() });
+    }
+    await sql.deleteFrom('assistRequests').where('travellerId', '=', userId).execute();
+    const chats = sql.selectFrom('conversations').select('id').where('travellerId', '=', userId);
+    await sql.deleteFrom('escalations').where('conversationId', 'in', chats).execute();
+  },
+};

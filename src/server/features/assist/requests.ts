@@ -1,0 +1,92 @@
+import { randomInt } from 'node:crypto';
+import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
+import { AssistProgress, type AssistRequest, requestChanged, requestQueueChanged } from '../../../contract/assist.ts';
+import { toTimestamp } from '../../../contract/endpoint.ts';
+import { notFound } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { AssistRequestRow } from '../../db/tables/assist.ts';
+import type { Tables } from '../../db/tables.ts';
+import { onDuty, staffOf } from '../account/index.ts';
+
+type NamedRequest = AssistRequestRow & { travellerName: string | null; operatorName: string | null };
+export type RequestChanges = Updateable<Tables['assistRequests']>;
+
+export const screenOf = ({ id }: { id: string }): string => `/assist/${id}`;
+
+export function newArrivalCode(): string {
+  return String(randomInt(10_000)).padStart(4, '0');
+}
+
+export function selectRequests(sql: Sql): SelectQueryBuilder<Tables, 'assistRequests', NamedRequest> {
+  const nameOf = (row: ExpressionBuilder<Tables, 'assistRequests'>, side: 'travellerId' | 'operatorId') =>
+    row.selectFrom('users').select('displayName').whereRef('users.id', '=', side);
+  return sql
+    .selectFrom('assistRequests')
+    .selectAll('assistRequests')
+    .select((row) => [nameOf(row, 'travellerId').as('travellerName'), nameOf(row, 'operatorId').as('operatorName')]);
+}
+
+export async function isAnyoneOnDuty(sql: Sql, regionId: string): Promise<boolean> {
+  return (await onDuty(sql, regionId, 'operator')).length > 0;
+}
+
+export async function toRequest(sql: Sql, { isRoutine: _, ...row }: NamedRequest): Promise<AssistRequest> {
+  const when = (at: number | null): string | null => (at === null ? null : toTimestamp(at));
+  return {
+    ...row,
+    travellerName: row.travellerName ?? '',
+    placedByHand: row.accuracyM === null,
+    isAnyoneOnDuty: await isAnyoneOnDuty(sql, row.regionId),
+    createdAt: toTimestamp(row.createdAt),
+    acceptedAt: when(row.acceptedAt),
+    enRouteAt: when(row.enRouteAt),
+    arrivesAt: when(row.arrivesAt),
+    endedAt: when(row.endedAt),
+  };
+}
+
+export function isPartyTo(request: AssistRequestRow, userId: string): boolean {
+  return request.travellerId === userId || request.operatorId === userId;
+}
+
+/** Only the traveller and the operator who has it can read a request. */
+export async function loadOwnRequest(sql: Sql, userId: string, id: string): Promise<AssistRequest> {
+  const request = await selectRequests(sql).where('id', '=', id).executeTakeFirst();
+  if (!request || !isPartyTo(request, userId)) throw notFound('request');
+  return toRequest(sql, request);
+}
+
+/** Holds the row until the transaction ends. Take it after a user's row, and before a conversation's. */
+export function lockRequest({ sql }: Transaction, id: string): Promise<AssistRequestRow | undefined> {
+  return sql
+    .updateTable('assistRequests')
+    .set((row) => ({ version: row.ref('version') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+export async function announceQueue(ctx: Context, tx: Transaction, regionId: string): Promise<void> {
+  await ctx.realtime.publish(tx, await staffOf(tx.sql, regionId, 'operator'), requestQueueChanged, null);
+}
+
+/** Every change to a locked request goes through here, so none goes unannounced. */
+export async function changeRequest(
+  ctx: Context,
+  tx: Transaction,
+  before: AssistRequestRow,
+  changes: RequestChanges,
+): Promise<AssistRequest> {
+  const { id, version, travellerId, regionId } = before;
+  await tx.sql
+    .updateTable('assistRequests')
+    .set({ ...changes, version: version + 1 })
+    .where('id', '=', id)
+    .execute();
+  const after = await loadOwnRequest(tx.sql, travellerId, id);
+  const told = [...new Set([travellerId, before.operatorId, after.operatorId])];
+  await ctx.realtime.publish(tx, told, requestChanged, AssistProgress.parse(after));
+  if ((before.status === 'open') !== (after.status === 'open')) await announceQueue(ctx, tx, regionId);
+  return after;
+}

@@ -1,0 +1,87 @@
+import { isEqual, pick } from 'es-toolkit';
+import {
+  AssistProgress,
+  type AssistRequest,
+  areaServing,
+  isUrgent,
+  type NewAssistRequest,
+  OUT_OF_AREA,
+  requestChanged,
+} from '../../../contract/assist.ts';
+import { conflict, invalid, Problem } from '../../../contract/problem.ts';
+import { DAY_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import { type Quota, spendQuota } from '../../db/quotas.ts';
+import type { AssistRequestRow } from '../../db/tables/assist.ts';
+import { toFlag } from '../../db/tables/core.ts';
+import { lockUser } from '../account/index.ts';
+import { listServiceAreas } from '../emergency/index.ts';
+import { announceQueue, loadOwnRequest, newArrivalCode } from './requests.ts';
+import { alertOperators, watch } from './waiting.ts';
+
+const DAILY_REQUESTS: Quota = {
+  name: 'assist',
+  max: 20,
+  windowMs: DAY_MS,
+  refusal: 'Too many requests today. In an emergency, call the emergency number',
+};
+
+const CONTENT = ['travellerId', 'type', 'note', 'phone', 'vehicle', 'plate', 'lat', 'lon', 'accuracyM'] as const;
+type Content = Pick<AssistRequestRow, (typeof CONTENT)[number]>;
+
+const idReused = (): Problem => conflict('id_reused', 'A different request already has this id.');
+
+async function store(ctx: Context, tx: Transaction, id: string, content: Content): Promise<AssistRequest> {
+  const { travellerId } = content;
+  // One traveller's requests take turns, so a retry finds what the first attempt stored.
+  await lockUser(tx, travellerId);
+  const requests = tx.sql.selectFrom('assistRequests').selectAll();
+  const stored = await requests.where('id', '=', id).executeTakeFirst();
+  if (stored && !isEqual(pick(stored, CONTENT), content)) throw idReused();
+  if (stored) return loadOwnRequest(tx.sql, travellerId, id);
+  if (await requests.where('travellerId', '=', travellerId).where('endedAt', 'is', null).executeTakeFirst()) {
+    throw conflict('already_live', 'You already have a request under way.');
+  }
+  const area = areaServing(await listServiceAreas(tx.sql), content);
+  if (!area) throw new Problem(422, 'out_of_area', OUT_OF_AREA);
+
+  const createdAt = ctx.clock.now();
+  await spendQuota(tx, DAILY_REQUESTS, travellerId, createdAt);
+  const { numInsertedOrUpdatedRows } = await tx.sql
+    .insertInto('assistRequests')
+    .values({
+      ...content,
+      id,
+      regionId: area.id,
+      isRoutine: toFlag(!isUrgent(content.type)),
+      status: 'open',
+      arrivalCode: newArrivalCode(),
+      helperName: '',
+      createdAt,
+      version: 1,
+    })
+    .onConflict((clash) => clash.column('id').doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows === 0n) throw idReused();
+
+  const request = await loadOwnRequest(tx.sql, travellerId, id);
+  await ctx.realtime.publish(tx, [travellerId], requestChanged, AssistProgress.parse(request));
+  await announceQueue(ctx, tx, area.id);
+  await alertOperators(ctx, tx, area.id, isUrgent(content.type) ? 'New urgent request' : 'New request for assistance', id);
+  await watch(ctx, tx, request);
+  return request;
+}
+
+export async function submitRequest(
+  ctx: Context,
+  travellerId: string,
+  id: string,
+  { placedByHand, accuracyM = null, ...details }: NewAssistRequest,
+): Promise<AssistRequest> {
+  const { toInternational, PHONE_RULE } = await import('../../../contract/assist/phone.ts');
+  const phone = toInternational(details.phone);
+  if (!phone) throw invalid('phone', PHONE_RULE);
+  const content = { ...details, travellerId, phone, accuracyM: placedByHand ? null : accuracyM };
+  return ctx.db.write((tx) => store(ctx, tx, id, content));
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { escalationApi } from '../../../src/contract/assist/escalation.ts';
+import { assistApi } from '../../../src/contract/assist.ts';
+import { BREAKDOWN, requestHelp, setStatus } from '../../support/assist.ts';
+import { SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
+
+const PARTIES = ['owner', 'assigned'];
+const IN_REGION = ['assigned', 'unassigned'];
+
+const open = (body) => async ({ owner }) => ({ params: await requestHelp(owner), body });
+const accepted = (body) => async ({ owner, assigned }) => ({
+  params: await setStatus(assigned, await requestHelp(owner), 'accepted'),
+  body,
+});
+const inMedicalChat = async ({ owner, assigned }) => ({ params: await assigned.accept(await owner.ask('medical')) });
+
+const operators = [
+  { endpoint: assistApi.request, allowed: TRAVELLERS, arrange: () => ({ params: { id: randomUUID() }, body: BREAKDOWN }) },
+  { endpoint: assistApi.list, allowed: SIGNED_IN },
+  { endpoint: assistApi.queue, allowed: STAFF },
+  { endpoint: assistApi.colleagues, allowed: STAFF },
+  { endpoint: assistApi.get, allowed: ['owner'], arrange: open() },
+  { endpoint: assistApi.get, allowed: PARTIES, arrange: accepted() },
+  { endpoint: assistApi.setStatus, allowed: ['owner'], arrange: open({ status: 'cancelled' }) },
+  { endpoint: assistApi.setStatus, allowed: IN_REGION, arrange: open({ status: 'accepted' }) },
+  { endpoint: assistApi.setStatus, allowed: ['assigned'], arrange: accepted({ status: 'en_route' }) },
+  { endpoint: assistApi.chat, allowed: PARTIES, arrange: accepted() },
+  {
+    endpoint: assistApi.handOver,
+    allowed: ['assigned'],
+    arrange: (cast) => accepted({ operatorId: cast.unassigned.id })(cast),
+  },
+  { endpoint: escalationApi.list, allowed: STAFF },
+  {
+    endpoint: escalationApi.followUp,
+    allowed: IN_REGION,
+    async arrange({ owner, otherRole: doctor }) {
+      const params = await doctor.accept(await owner.ask('medical'));
+      await doctor.api(escalationApi.escalate, { params });
+      return { params };
+    },
+  },
+];
+
+export const rows = [
+  ...operators.map((row) => ({ ...row, staffRole: 'operator' })),
+  { endpoint: escalationApi.escalate, allowed: ['assigned'], staffRole: 'medical_expert', arrange: inMedicalChat },
+  { endpoint: escalationApi.get, allowed: PARTIES, staffRole: 'medical_expert', arrange: inMedicalChat },
+];
