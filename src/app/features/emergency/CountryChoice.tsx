@@ -10,7 +10,7 @@ import { Field } from '../../ui/Form.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { countryAt, setCountry } from './country.ts';
 
-export default function CountryChoice({ current = '', onDone }: { current?: string; onDone(): void }): ReactNode {
+export function CountryChoice({ current = '', onDone }: { current?: string; onDone(): void }): ReactNode {
   const { location } = useServices().device;
   const countries = useMemo(
     () =>

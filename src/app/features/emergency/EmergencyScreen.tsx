@@ -1,12 +1,11 @@
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { Component, type ReactNode, useState } from 'react';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { CountryChoice } from './CountryChoice.tsx';
 import { CallButtons, NumbersHeading } from './Numbers.tsx';
 import { type LocalNumbers, useEmergencyNumbers } from './numbers.ts';
 import { IsEmergencyScreen } from './SosButton.tsx';
-
-const CountryChoice = lazy(() => import('./CountryChoice.tsx'));
 
 const HOW_KNOWN: Record<LocalNumbers['from'], string> = {
   given: '',
@@ -15,6 +14,19 @@ const HOW_KNOWN: Record<LocalNumbers['from'], string> = {
   region: 'Country taken from your region.',
   'time zone': 'Country guessed from your time zone.',
 };
+
+/** Whatever fails in here, as code that cannot be fetched does, the numbers stay. */
+class Expendable extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
+  override state = { hasFailed: false };
+
+  static getDerivedStateFromError(): { hasFailed: boolean } {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasFailed ? <p>The request form did not load. Calls do not need it.</p> : this.props.children;
+  }
+}
 
 /** Part of the first screen's code: nothing that it needs for the numbers is fetched. */
 export function EmergencyScreen(): ReactNode {
@@ -45,12 +57,10 @@ export function EmergencyScreen(): ReactNode {
             </div>
           )}
           {(isChoosing || !countryCode) && (
-            <Suspense>
               <CountryChoice current={countryCode} onDone={() => setIsChoosing(false)} />
-            </Suspense>
           )}
         </div>
-        <Slot name="emergencyHelp" />
+        <Expendable><Slot name="emergencyHelp" /></Expendable>
         {numbers && (
           <p className="soft call-source">
             Numbers {numbers.standing === 'confirmed' ? 'confirmed by' : 'from'} {numbers.source}.

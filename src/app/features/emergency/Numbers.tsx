@@ -58,3 +58,14 @@ export function EmergencyNumbers({ of }: { of?: Elsewhere }): ReactNode {
     </div>
   );
 }
+
+/** For a tight spot. Where there is no single number, it leads to all of them. */
+export function CallButton(): ReactNode {
+  const [only, ...more] = useEmergencyNumbers().numbers?.first ?? [];
+  const target = only && more.length === 0 ? { href: `tel:${only.number}` } : { to: '/emergency' };
+  return (
+    <Button look="emergency" small icon={call} {...target}>
+      {target.href ? `Call ${only?.number}` : 'Emergency call'}
+    </Button>
+  );
+}

@@ -5,7 +5,8 @@ import { SosButton } from './SosButton.tsx';
 import { UncoveredCity } from './UncoveredCity.tsx';
 
 export { useServiceAreas } from './areas.ts';
-export { EmergencyNumbers } from './Numbers.tsx';
+export { followPosition } from './country.ts';
+export { CallButton, EmergencyNumbers } from './Numbers.tsx';
 
 /** The administrator's form for one region's numbers and service radius. */
 export const ConfirmNumbers = lazy(() => import('./ConfirmNumbers.tsx'));

@@ -1,16 +1,18 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { type EmergencyNumbers, emergencyNumbersIn } from '../../../contract/emergency.ts';
+import type { Position } from '../../../contract/geo.ts';
 import { useOptionalSession, useServices, useStore } from '../../runtime/context.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 import { useServiceAreas } from './areas.ts';
-import { countryOfTimeZone, followPosition, isCurrent, whereabouts } from './country.ts';
+import { countryAt, countryOfTimeZone, followPosition, isCurrent, whereabouts } from './country.ts';
 
 const NOBODY: Store<undefined> = createStore(undefined);
 
 /** Somewhere other than where this device is. A region alone stands for its country. */
 export interface Elsewhere {
   countryCode?: string;
+  position?: Position;
   regionId?: string;
 }
 
@@ -23,6 +25,14 @@ export interface LocalNumbers {
 export function useBrowsedRegionId(): string | undefined {
   const user = useOptionalSession()?.user ?? NOBODY;
   return useSyncExternalStore(user.subscribe, () => user.get()?.regionId ?? undefined);
+}
+
+function useCountryAt({ lat, lon }: Partial<Position> = {}): string | undefined {
+  const [countryCode, setCountryCode] = useState<string>();
+  useEffect(() => {
+    if (lat !== undefined && lon !== undefined) countryAt({ lat, lon }).then(setCountryCode, () => undefined);
+  }, [lat, lon]);
+  return lat === undefined ? undefined : countryCode;
 }
 
 /** Answers at once from what is known, and follows the device's position when that needs no question. */
@@ -43,7 +53,8 @@ export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
   }, [location, isFollowing]);
 
   const regionCountry = areas?.find(({ id }) => id === regionId)?.countryCode;
-  const given = elsewhere && (elsewhere.countryCode ?? regionCountry ?? '');
+  const foundThere = useCountryAt(elsewhere?.position);
+  const given = elsewhere && (elsewhere.countryCode ?? foundThere ?? regionCountry ?? '');
   return useMemo(() => {
     function locate(): Omit<LocalNumbers, 'numbers'> {
       if (given !== undefined) return { countryCode: given || undefined, from: 'given' };

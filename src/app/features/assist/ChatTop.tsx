@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import type { Conversation } from '../../../contract/chat.ts';
+import { useUser } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { CallButton } from '../emergency/index.ts';
+import { MedicalTop } from './MedicalTop.tsx';
+import { useLiveRequestOf } from './queries.ts';
+import { STATUSES } from './words.ts';
+import './assist.css';
+
+function RoadsideTop({ conversation: { travellerId } }: { conversation: Conversation }): ReactNode {
+  const isTraveller = useUser().id === travellerId;
+  const request = useLiveRequestOf(travellerId);
+  if (!request && !isTraveller) return null;
+  return (
+    <div className="assist-bar assist-pair">
+      {request ? (
+        <Button look="outline" small to={`/assist/${request.id}`}>
+          Request: {STATUSES[request.status].label.toLowerCase()}
+        </Button>
+      ) : (
+        <Button small to="/emergency">
+          Request assistance
+        </Button>
+      )}
+      {isTraveller && <CallButton />}
+    </div>
+  );
+}
+
+export default function ChatTop({ conversation }: { conversation: Conversation }): ReactNode {
+  if (conversation.category === 'medical') return <MedicalTop conversation={conversation} />;
+  return conversation.category === 'roadside' && <RoadsideTop conversation={conversation} />;
+}

@@ -1,0 +1,79 @@
+import { navigateOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type Escalation, escalationApi } from '../../../contract/assist/escalation.ts';
+import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useServices, useSession } from '../../runtime/context.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Section } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { EmergencyNumbers } from '../emergency/index.ts';
+import { useTimes } from '../regions/index.ts';
+import { Coordinates } from './Coordinates.tsx';
+
+/** Where the traveller is and the numbers to call there, for the expert and the operators. */
+export function Whereabouts({ escalation: { position, regionId } }: { escalation: Escalation }): ReactNode {
+  const { device } = useServices();
+  const times = useTimes(regionId);
+  return (
+    <>
+      {position ? (
+        <div className="assist-spread">
+          <Coordinates of={position} note={`Shared at ${times.moment(position.sharedAt)}`} />
+          <Button look="quiet" small icon={navigateOutline} onClick={() => device.openDirections(position)}>
+            Directions
+          </Button>
+        </div>
+      ) : (
+        <p className="soft">The traveller has not shared a position.</p>
+      )}
+      <EmergencyNumbers of={{ regionId, position: position ?? undefined }} />
+    </>
+  );
+}
+
+function Alert({ escalation, onChange }: { escalation: Escalation; onChange(): void }): ReactNode {
+  const { conversationId: id, travellerName, expertName, operatorName } = escalation;
+  const { api } = useSession();
+  const at = useTimes(escalation.regionId).moment(escalation.escalatedAt);
+  const followUp = useAction(() => api(escalationApi.followUp, { params: { id } }).finally(onChange));
+  return (
+    <details className={operatorName ? 'card assist-alert' : 'assist-alarm assist-alert'} open={!operatorName || undefined}>
+      <summary>
+        <strong>{travellerName}</strong> was told to call emergency services
+        <span className="soft">
+          {[expertName, at, operatorName && `${operatorName} is following up`].filter(Boolean).join(' · ')}
+        </span>
+      </summary>
+      <div className="stack">
+        <Whereabouts escalation={escalation} />
+        <Failure error={followUp.error} />
+        {!operatorName && (
+          <Button busy={followUp.isBusy} onClick={followUp.run}>
+            I’ll follow up
+          </Button>
+        )}
+      </div>
+    </details>
+  );
+}
+
+export function EscalationList(): ReactNode {
+  const { data, retry } = useApi(escalationApi.list, {}, { live: true });
+  const hasAny = Boolean(data?.items.length);
+  const refresh = useEffectEvent(retry);
+  // Operators get no event from inside a medical chat, where a position may be shared later.
+  useEffect(() => {
+    const timer = hasAny ? setInterval(() => refresh(), POLL_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [hasAny]);
+  if (!hasAny) return null;
+  return (
+    <Section title="Medical escalations">
+      {data?.items.map((escalation) => (
+        <Alert key={escalation.conversationId} escalation={escalation} onChange={retry} />
+      ))}
+    </Section>
+  );
+}

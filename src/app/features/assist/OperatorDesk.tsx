@@ -1,0 +1,121 @@
+import { useIonRouter } from '@ionic/react';
+import { mapOutline } from 'ionicons/icons';
+import { type ReactNode, useMemo, useState } from 'react';
+import { assistApi, isLive, type WaitingRequest } from '../../../contract/assist.ts';
+import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { centreOf, type Region } from '../../../contract/regions.ts';
+import { describeDuration } from '../../../contract/staffing.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useUser } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
+import { usePages } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
+import { MapView } from '../../ui/MapView.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { useRegion, useTimes } from '../regions/index.ts';
+import { EscalationList } from './EscalationList.tsx';
+import { createRequests, useOwnRequests } from './queries.ts';
+import { RequestRow } from './RequestRow.tsx';
+import { TYPES } from './words.ts';
+
+const RECENT_SHOWN = 3;
+
+function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest[] }): ReactNode {
+  const own = useOwnRequests().data;
+  const pins = useMemo(
+    () =>
+      [...waiting, ...(own?.filter(isLive) ?? [])].map(({ id, lat, lon, type }) => ({ id, lat, lon, ...TYPES[type], category: 'pin' })),
+    [waiting, own],
+  );
+  return (
+    <>
+      <MapView
+        label="Waiting requests, and yours"
+        regionId={region.id}
+        centre={centreOf(region)}
+        fit={[centreOf(region), ...pins]}
+        pins={pins}
+        fallback={<p>The map can’t be shown here. The list gives each request’s distance.</p>}
+      />
+      <p className="soft">A waiting request shows to about a kilometre, until you accept it.</p>
+    </>
+  );
+}
+
+function Waiting({ region }: { region: Region }): ReactNode {
+  const router = useIonRouter();
+  const requests = useEngine(createRequests);
+  const { available } = useUser();
+  const queue = usePages(assistApi.queue, {}, { live: true });
+  const now = useNow(10_000);
+  const [hasMap, setHasMap] = useState(false);
+  const accept = useAction(async (id: string) => {
+    await requests.setStatus(id, { status: 'accepted' }).finally(queue.retry);
+    router.push(`/assist/${id}`);
+  });
+  const toggle = (
+    <Button look="quiet" small icon={mapOutline} aria-expanded={hasMap} onClick={() => setHasMap(!hasMap)}>
+      {hasMap ? 'Hide map' : 'Show map'}
+    </Button>
+  );
+  return (
+    <Section title="Requests" action={toggle}>
+      <Failure error={accept.error} />
+      <Loaded from={queue}>
+        {(waiting) => (
+          <>
+            {hasMap && <QueueMap region={region} waiting={waiting} />}
+            {waiting.length === 0 && <p className="soft">No request is waiting. New ones appear here by themselves.</p>}
+            <List>
+              {waiting.map(({ id, type, createdAt, ...position }) => (
+                <Row
+                  key={id}
+                  icon={TYPES[type].icon}
+                  tone={TYPES[type].tone}
+                  title={TYPES[type].label}
+                  detail={`Waiting ${describeDuration(now - Date.parse(createdAt))} · about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`}
+                  action={
+                    <Button small disabled={!available || accept.isBusy} onClick={() => accept.run(id)}>
+                      Accept
+                    </Button>
+                  }
+                />
+              ))}
+            </List>
+            <ShowMore of={queue} />
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+function Handled({ region }: { region: Region }): ReactNode {
+  const times = useTimes(region.id);
+  const shown = useOwnRequests().data?.filter((request, index) => isLive(request) || index < RECENT_SHOWN);
+  if (!shown?.length) return null;
+  return (
+    <Section title="Your requests">
+      <List>
+        {shown.map((request) => (
+          <RequestRow key={request.id} request={request} detail={`${request.travellerName} · ${times.moment(request.createdAt)}`} />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+export default function OperatorDesk(): ReactNode {
+  const { role, dutyRegionId } = useUser();
+  const region = useRegion(dutyRegionId ?? '');
+  if (role !== 'operator' || !region) return null;
+  return (
+    <>
+      <EscalationList />
+      <Waiting region={region} />
+      <Handled region={region} />
+    </>
+  );
+}

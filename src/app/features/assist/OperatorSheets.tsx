@@ -1,0 +1,95 @@
+import { useIonRouter } from '@ionic/react';
+import { type ReactNode, useState } from 'react';
+import * as z from 'zod';
+import { type AssistRequest, assistApi, Outcome, StatusChange } from '../../../contract/assist.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useSession } from '../../runtime/context.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { Choice } from './Choice.tsx';
+import { createRequests } from './queries.ts';
+import { OUTCOMES } from './words.ts';
+
+interface SheetProps {
+  request: AssistRequest;
+  onDone(): void;
+}
+
+const Arrival = StatusChange.pick({ helperName: true }).extend({
+  etaMinutes: z
+    .string()
+    .trim()
+    .transform((typed) => (typed === '' ? undefined : Number(typed)))
+    .pipe(StatusChange.shape.etaMinutes),
+});
+
+export function EnRoute({ request, onDone }: SheetProps): ReactNode {
+  const requests = useEngine(createRequests);
+  const form = useCheckedForm(Arrival, { helperName: request.helperName, etaMinutes: '' }, (arrival) =>
+    requests.setStatus(request.id, { status: 'en_route', ...arrival }).then(onDone),
+  );
+  return (
+    <Form form={form}>
+      <TextField form={form} name="etaMinutes" label="Minutes until arrival" hint="Leave it empty if you don’t know yet." inputMode="numeric" />
+      <TextField form={form} name="helperName" label="Helper’s name" hint="Leave it empty if you are going yourself." autoComplete="off" />
+      <Button type="submit" busy={form.isBusy}>
+        Tell the traveller
+      </Button>
+    </Form>
+  );
+}
+
+export function Resolve({ request, onDone }: SheetProps): ReactNode {
+  const requests = useEngine(createRequests);
+  const [outcome, setOutcome] = useState<Outcome>();
+  const resolve = useAction(() => requests.setStatus(request.id, { status: 'resolved', outcome }).then(onDone));
+  const options = Outcome.options.map((value) => ({ value, label: OUTCOMES[value] }));
+  return (
+    <>
+      <Choice label="Outcome" options={options} value={outcome} onChange={setOutcome} />
+      <Failure error={resolve.error} />
+      <Button disabled={!outcome} busy={resolve.isBusy} onClick={resolve.run}>
+        Mark as resolved
+      </Button>
+    </>
+  );
+}
+
+export function HandOver({ request, onDone }: SheetProps): ReactNode {
+  const { api } = useSession();
+  const router = useIonRouter();
+  const colleagues = useApi(assistApi.colleagues, {}, { live: true });
+  const [operatorId, setOperatorId] = useState('');
+  const handOver = useAction(async () => {
+    await api(assistApi.handOver, { params: { id: request.id }, body: { operatorId } });
+    onDone();
+    showToast('The request was handed over');
+    router.push('/staff', 'back', 'replace');
+  });
+  return (
+    <Loaded from={colleagues}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <p>No other operator is on duty. The request stays with you until one is.</p>
+        ) : (
+          <>
+            <Choice
+              label="They get the request and its chat, and you lose both"
+              options={items.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+              value={operatorId}
+              onChange={setOperatorId}
+            />
+            <Failure error={handOver.error} />
+            <Button disabled={!operatorId} busy={handOver.isBusy} onClick={handOver.run}>
+              Hand over
+            </Button>
+          </>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,83 @@
+import { callOutline, navigateOutline, swapHorizontalOutline } from 'ionicons/icons';
+import { type ReactNode, useMemo, useState } from 'react';
+import { type AssistRequest, isLive } from '../../../contract/assist.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { MapView } from '../../ui/MapView.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { ChatButton } from './ChatButton.tsx';
+import { ArrivalCode, Details, Estimate } from './Details.tsx';
+import { EnRoute, HandOver, Resolve } from './OperatorSheets.tsx';
+import { Steps } from './Steps.tsx';
+import { TYPES } from './words.ts';
+
+function Tools({ request }: { request: AssistRequest }): ReactNode {
+  const { device } = useServices();
+  const { id, lat, lon, type, regionId } = request;
+  const pins = useMemo(() => [{ id, lat, lon, ...TYPES[type], category: 'pin' }], [id, lat, lon, type]);
+  return (
+    <>
+      <div className="assist-tools">
+        <Button look="outline" small icon={callOutline} href={`tel:${request.phone}`}>
+          Call back
+        </Button>
+        <ChatButton id={id} small>
+          Chat
+        </ChatButton>
+        <Button look="outline" small icon={navigateOutline} onClick={() => device.openDirections({ lat, lon })}>
+          Directions
+        </Button>
+      </div>
+      <MapView label="Where the traveller is" regionId={regionId} centre={request} zoom={15} pins={pins} selectedPinId={id} fallback={null} />
+    </>
+  );
+}
+
+export function OperatorView({ request }: { request: AssistRequest }): ReactNode {
+  const [sheet, setSheet] = useState<'en route' | 'resolve' | 'hand over'>();
+  const close = (): void => setSheet(undefined);
+  const isEnRoute = request.status === 'en_route';
+  const footer = isLive(request) && (
+    <div className="assist-pair">
+      <Button look={isEnRoute ? 'outline' : 'main'} onClick={() => setSheet('en route')}>
+        {isEnRoute ? 'New estimate' : 'En route'}
+      </Button>
+      <Button look={isEnRoute ? 'main' : 'outline'} onClick={() => setSheet('resolve')}>
+        Resolve
+      </Button>
+    </div>
+  );
+  return (
+    <Screen title={TYPES[request.type].label} subtitle={request.travellerName} back="/" footer={footer}>
+      <div className="stack">
+        {isLive(request) && <Tools request={request} />}
+        {isEnRoute && (
+          <Notice tone="good">
+            <Estimate request={request} />
+          </Notice>
+        )}
+        <Details request={request} />
+        {isLive(request) && (
+          <ArrivalCode code={request.arrivalCode}>Give it to whoever goes. They say it to the traveller on arrival.</ArrivalCode>
+        )}
+        <Steps request={request} />
+        {isLive(request) && (
+          <Button look="quiet" icon={swapHorizontalOutline} onClick={() => setSheet('hand over')}>
+            Hand over to a colleague
+          </Button>
+        )}
+      </div>
+      <Sheet title="Who is coming, and when?" isOpen={sheet === 'en route'} onClose={close}>
+        <EnRoute request={request} onDone={close} />
+      </Sheet>
+      <Sheet title="Resolve this request" isOpen={sheet === 'resolve'} onClose={close}>
+        <Resolve request={request} onDone={close} />
+      </Sheet>
+      <Sheet title="Hand over" isOpen={sheet === 'hand over'} onClose={close}>
+        <HandOver request={request} onDone={close} />
+      </Sheet>
+    </Screen>
+  );
+}

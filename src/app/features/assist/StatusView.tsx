@@ -1,0 +1,98 @@
+import { cloudOfflineOutline, timeOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { type AssistRequest, canMove, isLive, isUrgent } from '../../../contract/assist.ts';
+import { WAITING_NOTICE_MS } from '../../../contract/chat.ts';
+import { useEngine, useIsOnline } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Section } from '../../ui/List.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { EmergencyNumbers } from '../emergency/index.ts';
+import { CallFirst } from './CallFirst.tsx';
+import { ChatButton } from './ChatButton.tsx';
+import { ArrivalCode, Details, Estimate } from './Details.tsx';
+import { createRequests } from './queries.ts';
+import { Steps } from './Steps.tsx';
+import { STATUSES, TYPES } from './words.ts';
+
+function Unaccepted({ request }: { request: AssistRequest }): ReactNode {
+  const isOverdue = useNow(1000) - Date.parse(request.createdAt) >= WAITING_NOTICE_MS;
+  if (request.isAnyoneOnDuty && !isOverdue) return null;
+  return (
+    <Notice tone="caution" icon={timeOutline} role="alert">
+      <strong>
+        {isOverdue && 'Nobody has accepted your request yet. '}
+        {!request.isAnyoneOnDuty && 'No operator is on duty right now. '}
+      </strong>
+      It stays in the queue. If you are in danger, call the emergency number.
+    </Notice>
+  );
+}
+
+function Headline({ request }: { request: AssistRequest }): ReactNode {
+  const { status, helperName, operatorName } = request;
+  return (
+    <div className="assist-headline tiled" role="status">
+      <h2>{STATUSES[status].headline}</h2>
+      {status === 'open' && <p>Keep your phone close. Wait away from the traffic.</p>}
+      {status === 'accepted' && <p>{operatorName} is arranging help and may call you.</p>}
+      {status === 'en_route' && (
+        <p>
+          Your helper is <strong>{helperName || operatorName}</strong>.
+        </p>
+      )}
+      {isLive(request) && (status === 'en_route' || request.arrivesAt) && <Estimate request={request} />}
+    </div>
+  );
+}
+
+export function StatusView({ request }: { request: AssistRequest }): ReactNode {
+  const { id, status, type } = request;
+  const requests = useEngine(createRequests);
+  const isOnline = useIsOnline();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const isHandled = isLive(request) && status !== 'open';
+
+  const footer = canMove(status, 'cancelled') ? (
+    <Button look="outline" onClick={() => setIsCancelling(true)}>
+      Cancel request
+    </Button>
+  ) : (
+    isHandled && <ChatButton id={id}>Chat with the operator</ChatButton>
+  );
+  return (
+    <Screen title="Your request" subtitle={TYPES[type].label} back="/" footer={footer}>
+      <div className="stack">
+        {isLive(request) && isUrgent(type) && <CallFirst />}
+        <Headline request={request} />
+        {isLive(request) && !isOnline && (
+          <Notice tone="caution" icon={cloudOfflineOutline}>
+            This is the last status that reached your phone. The operator can still call you.
+          </Notice>
+        )}
+        {status === 'open' && isOnline && <Unaccepted request={request} />}
+        {isHandled && (
+          <ArrivalCode code={request.arrivalCode}>
+            Your helper must say this code to you. Don’t show it, and don’t go with anyone who can’t say it.
+          </ArrivalCode>
+        )}
+        <Steps request={request} />
+      </div>
+      {isLive(request) && !isUrgent(type) && <EmergencyNumbers />}
+      <Section title="What you sent">
+        <Details request={request} />
+      </Section>
+      <Confirm
+        title="Cancel this request?"
+        action="Yes, I need no help"
+        isOpen={isCancelling}
+        onClose={() => setIsCancelling(false)}
+        onConfirm={() => requests.setStatus(id, { status: 'cancelled' })}
+      >
+        Nobody will call or come. You can make a new request at any time.
+      </Confirm>
+    </Screen>
+  );
+}
