@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { assistApi } from '../../src/contract/assist.ts';
 import { PORTO } from './world.ts';
 
-export const BREAKDOWN = { type: 'breakdown', note: 'It will not start', phone: '+351912345678', ...PORTO, accuracyM: 20 };
+export const BREAKDOWN = {
+  type: 'breakdown',
+  note: 'It will not start',
+  phone: '+351912345678',
+  ...PORTO,
+  accuracyM: 20,
+};
 
 export const requestHelp = (traveller, details = {}, id = randomUUID()) =>
   traveller.api(assistApi.request, { params: { id }, body: { ...BREAKDOWN, ...details } });

@@ -1,4 +1,5 @@
 import { account } from '../features/account/index.ts';
+import { assist } from '../features/assist/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
 import { editing } from '../features/editing/index.ts';
@@ -15,6 +16,7 @@ export const features: AppFeature[] = [
   account,
   regions,
   emergency,
+  assist,
   chat,
   explore,
   editing,

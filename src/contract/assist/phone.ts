@@ -7,7 +7,12 @@ export const PHONE_RULE = 'Give the whole number with its country code, such as 
  * a new range of numbers must not keep anyone from help.
  */
 export function toInternational(typed: string): string | undefined {
-  const phone = parsePhoneNumberFromString(typed.normalize('NFKC').replace(/^\W*00/, '+').replace(/^\W*\+/, '+'));
+  const phone = parsePhoneNumberFromString(
+    typed
+      .normalize('NFKC')
+      .replace(/^\W*00/, '+')
+      .replace(/^\W*\+/, '+'),
+  );
   return phone?.isPossible() ? phone.number : undefined;
 }
 

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
 import { admin } from './admin/index.ts';
+import { assist } from './assist/index.ts';
 import { audio } from './audio/index.ts';
 import { auditLog } from './audit/index.ts';
 import { chat } from './chat/index.ts';
@@ -24,6 +25,8 @@ const product: Feature[] = [
   regions,
   auditLog,
   notifications,
+  // Ahead of chat, so that hooks lock a request before its conversation, as the handlers do.
+  assist,
   chat,
   staffing,
   admin,

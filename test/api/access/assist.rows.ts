@@ -7,15 +7,23 @@ import { SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
 const PARTIES = ['owner', 'assigned'];
 const IN_REGION = ['assigned', 'unassigned'];
 
-const open = (body) => async ({ owner }) => ({ params: await requestHelp(owner), body });
-const accepted = (body) => async ({ owner, assigned }) => ({
-  params: await setStatus(assigned, await requestHelp(owner), 'accepted'),
-  body,
-});
+const open =
+  (body) =>
+  async ({ owner }) => ({ params: await requestHelp(owner), body });
+const accepted =
+  (body) =>
+  async ({ owner, assigned }) => ({
+    params: await setStatus(assigned, await requestHelp(owner), 'accepted'),
+    body,
+  });
 const inMedicalChat = async ({ owner, assigned }) => ({ params: await assigned.accept(await owner.ask('medical')) });
 
 const operators = [
-  { endpoint: assistApi.request, allowed: TRAVELLERS, arrange: () => ({ params: { id: randomUUID() }, body: BREAKDOWN }) },
+  {
+    endpoint: assistApi.request,
+    allowed: TRAVELLERS,
+    arrange: () => ({ params: { id: randomUUID() }, body: BREAKDOWN }),
+  },
   { endpoint: assistApi.list, allowed: SIGNED_IN },
   { endpoint: assistApi.queue, allowed: STAFF },
   { endpoint: assistApi.colleagues, allowed: STAFF },

@@ -6,8 +6,8 @@ export function CallFirst(): ReactNode {
   return (
     <div className="assist-alarm stack">
       <p role="alert">
-        <strong>If anyone is hurt or in danger, call first.</strong> A request reaches our operators, and does not call an
-        ambulance.
+        <strong>If anyone is hurt or in danger, call first.</strong> A request reaches our operators, and does not call
+        an ambulance.
       </p>
       <EmergencyNumbers />
     </div>

@@ -18,7 +18,13 @@ export function ChatButton({ id, small, children }: { id: string; small?: boolea
     ),
   );
   return (
-    <Button look={small ? 'outline' : 'main'} small={small} icon={chatbubbleEllipsesOutline} busy={open.isBusy} onClick={open.run}>
+    <Button
+      look={small ? 'outline' : 'main'}
+      small={small}
+      icon={chatbubbleEllipsesOutline}
+      busy={open.isBusy}
+      onClick={open.run}
+    >
       {children}
     </Button>
   );

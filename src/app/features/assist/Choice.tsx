@@ -12,7 +12,14 @@ interface ChoiceProps<Value> {
   ref?: Ref<HTMLInputElement>;
 }
 
-export function Choice<Value extends string>({ label, options, value, onChange, error, ref }: ChoiceProps<Value>): ReactNode {
+export function Choice<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  ref,
+}: ChoiceProps<Value>): ReactNode {
   const name = useId();
   return (
     <fieldset className="assist-group">

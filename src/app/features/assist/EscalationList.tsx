@@ -39,7 +39,10 @@ function Alert({ escalation, onChange }: { escalation: Escalation; onChange(): v
   const at = useTimes(escalation.regionId).moment(escalation.escalatedAt);
   const followUp = useAction(() => api(escalationApi.followUp, { params: { id } }).finally(onChange));
   return (
-    <details className={operatorName ? 'card assist-alert' : 'assist-alarm assist-alert'} open={!operatorName || undefined}>
+    <details
+      className={operatorName ? 'card assist-alert' : 'assist-alarm assist-alert'}
+      open={!operatorName || undefined}
+    >
       <summary>
         <strong>{travellerName}</strong> was told to call emergency services
         <span className="soft">

@@ -16,8 +16,8 @@ function CallCard({ escalation: { position } }: { escalation: Escalation }): Rea
       <EmergencyNumbers />
       {position && <Coordinates of={position} note="The position that you shared, to read out" />}
       <p className="soft">
-        Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a position
-        that you share here.
+        Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
+        position that you share here.
       </p>
     </div>
   );
@@ -29,7 +29,8 @@ function Escalated({ escalation }: { escalation: Escalation }): ReactNode {
   return (
     <div className="assist-alarm assist-band stack">
       <p role="status">
-        <strong>Escalated.</strong> The traveller is told to call. {operatorName ? `${operatorName} is following up.` : operators}
+        <strong>Escalated.</strong> The traveller is told to call.{' '}
+        {operatorName ? `${operatorName} is following up.` : operators}
       </p>
       <Whereabouts escalation={escalation} />
     </div>
@@ -42,7 +43,10 @@ export function MedicalTop({ conversation: { id, travellerId, status } }: { conv
   const { data, retry } = useApi(escalationApi.get, { params: { id } }, { live: true, save: 'private' });
   const [isAsking, setIsAsking] = useState(false);
   const escalation = data?.escalation;
-  useEvent(messageAdded, ({ conversationId, kind }) => conversationId === id && kind === 'location' && escalation && retry());
+  useEvent(
+    messageAdded,
+    ({ conversationId, kind }) => conversationId === id && kind === 'location' && escalation && retry(),
+  );
 
   if (escalation) return isTraveller ? <CallCard escalation={escalation} /> : <Escalated escalation={escalation} />;
   if (isTraveller || status !== 'active') return null;

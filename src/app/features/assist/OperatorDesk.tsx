@@ -26,7 +26,13 @@ function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest
   const own = useOwnRequests().data;
   const pins = useMemo(
     () =>
-      [...waiting, ...(own?.filter(isLive) ?? [])].map(({ id, lat, lon, type }) => ({ id, lat, lon, ...TYPES[type], category: 'pin' })),
+      [...waiting, ...(own?.filter(isLive) ?? [])].map(({ id, lat, lon, type }) => ({
+        id,
+        lat,
+        lon,
+        ...TYPES[type],
+        category: 'pin',
+      })),
     [waiting, own],
   );
   return (
@@ -100,7 +106,11 @@ function Handled({ region }: { region: Region }): ReactNode {
     <Section title="Your requests">
       <List>
         {shown.map((request) => (
-          <RequestRow key={request.id} request={request} detail={`${request.travellerName} · ${times.moment(request.createdAt)}`} />
+          <RequestRow
+            key={request.id}
+            request={request}
+            detail={`${request.travellerName} · ${times.moment(request.createdAt)}`}
+          />
         ))}
       </List>
     </Section>

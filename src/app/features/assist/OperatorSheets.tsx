@@ -34,8 +34,20 @@ export function EnRoute({ request, onDone }: SheetProps): ReactNode {
   );
   return (
     <Form form={form}>
-      <TextField form={form} name="etaMinutes" label="Minutes until arrival" hint="Leave it empty if you don’t know yet." inputMode="numeric" />
-      <TextField form={form} name="helperName" label="Helper’s name" hint="Leave it empty if you are going yourself." autoComplete="off" />
+      <TextField
+        form={form}
+        name="etaMinutes"
+        label="Minutes until arrival"
+        hint="Leave it empty if you don’t know yet."
+        inputMode="numeric"
+      />
+      <TextField
+        form={form}
+        name="helperName"
+        label="Helper’s name"
+        hint="Leave it empty if you are going yourself."
+        autoComplete="off"
+      />
       <Button type="submit" busy={form.isBusy}>
         Tell the traveller
       </Button>

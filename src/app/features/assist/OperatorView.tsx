@@ -30,7 +30,15 @@ function Tools({ request }: { request: AssistRequest }): ReactNode {
           Directions
         </Button>
       </div>
-      <MapView label="Where the traveller is" regionId={regionId} centre={request} zoom={15} pins={pins} selectedPinId={id} fallback={null} />
+      <MapView
+        label="Where the traveller is"
+        regionId={regionId}
+        centre={request}
+        zoom={15}
+        pins={pins}
+        selectedPinId={id}
+        fallback={null}
+      />
     </>
   );
 }
@@ -60,7 +68,9 @@ export function OperatorView({ request }: { request: AssistRequest }): ReactNode
         )}
         <Details request={request} />
         {isLive(request) && (
-          <ArrivalCode code={request.arrivalCode}>Give it to whoever goes. They say it to the traveller on arrival.</ArrivalCode>
+          <ArrivalCode code={request.arrivalCode}>
+            Give it to whoever goes. They say it to the traveller on arrival.
+          </ArrivalCode>
         )}
         <Steps request={request} />
         {isLive(request) && (

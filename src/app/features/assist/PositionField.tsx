@@ -44,7 +44,9 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
           <Coordinates of={pin} note={describeSource(null)} />
         ) : (
           <>
-            {rough && <Coordinates of={rough} note={fix ? describeSource(fix.accuracyM) : 'Not exact enough to send'} />}
+            {rough && (
+              <Coordinates of={rough} note={fix ? describeSource(fix.accuracyM) : 'Not exact enough to send'} />
+            )}
             <p role="status" className="assist-status-line">
               {isSearching && 'Finding your position…'}
               {trouble && `${trouble} Place a pin where you are.`}

@@ -47,7 +47,13 @@ export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): 
   const form = useCheckedForm(Typed, { type: chosen, note, phone, vehicle, plate }, async (details) => {
     if (!position) return;
     const accuracyM = pin ? null : locating.fix?.accuracyM;
-    await sending.send({ ...details, lat: position.lat, lon: position.lon, accuracyM, placedByHand: pin !== undefined });
+    await sending.send({
+      ...details,
+      lat: position.lat,
+      lon: position.lon,
+      accuracyM,
+      placedByHand: pin !== undefined,
+    });
   });
   const type = useController({ control: form.fields.control, name: 'type' });
   const onTyped = useEffectEvent(save);
@@ -78,8 +84,21 @@ export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): 
         {chosen && isUrgent(chosen) && <CallFirst />}
         <PositionField areas={areas ?? []} locating={locating} pin={pin} onPin={place} />
         <Failure error={isOutOfArea && OUT_OF_AREA} />
-        <TextField form={form} name="phone" label="Callback number" hint="With its country code, such as +44." type="tel" autoComplete="tel" />
-        <TextField form={form} name="note" label="Note (optional)" hint="The road, the direction, who is with you." rows={2} />
+        <TextField
+          form={form}
+          name="phone"
+          label="Callback number"
+          hint="With its country code, such as +44."
+          type="tel"
+          autoComplete="tel"
+        />
+        <TextField
+          form={form}
+          name="note"
+          label="Note (optional)"
+          hint="The road, the direction, who is with you."
+          rows={2}
+        />
         <div className="assist-pair">
           <TextField form={form} name="vehicle" label="Vehicle (optional)" placeholder="Blue Clio" />
           <TextField form={form} name="plate" label="Plate (optional)" autoCapitalize="characters" autoComplete="off" />

@@ -12,7 +12,8 @@ export default function RequestScreen(): ReactNode {
   const me = useUser().id;
   const fetched = useRequest(id);
   const request = fetched.data;
-  if (request) return request.travellerId === me ? <StatusView request={request} /> : <OperatorView request={request} />;
+  if (request)
+    return request.travellerId === me ? <StatusView request={request} /> : <OperatorView request={request} />;
   return (
     <Screen title="Request" back="/">
       <Loaded from={fetched}>{() => null}</Loaded>

@@ -24,7 +24,11 @@ export function Steps({ request }: { request: AssistRequest }): ReactNode {
   return (
     <ol className="card assist-steps" aria-label="Progress">
       {stepsOf(request).map(([status, at]) => (
-        <li key={status} className={at ? 'assist-done' : ''} aria-current={status === request.status ? 'step' : undefined}>
+        <li
+          key={status}
+          className={at ? 'assist-done' : ''}
+          aria-current={status === request.status ? 'step' : undefined}
+        >
           <span>
             <strong>{STATUSES[status].label}</strong>
             {at && details[status] && (

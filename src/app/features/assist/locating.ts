@@ -24,7 +24,8 @@ export interface Locating {
 
 function describeFault(fix: Fix): string | undefined {
   const fault = faultOfFix(fix, Date.now());
-  if (fault === 'vague') return `Your position is only known to about ${formatDistance(Math.ceil(fix.accuracyM / 10) * 10)}.`;
+  if (fault === 'vague')
+    return `Your position is only known to about ${formatDistance(Math.ceil(fix.accuracyM / 10) * 10)}.`;
   return fault && 'Your phone’s last position is too old.';
 }
 
@@ -33,7 +34,9 @@ export function useLocating(): Locating {
   const { location } = useServices().device;
   const isShown = useIsShown();
   const [searches, setSearches] = useState(0);
-  const [{ rough, error, isSearching }, setState] = useState<{ rough?: Fix; error?: unknown; isSearching?: boolean }>({});
+  const [{ rough, error, isSearching }, setState] = useState<{ rough?: Fix; error?: unknown; isSearching?: boolean }>(
+    {},
+  );
   useNow(AGAIN_MS);
 
   useEffect(() => {
@@ -45,7 +48,9 @@ export function useLocating(): Locating {
         const found = await location.getFix();
         followPosition(found).catch(() => undefined);
         // A good fix is kept over a poor one for as long as it is fresh.
-        setState((last) => ({ rough: last.rough && !describeFault(last.rough) && describeFault(found) ? last.rough : found }));
+        setState((last) => ({
+          rough: last.rough && !describeFault(last.rough) && describeFault(found) ? last.rough : found,
+        }));
       } catch (failure) {
         setState((last) => ({ rough: last.rough, error: failure }));
         if (failure instanceof DeviceError && failure.reason === 'denied') return;

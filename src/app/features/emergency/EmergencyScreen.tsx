@@ -56,11 +56,11 @@ export function EmergencyScreen(): ReactNode {
               </Button>
             </div>
           )}
-          {(isChoosing || !countryCode) && (
-              <CountryChoice current={countryCode} onDone={() => setIsChoosing(false)} />
-          )}
+          {(isChoosing || !countryCode) && <CountryChoice current={countryCode} onDone={() => setIsChoosing(false)} />}
         </div>
-        <Expendable><Slot name="emergencyHelp" /></Expendable>
+        <Expendable>
+          <Slot name="emergencyHelp" />
+        </Expendable>
         {numbers && (
           <p className="soft call-source">
             Numbers {numbers.standing === 'confirmed' ? 'confirmed by' : 'from'} {numbers.source}.

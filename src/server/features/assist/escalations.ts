@@ -8,7 +8,7 @@ import type { ConversationRow } from '../../db/tables/chat.ts';
 import { type Route, route } from '../../http/route.ts';
 import { staffOf } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
-import { loadOwnConversation, lockConversation, lockOwnConversation } from '../chat/index.ts';
+import { loadOwnConversation, lockAnsweredConversation, lockConversation } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { isAnyoneOnDuty } from './requests.ts';
 import { alertOperators } from './waiting.ts';
@@ -56,7 +56,11 @@ async function findEscalations(
   );
 }
 
-async function announce(ctx: Context, tx: Transaction, { regionId, travellerId, expertId }: ConversationRow): Promise<void> {
+async function announce(
+  ctx: Context,
+  tx: Transaction,
+  { regionId, travellerId, expertId }: ConversationRow,
+): Promise<void> {
   const operators = await staffOf(tx.sql, regionId, 'operator');
   await ctx.realtime.publish(tx, [travellerId, expertId, ...operators], escalationChanged, null);
 }
@@ -84,9 +88,7 @@ async function escalate(ctx: Context, tx: Transaction, conversation: Conversatio
 export const escalationRoutes: Route[] = [
   route(escalationApi.escalate, (ctx, { user, params }) =>
     ctx.db.write(async (tx) => {
-      const conversation = await lockOwnConversation(tx, user, params.id);
-      if (conversation.category !== 'medical' || conversation.expertId !== user.id) throw notFound('conversation');
-      if (conversation.status !== 'active') throw conflict('closed', 'This chat has been closed.');
+      const conversation = await lockAnsweredConversation(tx, user, params.id);
       await escalate(ctx, tx, conversation);
       const [escalation] = await findEscalations(tx.sql, { conversationId: params.id });
       if (!escalation) throw notFound('conversation');

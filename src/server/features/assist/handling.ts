@@ -8,29 +8,16 @@ import type { UserRow } from '../../db/tables/account.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { lockUser, onDuty } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
-import { changeConversation, lockConversation, startConversation } from '../chat/index.ts';
+import { assignRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { changeRequest, isPartyTo, loadOwnRequest, lockRequest, type RequestChanges, screenOf } from './requests.ts';
 import { watch } from './waiting.ts';
-
-type Parties = Pick<AssistRequestRow, 'travellerId' | 'operatorId' | 'regionId'>;
 
 const NEWS = {
   accepted: 'An operator has your request',
   en_route: 'Help is on the way',
   resolved: 'Your request is resolved',
 };
-
-/** The traveller's roadside chat, which goes wherever the request goes. */
-async function joinChat(ctx: Context, tx: Transaction, { travellerId, operatorId, regionId }: Parties): Promise<Conversation> {
-  const conversation = await startConversation(ctx, tx, { id: travellerId, regionId }, 'roadside');
-  if (!operatorId || conversation.expertId === operatorId) return conversation;
-  const before = await lockConversation(tx, conversation.id);
-  // It was closed between the two statements.
-  if (before.status === 'closed') return joinChat(ctx, tx, { travellerId, operatorId, regionId });
-  const acceptedAt = before.acceptedAt ?? ctx.clock.now();
-  return changeConversation(ctx, tx, before, { status: 'active', expertId: operatorId, regionId, acceptedAt });
-}
 
 async function cancel(ctx: Context, tx: Transaction, request: AssistRequestRow): Promise<AssistRequest> {
   if (request.status === 'cancelled') return loadOwnRequest(tx.sql, request.travellerId, request.id);
@@ -66,7 +53,7 @@ async function advance(
     resolved: { outcome, endedAt: now },
   } satisfies Record<typeof status, RequestChanges>;
   const after = await changeRequest(ctx, tx, request, { status, ...changes[status] });
-  if (request.status === 'open') await joinChat(ctx, tx, after);
+  if (request.status === 'open') await assignRoadsideChat(ctx, tx, { ...request, operatorId: operator.id });
   if (isLive(after)) await watch(ctx, tx, after);
   const title = isMove ? NEWS[status] : 'Your request was updated';
   await notify(ctx, tx, [after.travellerId], { title, body: 'Open it for the details.', path: screenOf(after) });
@@ -107,7 +94,7 @@ async function lockLiveRequest(tx: Transaction, userId: string, id: string): Pro
 }
 
 export async function openChat(ctx: Context, tx: Transaction, userId: string, id: string): Promise<Conversation> {
-  return joinChat(ctx, tx, await lockLiveRequest(tx, userId, id));
+  return assignRoadsideChat(ctx, tx, await lockLiveRequest(tx, userId, id));
 }
 
 export async function handOver(ctx: Context, tx: Transaction, fromId: string, id: string, toId: string): Promise<void> {
@@ -120,7 +107,7 @@ export async function handOver(ctx: Context, tx: Transaction, fromId: string, id
     throw invalid('operatorId', 'Choose a colleague who is on duty in this region.');
   }
   const after = await changeRequest(ctx, tx, request, { operatorId: toId });
-  await joinChat(ctx, tx, after);
+  await assignRoadsideChat(ctx, tx, { ...request, operatorId: toId });
   await watch(ctx, tx, after);
   const news = { body: 'Open it for the details.', path: screenOf(after) };
   await notify(ctx, tx, [toId], { ...news, title: 'A request was handed over to you', urgent: true });

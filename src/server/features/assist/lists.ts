@@ -11,7 +11,11 @@ const OWN_PAGE_SIZE = 20;
 const QUEUE_PAGE_SIZE = 50;
 const SortKey = z.tuple([z.int32(), z.int(), z.string()]);
 
-export async function listOwnRequests(sql: Sql, userId: string, cursor: string | undefined): Promise<Page<AssistRequest>> {
+export async function listOwnRequests(
+  sql: Sql,
+  userId: string,
+  cursor: string | undefined,
+): Promise<Page<AssistRequest>> {
   const own = selectRequests(sql)
     .select((row) => row.case().when('endedAt', 'is', null).then(1).else(0).end().as('isLive'))
     .where((row) => row.or({ travellerId: userId, operatorId: userId }));
@@ -33,7 +37,11 @@ export async function listOwnRequests(sql: Sql, userId: string, cursor: string |
   return { items: await Promise.all(items), next };
 }
 
-export async function listQueue(sql: Sql, operator: UserRow, cursor: string | undefined): Promise<Page<WaitingRequest>> {
+export async function listQueue(
+  sql: Sql,
+  operator: UserRow,
+  cursor: string | undefined,
+): Promise<Page<WaitingRequest>> {
   let query = sql
     .selectFrom('assistRequests')
     .select(['id', 'type', 'lat', 'lon', 'isRoutine', 'createdAt'])
@@ -44,7 +52,10 @@ export async function listQueue(sql: Sql, operator: UserRow, cursor: string | un
     .orderBy('id')
     .limit(QUEUE_PAGE_SIZE + 1);
   const after = readCursor(cursor, SortKey);
-  if (after) query = query.where((row) => row(row.refTuple('isRoutine', 'createdAt', 'id'), '>', row.tuple(...after as [0 | 1, number, string])));
+  if (after)
+    query = query.where((row) =>
+      row(row.refTuple('isRoutine', 'createdAt', 'id'), '>', row.tuple(...(after as [0 | 1, number, string]))),
+    );
   return toPage(
     await query.execute(),
     QUEUE_PAGE_SIZE,

@@ -1,6 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
-import { AssistProgress, type AssistRequest, requestChanged, requestQueueChanged } from '../../../contract/assist.ts';
+import {
+  AssistProgress,
+  type AssistRequest,
+  isLive,
+  requestChanged,
+  requestQueueChanged,
+} from '../../../contract/assist.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
@@ -71,6 +77,18 @@ export async function announceQueue(ctx: Context, tx: Transaction, regionId: str
   await ctx.realtime.publish(tx, await staffOf(tx.sql, regionId, 'operator'), requestQueueChanged, null);
 }
 
+export async function announceRequest(
+  { realtime }: Context,
+  tx: Transaction,
+  request: AssistRequest,
+  formerOperatorId: string | null = null,
+): Promise<void> {
+  const parties = [request.travellerId, request.operatorId];
+  const channel = { id: `request-${request.id}`, members: isLive(request) ? parties : [], isConfidential: false };
+  const told = [...new Set([...parties, formerOperatorId])];
+  await realtime.publish(tx, told, requestChanged, AssistProgress.parse(request), channel);
+}
+
 /** Every change to a locked request goes through here, so none goes unannounced. */
 export async function changeRequest(
   ctx: Context,
@@ -85,8 +103,7 @@ export async function changeRequest(
     .where('id', '=', id)
     .execute();
   const after = await loadOwnRequest(tx.sql, travellerId, id);
-  const told = [...new Set([travellerId, before.operatorId, after.operatorId])];
-  await ctx.realtime.publish(tx, told, requestChanged, AssistProgress.parse(after));
+  await announceRequest(ctx, tx, after, before.operatorId);
   if ((before.status === 'open') !== (after.status === 'open')) await announceQueue(ctx, tx, regionId);
   return after;
 }

@@ -1,12 +1,10 @@
 import { isEqual, pick } from 'es-toolkit';
 import {
-  AssistProgress,
   type AssistRequest,
   areaServing,
   isUrgent,
   type NewAssistRequest,
   OUT_OF_AREA,
-  requestChanged,
 } from '../../../contract/assist.ts';
 import { conflict, invalid, Problem } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
@@ -17,7 +15,7 @@ import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { toFlag } from '../../db/tables/core.ts';
 import { lockUser } from '../account/index.ts';
 import { listServiceAreas } from '../emergency/index.ts';
-import { announceQueue, loadOwnRequest, newArrivalCode } from './requests.ts';
+import { announceQueue, announceRequest, loadOwnRequest, newArrivalCode } from './requests.ts';
 import { alertOperators, watch } from './waiting.ts';
 
 const DAILY_REQUESTS: Quota = {
@@ -66,9 +64,15 @@ async function store(ctx: Context, tx: Transaction, id: string, content: Content
   if (numInsertedOrUpdatedRows === 0n) throw idReused();
 
   const request = await loadOwnRequest(tx.sql, travellerId, id);
-  await ctx.realtime.publish(tx, [travellerId], requestChanged, AssistProgress.parse(request));
+  await announceRequest(ctx, tx, request);
   await announceQueue(ctx, tx, area.id);
-  await alertOperators(ctx, tx, area.id, isUrgent(content.type) ? 'New urgent request' : 'New request for assistance', id);
+  await alertOperators(
+    ctx,
+    tx,
+    area.id,
+    isUrgent(content.type) ? 'New urgent request' : 'New request for assistance',
+    id,
+  );
   await watch(ctx, tx, request);
   return request;
 }

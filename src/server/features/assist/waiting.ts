@@ -8,15 +8,23 @@ import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { onDuty, staffOf } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
+import { alertUncovered } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { changeRequest, lockRequest, newArrivalCode, screenOf } from './requests.ts';
 
 /** Longer than the longest estimate. Until then the traveller can neither cancel nor ask again. */
 const FORGOTTEN_AFTER_MS = 6 * HOUR_MS;
 
-/** With nobody on duty, those who are off are called too. */
-export async function alertOperators(ctx: Context, tx: Transaction, regionId: string, title: string, tag: string): Promise<void> {
+/** With nobody on duty, the administrators and those who are off are called. */
+export async function alertOperators(
+  ctx: Context,
+  tx: Transaction,
+  regionId: string,
+  title: string,
+  tag: string,
+): Promise<void> {
   const working = await onDuty(tx.sql, regionId, 'operator');
+  if (working.length === 0) await alertUncovered(ctx, tx, regionId, 'roadside');
   const to = working.length > 0 ? working : await staffOf(tx.sql, regionId, 'operator');
   await notify(ctx, tx, to, { title, body: 'Open the queue to see it.', path: '/staff', tag, urgent: true });
 }
@@ -71,7 +79,13 @@ async function returnToQueue(ctx: Context, tx: Transaction, request: AssistReque
   });
   await alertOperators(ctx, tx, regionId, 'A request needs a new operator', id);
   const summary = 'An assist request returned to the queue';
-  await audit(ctx, tx, { actorId: null, action: 'assist.returned', summary, userId: operatorId ?? undefined, regionId });
+  await audit(ctx, tx, {
+    actorId: null,
+    action: 'assist.returned',
+    summary,
+    userId: operatorId ?? undefined,
+    regionId,
+  });
 }
 
 export async function releaseRequests(ctx: Context, tx: Transaction, operatorId: string): Promise<void> {

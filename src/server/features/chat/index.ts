@@ -19,8 +19,9 @@ import { acceptConversation, listQueue, startConversation } from './queue.ts';
 import { notifyOfUnread } from './unread.ts';
 
 export { alertUncovered } from './alerts.ts';
+export { assignRoadsideChat } from './assign.ts';
 export { closeLocalChats } from './barriers.ts';
-export { loadOwnConversation } from './conversations.ts';
+export { loadOwnConversation, lockAnsweredConversation, lockConversation } from './conversations.ts';
 export { returnChatsOf } from './hand-back.ts';
 
 export const chat: Feature = {

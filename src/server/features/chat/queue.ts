@@ -36,6 +36,7 @@ export async function startConversation(
   tx: Transaction,
   traveller: Pick<UserRow, 'id' | 'regionId' | 'suspendedIn'>,
   category: ChatCategory,
+  { isTaken = false } = {},
 ): Promise<Conversation> {
   if (category === 'local') refuseSuspended(traveller);
   if (!traveller.regionId) throw conflict('no_region', 'Choose a region first.');
@@ -67,11 +68,11 @@ export async function startConversation(
     .where('status', '<>', 'closed')
     .executeTakeFirst();
   // The one in the way was closed between the two statements.
-  if (!open) return startConversation(ctx, tx, traveller, category);
+  if (!open) return startConversation(ctx, tx, traveller, category, { isTaken });
   const conversation = toConversation(open);
   if (started) {
     await announceQueue(ctx, tx, started);
-    await callForExpert(ctx, tx, started);
+    if (!isTaken) await callForExpert(ctx, tx, started);
     await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation, channelOf(started));
   }
   return conversation;

@@ -1,6 +1,7 @@
 import { emergencyApi, mainNumberOf } from '../../../contract/emergency.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { audit } from '../audit/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { listServiceAreas, toServiceArea } from './areas.ts';
 
@@ -10,7 +11,7 @@ export const emergency: Feature = {
   routes: [
     route(emergencyApi.areas, async ({ db }) => ({ items: await listServiceAreas(db.sql), next: null })),
 
-    route(emergencyApi.confirm, (ctx, { params, body }) =>
+    route(emergencyApi.confirm, (ctx, { user, params, body }) =>
       ctx.db.write(async (tx) => {
         const { sql } = tx;
         await sql
@@ -25,6 +26,8 @@ export const emergency: Feature = {
           .values(row)
           .onConflict((clash) => clash.column('regionId').doUpdateSet(row))
           .execute();
+        const summary = `Confirmed the emergency numbers (${mainNumberOf(body)}) and a radius of ${body.serviceRadiusKm} km`;
+        await audit(ctx, tx, { actorId: user.id, action: 'region.numbers_confirmed', summary, regionId: region.id });
         return toServiceArea(region, row);
       }),
     ),

@@ -1,0 +1,35 @@
+import { type Conversation, conversationLost } from '../../../contract/chat.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import { changeConversation, lockConversation } from './conversations.ts';
+import { startConversation } from './queue.ts';
+
+interface Assignment {
+  travellerId: string;
+  /** With none, the chat waits in the queue. */
+  operatorId: string | null;
+  regionId: string;
+  /** When the traveller asked for help. */
+  createdAt: number;
+}
+
+/** Gives the traveller's roadside chat to an operator, starting one if need be. Whoever had it loses access. */
+export async function assignRoadsideChat(ctx: Context, tx: Transaction, assignment: Assignment): Promise<Conversation> {
+  const { travellerId, operatorId, regionId, createdAt } = assignment;
+  const traveller = { id: travellerId, regionId, suspendedIn: null };
+  const open = await startConversation(ctx, tx, traveller, 'roadside', { isTaken: operatorId !== null });
+  if (!operatorId || open.expertId === operatorId) return open;
+  const before = await lockConversation(tx, open.id);
+  // It was closed between the two statements.
+  if (before.status === 'closed') return assignRoadsideChat(ctx, tx, assignment);
+  if (before.expertId) await ctx.realtime.publish(tx, [before.expertId], conversationLost, { id: open.id });
+  const now = ctx.clock.now();
+  return changeConversation(ctx, tx, before, {
+    status: 'active',
+    expertId: operatorId,
+    expertReadSeq: 0,
+    regionId,
+    acceptedAt: now,
+    waitedMs: before.waitedMs ?? now - Math.min(createdAt, before.createdAt),
+  });
+}
