@@ -62,7 +62,7 @@ export function Resolve({ request, onDone }: SheetProps): ReactNode {
   const options = Outcome.options.map((value) => ({ value, label: OUTCOMES[value] }));
   return (
     <>
-      <Choice label="Outcome" options={options} value={outcome} onChange={setOutcome} />
+      <Choice<Outcome> label="Outcome" options={options} value={outcome} onChange={setOutcome} />
       <Failure error={resolve.error} />
       <Button disabled={!outcome} busy={resolve.isBusy} onClick={resolve.run}>
         Mark as resolved
