@@ -23,6 +23,8 @@ interface SlotProps {
   chatWaiting: { conversation: Conversation };
   /** On the screen of a listing or guide that has a recording. `path` leads back to that screen. */
   audioGuide: { audioUrl: string; title: string; path: string };
+  /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
+  expertTools: { insert(text: string): void };
   staffWork: object;
   /** Rows of a list. */
   staffTools: object;

@@ -1,5 +1,6 @@
 /// <reference lib="webworker" />
 import { keepMapCode } from './map-code.ts';
+import { showNotifications } from './notifications.ts';
 import { keepShell } from './shell.ts';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -10,3 +11,4 @@ self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim(
 
 keepShell();
 keepMapCode();
+showNotifications();

@@ -5,7 +5,9 @@ import { demo } from '../features/demo/index.ts';
 import { editing } from '../features/editing/index.ts';
 import { emergency } from '../features/emergency/index.ts';
 import { explore } from '../features/explore/index.ts';
+import { notifications } from '../features/notifications/index.ts';
 import { regions } from '../features/regions/index.ts';
+import { staffing } from '../features/staffing/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
 
@@ -18,6 +20,8 @@ export const features: AppFeature[] = [
   emergency,
   assist,
   chat,
+  staffing,
+  notifications,
   explore,
   editing,
 ];

@@ -38,14 +38,22 @@ interface SentProps {
   message: Message;
   times: Times;
   sender: string;
+  /** Labelled for all to see, lest whoever takes over read it as the traveller's words. */
+  isEarlierExpert: boolean;
   /** Given for one's own messages. */
   mark: 'Sent' | 'Read' | undefined;
 }
 
-export const SentBubble = memo(function SentBubble({ message, times, sender, mark }: SentProps): ReactNode {
+export const SentBubble = memo(function SentBubble({
+  message,
+  times,
+  sender,
+  isEarlierExpert,
+  mark,
+}: SentProps): ReactNode {
   return (
     <article className={`bubble ${mark ? 'bubble-mine' : ''}`}>
-      <span className="unseen">{sender}: </span>
+      {isEarlierExpert ? <strong className="soft">Earlier expert</strong> : <span className="unseen">{sender}: </span>}
       <Content {...message} />
       <footer>
         <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>

@@ -1,9 +1,30 @@
-import type { ReactNode } from 'react';
-import { useEngine } from '../../runtime/context.ts';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { isStaff } from '../../../contract/account.ts';
+import { useEngine, useSession, useUser } from '../../runtime/context.ts';
 import { createChats } from './chats.ts';
+import { useConversations, useWaitingCount } from './queries.ts';
 
-/** Sends what an earlier run left in the outbox, whichever screen is open. */
+/** Runs whichever screen is open: the outbox, the badge on the app's icon, and the sound for staff. */
 export default function ChatBackground(): ReactNode {
-  useEngine(createChats);
+  const { device } = useSession();
+  const user = useUser();
+  const chats = useEngine(createChats);
+
+  const listed = useConversations().data;
+  useEffect(() => {
+    if (listed) void chats.checkUnlisted(listed, user.role);
+  }, [chats, listed, user.role]);
+
+  const count = useWaitingCount();
+  const wantsSound = isStaff(user) && user.available;
+  const lastCount = useRef(count);
+  useEffect(() => {
+    const hasGrown = count > lastCount.current;
+    lastCount.current = count;
+    void device.notifier().then((notifier) => {
+      notifier.setBadge(count);
+      if (hasGrown && wantsSound) notifier.chime();
+    });
+  }, [device, count, wantsSound]);
   return null;
 }

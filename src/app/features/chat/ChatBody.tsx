@@ -1,6 +1,8 @@
 import { medkitOutline, syncOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
+import { isStaff } from '../../../contract/account.ts';
 import { type Conversation, chatApi } from '../../../contract/chat.ts';
+import { Problem } from '../../../contract/problem.ts';
 import { useEngine, useIsOnline, useSession, useStore, useUser } from '../../runtime/context.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -9,7 +11,9 @@ import { Loaded } from '../../ui/States.tsx';
 import { Closed } from './Closed.tsx';
 import { Composer } from './Composer.tsx';
 import { createChats } from './chats.ts';
+import { MedicalOffer } from './MedicalOffer.tsx';
 import { Messages } from './Messages.tsx';
+import { NotYours } from './NotYours.tsx';
 import type { Timeline, TimelineState } from './timeline.ts';
 import './chat.css';
 
@@ -46,11 +50,14 @@ function useReadMark(conversation: Conversation | undefined, seq: number): void 
 }
 
 export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Timeline }): ReactNode {
-  const me = useUser().id;
+  const user = useUser();
+  const me = user.id;
   useReadMark(
     state.conversation,
     state.messages.findLast(({ seq, senderId }) => seq <= state.completeTo && senderId !== me)?.seq ?? 0,
   );
+  const isRefused = state.error instanceof Problem && state.error.status === 404;
+  if (isRefused && isStaff(user)) return <NotYours id={timeline.id} wasTheirs={state.isLost} />;
   return (
     <Loaded from={{ data: state.conversation, error: state.error, retry: () => void timeline.catchUp() }}>
       {(conversation) => (
@@ -62,13 +69,14 @@ export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Tim
                 Experts advise only and do not diagnose. When life is at risk, call the emergency number.
               </Notice>
             )}
+            {conversation.isMedicalOffered && <MedicalOffer conversation={conversation} />}
             <Slot name="chatTop" conversation={conversation} />
           </div>
           <Messages {...state} conversation={conversation} loadEarlier={timeline.loadEarlier} />
           {conversation.status === 'closed' ? (
             <Closed conversation={conversation} />
           ) : (
-            <Composer conversationId={conversation.id} />
+            <Composer conversation={conversation} />
           )}
         </div>
       )}

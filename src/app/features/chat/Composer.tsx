@@ -1,22 +1,25 @@
 import { throttle } from 'es-toolkit';
 import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
-import { MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
+import { type Conversation, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
 import { MAX_PHOTO_BYTES } from '../../../contract/media.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useEngine, useSession } from '../../runtime/context.ts';
+import { useEngine, useSession, useUser } from '../../runtime/context.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { createChats } from './chats.ts';
+import { ExpertTools } from './ExpertTools.tsx';
 import { useUnsentDraft } from './unsent-draft.ts';
 
 const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
 
-export function Composer({ conversationId }: { conversationId: string }): ReactNode {
+export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
+  const conversationId = conversation.id;
+  const isExpert = conversation.expertId === useUser().id;
   const { live, device } = useSession();
   const { outbox } = useEngine(createChats);
   const { text, setText, place, setPlace } = useUnsentDraft(conversationId);
@@ -79,6 +82,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
       )}
       <form className="composer" onSubmit={submit}>
         <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
+        {isExpert && <ExpertTools conversation={conversation} insert={(reply) => setText(`${body} ${reply}`.trim())} />}
         <textarea
           ref={box}
           className="input"

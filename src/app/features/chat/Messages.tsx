@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode, useEffect, useRef } from 'react';
-import type { Conversation, Message } from '../../../contract/chat.ts';
+import { type Conversation, isParticipant, type Message } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -50,6 +50,7 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
             const day = times.day(message.sentAt);
             const startsDay = day !== lastDay;
             const isMine = message.senderId === me;
+            const isEarlierExpert = !isMine && !isParticipant(conversation, message.senderId);
             lastDay = day;
             return (
               <Fragment key={message.id}>
@@ -58,6 +59,7 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
                   message={message}
                   times={times}
                   sender={isMine ? 'You' : otherName}
+                  isEarlierExpert={isEarlierExpert}
                   mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
                 />
               </Fragment>

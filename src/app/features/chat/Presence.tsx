@@ -1,9 +1,10 @@
 import { IonSpinner } from '@ionic/react';
-import { timeOutline } from 'ionicons/icons';
+import { arrowUndoOutline, timeOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import {
   type Conversation,
   messageAdded,
+  type ReturnReason,
   TYPING_INTERVAL_MS,
   typingStarted,
   WAITING_NOTICE_MS,
@@ -12,6 +13,12 @@ import { useEvent, useUser } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Notice } from '../../ui/Notice.tsx';
+
+const RETURN_NOTICES: Record<ReturnReason, string> = {
+  silent: 'Your expert did not answer.',
+  left: 'Your expert had to leave.',
+  handed_back: 'Your expert has passed this chat on.',
+};
 
 export function Waiting({ conversation }: { conversation: Conversation }): ReactNode {
   const waitedMs = useNow(1000) - Date.parse(conversation.createdAt);
@@ -22,6 +29,11 @@ export function Waiting({ conversation }: { conversation: Conversation }): React
         <strong>Waiting for an expert…</strong>
         <span className="soft">They will see all that you write meanwhile.</span>
       </div>
+      {conversation.returnReason && (
+        <Notice icon={arrowUndoOutline}>
+          {RETURN_NOTICES[conversation.returnReason]} You are back at the head of the queue.
+        </Notice>
+      )}
       {waitedMs >= WAITING_NOTICE_MS && (
         <Notice tone="caution" icon={timeOutline}>
           Still finding an expert – for emergencies call the emergency number

@@ -1,16 +1,13 @@
 import { cafeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { chatApi } from '../../../contract/chat.ts';
-import { useAction } from '../../runtime/action.ts';
-import { useEngine, useSession, useUser } from '../../runtime/context.ts';
+import { useUser } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
 import { Button } from '../../ui/Button.tsx';
 import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
 import { CATEGORIES } from './categories.ts';
-import { createChats } from './chats.ts';
-import { useQueue } from './queries.ts';
+import { useAccept, useQueue } from './queries.ts';
 
 function describeWait(waitedMs: number): string {
   const minutes = Math.floor(waitedMs / 60_000);
@@ -19,15 +16,10 @@ function describeWait(waitedMs: number): string {
 }
 
 export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
-  const { api } = useSession();
   const { available } = useUser();
-  const chats = useEngine(createChats);
   const queue = useQueue();
   const now = useNow(10_000);
-  const accept = useAction(async (id: string) => {
-    const accepted = await api(chatApi.accept, { params: { id } }).finally(queue.retry);
-    onOpen(chats.receive(accepted).id);
-  });
+  const accept = useAccept(onOpen);
   return (
     <Section title="Queue">
       <Failure error={accept.error} />
@@ -40,13 +32,13 @@ export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
               </Empty>
             )}
             <List>
-              {items.map(({ id, category, question, queuedAt }) => (
+              {items.map(({ id, category, question, queuedAt, returnReason }) => (
                 <Row
                   key={id}
                   icon={CATEGORIES[category].icon}
                   tone={CATEGORIES[category].tone}
                   title={<span className="queue-question">{question ?? CATEGORIES[category].label}</span>}
-                  detail={describeWait(now - Date.parse(queuedAt))}
+                  detail={describeWait(now - Date.parse(queuedAt)) + (returnReason ? ' · back in the queue' : '')}
                   action={
                     <Button small disabled={!available || accept.isBusy} onClick={() => accept.run(id)}>
                       Accept

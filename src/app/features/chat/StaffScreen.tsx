@@ -11,7 +11,6 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Empty } from '../../ui/States.tsx';
 import { useIsWide } from '../../ui/wide.ts';
 import { useRegion } from '../regions/index.ts';
-import { Availability } from './Availability.tsx';
 import { ChatPane } from './ChatScreen.tsx';
 import { ConversationList } from './ConversationList.tsx';
 import { Queue } from './Queue.tsx';
@@ -33,7 +32,6 @@ export default function StaffScreen(): ReactNode {
           You have no duty region yet. Ask an administrator to set one.
         </Notice>
       )}
-      {answersChats && <Availability />}
       <Slot name="staffWork" />
       {answersChats && (
         <>

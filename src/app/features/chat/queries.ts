@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { type ConversationSummary, categoryAnsweredBy, chatApi, type QueueItem } from '../../../contract/chat.ts';
+import { type Action, useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useStore, useUser } from '../../runtime/context.ts';
-import { type FetchedPages, usePages } from '../../runtime/queries.ts';
+import { type FetchedPages, refetch, usePages } from '../../runtime/queries.ts';
 import { createChats } from './chats.ts';
 import type { Timeline, TimelineState } from './timeline.ts';
 
@@ -11,6 +13,21 @@ export function useConversations(): FetchedPages<ConversationSummary> {
 
 export function useQueue(): FetchedPages<QueueItem> {
   return usePages(chatApi.queue, {}, { live: true, enabled: categoryAnsweredBy(useUser().role) !== undefined });
+}
+
+/** Unread messages and queued chats. */
+export function useWaitingCount(): number {
+  return sumBy(useConversations().data ?? [], ({ unread }) => unread) + (useQueue().data?.length ?? 0);
+}
+
+export function useAccept(onAccepted?: (id: string) => void): Action<[id: string]> {
+  const session = useSession();
+  const chats = useEngine(createChats);
+  return useAction(async (id: string) => {
+    const accepting = session.api(chatApi.accept, { params: { id } }).then(chats.receive);
+    await accepting.finally(() => void refetch(session, chatApi.queue));
+    onAccepted?.(id);
+  });
 }
 
 export function useTimeline(id: string): TimelineState & { timeline: Timeline } {

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 import { Conversation, chatApi, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
+import { notFound } from '../../../contract/problem.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 
-const SavedTimeline = z.object({ conversation: Conversation, messages: z.array(Message) });
+export const SAVED_CHAT = 'chat ';
+export const SavedTimeline = z.object({ conversation: Conversation, messages: z.array(Message) });
 
 export interface TimelineState {
   conversation: Conversation | undefined;
@@ -13,26 +15,32 @@ export interface TimelineState {
   /** No message up to this one is missing. */
   completeTo: number;
   hasEarlier: boolean;
+  /** It could be read here, and no longer can. */
+  isLost: boolean;
   error: unknown;
 }
 
 /** One conversation as this device knows it. Events only hurry what a fetch would bring. */
 export interface Timeline {
+  id: string;
   state: Store<TimelineState>;
   receiveMessage(message: Message): void;
   receiveConversation(conversation: Conversation): void;
+  /** Drops it from the screen and the device. */
+  lose(): void;
   catchUp(): Promise<void>;
   loadEarlier(): Promise<void>;
 }
 
 export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, id: string): Timeline {
   const params = { id };
-  const savedKey = `chat ${id}`;
+  const savedKey = SAVED_CHAT + id;
   const state = createStore<TimelineState>({
     conversation: undefined,
     messages: [],
     completeTo: 0,
     hasEarlier: false,
+    isLost: false,
     error: undefined,
   });
   const known = new Map<number, Message>();
@@ -41,12 +49,20 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   let range: { from: number; to: number } | undefined;
   let fetching: Promise<void> | undefined;
   let isStale = false;
+  let isLost = false;
 
   function show(error?: unknown): void {
     while (range && known.has(range.to + 1)) range.to++;
     const from = range?.from ?? 0;
     const messages = [...known.values()].filter(({ seq }) => seq > from).sort((a, b) => a.seq - b.seq);
-    state.set({ conversation, messages, completeTo: range?.to ?? 0, hasEarlier: from > 0, error });
+    state.set({
+      conversation,
+      messages,
+      completeTo: range?.to ?? 0,
+      hasEarlier: from > 0,
+      isLost: isLost && !conversation,
+      error,
+    });
     if (!conversation || !range) return;
     saved.set(savedKey, { conversation, messages: messages.slice(-MESSAGE_PAGE_SIZE) }).catch(() => undefined);
   }
@@ -91,6 +107,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   }
 
   function forget(): void {
+    isLost ||= conversation !== undefined;
     conversation = undefined;
     range = undefined;
     known.clear();
@@ -120,8 +137,15 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   );
 
   return {
+    id,
     state,
     catchUp,
+    lose() {
+      forget();
+      show(notFound('conversation'));
+      // This also clears what a fetch that is under way brings back, and finds a chat that was accepted again.
+      void catchUp();
+    },
     receiveMessage(message) {
       known.set(message.seq, message);
       showAndFillGap(message.seq);

@@ -1,5 +1,6 @@
 import type { Position } from '../../../contract/geo.ts';
 import type { Files, Recorder, Speaker } from './audio.ts';
+import type { Notifier } from './notifier.ts';
 
 /** Its message is written for the person. */
 export class DeviceError extends Error {
@@ -37,6 +38,7 @@ export interface Device {
   /** Each is one for the whole app, and its code is loaded when it is first asked for. */
   speaker(): Promise<Speaker>;
   files(): Promise<Files>;
+  notifier(): Promise<Notifier>;
   /** Fails with a DeviceError. */
   startRecording(): Promise<Recorder>;
   /** Undefined if the person backs out. */

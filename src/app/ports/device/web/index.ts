@@ -13,6 +13,7 @@ export const webDevice: Device = {
   },
   speaker: async () => (await import('./speaker.ts')).webSpeaker,
   files: async () => (await import('./files.ts')).webFiles,
+  notifier: async () => (await import('./notifier.ts')).webNotifier,
   startRecording: async () => (await import('./recorder.ts')).startRecording(),
   pickPhoto,
   saveFile,

@@ -1,0 +1,42 @@
+import { lockClosedOutline, timeOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useUser } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Empty } from '../../ui/States.tsx';
+import { useAccept, useQueue } from './queries.ts';
+
+/** Where staff land from a notification of a queued chat, or when one that they had open is taken from them. */
+export function NotYours({ id, wasTheirs }: { id: string; wasTheirs: boolean }): ReactNode {
+  const { available } = useUser();
+  const item = useQueue().data?.find((each) => each.id === id);
+  const accept = useAccept();
+  const action = item && (
+    <>
+      <Failure error={accept.error} />
+      <Button disabled={!available} busy={accept.isBusy} onClick={() => accept.run(id)}>
+        {wasTheirs ? 'Accept again' : 'Accept'}
+      </Button>
+      {!available && <p className="soft">Switch on “Available” before accepting.</p>}
+    </>
+  );
+  if (wasTheirs) {
+    return (
+      <Empty icon={lockClosedOutline} title="This chat is no longer yours" action={action}>
+        It went back to the queue, and has been removed from this device.
+      </Empty>
+    );
+  }
+  if (!item) {
+    return (
+      <Empty icon={lockClosedOutline} title="This chat is not waiting for you">
+        Someone else has taken it, or it was closed.
+      </Empty>
+    );
+  }
+  return (
+    <Empty icon={timeOutline} title="A traveller is waiting" action={action}>
+      {item.question}
+    </Empty>
+  );
+}

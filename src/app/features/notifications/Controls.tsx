@@ -1,0 +1,62 @@
+import { notificationsOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useStore, useUser } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Switch } from '../../ui/Form.tsx';
+import { Card } from '../../ui/List.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { createSubscription } from './subscription.ts';
+
+const DETAILS = {
+  unknown: '',
+  unsupported: 'This browser has none. On an iPhone, add the app to the Home Screen first.',
+  denied: 'They are blocked for this app in your device’s settings.',
+  off: 'Hear of answers while the app is closed.',
+  on: 'They never show what a message says.',
+};
+
+export function NotificationsSwitch(): ReactNode {
+  const subscription = useEngine(createSubscription);
+  const state = useStore(subscription.state);
+  const change = useAction((isOn: boolean) => (isOn ? subscription.turnOn() : subscription.turnOff()));
+  const isPossible = state === 'on' || state === 'off';
+  return (
+    <Card>
+      {isPossible ? (
+        <Switch label="Notifications" detail={DETAILS[state]} checked={state === 'on'} onChange={change.run} />
+      ) : (
+        <div>
+          <strong>Notifications</strong>
+          <p className="soft">{DETAILS[state]}</p>
+        </div>
+      )}
+      <Failure error={isPossible && change.error} />
+    </Card>
+  );
+}
+
+function Offer({ children }: { children: ReactNode }): ReactNode {
+  const subscription = useEngine(createSubscription);
+  const turnOn = useAction(subscription.turnOn);
+  if (useStore(subscription.state) !== 'off') return null;
+  const action = (
+    <Button small look="quiet" busy={turnOn.isBusy} onClick={turnOn.run}>
+      Notify me
+    </Button>
+  );
+  if (turnOn.error) return <Failure error={turnOn.error} action={action} />;
+  return (
+    <Notice icon={notificationsOutline} role="note" action={action}>
+      {children}
+    </Notice>
+  );
+}
+
+export function OfferWhileWaiting(): ReactNode {
+  return <Offer>No need to watch this screen.</Offer>;
+}
+
+export function OfferOnDuty(): ReactNode {
+  return useUser().available && <Offer>Hear of new work while the app is closed.</Offer>;
+}

@@ -1,0 +1,36 @@
+import { useIonRouter } from '@ionic/react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useLocation } from 'react-router-dom';
+import { isStaff } from '../../../contract/account.ts';
+import { notified } from '../../../contract/notifications.ts';
+import { useEngine, useEvent, useSession, useUser } from '../../runtime/context.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { createSubscription } from './subscription.ts';
+
+export default function NotificationsBackground(): ReactNode {
+  const { device } = useSession();
+  const user = useUser();
+  const router = useIonRouter();
+  const { pathname } = useLocation();
+  const isShown = useIsShown();
+  useEngine(createSubscription);
+
+  const open = useEffectEvent((path: string) => path !== pathname && router.push(path));
+  useEffect(() => {
+    const listening = device.notifier().then((notifier) => notifier.onOpen((path) => open(path)));
+    return () => void listening.then((stop) => stop());
+  }, [device]);
+
+  useEffect(() => {
+    if (isShown)
+      device
+        .notifier()
+        .then((notifier) => notifier.dismiss(pathname))
+        .catch(() => undefined);
+  }, [device, isShown, pathname]);
+
+  useEvent(notified, ({ urgent }) => {
+    if (urgent && (isStaff(user) || user.admin)) void device.notifier().then((notifier) => notifier.chime());
+  });
+  return null;
+}

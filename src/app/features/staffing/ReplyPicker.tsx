@@ -1,0 +1,27 @@
+import { pencilOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { List, Row } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { useSavedReplies } from './queries.ts';
+import './staffing.css';
+
+export default function ReplyPicker({ insert }: { insert(text: string): void }): ReactNode {
+  const { data: replies, error } = useSavedReplies();
+  return (
+    <>
+      <h3>Saved replies</h3>
+      <Failure error={!replies && error} />
+      <List>
+        {replies?.map(({ id, text }) => (
+          <Row key={id} title={<span className="saved-reply">{text}</span>} onClick={() => insert(text)} />
+        ))}
+        <Row
+          icon={pencilOutline}
+          tone="plain"
+          title={replies?.length ? 'Edit saved replies' : 'Add a saved reply'}
+          to="/saved-replies"
+        />
+      </List>
+    </>
+  );
+}

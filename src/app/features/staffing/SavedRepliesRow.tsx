@@ -1,0 +1,10 @@
+import { flashOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { categoryAnsweredBy } from '../../../contract/chat.ts';
+import { useUser } from '../../runtime/context.ts';
+import { Row } from '../../ui/List.tsx';
+
+export default function SavedRepliesRow(): ReactNode {
+  if (!categoryAnsweredBy(useUser().role)) return null;
+  return <Row icon={flashOutline} title="Saved replies" detail="For what you write often" to="/saved-replies" />;
+}

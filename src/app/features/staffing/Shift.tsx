@@ -1,0 +1,81 @@
+import { hourglassOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { accountApi, accountChanged } from '../../../contract/account.ts';
+import { categoryAnsweredBy, chatApi } from '../../../contract/chat.ts';
+import { staffingApi } from '../../../contract/staffing.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useEvent, useSession, useUser } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
+import { refetch, useApi, usePages } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Switch } from '../../ui/Form.tsx';
+import { Card } from '../../ui/List.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { useTimes } from '../regions/index.ts';
+
+const ENDS_SOON_MS = 30 * 60_000;
+
+function EndsSoon({ endsAt }: { endsAt: string }): ReactNode {
+  const session = useSession();
+  const renew = useAction(() => session.api(staffingApi.renewShift).then(() => refetch(session, staffingApi.shift)));
+  if (Date.parse(endsAt) - useNow(30_000) > ENDS_SOON_MS) return null;
+  const action = (
+    <Button small look="quiet" busy={renew.isBusy} onClick={renew.run}>
+      Stay on
+    </Button>
+  );
+  if (renew.error) return <Failure error={renew.error} action={action} />;
+  return (
+    <Notice tone="caution" icon={hourglassOutline} action={action}>
+      Your shift ends soon.
+    </Notice>
+  );
+}
+
+function Availability(): ReactNode {
+  const session = useSession();
+  const { id, available, dutyRegionId } = useUser();
+  const times = useTimes(dutyRegionId ?? undefined);
+  const shift = useApi(staffingApi.shift, {}, { live: true });
+  const chats = usePages(chatApi.list, {}, { live: true, save: 'private' }).data ?? [];
+  const hasOpenChats = chats.some(({ status, expertId }) => status === 'active' && expertId === id);
+  const [wanted, setWanted] = useState(available);
+  const [isAsking, setIsAsking] = useState(false);
+  useEvent(accountChanged, shift.retry);
+
+  async function setAvailable(checked: boolean): Promise<void> {
+    setWanted(checked);
+    session.updateUser(await session.api(accountApi.updateMe, { body: { available: checked } }));
+    void refetch(session, staffingApi.shift, chatApi.list);
+  }
+  const change = useAction(setAvailable);
+
+  const endsAt = available ? shift.data?.endsAt : undefined;
+  const onDuty = endsAt ? `On duty until ${times.moment(endsAt)}.` : 'You are on duty.';
+  return (
+    <Card>
+      <Switch
+        label="Available"
+        detail={available ? onDuty : 'Switch on to accept from the queue.'}
+        checked={change.isBusy ? wanted : available}
+        onChange={(checked) => (!checked && hasOpenChats ? setIsAsking(true) : change.run(checked))}
+      />
+      {endsAt && <EndsSoon endsAt={endsAt} />}
+      <Failure error={change.error} />
+      <Confirm
+        title="End your shift?"
+        action="End shift"
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onConfirm={() => setAvailable(false)}
+      >
+        Your open chats go back to the head of the queue. Close the finished ones first.
+      </Confirm>
+    </Card>
+  );
+}
+
+export default function Shift(): ReactNode {
+  return categoryAnsweredBy(useUser().role) && <Availability />;
+}
