@@ -60,6 +60,10 @@ export function canSmile(post: Pick<Post, 'authorId'>, userId: string): boolean 
   return post.authorId !== userId;
 }
 
+export function describeSmiles(count: number): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? 'smile' : 'smiles'}`;
+}
+
 /** To about a kilometre: enough for a neighbourhood, too little for a front door. */
 export function coarsen({ lat, lon }: Position): Position {
   return { lat: round(lat, 2), lon: round(lon, 2) };

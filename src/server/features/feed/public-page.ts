@@ -1,5 +1,5 @@
 import { escape as escapeHtml } from 'es-toolkit';
-import { type Post, publicPageOf } from '../../../contract/feed.ts';
+import { describeSmiles, type Post, publicPageOf } from '../../../contract/feed.ts';
 import type { Context } from '../../context.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import type { FileAnswer } from '../../http/route.ts';
@@ -51,7 +51,7 @@ ${head}
 }
 
 function describePost(post: Post, region: RegionRow, origin: string): FileAnswer {
-  const { photo, photoUrl, smileCount } = post;
+  const { photo, photoUrl } = post;
   const title = `${post.authorName} in ${region.name}`;
   const alt = post.photoAlt || `Photo by ${post.authorName}`;
   const preview = {
@@ -75,7 +75,7 @@ function describePost(post: Post, region: RegionRow, origin: string): FileAnswer
     post.sample && 'Sample',
     post.placeName,
     new Date(post.createdAt).toLocaleDateString('en-GB', { timeZone: region.timezone, dateStyle: 'long' }),
-    `${smileCount} ${smileCount === 1 ? 'smile' : 'smiles'}`,
+    describeSmiles(post.smileCount),
   ];
   const image = photo
     ? html`<img src="${photoUrl ?? ''}" width="${photo.width}" height="${photo.height}" alt="${alt}">`

@@ -1,0 +1,145 @@
+import { IonSpinner } from '@ionic/react';
+import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { isTemporary } from '../../../contract/client.ts';
+import { PhotoAlt } from '../../../contract/feed.ts';
+import { MAX_PHOTO_BYTES, mediaApi, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { invalid } from '../../../contract/problem.ts';
+import { DeviceError } from '../../ports/device/port.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useIsOnline, useServices, useSession } from '../../runtime/context.ts';
+import { usePrivatePhoto } from '../../runtime/private-photo.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Field } from '../../ui/Form.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Pressable } from '../../ui/Pressable.tsx';
+import { type Draft, pickPhotoFor } from './drafts.ts';
+
+interface ComposePhotoProps {
+  screen: string;
+  draft: Draft;
+  onChange(changes: Partial<Draft>): void;
+  waiting: Blob | null;
+  setWaiting(photo: Blob | null): void;
+}
+
+function CameraDenied(): ReactNode {
+  const { device } = useServices();
+  const [cannotOpen, setCannotOpen] = useState(false);
+  const open = (
+    <Button small look="quiet" onClick={() => void device.openSettings().then((opened) => setCannotOpen(!opened))}>
+      Open settings
+    </Button>
+  );
+  return (
+    <Notice tone="caution" icon={cameraOutline} role="alert" action={!cannotOpen && open}>
+      {cannotOpen
+        ? 'In your browser, tap the icon beside this page’s address, open its permissions and allow the camera.'
+        : 'The camera is switched off for this app. You can still choose a photo, or post without one.'}
+    </Notice>
+  );
+}
+
+function Uploaded({
+  url,
+  draft,
+  onChange,
+}: Pick<ComposePhotoProps, 'draft' | 'onChange'> & { url: string }): ReactNode {
+  const source = usePrivatePhoto(url, PHOTO_SIZES_PX[1]);
+  return (
+    <>
+      <div className="compose-photo">
+        {source ? <img src={source} alt="Attached to this post" /> : <Icon icon={imageOutline} />}
+        <Button small icon={trashOutline} onClick={() => onChange({ photoUrl: null, photoAlt: '' })}>
+          Remove photo
+        </Button>
+      </div>
+      <Field
+        label="Describe the photo"
+        hint="Optional. Read aloud to people who can’t see it."
+        error={PhotoAlt.safeParse(draft.photoAlt).error?.issues[0]?.message}
+      >
+        {(control) => (
+          <input
+            {...control}
+            dir="auto"
+            value={draft.photoAlt}
+            onChange={({ target }) => onChange({ photoAlt: target.value })}
+          />
+        )}
+      </Field>
+    </>
+  );
+}
+
+/** A photo is uploaded as soon as it is chosen, so that a bad one is refused early and a HEIC can be previewed. */
+export function ComposePhoto({ screen, draft, onChange, waiting, setWaiting }: ComposePhotoProps): ReactNode {
+  const session = useSession();
+  const isOnline = useIsOnline();
+  const [failure, setFailure] = useState<unknown>();
+  const pick = useAction(async (source: 'camera' | 'gallery') => {
+    setFailure(undefined);
+    const photo = await pickPhotoFor(session, screen, source);
+    if (photo && photo.size > MAX_PHOTO_BYTES)
+      throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
+    if (photo) setWaiting(photo);
+  });
+
+  const onUploaded = useEffectEvent((photoUrl: string) => {
+    onChange({ photoUrl });
+    setWaiting(null);
+  });
+  const onFailed = useEffectEvent((error: unknown) => {
+    setFailure(error);
+    if (!isTemporary(error)) setWaiting(null);
+  });
+  useEffect(() => {
+    if (!waiting || !isOnline) return;
+    const stop = new AbortController();
+    setFailure(undefined);
+    session.api(mediaApi.upload, { file: waiting, signal: stop.signal }).then(
+      ({ url }) => stop.signal.aborted || onUploaded(url),
+      (error: unknown) => stop.signal.aborted || onFailed(error),
+    );
+    return () => stop.abort();
+  }, [session, waiting, isOnline]);
+
+  if (waiting) {
+    const isStuck = !isOnline || failure !== undefined;
+    const again = (
+      <Button small look="quiet" onClick={() => setWaiting(waiting.slice())}>
+        Try again
+      </Button>
+    );
+    return (
+      <>
+        <div className="compose-photo" role="status">
+          {isStuck ? <Icon icon={imageOutline} /> : <IonSpinner name="crescent" aria-hidden="true" />}
+          <p className="soft">{isStuck ? 'Your photo is saved on this device.' : 'Adding your photo…'}</p>
+          <Button small icon={trashOutline} onClick={() => setWaiting(null)}>
+            Remove photo
+          </Button>
+        </div>
+        {isOnline && <Failure error={failure} action={again} />}
+      </>
+    );
+  }
+  if (draft.photoUrl) return <Uploaded url={draft.photoUrl} draft={draft} onChange={onChange} />;
+  const isDenied = pick.error instanceof DeviceError && pick.error.reason === 'denied';
+  return (
+    <>
+      <div className="compose-sources">
+        <Pressable className="tiled" onClick={() => pick.run('camera')}>
+          <Icon icon={cameraOutline} />
+          Take a photo
+        </Pressable>
+        <Pressable className="tiled" onClick={() => pick.run('gallery')}>
+          <Icon icon={imageOutline} />
+          Choose a photo
+        </Pressable>
+      </div>
+      {isDenied ? <CameraDenied /> : <Failure error={pick.error ?? failure} />}
+    </>
+  );
+}

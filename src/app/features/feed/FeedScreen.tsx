@@ -1,0 +1,128 @@
+import { IonSpinner } from '@ionic/react';
+import { arrowUp, cameraOutline, imagesOutline, refreshOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useAction } from '../../runtime/action.ts';
+import { useEngine, useIsOnline, useSession, useStore } from '../../runtime/context.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty, Loaded } from '../../ui/States.tsx';
+import { useRegion, useRegionId } from '../regions/index.ts';
+import { SuspensionNotice } from '../safety/index.ts';
+import type { Feed } from './feed.ts';
+import { createFeeds } from './feeds.ts';
+import { PostCard } from './PostCard.tsx';
+import { PULL_PX, usePull } from './pull.ts';
+
+const CHECK_INTERVAL_MS = 30_000;
+/** The next page is fetched while the end is still about this far below the screen. */
+const LOOK_AHEAD = '0px 0px 150% 0px';
+
+function End({ feed, scroller }: { feed: Feed; scroller: HTMLElement | undefined }): ReactNode {
+  const { next, isCopy, error } = useStore(feed.state);
+  const end = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    if (!next || error || !scroller || !end.current) return;
+    const observer = new IntersectionObserver((seen) => seen.at(-1)?.isIntersecting && void feed.loadMore(), {
+      root: scroller,
+      rootMargin: LOOK_AHEAD,
+    });
+    observer.observe(end.current);
+    return () => observer.disconnect();
+  }, [feed, next, error, scroller]);
+
+  const again = (
+    <Button small look="quiet" onClick={() => void feed.loadMore()}>
+      Try again
+    </Button>
+  );
+  return (
+    <div ref={end} className="feed-end soft">
+      {!next && (isCopy ? 'That is all that is saved on this device.' : 'You’re all caught up.')}
+      {next && (error ? <Failure error={error} action={again} /> : <IonSpinner name="crescent" aria-label="Loading" />)}
+    </div>
+  );
+}
+
+export default function FeedScreen(): ReactNode {
+  const { live } = useSession();
+  const regionId = useRegionId();
+  const feed = useEngine(createFeeds).of(regionId);
+  const { posts, hasNewer, starts, error } = useStore(feed.state);
+  const region = useRegion();
+  const isShown = useIsShown();
+  const isOnline = useIsOnline();
+  const content = useRef<HTMLIonContentElement>(null);
+  const [scroller, setScroller] = useState<HTMLElement>();
+  const refresh = useAction(feed.refresh);
+  const pulledPx = usePull(scroller, refresh.run);
+
+  useEffect(() => void content.current?.getScrollElement().then(setScroller), []);
+  // A hidden screen cannot scroll, so this waits until it is shown.
+  const scrolledFor = useRef('');
+  useEffect(() => {
+    const start = `${regionId} ${starts}`;
+    if (!isShown || scrolledFor.current === start) return;
+    scrolledFor.current = start;
+    requestAnimationFrame(() => scroller?.scrollTo({ top: 0 }));
+  }, [regionId, starts, isShown, scroller]);
+  useEffect(() => {
+    if (!isShown) return;
+    const check = (): void => void feed.check();
+    check();
+    const timer = setInterval(check, CHECK_INTERVAL_MS);
+    const stopListening = live.onCatchUp(() => feed.state.get().error && check());
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
+  }, [feed, isShown, live]);
+
+  return (
+    <Screen
+      title="Feed"
+      subtitle={region?.name}
+      contentRef={content}
+      actions={<IconButton icon={refreshOutline} label="Refresh" busy={refresh.isBusy} onClick={refresh.run} />}
+      footer={
+        <Button icon={cameraOutline} to="/compose">
+          New post
+        </Button>
+      }
+    >
+      <div className="feed">
+        <div className="feed-hint" role="status">
+          {hasNewer && (
+            <Button small icon={arrowUp} onClick={refresh.run}>
+              New posts
+            </Button>
+          )}
+        </div>
+        {pulledPx > 0 && (
+          <p className="feed-pull soft" style={{ height: pulledPx }}>
+            {pulledPx < PULL_PX ? 'Pull to refresh' : 'Let go to refresh'}
+          </p>
+        )}
+        <SuspensionNotice />
+        {posts && isOnline && <Failure error={error} />}
+        <Loaded from={{ data: posts, error, retry: refresh.run }}>
+          {(items) =>
+            items.length === 0 ? (
+              <Empty icon={imagesOutline} title="No posts yet">
+                Be the first to share something from {region?.name ?? 'here'}.
+              </Empty>
+            ) : (
+              <>
+                {items.map((post) => (
+                  <PostCard key={post.id} post={post} />
+                ))}
+                <End feed={feed} scroller={scroller} />
+              </>
+            )
+          }
+        </Loaded>
+      </div>
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { chatboxOutline, imagesOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { describeSmiles, feedApi, type Post } from '../../../contract/feed.ts';
+import { type FetchedPages, usePages } from '../../runtime/queries.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Section, ShowMore, Tile } from '../../ui/List.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Pressable } from '../../ui/Pressable.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty, Loaded } from '../../ui/States.tsx';
+import { useTimes } from '../regions/index.ts';
+import { PostCard } from './PostCard.tsx';
+import { PostPhoto } from './PostPhoto.tsx';
+
+const SHOWN_ON_PROFILE = 3;
+
+function useOwnPosts(): FetchedPages<Post> {
+  return usePages(feedApi.own, {}, { save: 'private', enabled: useIsShown() });
+}
+
+function PostRow({ post }: { post: Post }): ReactNode {
+  const times = useTimes(post.regionId);
+  return (
+    <li className="row">
+      <Pressable className="row-body" to="/my-posts">
+        {post.photo ? <PostPhoto post={post} fit="thumbnail" /> : <Tile icon={chatboxOutline} />}
+        <span className="row-text">
+          <span className="row-detail" dir="auto">
+            {post.text}
+          </span>
+          <span className="soft">
+            {times.day(post.createdAt)} · {describeSmiles(post.smileCount)}
+          </span>
+        </span>
+        {post.hidden && <Badge tone="caution">{post.removed ? 'Removed' : 'Hidden'}</Badge>}
+      </Pressable>
+    </li>
+  );
+}
+
+export function OwnPostsSection(): ReactNode {
+  const own = useOwnPosts();
+  const seeAll = (
+    <Button small look="quiet" to="/my-posts" aria-label="See all your posts">
+      See all
+    </Button>
+  );
+  return (
+    <Section title="Your posts" action={Boolean(own.data?.length) && seeAll}>
+      <Loaded from={own}>
+        {(posts) => (
+          <>
+            {posts.length === 0 && <p className="soft">What you share in the feed is kept here.</p>}
+            <List>
+              {posts.slice(0, SHOWN_ON_PROFILE).map((post) => (
+                <PostRow key={post.id} post={post} />
+              ))}
+            </List>
+          </>
+        )}
+      </Loaded>
+    </Section>
+  );
+}
+
+export default function OwnPostsScreen(): ReactNode {
+  const own = useOwnPosts();
+  return (
+    <Screen title="Your posts" back="/profile">
+      <div className="feed">
+        <Loaded from={own}>
+          {(posts) => (
+            <>
+              {posts.length === 0 && (
+                <Empty icon={imagesOutline} title="No posts yet" action={<Button to="/compose">New post</Button>} />
+              )}
+              {posts.map((post) => (
+                <PostCard key={post.id} post={post} />
+              ))}
+              <ShowMore of={own} />
+            </>
+          )}
+        </Loaded>
+      </div>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { eyeOffOutline, happy, happyOutline, locationOutline, shareSocialOutline } from 'ionicons/icons';
+import { memo, type ReactNode, useState, useSyncExternalStore } from 'react';
+import { canSmile, describeSmiles, MODERATION_NOTES, type Post, publicPageOf } from '../../../contract/feed.ts';
+import { useEngine, useServices, useUser } from '../../runtime/context.ts';
+import { messageOf } from '../../runtime/errors.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Badge, Notice } from '../../ui/Notice.tsx';
+import { Pressable } from '../../ui/Pressable.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { showToast } from '../../ui/toast.ts';
+import { useTimes } from '../regions/index.ts';
+import { createFeeds } from './feeds.ts';
+import { PostMenu } from './PostMenu.tsx';
+import { PostPhoto } from './PostPhoto.tsx';
+import { withWanted } from './smiles.ts';
+import './feed.css';
+
+const showFailure = (error: unknown): void => showToast(messageOf(error));
+
+function Smile({ post }: { post: Post }): ReactNode {
+  const { wanted, want } = useEngine(createFeeds).smiles;
+  const tapped = useSyncExternalStore(wanted.subscribe, () => wanted.get()[post.id]);
+  const { smiled, smileCount } = withWanted(post, tapped);
+  if (!canSmile(post, useUser().id)) {
+    return (
+      <p className="post-smiles soft">
+        <Icon icon={happyOutline} />
+        {describeSmiles(smileCount)}
+      </p>
+    );
+  }
+  return (
+    <Pressable
+      className="post-smiles"
+      aria-pressed={smiled}
+      onClick={() => void want(post.id, !smiled).catch(showFailure)}
+    >
+      <Icon icon={smiled ? happy : happyOutline} />
+      Smile <span className="post-count">{smileCount}</span>
+    </Pressable>
+  );
+}
+
+function Share({ post }: { post: Post }): ReactNode {
+  const { device, serverUrl } = useServices();
+  async function share(): Promise<void> {
+    const link = { title: `${post.authorName} on Travel Assistant`, url: serverUrl + publicPageOf(post.id) };
+    if ((await device.share(link)) === 'copied') showToast('Link copied');
+  }
+  return (
+    <Button small look="quiet" icon={shareSocialOutline} onClick={() => void share().catch(showFailure)}>
+      Share
+    </Button>
+  );
+}
+
+export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactNode {
+  const times = useTimes(post.regionId);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  return (
+    <article className="post" aria-label={`Post by ${post.authorName}`}>
+      <header className="post-head">
+        <span className="post-initial tiled" aria-hidden="true">
+          {post.authorName.match(/[\p{L}\p{N}]/u)?.[0]}
+        </span>
+        <div>
+          <h2>
+            <bdi>{post.authorName}</bdi>
+          </h2>
+          <p className="soft">
+            <time dateTime={post.createdAt}>{times.moment(post.createdAt)}</time>
+            {post.edited && ' · edited'}
+          </p>
+        </div>
+        {post.sample && <Badge>Sample</Badge>}
+        <PostMenu post={post} />
+      </header>
+      {post.photo && (
+        <Pressable
+          className="post-enlarge"
+          aria-haspopup="dialog"
+          aria-label={`Enlarge: ${post.photoAlt || 'photo'}`}
+          onClick={() => setIsEnlarged(true)}
+        >
+          <PostPhoto post={post} fit="card" />
+        </Pressable>
+      )}
+      <div className="post-body">
+        {post.hidden && (
+          <Notice tone="caution" icon={eyeOffOutline}>
+            {MODERATION_NOTES[post.removed ? 'removed' : 'hidden']}
+          </Notice>
+        )}
+        <p className="post-text" dir="auto">
+          {post.text}
+        </p>
+        {post.placeName && (
+          <p className="post-place soft">
+            <Icon icon={locationOutline} />
+            <bdi>{post.placeName}</bdi>
+          </p>
+        )}
+      </div>
+      <footer className="post-foot">
+        <Smile post={post} />
+        {!post.hidden && <Share post={post} />}
+      </footer>
+      <Sheet title="Photo" isOpen={isEnlarged} onClose={() => setIsEnlarged(false)}>
+        <PostPhoto post={post} fit="whole" />
+      </Sheet>
+    </article>
+  );
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { accountApi } from '../../../contract/account.ts';
+import { privacyApi } from '../../../contract/privacy.ts';
+import { useOptionalSession, useServices } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { showToast } from '../../ui/toast.ts';
+
+/** Signed out, it asks for the e-mail address too, and opens no session. */
+export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {
+  const { api, identity, sessions } = useServices();
+  const session = useOptionalSession();
+  const email = session?.user.get().email;
+  const form = useCheckedForm(accountApi.signIn.body, { email: email ?? '', password: '' }, async (credentials) => {
+    if (!session) identity.resume((await identity.signIn(credentials)).id);
+    try {
+      await api(privacyApi.deleteMe, { body: await identity.prove(credentials.password) });
+    } finally {
+      if (!session) await identity.signOut();
+    }
+    showToast('Your account is deleted.');
+    onDeleted?.();
+    // The refused token may have ended the session already, which by itself keeps the saved data.
+    if (session) await sessions.signOut().finally(() => session.saved.removeAll());
+  });
+  return (
+    <Form form={form}>
+      <p>
+        <strong>This cannot be undone.</strong> Your posts, smiles, photos, shared positions and what you wrote in
+        medical chats are erased. Your other messages stay, from “Deleted user”. Open chats and requests for help are
+        closed.
+      </p>
+      {email ? (
+        <p className="soft">Signed in as {email}</p>
+      ) : (
+        <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+      )}
+      <TextField form={form} name="password" label="Password" type="password" autoComplete="current-password" />
+      <Button type="submit" busy={form.isBusy}>
+        Delete my account
+      </Button>
+    </Form>
+  );
+}

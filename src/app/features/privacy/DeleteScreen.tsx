@@ -1,0 +1,21 @@
+import { checkmarkCircleOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty } from '../../ui/States.tsx';
+import { DeleteForm } from './DeleteForm.tsx';
+
+/** The page that app stores link to, for people who no longer have the app. */
+export default function DeleteScreen(): ReactNode {
+  const [isDeleted, setIsDeleted] = useState(false);
+  return (
+    <Screen title="Delete your account" subtitle="Travel Assistant" back="/">
+      {isDeleted ? (
+        <Empty icon={checkmarkCircleOutline} title="Your account is gone">
+          You are signed out on every device, and your data is being erased.
+        </Empty>
+      ) : (
+        <DeleteForm onDeleted={() => setIsDeleted(true)} />
+      )}
+    </Screen>
+  );
+}

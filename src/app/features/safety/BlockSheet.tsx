@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { safetyApi } from '../../../contract/safety.ts';
+import { useSession } from '../../runtime/context.ts';
+import { refetch } from '../../runtime/queries.ts';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { showToast } from '../../ui/toast.ts';
+
+interface BlockSheetProps {
+  person: { id: string; displayName: string };
+  onBlocked?(): void;
+  onClose(): void;
+}
+
+export default function BlockSheet({ person, onBlocked, onClose }: BlockSheetProps): ReactNode {
+  const session = useSession();
+  async function block(): Promise<void> {
+    await session.api(safetyApi.block, { params: { id: person.id } });
+    void refetch(session, safetyApi.blocked);
+    showToast('Blocked. You can undo this in Profile.');
+    onBlocked?.();
+  }
+  return (
+    <Confirm title={`Block ${person.displayName}?`} action="Block" isOpen onClose={onClose} onConfirm={block}>
+      You won’t see each other’s posts or meet in local advice, and an open local chat with them closes. Medical,
+      roadside and emergency help are not affected.
+    </Confirm>
+  );
+}

@@ -1,0 +1,116 @@
+import { isEqual, pick, uniqWith } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+import { PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { type Decision, type ReportedPost, safetyApi, type UserReport } from '../../../contract/safety.ts';
+import { useSession, useUser } from '../../runtime/context.ts';
+import { usePrivatePhoto } from '../../runtime/private-photo.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { useTimes } from '../regions/index.ts';
+import { ActionButton } from './ActionButton.tsx';
+import { refetchReports } from './queue.ts';
+import { Suspend } from './Suspend.tsx';
+import './safety.css';
+
+type Content = Pick<ReportedPost, 'text' | 'photoUrl' | 'photoAlt' | 'placeName'>;
+
+const contentOf = (source: Content): Content => pick(source, ['text', 'photoUrl', 'photoAlt', 'placeName']);
+
+function Photo({ url }: { url: string }): ReactNode {
+  const source = usePrivatePhoto(url, PHOTO_SIZES_PX[1]);
+  return <span className="evidence-photo">{source && <img src={source} alt="Attached to the post" />}</span>;
+}
+
+function Evidence({ caption, content }: { caption: string; content: Content }): ReactNode {
+  return (
+    <figure className="evidence">
+      <figcaption>{caption}</figcaption>
+      {content.photoUrl && <Photo url={content.photoUrl} />}
+      <p dir="auto">{content.text}</p>
+      {content.photoAlt && <p className="soft">Photo description: {content.photoAlt}</p>}
+      {content.placeName && <p className="soft">Place: {content.placeName}</p>}
+    </figure>
+  );
+}
+
+function ReasonLine({ reason, createdAt }: Pick<UserReport, 'reason' | 'createdAt'>): ReactNode {
+  const times = useTimes(useUser().dutyRegionId ?? undefined);
+  return (
+    <p>
+      <bdi>{reason || 'From an account that was deleted'}</bdi>{' '}
+      <span className="soft">· {times.moment(createdAt)}</span>
+    </p>
+  );
+}
+
+export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
+  const session = useSession();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const reported = uniqWith(post.reports.map(contentOf), isEqual);
+  const isChanged = !isEqual(reported.at(-1), contentOf(post));
+  async function decide(decision: Decision): Promise<void> {
+    await session.api(safetyApi.review, { params: { id: post.id }, body: { decision } });
+    await refetchReports(session);
+  }
+  return (
+    <article className="card stack">
+      <div className="section-head">
+        <h3 dir="auto">{post.authorName}</h3>
+        <Badge tone={post.hidden ? 'caution' : 'plain'}>{post.hidden ? 'Hidden' : 'Still in the feed'}</Badge>
+      </div>
+      {reported.map((content) => (
+        <Evidence key={JSON.stringify(content)} caption="As reported" content={content} />
+      ))}
+      {isChanged && <Evidence caption="Since edited to" content={post} />}
+      <div>
+        {post.reports.map((report) => (
+          <ReasonLine key={report.id} {...report} />
+        ))}
+      </div>
+      <div className="cluster">
+        <ActionButton work={() => decide('kept')}>Keep</ActionButton>
+        <Button small onClick={() => setIsRemoving(true)}>
+          Remove
+        </Button>
+        <Suspend id={post.authorId} name={post.authorName} isSuspended={post.authorSuspended} />
+      </div>
+      <Confirm
+        title="Remove this post?"
+        action="Remove post"
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        onConfirm={() => decide('removed')}
+      >
+        It leaves the feed for good, its photo is deleted, and its author is told.
+      </Confirm>
+    </article>
+  );
+}
+
+export function UserReportCard({ report }: { report: UserReport }): ReactNode {
+  const session = useSession();
+  async function dismiss(): Promise<void> {
+    await session.api(safetyApi.dismissUserReport, { params: { id: report.id } });
+    await refetchReports(session);
+  }
+  return (
+    <article className="card stack">
+      <div className="section-head">
+        <h3 dir="auto">{report.userName}</h3>
+        <Badge>{report.about === 'chat' ? 'Chat' : 'User'}</Badge>
+      </div>
+      {report.quotes.length > 0 && (
+        <figure className="evidence">
+          <figcaption>Their last messages</figcaption>
+          <p dir="auto">{report.quotes.join('\n\n')}</p>
+        </figure>
+      )}
+      <ReasonLine {...report} />
+      <div className="cluster">
+        <ActionButton work={dismiss}>Close report</ActionButton>
+        <Suspend id={report.userId} name={report.userName} isSuspended={report.userSuspended} />
+      </div>
+    </article>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { safetyApi } from '../../../contract/safety.ts';
+import { textUpTo } from '../../../contract/text.ts';
+import { useSession } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { showToast } from '../../ui/toast.ts';
+import './safety.css';
+
+const REASONS = [
+  'Spam or a scam',
+  'Abuse or hate',
+  'Sexual or violent content',
+  'Someone’s private details',
+  'Something else',
+];
+const ENDPOINTS = { post: safetyApi.reportPost, user: safetyApi.reportUser, chat: safetyApi.reportChat };
+const Answers = z.object({ choice: z.string().min(1, 'Choose a reason.'), details: textUpTo(300) });
+
+interface ReportSheetProps {
+  about: keyof typeof ENDPOINTS;
+  id: string;
+  /** What else the editor gets to see. */
+  note?: string;
+  onSent?(): void;
+  onClose(): void;
+}
+
+export default function ReportSheet({ about, id, note, onSent, onClose }: ReportSheetProps): ReactNode {
+  const { api } = useSession();
+  const form = useCheckedForm(Answers, { choice: '', details: '' }, async ({ choice, details }) => {
+    await api(ENDPOINTS[about], { params: { id }, body: { reason: details ? `${choice}: ${details}` : choice } });
+    showToast('Thank you. An editor will look at it.');
+    onClose();
+    onSent?.();
+  });
+  return (
+    <Sheet title={`Report this ${about}`} isOpen onClose={onClose}>
+      <Form form={form}>
+        <fieldset className="reasons">
+          <legend className="soft">Your name is not shown with the report. {note}</legend>
+          {REASONS.map((reason) => (
+            <label key={reason}>
+              <input type="radio" value={reason} {...form.fields.register('choice')} />
+              {reason}
+            </label>
+          ))}
+          <p className="field-error" aria-live="polite">
+            {form.fields.formState.errors.choice?.message}
+          </p>
+        </fieldset>
+        <TextField form={form} name="details" label="Details (optional)" rows={2} />
+        <Button type="submit" busy={form.isBusy}>
+          Send report
+        </Button>
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,17 @@
+import { flagOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useUser } from '../../runtime/context.ts';
+import { Row } from '../../ui/List.tsx';
+import { Count } from '../../ui/Notice.tsx';
+import { useReports } from './queue.ts';
+
+function EditorsRow(): ReactNode {
+  const { posts, users } = useReports();
+  const waiting = (posts.data?.length ?? 0) + (users.data?.length ?? 0);
+  const count = waiting > 0 && <Count value={waiting} of="waiting" />;
+  return <Row icon={flagOutline} title="Report queue" detail="Posts, users and chats" to="/reports" end={count} />;
+}
+
+export default function ReportsRow(): ReactNode {
+  return useUser().role === 'editor' && <EditorsRow />;
+}

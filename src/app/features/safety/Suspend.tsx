@@ -1,0 +1,38 @@
+import { type ReactNode, useState } from 'react';
+import { safetyApi, WithReason } from '../../../contract/safety.ts';
+import { useSession } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { refetchReports } from './queue.ts';
+
+export function Suspend({ id, name, isSuspended }: { id: string; name: string; isSuspended: boolean }): ReactNode {
+  const session = useSession();
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useCheckedForm(WithReason, { reason: '' }, async (body) => {
+    await session.api(safetyApi.suspend, { params: { id }, body });
+    setIsOpen(false);
+    await refetchReports(session);
+  });
+  if (isSuspended) return <Badge tone="caution">Suspended</Badge>;
+  return (
+    <>
+      <Button small look="quiet" onClick={() => setIsOpen(true)}>
+        Suspend user
+      </Button>
+      <Sheet title={`Suspend ${name}?`} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <Form form={form}>
+          <p>
+            Their posts leave the feed, and they cannot post or use local advice. Medical, roadside and emergency help
+            still work.
+          </p>
+          <TextField form={form} name="reason" label="Reason" hint="They see this." rows={2} />
+          <Button type="submit" busy={form.isBusy}>
+            Suspend
+          </Button>
+        </Form>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { lazy } from 'react';
+import type { AppFeature } from '../../runtime/slots.tsx';
+
+export const BlockSheet = lazy(() => import('./BlockSheet.tsx'));
+export const ReportSheet = lazy(() => import('./ReportSheet.tsx'));
+export const SuspensionNotice = lazy(() => import('./SuspensionNotice.tsx'));
+
+export const safety: AppFeature = {
+  name: 'safety',
+  screens: [
+    { path: '/reports', Screen: lazy(() => import('./ReportsScreen.tsx')) },
+    { path: '/blocked', Screen: lazy(() => import('./BlockedScreen.tsx')), hidesTabs: true },
+    { path: '/terms', Screen: lazy(() => import('./TermsScreen.tsx')), for: 'anyone', hidesTabs: true },
+  ],
+  slots: {
+    askTop: SuspensionNotice,
+    signUp: lazy(() => import('./TermsNote.tsx')),
+    chatActions: lazy(() => import('./ChatSafety.tsx')),
+    staffTools: lazy(() => import('./ReportsRow.tsx')),
+    profileSections: SuspensionNotice,
+    accountRows: lazy(() => import('./SafetyRows.tsx')),
+  },
+};
