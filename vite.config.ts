@@ -10,7 +10,7 @@ export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
   plugins: [react(), pwa(), compression({ algorithms: ['gzip'] })],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
-  server: { proxy: { '^/(api|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
+  server: { proxy: { '^/(api|p|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
   build: {
     outDir: '../../dist/app',
     emptyOutDir: true,

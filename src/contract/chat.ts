@@ -103,6 +103,7 @@ export type Message = z.infer<typeof Message>;
 
 /** What is left of an erased message. No message that was sent is an empty text. */
 export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null } as const;
+export const REMOVED_NOTE = 'This message was removed';
 
 export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boolean {
   return kind === REMOVED_CONTENT.kind && body === REMOVED_CONTENT.body;

@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import type * as z from 'zod';
 import { useSession } from './context.ts';
 
+export const draftKeyOf = (key: string): string => `draft ${key}`;
+
 /** State that survives Back and a restart. It is undefined while the saved value is being read. */
 export function useDraft<Value>(
   key: string,
@@ -13,12 +15,12 @@ export function useDraft<Value>(
 
   useEffect(() => {
     const restore = (value?: Value): void => setDraft((typed) => (typed?.key === key ? typed : { key, value }));
-    saved.get(`draft ${key}`, schema).then(restore, () => restore());
+    saved.get(draftKeyOf(key), schema).then(restore, () => restore());
   }, [saved, key, schema]);
 
   function update(value: Value): void {
     setDraft({ key, value });
-    (value === empty ? saved.remove(`draft ${key}`) : saved.set(`draft ${key}`, value)).catch(() => undefined);
+    (value === empty ? saved.remove(draftKeyOf(key)) : saved.set(draftKeyOf(key), value)).catch(() => undefined);
   }
 
   return [draft?.key === key ? (draft.value ?? empty) : undefined, update];

@@ -11,6 +11,8 @@ interface SlotProps {
   /** Mounted once for a session, above the router's screens. */
   background: object;
   signIn: object;
+  /** Beside the button. */
+  signUp: object;
   signOutWarning: object;
   regionPicker: object;
   uncoveredCity: { city: City };

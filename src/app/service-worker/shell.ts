@@ -38,7 +38,7 @@ export function keepShell(): void {
   self.addEventListener('install', (event) => void precache.install(event));
   self.addEventListener('activate', (event) => void precache.activate(event));
 
-  registerRoute(new NavigationRoute(openPage, { denylist: [/^\/api\//, /^[^?]*\.\w+(\?|$)/] }));
+  registerRoute(new NavigationRoute(openPage, { denylist: [/^\/(api|p)\//, /^[^?]*\.\w+(\?|$)/] }));
   registerRoute(new PrecacheRoute(precache));
   // A page that is newer than this worker finds its files where the waiting worker has saved them.
   registerRoute(

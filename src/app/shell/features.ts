@@ -5,8 +5,11 @@ import { demo } from '../features/demo/index.ts';
 import { editing } from '../features/editing/index.ts';
 import { emergency } from '../features/emergency/index.ts';
 import { explore } from '../features/explore/index.ts';
+import { feed } from '../features/feed/index.ts';
 import { notifications } from '../features/notifications/index.ts';
+import { privacy } from '../features/privacy/index.ts';
 import { regions } from '../features/regions/index.ts';
+import { safety } from '../features/safety/index.ts';
 import { staffing } from '../features/staffing/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
@@ -24,4 +27,7 @@ export const features: AppFeature[] = [
   notifications,
   explore,
   editing,
+  safety,
+  feed,
+  privacy,
 ];

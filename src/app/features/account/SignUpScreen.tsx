@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
 import { useServices } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -23,6 +24,7 @@ export default function SignUpScreen(): ReactNode {
         />
         <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
         <TextField form={form} name="password" label="Password" {...NEW_PASSWORD} />
+        <Slot name="signUp" />
         <Button type="submit" busy={form.isBusy}>
           Sign up
         </Button>

@@ -2,6 +2,7 @@ import { useIonRouter } from '@ionic/react';
 import { checkmark, checkmarkDone, location, timeOutline } from 'ionicons/icons';
 import { memo, type ReactNode } from 'react';
 import type { Conversation, Message } from '../../../contract/chat.ts';
+import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
 import { formatPosition } from '../../../contract/geo.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useServices, useUser } from '../../runtime/context.ts';
@@ -20,6 +21,7 @@ function Content({
   lon,
 }: Pick<Message, 'kind' | 'body'> & Partial<Pick<Message, 'lat' | 'lon'>>): ReactNode {
   const { device } = useServices();
+  if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE}</em>;
   if (kind === 'image') return <ChatPhoto url={body} />;
   if (lat == null || lon == null) return <p dir="auto">{body}</p>;
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ConversationSummary, Message } from '../../../contract/chat.ts';
+import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
 import { useUser } from '../../runtime/context.ts';
 import { List, Row, ShowMore } from '../../ui/List.tsx';
 import { Badge, Count } from '../../ui/Notice.tsx';
@@ -15,6 +16,7 @@ const STATUS_BADGES = {
 };
 
 function previewOf({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
+  if (isRemoved({ kind, body })) return REMOVED_NOTE;
   return { text: body, image: 'Photo', location: 'Location' }[kind];
 }
 

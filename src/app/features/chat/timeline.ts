@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { Conversation, chatApi, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
+import { DELETED_USER } from '../../../contract/account.ts';
+import { Conversation, chatApi, isParticipant, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
 import { notFound } from '../../../contract/problem.ts';
 import type { Session } from '../../runtime/session.ts';
@@ -68,7 +69,13 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   }
 
   function keepNewer(candidate: Conversation): void {
-    if (!conversation || candidate.version >= conversation.version) conversation = candidate;
+    if (conversation && candidate.version < conversation.version) return;
+    // The deletion of an account is the one thing that changes messages which were already fetched.
+    if (conversation && !isParticipant(conversation, DELETED_USER.id) && isParticipant(candidate, DELETED_USER.id)) {
+      range = undefined;
+      known.clear();
+    }
+    conversation = candidate;
   }
 
   async function fetchAfter(after: number): Promise<{ lastSeq: number | undefined; hasMore: boolean }> {

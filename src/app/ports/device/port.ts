@@ -41,8 +41,14 @@ export interface Device {
   notifier(): Promise<Notifier>;
   /** Fails with a DeviceError. */
   startRecording(): Promise<Recorder>;
-  /** Undefined if the person backs out. */
+  /** Undefined if the person backs out. Fails with a DeviceError when the camera is denied. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<Blob | undefined>;
+  /** Delivers, once, a photo whose `pickPhoto` never returned because the system ended the app. It waits for a listener. */
+  onPhotoRestored(listener: (photo: Blob) => Promise<void>): () => void;
+  /** Opens the system's share sheet, or copies the link where there is none. */
+  share(link: { title: string; url: string }): Promise<'shared' | 'cancelled' | 'copied'>;
+  /** Opens this app's page of the system settings. False where that cannot be done, as in a browser. */
+  openSettings(): Promise<boolean>;
   /** Gives the person a file to keep. */
   saveFile(name: string, content: Blob): Promise<void>;
   /** Hands over to the device's maps app. */

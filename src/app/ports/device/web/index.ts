@@ -3,6 +3,7 @@ import type { Device } from '../port.ts';
 import { webLocation } from './location.ts';
 import { pickPhoto } from './photos.ts';
 import { saveFile } from './save-file.ts';
+import { share } from './share.ts';
 
 export const webDevice: Device = {
   location: webLocation,
@@ -16,6 +17,10 @@ export const webDevice: Device = {
   notifier: async () => (await import('./notifier.ts')).webNotifier,
   startRecording: async () => (await import('./recorder.ts')).startRecording(),
   pickPhoto,
+  // A browser forgets a file input with its page.
+  onPhotoRestored: () => () => undefined,
+  share,
+  openSettings: async () => false,
   saveFile,
   openDirections: (to, name) => void open(directionsUrl(to, name), '_blank', 'noreferrer'),
 };

@@ -1,6 +1,6 @@
-import type { Device } from '../port.ts';
+import { type Device, DeviceError } from '../port.ts';
 
-export const pickPhoto: Device['pickPhoto'] = (source) =>
+const chooseFile: Device['pickPhoto'] = (source) =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
@@ -18,3 +18,16 @@ export const pickPhoto: Device['pickPhoto'] = (source) =>
     document.body.append(input);
     input.click();
   });
+
+async function isCameraDenied(): Promise<boolean> {
+  // Some browsers do not know this permission by name.
+  const permission = await navigator.permissions?.query({ name: 'camera' }).catch(() => undefined);
+  return permission?.state === 'denied';
+}
+
+export const pickPhoto: Device['pickPhoto'] = async (source) => {
+  if (source === 'camera' && (await isCameraDenied())) {
+    throw new DeviceError('denied', 'The camera is switched off for this app. You can allow it in your settings.');
+  }
+  return chooseFile(source);
+};

@@ -1,0 +1,16 @@
+import { type Device, DeviceError } from '../port.ts';
+
+export const share: Device['share'] = async (link) => {
+  try {
+    await navigator.share(link);
+    return 'shared';
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'cancelled';
+  }
+  try {
+    await navigator.clipboard.writeText(link.url);
+    return 'copied';
+  } catch {
+    throw new DeviceError('unavailable', `This browser cannot share or copy. The link is ${link.url}`);
+  }
+};
