@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { distanceM, type Position } from './geo.ts';
 
 const ARRIVAL_RADIUS_M = 30;
@@ -48,4 +49,17 @@ export function directionTo(from: Position, to: Position): { degrees: number; na
 
 export function isAt(fix: Position, stop: Position): boolean {
   return distanceM(fix, stop) <= ARRIVAL_RADIUS_M;
+}
+
+/**
+ * The stops that may start by themselves: any at first, so that a walk can be joined midway, and then
+ * none more than one past the next, so that a missed stop holds nothing up and a nearby later one keeps quiet.
+ */
+export function waitingStops<Stop extends Position & { order: number }>(stops: Stop[], started: number[]): Stop[] {
+  if (started.length === 0) return stops;
+  const next = Math.max(...started) + 1;
+  const [done, waiting] = partition(stops, ({ order }) => started.includes(order));
+  // A round walk ends where it began.
+  const isApart = (stop: Stop): boolean => done.every((each) => distanceM(each, stop) > 2 * ARRIVAL_RADIUS_M);
+  return waiting.filter((stop) => stop.order === next || (stop.order <= next + 1 && isApart(stop)));
 }

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { endpoint } from './endpoint.ts';
 import { MediaUrl } from './media.ts';
-import { textUpTo } from './text.ts';
 
 export const MAX_AUDIO_BYTES = 100_000_000;
 export const MAX_RECORDING_MIN = 60;
@@ -12,7 +11,7 @@ export const AUDIO_TYPE = 'audio/mpeg';
  */
 export const AUDIO_BYTES_PER_SEC = 7000;
 
-export const Transcript = textUpTo(10_000);
+export const MAX_TRANSCRIPT_LENGTH = 10_000;
 export const Recording = z.object({
   url: MediaUrl,
   durationSec: z

@@ -16,7 +16,8 @@ type Part<E, Name extends 'params' | 'query' | 'body'> =
 export type Input<E extends Endpoint> = Part<E, 'params'> &
   Part<E, 'query'> &
   Part<E, 'body'> &
-  (E extends { upload: object } ? { file: Blob } : unknown) & { signal?: AbortSignal; timeoutMs?: number };
+  (E extends { upload: object } ? { file: Blob } : unknown) &
+  Pick<AnyInput, 'signal' | 'timeoutMs' | 'fresh'>;
 export type Reply<E extends Endpoint> = z.output<E['reply']>;
 export type InputArgument<E extends Endpoint> =
   Record<never, never> extends Input<E> ? [input?: Input<E>] : [input: Input<E>];
@@ -29,6 +30,8 @@ export interface AnyInput {
   file?: Blob;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** Neither reads nor fills the browser's cache. */
+  fresh?: boolean;
 }
 
 /** No answer came from our server. What was sent may or may not have been stored. */
@@ -73,7 +76,7 @@ function requestFor(endpoint: Endpoint, input: AnyInput, token: string | undefin
   const isTransfer = input.file !== undefined || endpoint.reply === FileReply;
   const timeout = AbortSignal.timeout(input.timeoutMs ?? (isTransfer ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS));
   const signal = input.signal ? AbortSignal.any([input.signal, timeout]) : timeout;
-  return { method: endpoint.method, headers, body, signal };
+  return { method: endpoint.method, headers, body, signal, ...(input.fresh && { cache: 'no-store' }) };
 }
 
 export function createClient(options: ClientOptions): Api {

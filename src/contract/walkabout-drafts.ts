@@ -1,17 +1,18 @@
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
-import { Recording, Transcript } from './audio.ts';
+import { MAX_TRANSCRIPT_LENGTH, Recording } from './audio.ts';
 import { ById, ClientId, endpoint, Id, pageOf } from './endpoint.ts';
 import { distanceM, formatDistance, Position } from './geo.ts';
 import { MediaUrl } from './media.ts';
 import { centreOf, isWithinReach, REGION_REACH_M, type Region } from './regions.ts';
 import { textUpTo } from './text.ts';
-import { Coordinates, Walkabout, WalkRoute } from './walkabouts.ts';
+import { Coordinates, toPositions, Walkabout, WalkRoute } from './walkabouts.ts';
 
 export const MAX_STOPS = 50;
 export const MAX_LINE_POINTS = 10_000;
 export const MAX_WALK_AUDIO_MIN = 240;
 export const MAX_TITLE_LENGTH = 120;
+export const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_TRACK_FILE_BYTES = 20_000_000;
 /** An unhurried 4 km/h. */
 const METRES_PER_MINUTE = 4000 / 60;
@@ -19,7 +20,7 @@ export const TOO_MANY_STOPS = `A walkabout has at most ${MAX_STOPS} stops.`;
 
 export const DraftStop = Position.extend({
   title: textUpTo(MAX_TITLE_LENGTH),
-  transcript: Transcript.default(''),
+  transcript: textUpTo(MAX_TRANSCRIPT_LENGTH).default(''),
   imageUrl: MediaUrl.nullable().default(null),
   audio: Recording.nullable().default(null),
 });
@@ -28,7 +29,7 @@ export type DraftStop = z.infer<typeof DraftStop>;
 /** It may be unfinished. `whatIsMissing` says whether it can be published. */
 export const Draft = z.object({
   title: textUpTo(MAX_TITLE_LENGTH),
-  description: textUpTo(2000).default(''),
+  description: textUpTo(MAX_DESCRIPTION_LENGTH).default(''),
   stops: z.array(DraftStop).max(MAX_STOPS, TOO_MANY_STOPS),
   /** An imported line, which takes the place of the route over the streets. */
   line: Coordinates.min(2).max(MAX_LINE_POINTS).nullable().default(null),
@@ -73,6 +74,11 @@ export function walkMinutes(metres: number, audioSeconds: number[]): number {
 
 export function lineLengthM(line: Position[]): number {
   return sumBy(line.slice(1), (to, index) => distanceM(line[index] ?? to, to));
+}
+
+export function routeAlong(coordinates: Coordinates): WalkRoute {
+  const metres = Math.round(lineLengthM(toPositions(coordinates)));
+  return { route: { type: 'LineString', coordinates }, distanceM: metres, straightTo: [] };
 }
 
 const EDITORS = { access: ['editor'], params: ById } as const;

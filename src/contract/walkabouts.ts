@@ -62,6 +62,10 @@ export const Walkabout = WalkaboutSummary.extend({
 });
 export type Walkabout = z.infer<typeof Walkabout>;
 
+export function walkaboutPath(id: string): string {
+  return `/explore/walkabouts/${encodeURIComponent(id)}`;
+}
+
 export function toPositions(coordinates: Coordinates): Position[] {
   return coordinates.map(([lon, lat]) => ({ lat, lon }));
 }

@@ -27,6 +27,8 @@ interface SlotProps {
   audioGuide: { audioUrl: string; title: string; path: string };
   /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
   expertTools: { insert(text: string): void };
+  /** In an editor's form: records or uploads audio, and gives the address to save. */
+  audioField: { audioUrl: string | null; onChange(recording: { url: string } | null): void };
   staffWork: object;
   /** Rows of a list. */
   staffTools: object;

@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import { sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
 import { invalid } from '../../../contract/problem.ts';
-import { type Draft, MAX_WALK_AUDIO_MIN, walkMinutes } from '../../../contract/walkabout-drafts.ts';
+import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabout-drafts.ts';
 import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import { readMedia } from '../media/index.ts';
-import { routeAlong, routeThrough } from './routes.ts';
+import { routeThrough } from './routes.ts';
 
 export function urlsOf({ stops }: Draft): string[] {
   return uniq(stops.flatMap(({ audio, imageUrl }) => [audio?.url ?? [], imageUrl ?? []].flat()));

@@ -1,7 +1,7 @@
 import type { Position } from '../../../contract/geo.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
-import { lineLengthM, nameOfStop, whyOutside } from '../../../contract/walkabout-drafts.ts';
+import { nameOfStop, routeAlong, whyOutside } from '../../../contract/walkabout-drafts.ts';
 import { type Coordinates, toCoordinates, toPositions, type WalkRoute } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
@@ -25,11 +25,6 @@ export function refuseOutside(
     const reason = whyOutside(region, 'Part of the track', point);
     if (reason) throw invalid('line', reason);
   }
-}
-
-export function routeAlong(coordinates: Coordinates): WalkRoute {
-  const distanceM = Math.round(lineLengthM(toPositions(coordinates)));
-  return { route: { type: 'LineString', coordinates }, distanceM, straightTo: [] };
 }
 
 export async function routeThrough(_ctx: Context, _regionId: string, stops: Position[]): Promise<WalkRoute> {

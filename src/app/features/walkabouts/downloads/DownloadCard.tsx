@@ -1,0 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import { checkmarkCircle, cloudDownloadOutline, refreshOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import type { Walkabout } from '../../../../contract/walkabouts.ts';
+import { useEngine, useIsOnline, useSession, useStore } from '../../../runtime/context.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Card } from '../../../ui/List.tsx';
+import { Failure, Notice } from '../../../ui/Notice.tsx';
+import { formatBytes, Progress } from '../../../ui/Progress.tsx';
+import { createDownloads, sizeOfFiles } from './downloads.ts';
+import { planMap } from './walk-map.ts';
+
+function useSizeBytes(walk: Walkabout, enabled: boolean): number | undefined {
+  const session = useSession();
+  return useQuery({
+    queryKey: ['download size', walk.id, walk.version],
+    queryFn: async () => sizeOfFiles(walk) + (await planMap(session, walk)).sizeBytes,
+    enabled,
+  }).data;
+}
+
+/** `latest` is the newest version known, which may be newer than the one on the device. */
+export function DownloadCard({ latest }: { latest: Walkabout }): ReactNode {
+  const downloads = useEngine(createDownloads);
+  const { whole, partial, progress, error } = useStore(downloads.all)?.find(({ id }) => id === latest.id) ?? {};
+  const isOnline = useIsOnline();
+  const sizeBytes = useSizeBytes(latest, !whole && isOnline);
+  const start = (): void => downloads.start(latest);
+
+  if (progress) {
+    const { doneBytes, totalBytes } = progress;
+    return (
+      <Card>
+        <Progress
+          label={`Downloading: ${formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`}
+          value={doneBytes}
+          max={totalBytes}
+        />
+        <Button look="outline" small onClick={() => downloads.cancel(latest.id)}>
+          Cancel
+        </Button>
+      </Card>
+    );
+  }
+  const update = (
+    <Button look="quiet" small disabled={!isOnline} onClick={start}>
+      Update
+    </Button>
+  );
+  return (
+    <div className="stack">
+      <Failure error={error} />
+      {!whole && (
+        <Button look="outline" icon={cloudDownloadOutline} disabled={!isOnline} onClick={start}>
+          {partial ? 'Resume download' : 'Download for offline'}
+          {sizeBytes !== undefined && <span className="walk-size">{formatBytes(sizeBytes)}</span>}
+        </Button>
+      )}
+      {!whole && !isOnline && <p className="soft">This walk isn’t downloaded, so it needs a connection.</p>}
+      {whole &&
+        (whole.walk.version < latest.version ? (
+          <Notice icon={refreshOutline} action={update}>
+            This walk has changed. Your copy keeps working until the update is complete.
+          </Notice>
+        ) : (
+          <Notice tone="good" icon={checkmarkCircle}>
+            Downloaded · {formatBytes(whole.sizeBytes)} · works with no signal
+          </Notice>
+        ))}
+    </div>
+  );
+}

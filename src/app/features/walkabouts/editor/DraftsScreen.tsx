@@ -1,0 +1,76 @@
+import { useIonRouter } from '@ionic/react';
+import { add, walkOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { v4 as newId } from 'uuid';
+import * as z from 'zod';
+import { requiredText } from '../../../../contract/text.ts';
+import { draftsApi, MAX_TITLE_LENGTH } from '../../../../contract/walkabout-drafts.ts';
+import { useSession } from '../../../runtime/context.ts';
+import { useApi } from '../../../runtime/queries.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../../ui/Form.tsx';
+import { List, Row } from '../../../ui/List.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { Sheet } from '../../../ui/Sheet.tsx';
+import { Empty, Loaded } from '../../../ui/States.tsx';
+import { EDITOR_PATH, receive, STATUS_NAMES } from './editing.ts';
+
+const NewWalk = z.object({ title: requiredText(MAX_TITLE_LENGTH, 'Give the walkabout a title.') });
+
+function NewWalkForm({ onDone }: { onDone(): void }): ReactNode {
+  const session = useSession();
+  const router = useIonRouter();
+  const [id] = useState(() => newId());
+  const form = useCheckedForm(NewWalk, { title: '' }, async ({ title }) => {
+    receive(session, await session.api(draftsApi.save, { params: { id }, body: { title, stops: [], revision: 0 } }));
+    onDone();
+    router.push(`${EDITOR_PATH}/${id}`);
+  });
+  return (
+    <Form form={form}>
+      <TextField form={form} name="title" label="Title" />
+      <Button type="submit" busy={form.isBusy}>
+        Start the draft
+      </Button>
+    </Form>
+  );
+}
+
+export default function DraftsScreen(): ReactNode {
+  const drafts = useApi(draftsApi.list, {}, { save: 'private' });
+  const [isAdding, setIsAdding] = useState(false);
+  const footer = (
+    <Button icon={add} onClick={() => setIsAdding(true)}>
+      New walkabout
+    </Button>
+  );
+  return (
+    <Screen title="Walkabouts" back="/staff" footer={footer}>
+      <Loaded from={drafts}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Empty icon={walkOutline} title="No walkabouts yet">
+              Place some stops and tell their stories. The route is worked out for you.
+            </Empty>
+          ) : (
+            <List>
+              {items.map(({ id, title, status, stopCount }) => (
+                <Row
+                  key={id}
+                  icon={walkOutline}
+                  tone={status === 'draft' ? 'plain' : 'good'}
+                  title={title || 'Untitled'}
+                  detail={`${STATUS_NAMES[status]} · ${stopCount} ${stopCount === 1 ? 'stop' : 'stops'}`}
+                  to={`${EDITOR_PATH}/${id}`}
+                />
+              ))}
+            </List>
+          )
+        }
+      </Loaded>
+      <Sheet title="New walkabout" isOpen={isAdding} onClose={() => setIsAdding(false)}>
+        <NewWalkForm onDone={() => setIsAdding(false)} />
+      </Sheet>
+    </Screen>
+  );
+}

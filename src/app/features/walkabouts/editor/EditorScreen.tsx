@@ -1,0 +1,174 @@
+import { useIonRouter } from '@ionic/react';
+import { eyeOffOutline, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { useParams } from 'react-router-dom';
+import { invalid, Problem } from '../../../../contract/problem.ts';
+import type { Region } from '../../../../contract/regions.ts';
+import {
+  draftsApi,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_TITLE_LENGTH,
+  type SavedDraft,
+  whatIsMissing,
+} from '../../../../contract/walkabout-drafts.ts';
+import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
+import { useAction } from '../../../runtime/action.ts';
+import { useSession, useUser } from '../../../runtime/context.ts';
+import { refetch, useApi } from '../../../runtime/queries.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Field } from '../../../ui/Form.tsx';
+import { List, Row } from '../../../ui/List.tsx';
+import { Failure } from '../../../ui/Notice.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { Confirm } from '../../../ui/Sheet.tsx';
+import { Loaded } from '../../../ui/States.tsx';
+import { showToast } from '../../../ui/toast.ts';
+import { useRegion } from '../../regions/index.ts';
+import { EDITOR_PATH, type Editing, receive, STATUS_NAMES, useEditing } from './editing.ts';
+import { RouteEditor } from './RouteEditor.tsx';
+import { StopsEditor } from './StopsEditor.tsx';
+import './editor.css';
+
+function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
+  const session = useSession();
+  const router = useIonRouter();
+  const params = { id };
+  const act = useAction(async (what: 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs') => {
+    if (what === 'keepMine' || what === 'takeTheirs') {
+      const theirs = receive(session, await session.api(draftsApi.get, { params }));
+      return what === 'keepMine' ? editing.save(theirs.revision) : editing.discard();
+    }
+    const { revision, draft } = await editing.save();
+    if (what === 'save') return showToast('Draft saved.');
+    if (what === 'preview') return router.push(`${EDITOR_PATH}/${id}/preview`);
+    const missing = whatIsMissing(draft);
+    if (missing) throw invalid('stops', `${missing} The draft is saved.`);
+    receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
+    showToast('Published.');
+  });
+  const action = (
+    what: Parameters<typeof act.run>[0],
+    label: string,
+    look: 'main' | 'outline' = 'outline',
+  ): ReactNode => (
+    <Button look={look} disabled={act.isBusy} onClick={() => act.run(what)}>
+      {label}
+    </Button>
+  );
+  return (
+    <>
+      <Failure error={act.error} />
+      {act.error instanceof Problem && act.error.code === 'edited_elsewhere' ? (
+        <div className="walk-actions">
+          {action('takeTheirs', 'Use their version')}
+          {action('keepMine', 'Replace it with mine')}
+        </div>
+      ) : (
+        <div className="walk-actions">
+          {action('save', 'Save draft')}
+          {action('preview', 'Preview')}
+          {action('publish', 'Publish', 'main')}
+        </div>
+      )}
+    </>
+  );
+}
+
+function Withdraw({ saved: { id, status }, editing }: { saved: SavedDraft; editing: Editing }): ReactNode {
+  const session = useSession();
+  const router = useIonRouter();
+  const [asking, setAsking] = useState<'unpublish' | 'delete'>();
+  const onClose = (): void => setAsking(undefined);
+  async function remove(): Promise<void> {
+    await session.api(walkaboutsApi.remove, { params: { id } });
+    editing.discard();
+    await refetch(session, draftsApi.list, walkaboutsApi.list);
+    router.push(EDITOR_PATH, 'back', 'replace');
+  }
+  const unpublish = async (): Promise<unknown> =>
+    receive(session, await session.api(draftsApi.unpublish, { params: { id } }));
+  return (
+    <>
+      <List>
+        {status !== 'draft' && (
+          <Row icon={eyeOffOutline} tone="plain" title="Unpublish" onClick={() => setAsking('unpublish')} />
+        )}
+        <Row icon={trashOutline} tone="plain" title="Delete this walkabout" onClick={() => setAsking('delete')} />
+      </List>
+      <Confirm
+        title="Unpublish?"
+        action="Unpublish it"
+        isOpen={asking === 'unpublish'}
+        onClose={onClose}
+        onConfirm={unpublish}
+      >
+        Travellers will no longer find it. Your draft and their downloads stay.
+      </Confirm>
+      <Confirm
+        title="Delete this walkabout?"
+        action="Delete"
+        isOpen={asking === 'delete'}
+        onClose={onClose}
+        onConfirm={remove}
+      >
+        Its stops, audio and pictures are deleted for good.
+      </Confirm>
+    </>
+  );
+}
+
+function Editor({ saved, region }: { saved: SavedDraft; region: Region }): ReactNode {
+  const editing = useEditing(saved);
+  const [openKey, setOpenKey] = useState<string>();
+  if (!editing) return null;
+  const { edits, change, isUnsaved } = editing;
+  return (
+    <Screen
+      title="Edit walkabout"
+      subtitle={isUnsaved ? 'Changes kept on this device' : STATUS_NAMES[saved.status]}
+      back={EDITOR_PATH}
+      footer={<Actions id={saved.id} editing={editing} />}
+    >
+      <div className="form">
+        <Field label="Title">
+          {(control) => (
+            <input
+              {...control}
+              dir="auto"
+              maxLength={MAX_TITLE_LENGTH}
+              value={edits.title}
+              onChange={({ target }) => change({ title: target.value })}
+            />
+          )}
+        </Field>
+        <Field label="Description" hint="What it shows, and any steps or steep streets.">
+          {(control) => (
+            <textarea
+              {...control}
+              dir="auto"
+              rows={2}
+              maxLength={MAX_DESCRIPTION_LENGTH}
+              value={edits.description}
+              onChange={({ target }) => change({ description: target.value })}
+            />
+          )}
+        </Field>
+      </div>
+      <StopsEditor region={region} editing={editing} openKey={openKey} onOpen={setOpenKey} />
+      <RouteEditor region={region} editing={editing} onOpen={setOpenKey} />
+      <Withdraw saved={saved} editing={editing} />
+    </Screen>
+  );
+}
+
+export default function EditorScreen(): ReactNode {
+  const { id = '' } = useParams();
+  const region = useRegion(useUser().dutyRegionId ?? '');
+  const fetched = useApi(draftsApi.get, { params: { id } }, { save: 'private' });
+  if (fetched.data && region) return <Editor key={id} saved={fetched.data} region={region} />;
+  return (
+    <Screen title="Edit walkabout" back={EDITOR_PATH}>
+      <Loaded from={{ ...fetched, data: undefined }}>{() => null}</Loaded>
+    </Screen>
+  );
+}

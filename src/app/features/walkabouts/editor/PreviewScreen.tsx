@@ -1,0 +1,28 @@
+import { eyeOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useParams } from 'react-router-dom';
+import { draftsApi } from '../../../../contract/walkabout-drafts.ts';
+import { useApi } from '../../../runtime/queries.ts';
+import { Notice } from '../../../ui/Notice.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { Loaded } from '../../../ui/States.tsx';
+import { Walk } from '../Walk.tsx';
+import { EDITOR_PATH } from './editing.ts';
+
+export default function PreviewScreen(): ReactNode {
+  const { id = '' } = useParams();
+  const fetched = useApi(draftsApi.preview, { params: { id }, timeoutMs: 60_000 });
+  const back = `${EDITOR_PATH}/${id}`;
+  if (!fetched.data) {
+    return (
+      <Screen title="Preview" back={back}>
+        <Loaded from={fetched}>{() => null}</Loaded>
+      </Screen>
+    );
+  }
+  return (
+    <Walk walk={fetched.data} path={`${back}/preview`} back={back}>
+      <Notice icon={eyeOutline}>This is a preview of your draft.</Notice>
+    </Walk>
+  );
+}

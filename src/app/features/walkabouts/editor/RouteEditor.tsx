@@ -1,0 +1,85 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { documentOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { formatDistance } from '../../../../contract/geo.ts';
+import { invalid } from '../../../../contract/problem.ts';
+import { centreOf, type Region } from '../../../../contract/regions.ts';
+import { draftsApi, routeAlong, walkMinutes } from '../../../../contract/walkabout-drafts.ts';
+import { formatMinutes } from '../../../../contract/walkabouts.ts';
+import { useAction } from '../../../runtime/action.ts';
+import { useSession } from '../../../runtime/context.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { FileButton } from '../../../ui/FileButton.tsx';
+import { Section } from '../../../ui/List.tsx';
+import { Failure, Notice } from '../../../ui/Notice.tsx';
+import { showToast } from '../../../ui/toast.ts';
+import { RouteMap, StraightLines } from '../RouteMap.tsx';
+import { type Editing, newStop } from './editing.ts';
+
+interface RouteEditorProps {
+  region: Region;
+  editing: Editing;
+  onOpen(key: string | undefined): void;
+}
+
+export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): ReactNode {
+  const { api } = useSession();
+  const { stops, line } = editing.edits;
+  const positions = stops.map(({ lat, lon }) => ({ lat, lon }));
+  const worked = useQuery({
+    queryKey: ['walkabout route', positions],
+    queryFn: () => api(draftsApi.route, { body: { stops: positions } }),
+    placeholderData: keepPreviousData,
+    enabled: !line,
+  });
+  const way = line ? routeAlong(line) : worked.data;
+  const minutes = walkMinutes(
+    way?.distanceM ?? 0,
+    stops.map(({ audio }) => audio?.durationSec ?? 0),
+  );
+
+  // Stops that are there already may hold recordings, so a file never replaces them.
+  const importFile = useAction(async (file: File) => {
+    const read = await api(draftsApi.readTrack, { params: { id: region.id }, file });
+    if (stops.length > 0 && !read.line)
+      throw invalid(
+        'file',
+        'The file has no track, and this walkabout has its stops already. Import it into a new one.',
+      );
+    editing.change({ line: read.line, ...(stops.length === 0 && { stops: read.stops.map(newStop) }) });
+    showToast(stops.length > 0 ? 'Imported the track. Your stops are unchanged.' : 'Imported.');
+  });
+
+  const useStreets = (
+    <Button look="quiet" small onClick={() => editing.change({ line: null })}>
+      Use the streets
+    </Button>
+  );
+  return (
+    <Section
+      title="Route"
+      action={
+        way &&
+        stops.length > 1 && (
+          <p className="soft" role="status">
+            {formatDistance(way.distanceM)} · {formatMinutes(minutes)}
+          </p>
+        )
+      }
+    >
+      <RouteMap
+        regionId={region.id}
+        centre={centreOf(region)}
+        coordinates={way?.route.coordinates}
+        stops={stops}
+        onStopTap={(index) => onOpen(stops[index]?.key)}
+      />
+      <StraightLines to={way?.straightTo ?? []} />
+      {line && <Notice action={useStreets}>This line was imported, so it stays as it is when stops change.</Notice>}
+      <Failure error={importFile.error ?? (!line && worked.error)} />
+      <FileButton look="quiet" small icon={documentOutline} busy={importFile.isBusy} onPick={importFile.run}>
+        Import GPX or KML
+      </FileButton>
+    </Section>
+  );
+}

@@ -1,0 +1,108 @@
+import { imageOutline, locationOutline, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { MAX_TRANSCRIPT_LENGTH } from '../../../../contract/audio.ts';
+import type { Position } from '../../../../contract/geo.ts';
+import { mediaApi } from '../../../../contract/media.ts';
+import type { Region } from '../../../../contract/regions.ts';
+import { type DraftStop, MAX_TITLE_LENGTH, whyOutside } from '../../../../contract/walkabout-drafts.ts';
+import { useAction } from '../../../runtime/action.ts';
+import { useSession } from '../../../runtime/context.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Field } from '../../../ui/Form.tsx';
+import { Failure } from '../../../ui/Notice.tsx';
+import { PositionPicker } from '../../../ui/PositionPicker.tsx';
+import { StopPicture } from '../StopCard.tsx';
+import AudioField from './AudioField.tsx';
+
+interface PlaceStopProps {
+  region: Region;
+  centre: Position;
+  initial?: Position;
+  onPlace(position: Position): void;
+}
+
+export function PlaceStop({ region, centre, initial, onPlace }: PlaceStopProps): ReactNode {
+  const [position, setPosition] = useState(initial);
+  const error = position && whyOutside(region, 'That place', position);
+  return (
+    <>
+      <PositionPicker regionId={region.id} centre={centre} value={position} onChange={setPosition} error={error} />
+      <Button
+        disabled={!position || error !== undefined}
+        onClick={() => position && onPlace({ lat: position.lat, lon: position.lon })}
+      >
+        Use this place
+      </Button>
+    </>
+  );
+}
+
+interface StopFormProps {
+  region: Region;
+  stop: DraftStop;
+  onChange(changes: Partial<DraftStop>): void;
+  onRemove(): void;
+  onDone(): void;
+}
+
+export function StopForm({ region, stop, onChange, onRemove, onDone }: StopFormProps): ReactNode {
+  const { api, device } = useSession();
+  const [isMoving, setIsMoving] = useState(false);
+  const pickPicture = useAction(async () => {
+    const file = await device.pickPhoto('gallery');
+    if (file) onChange({ imageUrl: (await api(mediaApi.upload, { file })).url });
+  });
+  function moveTo(position: Position): void {
+    onChange(position);
+    setIsMoving(false);
+  }
+  if (isMoving) return <PlaceStop region={region} centre={stop} initial={stop} onPlace={moveTo} />;
+  return (
+    <>
+      <Field label="Name of the stop">
+        {(control) => (
+          <input
+            {...control}
+            dir="auto"
+            maxLength={MAX_TITLE_LENGTH}
+            value={stop.title}
+            onChange={({ target }) => onChange({ title: target.value })}
+          />
+        )}
+      </Field>
+      <Field label="Transcript" hint="The words of the audio. You can read from it as you record.">
+        {(control) => (
+          <textarea
+            {...control}
+            dir="auto"
+            rows={4}
+            maxLength={MAX_TRANSCRIPT_LENGTH}
+            value={stop.transcript}
+            onChange={({ target }) => onChange({ transcript: target.value })}
+          />
+        )}
+      </Field>
+      <AudioField audioUrl={stop.audio?.url ?? null} onChange={(audio) => onChange({ audio })} />
+      {stop.imageUrl && <StopPicture url={stop.imageUrl} title="The stop’s picture" />}
+      <Failure error={pickPicture.error} />
+      <div className="cluster">
+        <Button
+          look="quiet"
+          small
+          icon={imageOutline}
+          busy={pickPicture.isBusy}
+          onClick={stop.imageUrl ? () => onChange({ imageUrl: null }) : pickPicture.run}
+        >
+          {stop.imageUrl ? 'Remove the picture' : 'Add a picture'}
+        </Button>
+        <Button look="quiet" small icon={locationOutline} onClick={() => setIsMoving(true)}>
+          Move
+        </Button>
+        <Button look="quiet" small icon={trashOutline} onClick={onRemove}>
+          Remove
+        </Button>
+      </div>
+      <Button onClick={onDone}>Done</Button>
+    </>
+  );
+}

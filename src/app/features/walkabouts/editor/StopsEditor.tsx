@@ -1,0 +1,109 @@
+import { arrowDown, arrowUp, locationOutline, searchOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { formatClock } from '../../../../contract/audio.ts';
+import { centreOf, type Region } from '../../../../contract/regions.ts';
+import { MAX_STOPS, MAX_TITLE_LENGTH, TOO_MANY_STOPS } from '../../../../contract/walkabout-drafts.ts';
+import { Button, IconButton } from '../../../ui/Button.tsx';
+import { List, Row, Section } from '../../../ui/List.tsx';
+import { Confirm, Sheet } from '../../../ui/Sheet.tsx';
+import { type Editing, type KeyedStop, newStop } from './editing.ts';
+import { PickListing } from './PickListing.tsx';
+import { PlaceStop, StopForm } from './StopForm.tsx';
+
+function describe({ audio, transcript }: KeyedStop): string {
+  return `${audio ? formatClock(audio.durationSec) : 'No audio'}${transcript.trim() ? '' : ' · No transcript'}`;
+}
+
+interface StopsEditorProps {
+  region: Region;
+  editing: Editing;
+  /** The stop whose form is open. */
+  openKey: string | undefined;
+  onOpen(key: string | undefined): void;
+}
+
+export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorProps): ReactNode {
+  const { stops } = editing.edits;
+  const [sheet, setSheet] = useState<'map' | 'listing' | 'remove'>();
+  const onClose = (): void => setSheet(undefined);
+  const open = stops.find(({ key }) => key === openKey);
+  const isFull = stops.length >= MAX_STOPS;
+
+  function add(details: Parameters<typeof newStop>[0]): void {
+    const stop = newStop(details);
+    editing.change({ stops: [...stops, stop] });
+    onClose();
+    onOpen(stop.key);
+  }
+
+  function mover(stop: KeyedStop, index: number, step: 1 | -1): ReactNode {
+    return (
+      <IconButton
+        icon={step === 1 ? arrowDown : arrowUp}
+        label={`Move stop ${index + 1} ${step === 1 ? 'later' : 'earlier'}`}
+        disabled={!stops[index + step]}
+        onClick={() => editing.change({ stops: stops.toSpliced(index, 1).toSpliced(index + step, 0, stop) })}
+      />
+    );
+  }
+
+  return (
+    <Section title="Stops">
+      <List>
+        {stops.map((stop, index) => (
+          <Row
+            key={stop.key}
+            title={`${index + 1}. ${stop.title || 'Unnamed stop'}`}
+            detail={describe(stop)}
+            onClick={() => onOpen(stop.key)}
+            action={
+              <>
+                {mover(stop, index, -1)}
+                {mover(stop, index, 1)}
+              </>
+            }
+          />
+        ))}
+      </List>
+      {isFull && <p className="soft">{TOO_MANY_STOPS}</p>}
+      <div className="cluster">
+        <Button look="outline" small icon={locationOutline} disabled={isFull} onClick={() => setSheet('map')}>
+          Add on the map
+        </Button>
+        <Button look="outline" small icon={searchOutline} disabled={isFull} onClick={() => setSheet('listing')}>
+          Add a listing
+        </Button>
+      </div>
+      <Sheet title="Add a stop" isOpen={sheet === 'map'} onClose={onClose}>
+        <PlaceStop region={region} centre={stops.at(-1) ?? centreOf(region)} onPlace={add} />
+      </Sheet>
+      <Sheet title="Add a listing" isOpen={sheet === 'listing'} onClose={onClose}>
+        <PickListing
+          regionId={region.id}
+          near={stops.at(-1)}
+          onPick={({ name, lat, lon }) => add({ title: name.slice(0, MAX_TITLE_LENGTH), lat, lon })}
+        />
+      </Sheet>
+      {open && (
+        <Sheet title={`Stop ${stops.indexOf(open) + 1}`} isOpen onClose={() => onOpen(undefined)}>
+          <StopForm
+            region={region}
+            stop={open}
+            onChange={(changes) => editing.changeStop(open.key, changes)}
+            onRemove={() => setSheet('remove')}
+            onDone={() => onOpen(undefined)}
+          />
+        </Sheet>
+      )}
+      <Confirm
+        title="Remove this stop?"
+        action="Remove the stop"
+        isOpen={sheet === 'remove'}
+        onClose={onClose}
+        onConfirm={async () => editing.change({ stops: stops.filter((stop) => stop !== open) })}
+      >
+        Its audio, transcript and picture go with it.
+      </Confirm>
+    </Section>
+  );
+}

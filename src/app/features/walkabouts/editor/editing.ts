@@ -1,0 +1,80 @@
+import { isEqual } from 'es-toolkit';
+import { useRef } from 'react';
+import { v4 as newId } from 'uuid';
+import * as z from 'zod';
+import { Draft, DraftStop, draftsApi, type SavedDraft } from '../../../../contract/walkabout-drafts.ts';
+import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
+import { useSession } from '../../../runtime/context.ts';
+import { useDraft } from '../../../runtime/draft.ts';
+import { queryKeyOf, refetch } from '../../../runtime/queries.ts';
+import type { Session } from '../../../runtime/session.ts';
+
+export const EDITOR_PATH = '/staff/walkabouts';
+export const STATUS_NAMES = { draft: 'Draft', published: 'Published', changed: 'Changes not published' };
+
+/** The key finds a stop again after it has moved, as when an upload ends. The server ignores it. */
+const KeyedStop = DraftStop.extend({ key: z.string() });
+export type KeyedStop = z.infer<typeof KeyedStop>;
+const Edits = Draft.extend({ stops: z.array(KeyedStop), revision: z.number() });
+type Edits = z.infer<typeof Edits>;
+const Unsaved = Edits.nullable();
+
+export function newStop(stop: Pick<DraftStop, 'lat' | 'lon'> & Partial<DraftStop>): KeyedStop {
+  return { title: '', transcript: '', imageUrl: null, audio: null, ...stop, key: newId() };
+}
+
+/** Takes in the server's reply to a change. */
+export function receive(session: Session, saved: SavedDraft): SavedDraft {
+  session.queries.setQueryData(queryKeyOf(draftsApi.get, { params: { id: saved.id } }), saved);
+  void refetch(session, draftsApi.list, draftsApi.preview, walkaboutsApi.list, walkaboutsApi.get);
+  return saved;
+}
+
+export interface Editing {
+  edits: Edits;
+  isUnsaved: boolean;
+  change(changes: Partial<Edits>): void;
+  changeStop(key: string, changes: Partial<DraftStop>): void;
+  /** `over` replaces a revision that someone else has saved meanwhile. */
+  save(over?: number): Promise<SavedDraft>;
+  discard(): void;
+}
+
+/** What is not saved yet stays on the device. Undefined while that is being read. */
+export function useEditing({ id, revision, draft }: SavedDraft): Editing | undefined {
+  const session = useSession();
+  const [unsaved, setUnsaved] = useDraft<Edits | null>(`walkabout ${id}`, Unsaved, null);
+  const keys = useRef<string[]>([]);
+  const keyAt = (index: number): string => keys.current[index] ?? `saved ${index}`;
+  const edits = unsaved ?? {
+    ...draft,
+    revision,
+    stops: draft.stops.map((stop, index) => ({ ...stop, key: keyAt(index) })),
+  };
+  const latest = useRef(edits);
+  latest.current = edits;
+  if (unsaved === undefined) return undefined;
+
+  function change(changes: Partial<Edits>): void {
+    latest.current = { ...latest.current, ...changes };
+    setUnsaved(latest.current);
+  }
+
+  return {
+    edits,
+    isUnsaved: unsaved !== null,
+    change,
+    changeStop: (key, changes) =>
+      change({ stops: latest.current.stops.map((stop) => (stop.key === key ? { ...stop, ...changes } : stop)) }),
+    async save(over) {
+      const sent = latest.current;
+      const body = { ...sent, revision: over ?? sent.revision };
+      const saved = receive(session, await session.api(draftsApi.save, { params: { id }, body }));
+      keys.current = sent.stops.map(({ key }) => key);
+      if (isEqual(latest.current, sent)) setUnsaved(null);
+      else change({ revision: saved.revision });
+      return saved;
+    },
+    discard: () => setUnsaved(null),
+  };
+}

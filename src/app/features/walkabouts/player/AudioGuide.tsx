@@ -1,0 +1,45 @@
+import { headsetOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useAction } from '../../../runtime/action.ts';
+import { useEngine } from '../../../runtime/context.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Card } from '../../../ui/List.tsx';
+import { Controls, useListening } from './Controls.tsx';
+import { createPlayer } from './player.ts';
+
+/** The audio of a listing or a guide. */
+export default function AudioGuide({
+  title,
+  audioUrl,
+  path,
+}: {
+  title: string;
+  audioUrl: string;
+  path: string;
+}): ReactNode {
+  const player = useEngine(createPlayer);
+  const programme = { path, edition: audioUrl, title, streamUrl: audioUrl, fileNames: [], chapters: [] };
+  const listening = useListening(programme);
+  const start = useAction(async () => {
+    await player.open(programme);
+    player.play();
+  });
+  if (!listening) {
+    return (
+      <Button look="outline" icon={headsetOutline} onClick={start.run}>
+        Listen to the audio guide
+      </Button>
+    );
+  }
+  return (
+    <Card>
+      <h3>Audio guide</h3>
+      <Controls
+        listening={listening}
+        span={{ startSec: 0, endSec: listening.durationSec }}
+        isBusy={false}
+        onPlay={player.play}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { pause, play, playSkipBack, playSkipForward } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { formatClock } from '../../../../contract/audio.ts';
+import { useEngine, useStore } from '../../../runtime/context.ts';
+import { Button, IconButton } from '../../../ui/Button.tsx';
+import { Failure } from '../../../ui/Notice.tsx';
+import { createPlayer, type Listening } from './player.ts';
+import type { Programme } from './programme.ts';
+import './player.css';
+
+const RATES = [1, 1.25, 1.5, 2, 0.75];
+const REWIND_SEC = 15;
+
+/** How far this programme has got, if it is the one in the player. */
+export function useListening({ path, edition }: Programme): Listening | undefined {
+  const now = useStore(useEngine(createPlayer).listening);
+  return now?.programme.path === path && now.edition === edition ? now : undefined;
+}
+
+interface ControlsProps {
+  listening: Listening | undefined;
+  /** The part of the programme that the slider covers. */
+  span: { startSec: number; endSec: number };
+  isBusy: boolean;
+  onPlay(): void;
+  /** Given for a walk. A missing step is greyed out. */
+  skips?: { onPrevious?(): void; onNext?(): void };
+}
+
+export function Controls({ listening, span: { startSec, endSec }, isBusy, onPlay, skips }: ControlsProps): ReactNode {
+  const player = useEngine(createPlayer);
+  const rate = useStore(player.rate);
+  const lengthSec = endSec - startSec;
+  const inSec = Math.max(0, (listening?.atSec ?? 0) - startSec);
+  const isPlaying = listening?.isPlaying === true;
+  return (
+    <div className="player">
+      <Failure error={listening?.error} />
+      <div className="player-time soft">
+        <span>{formatClock(inSec)}</span>
+        <input
+          type="range"
+          aria-label="Position"
+          aria-valuetext={`${formatClock(inSec)} of ${formatClock(lengthSec)}`}
+          max={Math.max(0, Math.ceil(lengthSec) - 1)}
+          value={Math.floor(inSec)}
+          disabled={!listening}
+          onChange={(event) => player.seek(startSec + event.target.valueAsNumber)}
+        />
+        <span>{lengthSec > 0 ? formatClock(lengthSec) : '–:––'}</span>
+      </div>
+      <div className="player-buttons">
+        <Button
+          look="quiet"
+          small
+          aria-label={`Speed: ${rate}×`}
+          onClick={() => player.setRate(RATES[RATES.indexOf(rate) + 1] ?? 1)}
+        >
+          {rate}×
+        </Button>
+        {skips && (
+          <IconButton
+            icon={playSkipBack}
+            label="Previous stop"
+            disabled={!skips.onPrevious}
+            onClick={skips.onPrevious}
+          />
+        )}
+        <span className="player-main">
+          <IconButton
+            look="main"
+            icon={isPlaying ? pause : play}
+            label={isPlaying ? 'Pause' : 'Play'}
+            busy={isBusy}
+            onClick={isPlaying ? player.pause : onPlay}
+          />
+        </span>
+        {skips && (
+          <IconButton icon={playSkipForward} label="Next stop" disabled={!skips.onNext} onClick={skips.onNext} />
+        )}
+        <Button
+          look="quiet"
+          small
+          aria-label={`Back ${REWIND_SEC} seconds`}
+          disabled={!listening}
+          onClick={() => player.seek(startSec + Math.max(0, inSec - REWIND_SEC))}
+        >
+          −{REWIND_SEC} s
+        </Button>
+      </div>
+    </div>
+  );
+}

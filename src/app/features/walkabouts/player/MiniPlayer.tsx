@@ -1,0 +1,49 @@
+import { close, pause, play } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useLocation } from 'react-router-dom';
+import { useEngine, useOptionalSession, useStore } from '../../../runtime/context.ts';
+import { IconButton } from '../../../ui/Button.tsx';
+import { Pressable } from '../../../ui/Pressable.tsx';
+import { followArrivals } from './arrivals.ts';
+import { createPlayer, type Listening } from './player.ts';
+import { type Chapter, chapterAt } from './programme.ts';
+import './player.css';
+
+function captionOf({ programme, started, startsOnArrival, error }: Listening, chapter: Chapter | undefined): string {
+  if (error) return 'Couldn’t play. Check your connection.';
+  if (!chapter) return 'Audio guide';
+  if (startsOnArrival && !started.includes(chapter.order)) return 'Starts when you arrive';
+  return `Stop ${chapter.order} · ${programme.title}`;
+}
+
+function Bar(): ReactNode {
+  useEngine(followArrivals);
+  const player = useEngine(createPlayer);
+  const now = useStore(player.listening);
+  const { pathname } = useLocation();
+  if (!now || now.isFinished) return null;
+  const { programme, atSec, isPlaying } = now;
+  const chapter = chapterAt(programme, atSec);
+  // A walk's own screen has the whole player in this place.
+  if (chapter && pathname === programme.path) return null;
+  const { startSec, endSec } = chapter ?? { startSec: 0, endSec: now.durationSec };
+  return (
+    <section className="mini-player" aria-label="Now playing">
+      <span className="mini-player-line" style={{ scale: `${endSec && (atSec - startSec) / (endSec - startSec)} 1` }} />
+      <IconButton
+        icon={isPlaying ? pause : play}
+        label={isPlaying ? 'Pause' : 'Play'}
+        onClick={isPlaying ? player.pause : player.play}
+      />
+      <Pressable className="mini-player-text" to={pathname === programme.path ? undefined : programme.path}>
+        <strong dir="auto">{chapter?.title ?? programme.title}</strong>
+        <span>{captionOf(now, chapter)}</span>
+      </Pressable>
+      <IconButton icon={close} label="Close the player" onClick={player.close} />
+    </section>
+  );
+}
+
+export default function MiniPlayer(): ReactNode {
+  return useOptionalSession() && <Bar />;
+}

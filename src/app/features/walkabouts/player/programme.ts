@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { Position } from '../../../../contract/geo.ts';
+import type { Walkabout } from '../../../../contract/walkabouts.ts';
+
+/** A seek can land a frame short of where it was aimed. */
+const SEEK_SLACK_SEC = 0.05;
+
+const Chapter = Position.extend({ order: z.number(), title: z.string(), startSec: z.number(), endSec: z.number() });
+export type Chapter = z.infer<typeof Chapter>;
+
+/** Something to listen to. A walk is one file with its stops as chapters, so it plays on with no help from the page. */
+export const Programme = z.object({
+  /** The screen that it belongs to. */
+  path: z.string(),
+  /** Changes when the audio does, and the place kept in it is then forgotten. */
+  edition: z.string(),
+  title: z.string(),
+  streamUrl: z.string().nullable(),
+  /** The device's files that make it up, once it is downloaded. */
+  fileNames: z.array(z.string()),
+  /** None for an audio guide. */
+  chapters: z.array(Chapter),
+});
+export type Programme = z.infer<typeof Programme>;
+
+export function programmeOf(walk: Walkabout, path: string): Programme {
+  const spoken = walk.stops.filter((stop) => stop.audioUrl);
+  const fileNames = spoken.map((stop) => walk.files.find(({ url }) => url === stop.audioUrl)?.sha256 ?? '');
+  let endSec = 0;
+  const chapters = spoken.map(({ order, title, lat, lon, durationSec }) => {
+    const startSec = endSec;
+    endSec += durationSec;
+    return { order, title, lat, lon, startSec, endSec };
+  });
+  return { path, edition: String(walk.version), title: walk.title, streamUrl: walk.trackUrl, fileNames, chapters };
+}
+
+export function chapterAt({ chapters }: Programme, atSec: number): Chapter | undefined {
+  return chapters.findLast(({ startSec }) => startSec <= atSec + SEEK_SLACK_SEC);
+}
+
+export function chapterBeside(
+  { chapters }: Programme,
+  chapter: Chapter | undefined,
+  step: 1 | -1,
+): Chapter | undefined {
+  return chapter && chapters[chapters.indexOf(chapter) + step];
+}
