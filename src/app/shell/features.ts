@@ -11,6 +11,7 @@ import { privacy } from '../features/privacy/index.ts';
 import { regions } from '../features/regions/index.ts';
 import { safety } from '../features/safety/index.ts';
 import { staffing } from '../features/staffing/index.ts';
+import { walkabouts } from '../features/walkabouts/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
 
@@ -30,4 +31,5 @@ export const features: AppFeature[] = [
   safety,
   feed,
   privacy,
+  walkabouts,
 ];

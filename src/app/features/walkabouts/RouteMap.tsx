@@ -37,8 +37,8 @@ function Sketch({ line, stops, currentStop, ownPosition }: RouteMapProps & { lin
     >
       <polyline points={line.map(place).join(' ')} />
       {stops.map((stop, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: a stop is known by its number
         <g
+          // biome-ignore lint/suspicious/noArrayIndexKey: a stop is known by its number
           key={index}
           transform={`translate(${place(stop)})`}
           className={index === currentStop ? 'walk-sketch-current' : undefined}
