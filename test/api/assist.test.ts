@@ -1,0 +1,292 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished } from 'vitest';
+import { escalationApi, escalationChanged } from '../../src/contract/assist/escalation.ts';
+import { assistApi, requestChanged } from '../../src/contract/assist.ts';
+import { chatApi } from '../../src/contract/chat.ts';
+import { emergencyApi, emergencyNumbersIn } from '../../src/contract/emergency.ts';
+import { privacyApi } from '../../src/contract/privacy.ts';
+import { regionsApi } from '../../src/contract/regions.ts';
+import { changeUser } from '../../src/server/features/account/index.ts';
+import { expectProblem, openWorld, test } from '../support/api.ts';
+import { readRequest, requestHelp, setStatus } from '../support/assist.ts';
+import { PASSWORD } from '../support/people.ts';
+import { startPushService } from '../support/push-service.ts';
+import { MUNICH, PORTO } from '../support/world.ts';
+
+const MINUTE = 60_000;
+const LISBON = { lat: 38.72, lon: -9.14 };
+const queueOf = async (operator) => (await operator.api(assistApi.queue)).items;
+const chatOf = (person, params) => person.api(assistApi.chat, { params });
+const winners = (results) => results.filter(({ status }) => status === 'fulfilled');
+const titles = (device) => device.received.map(({ title }) => title);
+const demote = (world, { id }) => world.ctx.db.write((tx) => changeUser(world.ctx, tx, id, { role: 'traveller' }));
+const actionsLogged = async (world) =>
+  (await world.ctx.db.sql.selectFrom('auditLog').select('action').execute()).map(({ action }) => action);
+
+async function acceptedRequest(world) {
+  const [traveller, operator] = [await world.person(), await world.person('operator')];
+  return { traveller, operator, request: await setStatus(operator, await requestHelp(traveller), 'accepted') };
+}
+
+async function worldWithPush() {
+  const push = await startPushService();
+  onTestFinished(push.close);
+  return { push, world: await openWorld({ environment: push.environment }) };
+}
+
+test('a request moves only forward, and the traveller hears of each step without what they wrote', async ({
+  world,
+}) => {
+  const [traveller, operator] = [await world.person(), await world.person('operator', { name: 'Sample operator' })];
+  const socket = await traveller.listen();
+  const request = await requestHelp(traveller, { phone: '00351 912 345 678', vehicle: 'Blue van', plate: 'AA-00-AA' });
+  expect(request).toMatchObject({ status: 'open', phone: '+351912345678', operatorId: null, isAnyoneOnDuty: true });
+  expect(request.arrivalCode).toMatch(/^\d{4}$/);
+  await expectProblem(setStatus(operator, request, 'en_route'), 409, 'not_forward');
+
+  expect(await setStatus(operator, request, 'accepted')).toMatchObject({
+    arrivalCode: request.arrivalCode,
+    plate: 'AA-00-AA',
+  });
+  await expectProblem(setStatus(traveller, request, 'cancelled'), 409, 'not_open');
+  await setStatus(operator, request, 'en_route', { etaMinutes: 20, helperName: 'Sample tow' });
+  const news = await socket.next(requestChanged, ({ status }) => status === 'en_route');
+  expect(news).toMatchObject({ operatorName: 'Sample operator', helperName: 'Sample tow' });
+  expect(Date.parse(news.arrivesAt) - Date.parse(news.enRouteAt)).toBe(20 * MINUTE);
+  expect(JSON.stringify(socket.events)).not.toMatch(/will not start|912345678|arrivalCode|breakdown|41\.14567/);
+
+  const later = await setStatus(operator, request, 'en_route', { etaMinutes: 40 });
+  expect(later).toMatchObject({ enRouteAt: news.enRouteAt, helperName: 'Sample tow' });
+  expect(later.arrivesAt > news.arrivesAt).toBe(true);
+  for (const back of ['open', 'accepted']) await expectProblem(setStatus(operator, request, back), 409, 'not_forward');
+  const resolved = await setStatus(operator, request, 'resolved', { outcome: 'towed' });
+  expect(await setStatus(operator, request, 'resolved', { outcome: 'other' })).toEqual(resolved);
+  expect(await readRequest(traveller, request)).toMatchObject({ status: 'resolved', outcome: 'towed' });
+  expect((await requestHelp(traveller)).status).toBe('open');
+});
+
+test('a request needs a fix of 100 m or a pin, a whole phone number, and a place that is served', async ({ world }) => {
+  const traveller = await world.person();
+  for (const accuracyM of [101, 300, undefined]) {
+    await expectProblem(requestHelp(traveller, { accuracyM }), 400, 'invalid_input', 'accuracyM');
+  }
+  await expectProblem(requestHelp(traveller, { phone: '912 345 678' }), 400, 'invalid_input', 'phone');
+  await expectProblem(requestHelp(traveller, LISBON), 422, 'out_of_area');
+
+  const fixed = await requestHelp(traveller, { accuracyM: 100 });
+  expect(fixed).toMatchObject({ accuracyM: 100, placedByHand: false, regionId: 'porto', isAnyoneOnDuty: false });
+  await setStatus(traveller, fixed, 'cancelled');
+  const pinned = await requestHelp(traveller, { ...MUNICH, accuracyM: undefined, placedByHand: true });
+  expect(pinned).toMatchObject({ accuracyM: null, placedByHand: true, regionId: 'munich' });
+});
+
+test('a retry is stored once, and a traveller has one live request however many are sent at once', async ({
+  world,
+}) => {
+  const [traveller, hasty] = [await world.person(), await world.person()];
+  const id = randomUUID();
+  const [first, ...repeats] = await Promise.all([1, 2, 3].map(() => requestHelp(traveller, {}, id)));
+  expect(repeats).toEqual([first, first]);
+  await expectProblem(requestHelp(traveller, { note: 'Edited' }, id), 409, 'id_reused');
+  await expectProblem(requestHelp(hasty, {}, id), 409, 'id_reused');
+  await setStatus(traveller, first, 'cancelled');
+  expect((await requestHelp(traveller, {}, id)).status).toBe('cancelled');
+
+  const results = await Promise.allSettled([1, 2, 3, 4].map(() => requestHelp(hasty)));
+  expect(results.map((result) => result.reason?.code).sort()).toEqual([...Array(3).fill('already_live'), undefined]);
+});
+
+test('of two operators one wins, and the other is told that it is taken and cannot read it', async ({ world }) => {
+  const operators = [await world.person('operator'), await world.person('operator')];
+  for (let round = 0; round < 8; round++) {
+    const request = await requestHelp(await world.person());
+    const results = await Promise.allSettled(operators.map((operator) => setStatus(operator, request, 'accepted')));
+    expect(winners(results)).toHaveLength(1);
+    const lost = results.findIndex(({ status }) => status === 'rejected');
+    expect(results[lost].reason.code).toBe('taken');
+    await expectProblem(readRequest(operators[lost], request), 404, 'not_found');
+  }
+});
+
+test('a cancel against an accept has one winner', async ({ world }) => {
+  const operator = await world.person('operator');
+  for (let round = 0; round < 8; round++) {
+    const traveller = await world.person();
+    const request = await requestHelp(traveller);
+    const moves = [() => setStatus(traveller, request, 'cancelled'), () => setStatus(operator, request, 'accepted')];
+    const won = winners(await Promise.allSettled((round % 2 ? moves : moves.reverse()).map((move) => move())));
+    expect(won.map(({ value }) => value.status)).toEqual([(await readRequest(traveller, request)).status]);
+  }
+});
+
+test('an operator demoted while accepting is not left holding the request', async ({ world }) => {
+  for (let round = 0; round < 6; round++) {
+    const [traveller, operator] = [await world.person(), await world.person('operator')];
+    const request = await requestHelp(traveller);
+    const accepting = setStatus(operator, request, 'accepted').catch((error) => expect(error.status).toBe(404));
+    for (let turn = 0; turn < round; turn++) await traveller.api(assistApi.list);
+    await Promise.all([accepting, demote(world, operator)]);
+    expect(await readRequest(traveller, request)).toMatchObject({ status: 'open', operatorId: null });
+  }
+});
+
+test('the queue has accidents and medical emergencies first, and nothing that identifies anyone', async ({ world }) => {
+  const operator = await world.person('operator', { available: false });
+  for (const type of ['flat_tyre', 'medical', 'other', 'accident']) {
+    await requestHelp(await world.person(), { type });
+    await world.advance(1000);
+  }
+  await requestHelp(await world.person(), MUNICH);
+  const queue = await queueOf(operator);
+  expect(queue.map(({ type }) => type)).toEqual(['medical', 'accident', 'flat_tyre', 'other']);
+  const headers = { authorization: `Bearer ${await operator.getToken()}` };
+  const { items } = await (await fetch(`${world.url}/api/assist-queue`, { headers })).json();
+  expect(items[0]).toEqual({ id: queue[0].id, type: 'medical', lat: 41.15, lon: -8.61, createdAt: queue[0].createdAt });
+  await expectProblem(setStatus(operator, queue[0], 'accepted'), 409, 'unavailable');
+});
+
+test('the roadside chat goes with the request: to whoever accepts, then to the colleague', async ({ world }) => {
+  const [traveller, operator, colleague] = [
+    await world.person(),
+    await world.person('operator'),
+    await world.person('operator'),
+  ];
+  const offDuty = await world.person('operator', { available: false });
+  const chat = await traveller.ask('roadside');
+  await traveller.send(chat, 'By the bridge');
+  const request = await setStatus(operator, await requestHelp(traveller), 'accepted');
+  expect(await operator.read(chat)).toMatchObject([{ body: 'By the bridge' }]);
+  expect((await operator.api(assistApi.colleagues)).items).toEqual([
+    { id: colleague.id, displayName: colleague.displayName },
+  ]);
+
+  const handOver = (to) => operator.api(assistApi.handOver, { params: request, body: { operatorId: to.id } });
+  for (const to of [offDuty, traveller, operator])
+    await expectProblem(handOver(to), 400, 'invalid_input', 'operatorId');
+  await handOver(colleague);
+  expect(await readRequest(colleague, request)).toMatchObject({ status: 'accepted', arrivalCode: request.arrivalCode });
+  expect(await colleague.read(chat)).toHaveLength(1);
+  await expectProblem(readRequest(operator, request), 404, 'not_found');
+  await expectProblem(operator.read(chat), 404, 'not_found');
+
+  await traveller.close(chat);
+  expect(await chatOf(traveller, request)).toMatchObject({ status: 'active', expertId: colleague.id });
+});
+
+test.for([
+  ['is demoted', demote],
+  ['deletes their account', (_world, operator) => operator.api(privacyApi.deleteMe, { body: { password: PASSWORD } })],
+  ['forgets it for six hours', (world) => world.advance(360 * MINUTE)],
+])('a request returns to the queue when its operator %s', async ([, leave], { world }) => {
+  const { traveller, operator, request } = await acceptedRequest(world);
+  await setStatus(operator, request, 'en_route', { etaMinutes: 5 });
+  await leave(world, operator);
+  await world.advance();
+  expect(await readRequest(traveller, request)).toMatchObject({ status: 'open', operatorName: null, arrivesAt: null });
+  const next = await world.person('operator');
+  await setStatus(next, (await queueOf(next))[0], 'accepted');
+  expect((await traveller.api(chatApi.list)).items[0]).toMatchObject({ status: 'active', expertId: next.id });
+});
+
+test('deleting a traveller’s account removes their request, and tells its operator', async ({ world }) => {
+  const { traveller, operator } = await acceptedRequest(world);
+  const socket = await operator.listen();
+  await traveller.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
+  await world.advance();
+  await socket.next(requestChanged, ({ status }) => status === 'cancelled');
+  expect(await world.ctx.db.sql.selectFrom('assistRequests').selectAll().execute()).toEqual([]);
+});
+
+test('closed apps hear of a request, of two minutes’ wait after a restart, and of each step', async () => {
+  const { push, world } = await worldWithPush();
+  const [traveller, operator] = [await world.person(), await world.person('operator')];
+  const [phone, desk] = [await push.subscribe(traveller), await push.subscribe(operator)];
+  const request = await requestHelp(traveller, { type: 'medical', note: 'Chest pain' });
+  await world.advance(MINUTE);
+  expect([titles(phone), titles(desk)]).toEqual([[], ['New urgent request']]);
+  await world.restart();
+  await world.advance(MINUTE);
+  for (const status of ['accepted', 'en_route']) {
+    await setStatus(operator, request, status);
+    await world.advance(2 * MINUTE);
+  }
+  expect(titles(phone)).toEqual([
+    'Nobody has accepted your request yet',
+    'An operator has your request',
+    'Help is on the way',
+  ]);
+  expect(titles(desk)).toEqual(['New urgent request', 'A request has waited 2 minutes']);
+  expect(phone.received.at(-1).path).toBe(`/assist/${request.id}`);
+  expect(JSON.stringify([phone.received, desk.received])).not.toMatch(/chest|medical/i);
+});
+
+test('with nobody on duty a request is still taken, and the administrator is alerted', async () => {
+  const { push, world } = await worldWithPush();
+  const desk = await push.subscribe(await world.person('traveller', { admin: true }));
+  await requestHelp(await world.person());
+  await world.advance();
+  expect(titles(desk)).toEqual(['Nobody is on duty in Porto']);
+});
+
+test('an escalation reaches the traveller and the operators once, with a position and no symptoms', async () => {
+  const { push, world } = await worldWithPush();
+  const { traveller, expert, chat: params } = await world.activeChat('medical');
+  const [operator, colleague] = [await world.person('operator'), await world.person('operator')];
+  const [desk, socket] = [await push.subscribe(operator), await traveller.listen()];
+  await traveller.send(params, 'Chest pain');
+  expect(await traveller.api(escalationApi.get, { params })).toEqual({ escalation: null });
+
+  const [first, repeat] = await Promise.all([1, 2].map(() => expert.api(escalationApi.escalate, { params })));
+  expect([first.position, repeat]).toEqual([null, first]);
+  await socket.next(escalationChanged);
+  await traveller.send(params, { kind: 'location', ...PORTO });
+  await world.advance();
+  const { items } = await operator.api(escalationApi.list);
+  expect(items).toMatchObject([{ travellerName: traveller.displayName, position: PORTO }]);
+  expect(titles(desk)).toEqual(['A chat was escalated']);
+  expect(JSON.stringify([items, desk.received])).not.toMatch(/chest/i);
+  expect((await actionsLogged(world)).filter((action) => action === 'chat.escalated')).toHaveLength(1);
+  expect((await (await world.person('operator', { region: 'munich' })).api(escalationApi.list)).items).toEqual([]);
+
+  await operator.api(escalationApi.followUp, { params });
+  await expectProblem(colleague.api(escalationApi.followUp, { params }), 409, 'taken');
+  expect((await expert.api(escalationApi.get, { params })).escalation.operatorName).toBe(operator.displayName);
+  await expectProblem(operator.read(params), 404, 'not_found');
+});
+
+test('an administrator’s correction replaces the table’s numbers, and the radius decides who is served', async ({
+  world,
+}) => {
+  const admin = await world.person('traveller', { admin: true });
+  const numberOfPorto = async () =>
+    (await admin.api(regionsApi.list)).items.find(({ id }) => id === 'porto').emergencyNumber;
+  const lines = { general: '', police: '110', ambulance: '019', fire: '019', serviceRadiusKm: 300 };
+  const confirm = (body, id = 'porto') =>
+    admin.api(emergencyApi.confirm, { params: { id }, body: { ...lines, ...body } });
+  expect(await numberOfPorto()).toBe('112');
+  await expectProblem(confirm({ fire: '' }), 400, 'invalid_input', 'general');
+  await expectProblem(confirm({ police: '*#06#' }), 400, 'invalid_input', 'police');
+  await expectProblem(confirm({}, 'atlantis'), 404, 'not_found');
+
+  await confirm({});
+  expect(await numberOfPorto()).toBe('019');
+  const { items } = await world.api(emergencyApi.areas);
+  expect(emergencyNumbersIn('PT', items)).toMatchObject({
+    standing: 'confirmed',
+    first: [{ number: '110' }, { number: '019' }],
+  });
+  expect(emergencyNumbersIn('DE', items, 'porto')).toMatchObject({ standing: 'listed', first: [{ number: '112' }] });
+  expect((await requestHelp(admin, LISBON)).regionId).toBe('porto');
+  expect(await actionsLogged(world)).toContain('region.numbers_confirmed');
+});
+
+test('the twenty-first request in a day is refused', async ({ world }) => {
+  const traveller = await world.person();
+  for (let made = 0; made < 20; made++) await setStatus(traveller, await requestHelp(traveller), 'cancelled');
+  await expectProblem(requestHelp(traveller), 429, 'too_many_requests');
+  await world.advance(24 * 60 * MINUTE);
+  const newest = await requestHelp(traveller);
+  const page = await traveller.api(assistApi.list);
+  expect([page.items.length, page.items[0].id]).toEqual([20, newest.id]);
+  expect((await traveller.api(assistApi.list, { query: { cursor: page.next } })).items).toHaveLength(1);
+});
