@@ -3,7 +3,7 @@ import type { Cells } from './columns.ts';
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const ANGLE = new RegExp(
-  String.raw`^([NSEW])? ?([+-])? ?(\d*\.?\d+(?:E-\d+)?)(?: ?[°O: ] ?(?:(${NUMBER})(?: ?[': ] ?(?:(${NUMBER}) ?(?:"|'')?)?)?)?)? ?([NSEW])?$`,
+  String.raw`^([NSEW])? ?([+-])? ?(\d*\.?\d+(?:E[+-]\d+)?)(?: ?[°O: ] ?(?:(${NUMBER})(?: ?[': ] ?(?:(${NUMBER}) ?(?:"|'')?)?)?)?)? ?([NSEW])?$`,
 );
 const AXES = {
   latitude: { most: 90, letters: 'NS' },
@@ -33,7 +33,8 @@ function readAngle(cell: string, axis: keyof typeof AXES): number {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^'/, '')
-    .replace(/^\((.*)\)$/, '-$1');
+    .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^(.*\d)-$/, '-$1');
   const [, before, sign, degrees, minutes = '0', seconds = '0', after] = ANGLE.exec(text) ?? [];
   const letter = before ?? after;
   const { most, letters } = AXES[axis];

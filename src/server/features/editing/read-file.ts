@@ -80,7 +80,7 @@ async function readAnyFormat(bytes: Buffer, encoding: string): Promise<ListingFi
   }
   const text = decodeBuffer(bytes, { defaultEncoding: encoding });
   if (/^\s*</.test(text)) return readMapFile(bytes);
-  if (text.slice(0, 100).includes('\0')) throw badFile(`That is not a text file. ${FORMATS}`);
+  if (text.slice(0, 100).split('\0').length > 3) throw badFile(`That is not a text file. ${FORMATS}`);
   // An export may hold the replacement character itself, and has a byte-order mark.
   if (bytes.toString('hex', 0, 3) !== 'efbbbf') refuseMisread(text);
   if (/^\s*(?:\{|\[\s*[{\]])/.test(text)) {
