@@ -8,7 +8,7 @@ import { findPostgres } from '../../scripts/tools.ts';
 import { freePort } from './ports.ts';
 
 /** PostgreSQL refuses to run as root. */
-function unprivilegedUser() {
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
   const id = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: id('-u'), gid: id('-g') };
