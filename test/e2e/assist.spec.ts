@@ -258,7 +258,7 @@ test('escalating gives the traveller a call card, the expert the numbers where t
     phone(expert),
     phone(await world.person('operator')),
   ]);
-  await Promise.all([page, doctor].map((each) => each.goto(`/chat/${chat.id}`)));
+  await doctor.goto(`/chat/${chat.id}`);
   await button(doctor, 'Escalate').click();
   await button(doctor, 'Escalate now').click();
   await expect(text(page, 'Call emergency services now')).toBeVisible();

@@ -19,6 +19,8 @@ export const Escalation = z.object({
 export type Escalation = z.infer<typeof Escalation>;
 
 export const escalationChanged = eventKind('escalation', z.null());
+/** Sent to the traveller, once. */
+export const callAdvised = eventKind('call-advised', z.object({ conversationId: Id }));
 
 export const escalationApi = {
   escalate: endpoint({

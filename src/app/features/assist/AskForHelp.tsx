@@ -1,44 +1,45 @@
-import { useIonRouter } from '@ionic/react';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { locateOutline } from 'ionicons/icons';
+import { lazy, type ReactNode } from 'react';
 import { useOptionalSession, useUser } from '../../runtime/context.ts';
-import { useDraft } from '../../runtime/draft.ts';
-import { useIsOnTop } from '../../runtime/shown.ts';
-import { Draft, NO_DRAFT } from './draft.ts';
-import LiveRequest from './LiveRequest.tsx';
-import { useLiveRequestOf, useOwnRequests } from './queries.ts';
-import { RequestForm } from './RequestForm.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Card, Section } from '../../ui/List.tsx';
+import { Coordinates, describeSource } from './Coordinates.tsx';
+import { useLocating } from './locating.ts';
 
-function FormOrRequest(): ReactNode {
-  const router = useIonRouter();
-  const isOnTop = useIsOnTop();
-  const [draft, setDraft] = useDraft('assist', Draft, NO_DRAFT);
-  const requests = useOwnRequests().data;
-  const live = useLiveRequestOf(useUser().id);
-  const confirmedId = useRef<string>(undefined);
+const FormOrRequest = lazy(() => import('./FormOrRequest.tsx'));
 
-  function confirm(id: string): void {
-    if (!draft || confirmedId.current === id) return;
-    confirmedId.current = id;
-    setDraft({ ...NO_DRAFT, phone: draft.phone, vehicle: draft.vehicle, plate: draft.plate });
-    if (isOnTop) router.push(`/assist/${id}`, 'forward', 'replace');
-  }
-
-  // A request whose reply was lost turns up in the list.
-  const arrivedId = requests?.find(({ id }) => id === draft?.sentAs)?.id;
-  const onArrived = useEffectEvent(confirm);
-  useEffect(() => void (arrivedId && onArrived(arrivedId)), [arrivedId]);
-
-  if (live) return <LiveRequest />;
-  if (!draft) return null;
-  const phone = draft.phone || (requests?.[0]?.phone ?? '');
-  return <RequestForm key={confirmedId.current} draft={{ ...draft, phone }} onDraft={setDraft} onConfirmed={confirm} />;
+/** For those who cannot make a request. The first thing that a dispatcher asks is where they are. */
+function OwnPosition(): ReactNode {
+  const { fix, rough, trouble, isSearching, search } = useLocating();
+  return (
+    <Section title="Where you are">
+      <Card>
+        {rough ? (
+          <Coordinates of={rough} note={trouble ?? describeSource(rough.accuracyM)} />
+        ) : (
+          <p role="status">{trouble ?? 'Get your coordinates, to read out on the call.'}</p>
+        )}
+        {!fix && (
+          <Button look="outline" small icon={locateOutline} busy={isSearching} onClick={search}>
+            Find my coordinates
+          </Button>
+        )}
+      </Card>
+    </Section>
+  );
 }
 
-function ForTravellers(): ReactNode {
+function SignedIn(): ReactNode {
   const { role, regionId } = useUser();
-  return role === 'traveller' && regionId !== null && <FormOrRequest />;
+  return role === 'traveller' && regionId !== null ? <FormOrRequest /> : <OwnPosition />;
 }
 
 export default function AskForHelp(): ReactNode {
-  return useOptionalSession() ? <ForTravellers /> : <p>Sign in to ask our operators for roadside assistance.</p>;
+  if (useOptionalSession()) return <SignedIn />;
+  return (
+    <>
+      <OwnPosition />
+      <p className="soft">Signed-in travellers can also ask our operators for roadside assistance here.</p>
+    </>
+  );
 }

@@ -30,6 +30,7 @@ function Tools({ request }: { request: AssistRequest }): ReactNode {
           Directions
         </Button>
       </div>
+      <Details request={request} />
       <MapView
         label="Where the traveller is"
         regionId={regionId}
@@ -60,13 +61,12 @@ export function OperatorView({ request }: { request: AssistRequest }): ReactNode
   return (
     <Screen title={TYPES[request.type].label} subtitle={request.travellerName} back="/" footer={footer}>
       <div className="stack">
-        {isLive(request) && <Tools request={request} />}
         {isEnRoute && (
           <Notice tone="good">
             <Estimate request={request} />
           </Notice>
         )}
-        <Details request={request} />
+        {isLive(request) ? <Tools request={request} /> : <Details request={request} />}
         {isLive(request) && (
           <ArrivalCode code={request.arrivalCode}>
             Give it to whoever goes. They say it to the traveller on arrival.

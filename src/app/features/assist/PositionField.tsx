@@ -54,14 +54,14 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
           </>
         )}
         <div className="assist-pair">
-          {(pin || !fix) && (
-            <Button look="outline" small icon={locateOutline} busy={isSearching} onClick={locate}>
-              Use my position
-            </Button>
-          )}
           {!view && (
             <Button look={trouble && !pin ? 'main' : 'outline'} small icon={pinOutline} onClick={openMap}>
               Place a pin on the map
+            </Button>
+          )}
+          {(pin || !fix) && (
+            <Button look="outline" small icon={locateOutline} busy={isSearching} onClick={locate}>
+              Use my position
             </Button>
           )}
         </div>

@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
-import { followPosition, useServiceAreas } from '../emergency/index.ts';
+import { useServiceAreas } from '../emergency/index.ts';
 import { CallFirst } from './CallFirst.tsx';
 import { Choice } from './Choice.tsx';
 import type { Draft } from './draft.ts';
@@ -66,13 +66,18 @@ export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): 
 
   function place(at: Position | undefined): void {
     save({ pin: at && { lat: at.lat, lon: at.lon, placedAt: Date.now() } });
-    if (at) followPosition(at).catch(() => undefined);
   }
 
   const isUnconfirmed = draft.sentAs !== undefined && !form.isBusy;
   return (
     <Section title="Request assistance">
       <Form form={form}>
+        {!isOnline && !isUnconfirmed && (
+          <Notice tone="caution" icon={cloudOfflineOutline}>
+            A request can’t be sent offline. What you typed is kept. In danger, call the number above and read out your
+            position.
+          </Notice>
+        )}
         <Choice
           ref={type.field.ref}
           label="What happened?"
@@ -108,12 +113,6 @@ export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): 
           <Notice tone="caution" icon={helpCircleOutline} role="alert">
             <strong>Your request is not confirmed.</strong> It may not have reached us.{' '}
             {sending.isRetrying ? 'Trying again…' : 'Send it again, or call the emergency number.'}
-          </Notice>
-        )}
-        {!isOnline && !isUnconfirmed && (
-          <Notice tone="caution" icon={cloudOfflineOutline}>
-            A request can’t be sent offline. What you typed is kept. In danger, call the number above and read out your
-            position.
           </Notice>
         )}
         <Button type="submit" busy={form.isBusy} disabled={!isOnline || !position || Boolean(isOutOfArea)}>

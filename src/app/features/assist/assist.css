@@ -92,6 +92,11 @@
   border-radius: 0;
 }
 
+/* Its call buttons must not be scrolled out of sight on a small phone. */
+.chat-top:has(.assist-band) {
+  max-height: 65%;
+}
+
 .assist-band h2 {
   color: var(--emergency);
 }

@@ -1,4 +1,4 @@
-import { type Escalation, escalationApi, escalationChanged } from '../../../contract/assist/escalation.ts';
+import { callAdvised, type Escalation, escalationApi, escalationChanged } from '../../../contract/assist/escalation.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { conflict, notFound } from '../../../contract/problem.ts';
 import { HOUR_MS } from '../../clock.ts';
@@ -74,6 +74,7 @@ async function escalate(ctx: Context, tx: Transaction, conversation: Conversatio
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows === 0n) return;
   await announce(ctx, tx, conversation);
+  await ctx.realtime.publish(tx, [travellerId], callAdvised, { conversationId: id });
   await notify(ctx, tx, [travellerId], {
     title: 'Call emergency services now',
     body: 'Open this for the number.',

@@ -1,0 +1,35 @@
+import { useIonRouter } from '@ionic/react';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useUser } from '../../runtime/context.ts';
+import { useDraft } from '../../runtime/draft.ts';
+import { useIsOnTop } from '../../runtime/shown.ts';
+import { Draft, NO_DRAFT } from './draft.ts';
+import LiveRequest from './LiveRequest.tsx';
+import { useLiveRequestOf, useOwnRequests } from './queries.ts';
+import { RequestForm } from './RequestForm.tsx';
+
+export default function FormOrRequest(): ReactNode {
+  const router = useIonRouter();
+  const isOnTop = useIsOnTop();
+  const [draft, setDraft] = useDraft('assist', Draft, NO_DRAFT);
+  const requests = useOwnRequests().data;
+  const live = useLiveRequestOf(useUser().id);
+  const confirmedId = useRef<string>(undefined);
+
+  function confirm(id: string): void {
+    if (!draft || confirmedId.current === id) return;
+    confirmedId.current = id;
+    setDraft({ ...NO_DRAFT, phone: draft.phone, vehicle: draft.vehicle, plate: draft.plate });
+    if (isOnTop) router.push(`/assist/${id}`, 'forward', 'replace');
+  }
+
+  // A request whose reply was lost turns up in the list.
+  const arrivedId = requests?.find(({ id }) => id === draft?.sentAs)?.id;
+  const onArrived = useEffectEvent(confirm);
+  useEffect(() => void (arrivedId && onArrived(arrivedId)), [arrivedId]);
+
+  if (live) return <LiveRequest />;
+  if (!draft) return null;
+  const phone = draft.phone || (requests?.[0]?.phone ?? '');
+  return <RequestForm key={confirmedId.current} draft={{ ...draft, phone }} onDraft={setDraft} onConfirmed={confirm} />;
+}
