@@ -1,3 +1,4 @@
+import { clamp, range } from 'es-toolkit';
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, queryNumber } from './endpoint.ts';
 import type { Position } from './geo.ts';
@@ -38,6 +39,14 @@ export function boundsOfTile({ z: zoom, x, y }: Tile): Bounds {
   return [lonAt(x), latAt(y + 1), lonAt(x + 1), latAt(y)];
 }
 
+export function tilesOver([west, south, east, north]: Bounds, zoom: number): Tile[] {
+  const indexAt = (share: number): number => clamp(Math.floor(share * 2 ** zoom), 0, 2 ** zoom - 1);
+  const columnAt = (lon: number): number => indexAt((lon + 180) / 360);
+  const rowAt = (lat: number): number => indexAt((1 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / Math.PI) / 2);
+  const rows = range(rowAt(north), rowAt(south) + 1);
+  return range(columnAt(west), columnAt(east) + 1).flatMap((x) => rows.map((y) => ({ z: zoom, x, y })));
+}
+
 export function boundsAround({ lat, lon }: Position, radiusM: number): Bounds {
   const tall = radiusM / 111_195;
   const wide = tall / Math.cos((lat * Math.PI) / 180);
@@ -66,6 +75,21 @@ export function contains(bounds: Bounds, { lat, lon }: Position): boolean {
 /** Such as "19 July 2020". */
 export function formatDataDate(date: string): string {
   return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+}
+
+export const IMPORT_STAGES = {
+  downloading: 'Downloading',
+  reading: 'Reading the data',
+  drawing: 'Drawing the street map',
+  saving: 'Saving',
+};
+
+export interface ImportProgress {
+  stage: keyof typeof IMPORT_STAGES;
+  /** Of this stage, from 0 to 1; null where it cannot be known. */
+  share: number | null;
+  /** Downloaded so far. */
+  bytes?: number;
 }
 
 const TileIndex = queryNumber(z.number().int().min(0));

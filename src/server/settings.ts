@@ -23,6 +23,7 @@ const Environment = z
     RATE_LIMIT_PER_MINUTE: count.min(1, 'must be at least 1').default(1200),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     SHIFT_HOURS: count.min(1, 'must be at least 1').max(168, 'must be at most 168').default(8),
+    OVERPASS_URL: webAddress.default('https://overpass-api.de/api/interpreter'),
     PUSH_SERVICE_URL: origin.optional(),
     TERMS_URL: webAddress.optional(),
     SUPPORT_CONTACT: z.union([z.email(), webAddress], 'must be an e-mail address or a web address').optional(),

@@ -2,6 +2,7 @@ import { type Kysely, type Migration, Migrator } from 'kysely';
 import * as core from './migrations/001-core.ts';
 import * as chat from './migrations/002-chat.ts';
 import * as explore from './migrations/003-explore.ts';
+import * as map from './migrations/004-map.ts';
 import * as assist from './migrations/005-assist.ts';
 import * as staffing from './migrations/006-staffing.ts';
 import * as walkabouts from './migrations/007-walkabouts.ts';
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-core': core,
   '002-chat': chat,
   '003-explore': explore,
+  '004-map': map,
   '005-assist': assist,
   '006-staffing': staffing,
   '007-walkabouts': walkabouts,

@@ -4,6 +4,7 @@ import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
 import type { ExploreTables } from './tables/explore.ts';
 import type { FeedTables } from './tables/feed.ts';
+import type { MapTables } from './tables/map.ts';
 import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
 import type { ServiceTables } from './tables/services.ts';
@@ -20,4 +21,5 @@ export type Tables = CoreTables &
   AssistTables &
   StaffingTables &
   ExploreTables &
+  MapTables &
   WalkaboutTables;

@@ -9,6 +9,7 @@ import { editing } from './editing/index.ts';
 import { emergency } from './emergency/index.ts';
 import { explore } from './explore/index.ts';
 import { feed } from './feed/index.ts';
+import { map } from './map/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
 import { privacy } from './privacy/index.ts';
@@ -32,6 +33,7 @@ const product: Feature[] = [
   admin,
   emergency,
   explore,
+  map,
   editing,
   audio,
   walkabouts,

@@ -73,8 +73,8 @@ export function streetStyle(addresses: { tiles: string; glyphs: string }, isDark
     filter: ['in', 'kind', ...kinds],
     ...rest,
   });
-  const fill = (kind: 'land' | 'water' | 'green' | 'sand' | 'square'): object =>
-    layer(kind, 'fill', 'areas', [kind], { paint: { 'fill-color': colours[kind] } });
+  const fill = (kind: string, colour: string): object =>
+    layer(kind, 'fill', 'areas', [kind], { paint: { 'fill-color': colour } });
   const line = (id: string, kind: string, colour: string, lineWidth: object, dashes?: number[]): object =>
     layer(id, 'line', 'lines', [kind], {
       layout: { 'line-cap': dashes ? 'butt' : 'round', 'line-join': 'round' },
@@ -98,12 +98,15 @@ export function streetStyle(addresses: { tiles: string; glyphs: string }, isDark
     glyphs: addresses.glyphs,
     sources: { streets: { type: 'vector', tiles: [addresses.tiles], minzoom: MIN_TILE_ZOOM, maxzoom: MAX_TILE_ZOOM } },
     layers: [
-      fill('land'),
-      fill('green'),
-      fill('sand'),
-      fill('water'),
+      fill('land', colours.land),
+      fill('sea', colours.water),
+      fill('island', colours.land),
+      fill('green', colours.green),
+      fill('sand', colours.sand),
+      fill('water', colours.water),
+      line('stream', 'stream', colours.water, width([0.5, 1, 4])),
       line('river', 'river', colours.water, width([1, 3, 12])),
-      fill('square'),
+      fill('square', colours.square),
       layer('building', 'fill', 'areas', ['building'], {
         paint: { 'fill-color': colours.building, 'fill-outline-color': colours.buildingEdge },
       }),

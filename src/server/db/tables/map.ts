@@ -1,0 +1,13 @@
+export interface MapTables {
+  maps: {
+    id: string;
+    /** Null while it is being written, and once it has been replaced. */
+    regionId: string | null;
+    /** JSON. */
+    facts: string;
+    /** When one with no region may be removed. */
+    keepUntil: number;
+  };
+  /** A map's tiles and the parts of its walking graph, gzipped. */
+  mapFiles: { mapId: string; name: string; sizeBytes: number; bytes: Buffer };
+}

@@ -1,0 +1,99 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { type Bounds, boundsAround, type ImportProgress, StreetMap } from '../../../contract/map.ts';
+import { invalid } from '../../../contract/problem.ts';
+import { centreOf } from '../../../contract/regions.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import type { RegionRow } from '../../db/tables/regions.ts';
+import { runInSubprocess } from '../../subprocess/run.ts';
+import { type OsmCounts, type OsmListing, replaceOsmListings } from '../explore/index.ts';
+import type { Converted, Order, Report } from './convert.ts';
+import { draftMap, findMap } from './store.ts';
+
+const FILE_RADIUS_M = 25_000;
+/** Within what a public Overpass server gives in one query, even for a dense city. */
+const OVERPASS_RADIUS_M = 5000;
+
+export type OsmSource = { file: string } | { url: string } | 'overpass';
+
+export interface ImportOptions {
+  /** How far from the region's centre data is kept, in each direction. By default, as at the last import. */
+  radiusM?: number;
+  onProgress?(progress: ImportProgress): void;
+  signal?: AbortSignal;
+  /** Runs first in the transaction that publishes the import, as to add a new region only if its import succeeds. */
+  prepare?(tx: Transaction): Promise<unknown>;
+}
+
+export interface Imported {
+  listings: OsmCounts;
+  map: StreetMap;
+}
+
+function downloadOf({ settings }: Context, source: OsmSource): Order['from'] {
+  if (source === 'overpass') return { url: settings.OVERPASS_URL, isOverpass: true };
+  if ('file' in source) return undefined;
+  if (!/^https?:/i.test(source.url) || !URL.canParse(source.url))
+    throw invalid('osm', 'Use an address that starts with https:// or http://.');
+  return { url: source.url, isOverpass: false };
+}
+
+async function areaOf(
+  { db }: Context,
+  region: RegionRow,
+  source: OsmSource,
+  asked?: number,
+): Promise<{ within: Bounds; radiusM: number }> {
+  const before = await findMap(db.sql, region.id);
+  const radiusM = asked ?? before?.radiusM ?? (source === 'overpass' ? OVERPASS_RADIUS_M : FILE_RADIUS_M);
+  // A refresh downloads what the region has, which may be far less than its radius allows.
+  if (source === 'overpass' && before?.radiusM && !asked) return { within: before.bounds, radiusM };
+  const kept = source === 'overpass' || asked ? radiusM : Math.max(radiusM, FILE_RADIUS_M);
+  return { within: boundsAround(centreOf(region), kept), radiusM: kept };
+}
+
+/**
+ * Replaces a region's OpenStreetMap listings, street map and walking graph, all or nothing. The
+ * data is worked through in a subprocess.
+ */
+export async function importOsm(
+  ctx: Context,
+  region: RegionRow,
+  source: OsmSource,
+  options: ImportOptions = {},
+): Promise<Imported> {
+  const { onProgress, signal, prepare } = options;
+  const from = downloadOf(ctx, source);
+  const { within, radiusM } = await areaOf(ctx, region, source, options.radiusM);
+  const folder = await mkdtemp(join(tmpdir(), 'travel-assistant-osm-'));
+  const path = source !== 'overpass' && 'file' in source ? source.file : join(folder, 'download');
+
+  return draftMap(ctx, async (draft) => {
+    const listings: OsmListing[] = [];
+    const failed = new AbortController();
+    let writing = Promise.resolve();
+    function receive({ progress, files, listings: more = [] }: Report): void {
+      onProgress?.(progress);
+      listings.push(...more);
+      if (!files) return;
+      writing = writing.then(() => draft.add(files));
+      writing.catch(() => failed.abort());
+    }
+
+    const facts = await runInSubprocess<Order, Converted, Report>(
+      new URL('./convert', import.meta.url),
+      { region, within, path, from },
+      { onProgress: receive, signal: AbortSignal.any([failed.signal, ...(signal ? [signal] : [])]) },
+    ).finally(() => writing);
+    onProgress?.({ stage: 'saving', share: null });
+    return ctx.db.write(async (tx) => {
+      signal?.throwIfAborted();
+      await prepare?.(tx);
+      const counts = await replaceOsmListings(tx, region.id, listings, facts.dataDate ?? undefined);
+      await draft.publish(tx, region.id, { ...facts, radiusM });
+      return { listings: counts, map: StreetMap.parse(await findMap(tx.sql, region.id)) };
+    });
+  }).finally(() => rm(folder, { recursive: true, force: true }));
+}

@@ -1,0 +1,58 @@
+import { mapApi, tileName } from '../../../contract/map.ts';
+import { notFound } from '../../../contract/problem.ts';
+import type { Sql } from '../../db/db.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { loadRegion } from '../regions/index.ts';
+import { findMap, readFile, readUnpacked } from './store.ts';
+
+export { type Imported, type ImportOptions, importOsm, type OsmSource } from './import.ts';
+export { locateOsm } from './locate.ts';
+export { installOutline } from './outline.ts';
+export { findMap } from './store.ts';
+export { type Leg, walkThrough } from './walking.ts';
+
+async function checkPublished(sql: Sql, id: string): Promise<void> {
+  const map = await sql.selectFrom('maps').select('regionId').where('id', '=', id).executeTakeFirst();
+  if (!map?.regionId) throw notFound('map');
+}
+
+export const map: Feature = {
+  routes: [
+    route(mapApi.streetMap, async ({ db }, { params }) => {
+      const region = await loadRegion(db.sql, params.id);
+      return { map: (await findMap(db.sql, region.id)) ?? null };
+    }),
+
+    route(mapApi.tiles, async ({ db }, { params }) => {
+      const files = await db.sql
+        .selectFrom('mapFiles')
+        .select(['name', 'sizeBytes'])
+        .where('mapId', '=', params.id)
+        .where('name', 'not like', 'graph/%')
+        .execute();
+      await checkPublished(db.sql, params.id);
+      const items = files.map(({ name, sizeBytes }) => {
+        const [z = 0, x = 0, y = 0] = name.split('/').map(Number);
+        return { z, x, y, sizeBytes };
+      });
+      return { items, next: null };
+    }),
+
+    route(mapApi.tile, async ({ db }, { params, headers }) => {
+      const takesGzip = headers['accept-encoding']?.includes('gzip');
+      const content = await (takesGzip ? readFile : readUnpacked)(db.sql, params.id, tileName(params));
+      // Checked last, so that a tile of a map being removed is never cached as empty.
+      await checkPublished(db.sql, params.id);
+      return {
+        headers: {
+          'content-type': 'application/vnd.mapbox-vector-tile',
+          'cache-control': 'public, max-age=31536000, immutable',
+          vary: 'accept-encoding, origin',
+          ...(content && takesGzip && { 'content-encoding': 'gzip' }),
+        },
+        content: content ?? '',
+      };
+    }),
+  ],
+};

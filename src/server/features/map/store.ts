@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { chunk } from 'es-toolkit';
+import type { StreetMap } from '../../../contract/map.ts';
+import { DAY_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Db, Sql, Transaction } from '../../db/db.ts';
+
+export interface MapFile {
+  name: string;
+  /** Gzipped. */
+  bytes: Uint8Array;
+}
+
+/** `radiusM` is null for the sample's outline. */
+export type MapFacts = Omit<StreetMap, 'id'> & { radiusM: number | null };
+
+const FILES_PER_DELETE = 100;
+
+export async function findMap(sql: Sql, regionId: string): Promise<(MapFacts & { id: string }) | undefined> {
+  const row = await sql.selectFrom('maps').select(['id', 'facts']).where('regionId', '=', regionId).executeTakeFirst();
+  return row && { ...JSON.parse(row.facts), id: row.id };
+}
+
+export async function readFile(sql: Sql, mapId: string, name: string): Promise<Buffer | undefined> {
+  const query = sql.selectFrom('mapFiles').select('bytes').where('mapId', '=', mapId).where('name', '=', name);
+  return (await query.executeTakeFirst())?.bytes;
+}
+
+export async function readUnpacked(sql: Sql, mapId: string, name: string): Promise<Buffer> {
+  const bytes = await readFile(sql, mapId, name);
+  return bytes ? promisify(gunzip)(bytes) : Buffer.alloc(0);
+}
+
+/** In small steps, so that other writers get their turns. */
+async function removeMap(db: Db, id: string): Promise<void> {
+  const files = await db.sql.selectFrom('mapFiles').select('name').where('mapId', '=', id).execute();
+  for (const names of chunk(
+    files.map(({ name }) => name),
+    FILES_PER_DELETE,
+  )) {
+    await db.write(({ sql }) =>
+      sql.deleteFrom('mapFiles').where('mapId', '=', id).where('name', 'in', names).execute(),
+    );
+  }
+  await db.write(({ sql }) => sql.deleteFrom('maps').where('id', '=', id).execute());
+}
+
+export interface MapDraft {
+  add(files: MapFile[]): Promise<void>;
+  /** Makes it the region's map, once `tx` commits. */
+  publish(tx: Transaction, regionId: string, facts: MapFacts): Promise<void>;
+}
+
+/**
+ * A map is written bit by bit where nobody sees it, and published in one step. Afterwards whatever
+ * belongs to no region is removed: this draft if it failed, the map that it replaced, and drafts
+ * left by an import that was killed.
+ */
+export async function draftMap<Result>(
+  { db, clock }: Context,
+  work: (draft: MapDraft) => Promise<Result>,
+): Promise<Result> {
+  const id = randomUUID();
+  await db.write(({ sql }) =>
+    sql
+      .insertInto('maps')
+      .values({ id, regionId: null, facts: '{}', keepUntil: clock.now() + DAY_MS })
+      .execute(),
+  );
+  try {
+    return await work({
+      async add(files) {
+        const rows = files.map(({ name, bytes }) => ({
+          mapId: id,
+          name,
+          bytes: Buffer.from(bytes),
+          sizeBytes: bytes.length,
+        }));
+        await db.write(({ sql }) => sql.insertInto('mapFiles').values(rows).execute());
+      },
+      async publish({ sql }, regionId, facts) {
+        await sql.updateTable('maps').set({ regionId: null, keepUntil: 0 }).where('regionId', '=', regionId).execute();
+        await sql
+          .updateTable('maps')
+          .set({ regionId, facts: JSON.stringify(facts) })
+          .where('id', '=', id)
+          .execute();
+      },
+    });
+  } finally {
+    const unused = await db.sql.selectFrom('maps').select(['id', 'keepUntil']).where('regionId', 'is', null).execute();
+    for (const map of unused) if (map.id === id || map.keepUntil < clock.now()) await removeMap(db, map.id);
+  }
+}
