@@ -100,6 +100,8 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   await page.keyboard.type('Blue wall');
   await page.getByRole('heading', { name: 'Images' }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'guide-editor');
+  await page.getByRole('heading', { name: 'Audio guide' }).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'guide-parts');
 
   await button(page, 'Preview').click();
   await expect(page.getByRole('heading', { name: 'Then downhill' })).toBeVisible();

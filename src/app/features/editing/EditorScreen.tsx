@@ -1,8 +1,10 @@
 import { arrowUndoOutline, trashOutline } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { Problem } from '../../../contract/problem.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
+import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
@@ -89,6 +91,23 @@ export function EditorScreen<Values>({
         Travellers will no longer see it. This cannot be undone.
       </Confirm>
     </Screen>
+  );
+}
+
+export function AudioSection<Values extends { audioUrl: string | null }>({
+  editor,
+}: {
+  editor: Editor<Values>;
+}): ReactNode {
+  return (
+    <Section title="Audio guide">
+      <Failure error={editor.errorOf('audioUrl')} />
+      <Slot
+        name="audioField"
+        audioUrl={editor.data?.audioUrl ?? null}
+        onChange={(recording) => editor.change({ audioUrl: recording?.url ?? null } as Partial<Values>)}
+      />
+    </Section>
   );
 }
 

@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Chip, Chips } from '../../ui/Chips.tsx';
 import { Loading } from '../../ui/States.tsx';
 import { GuideBody, GuidePicture } from '../explore/index.ts';
-import { EditorScreen, Text } from './EditorScreen.tsx';
+import { AudioSection, EditorScreen, Text } from './EditorScreen.tsx';
 import { type Editor, NEW, useEditor } from './editor.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { GuideImages, GuidePlaces, PlacePicker } from './GuideParts.tsx';
@@ -72,6 +72,7 @@ function GuideForm({ editor, values, regionId }: PartProps & { editor: Editor<Gu
         ids={values.businessIds}
         editing={{ editor, onAdd: () => setPicking('related') }}
       />
+      <AudioSection editor={editor} />
       {picking && <PlacePicker regionId={regionId} onPick={pick} onClose={() => setPicking(undefined)} />}
     </>
   );
@@ -80,18 +81,14 @@ function GuideForm({ editor, values, regionId }: PartProps & { editor: Editor<Gu
 function GuidePreview({ values, regionId }: PartProps): ReactNode {
   return (
     <>
-      <article className="stack">
+      <div className="stack guide-heading">
         {values.imageUrls[0] && <GuidePicture url={values.imageUrls[0]} />}
-        <h2 className="editor-guide-title" dir="auto">
-          {values.title || 'Untitled guide'}
-        </h2>
-        <p className="soft" dir="auto">
-          {values.summary}
-        </p>
-        <Suspense fallback={<Loading />}>
-          <GuideBody guide={values} />
-        </Suspense>
-      </article>
+        <h2 dir="auto">{values.title || 'Untitled guide'}</h2>
+        {values.summary !== '' && <p dir="auto">{values.summary}</p>}
+      </div>
+      <Suspense fallback={<Loading />}>
+        <GuideBody guide={values} />
+      </Suspense>
       <GuidePlaces regionId={regionId} ids={values.businessIds} />
     </>
   );

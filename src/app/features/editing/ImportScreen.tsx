@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { checkmarkCircleOutline, documentOutline, downloadOutline } from 'ionicons/icons';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   editingApi,
   FILE_ENCODINGS,
@@ -14,6 +14,7 @@ import type { Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useServices, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
+import { FileButton } from '../../ui/FileButton.tsx';
 import { Field } from '../../ui/Form.tsx';
 import { Card, Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
@@ -93,7 +94,6 @@ function Introduction({ region }: { region: Region }): ReactNode {
 
 function Transfer({ region }: { region: Region }): ReactNode {
   const session = useSession();
-  const input = useRef<HTMLInputElement>(null);
   const [chosen, setChosen] = useState<Chosen>();
   const [done, setDone] = useState<ImportReport>();
 
@@ -121,11 +121,9 @@ function Transfer({ region }: { region: Region }): ReactNode {
     void refreshCatalogue(session, region.id);
   });
 
-  function choose(target: HTMLInputElement): void {
-    const file = target.files?.[0];
-    target.value = '';
+  function choose(file: File): void {
     setDone(undefined);
-    if (file) setChosen({ file, pickedAt: Date.now() });
+    setChosen({ file, pickedAt: Date.now() });
   }
 
   const count = (preview.data?.added ?? 0) + (preview.data?.updated ?? 0);
@@ -138,15 +136,14 @@ function Transfer({ region }: { region: Region }): ReactNode {
           Import {count.toLocaleString('en')} {count === 1 ? 'listing' : 'listings'}
         </Button>
       ) : (
-        <Button icon={documentOutline} onClick={() => input.current?.click()}>
+        <FileButton icon={documentOutline} onPick={choose}>
           {chosen || done ? 'Choose another file' : 'Choose a file'}
-        </Button>
+        </FileButton>
       )}
     </>
   );
   return (
     <Screen title={TITLE} subtitle={region.name} back="/staff" footer={footer}>
-      <input ref={input} type="file" hidden onChange={({ target }) => choose(target)} />
       {!chosen && !done && <Introduction region={region} />}
       {chosen && (
         <fieldset className="editor-form" disabled={save.isBusy}>

@@ -8,7 +8,7 @@ import { Card, Section } from '../../ui/List.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { PositionPicker } from '../../ui/PositionPicker.tsx';
 import { CategoryChips, useCatalogue, useHours, WeekHours } from '../explore/index.ts';
-import { EditorScreen, Text } from './EditorScreen.tsx';
+import { AudioSection, EditorScreen, Text } from './EditorScreen.tsx';
 import { type Editor, NEW, useEditor } from './editor.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { LISTING, type ListingValues } from './kinds.ts';
@@ -127,6 +127,7 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
               </>
             )}
           </Section>
+          <AudioSection editor={editor} />
         </>
       )}
     </EditorScreen>

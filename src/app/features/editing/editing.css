@@ -56,6 +56,9 @@
   padding: 10px 12px;
   border: 1px solid var(--edge);
   border-radius: var(--radius);
+}
+
+.editor-choice [dir] {
   white-space: pre-wrap;
 }
 
@@ -110,10 +113,6 @@
 
 .editor-picker > * {
   flex: none;
-}
-
-.editor-guide-title {
-  font-size: var(--text-xl);
 }
 
 .import-counts {
