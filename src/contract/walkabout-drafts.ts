@@ -36,6 +36,10 @@ export const Draft = z.object({
 });
 export type Draft = z.infer<typeof Draft>;
 
+/** Of several tracks that do not join up, the longest is the line. */
+const ImportedDraft = Draft.extend({ tracksLeftOut: z.number() });
+export type ImportedDraft = z.infer<typeof ImportedDraft>;
+
 const DraftState = z.object({
   id: Id,
   /** Rises with each save. */
@@ -144,6 +148,6 @@ export const draftsApi = {
     summary: 'Read a GPX or KML file as a draft for your duty region; nothing is saved',
     ...EDITORS,
     upload: { maxBytes: MAX_TRACK_FILE_BYTES },
-    reply: Draft,
+    reply: ImportedDraft,
   }),
 };

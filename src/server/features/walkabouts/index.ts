@@ -1,5 +1,5 @@
 import { forbidden, notFound } from '../../../contract/problem.ts';
-import { type Draft, draftsApi } from '../../../contract/walkabout-drafts.ts';
+import { draftsApi, type ImportedDraft } from '../../../contract/walkabout-drafts.ts';
 import { walkaboutsApi } from '../../../contract/walkabouts.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
@@ -82,7 +82,7 @@ export const walkabouts: Feature = {
     route(draftsApi.readTrack, async ({ db }, { user, params, file }) => {
       if (params.id !== user.dutyRegionId) throw forbidden('You can edit only your duty region.');
       const input = { bytes: file.bytes, region: await dutyRegionOf(db.sql, user) };
-      return runInSubprocess<typeof input, Draft>(new URL('./track-file', import.meta.url), input);
+      return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input);
     }),
   ],
   personalData: privateWalks,

@@ -6,6 +6,7 @@ import { type Coordinates, toCoordinates, toPositions, type WalkRoute } from '..
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import { walkThrough } from '../map/index.ts';
 import { loadRegion } from '../regions/index.ts';
 
 export async function dutyRegionOf(sql: Sql, { dutyRegionId }: UserRow): Promise<Region> {
@@ -27,6 +28,10 @@ export function refuseOutside(
   }
 }
 
-export async function routeThrough(_ctx: Context, _regionId: string, stops: Position[]): Promise<WalkRoute> {
-  return { ...routeAlong(toCoordinates(stops)), straightTo: stops.slice(1).map((_, index) => index + 2) };
+export async function routeThrough({ db }: Context, regionId: string, stops: Position[]): Promise<WalkRoute> {
+  const legs = await walkThrough(db.sql, regionId, stops);
+  // A line needs two points, even with a single stop.
+  const line = [...stops.slice(0, 1), ...(legs.length > 0 ? legs.flatMap((leg) => leg.line.slice(1)) : stops)];
+  const straightTo = legs.flatMap(({ isStraight }, index) => (isStraight ? [index + 2] : []));
+  return { ...routeAlong(toCoordinates(line)), straightTo };
 }

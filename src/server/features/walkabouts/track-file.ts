@@ -1,7 +1,14 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { maxBy, minBy, sortBy } from 'es-toolkit';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import type { Region } from '../../../contract/regions.ts';
-import { Draft, lineLengthM, MAX_LINE_POINTS, MAX_STOPS, TOO_MANY_STOPS } from '../../../contract/walkabout-drafts.ts';
+import {
+  Draft,
+  type ImportedDraft,
+  lineLengthM,
+  MAX_LINE_POINTS,
+  MAX_STOPS,
+  TOO_MANY_STOPS,
+} from '../../../contract/walkabout-drafts.ts';
 import { toCoordinates } from '../../../contract/walkabouts.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import { type GeoFile, readGeoFile } from '../../formats/geo-file.ts';
@@ -15,13 +22,14 @@ const PASSING_M = 10;
 
 type Place = Position & { name: string; description: string };
 
-function joinLines(lines: GeoFile['lines']): Position[] {
-  for (const [index, { positions, line }] of lines.entries()) {
-    const [end, start] = [lines[index - 1]?.positions.at(-1), positions[0]];
-    if (end && start && distanceM(end, start) > MAX_GAP_M)
-      throw badFile(`The track at line ${line} starts far from where the one before it ends. Keep one walk in a file.`);
+function joinLines(lines: GeoFile['lines']): { name: string; positions: Position[] }[] {
+  const walks: GeoFile['lines'][] = [];
+  for (const [index, line] of lines.entries()) {
+    const [end, start] = [lines[index - 1]?.positions.at(-1), line.positions[0]];
+    if (end && start && distanceM(end, start) <= MAX_GAP_M) walks.at(-1)?.push(line);
+    else walks.push([line]);
   }
-  return lines.flatMap(({ positions }) => positions);
+  return walks.map((parts) => ({ name: parts[0]?.name ?? '', positions: parts.flatMap(({ positions }) => positions) }));
 }
 
 /** A recording may hold a point for every second, which is more than a map can show. */
@@ -52,12 +60,14 @@ function placesOf({ points, lines }: GeoFile, line: Position[]): Place[] {
   return ends.map((end, index) => ({ ...end, name: index === 0 ? 'Start' : 'Finish', description: '' }));
 }
 
-export const run: Task<{ bytes: Buffer; region: Region }, Draft> = async ({ bytes, region }) => {
+export const run: Task<{ bytes: Buffer; region: Region }, ImportedDraft> = async ({ bytes, region }) => {
   const file = await readGeoFile(bytes);
   const [fault] = file.faults;
   if (fault) throw badFile(`${fault.name || 'The place or track'} at line ${fault.line}: ${fault.reason}`);
   if (file.points.length + file.lines.length === 0) throw badFile('The file has no points: no track and no waypoints.');
-  const line = thin(joinLines(file.lines));
+  const walks = joinLines(file.lines);
+  const longest = maxBy(walks, ({ positions }) => lineLengthM(positions));
+  const line = thin(longest?.positions ?? []);
   const stops = placesOf(file, line).map(({ lat, lon, name, description }) => ({
     lat,
     lon,
@@ -65,11 +75,11 @@ export const run: Task<{ bytes: Buffer; region: Region }, Draft> = async ({ byte
     transcript: description,
   }));
   const draft = Draft.safeParse({
-    title: file.lines[0]?.name ?? '',
+    title: longest?.name ?? '',
     stops,
     line: line.length > 1 ? toCoordinates(line) : null,
   });
   if (!draft.success) throw badFile(`A name or description in the file is too long. ${draft.error.issues[0]?.message}`);
   refuseOutside(region, draft.data);
-  return draft.data;
+  return { ...draft.data, tracksLeftOut: Math.max(0, walks.length - 1) };
 };

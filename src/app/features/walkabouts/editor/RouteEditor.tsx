@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { documentOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { formatDistance } from '../../../../contract/geo.ts';
 import { invalid } from '../../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
@@ -12,7 +12,6 @@ import { Button } from '../../../ui/Button.tsx';
 import { FileButton } from '../../../ui/FileButton.tsx';
 import { Section } from '../../../ui/List.tsx';
 import { Failure, Notice } from '../../../ui/Notice.tsx';
-import { showToast } from '../../../ui/toast.ts';
 import { RouteMap, StraightLines } from '../RouteMap.tsx';
 import { type Editing, newStop } from './editing.ts';
 
@@ -25,6 +24,7 @@ interface RouteEditorProps {
 export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): ReactNode {
   const { api } = useSession();
   const { stops, line } = editing.edits;
+  const [imported, setImported] = useState('');
   const positions = stops.map(({ lat, lon }) => ({ lat, lon }));
   const worked = useQuery({
     queryKey: ['walkabout route', positions],
@@ -47,7 +47,8 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
         'The file has no track, and this walkabout has its stops already. Import it into a new one.',
       );
     editing.change({ line: read.line, ...(stops.length === 0 && { stops: read.stops.map(newStop) }) });
-    showToast(stops.length > 0 ? 'Imported the track. Your stops are unchanged.' : 'Imported.');
+    const track = read.tracksLeftOut > 0 ? `the longest of ${read.tracksLeftOut + 1} separate tracks` : 'the file';
+    setImported(`Imported ${track}.${stops.length > 0 ? ' Your stops are unchanged.' : ''}`);
   });
 
   const useStreets = (
@@ -75,7 +76,7 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
         onStopTap={(index) => onOpen(stops[index]?.key)}
       />
       <StraightLines to={way?.straightTo ?? []} />
-      {line && <Notice action={useStreets}>This line was imported, so it stays as it is when stops change.</Notice>}
+      {line && <Notice action={useStreets}>{imported} This line stays as it is when stops change.</Notice>}
       <Failure error={importFile.error ?? (!line && worked.error)} />
       <FileButton look="quiet" small icon={documentOutline} busy={importFile.isBusy} onPick={importFile.run}>
         Import GPX or KML

@@ -1,0 +1,198 @@
+import { audioApi } from '../../src/contract/audio.ts';
+import { mediaApi } from '../../src/contract/media.ts';
+import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { photoBlob } from '../support/files.ts';
+import { change, publish, publishWalk, STOPS, tone } from '../support/walks.ts';
+import { download, expectSound, openWalk, sendFix, speaker, stopRow, withFakePhone, withoutMap } from './walk-steps.ts';
+
+const TITLES = STOPS.map(({ title }) => title);
+const prepare = (page) => Promise.all([withoutMap(page), withFakePhone(page)]);
+const seekTo = (page, seconds) => field(page, 'Position').fill(String(seconds));
+
+test('acceptance 7: a downloaded walkabout plays every stop and shows its route with no connection', async ({
+  world,
+  phone,
+}) => {
+  const editor = await world.person('editor');
+  const imageUrl = (await editor.api(mediaApi.upload, { file: await photoBlob() })).url;
+  const walk = await publishWalk(world, editor, { seconds: 30, stops: STOPS.with(2, { ...STOPS[2], imageUrl }) });
+  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  await openTab(page, 'Explore');
+  await page.getByRole('link', { name: /Down to the river/ }).click();
+  await download(page);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+
+  await world.stop();
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(button(page, 'Stop 3: Ribeira')).toBeVisible({ timeout: 60_000 });
+  await button(page, 'Play').click();
+  for (const title of TITLES) {
+    await expectSound(page, title);
+    if (title !== TITLES.at(-1)) await button(page, 'Next stop').click();
+  }
+  await button(page, 'Pause').click();
+  await expect(page.getByRole('img', { name: 'Ribeira' })).toHaveJSProperty('naturalWidth', 200);
+  await checkScreen(page, 'walk-offline');
+  expect(page.url()).toContain(walk.id);
+});
+
+test('three long stops play on by themselves, obey the lock screen, and resume after a call or a restart', async ({
+  world,
+  phone,
+}) => {
+  const walk = await publishWalk(world, await world.person('editor'), { seconds: 240 });
+  const page = await phone(await world.person(), { prepare });
+  await openWalk(page, walk);
+  await expect(page.getByRole('img', { name: 'The route, with 3 stops' }).locator('polyline')).toHaveAttribute(
+    'points',
+    /^\S+ \S+ \S+$/,
+  );
+  await button(page, 'Play').click();
+  await expectSound(page, 'São Bento');
+  // One file holds the whole walk, so going on to the next stop asks nothing of the page.
+  const source = await page.locator('body > audio').getAttribute('src');
+  await seekTo(page, 240);
+  await expectSound(page, 'Cathedral');
+  await expect(page.locator('body > audio')).toHaveAttribute('src', source);
+  await page.evaluate(() => window.phone.actions.nexttrack());
+  await expectSound(page, 'Ribeira');
+  await button(page, /^Speed/).click();
+  await seekTo(page, 100);
+  await checkScreen(page, 'walk-sketch');
+
+  await openTab(page, 'Profile');
+  const mini = page.getByRole('region', { name: 'Now playing' });
+  await expect(mini).toContainText('Ribeira');
+  // A call pauses the element without asking the app.
+  await page.locator('body > audio').evaluate((audio) => audio.pause());
+  await expect(button(mini, 'Play')).toBeVisible();
+  const { atSec } = await speaker(page);
+  expect(atSec).toBeGreaterThan(580);
+  await checkScreen(page, 'mini-player');
+  await page.reload();
+  await button(mini, 'Play').click();
+  await expectSound(page, 'Ribeira');
+  const resumed = await speaker(page);
+  expect(resumed.rate).toBe(1.25);
+  expect(resumed.atSec).toBeGreaterThan(atSec - 1);
+
+  await mini.getByRole('link').click();
+  await button(page, 'Ask a local about this stop').click();
+  await expect(field(page, 'Message')).toHaveValue(/question about Ribeira/);
+  await expect(text(page, 'With the place: Ribeira')).toBeVisible();
+  await checkScreen(page, 'ask-about-stop');
+  await button(page, 'Send').click();
+  await expect(button(page, /Ribeira.*41\.14075, -8\.61305/)).toBeVisible();
+  await button(mini, 'Close the player').click();
+  expect((await speaker(page)).isPlaying).toBe(false);
+});
+
+test('a simulated walk starts each stop on arrival, once, past a jumping fix and a failed watch', async ({
+  world,
+  phone,
+}) => {
+  const walk = await publishWalk(world, await world.person('editor'), { seconds: 30 });
+  const page = await phone(await world.person(), { prepare: (each) => prepare(each).then(() => each.clock.install()) });
+  const watchesBegun = () => page.evaluate(() => window.phone.begun);
+  async function stay(place, seconds) {
+    await sendFix(page, place);
+    await page.clock.fastForward(seconds * 1000);
+  }
+  await openWalk(page, walk);
+  await download(page);
+  await page.getByRole('switch', { name: 'Start each stop when I arrive' }).click();
+  await expect.poll(watchesBegun).toBe(1);
+
+  await stay(STOPS[0], 4);
+  await expectSound(page, 'São Bento');
+  await expect(text(page, '330 m south')).toBeVisible();
+  await seekTo(page, 29);
+  await expect(text(page, 'Stop 2 of 3')).toBeVisible();
+  await expect(button(page, 'Play')).toBeVisible();
+  await stay(STOPS[0], 30);
+  await stay(STOPS[0], 1);
+  await stay(STOPS[1], 5);
+  await stay(STOPS[0], 300);
+  expect((await speaker(page)).isPlaying).toBe(false);
+  await checkScreen(page, 'walk-waiting');
+
+  await stay(STOPS[1], 4);
+  await expectSound(page, 'Cathedral');
+  await page.evaluate(() => {
+    for (const [id, { onError }] of [...window.phone.watches]) {
+      window.phone.watches.delete(id);
+      onError({ code: 2, PERMISSION_DENIED: 1 });
+    }
+  });
+  await expect(text(page, /^No position/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'The route, with 3 stops' })).toBeVisible();
+  await button(page, 'Previous stop').click();
+  await expectSound(page, 'São Bento');
+  await page.clock.fastForward(300_000);
+  await expect.poll(watchesBegun).toBe(2);
+
+  // Reached while another is playing, it waits its turn.
+  await stay(STOPS[2], 4);
+  await expectSound(page, 'São Bento');
+  await seekTo(page, 29);
+  await expectSound(page, 'Ribeira');
+  await seekTo(page, 32);
+  await expect(text(page, /That was the last stop/)).toBeVisible();
+});
+
+test('a download is whole or says that it is not, resumes, and is replaced only by a whole update', async ({
+  world,
+  phone,
+}) => {
+  const editor = await world.person('editor');
+  const walk = await publishWalk(world, editor, { seconds: 30 });
+  const [first, second] = walk.draft.stops.map(({ audio }) => `**${audio.url}*`);
+  const page = await phone(await world.person(), { prepare });
+  await openWalk(page, walk);
+
+  await page.route(second, () => undefined);
+  await button(page, /^Download for offline/).click();
+  await expect(text(page, /^Downloading: 21\d kB of/)).toBeVisible();
+  await checkScreen(page, 'walk-downloading');
+  await button(page, 'Cancel').click();
+  await expect(button(page, /^Resume download/)).toBeVisible();
+  await page.reload();
+  await page.route(first, (route) => route.abort());
+  await page.route(second, async (route) => route.fulfill({ response: await route.fetch(), body: 'x'.repeat(1000) }));
+  await button(page, /^Resume download/).click();
+  await expect(text(page, /damaged on its way/)).toBeVisible();
+  await page.unroute(second);
+  await button(page, /^Resume download/).click();
+  await expect(text(page, /^Downloaded ·/)).toBeVisible({ timeout: 60_000 });
+
+  const audio = await editor.api(audioApi.upload, { file: new Blob([tone(40)]) });
+  const stops = walk.draft.stops.with(2, { ...walk.draft.stops[2], title: 'The quay', audio });
+  await publish(editor, await change(editor, walk, { stops }));
+  await page.route(`**${audio.url}*`, (route) => route.abort(), { times: 1 });
+  await page.reload();
+  await button(page, 'Update').click();
+  await expect(text(page, /Can’t reach the server/)).toBeVisible();
+  await stopRow(page, 'Ribeira').click();
+  await expectSound(page, 'Ribeira');
+  await button(page, 'Update').click();
+  await stopRow(page, 'The quay').click();
+  await expectSound(page, 'The quay');
+
+  const storedFiles = () =>
+    page.evaluate(async () => {
+      const done = (request) =>
+        new Promise((resolve) => Object.assign(request, { onsuccess: () => resolve(request.result) }));
+      const database = await done(indexedDB.open('travel-assistant-files'));
+      return done(database.transaction('files').objectStore('files').count());
+    });
+  await expect.poll(storedFiles).toBe(3);
+  await openTab(page, 'Profile');
+  await expect(page.getByRole('link', { name: /^Down to the river [\d.]+ [kM]B/ })).toBeVisible();
+  await checkScreen(page, 'downloads');
+  await button(page, 'Remove Down to the river').click();
+  await button(page, 'Remove').click();
+  await expect(text(page, /Download a walkabout from Explore/)).toBeVisible();
+  await expect.poll(storedFiles).toBe(0);
+});
