@@ -12,7 +12,11 @@ export default defineConfig({
       { extends: true, test: { name: 'sqlite', include: ON_BOTH_DATABASES } },
       {
         extends: true,
-        test: { name: 'postgres', include: ON_BOTH_DATABASES, globalSetup: 'test/support/postgres-setup.ts' },
+        test: {
+          name: 'postgres',
+          include: [...ON_BOTH_DATABASES, 'test/ports/geocoder.test.ts'],
+          globalSetup: 'test/support/postgres-setup.ts',
+        },
       },
     ],
   },

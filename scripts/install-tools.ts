@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { findChromium, findOnPath, findPostgres } from './tools.ts';
+import { existsSync } from 'node:fs';
+import { FIREBASE_COMMAND, FIREBASE_FOLDER, findChromium, findOnPath, findPostgres } from './tools.ts';
 
 interface Tool {
   name: string;
@@ -34,4 +35,11 @@ for (const { download } of missing()) if (download) run(download);
 for (const { name, debianPackage } of missing()) {
   console.error(`The tests need ${name}. Install it (on Debian or Ubuntu: sudo apt-get install ${debianPackage}).`);
   process.exitCode = 1;
+}
+
+// One of its packages would try to download and compile a library that the Auth emulator does not use.
+if (!existsSync(FIREBASE_COMMAND)) {
+  const flags = ['--prefix', FIREBASE_FOLDER, '--ignore-scripts', '--no-audit', '--no-fund', '--loglevel=error'];
+  run(['npm', 'ci', ...flags]);
+  if (!existsSync(FIREBASE_COMMAND)) process.exitCode = 1;
 }

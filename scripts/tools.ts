@@ -25,3 +25,6 @@ export function findPostgres(): string | undefined {
 
 /** Keeps Chromium from calling its maker's services. */
 export const CHROMIUM_FLAGS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
+
+export const FIREBASE_FOLDER = join(import.meta.dirname, '../test/firebase-emulator');
+export const FIREBASE_COMMAND = join(FIREBASE_FOLDER, 'node_modules/firebase-tools/lib/bin/firebase.js');

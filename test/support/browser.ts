@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from './people.ts';
+import { startFirebase } from './services/firebase.ts';
+import { startNominatim } from './services/nominatim.ts';
 import { startWorld } from './world.ts';
 
 export { expect };
@@ -8,8 +10,33 @@ export { expect };
 export const test = base.extend({
   worldOptions: [{}, { option: true }],
 
-  async world({ worldOptions }, use) {
-    const world = await startWorld(worldOptions);
+  withServices: [false, { option: true, scope: 'worker' }],
+
+  firebase: [
+    async ({ withServices }, use) => {
+      const firebase = withServices ? await startFirebase() : undefined;
+      await use(firebase);
+      await firebase?.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** Firebase's emulator and the fakes of Twilio and Nominatim, in a run `withServices`. */
+  async services({ firebase }, use) {
+    if (!firebase) return use({});
+    const { startTwilio } = await import('./services/twilio.ts');
+    const [twilio, nominatim] = await Promise.all([startTwilio(), startNominatim(), firebase.reset()]);
+    await use({ firebase, twilio, nominatim });
+    await Promise.all([twilio.close(), nominatim.close()]);
+  },
+
+  async world({ worldOptions, services }, use) {
+    const environment = Object.assign(
+      {},
+      ...Object.values(services).map((each) => each.environment),
+      worldOptions.environment,
+    );
+    const world = await startWorld({ ...worldOptions, environment });
     await use(world);
     await world.close();
   },
@@ -21,7 +48,11 @@ export const test = base.extend({
     await use(async (url, options = {}) => {
       const context = await browser.newContext({ baseURL: url, ...options });
       contexts.push(context);
-      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on('weberror', (webError) => {
+        const { stack } = webError.error();
+        // Twilio's client leaves some of its own requests unhandled when it loses a conversation that it is opening.
+        if (!/^\w*(Twilsock|Transport|Sync)\w*Error/.test(stack)) faults.push(stack);
+      });
       context.on('request', (request) => {
         if (/^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()))
           faults.push(`Outside request: ${request.url()}`);
@@ -59,6 +90,8 @@ export async function signIn(page, { email }, password = PASSWORD) {
 
 /** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */
 export async function checkScreen(page, name) {
+  // The screens are the same whichever services are behind them.
+  if (test.info().project.use.withServices) return;
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     // Contrast cannot be judged halfway through a change of colour.

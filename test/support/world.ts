@@ -7,6 +7,7 @@ import { changeUser, createUser, toUser } from '../../src/server/features/accoun
 import { addRegion, planRegion } from '../../src/server/features/regions/index.ts';
 import { readSettings } from '../../src/server/settings.ts';
 import { actAs, PASSWORD } from './people.ts';
+import { firebaseToken } from './services/firebase.ts';
 
 export const PORTO = { lat: 41.14567, lon: -8.61093 };
 export const MUNICH = { lat: 48.13743, lon: 11.57549 };
@@ -15,6 +16,7 @@ let savePassword = null;
 
 /** Hashing is slow on purpose, and everyone here has the same password. */
 function withSharedPassword(ctx) {
+  if (ctx.identity.kind === 'hosted') return ctx;
   const preparePassword = () => {
     savePassword ??= ctx.identity.preparePassword(PASSWORD);
     return savePassword;
@@ -51,9 +53,13 @@ export async function startWorld({ environment = {}, overrides = {}, regions = [
       const details = { email: `person${++people}@example.org`, displayName: name, password: PASSWORD };
       const { id } = await createUser(withSharedPassword(world.ctx), { ...details, role, admin, dutyRegionId: region });
       const user = await world.ctx.db.write((tx) => changeUser(world.ctx, tx, id, { available }));
-      let { token } = await world.ctx.identity.startSession(user);
+      const signIn = async () =>
+        world.ctx.identity.kind === 'hosted'
+          ? firebaseToken(environment, { email: user.email, password: PASSWORD })
+          : (await world.ctx.identity.startSession(user)).token;
+      let token = await signIn();
       return actAs(url, toUser(user), async (refused) => {
-        if (refused) ({ token } = await world.ctx.identity.startSession(user));
+        if (refused) token = await signIn();
         return token;
       });
     },

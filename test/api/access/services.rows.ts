@@ -1,7 +1,7 @@
 import { accountApi } from '../../../src/contract/account.ts';
 import { realtimeApi } from '../../../src/contract/realtime.ts';
 
-// With no provider they are closed to all. test/services shows who may call them with one.
+// With no provider they are closed to all. test/ports shows who may call them with one.
 export const rows = [
   {
     endpoint: accountApi.enter,

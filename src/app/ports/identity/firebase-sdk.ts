@@ -27,7 +27,7 @@ export interface FirebaseSdk {
 
 /** Not `getAuth`, whose popup support loads a script from Google and hangs under Capacitor on iOS. */
 function openAuth({ projectId, apiKey, emulatorUrl }: FirebaseSettings): Auth {
-  const auth = initializeAuth(initializeApp({ projectId, apiKey }, emulatorUrl), { persistence: inMemoryPersistence });
+  const auth = initializeAuth(initializeApp({ projectId, apiKey }), { persistence: inMemoryPersistence });
   if (emulatorUrl) connectAuthEmulator(auth, emulatorUrl, { disableWarnings: true });
   return auth;
 }

@@ -39,12 +39,15 @@ export function openLine(
   const client = new Client(token, options);
   const joined = new Map<string | null, Conversation>();
   const onMissed = throttle(listener.onMissed, FETCH_GAP_MS);
+  let wasConnected = false;
   let wasReady = false;
+  let hasEnded = false;
 
   const ended = new Promise<Ending>((resolve) => {
     const slowStart = setTimeout(end, START_WAIT_MS);
 
     function end(): void {
+      hasEnded = true;
       clearTimeout(slowStart);
       signal.removeEventListener('abort', end);
       client.removeAllListeners();
@@ -56,12 +59,17 @@ export function openLine(
     signal.addEventListener('abort', end);
     client.on('initFailed', end);
     client.on('tokenExpired', end);
-    client.on('connectionStateChanged', (state) => wasReady && state !== 'connected' && end());
+    client.on('connectionStateChanged', (state) => {
+      if (state === 'connected') wasConnected = true;
+      else if (wasConnected) end();
+    });
     client.on('initialized', () => {
-      clearTimeout(slowStart);
-      wasReady = true;
-      listener.onConnected();
-      client.getSubscribedConversations().catch(end);
+      client.getSubscribedConversations().then(() => {
+        if (hasEnded) return;
+        clearTimeout(slowStart);
+        wasReady = true;
+        listener.onConnected();
+      }, end);
     });
   });
 

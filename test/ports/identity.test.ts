@@ -1,0 +1,206 @@
+import { decodeJwt } from 'jose';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { createBuiltInIdentity } from '../../src/app/ports/identity/built-in.ts';
+import { createFirebaseIdentity } from '../../src/app/ports/identity/firebase.ts';
+import { accountApi } from '../../src/contract/account.ts';
+import { createClient } from '../../src/contract/client.ts';
+import { privacyApi } from '../../src/contract/privacy.ts';
+import { systemApi } from '../../src/contract/system.ts';
+import { MINUTE_MS } from '../../src/server/clock.ts';
+import { changeUser, createUser, issueResetLink } from '../../src/server/features/account/index.ts';
+import { expectProblem, openWorld } from '../support/api.ts';
+import { runCommand } from '../support/cli.ts';
+import { PASSWORD } from '../support/people.ts';
+import { firebaseToken, startFirebase } from '../support/services/firebase.ts';
+
+const TRAVELLER = { email: 'traveller@example.org', password: PASSWORD, displayName: 'Test traveller' };
+const UNREACHABLE = { status: 503, message: "Can't reach sign-in, try again" };
+
+let firebase = null;
+beforeAll(async () => {
+  firebase = await startFirebase();
+});
+afterAll(() => firebase.close());
+
+/** The app's own adapter and client, on a device of their own. */
+async function openApp(world) {
+  const stored = new Map();
+  const secrets = {
+    get: async (key) => stored.get(key),
+    set: async (key, value) => void stored.set(key, value),
+    remove: async (key) => void stored.delete(key),
+  };
+  const onRefused = vi.fn();
+  const api = createClient({ serverUrl: world.url, onRefused, getToken: (refused) => identity.getToken(refused) });
+  const settings = await api(systemApi.settings);
+  const identity = settings.firebase
+    ? createFirebaseIdentity(settings.firebase, api, secrets, onRefused)
+    : createBuiltInIdentity(api, secrets, onRefused);
+  const begin = (user) => identity.resume(user.id) ?? user;
+  return {
+    ...identity,
+    api,
+    stored,
+    onRefused,
+    signUp: (details) => identity.signUp(details).then(begin),
+    signIn: (credentials) => identity.signIn(credentials).then(begin),
+    refresh: async () => identity.getToken(await identity.getToken()),
+  };
+}
+
+async function withBuiltIn() {
+  const world = await openWorld({ regions: [] });
+  return { world, app: await openApp(world), goDown: world.stop, comeBack: world.restart };
+}
+
+async function withFirebase() {
+  await firebase.reset();
+  const world = await openWorld({ regions: [], environment: firebase.environment });
+  return { world, app: await openApp(world), goDown: firebase.goDown, comeBack: firebase.comeBack };
+}
+
+/** Firebase counts whole seconds, so a token from the second of a change outlives it. */
+const untilNextSecond = (second = Math.floor(Date.now() / 1000)) =>
+  vi.waitUntil(() => Date.now() >= (second + 1) * 1000, { timeout: 5000 });
+
+describe.for([
+  ['built-in identity', withBuiltIn],
+  ['Firebase', withFirebase],
+])('%s, from the app’s adapter to the server’s', ([, start]) => {
+  test('signing up makes a traveller who can sign out and in; an address is taken once', async () => {
+    const { app } = await start();
+    const user = await app.signUp(TRAVELLER);
+    expect(user).toMatchObject({
+      email: TRAVELLER.email,
+      displayName: TRAVELLER.displayName,
+      role: 'traveller',
+      admin: false,
+    });
+    await app.signOut();
+    expect(app.stored.size).toBe(0);
+    await expectProblem(app.api(accountApi.getMe), 401, 'unauthorised');
+    await expectProblem(app.signUp({ ...TRAVELLER, password: 'another one' }), 409, 'email_taken', 'email');
+    await expectProblem(app.signIn({ ...TRAVELLER, password: 'another one' }), 401, 'wrong_password', 'password');
+    await expectProblem(app.signIn({ ...TRAVELLER, email: 'nobody@example.org' }), 401, 'wrong_password', 'password');
+    await app.signIn(TRAVELLER);
+    expect(await app.api(accountApi.getMe)).toEqual(user);
+  });
+
+  test('an account that the operator made signs in, and a refreshed token claims its current role', async () => {
+    const { world, app } = await start();
+    const { id } = await createUser(world.ctx, { ...TRAVELLER, role: 'editor' });
+    await world.advance();
+    await app.signIn(TRAVELLER);
+    expect(decodeJwt(await app.getToken())).toMatchObject({ sub: id, role: 'editor' });
+    await world.ctx.db.write((tx) => changeUser(world.ctx, tx, id, { role: 'operator' }));
+    await world.advance();
+    expect(decodeJwt(await app.refresh()).role).toBe('operator');
+    expect((await app.api(accountApi.getMe)).role).toBe('operator');
+  });
+
+  test('changing the password needs the old one, keeps this device in and refuses the tokens of others', async () => {
+    const { world, app } = await start();
+    await app.signUp(TRAVELLER);
+    const token = await app.getToken();
+    const elsewhere = createClient({ serverUrl: world.url, getToken: async () => token });
+    await elsewhere(accountApi.getMe);
+    const change = { currentPassword: 'not this', password: 'a new password' };
+    await expectProblem(app.changePassword(change), 403, 'wrong_password', 'currentPassword');
+    await untilNextSecond();
+    await app.changePassword({ ...change, currentPassword: PASSWORD });
+    await world.advance(6 * MINUTE_MS);
+    await vi.waitFor(() => expectProblem(elsewhere(accountApi.getMe), 401, 'unauthorised'), { timeout: 20_000 });
+    expect((await app.api(accountApi.getMe)).email).toBe(TRAVELLER.email);
+    await expectProblem(app.signIn(TRAVELLER), 401, 'wrong_password');
+  });
+
+  test('a reset link works once', async () => {
+    const { world, app } = await start();
+    const { id } = await createUser(world.ctx, TRAVELLER);
+    const token = new URL(await issueResetLink(world.ctx, id)).hash.slice(1);
+    expect((await app.resetPassword(token, 'a new password')).id).toBe(id);
+    await expectProblem(app.resetPassword(token, 'yet another'), 400, 'link_expired');
+    expect((await app.signIn({ ...TRAVELLER, password: 'a new password' })).id).toBe(id);
+  });
+
+  test('deleting needs the password, ends the session and frees the address', async () => {
+    const { world, app } = await start();
+    const { id } = await app.signUp(TRAVELLER);
+    const remove = async (password) => app.api(privacyApi.deleteMe, { body: await app.prove(password) });
+    await expectProblem(remove('not this'), 403, 'wrong_password', 'password');
+    await remove(PASSWORD);
+    await world.advance();
+    await world.ctx.identity.remove(id);
+    await expectProblem(app.api(accountApi.getMe), 401, 'unauthorised');
+    expect(app.onRefused).toHaveBeenCalled();
+    await expectProblem(app.signIn(TRAVELLER), 401, 'wrong_password');
+    expect((await app.signUp(TRAVELLER)).id).not.toBe(id);
+  });
+
+  test('an outage says so, and signs nobody out', async () => {
+    const { app, goDown, comeBack } = await start();
+    await app.signUp(TRAVELLER);
+    await goDown();
+    await expect(app.signIn(TRAVELLER)).rejects.toMatchObject(UNREACHABLE);
+    await expect(app.refresh()).rejects.toThrow(/reach/);
+    await comeBack();
+    expect((await app.api(accountApi.getMe)).email).toBe(TRAVELLER.email);
+    expect(app.onRefused).not.toHaveBeenCalled();
+  });
+});
+
+describe('only Firebase', () => {
+  test('the server takes no password, and a Firebase account cannot claim another’s by its address', async () => {
+    const world = await openWorld({ regions: [] });
+    const { id } = await createUser(world.ctx, { ...TRAVELLER, admin: true });
+    await firebase.reset();
+    const moved = await openWorld({ regions: [], environment: { ...firebase.environment, DATA_DIR: world.folder } });
+    for (const endpoint of [accountApi.signUp, accountApi.signIn]) {
+      await expectProblem(moved.api(endpoint, { body: TRAVELLER }), 409, 'hosted_sign_in');
+    }
+    await expectProblem(moved.api(accountApi.enter, { body: { token: 'made up' } }), 401, 'unauthorised');
+    const token = await firebaseToken(firebase.environment, TRAVELLER, 'signUp');
+    await expectProblem(moved.api(accountApi.enter, { body: { token } }), 409, 'email_taken');
+
+    // Its owner moves over with a reset link, and keeps their id.
+    await firebase.reset();
+    const code = new URL(await issueResetLink(moved.ctx, id)).hash.slice(1);
+    expect(await (await openApp(moved)).resetPassword(code, 'a new password')).toMatchObject({ id, admin: true });
+  });
+
+  test('a sign-up that reached only Firebase is finished by trying again', async () => {
+    const { world, app } = await withFirebase();
+    await world.stop();
+    await expect(app.signUp(TRAVELLER)).rejects.toMatchObject(UNREACHABLE);
+    await world.restart();
+    expect((await app.signUp(TRAVELLER)).displayName).toBe(TRAVELLER.displayName);
+    await world.advance();
+    expect(decodeJwt(await app.refresh()).role).toBe('traveller');
+  });
+
+  test('Firebase mails the reset link, and says nothing of an unknown address', async () => {
+    const { app } = await withFirebase();
+    const { id } = await app.signUp(TRAVELLER);
+    await app.requestReset('nobody@example.org');
+    await app.requestReset(TRAVELLER.email);
+    expect((await app.resetPassword(await firebase.mailedCode(TRAVELLER.email), 'a new password')).id).toBe(id);
+  });
+
+  test('an old sign-in cannot delete the account', async () => {
+    const { world, app } = await withFirebase();
+    await app.signUp(TRAVELLER);
+    await world.advance(6 * MINUTE_MS);
+    await expectProblem(app.api(privacyApi.deleteMe, { body: {} }), 403, 'sign_in_again');
+  });
+
+  test('doctor reaches the emulator and objects to it, and serve refuses it', async () => {
+    const { world } = await withFirebase();
+    const doctor = await runCommand(['doctor', '--data', world.folder], firebase.environment);
+    expect(doctor).toMatchObject({ code: 1, stdout: expect.stringMatching(/FIX +Firebase +This is the emulator/) });
+    const { FIREBASE_AUTH_EMULATOR_HOST } = firebase.environment;
+    for (const environment of [firebase.environment, { FIREBASE_AUTH_EMULATOR_HOST }]) {
+      const serve = await runCommand(['serve', '--port', '0', '--data', world.folder], environment);
+      expect(serve).toMatchObject({ code: 1, stderr: expect.stringContaining('Unset FIREBASE_AUTH_EMULATOR_HOST') });
+    }
+  });
+});
