@@ -1,0 +1,131 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { omit } from 'es-toolkit';
+import { exploreApi } from '../../src/contract/explore/api.ts';
+import { mediaApi } from '../../src/contract/media.ts';
+import { test as base, button, checkScreen, expect, field, openTab, signIn, text } from '../support/browser.ts';
+import { photoBlob } from '../support/files.ts';
+import { importListings, putGuide } from '../support/listings.ts';
+
+const HASHED = /(-[\w-]{8})\.(js|css)\b/g;
+const HOP_HEADERS = ['connection', 'content-encoding', 'content-length', 'transfer-encoding', 'etag', 'last-modified'];
+
+/** Stands before the server. It can lose the signal, hang, or serve a second version in which every file is renamed. */
+const test = base.extend({
+  async line({ world }, use) {
+    const line = { url: '', state: 'up', isUpdated: false };
+    const server = createServer(async (request, response) => {
+      if (line.state === 'down') return request.socket.destroy();
+      if (line.state === 'hanging') return;
+      if (line.isUpdated && request.url.match(HASHED)) return response.writeHead(404).end();
+      const sent = await buffer(request);
+      const reply = await fetch(world.url + request.url.replace('.second.', '.'), {
+        method: request.method,
+        headers: omit(request.headers, ['connection', 'host', 'origin']),
+        body: sent.length > 0 ? sent : undefined,
+      }).catch(() => undefined);
+      if (!reply) return request.socket.destroy();
+      const isCode = line.isUpdated && /javascript|html/.test(reply.headers.get('content-type'));
+      const bytes = Buffer.from(await reply.arrayBuffer());
+      const code = () => String(bytes).replace(HASHED, '$1.second.$2').replace(/(revision":\s*")(\w)/g, '$1second$2');
+      // Nothing may come from the browser's ordinary cache, which would hide a file that was not saved.
+      const headers = { ...omit(Object.fromEntries(reply.headers), HOP_HEADERS), 'cache-control': 'no-store' };
+      response.writeHead(reply.status, headers).end(isCode ? code() : bytes);
+    });
+    server.on('upgrade', (_request, socket) => socket.destroy());
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    line.url = `http://127.0.0.1:${server.address().port}`;
+    await use(line);
+    server.close().closeAllConnections();
+  },
+});
+
+const link = (page, name) => page.getByRole('link', { name });
+const entryOf = (page) => page.locator('script[type=module]').getAttribute('src');
+
+async function install(newPage, line, person) {
+  const page = await newPage(line.url, { serviceWorkers: 'allow' });
+  await page.goto('/');
+  await signIn(page, person);
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  return page;
+}
+
+async function startAgain(page, path) {
+  const next = await page.context().newPage();
+  await page.close();
+  await next.goto(path);
+  return next;
+}
+
+test('the app starts with no signal, and has the region that was never opened', async ({ world, newPage, line }) => {
+  const [traveller, editor] = [await world.person(), await world.person('editor')];
+  const { url } = await editor.api(mediaApi.upload, { file: await photoBlob() });
+  await importListings(world, [{ name: 'Café', hours: '24/7' }, { name: 'Łódź' }, { name: 'Straße' }]);
+  await putGuide(world, { title: 'Rainy days', body: `![A wall](${url})`, editorId: editor.id, imageUrls: [url] });
+  let page = await install(newPage, line, traveller);
+  const devtools = await page.context().newCDPSession(page);
+  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+  line.state = 'down';
+  page = await startAgain(page, '/explore');
+  await expect(text(page, /^Offline/)).toBeVisible();
+  await expect(link(page, /Café.*Open 24 hours/)).toBeVisible();
+  await checkScreen(page, 'explore-offline');
+  await link(page, 'Rainy days').click();
+  await expect(page.getByRole('img', { name: 'A wall' })).toHaveJSProperty('naturalWidth', 200);
+  await button(page, 'Back').click();
+  for (const [q, name] of Object.entries({ cafe: 'Café', lodz: 'Łódź', strasse: 'Straße' })) {
+    await field(page, 'Search').fill(q);
+    await expect(page.locator('.listing-list .row-title')).toHaveText([name]);
+  }
+  await link(page, 'Straße').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Saved')).toBeVisible();
+
+  line.state = 'hanging';
+  page = await startAgain(page, '/explore');
+  await button(page, 'Favourites').click();
+  await expect(page.locator('.listing-list .row-title')).toHaveText(['Straße']);
+  await expect(text(page, /^Offline/)).toBeVisible();
+
+  await importListings(world, [{ name: 'Café' }, { name: 'Łódź' }, { name: 'Neue Straße' }]);
+  line.state = 'up';
+  const fetched = page.context().waitForEvent('response', (response) => response.url().includes('/catalogue?since='));
+  page = await startAgain(page, '/explore');
+  expect((await (await fetched).json()).items.map(({ name }) => name)).toEqual(['Café', 'Neue Straße']);
+  await expect(link(page, 'Neue Straße')).toBeVisible();
+  await expect.poll(async () => (await traveller.api(exploreApi.favourites)).items).toEqual(['porto-n3']);
+});
+
+test('a deployment breaks no open page, and the new version then works offline', async ({ world, newPage, line }) => {
+  await importListings(world, [{ name: 'Café' }]);
+  const older = await install(newPage, line, await world.person());
+  line.isUpdated = true;
+  await older.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await expect.poll(() => older.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state)).toBe('installed');
+
+  await openTab(older, 'Explore');
+  await link(older, 'Café').click();
+  await expect(button(older, 'Directions')).toBeVisible();
+  expect(await entryOf(older)).not.toContain('.second.');
+
+  const newer = await older.context().newPage();
+  await expect(async () => {
+    await newer.goto('/profile');
+    expect(await entryOf(newer)).toContain('.second.');
+  }).toPass();
+  line.state = 'down';
+  await openTab(newer, 'Explore');
+  await expect(link(newer, 'Café')).toBeVisible();
+
+  await older.close();
+  await expect(async () => {
+    await newer.goto('about:blank');
+    await newer.goto('/explore');
+    expect(await entryOf(newer)).toContain('.second.');
+  }).toPass();
+  await expect(link(newer, 'Café')).toBeVisible();
+});
