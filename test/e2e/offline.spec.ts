@@ -104,8 +104,11 @@ test('a deployment breaks no open page, and the new version then works offline',
   await importListings(world, [{ name: 'Café' }]);
   const older = await install(newPage, line, await world.person());
   line.isUpdated = true;
+  const arriving = older.context().waitForEvent('serviceworker');
   await older.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect.poll(() => older.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state)).toBe('installed');
+  const update = await arriving;
+  const stateOfUpdate = () => update.evaluate(() => self.serviceWorker.state);
+  await expect.poll(stateOfUpdate).toBe('installed');
 
   await openTab(older, 'Explore');
   await link(older, 'Café').click();
@@ -116,16 +119,15 @@ test('a deployment breaks no open page, and the new version then works offline',
   await expect(async () => {
     await newer.goto('/profile');
     expect(await entryOf(newer)).toContain('.second.');
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
   line.state = 'down';
   await openTab(newer, 'Explore');
   await expect(link(newer, 'Café')).toBeVisible();
 
   await older.close();
-  await expect(async () => {
-    await newer.goto('about:blank');
-    await newer.goto('/explore');
-    expect(await entryOf(newer)).toContain('.second.');
-  }).toPass();
+  await newer.goto('about:blank');
+  await expect.poll(stateOfUpdate).toBe('activated');
+  await newer.goto('/explore');
   await expect(link(newer, 'Café')).toBeVisible();
+  expect(await entryOf(newer)).toContain('.second.');
 });
