@@ -47,7 +47,10 @@ test('search gives each listing’s name, type and whether it is open, the neare
 
 test('a large region comes in pages, and what changes between two pages is not missed', async ({ world }) => {
   const { api } = await world.person();
-  await importListings(world, range(2600).map((n) => ({ name: `Stall ${n}` })));
+  await importListings(
+    world,
+    range(2600).map((n) => ({ name: `Stall ${n}` })),
+  );
   const first = await api(exploreApi.search, { params, query: { q: 'stall' } });
   const second = await api(exploreApi.search, { params, query: { q: 'stall', cursor: first.next } });
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(100);
@@ -90,9 +93,17 @@ test('after any edits and imports, a copy kept up by changes equals the server',
     add: (n) => putListing(world, { name: `Added ${n}` }),
     edit: async (n) => putListing(world, { ...pickFrom(await stored(world), n), phone: `${n}` }),
     delete: async (n) => remove(world, (pickFrom(await stored(world), n) ?? (await putListing(world))).id),
-    import: (n) => importListings(world, range(n % 6).map((each) => ({ name: `Imported ${each + (n % 2)}` }))),
+    import: (n) =>
+      importListings(
+        world,
+        range(n % 6).map((each) => ({ name: `Imported ${each + (n % 2)}` })),
+      ),
     guide: async (n) =>
-      putGuide(world, { ...(n % 3 && pickFrom(await guides(), n)), body: `${n}`, status: n % 2 ? 'draft' : 'published' }),
+      putGuide(world, {
+        ...(n % 3 && pickFrom(await guides(), n)),
+        body: `${n}`,
+        status: n % 2 ? 'draft' : 'published',
+      }),
     async deleteGuide(n) {
       const { id } = pickFrom(await guides(), n) ?? (await putGuide(world));
       await ctx.db.write((tx) => deleteGuide(ctx, tx, id));
@@ -129,7 +140,10 @@ test('an import makes no duplicates, and respects what editors changed or delete
 });
 
 test('of two saves from one version one wins, and repeating it is harmless', async ({ world }) => {
-  for (const [put, field] of [[putListing, 'name'], [putGuide, 'title']]) {
+  for (const [put, field] of [
+    [putListing, 'name'],
+    [putGuide, 'title'],
+  ]) {
     const first = await put(world);
     const saves = await Promise.allSettled(['A', 'B'].map((value) => put(world, { ...first, [field]: value })));
     expect(saves.find(({ reason }) => reason).reason.code).toBe('changed_elsewhere');

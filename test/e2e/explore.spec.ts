@@ -84,14 +84,19 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
 });
 
 test('an empty region fills up, a long list grows, and odd content stays text', async ({ world, phone }) => {
-  const page = await phone(await world.person(), { prepare: (page) => page.route('**/catalogue*', (route) => route.abort()) });
+  const page = await phone(await world.person(), {
+    prepare: (page) => page.route('**/catalogue*', (route) => route.abort()),
+  });
   await openTab(page, 'Explore');
   await expect(text(page, 'This didn’t load')).toBeVisible();
   await page.unrouteAll();
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(text(page, 'No places here yet')).toBeVisible();
 
-  await importListings(world, range(300).map((n) => ({ name: `Stall ${n}`, lat: PORTO.lat + n / 1000 })));
+  await importListings(
+    world,
+    range(300).map((n) => ({ name: `Stall ${n}`, lat: PORTO.lat + n / 1000 })),
+  );
   const odd = await putListing(world, { name: 'Odd hours', hours: 'ask next door' });
   const body = '<b>Bold</b> [trap](javascript:alert(1)) ![far away](https://example.org/a.png)';
   const guide = await putGuide(world, { body });

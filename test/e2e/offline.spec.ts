@@ -28,7 +28,10 @@ const test = base.extend({
       if (!reply) return request.socket.destroy();
       const isCode = line.isUpdated && /javascript|html/.test(reply.headers.get('content-type'));
       const bytes = Buffer.from(await reply.arrayBuffer());
-      const code = () => String(bytes).replace(HASHED, '$1.second.$2').replace(/(revision":\s*")(\w)/g, '$1second$2');
+      const code = () =>
+        String(bytes)
+          .replace(HASHED, '$1.second.$2')
+          .replace(/(revision":\s*")(\w)/g, '$1second$2');
       // Nothing may come from the browser's ordinary cache, which would hide a file that was not saved.
       const headers = { ...omit(Object.fromEntries(reply.headers), HOP_HEADERS), 'cache-control': 'no-store' };
       response.writeHead(reply.status, headers).end(isCode ? code() : bytes);

@@ -30,7 +30,10 @@ describe.for(['Europe/London', 'Pacific/Auckland', 'America/St_Johns'])('on a de
 
   test('a shop is open by its own clock', () => {
     const hours = inZone('10:00-18:00');
-    expect(openStateAt(hours, TOKYO, Date.parse('2027-01-08T01:30Z'))).toMatchObject({ isOpen: true, next: 'Closes 18:00' });
+    expect(openStateAt(hours, TOKYO, Date.parse('2027-01-08T01:30Z'))).toMatchObject({
+      isOpen: true,
+      next: 'Closes 18:00',
+    });
     expect(openStateAt(hours, TOKYO, Date.parse('2027-01-08T12:00Z'))).toMatchObject({ isOpen: false });
   });
 
@@ -70,7 +73,11 @@ test.for([
 });
 
 test('the week shows whole days, open ends and remarks', () => {
-  const week = weekFrom('Tu 00:00-24:00; We 18:00+; Fr 09:00-12:00 "by appointment"', PORTO, Date.parse('2027-01-05T10:00Z'));
+  const week = weekFrom(
+    'Tu 00:00-24:00; We 18:00+; Fr 09:00-12:00 "by appointment"',
+    PORTO,
+    Date.parse('2027-01-05T10:00Z'),
+  );
   expect(week.slice(0, 4).map(({ times }) => times)).toEqual([
     ['Open 24 hours'],
     ['From 18:00'],

@@ -86,7 +86,10 @@ test('a kind lists the nearest first, and a whole name comes before its namesake
 });
 
 test('the distance sort lists every listing once, in order', () => {
-  const position = fc.record({ lat: fc.double({ min: 41, max: 42, noNaN: true }), lon: fc.double({ min: -9, max: -8, noNaN: true }) });
+  const position = fc.record({
+    lat: fc.double({ min: 41, max: 42, noNaN: true }),
+    lon: fc.double({ min: -9, max: -8, noNaN: true }),
+  });
   fc.assert(
     fc.property(fc.array(position), position, (positions, near) => {
       const found = searchOf(positions.map((each) => ({ name: 'A', ...each }))).find({ near, nearestFirst: true });
