@@ -100,7 +100,7 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   await page.keyboard.type('Blue wall');
   await page.getByRole('heading', { name: 'Images' }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'guide-editor');
-  await page.getByRole('heading', { name: 'Audio guide' }).scrollIntoViewIfNeeded();
+  await button(page, 'Upload audio').scrollIntoViewIfNeeded();
   await checkScreen(page, 'guide-parts');
 
   await button(page, 'Preview').click();

@@ -97,6 +97,7 @@ test('each bad row is named with why, and the rest are kept', async () => {
     'I,food,41.1,-8.6,3.51E+11': 'rounded its phone',
     '#REF!,food,41.1,-8.6,': 'spreadsheet error',
     [`${'J'.repeat(201)},food,41.1,-8.6,`]: 'at most 200',
+    [`${'K '.repeat(20_000)},food,41.1,-8.6,`]: 'far too long',
     'good,food,41.1,-8.6,': 'repeats row 2',
   };
   const result = await plan(
@@ -170,6 +171,12 @@ const filler = () => zip({ 'doc.kml': `<kml>${' '.repeat(6_000_000)}</kml>` });
 test.for([
   ['entities', () => '<!DOCTYPE gpx [<!ENTITY a "aa"><!ENTITY b "&a;&a;">]><gpx>&b;</gpx>', 'declares XML entities'],
   ['deep nesting', () => `<kml>${'<a>'.repeat(100_000)}`, 'levels deep'],
+  ['one endless element', () => `<kml><name>${'a '.repeat(2_600_000)}</name></kml>`, '5 MB of text'],
+  [
+    'one long text in every cell',
+    () => writeExcel(Array(4000).fill(['x'.repeat(30_000)])).toBuffer(),
+    '100 MB of text',
+  ],
   ['a zip bomb', filler, 'unpacks to more than'],
   ['a zip bomb that hides its size', () => withFalseSize(filler()), 'damaged'],
   ['a cut zip', () => zip({ 'doc.kml': KML }).slice(0, 90), 'damaged'],
@@ -180,7 +187,10 @@ test.for([
   ['a route alone', () => '<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>', 'walkabout editor'],
   ['no bytes', () => '', 'empty'],
 ])('a file with %s is refused with the cause', async ([, content, cause]) => {
-  await expect(plan(content())).rejects.toMatchObject({ code: 'bad_file', message: expect.stringContaining(cause) });
+  await expect(plan(await content())).rejects.toMatchObject({
+    code: 'bad_file',
+    message: expect.stringContaining(cause),
+  });
 });
 
 describe.skipIf(!hasRealData)('files from real tools', () => {

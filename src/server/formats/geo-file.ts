@@ -5,6 +5,8 @@ import { walkXml, type XmlElement, type XmlVisitor } from './xml.ts';
 import { isZip, openZip } from './zip.ts';
 
 const MAX_FEATURES = 200_000;
+/** More than 50 MB of real coordinates would hold. */
+const MAX_POSITIONS = 2_000_000;
 
 export interface GeoFeature {
   /** One line of text, which may be empty. */
@@ -94,20 +96,25 @@ function readGpx(file: GeoFile): XmlVisitor {
   };
 }
 
-function addCoordinates(draft: Draft, { text, parent }: XmlElement): void {
-  if (parent?.name !== 'Point' && parent?.name !== 'LineString') return;
+/** Returns how many positions it read. */
+function addCoordinates(draft: Draft, { text, parent }: XmlElement): number {
+  if (parent?.name !== 'Point' && parent?.name !== 'LineString') return 0;
+  let count = 0;
   draft.shapes.push({ isLine: parent.name === 'LineString', positions: [] });
   const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
   for (const [tuple] of tuples.matchAll(/\S+/g)) {
     const [lon, lat, , extra] = tuple.split(',', 4);
     if (extra !== undefined) draft.fault ??= `“${tuple.slice(0, 60)}” is not a position. Use decimal points.`;
     addPosition(draft, lat, lon);
+    count++;
   }
+  return count;
 }
 
 function readKml(file: GeoFile): XmlVisitor {
   const folders = new WeakMap<XmlElement, string>();
   let draft: Draft | undefined;
+  let positionCount = 0;
   return {
     open({ name, line, parent }) {
       if (name === 'Placemark') draft = startDraft(line, parent && folders.get(parent));
@@ -121,11 +128,13 @@ function readKml(file: GeoFile): XmlVisitor {
         if (!draft.shapes.some(({ positions }) => positions.length > 0)) draft.fault ??= 'It has no point or line.';
         finish(file, draft);
         draft = undefined;
-      } else if (name === 'coordinates') addCoordinates(draft, element);
+      } else if (name === 'coordinates') positionCount += addCoordinates(draft, element);
       else if (name === 'coord') addPosition(draft, ...text.trim().split(/\s+/, 2).reverse());
       else if (name === 'value') draft.feature.fields.set(parent?.attributes.name ?? '', text.trim());
       else if (name === 'SimpleData') draft.feature.fields.set(attributes.name ?? '', text.trim());
       else if (parent?.name === 'Placemark') describe(draft, element);
+      if (positionCount > MAX_POSITIONS)
+        throw badFile(`The file holds more than ${MAX_POSITIONS / 1e6} million positions.`);
     },
   };
 }

@@ -5,6 +5,8 @@ import type { Zip } from './zip.ts';
 
 const MAX_COLUMNS = 200;
 const MAX_CELLS = 10_000_000;
+/** Every cell may repeat one long shared text, at no cost in the file. */
+const MAX_CHARACTERS = 100_000_000;
 const WORKBOOK = 'xl/workbook.xml';
 
 export interface SheetRow {
@@ -47,7 +49,7 @@ function readSharedStrings(xml: Buffer): string[] {
   return strings;
 }
 
-function readRows(xml: Buffer, shared: string[], count: (cells: number) => void): SheetRow[] {
+function readRows(xml: Buffer, shared: string[], count: (cells: string[]) => void): SheetRow[] {
   const rows: SheetRow[] = [];
   let cells: string[] = [];
   let [number, column, value] = [0, -1, ''];
@@ -63,7 +65,7 @@ function readRows(xml: Buffer, shared: string[], count: (cells: number) => void)
         value = '';
       } else if (name === 'row') {
         number = Number(attributes.r ?? number + 1);
-        count(cells.length);
+        count(cells);
         if (cells.length > 0) rows.push({ number, cells: Array.from(cells, (cell) => cell ?? '') });
         [cells, column] = [[], -1];
       }
@@ -97,10 +99,13 @@ export async function readWorkbook(zip: Zip): Promise<Sheet[]> {
     },
   });
 
-  let total = 0;
-  function count(cells: number): void {
-    total += cells;
-    if (total > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);
+  let [cellCount, characterCount] = [0, 0];
+  function count(cells: string[]): void {
+    cellCount += cells.length;
+    characterCount += cells.reduce((sum, cell) => sum + cell.length, 0);
+    if (cellCount > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);
+    if (characterCount > MAX_CHARACTERS)
+      throw badFile(`The workbook holds more than ${MAX_CHARACTERS / 1e6} MB of text.`);
   }
   const sheets: Sheet[] = [];
   for (const [part, name] of names) sheets.push({ name, rows: readRows(await zip.read(part), shared, count) });

@@ -3,6 +3,7 @@ import { SaxesParser } from 'saxes';
 import { badFile } from './bad-file.ts';
 
 const MAX_DEPTH = 64;
+const MAX_TEXT_LENGTH = 5_000_000;
 
 export interface XmlElement {
   /** Without its namespace prefix. */
@@ -29,7 +30,11 @@ export function walkXml(bytes: Buffer, visitor: XmlVisitor): void {
   let depth = 0;
 
   const addText = (piece: string): void => {
-    if (current) current.text += piece;
+    if (!current) return;
+    current.text += piece;
+    if (current.text.length > MAX_TEXT_LENGTH && /\S/.test(piece)) {
+      throw badFile(`The element at line ${current.line} holds more than ${MAX_TEXT_LENGTH / 1e6} MB of text.`);
+    }
   };
   parser.on('text', addText);
   parser.on('cdata', addText);

@@ -4,7 +4,6 @@ import { Problem } from '../../../contract/problem.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
-import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
@@ -17,6 +16,8 @@ interface EditorScreenProps<Values> {
   /** Shown while nothing has been changed. */
   subtitle: string;
   toolbar?: ReactNode;
+  /** Each view starts at its top. */
+  view?: string;
   buttons: ReactNode;
   children: (values: Values) => ReactNode;
 }
@@ -26,12 +27,15 @@ export function EditorScreen<Values>({
   editor,
   subtitle,
   toolbar,
+  view,
   buttons,
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { kind, failure, isNew, isChanged } = editor;
   const [asking, setAsking] = useState<'discard' | 'delete'>();
   const form = useRef<HTMLFieldSetElement>(null);
+  const content = useRef<HTMLIonContentElement>(null);
+  useEffect(() => void (view && content.current?.scrollToTop()), [view]);
   const close = (): void => setAsking(undefined);
   const isRefused = failure instanceof Problem && failure.errors.length > 0;
   useEffect(() => {
@@ -49,6 +53,7 @@ export function EditorScreen<Values>({
       title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
       subtitle={isChanged ? 'Not saved yet' : subtitle}
       back={kind.listPath}
+      contentRef={content}
       toolbar={editor.data && toolbar}
       footer={editor.data && footer}
     >
@@ -100,14 +105,14 @@ export function AudioSection<Values extends { audioUrl: string | null }>({
   editor: Editor<Values>;
 }): ReactNode {
   return (
-    <Section title="Audio guide">
+    <div className="stack">
       <Failure error={editor.errorOf('audioUrl')} />
       <Slot
         name="audioField"
         audioUrl={editor.data?.audioUrl ?? null}
         onChange={(recording) => editor.change({ audioUrl: recording?.url ?? null } as Partial<Values>)}
       />
-    </Section>
+    </div>
   );
 }
 

@@ -126,7 +126,13 @@ function GuideEditor({ region, id }: { region: Region; id: string }): ReactNode 
     </Chips>
   );
   return (
-    <EditorScreen editor={editor} subtitle={isPublished ? 'Published' : 'Draft'} toolbar={toolbar} buttons={buttons}>
+    <EditorScreen
+      editor={editor}
+      subtitle={isPublished ? 'Published' : 'Draft'}
+      toolbar={toolbar}
+      view={isPreview ? 'preview' : 'write'}
+      buttons={buttons}
+    >
       {(values) =>
         isPreview ? (
           <GuidePreview values={values} regionId={region.id} />

@@ -105,6 +105,11 @@
   font-size: var(--text-s);
 }
 
+.editor-images b {
+  padding-inline-start: 8px;
+  white-space: nowrap;
+}
+
 /* Of one height, so that the search box holds still while the results change. */
 .editor-picker {
   height: 50dvh;

@@ -6,6 +6,8 @@ import { BadRow, looksLikePosition, quote, readPosition } from './coordinates.ts
 import { unguard } from './csv.ts';
 
 const TEXT_FIELDS = ['name', 'nameEn', 'type', 'description', 'address', 'phone', 'website', 'hours'] as const;
+/** Excel's own limit, and far above any field's. */
+const MAX_CELL_LENGTH = 32_767;
 const SPREADSHEET_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
 const NOTHING = /^(?:n\/a|null|nan|-|–|—)$/i;
 
@@ -45,6 +47,8 @@ function withAddress(cells: Cells): Cells {
 
 /** The fields that a row gives. One that it leaves out stays as it is in a listing that exists. */
 export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<ListingFields> {
+  const [overlong] = Object.entries(given).find(([, cell]) => (cell?.length ?? 0) > MAX_CELL_LENGTH) ?? [];
+  if (overlong) throw new BadRow(`Its ${overlong} is far too long.`);
   const cells = withAddress(given);
   const isExported = isExportedRow(cells);
   const fields: Partial<ListingFields> = { ...readPosition(cells) };
