@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { launchScreen } from './scripts/build-launch.ts';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
 
@@ -8,7 +9,7 @@ const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
-  plugins: [react(), pwa(), compression({ algorithms: ['gzip'] })],
+  plugins: [react(), launchScreen(), pwa(), compression({ algorithms: ['gzip'] })],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
   server: { proxy: { '^/(api|p|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
   build: {

@@ -82,6 +82,7 @@ test('acceptance 6: the operator sets a request to en route and the traveller’
   await page.evaluate(() => Object.assign(window, { wasNotReloaded: true }));
 
   await expect(text(desk, 'Flat tyre')).toBeVisible();
+  await expect(desk.getByRole('tab', { name: /1 waiting/ })).toBeVisible();
   await checkScreen(desk, 'assist-queue');
   await button(desk, 'Accept').click();
   await expect(currentStep(page)).toContainText('AcceptedSample operator');
@@ -229,7 +230,7 @@ test('signed out and with no server, the number is one tap away, follows the dev
   await expect(text(page, 'Country chosen by you')).toBeVisible();
 });
 
-test('a cold start with a two-day-old token and a server that never answers shows the number, signed in', async ({
+test('a cold start with a two-day-old token and a server that never answers shows the number, even before the app’s code has run', async ({
   world,
   phone,
 }) => {
@@ -246,6 +247,12 @@ test('a cold start with a two-day-old token and a server that never answers show
   await expect(link(page, 'Call 112')).toBeVisible();
   await expect(link(page, 'Call 110 Police')).toBeVisible();
   await expect(field(page, 'Callback number')).toBeVisible();
+
+  await page.route('**/assets/index-*.js', (route) => route.abort());
+  await page.goto('/');
+  await expect(text(page, 'Emergency services in Germany')).toBeVisible();
+  await expect(link(page, 'Call 112')).toHaveAttribute('href', 'tel:112');
+  await checkScreen(page, 'emergency-launch');
 });
 
 test('escalating gives the traveller a call card, the expert the numbers where they are, and operators an alert', async ({

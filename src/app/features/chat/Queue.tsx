@@ -16,18 +16,20 @@ function describeWait(waitedMs: number): string {
 }
 
 export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
-  const { available } = useUser();
+  const { available, role } = useUser();
+  // Operators have a queue of requests above this one.
+  const isOneOfTwo = role === 'operator';
   const queue = useQueue();
   const now = useNow(10_000);
   const accept = useAccept(onOpen);
   return (
-    <Section title="Queue">
+    <Section title={isOneOfTwo ? 'Chat queue' : 'Queue'}>
       <Failure error={accept.error} />
       <Loaded from={queue}>
         {(items) => (
           <>
             {items.length === 0 && (
-              <Empty icon={cafeOutline} title="Nobody is waiting">
+              <Empty icon={cafeOutline} title={isOneOfTwo ? 'No chat is waiting' : 'Nobody is waiting'}>
                 New chats appear here by themselves.
               </Empty>
             )}

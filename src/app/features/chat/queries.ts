@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { useEffect } from 'react';
+import { assistApi } from '../../../contract/assist.ts';
 import { type ConversationSummary, categoryAnsweredBy, chatApi, type QueueItem } from '../../../contract/chat.ts';
 import { type Action, useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useStore, useUser } from '../../runtime/context.ts';
@@ -15,9 +16,11 @@ export function useQueue(): FetchedPages<QueueItem> {
   return usePages(chatApi.queue, {}, { live: true, enabled: categoryAnsweredBy(useUser().role) !== undefined });
 }
 
-/** Unread messages and queued chats. */
+/** Unread messages, queued chats and open requests. */
 export function useWaitingCount(): number {
-  return sumBy(useConversations().data ?? [], ({ unread }) => unread) + (useQueue().data?.length ?? 0);
+  const requests = usePages(assistApi.queue, {}, { live: true, enabled: useUser().role === 'operator' });
+  const waiting = (useQueue().data?.length ?? 0) + (requests.data?.length ?? 0);
+  return sumBy(useConversations().data ?? [], ({ unread }) => unread) + waiting;
 }
 
 export function useAccept(onAccepted?: (id: string) => void): Action<[id: string]> {

@@ -1,8 +1,11 @@
+import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { COUNTRIES_WITH_NUMBERS } from '../../../contract/emergency.ts';
 import type { Position } from '../../../contract/geo.ts';
+import type { Locator } from '../../ports/device/port.ts';
 import { readJson } from '../../runtime/local.ts';
 import { createStore } from '../../runtime/store.ts';
+import { deviceTimeZone } from './launch.ts';
 
 const KEY = 'country';
 const TRUSTED_MS = 12 * 3_600_000;
@@ -16,8 +19,6 @@ const Whereabouts = z.object({
 type Whereabouts = z.infer<typeof Whereabouts>;
 
 export const whereabouts = createStore(readJson(localStorage.getItem(KEY), Whereabouts));
-
-const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Yesterday's country, or one from before a flight, is worse than none. */
 export function isCurrent(known: Whereabouts | undefined): known is Whereabouts {
@@ -45,11 +46,18 @@ export async function followPosition(position: Position): Promise<void> {
   if (countryCode && !(isCurrent(known) && known.from === 'choice')) setCountry(countryCode, 'position');
 }
 
+/** Does nothing where it would have to ask for the permission. */
+export function followDevice(location: Locator): void {
+  location
+    .isAllowed()
+    .then(async (isAllowed) => isAllowed && followPosition(await location.getFix()))
+    .catch(() => undefined);
+}
+
 /** A phone sets its zone from the network that it is on. Not every browser lists a country's zones. */
-export function countryOfTimeZone(): string | undefined {
-  const timeZone = deviceTimeZone();
-  return COUNTRIES_WITH_NUMBERS.find((country) => {
+export const countryOfTimeZone = memoize((timeZone: string): string | undefined =>
+  COUNTRIES_WITH_NUMBERS.find((country) => {
     const locale: Intl.Locale & { getTimeZones?(): string[] | undefined } = new Intl.Locale(`und-${country}`);
     return locale.getTimeZones?.()?.includes(timeZone);
-  });
-}
+  }),
+);

@@ -65,3 +65,24 @@
   grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
   gap: 12px;
 }
+
+#launch {
+  position: fixed;
+  inset: 0;
+  z-index: 1000;
+  display: grid;
+  grid-template-columns: min(100%, 22rem);
+  place-content: center;
+  gap: 8px;
+  padding: var(--gap);
+  background: var(--ground);
+  text-align: center;
+}
+
+.launch-name {
+  margin-bottom: 40px;
+  color: var(--cobalt);
+  font-family: var(--font-title);
+  font-size: var(--text-xl);
+  font-weight: 600;
+}

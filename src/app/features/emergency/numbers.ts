@@ -5,7 +5,8 @@ import { useOptionalSession, useServices, useStore } from '../../runtime/context
 import { useIsShown } from '../../runtime/shown.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 import { useServiceAreas } from './areas.ts';
-import { countryAt, countryOfTimeZone, followPosition, isCurrent, whereabouts } from './country.ts';
+import { countryAt, countryOfTimeZone, followDevice, isCurrent, whereabouts } from './country.ts';
+import { deviceTimeZone } from './launch.ts';
 
 const NOBODY: Store<undefined> = createStore(undefined);
 
@@ -22,7 +23,7 @@ export interface LocalNumbers {
   numbers: EmergencyNumbers | undefined;
 }
 
-export function useBrowsedRegionId(): string | undefined {
+function useBrowsedRegionId(): string | undefined {
   const user = useOptionalSession()?.user ?? NOBODY;
   return useSyncExternalStore(user.subscribe, () => user.get()?.regionId ?? undefined);
 }
@@ -35,22 +36,12 @@ function useCountryAt({ lat, lon }: Partial<Position> = {}): string | undefined 
   return lat === undefined ? undefined : countryCode;
 }
 
-/** Answers at once from what is known, and follows the device's position when that needs no question. */
-export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
-  const { location } = useServices().device;
+/** Answers at once, from what is on the device. */
+export function useKnownNumbers(elsewhere?: Elsewhere): LocalNumbers {
   const browsedId = useBrowsedRegionId();
   const regionId = elsewhere?.regionId ?? browsedId;
   const areas = useServiceAreas(regionId);
   const known = useStore(whereabouts);
-  const isFollowing = useIsShown() && !elsewhere;
-
-  useEffect(() => {
-    if (!isFollowing) return;
-    location
-      .isAllowed()
-      .then(async (isAllowed) => isAllowed && followPosition(await location.getFix()))
-      .catch(() => undefined);
-  }, [location, isFollowing]);
 
   const regionCountry = areas?.find(({ id }) => id === regionId)?.countryCode;
   const foundThere = useCountryAt(elsewhere?.position);
@@ -60,9 +51,19 @@ export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
       if (given !== undefined) return { countryCode: given || undefined, from: 'given' };
       if (isCurrent(known)) return known;
       if (regionCountry) return { countryCode: regionCountry, from: 'region' };
-      return { countryCode: countryOfTimeZone(), from: 'time zone' };
+      return { countryCode: countryOfTimeZone(deviceTimeZone()), from: 'time zone' };
     }
     const { countryCode, from } = locate();
     return { countryCode, from, numbers: countryCode ? emergencyNumbersIn(countryCode, areas, regionId) : undefined };
   }, [given, known, regionCountry, areas, regionId]);
+}
+
+/** Also looks again where the device is, whenever the screen comes into view. */
+export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
+  const { location } = useServices().device;
+  const isFollowing = useIsShown() && !elsewhere;
+  useEffect(() => {
+    if (isFollowing) followDevice(location);
+  }, [location, isFollowing]);
+  return useKnownNumbers(elsewhere);
 }
