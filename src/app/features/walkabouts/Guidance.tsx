@@ -34,14 +34,22 @@ export function useOwnPosition(isNeeded: boolean): OwnPosition {
 }
 
 function describe({ fix, error, ask }: OwnPosition, stop: Stop): string {
-  if (ask) return 'See how far it is, and which way.';
+  if (ask) return 'How far, and which way?';
   if (error) return `No position. ${error.reason === 'denied' ? error.message : 'Still looking.'}`;
   if (!fix) return 'Finding your position…';
   return isAt(fix, stop) ? 'You are here' : `${formatDistance(distanceM(fix, stop))} ${directionTo(fix, stop).name}`;
 }
 
 /** The way to the stop that the walker is heading for. The arrow has north up, like the map. */
-export function Guidance({ position, stop }: { position: OwnPosition; stop: Stop }): ReactNode {
+export function Guidance({
+  position,
+  stop,
+  isLast,
+}: {
+  position: OwnPosition;
+  stop: Stop;
+  isLast: boolean;
+}): ReactNode {
   const { device } = useServices();
   const { fix, ask } = position;
   const degrees = fix && !isAt(fix, stop) ? directionTo(fix, stop).degrees : undefined;
@@ -52,7 +60,7 @@ export function Guidance({ position, stop }: { position: OwnPosition; stop: Stop
       </span>
       <p>
         <strong dir="auto">
-          {stop.order === 1 ? 'Start' : 'Next'}: {stop.title}
+          {stop.order === 1 ? 'Start' : isLast ? 'Last stop' : 'Next'}: {stop.title}
         </strong>
         <span className="soft">{describe(position, stop)}</span>
       </p>

@@ -124,7 +124,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
             That was the last stop. Press play to begin again.
           </Notice>
         ) : (
-          <Guidance position={position} stop={heading} />
+          <Guidance position={position} stop={heading} isLast={heading.order === walk.stopCount} />
         )}
         <StraightLines to={walk.straightTo} />
         {children}
