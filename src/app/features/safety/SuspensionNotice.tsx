@@ -5,7 +5,7 @@ import { useUser } from '../../runtime/context.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { useSupport } from './support.ts';
 
-export default function SuspensionNotice(): ReactNode {
+export function SuspensionNotice(): ReactNode {
   const reason = useUser().suspensionReason;
   const support = useSupport();
   if (reason === null) return null;

@@ -1,9 +1,10 @@
 import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
+import { SuspensionNotice } from './SuspensionNotice.tsx';
 
 export const BlockSheet = lazy(() => import('./BlockSheet.tsx'));
 export const ReportSheet = lazy(() => import('./ReportSheet.tsx'));
-export const SuspensionNotice = lazy(() => import('./SuspensionNotice.tsx'));
+export { SuspensionNotice };
 
 export const safety: AppFeature = {
   name: 'safety',

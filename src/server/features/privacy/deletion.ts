@@ -6,7 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import { forgetQuotas } from '../../db/quotas.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { lockUser, releaseWork } from '../account/index.ts';
+import { changeUser } from '../account/index.ts';
 
 /** Long enough for the erasing job's own row, which names the user, to have gone. */
 const SCRUB_AFTER_MS = 5 * SECOND_MS;
@@ -35,24 +35,18 @@ export const eraseAccount = defineJob({
 
 /** Locks the account for good and takes its name off. The job is saved with that, so a crash only delays it. */
 export async function beginDeletion(ctx: Context, tx: Transaction, userId: string): Promise<void> {
-  const { email } = await lockUser(tx, userId);
+  ctx.realtime.disconnect(tx, userId);
+  // Losing the role ends a shift and returns the work in hand to its queue.
+  const nobody = { displayName: DELETED_USER.displayName, role: 'traveller', admin: false, available: false } as const;
+  const { email } = await changeUser(ctx, tx, userId, nobody);
   await tx.sql
     .updateTable('users')
-    .set({
-      email: `${randomUUID()}@deleted.invalid`,
-      displayName: DELETED_USER.displayName,
-      role: 'traveller',
-      admin: 0,
-      dutyRegionId: null,
-      available: 0,
-      tokensValidFrom: Number.MAX_SAFE_INTEGER,
-    })
+    .set({ email: `${randomUUID()}@deleted.invalid`, tokensValidFrom: Number.MAX_SAFE_INTEGER })
     .where('id', '=', userId)
     .execute();
   await tx.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
   await forgetQuotas(tx, email);
-  await releaseWork(ctx, tx, userId);
-  await ctx.realtime.disconnect(tx, userId);
+  await ctx.jobs.cancel(tx, userId);
   await ctx.jobs.add(tx, eraseAccount, { userId });
 }
