@@ -31,7 +31,12 @@ test('paging repeats and skips nothing, while posts come and go and share a mill
     await remove(author, page.items.at(-1));
     cursor = page.next;
   } while (cursor);
-  expect(seen).toEqual(posts.map(({ id }) => id).sort().reverse());
+  expect(seen).toEqual(
+    posts
+      .map(({ id }) => id)
+      .sort()
+      .reverse(),
+  );
   await expectProblem(readFeed(reader, 'atlantis'), 404, 'not_found');
 });
 
@@ -39,7 +44,8 @@ test('length is counted as a reader sees it', async ({ world }) => {
   const author = await world.person();
   const families = '👨‍👩‍👧‍👦'.repeat(500);
   expect((await post(author, { text: families })).text).toBe(families);
-  for (const text of ['a'.repeat(501), '   ']) await expectProblem(post(author, { text }), 400, 'invalid_input', 'text');
+  for (const text of ['a'.repeat(501), '   '])
+    await expectProblem(post(author, { text }), 400, 'invalid_input', 'text');
 });
 
 test('a repeated post is stored once, and an edit keeps its place, region and smiles', async ({ world }) => {
@@ -50,7 +56,9 @@ test('a repeated post is stored once, and an edit keeps its place, region and sm
   await smile(reader, first);
   await author.api(accountApi.updateMe, { body: { regionId: 'munich' } });
   await post(author, { text: 'Sunrise' }, id);
-  expect(await readFeed(reader)).toMatchObject([{ text: 'Sunrise', edited: true, smileCount: 1, smiled: true, createdAt: first.createdAt }]);
+  expect(await readFeed(reader)).toMatchObject([
+    { text: 'Sunrise', edited: true, smileCount: 1, smiled: true, createdAt: first.createdAt },
+  ]);
   await remove(author, first);
   await remove(author, first);
   expect(await readFeed(reader)).toEqual([]);
@@ -79,7 +87,10 @@ test('a position is coarsened unless it is a listing, and the nearest listings a
   expect(items.map(({ name }) => name)).toEqual(['Right here', 'Across the road']);
 
   expect(await post(author, { placeName: 'Home', ...PORTO })).toMatchObject({ lat: 41.15, lon: -8.61 });
-  expect(await post(author, { businessId: here.id, lat: 1, lon: 2 })).toMatchObject({ placeName: 'Right here', ...PORTO });
+  expect(await post(author, { businessId: here.id, lat: 1, lon: 2 })).toMatchObject({
+    placeName: 'Right here',
+    ...PORTO,
+  });
   await expectProblem(post(author, { businessId: 'nowhere' }), 400, 'invalid_input', 'businessId');
   await expectProblem(post(author, { lat: 41 }), 400, 'invalid_input', 'lat');
 });
@@ -96,7 +107,8 @@ test('the public page has preview tags and no position, keeps markup as text, an
 
   const photo = await fetch(world.url + shared.photoUrl);
   expect([photo.status, photo.headers.get('cache-control')]).toEqual([200, 'private, no-cache']);
-  const revalidate = () => fetch(world.url + shared.photoUrl, { headers: { 'if-none-match': photo.headers.get('etag') } });
+  const revalidate = () =>
+    fetch(world.url + shared.photoUrl, { headers: { 'if-none-match': photo.headers.get('etag') } });
   expect((await revalidate()).status).toBe(304);
   await remove(author, shared);
   expect((await revalidate()).status).toBe(404);
@@ -114,19 +126,32 @@ test('a replaced photo is deleted, and another’s upload cannot be posted', asy
   expect((await fetch(world.url + before.photoUrl)).status).toBe(404);
 });
 
-test.skipIf(!hasRealData)('real phone photos reach the feed upright, with no metadata in any copy', async ({ world }) => {
-  const author = await world.person();
-  const isWide = { 'landscape_6.jpg': true, 'portrait_5.jpg': false, 'harbour-gps.jpg': true, 'flower-iphone-gps.heic': false };
-  for (const [name, wide] of Object.entries(isWide)) {
-    const { url } = await author.api(mediaApi.upload, { file: new Blob([readFileSync(realFile(`photos/${name}`))]) });
-    const { photoUrl } = await post(author, { photoUrl: url });
-    for (const size of PHOTO_SIZES_PX) {
-      const copy = await (await fetch(`${world.url}${photoUrl}?size=${size}`)).arrayBuffer();
-      const { format, width, height, exif, xmp, orientation } = await sharp(copy).metadata();
-      expect([format, width > height, Math.max(width, height), exif ?? xmp ?? orientation], name).toEqual(['jpeg', wide, size, undefined]);
+test.skipIf(!hasRealData)(
+  'real phone photos reach the feed upright, with no metadata in any copy',
+  async ({ world }) => {
+    const author = await world.person();
+    const isWide = {
+      'landscape_6.jpg': true,
+      'portrait_5.jpg': false,
+      'harbour-gps.jpg': true,
+      'flower-iphone-gps.heic': false,
+    };
+    for (const [name, wide] of Object.entries(isWide)) {
+      const { url } = await author.api(mediaApi.upload, { file: new Blob([readFileSync(realFile(`photos/${name}`))]) });
+      const { photoUrl } = await post(author, { photoUrl: url });
+      for (const size of PHOTO_SIZES_PX) {
+        const copy = await (await fetch(`${world.url}${photoUrl}?size=${size}`)).arrayBuffer();
+        const { format, width, height, exif, xmp, orientation } = await sharp(copy).metadata();
+        expect([format, width > height, Math.max(width, height), exif ?? xmp ?? orientation], name).toEqual([
+          'jpeg',
+          wide,
+          size,
+          undefined,
+        ]);
+      }
     }
-  }
-});
+  },
+);
 
 test('the sample is a dozen illustrated posts, each marked, and seeding again adds none', async () => {
   const world = await openWorld({ regions: [] });
@@ -134,5 +159,7 @@ test('the sample is a dozen illustrated posts, each marked, and seeding again ad
   await seedPosts(world.ctx);
   await seedPosts(world.ctx);
   const posts = await readFeed(await world.person());
-  expect(posts.map((each) => each.sample && each.photoAlt !== '' && each.authorName.startsWith('Sample'))).toEqual(Array(12).fill(true));
+  expect(posts.map((each) => each.sample && each.photoAlt !== '' && each.authorName.startsWith('Sample'))).toEqual(
+    Array(12).fill(true),
+  );
 });

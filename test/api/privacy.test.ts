@@ -10,11 +10,11 @@ import { privacyApi } from '../../src/contract/privacy.ts';
 import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
 import { MINUTE_MS } from '../../src/server/clock.ts';
-import { actAs, PASSWORD } from '../support/people.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { BREAKDOWN, requestHelp, setStatus } from '../support/assist.ts';
 import { photoBlob } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
+import { actAs, PASSWORD } from '../support/people.ts';
 import { crowd, post, postPhoto, readFeed, report, smile } from '../support/posts.ts';
 
 const deleteAccount = (person, password = PASSWORD) => person.api(privacyApi.deleteMe, { body: { password } });
@@ -29,16 +29,21 @@ async function search(world, traces) {
     places.set(name, Buffer.from(JSON.stringify(await sql.selectFrom(name).selectAll().execute())));
   }
   for (const file of readdirSync(world.folder, { recursive: true, withFileTypes: true })) {
-    if (file.isFile()) places.set(file.name, Buffer.concat([Buffer.from(file.name), readFileSync(join(file.parentPath, file.name))]));
+    if (file.isFile())
+      places.set(file.name, Buffer.concat([Buffer.from(file.name), readFileSync(join(file.parentPath, file.name))]));
   }
-  return traces.flatMap((trace) => [...places].filter(([, bytes]) => bytes.includes(trace)).map(([name]) => [trace, name]));
+  return traces.flatMap((trace) =>
+    [...places].filter(([, bytes]) => bytes.includes(trace)).map(([name]) => [trace, name]),
+  );
 }
 
 /** A traveller who has used every part of the product, and all that could identify them. */
 async function busyTraveller(world) {
   const user = await world.person('traveller', { name: 'Distinctive Name' });
   const [friend, foe] = await crowd(world, 2);
-  const [local, medic, operator, editor] = await Promise.all(['local_expert', 'medical_expert', 'operator', 'editor'].map((role) => world.person(role)));
+  const [local, medic, operator, editor] = await Promise.all(
+    ['local_expert', 'medical_expert', 'operator', 'editor'].map((role) => world.person(role)),
+  );
   const own = await postPhoto(user, { text: 'trace-post', photoAlt: 'trace-alt', placeName: 'trace-place' });
   const friends = await post(friend);
   await Promise.all([smile(user, friends), smile(foe, friends), smile(friend, own), report(foe, own)]);
@@ -62,7 +67,15 @@ async function busyTraveller(world) {
 
   const words = 'post alt place reason complaint accusation hotel symptom note suspension'.split(' ');
   const photos = [own.photoUrl, chatPhoto, unused].map(mediaIdOf);
-  const traces = [user.id, user.email, user.displayName, BREAKDOWN.phone, '41.123456', ...photos, ...words.map((word) => `trace-${word}`)];
+  const traces = [
+    user.id,
+    user.email,
+    user.displayName,
+    BREAKDOWN.phone,
+    '41.123456',
+    ...photos,
+    ...words.map((word) => `trace-${word}`),
+  ];
   return { user, friend, local, chat, photos, traces };
 }
 
@@ -75,7 +88,10 @@ test('deleting an account leaves no trace of it in any table or file', async ({ 
   expect(await search(world, traces)).toEqual([]);
 
   expect(await readFeed(friend)).toMatchObject([{ authorId: friend.id, smileCount: 1 }]);
-  expect(await local.api(chatApi.get, { params: chat })).toMatchObject({ status: 'closed', travellerName: 'Deleted user' });
+  expect(await local.api(chatApi.get, { params: chat })).toMatchObject({
+    status: 'closed',
+    travellerName: 'Deleted user',
+  });
   expect((await local.read(chat)).map((message) => [message.seq, isRemoved(message) || message.body])).toEqual([
     [1, 'Where can I eat?'],
     [2, true],
@@ -84,22 +100,27 @@ test('deleting an account leaves no trace of it in any table or file', async ({ 
   ]);
 });
 
-test.for(['medical', 'roadside'])('when an expert in %s leaves, the traveller is back in the queue', async (category, { world }) => {
-  const { traveller, expert, chat } = await world.activeChat(category);
-  await expert.send(chat, 'Hello');
-  if (category === 'roadside') await setStatus(expert, await requestHelp(traveller), 'accepted');
-  await expert.api(accountApi.updateMe, { body: { available: true } });
-  await deleteAccount(expert);
-  await world.advance();
-  await world.advance(MINUTE_MS);
-  expect(await traveller.api(chatApi.get, { params: chat })).toMatchObject({ status: 'queued', expertId: null });
-  expect(await search(world, [expert.id, expert.email, expert.displayName])).toEqual([]);
-});
+test.for(['medical', 'roadside'])(
+  'when an expert in %s leaves, the traveller is back in the queue',
+  async (category, { world }) => {
+    const { traveller, expert, chat } = await world.activeChat(category);
+    await expert.send(chat, 'Hello');
+    if (category === 'roadside') await setStatus(expert, await requestHelp(traveller), 'accepted');
+    await expert.api(accountApi.updateMe, { body: { available: true } });
+    await deleteAccount(expert);
+    await world.advance();
+    await world.advance(MINUTE_MS);
+    expect(await traveller.api(chatApi.get, { params: chat })).toMatchObject({ status: 'queued', expertId: null });
+    expect(await search(world, [expert.id, expert.email, expert.displayName])).toEqual([]);
+  },
+);
 
 test('tokens stop at once, and an interrupted deletion finishes after a restart', async ({ world }) => {
   const user = await world.person();
   await postPhoto(user);
-  const { token, refreshToken } = await world.api(accountApi.signIn, { body: { email: user.email, password: PASSWORD } });
+  const { token, refreshToken } = await world.api(accountApi.signIn, {
+    body: { email: user.email, password: PASSWORD },
+  });
   const phone = actAs(world.url, user, async () => token);
   const { closed } = await phone.listen();
   await expectProblem(deleteAccount(phone, 'not my password'), 403, 'wrong_password', 'password');

@@ -13,7 +13,9 @@ const about = ({ id }, reason = 'Rude') => ({ params: { id }, body: { reason } }
 const statusesOf = (world, { id, photoUrl }) =>
   Promise.all([publicPageOf(id), photoUrl].map(async (path) => (await fetch(world.url + path)).status));
 
-test('one user counts once, the third hides a post, an edit does not unhide it, and keeping does', async ({ world }) => {
+test('one user counts once, the third hides a post, an edit does not unhide it, and keeping does', async ({
+  world,
+}) => {
   const [author, first, second, third, ...others] = await crowd(world, 7);
   const editor = await world.person('editor');
   const told = await author.listen();
@@ -67,7 +69,10 @@ test('of two editors who disagree at once, one wins', async ({ world }) => {
   const editors = [await world.person('editor'), await world.person('editor')];
   const disputed = await post(author);
   await report(reporter, disputed);
-  const outcomes = await Promise.allSettled([review(editors[0], disputed, 'kept'), review(editors[1], disputed, 'removed')]);
+  const outcomes = await Promise.allSettled([
+    review(editors[0], disputed, 'kept'),
+    review(editors[1], disputed, 'removed'),
+  ]);
   expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   expect(await readFeed(reporter)).toHaveLength(outcomes[0].status === 'fulfilled' ? 1 : 0);
 });

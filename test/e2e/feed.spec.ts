@@ -86,7 +86,10 @@ test('acceptance 10: an own post is edited, then deleted from both Feed and Prof
 
 test('acceptance 11: 501 characters disable the post button and show a length message', async ({ world, phone }) => {
   // Granting one permission denies the others, the camera among them.
-  const page = await phone(await world.person(), { permissions: ['clipboard-read'], viewport: { width: 320, height: 640 } });
+  const page = await phone(await world.person(), {
+    permissions: ['clipboard-read'],
+    viewport: { width: 320, height: 640 },
+  });
   await openTab(page, 'Feed');
   await link(page, 'New post').click();
   const box = field(page, 'Your experience');
@@ -115,7 +118,10 @@ test('acceptance 11: 501 characters disable the post button and show a length me
   await expect(cards(page)).toHaveText([/Words alone/]);
 });
 
-test('the feed scrolls to its end, offers new posts, refreshes on a pull and is readable offline', async ({ world, phone }) => {
+test('the feed scrolls to its end, offers new posts, refreshes on a pull and is readable offline', async ({
+  world,
+  phone,
+}) => {
   const author = await world.person();
   const names = Array.from({ length: 44 }, (_, index) => `Number ${index}`);
   for (const name of names) await post(author, { text: name }).then(() => world.advance(1));

@@ -8,7 +8,9 @@ import { PORTO } from '../support/world.ts';
 import { bubbles } from './chat-steps.ts';
 import { cards, chooseFromMenu, link } from './feed-steps.ts';
 
-test.use({ worldOptions: { environment: { TERMS_URL: 'https://example.org/terms', SUPPORT_CONTACT: 'help@example.org' } } });
+test.use({
+  worldOptions: { environment: { TERMS_URL: 'https://example.org/terms', SUPPORT_CONTACT: 'help@example.org' } },
+});
 
 test('acceptance 9: three reports move a post from the feed to the editor’s queue', async ({ world, phone }) => {
   const [author, first, second, third] = await crowd(world, 4);
@@ -49,12 +51,19 @@ test('acceptance 9: three reports move a post from the feed to the editor’s qu
   await expect(cards(reader)).toHaveCount(1);
 });
 
-test('a reported chat leads to a suspension, and the user then exports and deletes their account', async ({ world, phone }) => {
+test('a reported chat leads to a suspension, and the user then exports and deletes their account', async ({
+  world,
+  phone,
+}) => {
   const { traveller, expert, chat } = await world.activeChat();
   await traveller.send(chat, 'You are useless');
   await traveller.send(chat, { kind: 'location', ...PORTO });
   await post(traveller, { text: 'My own words' });
-  const [page, staff, editor] = [await phone(traveller), await phone(expert), await phone(await world.person('editor'))];
+  const [page, staff, editor] = [
+    await phone(traveller),
+    await phone(expert),
+    await phone(await world.person('editor')),
+  ];
   await staff.goto(`/chat/${chat.id}`);
   await button(staff, 'Report or block').click();
   await button(staff, 'Report this chat').click();
@@ -89,7 +98,8 @@ test('a reported chat leads to a suspension, and the user then exports and delet
 
 function savedKeys(page) {
   return page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const result = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
     const database = await result(indexedDB.open('travel-assistant'));
     const keys = await result(database.transaction('saved').objectStore('saved').getAllKeys());
     return [...keys, ...Object.keys(localStorage)].join('\n');
@@ -111,5 +121,7 @@ test('sign-up shows the terms, and an account can be deleted from a web page', a
   await checkScreen(page, 'delete-page');
   await button(page, 'Delete my account').click();
   await expect(text(page, 'Your account is gone')).toBeVisible();
-  await expect(world.api(accountApi.signIn, { body: { email, password: PASSWORD } })).rejects.toMatchObject({ status: 401 });
+  await expect(world.api(accountApi.signIn, { body: { email, password: PASSWORD } })).rejects.toMatchObject({
+    status: 401,
+  });
 });

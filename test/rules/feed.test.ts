@@ -38,7 +38,9 @@ test('however taps and replies interleave, a smile shows the last tap and ends a
 });
 
 test('however posts come and go, scrolling to the end shows each lasting post once, in order', async () => {
-  const steps = fc.array(fc.oneof(fc.constantFrom('post', 'check', 'loadMore', 'refresh'), fc.nat(12)), { maxLength: 40 });
+  const steps = fc.array(fc.oneof(fc.constantFrom('post', 'check', 'loadMore', 'refresh'), fc.nat(12)), {
+    maxLength: 40,
+  });
   await fc.assert(
     fc.asyncProperty(steps, async (order) => {
       let made = 0;

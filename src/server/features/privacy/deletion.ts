@@ -35,7 +35,7 @@ export const eraseAccount = defineJob({
 
 /** Locks the account for good and takes its name off. The job is saved with that, so a crash only delays it. */
 export async function beginDeletion(ctx: Context, tx: Transaction, userId: string): Promise<void> {
-  ctx.realtime.disconnect(tx, userId);
+  await ctx.realtime.disconnect(tx, userId);
   // Losing the role ends a shift and returns the work in hand to its queue.
   const nobody = { displayName: DELETED_USER.displayName, role: 'traveller', admin: false, available: false } as const;
   const { email } = await changeUser(ctx, tx, userId, nobody);
