@@ -47,6 +47,7 @@ export async function beginDeletion(ctx: Context, tx: Transaction, userId: strin
   await tx.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
   await forgetQuotas(tx, email);
-  await ctx.jobs.cancel(tx, userId);
+  // Timers that are keyed by the user, such as the end of a shift.
+  await tx.sql.deleteFrom('jobs').where((row) => row('id', '=', row('kind', '||', `:${userId}`))).execute();
   await ctx.jobs.add(tx, eraseAccount, { userId });
 }
