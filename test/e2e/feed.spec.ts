@@ -125,7 +125,10 @@ test('the feed scrolls to its end, offers new posts, refreshes on a pull and is 
   const author = await world.person();
   const names = Array.from({ length: 44 }, (_, index) => `Number ${index}`);
   for (const name of names) await post(author, { text: name }).then(() => world.advance(1));
-  const page = await phone(await world.person(), { serviceWorkers: 'allow', prepare: (fresh) => fresh.clock.install() });
+  const page = await phone(await world.person(), {
+    serviceWorkers: 'allow',
+    prepare: (fresh) => fresh.clock.install(),
+  });
   await openTab(page, 'Feed');
   await expect(cards(page)).toHaveCount(20);
   await postPhoto(author, { text: 'Just now', photoAlt: 'A view' });

@@ -48,6 +48,9 @@ export async function beginDeletion(ctx: Context, tx: Transaction, userId: strin
   await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
   await forgetQuotas(tx, email);
   // Timers that are keyed by the user, such as the end of a shift.
-  await tx.sql.deleteFrom('jobs').where((row) => row('id', '=', row('kind', '||', `:${userId}`))).execute();
+  await tx.sql
+    .deleteFrom('jobs')
+    .where((row) => row('id', '=', row('kind', '||', `:${userId}`)))
+    .execute();
   await ctx.jobs.add(tx, eraseAccount, { userId });
 }
