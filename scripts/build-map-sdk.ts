@@ -21,8 +21,18 @@ const SDK = packagePath('node_modules/@arcgis/core');
 const ENTRY = 'src/app/ports/map/arcgis/sdk.ts';
 export const MAP_SDK_INPUTS = [ENTRY, 'scripts/build-map-sdk.ts', 'node_modules/@arcgis/core/package.json'];
 
-/** Of the many modules that the SDK may load on demand, those that our maps do. The offline test proves the list. */
-const LOADED_ON_DEMAND: string[] = [];
+/** Of the many modules that the SDK may load on demand, those that our maps do. A browser test checks the list. */
+const LOADED_ON_DEMAND = [
+  'mapViewDeps',
+  'webglDeps',
+  'calcite-button',
+  'GlyphWorker',
+  'GraphicsLayerView2D',
+  'VectorTileLayerView2D',
+  'WorkerTileHandler',
+  'libtess-f32',
+  'request',
+];
 const ASSETS = [
   'esri/widgets/Zoom/t9n/messages.en.json',
   'esri/core/libs/libtess/libtess-f32.wasm',
@@ -45,18 +55,10 @@ function filesIn(folder: string): string[] {
   );
 }
 
-function chunksInUse(chunks: Rolldown.OutputChunk[]): string[] {
-  const roots = LOADED_ON_DEMAND.map((name) => {
-    const chunk =
-      chunks.find(({ facadeModuleId }) => facadeModuleId?.endsWith(`/${name}.js`)) ??
-      chunks.find(({ moduleIds }) => moduleIds.some((id) => id.endsWith(`/${name}.js`)));
-    if (!chunk) throw new Error(`The map's SDK no longer has ${name}`);
-    return chunk;
-  });
-  const names = new Set([...chunks.filter((chunk) => chunk.isEntry), ...roots].map((chunk) => chunk.fileName));
-  for (const name of names)
-    for (const each of chunks.find((chunk) => chunk.fileName === name)?.imports ?? []) names.add(each);
-  return [...names];
+function filesInUse(chunks: Rolldown.OutputChunk[]): string[] {
+  const inUse = new Set(chunks.filter(({ isEntry, name }) => isEntry || LOADED_ON_DEMAND.includes(name)));
+  for (const { imports } of inUse) for (const chunk of chunks) if (imports.includes(chunk.fileName)) inUse.add(chunk);
+  return [...inUse].flatMap(({ fileName, viteMetadata }) => [fileName, ...(viteMetadata?.importedCss ?? [])]);
 }
 
 /** Bundles the ArcGIS SDK apart from the app, since it is a thousand files that seldom change. */
@@ -84,7 +86,7 @@ export async function buildMapSdk(): Promise<void> {
   writeFileSync(join(draft, WORKER_START), WORKER_SCRIPT);
 
   const hash = createHash('sha256');
-  const inUse = [...chunksInUse(output.filter((each) => each.type === 'chunk')), ...ASSETS, WORKER_START];
+  const inUse = [...filesInUse(output.filter((each) => each.type === 'chunk')), ...ASSETS, WORKER_START];
   const files = inUse.map((name) => {
     const bytes = readFileSync(join(draft, name));
     const packed = gzipSync(bytes);

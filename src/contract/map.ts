@@ -64,6 +64,10 @@ export function boundsOf(positions: Iterable<Position>): Bounds {
   return [west, south, east, north];
 }
 
+export function middleOfBounds([west, south, east, north]: Bounds): Position {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
 export function overlaps(a: Bounds, b: Bounds): boolean {
   return a[0] <= b[2] && a[2] >= b[0] && a[1] <= b[3] && a[3] >= b[1];
 }

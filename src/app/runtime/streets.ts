@@ -21,19 +21,23 @@ export async function fetchTile(
   return (await api(mapApi.tile, { params: { id: map.id, ...tile }, signal, timeoutMs: 30_000 })).arrayBuffer();
 }
 
+const mapKey = (regionId: string): string => `map of ${regionId}`;
+
+export async function fetchStreetMap(
+  { api, savedShared }: Services,
+  regionId: string,
+  timeoutMs?: number,
+): Promise<StreetMap | undefined> {
+  const { map } = await api(mapApi.streetMap, { params: { id: regionId }, timeoutMs });
+  await savedShared.set(mapKey(regionId), map).catch(() => undefined);
+  return map ?? undefined;
+}
+
 /** The region's street map as the server has it now, or else as the device last heard of it. */
 export async function describeStreets(services: Services, regionId: string): Promise<StreetMap | undefined> {
-  const { api, savedShared, connection } = services;
-  const key = `map of ${regionId}`;
-  const known = await savedShared.get(key, StreetMap);
-  if (known && !connection.isOnline.get()) return known;
-  try {
-    const { map } = await api(mapApi.streetMap, { params: { id: regionId }, timeoutMs: known && PATIENCE_MS });
-    savedShared.set(key, map).catch(() => undefined);
-    return map ?? undefined;
-  } catch {
-    return known;
-  }
+  const known = await services.savedShared.get(mapKey(regionId), StreetMap);
+  if (known && !services.connection.isOnline.get()) return known;
+  return fetchStreetMap(services, regionId, known && PATIENCE_MS).catch(() => known);
 }
 
 /** Tiles come from the device where it has them. An outdated one is still better than none. */

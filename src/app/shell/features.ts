@@ -6,6 +6,7 @@ import { editing } from '../features/editing/index.ts';
 import { emergency } from '../features/emergency/index.ts';
 import { explore } from '../features/explore/index.ts';
 import { feed } from '../features/feed/index.ts';
+import { map } from '../features/map/index.ts';
 import { notifications } from '../features/notifications/index.ts';
 import { privacy } from '../features/privacy/index.ts';
 import { regions } from '../features/regions/index.ts';
@@ -32,4 +33,5 @@ export const features: AppFeature[] = [
   feed,
   privacy,
   walkabouts,
+  map,
 ];

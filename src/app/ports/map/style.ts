@@ -91,7 +91,7 @@ export function streetStyle(addresses: { tiles: string; glyphs: string }, isDark
       layout: { 'text-field': '{name}', 'text-font': ['regular'], 'text-size': 12, 'text-max-width': 8, ...layout },
       paint: { 'text-color': colour, 'text-halo-color': colours.halo, 'text-halo-width': 1.2 },
     });
-  const alongLine = { 'symbol-placement': 'line', 'symbol-spacing': 320, 'text-max-angle': 35 };
+  const alongLine = { 'symbol-placement': 'line', 'symbol-spacing': 200, 'text-max-angle': 35 };
 
   return {
     version: 8,

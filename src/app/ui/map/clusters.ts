@@ -1,6 +1,7 @@
+import { partition } from 'es-toolkit';
 import Supercluster from 'supercluster';
 import type { Position } from '../../../contract/geo.ts';
-import type { Bounds } from '../../../contract/map.ts';
+import { type Bounds, contains } from '../../../contract/map.ts';
 import { MAX_ZOOM } from '../../ports/map/port.ts';
 
 export interface Pin extends Position {
@@ -9,6 +10,8 @@ export interface Pin extends Position {
   /** Chooses the colour: one of the six categories of listing, or `walkabout`. */
   category: string;
   icon: string;
+  /** Never hidden in a cluster. */
+  standsAlone?: boolean;
 }
 
 export interface Cluster extends Position {
@@ -24,6 +27,7 @@ const RADIUS_PIXELS = 64;
 
 /** Returns what to show of the pins in a view. */
 export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number) => (Pin | Cluster)[] {
+  const [alone, clustered] = partition(pins, (pin) => pin.standsAlone === true);
   const index = new Supercluster<Pin, { byCategory: Record<string, number> }>({
     radius: RADIUS_PIXELS,
     maxZoom: MAX_ZOOM,
@@ -34,14 +38,14 @@ export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number
         sum.byCategory[name] = (sum.byCategory[name] ?? 0) + count;
     },
   }).load(
-    pins.map((pin) => ({
+    clustered.map((pin) => ({
       type: 'Feature',
       properties: pin,
       geometry: { type: 'Point', coordinates: [pin.lon, pin.lat] },
     })),
   );
 
-  return (bounds, zoom) =>
+  const clustersIn = (bounds: Bounds, zoom: number): (Pin | Cluster)[] =>
     index.getClusters(bounds, zoom).map(({ properties, geometry }) => {
       if (!('cluster' in properties)) return properties;
       const { cluster_id: id, point_count: count, byCategory } = properties;
@@ -53,4 +57,5 @@ export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number
       const leaves = (): Pin[] => index.getLeaves(id, Number.POSITIVE_INFINITY).map((leaf) => leaf.properties);
       return { id, lat, lon, count, byCategory, opensAt, pins: leaves };
     });
+  return (bounds, zoom) => [...clustersIn(bounds, zoom), ...alone.filter((pin) => contains(bounds, pin))];
 }

@@ -1,4 +1,5 @@
 import type { Position } from '../../../contract/geo.ts';
+import { middleOfBounds } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 
 /** The middle of what a file says that it covers, or else its first node. */
@@ -7,9 +8,7 @@ export async function locateOsm(path: string): Promise<Position> {
   for await (const batch of readOsm(path)) {
     for (const item of batch) {
       if (item.type === 'node') return { lat: item.lat, lon: item.lon };
-      if (item.type !== 'header' || !item.bounds) continue;
-      const [west, south, east, north] = item.bounds;
-      return { lat: (south + north) / 2, lon: (west + east) / 2 };
+      if (item.type === 'header' && item.bounds) return middleOfBounds(item.bounds);
     }
   }
   throw invalid('osm', 'The OpenStreetMap file is empty.');

@@ -1,4 +1,4 @@
-import type { Bounds } from '../../../../contract/map.ts';
+import { type Bounds, MAX_TILE_ZOOM } from '../../../../contract/map.ts';
 import { joinWays, type Line, middleOf, signedArea } from '../geometry.ts';
 import type { Shape } from '../tiles.ts';
 import { isClosed, type Polygon, polygonsOf } from './areas.ts';
@@ -17,8 +17,10 @@ function* areaShapes({ kind, minZoom }: Drawn, tags: Tags, polygons: Polygon[]):
   for (const lines of polygons) {
     const [outer = []] = lines;
     yield { layer: 'areas', kind, minZoom: Math.max(minZoom, zoomFor(outer, 2)), lines };
-    const middle = name && middleOf(outer, true);
-    if (middle) yield { layer: 'names', kind, name, minZoom: zoomFor(outer, 60), lines: [[middle]] };
+    const namedFrom = zoomFor(outer, 60);
+    // The closest tiles serve several zooms, so the names of fountains and flower beds would crowd the first of them.
+    const middle = name && namedFrom <= MAX_TILE_ZOOM + 1 && middleOf(outer, true);
+    if (middle) yield { layer: 'names', kind, name, minZoom: namedFrom, lines: [[middle]] };
   }
 }
 

@@ -1,0 +1,104 @@
+import { footstepsOutline, listOutline, mapOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useLocation } from 'react-router-dom';
+import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { Chip, Chips } from '../../ui/Chips.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Loaded, Loading } from '../../ui/States.tsx';
+import { CategoryChips, useCatalogue } from '../explore/index.ts';
+import { useRegion, useRegions } from '../regions/index.ts';
+import { useOwnPosition } from './own-position.ts';
+import { PlaceList } from './PlaceList.tsx';
+import { type Filter, usePlaces } from './places.ts';
+import { RegionMap } from './RegionMap.tsx';
+import './map.css';
+
+function Places({ region }: { region: Region }): ReactNode {
+  const catalogue = useCatalogue();
+  const all = usePlaces(region.id, catalogue.data?.listings);
+  const own = useOwnPosition();
+  const [filter, setFilter] = useState<Filter>();
+  const [isList, setIsList] = useState(false);
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const places = useMemo(() => all.filter(({ category }) => !filter || category === filter), [all, filter]);
+  const near = own.fix && isWithinReach(region, own.fix) ? own.fix : undefined;
+  const from = useMemo(() => near ?? centreOf(region), [near, region]);
+
+  // Each visit by "Show on map" is a new location, even for the same listing.
+  const visit = useLocation();
+  const askedId = visit.pathname === '/map' ? new URLSearchParams(visit.search).get('listing') : null;
+  const asked = askedId ? catalogue.data?.listing(askedId) : undefined;
+  // biome-ignore lint/correctness/useExhaustiveDependencies: as above
+  useEffect(() => {
+    if (!askedId) return;
+    setFilter(undefined);
+    setIsList(false);
+    setChosenIds([askedId]);
+  }, [askedId, visit.key]);
+
+  const list = (note?: ReactNode): ReactNode => (
+    <div className="map-list">
+      <div className="screen-column">
+        {note}
+        <p className="soft">Nearest to {near ? 'you' : `the centre of ${region.name}`} first</p>
+        <Loaded from={catalogue}>{() => <PlaceList key={filter} places={places} from={from} />}</Loaded>
+      </div>
+    </div>
+  );
+  const filters = (
+    <Chips label="Categories">
+      <CategoryChips value={filter} onChange={setFilter} />
+      <Chip
+        icon={footstepsOutline}
+        isOn={filter === 'walkabout'}
+        onChange={(isOn) => setFilter(isOn ? 'walkabout' : undefined)}
+      >
+        Walkabouts
+      </Chip>
+    </Chips>
+  );
+  const toggle = (
+    <IconButton
+      icon={isList ? mapOutline : listOutline}
+      label={isList ? 'Show the map' : 'Show as a list'}
+      onClick={() => setIsList(!isList)}
+    />
+  );
+
+  return (
+    <Screen title="Map" subtitle={region.name} actions={toggle} toolbar={filters} fill>
+      {isList && list()}
+      <div className="screen-fill" hidden={isList}>
+        {!catalogue.data && !catalogue.error ? (
+          <Loading />
+        ) : (
+          <RegionMap
+            region={region}
+            places={places}
+            chosenIds={chosenIds}
+            onChoose={setChosenIds}
+            focus={asked && { position: asked, key: visit.key }}
+            own={own}
+            near={near}
+            fallback={list(<Notice>The map can’t be shown, so here are the places by distance.</Notice>)}
+          >
+            {!catalogue.data && <Failure error={catalogue.error} />}
+          </RegionMap>
+        )}
+      </div>
+    </Screen>
+  );
+}
+
+export default function MapScreen(): ReactNode {
+  const region = useRegion();
+  const regions = useRegions();
+  if (region) return <Places key={region.id} region={region} />;
+  return (
+    <Screen title="Map">
+      <Loaded from={{ ...regions, data: undefined }}>{() => null}</Loaded>
+    </Screen>
+  );
+}

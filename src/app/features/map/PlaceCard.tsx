@@ -1,0 +1,42 @@
+import { navigateOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { Position } from '../../../contract/geo.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { PlaceList } from './PlaceList.tsx';
+import type { Place } from './places.ts';
+
+interface PlaceCardProps {
+  /** Several where they share a spot. */
+  places: Place[];
+  from: Position | undefined;
+  onClose(): void;
+}
+
+export function PlaceCard({ places, from, onClose }: PlaceCardProps): ReactNode {
+  const { device } = useServices();
+  const card = useRef<HTMLElement>(null);
+  const [first] = places;
+  useEffect(() => card.current?.focus({ preventScroll: true }), []);
+  if (!first) return null;
+  return (
+    <section
+      ref={card}
+      className="map-panel map-card"
+      tabIndex={-1}
+      aria-label={places.length > 1 ? `${places.length} places here` : first.label}
+    >
+      <div className="map-card-list">
+        <PlaceList places={places} from={from} />
+      </div>
+      <div className="map-card-actions">
+        <Button small look="quiet" onClick={onClose}>
+          Close
+        </Button>
+        <Button small icon={navigateOutline} onClick={() => device.openDirections(first, first.label)}>
+          Directions
+        </Button>
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,64 @@
+import { useQuery } from '@tanstack/react-query';
+import { checkmarkCircle, downloadOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { formatBytes } from '../../../contract/bytes.ts';
+import type { StreetMap } from '../../../contract/map.ts';
+import { useEngine, useIsOnline, useStore } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Progress } from '../../ui/Progress.tsx';
+import { createMapSaver } from './saving.ts';
+
+/** One tap saves the street map, and the button says how large it is. */
+export function SaveMap({ regionId, map }: { regionId: string; map: StreetMap }): ReactNode {
+  const saver = useEngine(createMapSaver);
+  const { saved, running, failed } = useStore(saver.state);
+  const isOnline = useIsOnline();
+  const copy = saved?.find((each) => each.regionId === regionId);
+  const isCurrent = copy?.isWhole && copy.mapId === map.id;
+  const { data: plan } = useQuery({
+    queryKey: ['street-map-plan', map.id],
+    queryFn: () => saver.plan(regionId),
+    enabled: saved !== undefined && !isCurrent && isOnline,
+    retry: 2,
+  });
+
+  if (!saved) return null;
+  if (running?.regionId === regionId)
+    return (
+      <div className="map-panel map-saving">
+        <Progress
+          label={`Saving the map: ${formatBytes(running.doneBytes)} of ${formatBytes(running.totalBytes)}`}
+          value={running.doneBytes}
+          max={running.totalBytes}
+        />
+        <Button small look="quiet" onClick={saver.cancel}>
+          Cancel
+        </Button>
+      </div>
+    );
+  if (isCurrent || !isOnline)
+    return (
+      <p className="map-panel map-note soft" role="status">
+        {copy?.isWhole && <Icon icon={checkmarkCircle} />}
+        {copy?.isWhole ? 'Saved for offline' : 'This street map is not saved, so parts may be missing'}
+      </p>
+    );
+  const verb = copy ? (copy.isWhole ? 'Update the saved map' : 'Finish saving the map') : 'Save for offline';
+  return (
+    <>
+      {failed?.regionId === regionId && <Failure error={failed.error} />}
+      {plan && (
+        <Button
+          small
+          icon={downloadOutline}
+          disabled={running !== undefined}
+          onClick={() => saver.save(regionId, plan)}
+        >
+          {verb} · {formatBytes(plan.sizeBytes)}
+        </Button>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { mapOutline, trashOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { formatBytes } from '../../../contract/bytes.ts';
+import { useEngine, useStore } from '../../runtime/context.ts';
+import type { SavedStreets } from '../../runtime/saved-streets.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { List, Row, Section } from '../../ui/List.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { useRegion } from '../regions/index.ts';
+import { createMapSaver } from './saving.ts';
+
+function SavedMap({ regionId, sizeBytes, isWhole }: SavedStreets): ReactNode {
+  const saver = useEngine(createMapSaver);
+  const name = useRegion(regionId)?.name ?? regionId;
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Row
+        icon={mapOutline}
+        tone={isWhole ? 'info' : 'caution'}
+        title={name}
+        detail={isWhole ? formatBytes(sizeBytes) : 'Not finished. Open the map to resume.'}
+        action={
+          <IconButton icon={trashOutline} label={`Remove the map of ${name}`} onClick={() => setIsAsking(true)} />
+        }
+      />
+      <Confirm
+        title="Remove this map?"
+        action="Remove"
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onConfirm={() => saver.remove(regionId)}
+      >
+        The streets of {name} will need a connection again. Its places and guides stay saved.
+      </Confirm>
+    </>
+  );
+}
+
+export default function SavedMaps(): ReactNode {
+  const { saved, running } = useStore(useEngine(createMapSaver).state);
+  const maps = saved?.filter(({ regionId }) => regionId !== running?.regionId);
+  if (!maps?.length) return null;
+  return (
+    <Section title="Saved maps">
+      <List>
+        {maps.map((each) => (
+          <SavedMap key={each.owner} {...each} />
+        ))}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { footstepsOutline } from 'ionicons/icons';
+import { useMemo } from 'react';
+import { listingTitle } from '../../../contract/explore/types.ts';
+import type { Business, ListingCategory } from '../../../contract/explore.ts';
+import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { useApi } from '../../runtime/queries.ts';
+import type { Pin } from '../../ui/MapView.tsx';
+import { iconOf } from '../explore/index.ts';
+
+export type Place = Pin & ({ listing: Business } | { walkabout: WalkaboutSummary });
+export type Filter = ListingCategory | 'walkabout' | undefined;
+
+/** The region's listings and the starts of its walkabouts. */
+export function usePlaces(regionId: string, listings: readonly Business[] | undefined): Place[] {
+  const walkabouts = useApi(walkaboutsApi.list, { params: { id: regionId } }, { save: 'shared', live: true }).data
+    ?.items;
+  return useMemo(
+    () => [
+      ...(walkabouts ?? []).map((walkabout) => {
+        const { id, start, title } = walkabout;
+        return {
+          ...start,
+          id: `walkabout ${id}`,
+          label: title,
+          category: 'walkabout',
+          icon: footstepsOutline,
+          standsAlone: true,
+          walkabout,
+        };
+      }),
+      ...(listings ?? []).map((listing) => {
+        const { id, lat, lon, category } = listing;
+        return { id, lat, lon, label: listingTitle(listing), category, icon: iconOf(listing), listing };
+      }),
+    ],
+    [walkabouts, listings],
+  );
+}
