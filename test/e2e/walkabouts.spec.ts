@@ -177,6 +177,8 @@ test('a download is whole or says that it is not, resumes, and is replaced only 
   await stopRow(page, 'Ribeira').click();
   await expectSound(page, 'Ribeira');
   await button(page, 'Update').click();
+  // The old audio plays on, so it must still have a way to be stopped.
+  await expect(page.getByRole('region', { name: 'Now playing' })).toContainText('Ribeira');
   await stopRow(page, 'The quay').click();
   await expectSound(page, 'The quay');
 

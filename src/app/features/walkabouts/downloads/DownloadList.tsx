@@ -1,11 +1,11 @@
 import { trashOutline, walkOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { formatBytes } from '../../../../contract/bytes.ts';
 import { type Walkabout, walkaboutPath, walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { useApi } from '../../../runtime/queries.ts';
 import { IconButton } from '../../../ui/Button.tsx';
 import { List, Row, Section } from '../../../ui/List.tsx';
-import { formatBytes } from '../../../ui/Progress.tsx';
 import { Confirm } from '../../../ui/Sheet.tsx';
 import { createDownloads, type DownloadState } from './downloads.ts';
 

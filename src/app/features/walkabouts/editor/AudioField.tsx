@@ -13,6 +13,7 @@ import { useIsOnTop } from '../../../runtime/shown.ts';
 import { Button, IconButton } from '../../../ui/Button.tsx';
 import { FileButton } from '../../../ui/FileButton.tsx';
 import { Failure, Notice } from '../../../ui/Notice.tsx';
+import { Confirm } from '../../../ui/Sheet.tsx';
 import './editor.css';
 
 /** An upload is private until it is published, and an `audio` element cannot send a token. */
@@ -35,6 +36,7 @@ interface AudioFieldProps {
 export default function AudioField({ audioUrl, onChange }: AudioFieldProps): ReactNode {
   const { api, device } = useSession();
   const [recorder, setRecorder] = useState<Recorder>();
+  const [isRemoving, setIsRemoving] = useState(false);
   const lastSound = useRef(new Blob());
   // The form may have changed by the time an upload ends.
   const latestOnChange = useRef(onChange);
@@ -69,9 +71,18 @@ export default function AudioField({ audioUrl, onChange }: AudioFieldProps): Rea
       {audioUrl && (
         <div className="walk-audio">
           <Listen url={audioUrl} />
-          <IconButton icon={trashOutline} label="Remove the audio" onClick={() => onChange(null)} />
+          <IconButton icon={trashOutline} label="Remove the audio" onClick={() => setIsRemoving(true)} />
         </div>
       )}
+      <Confirm
+        title="Remove this audio?"
+        action="Remove it"
+        isOpen={isRemoving}
+        onClose={() => setIsRemoving(false)}
+        onConfirm={async () => onChange(null)}
+      >
+        You would have to record or upload it again.
+      </Confirm>
       <Failure error={upload.error ?? record.error} action={again} />
       {recorder && <Notice icon={micOutline}>Recording…</Notice>}
       <div className="cluster">

@@ -34,7 +34,7 @@ export function Controls({ listening, span: { startSec, endSec }, isBusy, onPlay
   const inSec = Math.max(0, (listening?.atSec ?? 0) - startSec);
   const isPlaying = listening?.isPlaying === true;
   return (
-    <div className="player">
+    <div className={listening ? 'player player-current' : 'player'}>
       <Failure error={listening?.error} />
       <div className="player-time soft">
         <span>{formatClock(inSec)}</span>

@@ -24,8 +24,6 @@ function Bar(): ReactNode {
   if (!now || now.isFinished) return null;
   const { programme, atSec, isPlaying } = now;
   const chapter = chapterAt(programme, atSec);
-  // A walk's own screen has the whole player in this place.
-  if (chapter && pathname === programme.path) return null;
   const { startSec, endSec } = chapter ?? { startSec: 0, endSec: now.durationSec };
   return (
     <section className="mini-player" aria-label="Now playing">

@@ -46,6 +46,11 @@
   color: var(--on-panel);
 }
 
+/* A walk's own screen has the whole player in this place. */
+.screen-footer:has(.player-current) .mini-player {
+  display: none;
+}
+
 .mini-player .btn {
   color: inherit;
 }
