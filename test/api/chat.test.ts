@@ -195,3 +195,27 @@ test('a socket whose token has expired is closed rather than told', async ({ wor
   expect(await closed).toBe(CLOSE_TOKEN_REFUSED);
   expect(events.map(({ type }) => type)).not.toContain(messageAdded.type);
 });
+
+test('a refused or repeated message spoils none of those that arrive with it', async ({ world }) => {
+  const [closed, repeated, foreign, ...fine] = await times(8, () => world.activeChat());
+  const id = randomUUID();
+  await closed.expert.close(closed.chat);
+  await repeated.traveller.send(repeated.chat, 'hi', id);
+  const outcomes = await Promise.allSettled([
+    ...fine.map(({ traveller, chat }) => traveller.send(chat, 'hi')),
+    closed.traveller.send(closed.chat, 'hi'),
+    repeated.traveller.send(repeated.chat, 'hi', id),
+    fine[0].traveller.send(foreign.chat, 'hi'),
+  ]);
+  expect(outcomes.map(({ value, reason }) => value?.seq ?? reason.code)).toEqual([
+    1,
+    1,
+    1,
+    1,
+    1,
+    'closed',
+    1,
+    'not_found',
+  ]);
+  expect(await foreign.traveller.send(foreign.chat, 'hi')).toMatchObject({ seq: 1 });
+});

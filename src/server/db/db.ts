@@ -1,8 +1,8 @@
-import type { QueryCreator } from 'kysely';
+import type { Kysely, QueryCreator } from 'kysely';
 import type { Tables } from './tables.ts';
 
 /** Builds queries. Outside a transaction it sees committed rows only, and cannot write. */
-export type Sql = QueryCreator<Tables>;
+export type Sql = QueryCreator<Tables> & Pick<Kysely<Tables>, 'executeQuery' | 'getExecutor'>;
 
 export interface Transaction {
   sql: Sql;
@@ -25,7 +25,7 @@ export interface Db {
   /**
    * Resolves once the work is on disk. Writers take turns on SQLite, so `work` awaits nothing but
    * its own queries. They run side by side on PostgreSQL, so it first updates the row that it
-   * decides on, or lets a constraint decide.
+   * decides on, or lets a constraint decide. After a deadlock there, `work` runs again.
    */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   bus: Bus;

@@ -1,11 +1,13 @@
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log.ts';
-import type { Db } from './db.ts';
+import type { Db, Transaction } from './db.ts';
 import { migrate } from './migrate.ts';
 import { openPostgresBus } from './postgres-bus.ts';
 import type { Tables } from './tables.ts';
 
+const DEADLOCK = '40P01';
+const MAX_ATTEMPTS = 3;
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_LENGTH = 4000;
 
@@ -38,6 +40,21 @@ function preparing(pool: pg.Pool): PostgresDialect {
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }
 
+async function transact<Result>(db: Kysely<Tables>, work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    const effects: (() => void)[] = [];
+    try {
+      const result = await db
+        .transaction()
+        .execute((sql) => work({ sql, afterCommit: (effect) => effects.push(effect) }));
+      for (const effect of effects) effect();
+      return result;
+    } catch (error) {
+      if (!(error instanceof pg.DatabaseError && error.code === DEADLOCK) || attempt === MAX_ATTEMPTS) throw error;
+    }
+  }
+}
+
 export async function openPostgres(connectionString: string, log: Log): Promise<Db> {
   const pool = createPool(connectionString, log);
   const sql = new Kysely<Tables>({ dialect: preparing(pool) });
@@ -53,14 +70,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     dialect: 'postgres',
     sql,
     bus,
-    async write(work) {
-      const effects: (() => void)[] = [];
-      const result = await sql
-        .transaction()
-        .execute((transaction) => work({ sql: transaction, afterCommit: (effect) => effects.push(effect) }));
-      for (const effect of effects) effect();
-      return result;
-    },
+    write: (work) => transact(sql, work),
     // Its autovacuum reclaims them.
     scrub: async () => undefined,
     async close() {

@@ -1,6 +1,8 @@
 import type { Endpoint } from '../../contract/endpoint.ts';
 import { forbidden, unauthorised } from '../../contract/problem.ts';
 import type { Context } from '../context.ts';
+import { batched } from '../db/batched.ts';
+import type { Db } from '../db/db.ts';
 import type { UserRow } from '../db/tables/account.ts';
 
 export interface Caller {
@@ -8,10 +10,15 @@ export interface Caller {
   expiresAt: number;
 }
 
+const findUser = batched(async ({ sql }: Db, ids: readonly string[]) => {
+  const users = await sql.selectFrom('users').selectAll().where('id', 'in', ids).execute();
+  return ids.map((id) => users.find((user) => user.id === id));
+});
+
 /** Reads the user's row on every call, since a token's role can be out of date. */
 export async function authenticate({ identity, db }: Pick<Context, 'identity' | 'db'>, token: string): Promise<Caller> {
   const { userId, issuedAt, expiresAt } = await identity.verify(token);
-  const user = await db.sql.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  const user = await findUser(db, userId);
   if (!user || issuedAt < user.tokensValidFrom) throw unauthorised();
   return { user, expiresAt };
 }

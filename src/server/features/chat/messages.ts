@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import {
   isParticipant,
   MESSAGE_PAGE_SIZE,
@@ -8,8 +9,9 @@ import {
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
+import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
-import type { MessageRow } from '../../db/tables/chat.ts';
+import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
 import { attachMedia } from '../media/index.ts';
 import { announceQueue, channelOf } from './conversations.ts';
 
@@ -24,40 +26,63 @@ function toMessage(row: MessageRow): Message {
   return { ...row, sentAt: toTimestamp(row.sentAt), pending: false };
 }
 
-async function appendMessage(ctx: Context, tx: Transaction, message: NewMessage): Promise<Message> {
+/** Stores all of the messages or none. Each is for a different conversation. */
+async function appendMessages(ctx: Context, tx: Transaction, messages: readonly NewMessage[]): Promise<Message[]> {
   const sentAt = ctx.clock.now();
-  const conversation = await tx.sql
+  const conversations = await tx.sql
     .updateTable('conversations')
     .set((row) => ({ lastSeq: row('lastSeq', '+', 1), lastMessageAt: sentAt }))
-    .where('id', '=', message.conversationId)
+    .where(
+      'id',
+      'in',
+      messages.map((message) => message.conversationId),
+    )
     .returningAll()
-    .executeTakeFirst();
-  if (!conversation || !isParticipant(conversation, message.senderId)) throw notFound('conversation');
+    .execute();
+  const numbered = messages.map(({ id, conversationId, senderId, kind, body, lat = null, lon = null }) => {
+    const conversation = conversations.find((each) => each.id === conversationId);
+    if (!conversation || !isParticipant(conversation, senderId)) throw notFound('conversation');
+    return {
+      conversation,
+      row: { id, conversationId, seq: conversation.lastSeq, senderId, kind, body, lat, lon, sentAt },
+    };
+  });
 
-  const row = { ...message, lat: message.lat ?? null, lon: message.lon ?? null, seq: conversation.lastSeq, sentAt };
   const { numInsertedOrUpdatedRows } = await tx.sql
     .insertInto('messages')
-    .values(row)
+    .values(numbered.map(({ row }) => row))
     .onConflict((clash) => clash.columns(['conversationId', 'id']).doNothing())
     .executeTakeFirstOrThrow();
   // Before the status is checked: a message stored just before the close was sent, whatever its retry meets.
-  if (numInsertedOrUpdatedRows === 0n) throw new AlreadyStored();
-  if (conversation.status === 'closed') throw conflict('closed', 'This chat was closed before the message was sent.');
+  if (Number(numInsertedOrUpdatedRows) < messages.length) throw new AlreadyStored();
 
-  if (row.kind === 'image') {
-    await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });
-  }
-  const stored = toMessage(row);
-  const channel = channelOf(conversation);
-  if (row.kind === 'image') channel.isConfidential = true;
-  await ctx.realtime.publish(tx, channel.members, messageAdded, stored, channel);
-  if (conversation.status === 'queued' && conversation.category === 'local') await announceQueue(ctx, tx, conversation);
+  const stored: Message[] = [];
+  for (const { conversation, row } of numbered) stored.push(await deliver(ctx, tx, conversation, row));
   return stored;
 }
 
-export async function sendMessage(ctx: Context, message: NewMessage): Promise<Message> {
+async function deliver(
+  ctx: Context,
+  tx: Transaction,
+  conversation: ConversationRow,
+  row: MessageRow,
+): Promise<Message> {
+  if (conversation.status === 'closed') throw conflict('closed', 'This chat was closed before the message was sent.');
+  const channel = channelOf(conversation);
+  if (row.kind === 'image') {
+    await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });
+    channel.isConfidential = true;
+  }
+  const message = toMessage(row);
+  await ctx.realtime.publish(tx, channel.members, messageAdded, message, channel);
+  if (conversation.status === 'queued' && conversation.category === 'local') await announceQueue(ctx, tx, conversation);
+  return message;
+}
+
+async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
   try {
-    return await ctx.db.write((tx) => appendMessage(ctx, tx, message));
+    const [sent] = await ctx.db.write((tx) => appendMessages(ctx, tx, [message]));
+    if (sent) return sent;
   } catch (error) {
     if (!(error instanceof AlreadyStored)) throw error;
   }
@@ -70,6 +95,17 @@ export async function sendMessage(ctx: Context, message: NewMessage): Promise<Me
   if (stored?.lat === lat && stored.lon === lon) return toMessage(stored);
   throw conflict('id_reused', 'A different message already has this id.');
 }
+
+/** Messages that arrive together share one transaction. If any is refused, each is tried alone for its own answer. */
+export const sendMessage = batched(async (ctx: Context, messages: readonly NewMessage[]) => {
+  const together = uniqBy(messages, (message) => message.conversationId);
+  const sent = together.length > 1 ? await ctx.db.write((tx) => appendMessages(ctx, tx, together)).catch(() => []) : [];
+  return Promise.all(
+    messages.map(
+      (message) => sent[together.indexOf(message)] ?? sendAlone(ctx, message).catch((error: Error) => error),
+    ),
+  );
+});
 
 export async function listMessages(sql: Sql, conversationId: string, afterSeq: number): Promise<Page<Message>> {
   const rows = await sql

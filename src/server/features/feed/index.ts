@@ -5,7 +5,7 @@ import { loadRegion } from '../regions/index.ts';
 import { personalData } from './personal-data.ts';
 import { POST_MEDIA, photoReaders } from './photos.ts';
 import { findNearbyListings } from './places.ts';
-import { findPost, loadPost, readNewestFirst, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
+import { findPost, loadPost, readFeed, readOwnPosts, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
 import { renderPublicPage } from './public-page.ts';
 import { setSmile } from './smiles.ts';
 import { deletePost, savePost } from './writing.ts';
@@ -18,15 +18,12 @@ export { announceReports, savePost } from './writing.ts';
 export const feed: Feature = {
   routes: [
     route(feedApi.list, async ({ db }, { user, params, query }) => {
-      const posts = selectVisiblePosts(db.sql, user.id).where('posts.regionId', '=', params.id);
-      const page = await readNewestFirst(posts, query.cursor);
+      const page = await readFeed(db.sql, user.id, query.cursor, params.id);
       if (page.items.length === 0) await loadRegion(db.sql, params.id);
       return page;
     }),
 
-    route(feedApi.own, ({ db }, { user, query }) =>
-      readNewestFirst(selectPosts(db.sql, user.id).where('authorId', '=', user.id), query.cursor),
-    ),
+    route(feedApi.own, ({ db }, { user, query }) => readOwnPosts(db.sql, user.id, query.cursor)),
 
     route(feedApi.get, async ({ db }, { user, params }) => {
       const own = await findPost(selectPosts(db.sql, user.id).where('authorId', '=', user.id), params.id);

@@ -5,6 +5,7 @@ import { FEED_PAGE_SIZE, type Post } from '../../../contract/feed.ts';
 import { notFound } from '../../../contract/problem.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
+import { prepare } from '../../db/prepared.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -67,15 +68,33 @@ export function toPost(row: ViewedPost): Post {
   };
 }
 
-export async function readNewestFirst(posts: PostQuery, cursor: string | undefined): Promise<Page<Post>> {
-  let query = posts
-    .orderBy('posts.createdAt', 'desc')
-    .orderBy('posts.id', 'desc')
-    .limit((row) => row.lit(FEED_PAGE_SIZE + 1));
-  const after = readCursor(cursor, PostKey);
-  if (after) query = query.where((row) => row(row.refTuple('posts.createdAt', 'posts.id'), '<', row.tuple(...after)));
-  return toPage(await query.execute(), FEED_PAGE_SIZE, (row) => [row.createdAt, row.id], toPost);
+type Paged = { viewerId: string; regionId: string; createdAt: number; id: string };
+
+/** Makes a reader of pages of the posts that `select` picks. */
+function newestFirst(
+  select: (sql: Sql, args: Paged) => PostQuery,
+): (sql: Sql, viewerId: string, cursor: string | undefined, regionId?: string) => Promise<Page<Post>> {
+  const read = prepare((sql, args: Paged) =>
+    select(sql, args)
+      .where((row) => row(row.refTuple('posts.createdAt', 'posts.id'), '<', row.tuple(args.createdAt, args.id)))
+      .orderBy('posts.createdAt', 'desc')
+      .orderBy('posts.id', 'desc')
+      .limit((row) => row.lit(FEED_PAGE_SIZE + 1)),
+  );
+  return async (sql, viewerId, cursor, regionId = '') => {
+    const [createdAt, id] = readCursor(cursor, PostKey) ?? [Number.MAX_SAFE_INTEGER, ''];
+    const rows = await read(sql, { viewerId, regionId, createdAt, id });
+    return toPage(rows, FEED_PAGE_SIZE, (row) => [row.createdAt, row.id], toPost);
+  };
 }
+
+export const readFeed = newestFirst((sql, { viewerId, regionId }) =>
+  selectVisiblePosts(sql, viewerId).where('posts.regionId', '=', regionId),
+);
+
+export const readOwnPosts = newestFirst((sql, { viewerId }) =>
+  selectPosts(sql, viewerId).where('authorId', '=', viewerId),
+);
 
 export function findPost(posts: PostQuery, id: string): Promise<ViewedPost | undefined> {
   return posts.where('posts.id', '=', id).executeTakeFirst();
