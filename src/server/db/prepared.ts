@@ -23,6 +23,6 @@ export function prepare<Args extends Record<string, string | number>, Row>(
     const query = byDatabase.get(adapter) ?? build(sql, standIns).compile();
     byDatabase.set(adapter, query);
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? args[value.name] : value));
-    return (await sql.executeQuery({ ...query, parameters })).rows;
+    return (await sql.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
