@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { accountApi, accountChanged } from '../../src/contract/account.ts';
+import { adminApi } from '../../src/contract/admin.ts';
 import { chatApi, conversationChanged, conversationLost } from '../../src/contract/chat.ts';
+import { privacyApi } from '../../src/contract/privacy.ts';
 import { dutyChanged, MAX_SAVED_REPLIES, staffingApi } from '../../src/contract/staffing.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { putSampleStaffOnDuty, seedAccounts } from '../../src/server/demo/accounts.ts';
 import { DEMO } from '../../src/server/demo/cast.ts';
 import { expectProblem, test } from '../support/api.ts';
+import { requestHelp, setStatus } from '../support/assist.ts';
+import { PASSWORD } from '../support/people.ts';
 
 const get = (person, { id }) => person.api(chatApi.get, { params: { id } });
 const queueOf = async (expert) => (await expert.api(chatApi.queue)).items.map(({ id }) => id);
@@ -72,6 +76,29 @@ test('what an expert wrote before handing back does not count as an answer when 
   await expert.accept(chat);
   await world.advance(3 * MINUTE_MS);
   expect(await get(traveller, chat)).toMatchObject({ status: 'queued', returnReason: 'silent' });
+});
+
+test('an operator keeps the chat of a live assist request, silent or off duty', async ({ world }) => {
+  const { traveller, expert, chat } = await world.activeChat('roadside');
+  await setStatus(expert, await requestHelp(traveller), 'accepted');
+  await world.advance(20 * MINUTE_MS);
+  await setAvailable(expert, false);
+  expect(await get(traveller, chat)).toMatchObject({ status: 'active', expertId: expert.id });
+});
+
+test('an expert who deletes their account leaves the duty list, and their chat goes back to the queue', async ({
+  world,
+}) => {
+  const admin = await world.person('traveller', { admin: true });
+  const { traveller, expert, chat } = await world.activeChat();
+  await expert.api(staffingApi.saveReply, { params: { id: randomUUID() }, body: { text: 'Hello' } });
+  await expert.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
+  await world.advance(MINUTE_MS);
+  expect(await get(traveller, chat)).toMatchObject({ status: 'queued', returnReason: 'left' });
+  expect((await admin.api(adminApi.duty)).items.flatMap(({ staff }) => staff)).toEqual([]);
+  expect(await world.ctx.db.sql.selectFrom('shifts').selectAll().execute()).toMatchObject([
+    { userId: null, isOpen: 0 },
+  ]);
 });
 
 test('a closed chat never returns to the queue', async ({ world }) => {

@@ -1,3 +1,4 @@
+import { admin } from '../features/admin/index.ts';
 import { account } from '../features/account/index.ts';
 import { assist } from '../features/assist/index.ts';
 import { chat } from '../features/chat/index.ts';
@@ -34,4 +35,5 @@ export const features: AppFeature[] = [
   privacy,
   walkabouts,
   map,
+  admin,
 ];

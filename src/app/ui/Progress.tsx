@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import './Progress.css';
 
-export function Progress({ label, value, max }: { label: string; value: number; max: number }): ReactNode {
+export function Progress({ label, value, max }: { label: string; value?: number; max: number }): ReactNode {
   return (
     <label className="progress">
       {label}

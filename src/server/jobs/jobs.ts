@@ -19,7 +19,8 @@ export interface Job<Payload = unknown> {
   longestWaitMs?: number;
   /** Makes it recur by itself, on one server at a time, with a null payload. */
   everyMs?: number;
-  run(ctx: Context, payload: Payload): Promise<void>;
+  /** Long work gives up when the server is `stopping`, by throwing, and runs again later. */
+  run(ctx: Context, payload: Payload, stopping: AbortSignal): Promise<void>;
 }
 
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
@@ -46,6 +47,7 @@ type JobRow = Tables['jobs'];
 export function createJobs(db: Db, clock: Clock): Jobs {
   const running = new Map<string, Promise<void>>();
   let worker: { ctx: Context; jobs: Map<string, Job>; timers: NodeJS.Timeout[] } | undefined;
+  const stopping = new AbortController();
   let claiming: Promise<void> = Promise.resolve();
   let isWakeWaiting = false;
 
@@ -68,7 +70,7 @@ export function createJobs(db: Db, clock: Clock): Jobs {
 
   async function run(ctx: Context, job: Job, row: JobRow): Promise<void> {
     try {
-      await job.run(ctx, job.payload.parse(JSON.parse(row.payload)));
+      await job.run(ctx, job.payload.parse(JSON.parse(row.payload)), stopping.signal);
     } catch (error) {
       ctx.log.warn({ err: error, job: job.kind, attempts: row.attempts }, 'job failed');
       const runAt = clock.now() + Math.min(job.longestWaitMs ?? HOUR_MS, SECOND_MS * 2 ** row.attempts);
@@ -169,6 +171,7 @@ export function createJobs(db: Db, clock: Clock): Jobs {
     async stop() {
       for (const timer of worker?.timers ?? []) clearInterval(timer);
       worker = undefined;
+      stopping.abort();
       await claiming;
       await Promise.all(running.values());
     },

@@ -15,10 +15,10 @@ import { useAction } from '../../runtime/action.ts';
 import { useServices, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FileButton } from '../../ui/FileButton.tsx';
-import { Field } from '../../ui/Form.tsx';
 import { Card, Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { Select } from '../../ui/Select.tsx';
 import { Loading } from '../../ui/States.tsx';
 import { refreshCatalogue } from '../explore/index.ts';
 import { ForEditors } from './ForEditors.tsx';
@@ -30,32 +30,6 @@ interface Chosen extends Omit<ImportOptions, 'dryRun'> {
   file: File;
   /** Tells two picks of one file apart, since it may have been corrected between them. */
   pickedAt: number;
-}
-
-function Select({
-  label,
-  options,
-  value,
-  onChange,
-}: {
-  label: string;
-  options: Record<string, string>;
-  value: string;
-  onChange(value: string): void;
-}): ReactNode {
-  return (
-    <Field label={label}>
-      {(control) => (
-        <select {...control} value={value} onChange={({ target }) => onChange(target.value)}>
-          {Object.entries(options).map(([key, text]) => (
-            <option key={key} value={key}>
-              {text}
-            </option>
-          ))}
-        </select>
-      )}
-    </Field>
-  );
 }
 
 function Introduction({ region }: { region: Region }): ReactNode {

@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import { belongsTo, key, mayReferTo, required } from './columns.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
@@ -34,6 +34,25 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('subscribedAt', 'bigint', required)
     .execute();
   await schema.createIndex('pushDevices_user').on('pushDevices').column('userId').execute();
+
+  await schema
+    .createTable('osmImports')
+    .addColumn('id', 'text', key)
+    .addColumn('regionId', 'text', belongsTo('regions'))
+    .addColumn('order', 'text', required)
+    .addColumn('status', 'text', required)
+    .addColumn('partsReceived', 'integer', required)
+    .addColumn('progress', 'text', required)
+    .addColumn('outcome', 'text', required)
+    .addColumn('startedAt', 'bigint', required)
+    .execute();
+  await schema
+    .createIndex('osmImports_one_at_a_time')
+    .on('osmImports')
+    .unique()
+    .column('regionId')
+    .where(sql.ref('status'), 'in', ['uploading', 'running'])
+    .execute();
 
   await schema
     .createTable('auditLog')

@@ -1,4 +1,5 @@
 import type { Role } from '../../../contract/endpoint.ts';
+import type { OsmImport } from '../../../contract/osm-import.ts';
 import type { EpochMs, Flag } from './core.ts';
 
 export interface StaffingTables {
@@ -13,6 +14,17 @@ export interface StaffingTables {
     isOpen: Flag;
   };
   savedReplies: { id: string; userId: string; text: string; createdAt: EpochMs };
+  osmImports: {
+    id: string;
+    regionId: string;
+    /** An `OsmOrder`, as JSON. */
+    order: string;
+    status: OsmImport['status'];
+    partsReceived: number;
+    progress: string;
+    outcome: string;
+    startedAt: EpochMs;
+  };
   pushDevices: { id: string; userId: string; target: string; subscribedAt: EpochMs };
   auditLog: {
     id: string;
@@ -24,3 +36,5 @@ export interface StaffingTables {
     regionId: string | null;
   };
 }
+
+export type OsmImportRow = StaffingTables['osmImports'];

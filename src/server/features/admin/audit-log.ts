@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DELETED_USER } from '../../../contract/account.ts';
 import type { AuditEntry } from '../../../contract/admin.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import type { Sql } from '../../db/db.ts';
@@ -8,7 +9,7 @@ const PAGE_SIZE = 50;
 const AuditKey = z.tuple([z.int(), z.string()]);
 
 function nameOf(id: string | null, name: string | null): string | null {
-  return id && (name ?? 'Deleted user');
+  return id && (name ?? DELETED_USER.displayName);
 }
 
 export async function listAuditLog(sql: Sql, cursor: string | undefined): Promise<Page<AuditEntry>> {

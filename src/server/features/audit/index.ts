@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DELETED_USER } from '../../../contract/account.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -39,7 +40,7 @@ export const auditLog: Feature = {
     // What was done stays on record, under an id that leads nowhere.
     async erase(_ctx, { sql }, userId) {
       for (const column of ['actorId', 'userId'] as const) {
-        await sql.updateTable('auditLog').set(column, 'deleted').where(column, '=', userId).execute();
+        await sql.updateTable('auditLog').set(column, DELETED_USER.id).where(column, '=', userId).execute();
       }
     },
   },

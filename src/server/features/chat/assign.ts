@@ -28,6 +28,7 @@ export async function assignRoadsideChat(ctx: Context, tx: Transaction, assignme
     status: 'active',
     expertId: operatorId,
     expertReadSeq: 0,
+    expertToldSeq: 0,
     regionId,
     acceptedAt: now,
     waitedMs: before.waitedMs ?? now - Math.min(createdAt, before.createdAt),

@@ -29,7 +29,23 @@ export async function returnToQueue(
   await callForExpert(ctx, tx, conversation);
 }
 
-export async function returnChatsOf(ctx: Context, tx: Transaction, expertId: string): Promise<void> {
+/** An operator who is handling the traveller's assist request may be on the phone to them, and keeps the chat with it. */
+async function goesWithRequest(sql: Sql, { category, travellerId, expertId }: ConversationRow): Promise<boolean> {
+  if (category !== 'roadside') return false;
+  const request = sql
+    .selectFrom('assistRequests')
+    .select('id')
+    .where((row) => row.and({ travellerId, operatorId: expertId }))
+    .where('endedAt', 'is', null);
+  return (await request.executeTakeFirst()) !== undefined;
+}
+
+export async function returnChatsOf(
+  ctx: Context,
+  tx: Transaction,
+  expertId: string,
+  { keepsRequests = false } = {},
+): Promise<void> {
   const theirs = await tx.sql
     .selectFrom('conversations')
     .select('id')
@@ -38,15 +54,16 @@ export async function returnChatsOf(ctx: Context, tx: Transaction, expertId: str
     .execute();
   for (const { id } of theirs) {
     const conversation = await lockConversation(tx, id);
-    if (conversation.status === 'active' && conversation.expertId === expertId) {
-      await returnToQueue(ctx, tx, conversation, 'left');
-    }
+    if (conversation.status !== 'active' || conversation.expertId !== expertId) continue;
+    if (keepsRequests && (await goesWithRequest(tx.sql, conversation))) continue;
+    await returnToQueue(ctx, tx, conversation, 'left');
   }
 }
 
 /** The earliest time at which the expert could count as gone. */
 async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number): Promise<number> {
   const { id, expertId, travellerId, expertReadSeq } = conversation;
+  if (await goesWithRequest(sql, conversation)) return now + UNREAD_LIMIT_MS;
   const acceptedAt = conversation.acceptedAt ?? now;
   const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
   const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();

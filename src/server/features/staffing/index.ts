@@ -3,7 +3,6 @@ import { toTimestamp } from '../../../contract/endpoint.ts';
 import { staffingApi } from '../../../contract/staffing.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
-import { changeUser, releaseWork } from '../account/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { coverOf } from './cover.ts';
 import { listSavedReplies, savedReplyRoutes } from './saved-replies.ts';
@@ -35,7 +34,7 @@ export const staffing: Feature = {
   async userChanged(ctx, tx, before, after) {
     const isSamePost = before.role === after.role && before.dutyRegionId === after.dutyRegionId;
     if (isSamePost && before.available === after.available) return;
-    if (before.available) await endShift(ctx, tx, before);
+    await endShift(ctx, tx, before.id);
     if (after.available) await beginShift(ctx, tx, after);
   },
 
@@ -53,8 +52,7 @@ export const staffing: Feature = {
       };
     },
     async erase(ctx, tx, userId) {
-      if ((await shiftEndOf(tx.sql, userId)) !== undefined) await changeUser(ctx, tx, userId, { available: false });
-      await releaseWork(ctx, tx, userId);
+      await endShift(ctx, tx, userId);
       await tx.sql.deleteFrom('savedReplies').where('userId', '=', userId).execute();
       // The hours stay on record as covered.
       await tx.sql.updateTable('shifts').set({ userId: null }).where('userId', '=', userId).execute();

@@ -29,8 +29,12 @@ async function setShiftEnd(ctx: Context, tx: Transaction, userId: string, endsAt
   await ctx.jobs.add(tx, lapseShift, userId, { runAt: endsAt, key: userId });
 }
 
-/** Those who wait in this user's queue learn whether anyone is left to answer it. */
-async function announceDuty(ctx: Context, tx: Transaction, { role, dutyRegionId: regionId }: UserRow): Promise<void> {
+/** Those who wait in this post's queue learn whether anyone is left to answer it. */
+async function announceDuty(
+  ctx: Context,
+  tx: Transaction,
+  { role, dutyRegionId: regionId }: Pick<UserRow, 'role' | 'dutyRegionId'>,
+): Promise<void> {
   const category = categoryAnsweredBy(role);
   if (!category || !regionId) return;
   const waiting = await tx.sql
@@ -57,18 +61,18 @@ export async function beginShift(ctx: Context, tx: Transaction, user: UserRow): 
   await announceDuty(ctx, tx, user);
 }
 
-/** `user` is their row as it was during the shift. */
-export async function endShift(ctx: Context, tx: Transaction, user: UserRow): Promise<void> {
-  const now = ctx.clock.now();
-  // A server that was down at the end of a shift closes it late.
-  const endsAt = Math.min(now, (await shiftEndOf(tx.sql, user.id)) ?? now);
-  await tx.sql
+export async function endShift(ctx: Context, tx: Transaction, userId: string): Promise<void> {
+  const planned = await shiftEndOf(tx.sql, userId);
+  if (planned === undefined) return;
+  const shift = await tx.sql
     .updateTable('shifts')
-    .set({ endsAt, isOpen: 0 })
-    .where((row) => row.and({ userId: user.id, isOpen: 1 }))
-    .execute();
-  await returnChatsOf(ctx, tx, user.id);
-  await announceDuty(ctx, tx, user);
+    // A server that was down at the end of a shift closes it late.
+    .set({ endsAt: Math.min(ctx.clock.now(), planned), isOpen: 0 })
+    .where((row) => row.and({ userId, isOpen: 1 }))
+    .returning(['role', 'regionId as dutyRegionId'])
+    .executeTakeFirstOrThrow();
+  await returnChatsOf(ctx, tx, userId, { keepsRequests: true });
+  await announceDuty(ctx, tx, shift);
 }
 
 export async function renewShift(ctx: Context, tx: Transaction, userId: string): Promise<number> {

@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from 'react';
+import { adminApi } from '../../../contract/admin.ts';
+import type { Reply } from '../../../contract/client.ts';
+import { emergencyApi } from '../../../contract/emergency.ts';
+import { formatPosition } from '../../../contract/geo.ts';
+import { type City, countryName, type Region, regionsApi } from '../../../contract/regions.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useSession } from '../../runtime/context.ts';
+import { refetch } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { List, Row } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+
+export function AddRegion({ onAdded }: { onAdded(region: Region): void }): ReactNode {
+  const session = useSession();
+  const [found, setFound] = useState<Reply<typeof regionsApi.searchCities>>();
+  const form = useCheckedForm(regionsApi.searchCities.query, { q: '' }, async (query) =>
+    setFound(await session.api(regionsApi.searchCities, { query })),
+  );
+  const add = useAction(async (body: City) => {
+    const region = await session.api(adminApi.addRegion, { body });
+    await refetch(session, regionsApi.list, emergencyApi.areas, adminApi.duty, adminApi.auditLog);
+    onAdded(region);
+  });
+  return (
+    <>
+      {/* React passes a submit on through a portal, and the region picker has a form of its own. */}
+      <div onSubmit={(event) => event.stopPropagation()}>
+        <Form form={form}>
+          <TextField form={form} name="q" label="City to serve" type="search" />
+          <Button look="outline" type="submit" busy={form.isBusy}>
+            Find city
+          </Button>
+        </Form>
+      </div>
+      <Failure error={add.error} />
+      {found?.items.length === 0 && <p role="status">No city was found. Check the spelling.</p>}
+      <List>
+        {found?.items.map((city) => (
+          <Row
+            key={`${city.lat} ${city.lon} ${city.name}`}
+            title={city.name}
+            detail={`${countryName(city.countryCode)} · ${formatPosition(city)}`}
+            action={
+              <Button
+                small
+                disabled={add.isBusy}
+                aria-label={`Serve ${city.name}, ${countryName(city.countryCode)}`}
+                onClick={() => add.run(city)}
+              >
+                Serve
+              </Button>
+            }
+          />
+        ))}
+      </List>
+      {found && <p className="soft">{found.attribution}</p>}
+    </>
+  );
+}

@@ -1,0 +1,145 @@
+import { checkmarkCircleOutline, cloudDownloadOutline, documentOutline, linkOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { formatBytes } from '../../../contract/bytes.ts';
+import { formatDataDate, IMPORT_STAGES, mapApi, OSM_CREDIT } from '../../../contract/map.ts';
+import { FromAddress, isUnderWay, type OsmImport, OsmOrder, osmImportApi } from '../../../contract/osm-import.ts';
+import { invalid, Problem } from '../../../contract/problem.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useSession } from '../../runtime/context.ts';
+import { refetch, useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { FileButton } from '../../ui/FileButton.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Card, Section } from '../../ui/List.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Progress } from '../../ui/Progress.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { uploadParts } from './osm-upload.ts';
+
+const POLL_MS = 1000;
+const STAGES = { uploading: 'Uploading', ...IMPORT_STAGES };
+
+function Running({ osmImport: { id, status, progress } }: { osmImport: OsmImport }): ReactNode {
+  const session = useSession();
+  const cancel = useAction(() =>
+    session.api(osmImportApi.cancel, { params: { id } }).then(() => refetch(session, osmImportApi.latest)),
+  );
+  const { stage, share, bytes } = progress;
+  const amount = share === null ? (bytes ? formatBytes(bytes) : '') : `${Math.round(share * 100)}%`;
+  return (
+    <>
+      <Progress label={`${STAGES[stage]}… ${amount}`} value={share ?? undefined} max={1} />
+      <p className="soft">
+        {status === 'uploading'
+          ? 'Keep the app open until the upload ends.'
+          : 'You can leave. It carries on without you.'}
+      </p>
+      <Failure error={cancel.error} />
+      <Button look="outline" busy={cancel.isBusy} onClick={cancel.run}>
+        Cancel the import
+      </Button>
+    </>
+  );
+}
+
+function AddressForm({ start }: { start(order: OsmOrder): Promise<unknown> }): ReactNode {
+  const form = useCheckedForm(FromAddress, { from: 'address', url: '' }, start);
+  return (
+    <Form form={form}>
+      <TextField form={form} name="url" label="Address" type="url" hint="Of a .osm.pbf or .osm file, up to 2 GB." />
+      <Button type="submit" busy={form.isBusy}>
+        Import
+      </Button>
+    </Form>
+  );
+}
+
+function Importer({ regionId, latest }: { regionId: string; latest: OsmImport | null }): ReactNode {
+  const session = useSession();
+  const [isTyping, setIsTyping] = useState(false);
+  async function start(body: OsmOrder): Promise<OsmImport> {
+    const started = await session.api(osmImportApi.start, { params: { id: regionId }, body });
+    await refetch(session, osmImportApi.latest);
+    setIsTyping(false);
+    return started;
+  }
+  const begin = useAction(async (file?: File) => {
+    if (!file) return start({ from: 'overpass' });
+    const order = OsmOrder.safeParse({ from: 'file', sizeBytes: file.size });
+    if (!order.success) throw invalid('file', order.error.issues[0]?.message ?? '');
+    await uploadParts(session.api, (await start(order.data)).id, file).catch((error: unknown) => {
+      if (!(error instanceof Problem && error.code === 'import_ended')) throw error;
+    });
+  });
+
+  if (latest && isUnderWay(latest)) {
+    return (
+      <>
+        <Failure error={begin.error} />
+        <Running osmImport={latest} />
+      </>
+    );
+  }
+  return (
+    <>
+      {latest?.status === 'done' && !begin.error && (
+        <Notice tone="good" icon={checkmarkCircleOutline}>
+          {latest.outcome}
+        </Notice>
+      )}
+      <Failure error={begin.error ?? (latest?.status === 'failed' && latest.outcome)} />
+      <Button icon={cloudDownloadOutline} disabled={begin.isBusy} onClick={() => begin.run()}>
+        Download from OpenStreetMap
+      </Button>
+      <FileButton look="outline" icon={documentOutline} disabled={begin.isBusy} onPick={begin.run}>
+        Upload a file
+      </FileButton>
+      <Button look="outline" icon={linkOutline} disabled={begin.isBusy} onClick={() => setIsTyping(true)}>
+        Import from an address
+      </Button>
+      <p className="soft">
+        An import brings listings, the street map and walking routes. Your editors’ changes are kept.
+      </p>
+      <Sheet title="Import from an address" isOpen={isTyping} onClose={() => setIsTyping(false)}>
+        <AddressForm start={start} />
+      </Sheet>
+    </>
+  );
+}
+
+export function MapData({ regionId }: { regionId: string }): ReactNode {
+  const params = { id: regionId };
+  const imports = useApi(osmImportApi.latest, { params });
+  const streets = useApi(mapApi.streetMap, { params });
+  const isBusy = imports.data?.latest ? isUnderWay(imports.data.latest) : false;
+  const [poll, showNewMap] = [useEffectEvent(imports.retry), useEffectEvent(streets.retry)];
+  useEffect(() => {
+    if (!isBusy) return;
+    const timer = setInterval(() => poll(), POLL_MS);
+    return () => {
+      clearInterval(timer);
+      showNewMap();
+    };
+  }, [isBusy]);
+
+  const map = streets.data?.map;
+  return (
+    <Section title="Map data">
+      <Loaded from={imports}>
+        {({ latest }) => (
+          <Card>
+            {streets.data && (
+              <p>
+                {map
+                  ? `The street map is ${formatBytes(map.sizeBytes)}. Data ${OSM_CREDIT}${map.dataDate ? `, as of ${formatDataDate(map.dataDate)}` : ''}.`
+                  : 'This region has no street map yet.'}
+              </p>
+            )}
+            <Importer regionId={regionId} latest={latest} />
+          </Card>
+        )}
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,51 @@
+import { useIonRouter } from '@ionic/react';
+import { add, locationOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { emergencyApi } from '../../../contract/emergency.ts';
+import { countryName, type Region } from '../../../contract/regions.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Row } from '../../ui/List.tsx';
+import { Badge } from '../../ui/Notice.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { AddRegion } from './AddRegion.tsx';
+import { AdminScreen } from './AdminScreen.tsx';
+
+export default function RegionsScreen(): ReactNode {
+  const router = useIonRouter();
+  const areas = useApi(emergencyApi.areas, {});
+  const [isAdding, setIsAdding] = useState(false);
+  function open({ id }: Region): void {
+    setIsAdding(false);
+    router.push(`/admin/regions/${id}`);
+  }
+  const footer = (
+    <Button icon={add} onClick={() => setIsAdding(true)}>
+      Add a region
+    </Button>
+  );
+  return (
+    <AdminScreen title="Regions" footer={footer}>
+      <Loaded from={areas}>
+        {({ items }) => (
+          <List>
+            {items.map(({ id, name, countryCode, confirmed }) => (
+              <Row
+                key={id}
+                icon={locationOutline}
+                title={name}
+                detail={countryName(countryCode)}
+                end={!confirmed && <Badge tone="caution">Check numbers</Badge>}
+                to={`/admin/regions/${id}`}
+              />
+            ))}
+          </List>
+        )}
+      </Loaded>
+      <Sheet title="Add a region" isOpen={isAdding} onClose={() => setIsAdding(false)}>
+        <AddRegion onAdded={open} />
+      </Sheet>
+    </AdminScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { adminApi } from '../../../contract/admin.ts';
+import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Chip, Chips } from '../../ui/Chips.tsx';
+import { Select } from '../../ui/Select.tsx';
+import { Loaded } from '../../ui/States.tsx';
+import { useRegionId, useRegions } from '../regions/index.ts';
+import { AdminScreen } from './AdminScreen.tsx';
+import { Report } from './Report.tsx';
+
+const QUEUES: Record<ChatCategory, string> = { local: 'Local advice', medical: 'Medical', roadside: 'Roadside' };
+const PERIODS = { 7: 'Last 7 days', 30: 'Last 30 days', 90: 'Last 90 days' };
+
+export default function ReportScreen(): ReactNode {
+  const regionNames = Object.fromEntries(useRegions().data?.map(({ id, name }) => [id, name]) ?? []);
+  const [id, setId] = useState(useRegionId());
+  const [category, setCategory] = useState<ChatCategory>('local');
+  const [days, setDays] = useState('7');
+  const report = useApi(adminApi.report, { params: { id }, query: { category, days } });
+  return (
+    <AdminScreen title="Reports" subtitle={regionNames[id] && `In ${regionNames[id]} time`}>
+      <div className="stack">
+        <div className="report-choices">
+          <Select label="Region" options={regionNames} value={id} onChange={setId} />
+          <Select<string> label="Period" options={PERIODS} value={days} onChange={setDays} />
+        </div>
+        <Chips label="Queue">
+          {CHAT_CATEGORIES.map((each) => (
+            <Chip key={each} isOn={each === category} onChange={() => setCategory(each)}>
+              {QUEUES[each]}
+            </Chip>
+          ))}
+        </Chips>
+      </div>
+      <Loaded from={report}>{(data) => <Report report={data} />}</Loaded>
+    </AdminScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import {
+  isUnderWay,
+  OSM_PART_BYTES,
+  OsmImport,
+  OsmOrder,
+  osmImportApi,
+  partsIn,
+} from '../../../contract/osm-import.ts';
+import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
+import { DAY_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
+import type { OsmImportRow } from '../../db/tables/staffing.ts';
+import { type Route, route } from '../../http/route.ts';
+import { audit } from '../audit/index.ts';
+import { loadRegion } from '../regions/index.ts';
+import { finishImport, partKey } from './import-job.ts';
+
+const UPLOAD_WAIT_MS = DAY_MS;
+const FIRST_STAGES = { file: 'uploading', address: 'downloading', overpass: 'downloading' } as const;
+
+function toImport(row: OsmImportRow): OsmImport {
+  return OsmImport.parse({ ...row, progress: JSON.parse(row.progress) });
+}
+
+function ended(): Problem {
+  return conflict('import_ended', 'This import has ended.');
+}
+
+async function loadImport(sql: Sql, id: string): Promise<OsmImportRow> {
+  const row = await sql.selectFrom('osmImports').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('import');
+  return row;
+}
+
+async function startImport(ctx: Context, tx: Transaction, regionId: string, order: OsmOrder): Promise<OsmImportRow> {
+  const [now, isUpload] = [ctx.clock.now(), order.from === 'file'];
+  const row = await tx.sql
+    .insertInto('osmImports')
+    .values({
+      id: randomUUID(),
+      regionId,
+      order: JSON.stringify(order),
+      status: isUpload ? 'uploading' : 'running',
+      partsReceived: 0,
+      progress: JSON.stringify({ stage: FIRST_STAGES[order.from], share: isUpload ? 0 : null }),
+      outcome: '',
+      startedAt: now,
+    })
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw conflict('import_running', 'This region is already being imported. Wait for that, or cancel it.');
+  await ctx.jobs.add(tx, finishImport, row.id, { key: row.id, runAt: now + (isUpload ? UPLOAD_WAIT_MS : 0) });
+  return row;
+}
+
+async function receivePart(ctx: Context, id: string, index: number, bytes: Buffer): Promise<void> {
+  const row = await loadImport(ctx.db.sql, id);
+  const order = OsmOrder.parse(JSON.parse(row.order));
+  // A repeat, after a reply that was lost.
+  if (index < row.partsReceived) return;
+  if (row.status !== 'uploading' || order.from !== 'file') throw ended();
+  if (index > row.partsReceived) throw invalid('index', `Send part ${row.partsReceived} next.`);
+  const expected = Math.min(OSM_PART_BYTES, order.sizeBytes - index * OSM_PART_BYTES);
+  if (bytes.length !== expected) throw invalid('file', `Part ${index} must hold ${expected} bytes.`);
+
+  await ctx.media.put(partKey(id, index), bytes);
+  const share = (index + 1) / partsIn(order.sizeBytes);
+  const progress = share < 1 ? { stage: 'uploading', share } : { stage: 'reading', share: null };
+  await ctx.db.write(async (tx) => {
+    const counted = await tx.sql
+      .updateTable('osmImports')
+      .set({
+        partsReceived: index + 1,
+        status: share < 1 ? 'uploading' : 'running',
+        progress: JSON.stringify(progress),
+      })
+      .where((each) => each.and({ id, status: 'uploading', partsReceived: index }))
+      .returning('id')
+      .executeTakeFirst();
+    // Where the import ended meanwhile, the job removes this part.
+    const isDue = counted ? share === 1 : !isUnderWay(await loadImport(tx.sql, id));
+    if (isDue) await ctx.jobs.add(tx, finishImport, id, { key: id });
+  });
+}
+
+export const importRoutes: Route[] = [
+  route(osmImportApi.start, (ctx, { user, params, body }) =>
+    ctx.db.write(async (tx) => {
+      const { id: regionId } = await loadRegion(tx.sql, params.id);
+      const summary = 'Started an OpenStreetMap import';
+      await audit(ctx, tx, { actorId: user.id, action: 'region.import', summary, regionId });
+      return toImport(await startImport(ctx, tx, regionId, body));
+    }),
+  ),
+
+  route(osmImportApi.latest, async ({ db }, { params }) => {
+    const row = await db.sql
+      .selectFrom('osmImports')
+      .selectAll()
+      .where('regionId', '=', (await loadRegion(db.sql, params.id)).id)
+      .orderBy('startedAt', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    return { latest: row ? toImport(row) : null };
+  }),
+
+  route(osmImportApi.sendPart, (ctx, { params, file }) => receivePart(ctx, params.id, params.index, file.bytes)),
+
+  route(osmImportApi.cancel, (ctx, { params }) =>
+    ctx.db.write(async (tx) => {
+      const { id } = await loadImport(tx.sql, params.id);
+      await tx.sql
+        .updateTable('osmImports')
+        .set({ status: 'cancelled' })
+        .where('id', '=', id)
+        .where('status', 'in', ['uploading', 'running'])
+        .execute();
+      await ctx.jobs.add(tx, finishImport, id, { key: id });
+    }),
+  ),
+];
