@@ -113,7 +113,8 @@ export function MapData({ regionId }: { regionId: string }): ReactNode {
   const imports = useApi(osmImportApi.latest, { params });
   const streets = useApi(mapApi.streetMap, { params });
   const isBusy = imports.data?.latest ? isUnderWay(imports.data.latest) : false;
-  const [poll, showNewMap] = [useEffectEvent(imports.retry), useEffectEvent(streets.retry)];
+  const poll = useEffectEvent(imports.retry);
+  const showNewMap = useEffectEvent(streets.retry);
   useEffect(() => {
     if (!isBusy) return;
     const timer = setInterval(() => poll(), POLL_MS);
