@@ -1,5 +1,5 @@
-import { admin } from '../features/admin/index.ts';
 import { account } from '../features/account/index.ts';
+import { admin } from '../features/admin/index.ts';
 import { assist } from '../features/assist/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
