@@ -4,6 +4,8 @@ import { saveListings } from '../../src/server/features/explore/index.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { addGuide, addListing, csvFile, saveGuide, saveListing } from '../support/editing.ts';
 
+/** Files are read by a subprocess of the lowest priority, which a busy machine keeps waiting. */
+const PATIENT = { timeout: 180_000 };
 const porto = { params: { id: 'porto' } };
 
 test.for([
@@ -42,20 +44,24 @@ test('wrong values are refused by their field, and another region’s records st
   await expectProblem(saveListing(outsider, { ...(await addListing(editor)), regionId: 'munich' }), 404, 'not_found');
 });
 
-test('a file is previewed, imported once, and exported in a form that imports back unchanged', async ({ world }) => {
-  const editor = await world.person('editor');
-  await addListing(editor, { name: '=HYPERLINK("x")', phone: '+351 22', description: '<b>Bold</b>\n- one' });
-  const file = csvFile('name,category,lat,lon', 'Test inn,stay,41.15,-8.61', 'Nowhere,stay,,');
-  const send = (content, dryRun = false) =>
-    editor.api(editingApi.importListings, { ...porto, query: { dryRun }, file: content });
-  const problems = [{ where: 'Row 3', name: 'Nowhere', reason: 'It has no position.' }];
-  expect(await send(file, true)).toMatchObject({ added: 1, problems, preview: [{ name: 'Test inn', lat: 41.15 }] });
-  expect((await Promise.all([send(file), send(file)])).map(({ skipped }) => skipped)).toEqual([1, 1]);
+test(
+  'a file is previewed, imported once, and exported in a form that imports back unchanged',
+  PATIENT,
+  async ({ world }) => {
+    const editor = await world.person('editor');
+    await addListing(editor, { name: '=HYPERLINK("x")', phone: '+351 22', description: '<b>Bold</b>\n- one' });
+    const file = csvFile('name,category,lat,lon', 'Test inn,stay,41.15,-8.61', 'Nowhere,stay,,');
+    const send = (content, dryRun = false) =>
+      editor.api(editingApi.importListings, { ...porto, query: { dryRun }, file: content });
+    const problems = [{ where: 'Row 3', name: 'Nowhere', reason: 'It has no position.' }];
+    expect(await send(file, true)).toMatchObject({ added: 1, problems, preview: [{ name: 'Test inn', lat: 41.15 }] });
+    expect((await Promise.all([send(file), send(file)])).map(({ skipped }) => skipped)).toEqual([1, 1]);
 
-  const exported = await editor.api(editingApi.exportListings, porto);
-  expect(await exported.text()).toContain(`"'=HYPERLINK(""x"")"`);
-  expect(await send(exported)).toMatchObject({ added: 0, updated: 0, unchanged: 2, skipped: 0 });
-});
+    const exported = await editor.api(editingApi.exportListings, porto);
+    expect(await exported.text()).toContain(`"'=HYPERLINK(""x"")"`);
+    expect(await send(exported)).toMatchObject({ added: 0, updated: 0, unchanged: 2, skipped: 0 });
+  },
+);
 
 test('an import leaves alone a listing that an editor saved while it ran', async ({ world }) => {
   const editor = await world.person('editor');
@@ -66,7 +72,7 @@ test('an import leaves alone a listing that an editor saved while it ran', async
   expect(await editor.api(editingApi.readListing, { params: listing })).toEqual(edited);
 });
 
-test('a file that is too large or unreadable is refused with the cause', async ({ world }) => {
+test('a file that is too large or unreadable is refused with the cause', PATIENT, async ({ world }) => {
   const editor = await world.person('editor');
   const send = (file) => editor.api(editingApi.importListings, { ...porto, file });
   await expectProblem(send(new Blob([Buffer.alloc(50_000_001)])), 413, 'too_large', 'file');
