@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Transaction } from './db.ts';
 import { migrate } from './migrate.ts';
@@ -23,13 +23,41 @@ interface Connection {
   run(statement: string): void;
 }
 
+/** Rows are read as arrays and named here, which takes half as long as letting the native side do it. */
+function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
+  const statement = database.prepare<[readonly unknown[]], unknown[]>(text);
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values: unknown[]): unknown {
+    const row = { ...blank };
+    names.forEach((name, index) => {
+      row[name] = values[index];
+    });
+    return row;
+  }
+  const all = (parameters: readonly unknown[]): unknown[] => statement.all(parameters).map(toRow);
+  return {
+    reader: true,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 function connect(file: string, pragmas: string[]): Connection {
   const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of pragmas) database.pragma(pragma);
-  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (text) => database.prepare(text) });
-  const prepare = (text: string): Sqlite.Statement => statements.memo(text);
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    memoMethod: (text) => prepareOn(database, text),
+  });
+  const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
-  return { database, sql: new Kysely<Tables>({ dialect }), run: (statement) => prepare(statement).run() };
+  return { database, sql: new Kysely<Tables>({ dialect }), run: (statement) => prepare(statement).run([]) };
 }
 
 /** Waits for another process's write, such as a command's, without blocking the event loop. */

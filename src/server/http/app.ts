@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
@@ -14,24 +13,11 @@ import { authenticate } from './authenticate.ts';
 import { sendProblem } from './errors.ts';
 import { appOrigins, isForeignToDemo, isOwnOrigin } from './origins.ts';
 import type { Route } from './route.ts';
+import { securityHeaders } from './security-headers.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 1_000_000;
 const COMPRESS_FROM_BYTES = 16_000;
-
-const CONTENT_SECURITY_POLICY = {
-  defaultSrc: ["'self'"],
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  workerSrc: ["'self'", 'blob:'],
-  styleSrc: ["'self'", "'unsafe-inline'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  mediaSrc: ["'self'", 'blob:'],
-  connectSrc: ["'self'", 'data:', 'blob:'],
-  objectSrc: ["'none'"],
-  baseUri: ["'self'"],
-  formAction: ["'self'"],
-  frameAncestors: ["'none'"],
-};
 
 export async function createHttpApp(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
   const app = Fastify({
@@ -51,20 +37,12 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
+  const guards = securityHeaders(ctx);
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, ctx.clock.now());
+    reply.headers(guards).header(SERVER_TIME_HEADER, ctx.clock.now());
     done(isForeignToDemo(ctx, request.headers) ? forbidden('The demo answers only its own pages.') : undefined);
   });
 
-  const connectSrc = [
-    ...CONTENT_SECURITY_POLICY.connectSrc,
-    ...new Set(ctx.providers.flatMap(({ origins = [] }) => origins)),
-  ];
-  await app.register(helmet, {
-    contentSecurityPolicy: { useDefaults: false, directives: { ...CONTENT_SECURITY_POLICY, connectSrc } },
-    // The phone app shows media from another origin.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-  });
   await app.register(cors, {
     origin: appOrigins(ctx),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
