@@ -132,8 +132,8 @@ export function canRate(conversation: Pick<Conversation, 'travellerId' | 'status
 export const messageAdded = eventKind('message', Message);
 export const conversationChanged = eventKind('conversation', Conversation);
 /** Tells an expert that a conversation is no longer theirs to read. */
-export const conversationLost = eventKind('conversation-lost', ById);
-export const typingStarted = eventKind('typing', z.object({ conversationId: Id }));
+export const conversationLost = eventKind('conversation-lost', ById, ['id']);
+export const typingStarted = eventKind('typing', z.object({ conversationId: Id }), ['conversationId']);
 /** Carries nothing, since what staff may see of a queue depends on who fetches it. */
 export const queueChanged = eventKind('queue', z.null());
 

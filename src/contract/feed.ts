@@ -78,7 +78,10 @@ export const Moderation = z.enum(['hidden', 'kept', 'removed']);
 export type Moderation = z.infer<typeof Moderation>;
 
 /** Sent to the author. */
-export const postModerated = eventKind('post-moderated', z.object({ postId: Id, outcome: Moderation }));
+export const postModerated = eventKind('post-moderated', z.object({ postId: Id, outcome: Moderation }), [
+  'postId',
+  'outcome',
+]);
 
 const PUBLIC_PAGE = '/p/:id';
 

@@ -16,7 +16,7 @@ export const Notification = z.object({
 export type Notification = z.infer<typeof Notification>;
 
 /** The same news, for an app that is open. */
-export const notified = eventKind('notification', Notification);
+export const notified = eventKind('notification', Notification.partial(), ['urgent']);
 
 const Address = z.string().min(1).max(2000);
 

@@ -24,3 +24,17 @@ export const TWILIO_AUTHOR = 'system';
  */
 export const TwilioAttributes = z.looseObject({ event: z.string(), fetch: z.boolean().optional() });
 export type TwilioAttributes = z.infer<typeof TwilioAttributes>;
+
+/** Esri's key travels in every tile's address, so it is no secret either. Its list of referrers protects it. */
+export const EsriSettings = z.object({ origin: z.string(), apiKey: z.string() });
+export type EsriSettings = z.infer<typeof EsriSettings>;
+export const EsriMetadata = z.object({ copyrightText: z.string() });
+
+/** The address of a style's metadata in the static basemap tiles service, or of its `tile`, given as `z/y/x`. */
+export function esriUrl(
+  { origin, apiKey }: EsriSettings,
+  { isDark, tile }: { isDark: boolean; tile?: string },
+): string {
+  const style = `${origin}/arcgis/rest/services/static-basemap-tiles-service/v1/arcgis/navigation${isDark ? '-night' : ''}/static`;
+  return `${style}${tile ? `/tile/${tile}` : ''}?${new URLSearchParams({ token: apiKey })}`;
+}

@@ -8,10 +8,16 @@ import { endpoint } from './endpoint.ts';
 export interface EventKind<Data> {
   readonly type: string;
   readonly data: z.ZodType<Data>;
+  /** Ids and flags that any provider may carry, for an event that a fetch cannot stand in for. They must parse alone. */
+  readonly openFields?: readonly string[];
 }
 
-export function eventKind<Data>(type: string, data: z.ZodType<Data>): EventKind<Data> {
-  return { type, data };
+export function eventKind<Data>(
+  type: string,
+  data: z.ZodType<Data>,
+  openFields?: (keyof Data & string)[],
+): EventKind<Data> {
+  return { type, data, openFields };
 }
 
 export const RealtimeEvent = z.object({ type: z.string(), data: z.unknown() });

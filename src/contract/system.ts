@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { endpoint, Role } from './endpoint.ts';
 import { Position } from './geo.ts';
-import { FirebaseSettings, TwilioSettings } from './providers.ts';
+import { EsriSettings, FirebaseSettings, TwilioSettings } from './providers.ts';
 
 export const Demo = z.object({
   accounts: z.array(z.object({ role: Role, displayName: z.string(), email: z.string(), password: z.string() })),
@@ -18,6 +18,7 @@ export const PublicSettings = z.object({
   demo: Demo.optional(),
   firebase: FirebaseSettings.optional(),
   twilio: TwilioSettings.optional(),
+  esri: EsriSettings.optional(),
 });
 export type PublicSettings = z.infer<typeof PublicSettings>;
 

@@ -13,7 +13,7 @@ import { createSmtpMail } from './ports/mail/smtp.ts';
 import { createFileStore } from './ports/media/files.ts';
 import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
-import { openFirebase, openNominatim, openTwilio } from './providers.ts';
+import { openEsri, openFirebase, openNominatim, openTwilio } from './providers.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 
@@ -62,7 +62,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     demo,
     features,
     push: { web: createWebPush(db, settings) },
-    providers: compact([firebase, twilio, nominatim]),
+    providers: compact([firebase, twilio, nominatim, openEsri(settings)]),
     identity: firebase ?? (await createBuiltInIdentity(db, clock)),
     realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
     geocoder: nominatim ?? gazetteer,

@@ -1,4 +1,5 @@
 import type { Context } from './context.ts';
+import { createEsri } from './ports/basemap/esri.ts';
 import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import type { Geocoder } from './ports/geocoder/port.ts';
 import type { HostedIdentity } from './ports/identity/port.ts';
@@ -16,7 +17,11 @@ export async function openFirebase(settings: Settings, parts: Parts): Optional<H
   const { createFirebaseIdentity, loadCredential } = await import('./ports/identity/firebase.ts');
   const credential = loadCredential(emulator ? undefined : settings.GOOGLE_APPLICATION_CREDENTIALS);
   const emulatorUrl = emulator && `http://${emulator}`;
-  return createFirebaseIdentity({ projectId, apiKey, emulatorUrl }, { credential }, parts);
+  return createFirebaseIdentity(
+    { projectId, apiKey, emulatorUrl },
+    { credential },
+    { ...parts, publicUrl: settings.PUBLIC_URL },
+  );
 }
 
 export function twilioAccountOf(settings: Settings): TwilioAccount | undefined {
@@ -36,4 +41,8 @@ export async function openNominatim({ NOMINATIM_URL, NOMINATIM_CONTACT }: Settin
   if (!NOMINATIM_URL || !NOMINATIM_CONTACT) return undefined;
   const { createNominatim } = await import('./ports/geocoder/nominatim.ts');
   return createNominatim(NOMINATIM_URL, NOMINATIM_CONTACT, { ...parts, fallback: gazetteer });
+}
+
+export function openEsri({ ESRI_API_KEY, ESRI_URL, PUBLIC_URL }: Settings): Provider | undefined {
+  return ESRI_API_KEY ? createEsri({ origin: ESRI_URL, apiKey: ESRI_API_KEY }, PUBLIC_URL) : undefined;
 }

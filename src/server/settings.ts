@@ -50,6 +50,8 @@ const Environment = z
     TWILIO_SOCKET_URL: z
       .url({ protocol: /^wss?$/, error: 'must be a wss:// address' })
       .default('wss://tsock.us1.twilio.com/v3/wsconnect'),
+    ESRI_API_KEY: z.string().optional(),
+    ESRI_URL: origin.default('https://static-map-tiles-api.arcgis.com'),
     NOMINATIM_URL: webAddress.optional(),
     NOMINATIM_CONTACT: z
       .string()

@@ -4,6 +4,7 @@ import { chatApi } from '../../src/contract/chat.ts';
 import { mediaApi } from '../../src/contract/media.ts';
 import { realtimeApi } from '../../src/contract/realtime.ts';
 import { beginDeletion } from '../../src/server/features/privacy/deletion.ts';
+import { requestHelp, setStatus } from '../support/assist.ts';
 import { photoBlob } from '../support/files.ts';
 import { RETRY_MS, withTwilio } from '../support/services/device.ts';
 import { failure } from '../support/services/twilio-rest.ts';
@@ -31,6 +32,25 @@ test('Twilio’s conversation has our id, and its participants follow start, acc
   await traveller.close(chat);
   expect(await members()).toBeUndefined();
   expect(await world.ctx.db.sql.selectFrom('channels').select('id').execute()).toEqual([]);
+});
+
+test('an assist request has a conversation of its own, which carries its status and ends with it', async () => {
+  const { world, twilio } = await withTwilio();
+  const [traveller, operator] = [await world.person(), await world.person('operator')];
+  const request = await requestHelp(traveller, {
+    type: 'medical',
+    note: 'Secret pain',
+    phone: '+447700900123',
+  });
+  const name = `request-${request.id}`;
+  await setStatus(operator, request, 'accepted');
+  await world.advance();
+  expect(twilio.membersOf(name)).toEqual(idsOf(traveller, operator));
+  expect(twilio.store.find(name).messages.at(-1).attributes).toMatchObject({ status: 'accepted' });
+  await setStatus(traveller, request, 'cancelled');
+  await world.advance();
+  expect(twilio.store.find(name)).toBeUndefined();
+  expect(twilio.received.join()).not.toMatch(/Secret|medical|7700900123/);
 });
 
 test('Twilio is sent nothing of a medical or roadside chat, a photo or an account', async () => {

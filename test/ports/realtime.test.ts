@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { notified } from '../../src/contract/notifications.ts';
 import { changeUser } from '../../src/server/features/account/index.ts';
+import { notify } from '../../src/server/features/notifications/index.ts';
 import { openWorld } from '../support/api.ts';
 import { liveChat, openDevice, RETRY_MS, until, untilHeard, withTwilio } from '../support/services/device.ts';
 import { PORTO } from '../support/world.ts';
@@ -32,6 +34,17 @@ describe.for([
     const expert = await openDevice(world, await world.person('local_expert'));
     await untilHeard(expert, 'queue', async () => (await world.person()).ask());
     expect(expert.heard('queue')[0]).toBeNull();
+  });
+
+  test('an urgent notification is still known to be urgent', async () => {
+    const { world } = await start();
+    const person = await world.person('operator');
+    const device = await openDevice(world, person);
+    const notification = { title: 'A request', body: 'Someone is waiting', path: '/', urgent: true };
+    await untilHeard(device, notified.type, () =>
+      world.ctx.db.write((tx) => notify(world.ctx, tx, [person.id], notification)),
+    );
+    expect(notified.data.parse(device.heard(notified.type)[0]).urgent).toBe(true);
   });
 
   test('an expert who is demoted hears no more of the chat', async () => {

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { PASSWORD } from './people.ts';
+import { startEsri } from './services/esri.ts';
 import { startFirebase } from './services/firebase.ts';
 import { startNominatim } from './services/nominatim.ts';
 import { startWorld } from './world.ts';
@@ -21,13 +22,18 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** Firebase's emulator and the fakes of Twilio and Nominatim, in a run `withServices`. */
+  /** Firebase's emulator and the fakes of Twilio, Nominatim and Esri, in a run `withServices`. */
   async services({ firebase }, use) {
     if (!firebase) return use({});
     const { startTwilio } = await import('./services/twilio.ts');
-    const [twilio, nominatim] = await Promise.all([startTwilio(), startNominatim(), firebase.reset()]);
-    await use({ firebase, twilio, nominatim });
-    await Promise.all([twilio.close(), nominatim.close()]);
+    const [twilio, nominatim, esri] = await Promise.all([
+      startTwilio(),
+      startNominatim(),
+      startEsri(),
+      firebase.reset(),
+    ]);
+    await use({ firebase, twilio, nominatim, esri });
+    await Promise.all([twilio.close(), nominatim.close(), esri.close()]);
   },
 
   async world({ worldOptions, services }, use) {

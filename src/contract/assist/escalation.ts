@@ -20,7 +20,7 @@ export type Escalation = z.infer<typeof Escalation>;
 
 export const escalationChanged = eventKind('escalation', z.null());
 /** Sent to the traveller, once. */
-export const callAdvised = eventKind('call-advised', z.object({ conversationId: Id }));
+export const callAdvised = eventKind('call-advised', z.object({ conversationId: Id }), ['conversationId']);
 
 export const escalationApi = {
   escalate: endpoint({

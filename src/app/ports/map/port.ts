@@ -1,5 +1,6 @@
 import type { Position } from '../../../contract/geo.ts';
 import type { Bounds, StreetMap, Tile } from '../../../contract/map.ts';
+import type { EsriSettings } from '../../../contract/providers.ts';
 
 /** A region's own street map, from the device or the server. */
 export interface Streets {
@@ -10,6 +11,8 @@ export interface Streets {
 
 export interface Backdrop {
   streets: Streets | undefined;
+  /** With it, Esri's basemap takes the place of the streets for as long as it can be had. */
+  esri: EsriSettings | undefined;
   isDark: boolean;
   isOnline: boolean;
 }

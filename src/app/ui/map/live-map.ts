@@ -74,7 +74,7 @@ export function useBackdrop(map: LiveMap | undefined, regionId: string | undefin
   }, [services, regionId, isOnline]);
 
   useEffect(() => {
-    if (found) map?.setBackdrop({ ...found, isDark });
-  }, [map, found, isDark]);
+    if (found) map?.setBackdrop({ ...found, isDark, esri: services.settings.esri });
+  }, [map, found, isDark, services]);
   return found?.streets?.map;
 }

@@ -9,11 +9,14 @@ const Refusal = z.object({ error: z.object({ message: z.string() }) });
 /** What a working project answers to an address that it has never seen. */
 const UNKNOWN_ACCOUNT = ['INVALID_LOGIN_CREDENTIALS', 'EMAIL_NOT_FOUND'];
 
-async function checkSignIn(settings: FirebaseSettings): Promise<void> {
+async function checkSignIn(settings: FirebaseSettings, publicUrl: string | undefined): Promise<void> {
   const response = await fetch(
     `${firebaseUrl(settings, 'identitytoolkit')}/v1/accounts:signInWithPassword?key=${settings.apiKey}`,
     {
       method: 'POST',
+      // A key may be restricted to the app's own site.
+      referrer: publicUrl,
+      referrerPolicy: 'origin',
       headers: { 'content-type': 'application/json' },
       body: JSON.stringify({ email: `${randomUUID()}@example.org`, password: randomUUID() }),
     },
@@ -25,13 +28,17 @@ async function checkSignIn(settings: FirebaseSettings): Promise<void> {
   );
 }
 
-export async function checkFirebase(auth: Auth, settings: FirebaseSettings): Promise<string> {
+export async function checkFirebase(
+  auth: Auth,
+  settings: FirebaseSettings,
+  publicUrl: string | undefined,
+): Promise<string> {
   await auth.listUsers(1).catch((error: unknown) => {
     throw new SetupError(
       `Accounts cannot be read: ${reasonOf(error)} Check FIREBASE_PROJECT_ID and GOOGLE_APPLICATION_CREDENTIALS.`,
     );
   });
-  await checkSignIn(settings);
+  await checkSignIn(settings, publicUrl);
   if (settings.emulatorUrl) throw new SetupError('This is the emulator. Unset FIREBASE_AUTH_EMULATOR_HOST to serve.');
   const { passwordPolicyConfig: policy } = await auth.projectConfigManager().getProjectConfig();
   if (policy?.enforcementState !== 'ENFORCE' || (policy.constraints?.minLength ?? 0) < MIN_PASSWORD_LENGTH) {

@@ -20,6 +20,7 @@ interface Parts {
   db: Db;
   clock: Clock;
   jobs: Jobs;
+  publicUrl?: string;
 }
 
 /** Always explicit, since the SDK would otherwise go looking for a cloud's metadata server. */
@@ -44,7 +45,7 @@ function explain(error: SdkError): never {
 export function createFirebaseIdentity(
   settings: FirebaseSettings,
   access: Pick<AppOptions, 'credential' | 'httpAgent'>,
-  { db, clock, jobs }: Parts,
+  { db, clock, jobs, publicUrl }: Parts,
 ): HostedIdentity & Provider {
   const auth = getAuth(initializeApp({ projectId: settings.projectId, ...access }, randomUUID()));
   const rowOf = (id: string) => db.sql.selectFrom('users').selectAll().where('id', '=', id);
@@ -69,7 +70,7 @@ export function createFirebaseIdentity(
     publicSettings: { firebase: settings, canSendMail: true },
     origins: (['identitytoolkit', 'securetoken'] as const).map((api) => new URL(firebaseUrl(settings, api)).origin),
     jobs: [copyRole],
-    check: () => checkFirebase(auth, settings),
+    check: () => checkFirebase(auth, settings, publicUrl),
 
     verify: createVerifier(auth, clock),
 

@@ -1,4 +1,5 @@
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject, pick } from 'es-toolkit';
+import type { EventKind } from '../../../contract/realtime.ts';
 import type { TwilioMessage } from './twilio-api.ts';
 
 /** Twilio's limits. Ours counts what a reader sees as one character, so a message can be over these. */
@@ -10,9 +11,15 @@ export function toHint(event: string): TwilioMessage {
   return { body: event, attributes: { event, fetch: true } };
 }
 
-export function toMessage(event: string, data: unknown, { mayCarryData }: { mayCarryData: boolean }): TwilioMessage {
+export function toMessage(
+  { type: event, openFields }: Pick<EventKind<unknown>, 'type' | 'openFields'>,
+  data: unknown,
+  { mayCarryData }: { mayCarryData: boolean },
+): TwilioMessage {
   if (data === null) return { body: event, attributes: { event } };
-  if (!mayCarryData || !isPlainObject(data)) return toHint(event);
+  if (!isPlainObject(data)) return toHint(event);
+  if (!mayCarryData)
+    return openFields ? { body: event, attributes: { ...pick(data, openFields), event } } : toHint(event);
   const { body, ...rest } = data;
   const message =
     typeof body === 'string' && body !== ''

@@ -1,4 +1,4 @@
-import { compact, difference, uniq } from 'es-toolkit';
+import { compact, difference, once, uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { TwilioAttributes } from '../../../contract/providers.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
@@ -16,7 +16,7 @@ import { type DefaultRole, isLocked, lockDefaultRoles, readDefaultRoles } from '
 /** About two minutes of trying. By then the device has fetched of its own accord. */
 const INBOX_ATTEMPTS = 12;
 
-/** Each user's own conversation, for what belongs to no channel, such as a staff queue. It carries no data. */
+/** Each user's own conversation, for what belongs to no channel, such as a staff queue. It carries no text. */
 const inboxOf = (userId: string): string => `user-${userId}`;
 
 function explain(error: Error & { status?: number }): never {
@@ -35,12 +35,15 @@ export function createTwilioRealtime(
 ): HostedRealtime & Provider {
   const api = connectTwilio(account);
   let areRolesLocked = false;
+  const warnOfOpenRoles = once(() =>
+    log.warn('Twilio carries only hints until "travel-assistant twilio set-up" is run'),
+  );
 
   // With Twilio's own default roles, anyone may join a conversation whose name they know.
   const post: TwilioApi['post'] = async (name, message) => {
     areRolesLocked ||= (await readDefaultRoles(api)).every(isLocked);
     if (areRolesLocked) return api.post(name, message);
-    log.warn('Twilio is sent no message text until "travel-assistant twilio set-up" has been run');
+    warnOfOpenRoles();
     return api.post(name, toHint(message.attributes.event));
   };
   const channels = createChannels({ ...api, post }, db, jobs);
@@ -51,7 +54,7 @@ export function createTwilioRealtime(
     payload: z.object({ userId: z.string(), body: z.string(), attributes: TwilioAttributes }),
     maxAttempts: INBOX_ATTEMPTS,
     longestWaitMs: POLL_INTERVAL_MS,
-    run: async (_ctx, { userId, ...message }) => void (await api.post(inboxOf(userId), message)),
+    run: async (_ctx, { userId, ...message }) => void (await post(inboxOf(userId), message)),
   });
 
   const removeUser = defineJob({
@@ -64,16 +67,16 @@ export function createTwilioRealtime(
     for (const userId of userIds) await jobs.add(tx, postToInbox, { userId, ...message });
   }
 
-  const publish: HostedRealtime['publish'] = async (tx, to, { type }, data, channel) => {
+  const publish: HostedRealtime['publish'] = async (tx, to, kind, data, channel) => {
     const recipients = uniq(compact(to));
     const members = uniq(compact(channel?.members ?? []));
     const isForAllMembers = difference(members, recipients).length === 0;
     if (channel) {
-      const message = toMessage(type, data, { mayCarryData: !channel.isConfidential });
+      const message = toMessage(kind, data, { mayCarryData: !channel.isConfidential });
       await channels.update(tx, channel.id, members, isForAllMembers ? message : undefined);
     }
     const others = isForAllMembers ? difference(recipients, members) : recipients;
-    await tell(tx, others, toMessage(type, data, { mayCarryData: false }));
+    await tell(tx, others, toMessage(kind, data, { mayCarryData: false }));
   };
 
   return {

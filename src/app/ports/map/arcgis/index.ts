@@ -3,7 +3,7 @@ import type { Position } from '../../../../contract/geo.ts';
 import type { Bounds } from '../../../../contract/map.ts';
 import { type Camera, MAX_ZOOM, type OpenMap } from '../port.ts';
 import { paletteFor } from '../style.ts';
-import { createBasemap } from './basemap.ts';
+import { showBackdrop } from './basemap.ts';
 import { loadSdk } from './load.ts';
 import './view.css';
 
@@ -92,9 +92,7 @@ export const openArcGisMap: OpenMap = async (container, label, start, events) =>
       moveTo({ centre: { lat: (south + north) / 2, lon: (west + east) / 2 }, zoom }, false);
     },
     setBackdrop(backdrop) {
-      const old = map.basemap;
-      map.basemap = createBasemap(sdk, backdrop);
-      old?.destroy();
+      showBackdrop(sdk, map, backdrop);
       isDark = backdrop.isDark;
       view.attributionMode = isDark ? 'dark' : 'light';
       drawRoute();

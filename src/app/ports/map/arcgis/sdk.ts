@@ -8,5 +8,6 @@ export { setLocale } from '@arcgis/core/intl.js';
 export { default as GraphicsLayer } from '@arcgis/core/layers/GraphicsLayer.js';
 export { default as TileInfo } from '@arcgis/core/layers/support/TileInfo.js';
 export { default as VectorTileLayer } from '@arcgis/core/layers/VectorTileLayer.js';
+export { default as WebTileLayer } from '@arcgis/core/layers/WebTileLayer.js';
 export { default as EsriMap } from '@arcgis/core/Map.js';
 export { default as MapView } from '@arcgis/core/views/MapView.js';
