@@ -79,9 +79,12 @@ test.describe('on a new server', () => {
     await button(page, 'Add a region').click();
     await field(page, 'City to serve').fill('Porto');
     await button(page, 'Find city').click();
-    await expect(button(page, 'Serve Porto, Portugal').first()).toBeVisible();
+    await button(page, /^Porto Portugal/)
+      .first()
+      .click();
     await checkScreen(page, 'admin-add-region');
-    await button(page, 'Serve Porto, Portugal').first().click();
+    await button(page, 'Serve Porto').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await button(page, /^Porto/).click();
     await openTab(page, 'Profile');
     await follow(page, /^Administration/);

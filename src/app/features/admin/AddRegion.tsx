@@ -15,6 +15,7 @@ import { Failure } from '../../ui/Notice.tsx';
 export function AddRegion({ onAdded }: { onAdded(region: Region): void }): ReactNode {
   const session = useSession();
   const [found, setFound] = useState<Reply<typeof regionsApi.searchCities>>();
+  const [picked, setPicked] = useState<City>();
   const form = useCheckedForm(regionsApi.searchCities.query, { q: '' }, async (query) =>
     setFound(await session.api(regionsApi.searchCities, { query })),
   );
@@ -23,6 +24,26 @@ export function AddRegion({ onAdded }: { onAdded(region: Region): void }): React
     await refetch(session, regionsApi.list, emergencyApi.areas, adminApi.duty, adminApi.auditLog);
     onAdded(region);
   });
+  if (picked) {
+    return (
+      <>
+        <p>
+          Travellers will be able to choose{' '}
+          <strong>
+            {picked.name}, {countryName(picked.countryCode)}
+          </strong>{' '}
+          at once. A region cannot be removed.
+        </p>
+        <Failure error={add.error} />
+        <Button busy={add.isBusy} onClick={() => add.run(picked)}>
+          Serve {picked.name}
+        </Button>
+        <Button look="quiet" onClick={() => setPicked(undefined)}>
+          Choose another
+        </Button>
+      </>
+    );
+  }
   return (
     <>
       {/* React passes a submit on through a portal, and the region picker has a form of its own. */}
@@ -34,7 +55,6 @@ export function AddRegion({ onAdded }: { onAdded(region: Region): void }): React
           </Button>
         </Form>
       </div>
-      <Failure error={add.error} />
       {found?.items.length === 0 && <p role="status">No city was found. Check the spelling.</p>}
       <List>
         {found?.items.map((city) => (
@@ -42,16 +62,7 @@ export function AddRegion({ onAdded }: { onAdded(region: Region): void }): React
             key={`${city.lat} ${city.lon} ${city.name}`}
             title={city.name}
             detail={`${countryName(city.countryCode)} · ${formatPosition(city)}`}
-            action={
-              <Button
-                small
-                disabled={add.isBusy}
-                aria-label={`Serve ${city.name}, ${countryName(city.countryCode)}`}
-                onClick={() => add.run(city)}
-              >
-                Serve
-              </Button>
-            }
+            onClick={() => setPicked(city)}
           />
         ))}
       </List>

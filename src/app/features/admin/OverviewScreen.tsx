@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { alertCircleOutline, barChartOutline, documentTextOutline, earthOutline, peopleOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ROLE_NAMES } from '../../../contract/account.ts';
@@ -45,6 +46,8 @@ function QueueRow({ queue }: { queue: QueueDuty }): ReactNode {
 function OnDutyNow(): ReactNode {
   const duty = useDuty();
   const regions = useRegions().data ?? [];
+  const needsStaff = (id: string): boolean =>
+    duty.data?.some((queue) => queue.regionId === id && isUncovered(queue)) ?? false;
   const isShown = useIsShown();
   // No event tells an administrator of each chat that joins or leaves a queue.
   const refresh = useEffectEvent(duty.retry);
@@ -57,7 +60,7 @@ function OnDutyNow(): ReactNode {
       <Failure error={duty.data && duty.error} />
       <Loaded from={duty}>
         {(queues) =>
-          regions.map(({ id, name }) => (
+          sortBy(regions, [({ id }) => !needsStaff(id)]).map(({ id, name }) => (
             <div key={id} className="duty stack">
               <h3>{name}</h3>
               <List>

@@ -5,7 +5,8 @@ import * as z from 'zod';
 import { Email, ROLE_NAMES, type User } from '../../../contract/account.ts';
 import { adminApi } from '../../../contract/admin.ts';
 import { invalid } from '../../../contract/problem.ts';
-import { useSession } from '../../runtime/context.ts';
+import { dutyChanged } from '../../../contract/staffing.ts';
+import { useEvent, useSession } from '../../runtime/context.ts';
 import { usePages } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
@@ -56,6 +57,7 @@ function StaffRow({ member, onClick }: { member: User; onClick(): void }): React
 
 export default function StaffListScreen(): ReactNode {
   const staff = usePages(adminApi.staff, {}, { live: true });
+  useEvent(dutyChanged, staff.retry);
   const regions = useRegions().data;
   const [editing, setEditing] = useState<User | 'new'>();
   const onClose = (): void => setEditing(undefined);

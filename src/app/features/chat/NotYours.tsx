@@ -23,7 +23,7 @@ export function NotYours({ id, wasTheirs }: { id: string; wasTheirs: boolean }):
   if (wasTheirs) {
     return (
       <Empty icon={lockClosedOutline} title="This chat is no longer yours" action={action}>
-        It went back to the queue, and has been removed from this device.
+        It has been passed on, and removed from this device.
       </Empty>
     );
   }

@@ -50,6 +50,13 @@
   padding-block: var(--gap);
 }
 
+/* Above a keyboard there is room for the latest message or for the notices, not both. */
+@media (max-height: 500px) {
+  .chat:has(textarea:focus) .chat-waiting > :not(.chat-waiting-line) {
+    display: none;
+  }
+}
+
 .chat-waiting-line {
   display: flex;
   flex-direction: column;
