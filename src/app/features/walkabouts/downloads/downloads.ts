@@ -6,7 +6,7 @@ import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
 import { createPlayer } from '../player/player.ts';
 import { fetchFiles } from './fetch-files.ts';
-import { planMap, removeMap } from './walk-map.ts';
+import { planMap, removeMapsExcept } from './walk-map.ts';
 
 const PREFIX = 'download ';
 
@@ -70,6 +70,7 @@ export function createDownloads(session: Session): Downloads {
     const walks = (await readAll()).flatMap(({ whole, partial }) => [whole?.walk ?? [], partial ?? []].flat());
     const needed = new Set(walks.flatMap((walk) => walk.files.map(({ sha256 }) => sha256)));
     for (const name of names) if (!needed.has(name)) await files.remove(name);
+    await removeMapsExcept(session, async () => (await readAll()).map(({ id }) => id));
   }
 
   async function download(walk: Walkabout, signal: AbortSignal): Promise<void> {
@@ -80,7 +81,9 @@ export function createDownloads(session: Session): Downloads {
     await placeFor(walk).set(PREFIX + id, { id, whole: find(id).whole, partial: walk });
     show(id, { partial: walk });
 
-    const map = await planMap(session, walk);
+    // Cancel must answer at once, also while a poor signal holds up the plan.
+    const cancelled = new Promise<never>((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+    const map = await Promise.race([planMap(session, walk), cancelled]);
     const totalBytes = filesBytes + map.sizeBytes;
     const onBytes = (doneBytes: number): void => show(id, { progress: { doneBytes, totalBytes } });
     await fetchFiles(session, walk.files, { signal, onBytes });
@@ -114,7 +117,7 @@ export function createDownloads(session: Session): Downloads {
       await running.get(id)?.done;
       await Promise.all([saved, savedShared].map((place) => place.remove(PREFIX + id)));
       all.set(all.get()?.filter((each) => each.id !== id));
-      await Promise.all([sweep(), removeMap(session, id)]);
+      await sweep();
     },
   };
 }

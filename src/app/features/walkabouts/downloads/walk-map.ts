@@ -1,15 +1,17 @@
-import type { Walkabout } from '../../../../contract/walkabouts.ts';
+import { toPositions, type Walkabout } from '../../../../contract/walkabouts.ts';
+import { listSavedStreets, planStreets, removeStreets, type StreetsPlan } from '../../../runtime/saved-streets.ts';
 import type { Session } from '../../../runtime/session.ts';
 
-interface MapPlan {
-  sizeBytes: number;
-  save(signal: AbortSignal, onBytes: (doneBytes: number) => void): Promise<void>;
+const OWNER = 'walkabout ';
+
+export function planMap(session: Session, { id, regionId, route, stops }: Walkabout): Promise<StreetsPlan> {
+  // An imported line need not pass every stop.
+  return planStreets(session, { owner: OWNER + id, regionId, along: [...toPositions(route.coordinates), ...stops] });
 }
 
-export async function planMap(_session: Session, _walk: Walkabout): Promise<MapPlan> {
-  return { sizeBytes: 0, save: async () => undefined };
-}
-
-export function removeMap(_session: Session, _id: string): Promise<void> {
-  return Promise.resolve();
+/** Also clears the maps of private walks, whose downloads went at a sign-out. */
+export async function removeMapsExcept(session: Session, ids: () => Promise<string[]>): Promise<void> {
+  const owners = (await listSavedStreets(session)).map(({ owner }) => owner);
+  const kept = new Set((await ids()).map((id) => OWNER + id));
+  for (const owner of owners) if (owner.startsWith(OWNER) && !kept.has(owner)) await removeStreets(session, owner);
 }
