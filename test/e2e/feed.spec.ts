@@ -79,6 +79,7 @@ test('acceptance 10: an own post is edited, then deleted from both Feed and Prof
   await link(page, 'New post').click();
   await expect(field(page, 'Your experience')).toHaveValue('');
   await button(page, 'Back').click();
+  await expect(field(page, 'Your experience')).toBeHidden();
   await openTab(page, 'Profile');
   await expect(text(page, 'What you share in the feed is kept here.')).toBeVisible();
   await expect(text(page, 'Second best coffee')).toHaveCount(0);

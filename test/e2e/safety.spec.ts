@@ -47,6 +47,7 @@ test('acceptance 9: three reports move a post from the feed to the editor’s qu
   await button(reader, /^Unblock/).click();
   await expect(text(reader, 'You have blocked nobody')).toBeVisible();
   await button(reader, 'Back').click();
+  await expect(text(reader, 'You have blocked nobody')).toBeHidden();
   await openTab(reader, 'Feed');
   await expect(cards(reader)).toHaveCount(1);
 });
