@@ -6,10 +6,11 @@ import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { feedApi, publicPageOf } from '../../src/contract/feed.ts';
 import { mediaApi, PHOTO_SIZES_PX } from '../../src/contract/media.ts';
+import { DAY_MS } from '../../src/server/clock.ts';
 import { seedAccounts } from '../../src/server/demo/accounts.ts';
 import { seedPosts } from '../../src/server/demo/posts.ts';
 import { expectProblem, openWorld, test } from '../support/api.ts';
-import { hasRealData, realFile } from '../support/files.ts';
+import { hasRealData, photoBlob, realFile } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { crowd, post, postPhoto, readFeed, smile, unsmile } from '../support/posts.ts';
 import { PORTO } from '../support/world.ts';
@@ -124,6 +125,18 @@ test('a replaced photo is deleted, and another’s upload cannot be posted', asy
   const after = await postPhoto(author, {}, before.id);
   expect(after.photo).toMatchObject({ width: 200, height: 300 });
   expect((await fetch(world.url + before.photoUrl)).status).toBe(404);
+});
+
+test('a photo that was never posted is deleted after 30 days, and a posted one stays', async ({ world }) => {
+  const author = await world.person();
+  const [{ url }, kept] = [await author.api(mediaApi.upload, { file: await photoBlob() }), await postPhoto(author)];
+  const files = () => readdirSync(join(world.folder, 'media'));
+  await world.advance(29 * DAY_MS);
+  expect(files()).toHaveLength(2 * PHOTO_SIZES_PX.length);
+  await world.advance(2 * DAY_MS);
+  expect(files()).toHaveLength(PHOTO_SIZES_PX.length);
+  await expectProblem(post(author, { photoUrl: url }), 400, 'invalid_input', 'photoUrl');
+  expect((await fetch(world.url + kept.photoUrl)).status).toBe(200);
 });
 
 test.skipIf(!hasRealData)(

@@ -7,6 +7,7 @@ import { route } from '../../http/route.ts';
 import { keyOf, removeFiles, storePhoto } from './files.ts';
 import { personalData } from './personal-data.ts';
 import { sendStoredFile } from './send.ts';
+import { sweepUnusedPhotos } from './sweep.ts';
 
 export {
   attachMedia,
@@ -18,7 +19,7 @@ export {
   storePhoto,
   toPhoto,
 } from './files.ts';
-export { readUploads } from './personal-data.ts';
+export { disownUploads, readUploads } from './personal-data.ts';
 export { sendStoredFile } from './send.ts';
 
 const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };
@@ -62,6 +63,6 @@ export function createMediaFeature(others: Feature[]): Feature {
       }),
     ],
     personalData,
-    jobs: [removeFiles],
+    jobs: [removeFiles, sweepUnusedPhotos],
   };
 }

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { mediaUrl } from '../../../contract/media.ts';
 import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
 import type { MediaRow } from '../../db/tables/media.ts';
 import type { PersonalData } from '../../feature.ts';
 import { keyOf, removeMedia } from './files.ts';
@@ -32,14 +33,10 @@ export const personalData: PersonalData = {
     }));
     return { uploads };
   },
-  // The other features have removed what was personal. What is still attached, such as a guide's picture, is the organisation's.
-  async erase(ctx, tx, ownerId) {
-    await tx.sql
-      .updateTable('media')
-      .set({ ownerId: null })
-      .where('ownerId', '=', ownerId)
-      .where('subjectKind', 'is not', null)
-      .execute();
-    await removeMedia(ctx, tx, { ownerId });
-  },
+  erase: (ctx, tx, ownerId) => removeMedia(ctx, tx, { ownerId, subjectKind: null }),
 };
+
+/** For once every feature has removed what was personal. What is left, such as a guide's picture, is the organisation's. */
+export async function disownUploads({ sql }: Transaction, ownerId: string): Promise<void> {
+  await sql.updateTable('media').set({ ownerId: null }).where('ownerId', '=', ownerId).execute();
+}

@@ -7,14 +7,16 @@ import type { Transaction } from '../../db/db.ts';
 import { forgetQuotas } from '../../db/quotas.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { changeUser } from '../account/index.ts';
+import { disownUploads } from '../media/index.ts';
 
 /** Long enough for the erasing job's own row, which names the user, to have gone. */
 const SCRUB_AFTER_MS = 5 * SECOND_MS;
 
 export const scrubDatabase = defineJob({ kind: 'scrub-database', payload: z.null(), run: ({ db }) => db.scrub() });
 
+/** Last to first, since a feature may find its rows through those of one that it builds on. */
 async function eraseEverywhere(ctx: Context, tx: Transaction, userId: string): Promise<void> {
-  for (const feature of ctx.features) await feature.personalData?.erase(ctx, tx, userId);
+  for (const feature of ctx.features.toReversed()) await feature.personalData?.erase(ctx, tx, userId);
 }
 
 export const eraseAccount = defineJob({
@@ -27,6 +29,7 @@ export const eraseAccount = defineJob({
     await ctx.db.write(async (tx) => {
       // Again, for what a request that was already under way has written since.
       await eraseEverywhere(ctx, tx, userId);
+      await disownUploads(tx, userId);
       await tx.sql.deleteFrom('users').where('id', '=', userId).execute();
       await ctx.jobs.add(tx, scrubDatabase, null, { runAt: ctx.clock.now() + SCRUB_AFTER_MS });
     });
