@@ -1,6 +1,6 @@
 import type { Business, ListingCategory } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
-import { createTextIndex, MAX_SCORE, type Texts } from './text-index.ts';
+import { createTextIndex, type Texts } from './text-index.ts';
 import { typeWords } from './types.ts';
 
 export interface ListingQuery {
@@ -19,10 +19,7 @@ export interface ListingSearch {
   find(query: ListingQuery): Business[];
 }
 
-const MAX_INTEREST = 3;
-/** The room that each part has in a sort key, which must fit the 53 bits of a number. */
-const DISTANCES_M = 2 ** 24;
-const POSITIONS = 2 ** 21;
+const MAX_INTEREST = 5;
 
 function textsOf(listing: Business): Texts {
   return {
@@ -32,45 +29,46 @@ function textsOf(listing: Business): Texts {
   };
 }
 
-/** How much there is to read about it, which is the best sign that the data has of a place worth a visit. */
+/** How much there is to read about it is the best sign that the data has of a place worth a visit. */
 function interestOf({ name, nameEn, description, audioUrl, hours, website, category }: Business): number {
   if (name === '') return 0;
-  if (audioUrl || description.length > 80) return MAX_INTEREST;
-  return (category === 'sight' && (nameEn || website)) || (category === 'food' && hours && website) ? 2 : 1;
+  const isOuting = category === 'sight' || category === 'food';
+  if (audioUrl || description.length > 80) return category === 'sight' ? MAX_INTEREST : isOuting ? 4 : 3;
+  return isOuting && (category === 'sight' ? nameEn || website : hours && website) ? 2 : 1;
 }
 
 /** The one search, which runs on the device and behind the API. */
 export function createListingSearch(listings: readonly Business[], centre: Position): ListingSearch {
   const index = createTextIndex(listings, textsOf);
-  let measured: { from: Position; distances: Uint32Array } | undefined;
+  const interests = Uint8Array.from(listings.map(interestOf));
+  let sorted: { from: Position; order: number[] } | undefined;
 
-  function distancesFrom(from: Position): Uint32Array {
-    if (measured?.from.lat !== from.lat || measured.from.lon !== from.lon) {
-      const distances = new Uint32Array(listings.map((listing) => Math.min(distanceM(from, listing), DISTANCES_M - 1)));
-      measured = { from, distances };
+  /** Kept between searches, since a person types faster than they walk. */
+  function nearestTo(from: Position): number[] {
+    if (sorted?.from.lat !== from.lat || sorted.from.lon !== from.lon) {
+      // Whole metres and the place in the list share one number, since plain numbers sort many times faster.
+      const keys = new Float64Array(listings.map((each, at) => Math.floor(distanceM(from, each)) * listings.length + at));
+      const order: number[] = [];
+      for (const key of keys.sort()) order.push(key - Math.floor(key / listings.length) * listings.length);
+      sorted = { from, order };
     }
-    return measured.distances;
+    return sorted.order;
   }
 
   function find({ q = '', category, near, nearestFirst, keep }: ListingQuery): Business[] {
     const scores = index.score(q);
-    const distances = distancesFrom(near ?? centre);
     // Someone who searches from a known position wants the nearest match, not the best known one.
     const weighsInterest = !(scores && near);
-    // Sorting plain numbers is many times faster than sorting with a comparison.
-    const keys = new Float64Array(listings.length);
-    let count = 0;
-    listings.forEach((listing, position) => {
-      const score = scores?.[position] ?? MAX_SCORE;
-      if (score === 0 || (category && listing.category !== category) || (keep && !keep(listing))) return;
-      const dullness = weighsInterest ? MAX_INTEREST - interestOf(listing) : 0;
-      const rank = nearestFirst ? 0 : (MAX_SCORE - score) * (MAX_INTEREST + 1) + dullness;
-      keys[count++] = (rank * DISTANCES_M + (distances[position] ?? 0)) * POSITIONS + position;
-    });
-    const found: Business[] = [];
-    for (const key of keys.subarray(0, count).sort())
-      found.push(listings[key - Math.floor(key / POSITIONS) * POSITIONS] as Business);
-    return found;
+    const byRank: Business[][] = [];
+    for (const position of nearestTo(near ?? centre)) {
+      const score = scores?.[position] ?? 1;
+      const listing = score > 0 && listings[position];
+      if (!listing || (category && listing.category !== category) || (keep && !keep(listing))) continue;
+      const rank = nearestFirst ? 0 : score * (MAX_INTEREST + 1) + (weighsInterest ? (interests[position] ?? 0) : 0);
+      byRank[rank] ??= [];
+      byRank[rank].push(listing);
+    }
+    return ([] as Business[]).concat(...byRank.filter(Boolean).reverse());
   }
 
   return { prepare: index.prepare, find };

@@ -1,5 +1,5 @@
 import { memoize, uniq } from 'es-toolkit';
-import { comparerFor, type Likeness, wordsOf } from './words.ts';
+import { type Likeness, wordsLike, wordsOf } from './words.ts';
 
 /** What an item can be found by. */
 export interface Texts {
@@ -18,7 +18,7 @@ const POINTS: Record<keyof Texts, Record<Likeness, number>> = {
 const FIELDS = ['kinds', 'names', 'rest'] as const;
 const MAX_TERMS = 8;
 /** Given for typing a whole name. */
-export const MAX_SCORE = MAX_TERMS * POINTS.kinds.same + 1;
+const MAX_SCORE = MAX_TERMS * POINTS.kinds.same + 1;
 const ITEMS_PER_STEP = 200;
 
 export interface TextIndex {
@@ -34,6 +34,15 @@ function note(places: Map<string, number[]>, word: string, position: number): vo
   else if (known.at(-1) !== position) known.push(position);
 }
 
+function addWhereBoth(total: Uint8Array, scores: Uint8Array): Uint8Array {
+  for (let position = 0; position < total.length; position++) {
+    const sum = total[position] ?? 0;
+    const score = scores[position] ?? 0;
+    total[position] = sum && score && sum + score;
+  }
+  return total;
+}
+
 export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: Item) => Texts): TextIndex {
   const places: Record<keyof Texts, Map<string, number[]>> = { kinds: new Map(), names: new Map(), rest: new Map() };
   const wholeNames = new Map<string, number[]>();
@@ -42,6 +51,7 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
   const kindsIn = memoize((text: string) =>
     uniq(wordsIn(text).flatMap((word) => [word, word.endsWith('y') ? `${word.slice(0, -1)}ies` : `${word}s`])),
   );
+  const vocabularyOf = memoize((field: keyof Texts) => ` ${[...places[field].keys()].join(' ')} `);
   let indexed = 0;
 
   function prepare(): boolean {
@@ -55,27 +65,24 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
       for (const word of wordsIn(rest)) note(places.rest, word, indexed);
       indexed++;
     }
+    if (indexed === items.length) FIELDS.forEach((field) => void vocabularyOf(field));
     return indexed < items.length;
   }
 
   function scoreTerm(term: string, forgivesSlip: boolean): Uint8Array {
     const scores = new Uint8Array(items.length);
-    const compare = comparerFor(term, forgivesSlip);
     for (const field of FIELDS) {
-      places[field].forEach((positions, word) => {
-        const likeness = compare(word);
-        if (!likeness) return;
+      for (const [word, likeness] of wordsLike(term, vocabularyOf(field), forgivesSlip)) {
         const points = POINTS[field][likeness];
-        for (const position of positions) if (points > (scores[position] ?? 0)) scores[position] = points;
-      });
+        for (const position of places[field].get(word) ?? [])
+          if (points > (scores[position] ?? 0)) scores[position] = points;
+      }
     }
     return scores;
   }
 
   function scoreTerms(terms: string[], forgivesSlip: boolean): Uint8Array {
-    return terms
-      .map((term) => scoreTerm(term, forgivesSlip))
-      .reduce((total, scores) => total.map((sum, position) => (sum && scores[position] ? sum + scores[position] : 0)));
+    return terms.map((term) => scoreTerm(term, forgivesSlip)).reduce(addWhereBoth);
   }
 
   function score(query: string, forgivesSlip = true): Uint8Array | undefined {

@@ -1,5 +1,5 @@
 import { bookOutline, footstepsOutline } from 'ionicons/icons';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Chip, Chips } from '../../ui/Chips.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchBox } from '../../ui/SearchBox.tsx';
@@ -18,10 +18,19 @@ function Explore(): ReactNode {
   const [filters, setFilters] = useState(NO_FILTERS);
   const { q, only } = filters;
   const change = (changed: Partial<Filters>): void => setFilters((before) => ({ ...before, ...changed }));
+  const isScrolled = useRef(false);
+  useEffect(() => {
+    void content.current?.getScrollElement().then((scroller) =>
+      scroller.addEventListener('scroll', () => {
+        isScrolled.current = scroller.scrollTop > 0;
+      }),
+    );
+  }, []);
 
   function search(changed: Partial<Filters>): void {
     change(changed);
-    void content.current?.scrollToTop();
+    // Scrolling lays the page out there and then, which a keystroke has no time for.
+    if (isScrolled.current) void content.current?.scrollToTop();
   }
 
   const toolbar = (

@@ -6,7 +6,7 @@ import type { Hours } from './hours.ts';
 import { ListingRow } from './ListingRow.tsx';
 
 /** A tall phone's worth, since each keystroke draws these again. */
-const FIRST_ROWS = 12;
+const FIRST_ROWS = 10;
 const MORE_ROWS = 30;
 
 const Row = memo(ListingRow);
@@ -43,7 +43,7 @@ export function ListingList({ listings, query, from, hours }: ListingListProps):
           <Row key={index} listing={listing} from={from} hours={hours} />
         ))}
       </List>
-      <div ref={end} className="listing-list-end" style={{ height: rows === FIRST_ROWS ? 120 : 900 }} />
+      <div ref={end} className="listing-list-end" style={{ height: rows === FIRST_ROWS ? 1 : 900 }} />
       <ShowMore of={{ hasMore, isLoadingMore: false, loadMore: () => setGrown({ query, rows: rows + MORE_ROWS }) }} />
     </div>
   );

@@ -22,7 +22,7 @@ interface ListingRowProps {
 function aboutOf(listing: Business): string {
   const { name, nameEn, cuisine, address } = listing;
   const kind = listingTitle(listing) === typeLabel(listing) ? '' : typeLabel(listing);
-  const english = name !== '' && nameEn !== name ? nameEn : '';
+  const english = name !== '' && !name.includes(nameEn) ? nameEn : '';
   const more = cuisine[0] === undefined ? address.split(',')[0] : tagLabel(cuisine[0]);
   return (english ? [english, kind] : [kind, more]).filter(Boolean).join(' · ');
 }

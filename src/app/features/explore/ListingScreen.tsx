@@ -39,7 +39,7 @@ function Heading({ listing }: { listing: Business }): ReactNode {
         {[...kinds].join(' · ')}
       </p>
       <h2 dir="auto">{title}</h2>
-      {listing.nameEn !== '' && listing.nameEn !== title && <p>{listing.nameEn}</p>}
+      {!title.includes(listing.nameEn) && <p>{listing.nameEn}</p>}
       <p className="cluster listing-state">
         {state && (
           <Badge tone={state.isOpen ? 'good' : 'caution'}>

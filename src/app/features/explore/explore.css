@@ -2,7 +2,7 @@
   display: flex;
   flex-direction: column;
   gap: 4px;
-  margin-block: -6px -4px;
+  margin-block: -2px -4px;
 }
 
 .guide-shelf,
@@ -69,7 +69,7 @@
   position: relative;
 }
 
-.listing-list .row:nth-child(n + 13) {
+.listing-list .row:nth-child(n + 11) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 76px;
 }

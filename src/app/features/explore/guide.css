@@ -2,6 +2,8 @@
   display: block;
   width: 100%;
   border-radius: var(--radius);
+  outline: 1px solid var(--line);
+  outline-offset: -1px;
   object-fit: cover;
 }
 
