@@ -1,24 +1,81 @@
 import { bookOutline, footstepsOutline } from 'ionicons/icons';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { useStore } from '../../runtime/context.ts';
+import { createStore, type Store } from '../../runtime/store.ts';
 import { Chip, Chips } from '../../ui/Chips.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { SearchBox } from '../../ui/SearchBox.tsx';
 import { Loaded } from '../../ui/States.tsx';
 import { useRegion, useRegionId } from '../regions/index.ts';
 import { CategoryChips } from './CategoryChips.tsx';
-import { type Filters, NO_FILTERS } from './filters.ts';
+import { type ChangeFilters, type Filters, NO_FILTERS } from './filters.ts';
 import { Places } from './Places.tsx';
 import { useCatalogue } from './queries.ts';
 import { Guides, Walkabouts } from './Readings.tsx';
 import './explore.css';
 
-function Explore(): ReactNode {
-  const catalogue = useCatalogue();
-  const content = useRef<HTMLIonContentElement>(null);
-  const [filters, setFilters] = useState(NO_FILTERS);
+const READINGS = [
+  { kind: 'guides', label: 'Guides', icon: bookOutline },
+  { kind: 'walkabouts', label: 'Walkabouts', icon: footstepsOutline },
+] as const;
+
+const Kinds = memo(function Kinds({ only, onChange }: Pick<Filters, 'only'> & { onChange: ChangeFilters }): ReactNode {
+  return (
+    <Chips label="Categories">
+      <CategoryChips value={only} onChange={(category) => onChange({ only: category })} />
+      {READINGS.map(({ kind, label, icon }) => (
+        <Chip key={kind} icon={icon} isOn={only === kind} onChange={(isOn) => onChange({ only: isOn ? kind : undefined })}>
+          {label}
+        </Chip>
+      ))}
+    </Chips>
+  );
+});
+
+interface PartProps {
+  store: Store<Filters>;
+  onChange: ChangeFilters;
+}
+
+function Toolbar({ store, onChange }: PartProps): ReactNode {
+  const { q, only } = useStore(store);
+  return (
+    <div className="explore-toolbar">
+      <SearchBox label="Search" placeholder="Places, guides and walkabouts" value={q} onChange={(text) => onChange({ q: text })} />
+      <Kinds only={only} onChange={onChange} />
+    </div>
+  );
+}
+
+function Results({ store, onChange }: PartProps): ReactNode {
+  const filters = useStore(store);
   const { q, only } = filters;
-  const change = (changed: Partial<Filters>): void => setFilters((before) => ({ ...before, ...changed }));
+  return (
+    <Loaded from={useCatalogue()}>
+      {(catalogue) => {
+        if (only === 'guides') return <Guides guides={catalogue.guides} q={q} isAlone />;
+        if (only === 'walkabouts') return <Walkabouts q={q} isAlone />;
+        return (
+          <>
+            {only === undefined && <Guides guides={catalogue.guides} q={q} />}
+            {only === undefined && <Walkabouts q={q} />}
+            <Places catalogue={catalogue} filters={{ ...filters, only }} onChange={onChange} />
+          </>
+        );
+      }}
+    </Loaded>
+  );
+}
+
+/** The filters live in a store, so that a keystroke does not draw the whole screen again. */
+export default function ExploreScreen(): ReactNode {
+  const regionId = useRegionId();
+  const store = useMemo(() => createStore(NO_FILTERS), []);
+  const content = useRef<HTMLIonContentElement>(null);
   const isScrolled = useRef(false);
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a search in one region means nothing in the next
+  useEffect(() => store.set(NO_FILTERS), [regionId]);
   useEffect(() => {
     void content.current?.getScrollElement().then((scroller) =>
       scroller.addEventListener('scroll', () => {
@@ -27,54 +84,17 @@ function Explore(): ReactNode {
     );
   }, []);
 
-  function search(changed: Partial<Filters>): void {
+  const change = useCallback<ChangeFilters>((changed) => store.set({ ...store.get(), ...changed }), [store]);
+  function changeFromTop(changed: Partial<Filters>): void {
     change(changed);
     // Scrolling lays the page out there and then, which a keystroke has no time for.
     if (isScrolled.current) void content.current?.scrollToTop();
   }
 
-  const toolbar = (
-    <div className="explore-toolbar">
-      <SearchBox label="Search" placeholder="Places, guides and walkabouts" value={q} onChange={(q) => search({ q })} />
-      <Chips label="Categories">
-        <CategoryChips value={only} onChange={(only) => search({ only })} />
-        <Chip
-          icon={bookOutline}
-          isOn={only === 'guides'}
-          onChange={(isOn) => search({ only: isOn ? 'guides' : undefined })}
-        >
-          Guides
-        </Chip>
-        <Chip
-          icon={footstepsOutline}
-          isOn={only === 'walkabouts'}
-          onChange={(isOn) => search({ only: isOn ? 'walkabouts' : undefined })}
-        >
-          Walkabouts
-        </Chip>
-      </Chips>
-    </div>
-  );
+  const toolbar = <Toolbar store={store} onChange={changeFromTop} />;
   return (
     <Screen title="Explore" subtitle={useRegion()?.name} toolbar={toolbar} contentRef={content}>
-      <Loaded from={catalogue}>
-        {(saved) => {
-          if (only === 'guides') return <Guides guides={saved.guides} q={q} isAlone />;
-          if (only === 'walkabouts') return <Walkabouts q={q} isAlone />;
-          return (
-            <>
-              {only === undefined && <Guides guides={saved.guides} q={q} />}
-              {only === undefined && <Walkabouts q={q} />}
-              <Places catalogue={saved} filters={{ ...filters, only }} onChange={change} />
-            </>
-          );
-        }}
-      </Loaded>
+      <Results store={store} onChange={change} />
     </Screen>
   );
-}
-
-/** A search in one region means nothing in the next. */
-export default function ExploreScreen(): ReactNode {
-  return <Explore key={useRegionId()} />;
 }

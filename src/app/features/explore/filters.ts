@@ -9,3 +9,5 @@ export interface Filters {
 }
 
 export const NO_FILTERS: Filters = { q: '', only: undefined, openNow: false, nearestFirst: false, favourites: false };
+
+export type ChangeFilters = (changed: Partial<Filters>) => void;
