@@ -6,6 +6,8 @@ import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
+/** Or all that a feature's index.ts offers to other features would be in the first screen. */
+const OWN_MODULE = /\/src\/(contract|app\/features)\/.*\.tsx?$/;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
@@ -18,6 +20,8 @@ export default defineConfig({
     // Fonts as data: addresses would need a looser content security policy.
     assetsInlineLimit: (file) => (file.endsWith('.woff2') ? false : undefined),
     // Ionic does not declare its components free of side effects, so all of them would be bundled.
-    rolldownOptions: { treeshake: { moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) ? false : undefined) } },
+    rolldownOptions: {
+      treeshake: { moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) || OWN_MODULE.test(id) ? false : undefined) },
+    },
   },
 });

@@ -47,7 +47,9 @@ export function createListingSearch(listings: readonly Business[], centre: Posit
   function nearestTo(from: Position): number[] {
     if (sorted?.from.lat !== from.lat || sorted.from.lon !== from.lon) {
       // Whole metres and the place in the list share one number, since plain numbers sort many times faster.
-      const keys = new Float64Array(listings.map((each, at) => Math.floor(distanceM(from, each)) * listings.length + at));
+      const keys = new Float64Array(
+        listings.map((each, at) => Math.floor(distanceM(from, each)) * listings.length + at),
+      );
       const order: number[] = [];
       for (const key of keys.sort()) order.push(key - Math.floor(key / listings.length) * listings.length);
       sorted = { from, order };

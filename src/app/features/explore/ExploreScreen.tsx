@@ -24,7 +24,12 @@ const Kinds = memo(function Kinds({ only, onChange }: Pick<Filters, 'only'> & { 
     <Chips label="Categories">
       <CategoryChips value={only} onChange={(category) => onChange({ only: category })} />
       {READINGS.map(({ kind, label, icon }) => (
-        <Chip key={kind} icon={icon} isOn={only === kind} onChange={(isOn) => onChange({ only: isOn ? kind : undefined })}>
+        <Chip
+          key={kind}
+          icon={icon}
+          isOn={only === kind}
+          onChange={(isOn) => onChange({ only: isOn ? kind : undefined })}
+        >
           {label}
         </Chip>
       ))}
@@ -41,7 +46,12 @@ function Toolbar({ store, onChange }: PartProps): ReactNode {
   const { q, only } = useStore(store);
   return (
     <div className="explore-toolbar">
-      <SearchBox label="Search" placeholder="Places, guides and walkabouts" value={q} onChange={(text) => onChange({ q: text })} />
+      <SearchBox
+        label="Search"
+        placeholder="Places, guides and walkabouts"
+        value={q}
+        onChange={(text) => onChange({ q: text })}
+      />
       <Kinds only={only} onChange={onChange} />
     </div>
   );

@@ -12,7 +12,7 @@ import { useRegion } from '../regions/index.ts';
 import type { Catalogue } from './catalogues.ts';
 import { DataCredit } from './DataCredit.tsx';
 import { useFavourites } from './favourites.ts';
-import { type Filters, NO_FILTERS } from './filters.ts';
+import { type ChangeFilters, type Filters, NO_FILTERS } from './filters.ts';
 import { useHours, useIsOpen } from './hours.ts';
 import { ListingList } from './ListingList.tsx';
 import { useNear } from './near.ts';
@@ -21,7 +21,7 @@ import { useListingSearch } from './queries.ts';
 interface PlacesProps {
   catalogue: Catalogue;
   filters: Filters & { only: ListingCategory | undefined };
-  onChange(changed: Partial<Filters>): void;
+  onChange: ChangeFilters;
 }
 
 function NoPlaces({ filters, onChange }: Omit<PlacesProps, 'catalogue'>): ReactNode {

@@ -3,13 +3,12 @@ import { type ReactNode, useMemo } from 'react';
 import { createTextIndex, searchAmong, type Texts } from '../../../contract/explore/text-index.ts';
 import { type Guide, guidePath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
-import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
-import { useApi } from '../../runtime/queries.ts';
+import type { WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import { List, Row, Section } from '../../ui/List.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
-import { useRegionId } from '../regions/index.ts';
 import { GuidePicture } from './GuidePicture.tsx';
+import { useWalkabouts } from './queries.ts';
 
 /** Above the places, these are a taste. Their own chips show them all. */
 const ROWS_ABOVE_PLACES = 3;
@@ -95,7 +94,7 @@ export function Guides({ guides, ...search }: ReadingsProps & { guides: readonly
 
 export function Walkabouts(search: ReadingsProps): ReactNode {
   const { q, isAlone } = search;
-  const walkabouts = useApi(walkaboutsApi.list, { params: { id: useRegionId() } }, { save: 'shared', live: true });
+  const walkabouts = useWalkabouts();
   const found = useMatching(walkabouts.data?.items, walkaboutTexts, search);
   const rows = (
     <List>

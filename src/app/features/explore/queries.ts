@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
+import type { Page } from '../../../contract/endpoint.ts';
 import { createListingSearch, type ListingSearch } from '../../../contract/explore/search.ts';
 import { centreOf } from '../../../contract/regions.ts';
+import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
-import type { Fetched } from '../../runtime/queries.ts';
+import { type Fetched, useApi } from '../../runtime/queries.ts';
 import { useRegion, useRegionId } from '../regions/index.ts';
 import { type Catalogue, createCatalogues } from './catalogues.ts';
 import { workInSlices } from './slices.ts';
@@ -12,6 +14,10 @@ export function useCatalogue(regionId?: string | null): Fetched<Catalogue> {
   const browsedId = useRegionId();
   const catalogue = useEngine(createCatalogues)(regionId ?? browsedId);
   return { ...useStore(catalogue.state), retry: () => void catalogue.refresh() };
+}
+
+export function useWalkabouts(): Fetched<Page<WalkaboutSummary>> {
+  return useApi(walkaboutsApi.list, { params: { id: useRegionId() } }, { save: 'shared', live: true });
 }
 
 const searches = new WeakMap<Catalogue, ListingSearch>();
