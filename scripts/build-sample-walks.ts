@@ -33,7 +33,14 @@ await importOsm(ctx, porto, { file }, { prepare: (tx) => addRegion(tx, porto) })
 
 function speak(script: string): Buffer {
   const wave = join(scratch, 'speech.wav');
-  const input = deburr(Object.entries(SAID_AS).reduce((text, [word, sound]) => text.replaceAll(word, sound), script));
+  // Years are said in pairs of digits.
+  const withYears = script.replace(
+    /\b(1\d)(\d)(\d)\b/g,
+    (_, century, tens, ones) => `${century} ${tens === '0' ? 'oh ' : tens}${ones}`,
+  );
+  const input = deburr(
+    Object.entries(SAID_AS).reduce((text, [word, sound]) => text.replaceAll(word, sound), withYears),
+  );
   execFileSync('text2wave', ['-eval', '(voice_cmu_us_slt_arctic_hts)', '-o', wave], { input });
   return readFileSync(wave);
 }
