@@ -1,8 +1,9 @@
 import type { Plugin } from 'vite';
 
 const ENTRY = `${import.meta.dirname}/../src/app/features/emergency/launch.ts`;
+const APP_SCRIPT = /<script type="module" crossorigin src="([^"]+)"><\/script>/;
 
-/** Gives the launch screen a script of its own. Vite would merge one named in the page with the rest of the app. */
+/** Makes the launch screen the page's only script. It runs the app's code once the emergency number is drawn. */
 export function launchScreen(): Plugin {
   return {
     name: 'launch-screen',
@@ -10,12 +11,12 @@ export function launchScreen(): Plugin {
     buildStart() {
       this.emitFile({ type: 'chunk', id: ENTRY, name: 'launch', preserveSignature: 'allow-extension' });
     },
-    transformIndexHtml(_html, { bundle = {} }) {
-      const script = Object.values(bundle).find(
-        (file) => file.type === 'chunk' && file.isEntry && file.name === 'launch',
-      );
-      if (!script) throw new Error('The launch screen’s script was not built');
-      return [{ tag: 'script', attrs: { type: 'module', async: true, src: `/${script.fileName}` }, injectTo: 'body' }];
+    transformIndexHtml(html, { bundle = {} }) {
+      const launch = Object.values(bundle).find((file) => file.type === 'chunk' && file.isEntry && file.name === 'launch');
+      if (!launch || !APP_SCRIPT.test(html)) throw new Error('The page lacks the launch screen’s or the app’s script');
+      const tags = `<link id="app-code" rel="modulepreload" crossorigin href="$1">
+    <script type="module" crossorigin src="/${launch.fileName}"></script>`;
+      return html.replace(APP_SCRIPT, tags);
     },
   };
 }

@@ -76,13 +76,15 @@
   gap: 8px;
   padding: var(--gap);
   background: var(--ground);
+  /* The app's own fonts would have to be read first. */
+  font-family: system-ui, sans-serif;
   text-align: center;
 }
 
 .launch-name {
   margin-bottom: 40px;
   color: var(--cobalt);
-  font-family: var(--font-title);
+  font-family: georgia, serif;
   font-size: var(--text-xl);
   font-weight: 600;
 }

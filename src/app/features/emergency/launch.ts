@@ -4,6 +4,7 @@ import type { EmergencyNumber } from '../../../contract/emergency.ts';
 
 const KEY = 'launch numbers';
 const ID = 'launch';
+const PAINT_WAIT_MS = 1000;
 
 interface Remembered {
   heading: string;
@@ -50,8 +51,23 @@ function draw({ heading, lines, timeZone }: Remembered): void {
   );
 }
 
+/** The build leaves the app's code preloaded but not run, since running it holds up the first paint. */
+function runApp(): void {
+  const preload = document.querySelector<HTMLLinkElement>('link#app-code');
+  if (!preload) return;
+  preload.removeAttribute('id');
+  document.head.append(element('script', { type: 'module', src: preload.href }));
+}
+
 try {
   draw(JSON.parse(localStorage.getItem(KEY) ?? ''));
 } catch {
   // Nothing readable is remembered, as on a first visit.
 }
+
+if (document.getElementById(ID)) {
+  const onPaint: PerformanceObserverCallback = (paints) => paints.getEntriesByName('first-contentful-paint')[0] && runApp();
+  new PerformanceObserver(onPaint).observe({ type: 'paint', buffered: true });
+  // A page in the background is never painted.
+  setTimeout(runApp, PAINT_WAIT_MS);
+} else runApp();
