@@ -12,7 +12,9 @@ export function launchScreen(): Plugin {
       this.emitFile({ type: 'chunk', id: ENTRY, name: 'launch', preserveSignature: 'allow-extension' });
     },
     transformIndexHtml(html, { bundle = {} }) {
-      const launch = Object.values(bundle).find((file) => file.type === 'chunk' && file.isEntry && file.name === 'launch');
+      const launch = Object.values(bundle).find(
+        (file) => file.type === 'chunk' && file.isEntry && file.name === 'launch',
+      );
       if (!launch || !APP_SCRIPT.test(html)) throw new Error('The page lacks the launch screen’s or the app’s script');
       const tags = `<link id="app-code" rel="modulepreload" crossorigin href="$1">
     <script type="module" crossorigin src="/${launch.fileName}"></script>`;

@@ -66,7 +66,8 @@ try {
 }
 
 if (document.getElementById(ID)) {
-  const onPaint: PerformanceObserverCallback = (paints) => paints.getEntriesByName('first-contentful-paint')[0] && runApp();
+  const onPaint: PerformanceObserverCallback = (paints) =>
+    paints.getEntriesByName('first-contentful-paint')[0] && runApp();
   new PerformanceObserver(onPaint).observe({ type: 'paint', buffered: true });
   // A page in the background is never painted.
   setTimeout(runApp, PAINT_WAIT_MS);
