@@ -1,0 +1,124 @@
+import { CHROMIUM_FLAGS, findChromium } from '../../scripts/tools.ts';
+import { listingPath } from '../../src/contract/explore.ts';
+import { seedMap } from '../../src/server/demo/map.ts';
+import { button, checkScreen, expect, openTab, signIn, test, text } from '../support/browser.ts';
+import { putListing } from '../support/listings.ts';
+import { publishWalk } from '../support/walks.ts';
+import { drawn, shareOfWater } from './map-steps.ts';
+
+const HERE = { latitude: 41.1405, longitude: -8.6128, accuracy: 20 };
+
+/** Their middle is on the bank of the river. */
+async function addPlaces(world) {
+  await seedMap(world.ctx);
+  const places = [
+    { name: 'Test café', type: 'cafe', lat: 41.1412, lon: -8.6155, hours: '24/7' },
+    { name: 'Test bakery', type: 'bakery', lat: 41.1436, lon: -8.6131 },
+    { name: 'Test bookshop', category: 'shop', type: 'books', lat: 41.1436, lon: -8.6131 },
+    { name: 'Test hotel', category: 'stay', type: 'hotel', lat: 41.1372, lon: -8.6131 },
+    { name: 'Test pharmacy', category: 'health', type: 'pharmacy', lat: 41.1405, lon: -8.6124 },
+  ];
+  return Promise.all(places.map((place) => putListing(world, place)));
+}
+
+test('a traveller filters the pins, opens their cards and finds a listing on the map', async ({ world, phone }) => {
+  const [, , , hotel] = await addPlaces(world);
+  await publishWalk(world, await world.person('editor'));
+  const page = await phone(await world.person(), { geolocation: HERE, permissions: ['geolocation'] });
+  await openTab(page, 'Map');
+  await drawn(page);
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeVisible();
+  await expect(text(page, '© OpenStreetMap contributors, 19 July 2020')).toBeVisible();
+  await expect.poll(() => shareOfWater(page)).toBeGreaterThan(0.05);
+
+  await button(page, 'Test café').tap();
+  await expect(page.getByRole('region', { name: 'Test café' })).toContainText(/Open.*240 m/);
+  await checkScreen(page, 'map-card');
+
+  await button(page, 'Down to the river').press('Enter');
+  await expect(page.getByRole('region', { name: 'Down to the river' })).toContainText('Walkabout');
+  await button(page, 'Close').click();
+
+  // No zoom parts two places at one address.
+  await button(page, '2 places').click();
+  await expect(page.getByRole('region', { name: '2 places here' }).getByRole('link')).toHaveCount(2);
+  await button(page, 'Shops').click();
+  await expect(page.locator('.map-marker').getByRole('button')).toHaveCount(1);
+  await page.getByRole('region', { name: 'Test bookshop' }).getByRole('link').click();
+  await expect(page.getByRole('heading', { name: 'Test bookshop' }).first()).toBeVisible();
+
+  await page.goto(listingPath(hotel.id));
+  await page.getByRole('link', { name: 'Show on map' }).click();
+  await expect(page.getByRole('region', { name: 'Test hotel' })).toBeVisible();
+  await expect(button(page, 'Test hotel')).toContainText('Test hotel');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await drawn(page);
+  await checkScreen(page, 'map-small');
+});
+
+test('a saved map draws after a cold start with no server, until it is removed', async ({ world, phone }) => {
+  await addPlaces(world);
+  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  const context = page.context();
+  const codeUsed = new Set();
+  context.on('request', (request) => codeUsed.add(request.url().match(/.*\/map-sdk\/\w+\/(.*)/)?.[1]));
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await openTab(page, 'Map');
+
+  await context.route('**/tiles/15/**', (route) => route.abort());
+  await button(page, /^Save for offline · [\d.]+ [kM]B$/).click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Can’t reach the server' })).toBeVisible();
+  await context.unrouteAll();
+  await button(page, /^Finish saving the map/).click();
+  await expect(text(page, 'Saved for offline')).toBeVisible();
+  await drawn(page);
+
+  // The list must be whole, since a walkabout's download saves it with no map ever opened.
+  const listed = await page.evaluate(async () => {
+    const { url } = (await (await caches.open('map-code')).keys()).find((each) => each.url.endsWith('/sdk.js'));
+    return (await fetch(url.replace('sdk.js', 'files.json'))).json();
+  });
+  expect(
+    [...codeUsed].filter((name) => name && name !== 'files.json' && !listed.some((file) => file.name === name)),
+  ).toEqual([]);
+
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await world.stop();
+  const again = await context.newPage();
+  await page.close();
+  await again.goto('/map');
+  await expect(text(again, /^Offline/)).toBeVisible();
+  await expect(button(again, 'Test café')).toBeVisible();
+  await expect.poll(() => shareOfWater(again), { timeout: 60_000 }).toBeGreaterThan(0.05);
+  await checkScreen(again, 'map-offline');
+
+  await openTab(again, 'Profile');
+  await button(again, 'Remove the map of Porto').click();
+  await button(again, 'Remove').click();
+  await expect(text(again, 'Saved maps')).toBeHidden();
+  await openTab(again, 'Map');
+  await expect(text(again, 'This street map is not saved')).toBeVisible();
+});
+
+test('with no WebGL the places are listed by distance', async ({ world, playwright }) => {
+  await addPlaces(world);
+  const browser = await playwright.chromium.launch({
+    executablePath: findChromium(),
+    args: [...CHROMIUM_FLAGS, '--disable-3d-apis'],
+  });
+  const context = await browser.newContext({ baseURL: world.url, geolocation: HERE, permissions: ['geolocation'] });
+  const page = await context.newPage();
+  await page.goto('/');
+  await signIn(page, await world.person());
+  await openTab(page, 'Map');
+  await expect(text(page, 'The map can’t be shown')).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Test/ })).toHaveText([
+    /pharmacy.*30 m/,
+    /café.*240 m/,
+    /350 m/,
+    /350 m/,
+    /hotel.*370 m/,
+  ]);
+  await checkScreen(page, 'map-list');
+  await browser.close();
+});
