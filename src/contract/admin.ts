@@ -5,7 +5,7 @@ import { ById, Cursor, endpoint, Id, pageOf, queryNumber, Role, Timestamp } from
 import { City, CountryCode, Region } from './regions.ts';
 import { requiredText, textUpTo } from './text.ts';
 
-export const MAX_REPORT_DAYS = 90;
+const MAX_REPORT_DAYS = 90;
 
 export const QueueDuty = z.object({
   regionId: Id,

@@ -16,7 +16,9 @@ async function withPush() {
   const world = await openWorld({ environment: push.environment });
   /** The titles that reach a device in the next few seconds. */
   async function news(device, ms = 6 * SECOND_MS) {
+    // Twice, since the look for unread messages may be under way at the first.
     await world.advance(ms);
+    await world.advance(4 * SECOND_MS);
     return device.received.splice(0).map(({ title }) => title);
   }
   return { push, world, news };

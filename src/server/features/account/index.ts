@@ -18,7 +18,6 @@ export {
   lockUser,
   type NewUser,
   onDuty,
-  releaseWork,
   staffOf,
   toUser,
 } from './users.ts';

@@ -127,7 +127,7 @@ export async function lockUser({ sql }: Transaction, id: string): Promise<UserRo
   return user;
 }
 
-export async function releaseWork(ctx: Context, tx: Transaction, staffId: string): Promise<void> {
+async function releaseWork(ctx: Context, tx: Transaction, staffId: string): Promise<void> {
   for (const feature of ctx.features) await feature.releaseWork?.(ctx, tx, staffId);
 }
 

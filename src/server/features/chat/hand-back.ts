@@ -63,7 +63,6 @@ export async function returnChatsOf(
 /** The earliest time at which the expert could count as gone. */
 async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number): Promise<number> {
   const { id, expertId, travellerId, expertReadSeq } = conversation;
-  if (await goesWithRequest(sql, conversation)) return now + UNREAD_LIMIT_MS;
   const acceptedAt = conversation.acceptedAt ?? now;
   const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
   const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();
@@ -85,7 +84,7 @@ export const watchExpert = defineJob({
     ctx.db.write(async (tx) => {
       if (!(await tx.sql.selectFrom('conversations').select('id').where('id', '=', id).executeTakeFirst())) return;
       const conversation = await lockConversation(tx, id);
-      if (conversation.status !== 'active') return;
+      if (conversation.status !== 'active' || (await goesWithRequest(tx.sql, conversation))) return;
       const now = ctx.clock.now();
       const runAt = await deadlineOf(tx.sql, conversation, now);
       if (runAt <= now) await returnToQueue(ctx, tx, conversation, 'silent');
