@@ -83,6 +83,8 @@ test('acceptance 6: the operator sets a request to en route and the traveller’
 
   await expect(text(desk, 'Flat tyre')).toBeVisible();
   await expect(desk.getByRole('tab', { name: /1 waiting/ })).toBeVisible();
+  await button(desk, 'Show map').click();
+  await expect(desk.locator('.map').getByLabel('Flat tyre')).toBeVisible({ timeout: 60_000 });
   await checkScreen(desk, 'assist-queue');
   await button(desk, 'Accept').click();
   await expect(currentStep(page)).toContainText('AcceptedSample operator');
@@ -261,7 +263,7 @@ test('escalating gives the traveller a call card, the expert the numbers where t
 }) => {
   const { traveller, expert, chat } = await world.activeChat('medical');
   const [page, doctor, desk] = await Promise.all([
-    phone(traveller, at(TOKYO)),
+    phone(traveller, { ...at(TOKYO), viewport: { width: 320, height: 640 } }),
     phone(expert),
     phone(await world.person('operator')),
   ]);
