@@ -38,7 +38,8 @@ function PublicImage({ post, fit, alt }: PostPhotoProps & { alt: string }): Reac
     <img
       loading="lazy"
       decoding="async"
-      crossOrigin="anonymous"
+      // Asks as `fetch` does, since the cached copy varies by the Origin header.
+      crossOrigin={serverUrl === location.origin ? undefined : 'anonymous'}
       sizes={{ card: CARD_WIDTH, thumbnail: '64px', whole: '100vw' }[fit]}
       srcSet={PHOTO_SIZES_PX.map((size) => `${addressOf(size)} ${widthAt(size)}w`).join(', ')}
       alt={alt}
