@@ -49,6 +49,7 @@ test('acceptance 9: three reports move a post from the feed to the editor’s qu
   await button(reader, 'Back').click();
   await expect(text(reader, 'You have blocked nobody')).toBeHidden();
   await openTab(reader, 'Feed');
+  await expect(reader).toHaveTitle(/^Feed/);
   await expect(cards(reader)).toHaveCount(1);
 });
 

@@ -1,6 +1,6 @@
-import { IonPage, useIonViewDidLeave, useIonViewWillEnter } from '@ionic/react';
+import { IonPage } from '@ionic/react';
 import { refreshOutline } from 'ionicons/icons';
-import { Component, type ReactNode, Suspense, useState } from 'react';
+import { Component, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { IsOnTopContext } from '../runtime/shown.ts';
 import { Button } from '../ui/Button.tsx';
 import { Screen } from '../ui/Screen.tsx';
@@ -33,10 +33,17 @@ class Fallback extends Component<{ children: ReactNode }, { hasFailed: boolean }
 /** Ionic needs the page at once, even while its screen's code is still loading. */
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const [isOnTop, setIsOnTop] = useState(true);
-  useIonViewWillEnter(() => setIsOnTop(true));
-  useIonViewDidLeave(() => setIsOnTop(false));
+  const page = useRef<HTMLElement>(null);
+  // Ionic sends no enter or leave event on a change of tab, but it always sets this class.
+  useEffect(() => {
+    const element = page.current;
+    if (!element) return;
+    const observer = new MutationObserver(() => setIsOnTop(!element.classList.contains('ion-page-hidden')));
+    observer.observe(element, { attributeFilter: ['class'] });
+    return () => observer.disconnect();
+  }, []);
   return (
-    <IonPage>
+    <IonPage ref={page}>
       <IsOnTopContext value={isOnTop}>
         <Fallback>
           <Suspense
