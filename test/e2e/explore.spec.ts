@@ -1,3 +1,4 @@
+import { devices } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { seedGuides, seedListings } from '../../src/server/demo/explore.ts';
@@ -14,6 +15,16 @@ const AT_THE_STATION = { permissions: ['geolocation'], geolocation: { latitude: 
 function untilTuesdayNight(world) {
   const sinceOne = world.clock.now() - Date.parse('2020-01-07T21:30Z');
   return world.advance(7 * DAY_MS - (sinceOne % (7 * DAY_MS)));
+}
+
+async function directionsFrom(page) {
+  await page.evaluate(() => {
+    window.open = (url) => {
+      window.opened = url;
+    };
+  });
+  await button(page, 'Directions').click();
+  return page.evaluate(() => window.opened);
 }
 
 test('a traveller browses, filters, opens a place and reads a guide', async ({ world, phone }) => {
@@ -50,13 +61,7 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
   await expect(text(page, 'Porto time')).toBeVisible();
   await expect(link(page, /^Call$/)).toHaveAttribute('href', 'tel:+351222003887');
   await expect(link(page, 'Show on map')).toHaveAttribute('href', '/map?listing=porto-w223619895');
-  await page.evaluate(() => {
-    window.open = (url) => {
-      window.opened = url;
-    };
-  });
-  await button(page, 'Directions').click();
-  expect(await page.evaluate(() => window.opened)).toContain('destination=41.147');
+  expect(await directionsFrom(page)).toMatch(/^https:\/\/www.google.com\/maps\/dir\/.*destination=41.147/);
   await button(page, 'Save').click();
   await expect.poll(async () => (await traveller.api(exploreApi.favourites)).items).toEqual(['porto-w223619895']);
   await checkScreen(page, 'listing');
@@ -117,4 +122,18 @@ test('an empty region fills up, a long list grows, and odd content stays text', 
   await expect(link(page, 'trap')).toBeHidden();
   await page.goto('/explore/listings/nowhere');
   await expect(text(page, 'Place not found')).toBeVisible();
+});
+
+test('Directions hands over to each platform’s own maps app', async ({ world, phone }) => {
+  await putListing(world, { name: 'Café (old)' });
+  const traveller = await world.person();
+  for (const [device, address] of [
+    ['iPhone 15', 'https://maps.apple.com/?daddr=41.145670,-8.610930'],
+    ['Pixel 7', 'geo:41.145670,-8.610930?q=41.145670,-8.610930(Caf%C3%A9%20old)'],
+  ]) {
+    const page = await phone(traveller, { userAgent: devices[device].userAgent });
+    await openTab(page, 'Explore');
+    await link(page, /Café/).click();
+    expect(await directionsFrom(page)).toBe(address);
+  }
 });

@@ -18,7 +18,8 @@ const test = base.extend({
     const server = createServer(async (request, response) => {
       if (line.state === 'down') return request.socket.destroy();
       if (line.state === 'hanging') return;
-      if (line.isUpdated && request.url.match(HASHED)) return response.writeHead(404).end();
+      const isRenamed = line.isUpdated && !request.url.startsWith('/map-sdk/');
+      if (isRenamed && request.url.match(HASHED)) return response.writeHead(404).end();
       const sent = await buffer(request);
       const reply = await fetch(world.url + request.url.replace('.second.', '.'), {
         method: request.method,
@@ -26,7 +27,7 @@ const test = base.extend({
         body: sent.length > 0 ? sent : undefined,
       }).catch(() => undefined);
       if (!reply) return request.socket.destroy();
-      const isCode = line.isUpdated && /javascript|html/.test(reply.headers.get('content-type'));
+      const isCode = isRenamed && /javascript|html/.test(reply.headers.get('content-type'));
       const bytes = Buffer.from(await reply.arrayBuffer());
       const code = () =>
         String(bytes)
@@ -45,7 +46,7 @@ const test = base.extend({
 });
 
 const link = (page, name) => page.getByRole('link', { name });
-const entryOf = (page) => page.locator('script[type=module]').getAttribute('src');
+const entryOf = (page) => page.locator('script[type=module]').first().getAttribute('src');
 
 async function install(newPage, line, person) {
   const page = await newPage(line.url, { serviceWorkers: 'allow' });
@@ -53,6 +54,15 @@ async function install(newPage, line, person) {
   await signIn(page, person);
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   return page;
+}
+
+function savedKeys(page) {
+  return page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const database = await result(indexedDB.open('travel-assistant'));
+    return result(database.transaction('saved').objectStore('saved').getAllKeys());
+  });
 }
 
 async function startAgain(page, path) {
@@ -71,6 +81,7 @@ test('the app starts with no signal, and has the region that was never opened', 
   const devtools = await page.context().newCDPSession(page);
   const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+  await expect.poll(() => savedKeys(page)).toContain(`shared/guide-picture ${url}`);
 
   line.state = 'down';
   page = await startAgain(page, '/explore');
@@ -106,6 +117,7 @@ test('the app starts with no signal, and has the region that was never opened', 
 test('a deployment breaks no open page, and the new version then works offline', async ({ world, newPage, line }) => {
   await importListings(world, [{ name: 'Café' }]);
   const older = await install(newPage, line, await world.person());
+  await older.evaluate(async () => (await caches.open('map-code')).put('/map-sdk/older/sdk.js', new Response('')));
   line.isUpdated = true;
   const arriving = older.context().waitForEvent('serviceworker');
   await older.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
@@ -133,4 +145,8 @@ test('a deployment breaks no open page, and the new version then works offline',
   await newer.goto('/explore');
   await expect(link(newer, 'Café')).toBeVisible();
   expect(await entryOf(newer)).toContain('.second.');
+  const mapCode = await newer.evaluate(async () =>
+    (await (await caches.open('map-code')).keys()).map(({ url }) => url),
+  );
+  expect(mapCode.filter((url) => url.endsWith('/sdk.js'))).toEqual([expect.stringMatching(/map-sdk\/[\da-f]{12}\//)]);
 });

@@ -3,7 +3,6 @@ import type { AppFeature } from '../../runtime/slots.tsx';
 
 export { CategoryChips } from './CategoryChips.tsx';
 export { type Catalogue, refreshCatalogue } from './catalogues.ts';
-export { useFavourites } from './favourites.ts';
 export { GuidePicture } from './GuidePicture.tsx';
 export { type Hours, useHours } from './hours.ts';
 export { CATEGORY_ICONS, iconOf } from './icons.ts';

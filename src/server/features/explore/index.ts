@@ -8,7 +8,7 @@ import { changesSince } from './sync.ts';
 
 export type { Save } from './changes.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
-export { deleteListing, findListing, listListings, loadListing, saveListing, saveListings } from './listings.ts';
+export { deleteListing, listListings, loadListing, saveListing, saveListings } from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
 export { searchOf } from './search.ts';
 

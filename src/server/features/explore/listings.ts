@@ -9,15 +9,10 @@ import { setAttachments } from './attachments.ts';
 import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';
 import { differences, editedFields, findRow, putRows, toBusiness, toColumns } from './listing-rows.ts';
 
-export async function findListing(sql: Sql, id: string): Promise<Business | undefined> {
-  const row = await findRow(sql, id);
-  return row && !row.removedBy ? toBusiness(row) : undefined;
-}
-
 export async function loadListing(sql: Sql, id: string): Promise<Business> {
-  const listing = await findListing(sql, id);
-  if (!listing) throw notFound('listing');
-  return listing;
+  const row = await findRow(sql, id);
+  if (!row || row.removedBy) throw notFound('listing');
+  return toBusiness(row);
 }
 
 export async function listListings(sql: Sql, regionId: string): Promise<Business[]> {
