@@ -6,6 +6,7 @@ import { clipPolygon, clipPolyline } from 'lineclip';
 import { type Bounds, OSM_COPYRIGHT_URL, OSM_CREDIT } from '../src/contract/map.ts';
 import { SAMPLE_MAP_FILE } from '../src/server/demo/map.ts';
 import { joinWays, type Line, signedArea } from '../src/server/features/map/geometry.ts';
+import { buildGraph, UNITS_PER_DEGREE } from '../src/server/features/map/graph.ts';
 import { readExtract } from '../src/server/features/map/osm/extract.ts';
 import { isWalkable, labelOf, lineKindOf } from '../src/server/features/map/osm/shape-kinds.ts';
 import { shapesOf } from '../src/server/features/map/osm/shapes.ts';
@@ -20,7 +21,7 @@ const MIN_AREA_SQUARE_DEGREES = 3e-7;
 const everything = { isWanted: () => true, isPlainBuilding: () => false };
 const extract = await readExtract(process.argv[2] ?? '', [-9, 41, -8, 42], everything, () => undefined);
 
-const ways = [...extract.ways.values()].flatMap(({ refs, tags }) => {
+const candidates = [...extract.ways.values()].flatMap(({ refs, tags }) => {
   const drawn = lineKindOf(tags);
   const isOnFoot = isWalkable(tags) && tags.footway !== 'sidewalk' && !tags.service && !tags.indoor;
   if (!isOnFoot && !(drawn && drawn.minZoom <= 11)) return [];
@@ -29,6 +30,15 @@ const ways = [...extract.ways.values()].flatMap(({ refs, tags }) => {
   return [
     { refs, look: { kind, minZoom, name: kind === 'rail' ? undefined : name, isWalkable: isOnFoot || undefined } },
   ];
+});
+// Garden paths and other scraps that lead nowhere would only be clutter.
+const graph = buildGraph(candidates.flatMap(({ refs }) => extract.nodes.stretchesOf(refs)));
+const joined = new Set(
+  [...graph.networks].flatMap((network, point) => (network < 0 ? [] : `${graph.lons[point]},${graph.lats[point]}`)),
+);
+const ways = candidates.filter(({ refs, look }) => {
+  const start = extract.nodes.stretchesOf(refs)[0]?.[0] ?? [];
+  return look.minZoom <= 11 || joined.has(String(start.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE))));
 });
 const uses = countBy(
   ways.flatMap(({ refs }) => extract.nodes.stretchesOf(refs).flat()),

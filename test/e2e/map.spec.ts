@@ -44,7 +44,7 @@ test('a traveller filters the pins, opens their cards and finds a listing on the
   await expect(page.getByRole('region', { name: '2 places here' }).getByRole('link')).toHaveCount(2);
   await button(page, 'Shops').click();
   await expect(page.locator('.map-marker').getByRole('button')).toHaveCount(1);
-  await page.getByRole('region', { name: 'Test bookshop' }).getByRole('link').click();
+  await page.getByRole('region', { name: 'Test bookshop' }).getByRole('link', { name: 'Details' }).click();
   await expect(page.getByRole('heading', { name: 'Test bookshop' }).first()).toBeVisible();
 
   await page.goto(listingPath(hotel.id));

@@ -44,14 +44,19 @@ export async function describeStreets(services: Services, regionId: string): Pro
 export async function openStreets(services: Services, regionId: string): Promise<Streets | undefined> {
   const map = await describeStreets(services, regionId);
   if (!map) return undefined;
+  let hasGaps = false;
   return {
     map,
+    hasGaps: () => hasGaps,
     async readTile(tile) {
       const nothing = new ArrayBuffer(0);
       if (!overlaps(boundsOfTile(tile), map.bounds)) return nothing;
       const saved = await services.savedShared.get(tileKey(regionId, tileName(tile)), SavedTile);
       if (saved && (saved.mapId === map.id || !services.connection.isOnline.get())) return saved.bytes;
-      return fetchTile(services, map, tile).catch(() => saved?.bytes ?? nothing);
+      return fetchTile(services, map, tile).catch(() => {
+        hasGaps ||= !saved;
+        return saved?.bytes ?? nothing;
+      });
     },
   };
 }

@@ -17,7 +17,8 @@ function createProgressLine(): { show(progress: ImportProgress): void; clear(): 
   const clear = (): unknown => stderr.isTTY && stderr.write('\r\x1b[K');
   function show({ stage, share, bytes }: ImportProgress): void {
     const amount = share === null ? (bytes ? formatBytes(bytes) : '') : `${Math.round(share * 100)}%`;
-    if (clear() || stderr.isTTY) stderr.write(`${IMPORT_STAGES[stage]}… ${amount}`);
+    clear();
+    if (stderr.isTTY) stderr.write(`${IMPORT_STAGES[stage]}… ${amount}`);
     else if (stage !== shown) stderr.write(`${IMPORT_STAGES[stage]}…\n`);
     shown = stage;
   }

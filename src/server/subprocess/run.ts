@@ -16,6 +16,8 @@ export type ChildMessage<Output, Progress> =
   | { type: 'failed'; error: Error };
 
 const EXTENSION = extname(import.meta.url);
+/** V8 would let the heap grow fourfold between collections, which doubles an import's peak memory. */
+const COLLECT_EARLY = '--heap-growing-percent=50';
 
 /**
  * Runs a task in a process of its own, so that it neither stalls chat nor leaves the server's
@@ -27,7 +29,7 @@ export function runInSubprocess<Input, Output, Progress = never>(
   options: { onProgress?: (progress: Progress) => void; signal?: AbortSignal } = {},
 ): Promise<Output> {
   const child = fork(fileURLToPath(new URL(`./child${EXTENSION}`, import.meta.url)), [module.href + EXTENSION], {
-    execArgv: EXTENSION === '.ts' ? ['--import', 'tsx'] : [],
+    execArgv: [COLLECT_EARLY, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     signal: options.signal,
   });

@@ -1,6 +1,8 @@
 import { navigateOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { listingPath } from '../../../contract/explore.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { PlaceList } from './PlaceList.tsx';
@@ -33,6 +35,15 @@ export function PlaceCard({ places, from, onClose }: PlaceCardProps): ReactNode 
         <Button small look="quiet" onClick={onClose}>
           Close
         </Button>
+        {places.length === 1 && (
+          <Button
+            small
+            look="outline"
+            to={'listing' in first ? listingPath(first.id) : walkaboutPath(first.walkabout.id)}
+          >
+            Details
+          </Button>
+        )}
         <Button small icon={navigateOutline} onClick={() => device.openDirections(first, first.label)}>
           Directions
         </Button>

@@ -76,6 +76,7 @@
 
 .map-card-actions {
   display: flex;
+  flex-wrap: wrap;
   justify-content: flex-end;
   gap: 8px;
   padding: 4px 12px 12px;

@@ -7,6 +7,8 @@ export interface Streets {
   map: StreetMap;
   /** Empty where there is no tile, or none can be had now. */
   readTile(tile: Tile): Promise<ArrayBuffer>;
+  /** Whether a tile that was asked for could not be had. */
+  hasGaps(): boolean;
 }
 
 export interface Backdrop {

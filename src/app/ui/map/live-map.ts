@@ -1,6 +1,5 @@
 import { type RefObject, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import type { Position } from '../../../contract/geo.ts';
-import type { StreetMap } from '../../../contract/map.ts';
 import type { Camera, LiveMap, Streets } from '../../ports/map/port.ts';
 import { useIsOnline, useServices } from '../../runtime/context.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
@@ -58,7 +57,7 @@ export function useLiveMap(frame: RefObject<HTMLElement | null>, options: Option
 }
 
 /** Keeps the region's streets under the map, through changes of colour scheme and connection. */
-export function useBackdrop(map: LiveMap | undefined, regionId: string | undefined): StreetMap | undefined {
+export function useBackdrop(map: LiveMap | undefined, regionId: string | undefined): void {
   const services = useServices();
   const isOnline = useIsOnline();
   const isDark = useSyncExternalStore(watchScheme, () => darkScheme.matches);
@@ -67,7 +66,12 @@ export function useBackdrop(map: LiveMap | undefined, regionId: string | undefin
   useEffect(() => {
     let isWanted = true;
     const opening = regionId ? openStreets(services, regionId) : Promise.resolve(undefined);
-    void opening.then((streets) => isWanted && setFound({ streets, isOnline }));
+    // Drawing afresh blanks the map for a moment, which a flickering signal must not cause for nothing.
+    const isAsGood = (shown: Streets | undefined, fresh: Streets | undefined): boolean =>
+      shown?.map.id === fresh?.map.id && !services.settings.esri && !(isOnline && shown?.hasGaps());
+    void opening.then(
+      (streets) => isWanted && setFound((old) => (old && isAsGood(old.streets, streets) ? old : { streets, isOnline })),
+    );
     return () => {
       isWanted = false;
     };
@@ -76,5 +80,4 @@ export function useBackdrop(map: LiveMap | undefined, regionId: string | undefin
   useEffect(() => {
     if (found) map?.setBackdrop({ ...found, isDark, esri: services.settings.esri });
   }, [map, found, isDark, services]);
-  return found?.streets?.map;
 }

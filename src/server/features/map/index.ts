@@ -10,7 +10,7 @@ export { type Imported, type ImportOptions, importOsm, type OsmSource } from './
 export { locateOsm } from './locate.ts';
 export { installOutline } from './outline.ts';
 export { findMap } from './store.ts';
-export { type Leg, walkThrough } from './walking.ts';
+export { walkThrough } from './walking.ts';
 
 async function checkPublished(sql: Sql, id: string): Promise<void> {
   const map = await sql.selectFrom('maps').select('regionId').where('id', '=', id).executeTakeFirst();
