@@ -36,7 +36,8 @@ export function pwa(): Plugin[] {
         rollupFormat: 'iife',
         buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'error' }) }] },
         globPatterns: ['index.html', 'icon.svg', 'icon-192.png', 'assets/**/*'],
-        globIgnores: ['**/*.gz', '**/*.br'],
+        // A provider's SDK is of no use offline, and most services never load it.
+        globIgnores: ['assets/{twilio-client,firebase-sdk}-*', '**/*.gz', '**/*.br'],
       },
       manifest: {
         id: '/',

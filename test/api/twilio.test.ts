@@ -47,7 +47,8 @@ test('an assist request has a conversation of its own, which carries its status 
   await world.advance();
   expect(twilio.membersOf(name)).toEqual(idsOf(traveller, operator));
   expect(twilio.store.find(name).messages.at(-1).attributes).toMatchObject({ status: 'accepted' });
-  await setStatus(traveller, request, 'cancelled');
+  await setStatus(operator, request, 'en_route');
+  await setStatus(operator, request, 'resolved', { outcome: 'fixed' });
   await world.advance();
   expect(twilio.store.find(name)).toBeUndefined();
   expect(twilio.received.join()).not.toMatch(/Secret|medical|7700900123/);

@@ -170,8 +170,10 @@ describe('only Firebase', () => {
 
   test('a sign-up that reached only Firebase is finished by trying again', async () => {
     const { world, app } = await withFirebase();
+    await expectProblem(app.signIn(TRAVELLER), 401, 'wrong_password');
     await world.stop();
     await expect(app.signUp(TRAVELLER)).rejects.toMatchObject(UNREACHABLE);
+    expect(await firebaseToken(firebase.environment, TRAVELLER)).toBeDefined();
     await world.restart();
     expect((await app.signUp(TRAVELLER)).displayName).toBe(TRAVELLER.displayName);
     await world.advance();

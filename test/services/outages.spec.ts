@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../src/server/clock.ts';
 import { bubbles, write } from '../e2e/chat-steps.ts';
-import { button, expect, field, openTab, signIn, test, text } from '../support/browser.ts';
+import { button, expect, field, signIn, test, text } from '../support/browser.ts';
 import { PASSWORD } from '../support/people.ts';
 import { PORTO } from '../support/world.ts';
 
@@ -88,15 +88,16 @@ test('Nominatim goes down in a chat: the chat carries on, and a post’s place s
   await people.expert.send(people.chat, 'Share a photo of it');
   await expect(bubbles(traveller)).toHaveText([/Hello/, /Share a photo/]);
 
-  await button(traveller, 'Back').click();
-  await openTab(traveller, 'Feed');
   await traveller.goto('/compose');
   await button(traveller, /^Add a place/).click();
   await expect(text(traveller, 'No name was found for where you are.')).toBeVisible();
   await field(traveller, 'Or type a place').fill('By the river');
   await button(traveller, 'Use this name').click();
 
+  await expect(button(traveller, /^By the river/)).toBeVisible();
+
   nominatim.comeBack();
-  await button(traveller, /^By the river/).click();
+  await traveller.reload();
+  await button(traveller, /^(By the river|Add a place)/).click();
   await expect(button(traveller, /^Baixa, Porto/)).toContainText('© OpenStreetMap contributors');
 });

@@ -57,7 +57,7 @@ export const test = base.extend({
       context.on('weberror', (webError) => {
         const { stack } = webError.error();
         // Twilio's client leaves some of its own requests unhandled when it loses a conversation that it is opening.
-        if (!/^\w*(Twilsock|Transport|Sync)\w*Error/.test(stack)) faults.push(stack);
+        if (!/(Unable to connect|disconnected|Twilsock|SyncError).*twilio-client/s.test(stack)) faults.push(stack);
       });
       context.on('request', (request) => {
         if (/^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()))

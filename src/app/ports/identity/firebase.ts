@@ -12,6 +12,7 @@ import {
 import type { Api } from '../../../contract/client.ts';
 import { forbidden, invalid, Problem } from '../../../contract/problem.ts';
 import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
+import { systemApi } from '../../../contract/system.ts';
 import type { Secrets } from '../device/port.ts';
 import type { FirebaseSdk } from './firebase-sdk.ts';
 import type { Identity } from './port.ts';
@@ -82,8 +83,8 @@ export function createFirebaseIdentity(
     wrongPassword = wrongCredentials(),
   ): Promise<Result> {
     return withTimeout(async () => {
-      const { openSdk } = await import('./firebase-sdk.ts');
-      sdk ??= openSdk(settings);
+      // A browser may never retry an import that failed while offline, so the server is tried first.
+      sdk ??= await api(systemApi.health).then(async () => (await import('./firebase-sdk.ts')).openSdk(settings));
       return use(sdk);
     }, TIMEOUT_MS).catch((error: { code?: unknown }) => Promise.reject(toProblem(String(error.code), wrongPassword)));
   }

@@ -22,7 +22,9 @@ export function createTwilioRealtime(settings: TwilioSettings, api: Api, onRefus
           hasAskedToSignIn = true;
           onRefused();
         }
-        const [{ openLine }, token] = await Promise.all([import('./twilio-client.ts'), getToken()]);
+        // The token comes first, since a browser may never retry an import that failed while offline.
+        const token = await getToken();
+        const { openLine } = await import('./twilio-client.ts');
         signal.throwIfAborted();
         line = openLine(settings, { token, getToken }, signal, listener);
         const ending = await line.ended;
