@@ -84,7 +84,8 @@ export function createFirebaseIdentity(
   ): Promise<Result> {
     return withTimeout(async () => {
       // A browser may never retry an import that failed while offline, so the server is tried first.
-      sdk ??= await api(systemApi.health).then(async () => (await import('./firebase-sdk.ts')).openSdk(settings));
+      if (!sdk) await api(systemApi.health);
+      sdk ??= (await import('./firebase-sdk.ts')).openSdk(settings);
       return use(sdk);
     }, TIMEOUT_MS).catch((error: { code?: unknown }) => Promise.reject(toProblem(String(error.code), wrongPassword)));
   }
