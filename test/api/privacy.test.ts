@@ -1,3 +1,9 @@
+import { randomUUID } from 'node:crypto';
+import { escalationApi } from '../../src/contract/assist/escalation.ts';
+import { staffingApi } from '../../src/contract/staffing.ts';
+import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
+import { publishWalk, STOPS } from '../support/walks.ts';
+import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
@@ -15,7 +21,7 @@ import { BREAKDOWN, requestHelp, setStatus } from '../support/assist.ts';
 import { photoBlob } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
-import { crowd, post, postPhoto, readFeed, report, smile } from '../support/posts.ts';
+import { crowd, post, postPhoto, readFeed, report, review, smile } from '../support/posts.ts';
 
 const deleteAccount = (person, password = PASSWORD) => person.api(privacyApi.deleteMe, { body: { password } });
 const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
@@ -62,10 +68,12 @@ async function busyTraveller(world) {
   await local.send(chat, 'At the market');
   const medical = await medic.accept(await user.ask('medical'));
   await user.send(medical, 'trace-symptom');
+  await medic.api(escalationApi.escalate, { params: medical });
+  await savePrivateWalk(world.ctx, { id: randomUUID(), ownerId: user.id, regionId: 'porto', title: 'trace-walk', stops: STOPS });
   await setStatus(operator, await requestHelp(user, { note: 'trace-note', lat: 41.123456 }), 'accepted');
   await editor.api(safetyApi.suspend, about(user, 'trace-suspension'));
 
-  const words = 'post alt place reason complaint accusation hotel symptom note suspension'.split(' ');
+  const words = 'post alt place reason complaint accusation hotel symptom note suspension walk'.split(' ');
   const photos = [own.photoUrl, chatPhoto, unused].map(mediaIdOf);
   const traces = [
     user.id,
@@ -87,6 +95,7 @@ test('deleting an account leaves no trace of it in any table or file', async ({ 
   await world.advance(MINUTE_MS);
   expect(await search(world, traces)).toEqual([]);
 
+  expect(await world.ctx.db.sql.selectFrom('escalations').selectAll().execute()).toEqual([]);
   expect(await readFeed(friend)).toMatchObject([{ authorId: friend.id, smileCount: 1 }]);
   expect(await local.api(chatApi.get, { params: chat })).toMatchObject({
     status: 'closed',
@@ -106,14 +115,28 @@ test.for(['medical', 'roadside'])(
     const { traveller, expert, chat } = await world.activeChat(category);
     await expert.send(chat, 'Hello');
     if (category === 'roadside') await setStatus(expert, await requestHelp(traveller), 'accepted');
-    await expert.api(accountApi.updateMe, { body: { available: true } });
+    await expert.api(staffingApi.saveReply, { params: { id: randomUUID() }, body: { text: 'trace-reply' } });
     await deleteAccount(expert);
     await world.advance();
     await world.advance(MINUTE_MS);
     expect(await traveller.api(chatApi.get, { params: chat })).toMatchObject({ status: 'queued', expertId: null });
-    expect(await search(world, [expert.id, expert.email, expert.displayName])).toEqual([]);
+    expect(await search(world, [expert.id, expert.email, expert.displayName, 'trace-reply'])).toEqual([]);
   },
 );
+
+test('an editor’s published work outlives their account, with no link to it', async ({ world }) => {
+  const [editor, reader] = [await world.person('editor'), await world.person()];
+  const walk = await publishWalk(world, editor);
+  const disputed = await post(reader);
+  await report(editor, disputed);
+  await review(editor, disputed, 'kept');
+  await deleteAccount(editor);
+  await world.advance();
+  await world.advance(MINUTE_MS);
+  expect(await search(world, [editor.id, editor.email, editor.displayName])).toEqual([]);
+  const { stops } = await reader.api(walkaboutsApi.get, { params: walk });
+  expect((await fetch(world.url + stops[0].audioUrl)).status).toBe(200);
+});
 
 test('tokens stop at once, and an interrupted deletion finishes after a restart', async ({ world }) => {
   const user = await world.person();
