@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, queryNumber } from './endpoint.ts';
+import { invalid } from './problem.ts';
 
 export const MAX_PHOTO_BYTES = 25_000_000;
 export const MAX_PHOTO_PIXELS = 120_000_000;
@@ -15,6 +16,11 @@ export function mediaUrl(id: string): string {
 
 export function mediaIdOf(url: string): string {
   return url.slice(MEDIA_PREFIX.length);
+}
+
+/** Spares an upload that the server would refuse. */
+export function checkPhotoSize({ size }: Blob): void {
+  if (size > MAX_PHOTO_BYTES) throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
 }
 
 export const Photo = z.object({

@@ -1,27 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { escalationApi } from '../../src/contract/assist/escalation.ts';
-import { staffingApi } from '../../src/contract/staffing.ts';
-import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
-import { publishWalk, STOPS } from '../support/walks.ts';
-import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, vi } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
+import { escalationApi } from '../../src/contract/assist/escalation.ts';
 import { chatApi, isRemoved } from '../../src/contract/chat.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { mediaApi, mediaIdOf } from '../../src/contract/media.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
 import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
+import { staffingApi } from '../../src/contract/staffing.ts';
+import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { MINUTE_MS } from '../../src/server/clock.ts';
+import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { BREAKDOWN, requestHelp, setStatus } from '../support/assist.ts';
 import { photoBlob } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
 import { crowd, post, postPhoto, readFeed, report, review, smile } from '../support/posts.ts';
+import { publishWalk, STOPS } from '../support/walks.ts';
 
 const deleteAccount = (person, password = PASSWORD) => person.api(privacyApi.deleteMe, { body: { password } });
 const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
@@ -69,7 +69,13 @@ async function busyTraveller(world) {
   const medical = await medic.accept(await user.ask('medical'));
   await user.send(medical, 'trace-symptom');
   await medic.api(escalationApi.escalate, { params: medical });
-  await savePrivateWalk(world.ctx, { id: randomUUID(), ownerId: user.id, regionId: 'porto', title: 'trace-walk', stops: STOPS });
+  await savePrivateWalk(world.ctx, {
+    id: randomUUID(),
+    ownerId: user.id,
+    regionId: 'porto',
+    title: 'trace-walk',
+    stops: STOPS,
+  });
   await setStatus(operator, await requestHelp(user, { note: 'trace-note', lat: 41.123456 }), 'accepted');
   await editor.api(safetyApi.suspend, about(user, 'trace-suspension'));
 

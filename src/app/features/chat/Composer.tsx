@@ -2,8 +2,7 @@ import { throttle } from 'es-toolkit';
 import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
 import { type Conversation, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
-import { MAX_PHOTO_BYTES } from '../../../contract/media.ts';
-import { invalid } from '../../../contract/problem.ts';
+import { checkPhotoSize } from '../../../contract/media.ts';
 import { fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
@@ -52,8 +51,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       return outbox.add(conversationId, { content: { kind: 'location', body: '', lat, lon } });
     }
     const photo = await device.pickPhoto(what);
-    if (photo && photo.size > MAX_PHOTO_BYTES)
-      throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
+    if (photo) checkPhotoSize(photo);
     // A copy of the bytes, since the picked file may be gone by the time there is a signal.
     if (photo) await outbox.add(conversationId, { photo: new Blob([await photo.arrayBuffer()], { type: photo.type }) });
   });

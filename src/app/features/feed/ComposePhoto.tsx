@@ -3,8 +3,7 @@ import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { isTemporary } from '../../../contract/client.ts';
 import { PhotoAlt } from '../../../contract/feed.ts';
-import { MAX_PHOTO_BYTES, mediaApi, PHOTO_SIZES_PX } from '../../../contract/media.ts';
-import { invalid } from '../../../contract/problem.ts';
+import { checkPhotoSize, mediaApi, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useIsOnline, useServices, useSession } from '../../runtime/context.ts';
@@ -81,8 +80,7 @@ export function ComposePhoto({ screen, draft, onChange, waiting, setWaiting }: C
   const pick = useAction(async (source: 'camera' | 'gallery') => {
     setFailure(undefined);
     const photo = await pickPhotoFor(session, screen, source);
-    if (photo && photo.size > MAX_PHOTO_BYTES)
-      throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
+    if (photo) checkPhotoSize(photo);
     if (photo) setWaiting(photo);
   });
 
