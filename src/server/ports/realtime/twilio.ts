@@ -8,7 +8,7 @@ import type { Log } from '../../log.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
 import type { HostedRealtime } from './port.ts';
-import { connectTwilio, type TwilioAccount, type TwilioApi, type TwilioMessage } from './twilio-api.ts';
+import type { TwilioAccount, TwilioApi, TwilioMessage } from './twilio-api.ts';
 import { createChannels } from './twilio-channels.ts';
 import { toHint, toMessage } from './twilio-messages.ts';
 import { type DefaultRole, isLocked, lockDefaultRoles, readDefaultRoles } from './twilio-roles.ts';
@@ -18,6 +18,11 @@ const INBOX_ATTEMPTS = 12;
 
 /** Each user's own conversation, for what belongs to no channel, such as a staff queue. It carries no text. */
 const inboxOf = (userId: string): string => `user-${userId}`;
+
+/** The SDK is loaded at first use, so that the server is ready sooner. */
+async function loadApi(account: TwilioAccount): Promise<TwilioApi> {
+  return (await import('./twilio-api.ts')).connectTwilio(account);
+}
 
 function explain(error: Error & { status?: number }): never {
   const advice: Record<number, string> = {
@@ -33,7 +38,7 @@ export function createTwilioRealtime(
   account: TwilioAccount,
   { db, jobs, log }: { db: Db; jobs: Jobs; log: Log },
 ): HostedRealtime & Provider {
-  const api = connectTwilio(account);
+  const connect = once(() => loadApi(account));
   let areRolesLocked = false;
   const warnOfOpenRoles = once(() =>
     log.warn('Twilio carries only hints until "travel-assistant twilio set-up" is run'),
@@ -41,12 +46,15 @@ export function createTwilioRealtime(
 
   // With Twilio's own default roles, anyone may join a conversation whose name they know.
   const post: TwilioApi['post'] = async (name, message) => {
+    const api = await connect();
     areRolesLocked ||= (await readDefaultRoles(api)).every(isLocked);
     if (areRolesLocked) return api.post(name, message);
     warnOfOpenRoles();
     return api.post(name, toHint(message.attributes.event));
   };
-  const channels = createChannels({ ...api, post }, db, jobs);
+  const setMembers: TwilioApi['setMembers'] = async (name, identities) =>
+    (await connect()).setMembers(name, identities);
+  const channels = createChannels({ setMembers, post }, db, jobs);
 
   // Someone who has never connected has no inbox, and has missed nothing.
   const postToInbox = defineJob({
@@ -60,7 +68,7 @@ export function createTwilioRealtime(
   const removeUser = defineJob({
     kind: 'twilio-remove-user',
     payload: z.string(),
-    run: (_ctx, userId) => api.removeUser(userId),
+    run: async (_ctx, userId) => (await connect()).removeUser(userId),
   });
 
   async function tell(tx: Transaction, userIds: string[], message: TwilioMessage): Promise<void> {
@@ -98,7 +106,7 @@ export function createTwilioRealtime(
 
     async issueToken(userId) {
       await db.write((tx) => channels.update(tx, inboxOf(userId), [userId]));
-      return api.issueToken(userId);
+      return (await connect()).issueToken(userId);
     },
 
     async forget(tx, userId) {
@@ -107,7 +115,7 @@ export function createTwilioRealtime(
     },
 
     async check() {
-      if ((await readDefaultRoles(api).catch(explain)).every(isLocked))
+      if ((await connect().then(readDefaultRoles).catch(explain)).every(isLocked))
         return 'The keys work, and the roles are locked down.';
       throw new SetupError('The default roles let anyone create, join or send. Run: travel-assistant twilio set-up');
     },
@@ -115,7 +123,7 @@ export function createTwilioRealtime(
 }
 
 export async function setUpTwilio(account: TwilioAccount): Promise<DefaultRole[]> {
-  const roles = await lockDefaultRoles(connectTwilio(account)).catch(explain);
+  const roles = await lockDefaultRoles(await loadApi(account)).catch(explain);
   const open = roles.find((role) => !isLocked(role));
   if (open) throw new SetupError(`The role “${open.friendlyName}” still allows ${open.permissions.join(', ')}.`);
   return roles;
