@@ -14,9 +14,9 @@ const SCRUB_AFTER_MS = 5 * SECOND_MS;
 
 export const scrubDatabase = defineJob({ kind: 'scrub-database', payload: z.null(), run: ({ db }) => db.scrub() });
 
-/** Last to first, since a feature may find its rows through those of one that it builds on. */
+/** In the order of `all.ts`, where a feature that finds its rows through conversations comes ahead of chat. */
 async function eraseEverywhere(ctx: Context, tx: Transaction, userId: string): Promise<void> {
-  for (const feature of ctx.features.toReversed()) await feature.personalData?.erase(ctx, tx, userId);
+  for (const feature of ctx.features) await feature.personalData?.erase(ctx, tx, userId);
 }
 
 export const eraseAccount = defineJob({
