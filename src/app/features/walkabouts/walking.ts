@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import * as z from 'zod';
 import type { Stop, Walkabout } from '../../../contract/walkabouts.ts';
 import { type Action, useAction } from '../../runtime/action.ts';
-import { useEngine, useSession } from '../../runtime/context.ts';
+import { useEngine, useSession, useStore } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
+import { createDownloads } from './downloads/downloads.ts';
 import { fetchFiles } from './downloads/fetch-files.ts';
 import { useListening } from './player/Controls.tsx';
 import { createPlayer, type Listening } from './player/player.ts';
@@ -36,6 +37,10 @@ export function useWalking(walk: Walkabout, path: string): Walking {
   useEffect(() => {
     if (playingOrder) setOrder(playingOrder);
   }, [playingOrder]);
+
+  const isDownloaded = useStore(useEngine(createDownloads).all)?.some(({ whole }) => whole?.walk === walk);
+  const prepare = useEffectEvent(() => void player.prepare(programme).catch(() => undefined));
+  useEffect(() => (isDownloaded ? prepare() : undefined), [isDownloaded]);
 
   const open = useAction(async (then: () => void) => {
     if (listening) return then();

@@ -5,16 +5,16 @@ import { useEngine, useStore } from '../../../runtime/context.ts';
 import { Button, IconButton } from '../../../ui/Button.tsx';
 import { Failure } from '../../../ui/Notice.tsx';
 import { createPlayer, type Listening } from './player.ts';
-import type { Programme } from './programme.ts';
+import { isSame, type Programme } from './programme.ts';
 import './player.css';
 
 const RATES = [1, 1.25, 1.5, 2, 0.75];
 const REWIND_SEC = 15;
 
 /** How far this programme has got, if it is the one in the player. */
-export function useListening({ path, edition }: Programme): Listening | undefined {
+export function useListening(programme: Programme): Listening | undefined {
   const now = useStore(useEngine(createPlayer).listening);
-  return now?.programme.path === path && now.edition === edition ? now : undefined;
+  return isSame(now?.programme, programme) ? now : undefined;
 }
 
 interface ControlsProps {

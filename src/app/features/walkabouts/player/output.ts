@@ -1,19 +1,20 @@
 import { AUDIO_TYPE } from '../../../../contract/audio.ts';
 import type { FileAddress, Speaker, SpeakerEvents } from '../../../ports/device/audio.ts';
 import type { Session } from '../../../runtime/session.ts';
-import type { Programme } from './programme.ts';
+import { isSame, type Programme } from './programme.ts';
 
 export interface Output {
   /** Undefined while nothing is loaded. */
   speaker(): Speaker | undefined;
   isStreaming(): boolean;
+  holds(programme: Programme): boolean;
   /** Prefers the device's files. It resolves to nothing if another load or an unload came after it. */
   load(programme: Programme, atSec: () => number): Promise<Speaker | undefined>;
   unload(): void;
 }
 
 export function createOutput({ device, serverUrl }: Session, events: SpeakerEvents): Output {
-  let loaded: { speaker: Speaker; stored: FileAddress | undefined } | undefined;
+  let loaded: { programme: Programme; speaker: Speaker; stored: FileAddress | undefined } | undefined;
   let turn = 0;
 
   function unload(): void {
@@ -30,6 +31,7 @@ export function createOutput({ device, serverUrl }: Session, events: SpeakerEven
   return {
     speaker: () => loaded?.speaker,
     isStreaming: () => loaded !== undefined && !loaded.stored,
+    holds: (programme) => isSame(loaded?.programme, programme),
     unload,
     async load(programme, atSec) {
       unload();
@@ -39,7 +41,7 @@ export function createOutput({ device, serverUrl }: Session, events: SpeakerEven
       const address = stored?.url ?? (programme.streamUrl && serverUrl + programme.streamUrl);
       if (!address) throw new Error('The audio is not on this device');
       speaker.load(address, atSec(), events);
-      loaded = { speaker, stored };
+      loaded = { programme, speaker, stored };
       return speaker;
     },
   };

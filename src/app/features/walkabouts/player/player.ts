@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
 import { createOutput } from './output.ts';
-import { type Chapter, chapterAt, chapterBeside, Programme } from './programme.ts';
+import { type Chapter, chapterAt, chapterBeside, isSame, Programme } from './programme.ts';
 
 /** Within the silence that ends every recording. */
 const HOLD_BEFORE_END_SEC = 0.45;
@@ -32,6 +32,8 @@ export interface Listening extends Progress {
 export interface Player {
   listening: Store<Listening | undefined>;
   rate: Store<number>;
+  /** Readies a downloaded one, so that a tap sounds at once. Whatever is in the player stays there. */
+  prepare(programme: Programme): Promise<void>;
   /** Makes it the current one, paused where it was left. */
   open(programme: Programme): Promise<void>;
   /** From the start of `chapter`, or else from where it is. */
@@ -52,6 +54,7 @@ export function createPlayer(session: Session): Player {
   const rate = createStore(1);
   const keep = (key: string, value: unknown): void => void saved.set(key, value).catch(() => undefined);
   const currentChapter = (now = listening.get()): Chapter | undefined => now && chapterAt(now.programme, now.atSec);
+  const progresses = new Map<string, Progress | undefined>();
   let opening: Programme | undefined;
 
   function describe(): void {
@@ -69,7 +72,9 @@ export function createPlayer(session: Session): Player {
     listening.set(now);
     if (chapter !== currentChapter(before)) describe();
     const isTick = now.isPlaying && 'durationSec' in changes && Math.floor(now.atSec) === Math.floor(before.atSec);
-    if (!isTick) keep(`progress ${now.programme.path}`, Progress.parse(now));
+    if (isTick) return;
+    progresses.set(now.programme.path, Progress.parse(now));
+    keep(`progress ${now.programme.path}`, progresses.get(now.programme.path));
   }
 
   function seek(atSec: number): void {
@@ -125,7 +130,8 @@ export function createPlayer(session: Session): Player {
 
   const output = createOutput(session, {
     onTime,
-    onPlaying: (isPlaying) => update({ isPlaying }),
+    // A headset's button must not start a walk that is only prepared, since no control would show.
+    onPlaying: (isPlaying) => (listening.get() ? update({ isPlaying }) : pause()),
     onError: fail,
     onSkip: skip,
     onEnd() {
@@ -134,16 +140,22 @@ export function createPlayer(session: Session): Player {
     },
   });
 
+  async function recall({ path }: Programme): Promise<void> {
+    const kept = await saved.get(`progress ${path}`, Progress).catch(() => undefined);
+    if (!progresses.has(path)) progresses.set(path, kept);
+  }
+
   async function open(programme: Programme): Promise<void> {
     const { path, edition } = programme;
-    const current = listening.get()?.programme;
     opening = programme;
-    if (current?.path === path && current.edition === edition) return;
-    const kept = await saved.get(`progress ${path}`, Progress).catch(() => undefined);
+    if (isSame(listening.get()?.programme, programme)) return;
+    if (!progresses.has(path)) await recall(programme);
     if (opening !== programme) return;
-    output.unload();
+    if (!output.holds(programme)) output.unload();
+    const kept = progresses.get(path);
     const fresh = { edition, atSec: 0, durationSec: 0, started: [], isFinished: false, startsOnArrival: false };
     listening.set({ ...(kept?.edition === edition ? kept : fresh), programme, isPlaying: false });
+    output.speaker()?.seek(listening.get()?.atSec ?? 0);
     keep('player programme', programme);
   }
 
@@ -153,7 +165,7 @@ export function createPlayer(session: Session): Player {
     if (programme && !opening) await open(programme);
   }
 
-  restore().catch(() => undefined);
+  const restored = restore().catch(() => undefined);
   ended.addEventListener('abort', () => {
     output.unload();
     listening.set(undefined);
@@ -162,6 +174,13 @@ export function createPlayer(session: Session): Player {
   return {
     listening,
     rate,
+    async prepare(programme) {
+      await Promise.all([restored, recall(programme)]);
+      const now = listening.get();
+      const isFree = !now || (isSame(now.programme, programme) && !now.isPlaying);
+      if (!isFree || output.holds(programme) || ended.aborted) return;
+      await output.load(programme, () => listening.get()?.atSec ?? 0);
+    },
     open,
     play,
     pause,

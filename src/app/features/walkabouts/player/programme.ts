@@ -35,6 +35,10 @@ export function programmeOf(walk: Walkabout, path: string): Programme {
   return { path, edition: String(walk.version), title: walk.title, streamUrl: walk.trackUrl, fileNames, chapters };
 }
 
+export function isSame(a: Programme | undefined, b: Programme): boolean {
+  return a?.path === b.path && a.edition === b.edition;
+}
+
 export function chapterAt({ chapters }: Programme, atSec: number): Chapter | undefined {
   return chapters.findLast(({ startSec }) => startSec <= atSec + SEEK_SLACK_SEC);
 }
