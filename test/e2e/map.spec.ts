@@ -1,7 +1,7 @@
 import { CHROMIUM_FLAGS, findChromium } from '../../scripts/tools.ts';
 import { listingPath } from '../../src/contract/explore.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
-import { button, checkScreen, expect, openTab, signIn, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, openTab, signIn, test, text } from '../support/browser.ts';
 import { putListing } from '../support/listings.ts';
 import { publishWalk } from '../support/walks.ts';
 import { drawn, shareOfWater } from './map-steps.ts';
@@ -100,7 +100,29 @@ test('a saved map draws after a cold start with no server, until it is removed',
   await expect(text(again, 'This street map is not saved')).toBeVisible();
 });
 
-test('with no WebGL the places are listed by distance', async ({ world, playwright }) => {
+async function openPicker(page) {
+  await page.goto('/staff/listings');
+  await page.getByRole('link', { name: 'New listing' }).click();
+  await expect(field(page, 'Coordinates')).toHaveValue('');
+}
+
+test('a pin is placed by the keyboard in a region with no street map', async ({ world, phone }) => {
+  const page = await phone(await world.person('editor'));
+  await openPicker(page);
+  await button(page, 'Put the pin here').press('Enter');
+  const start = await field(page, 'Coordinates').inputValue();
+  expect(start).toMatch(/^41\.14\d+, -8\.61\d+$/);
+  await expect(async () => {
+    await page.getByRole('application').press('ArrowUp', { delay: 200 });
+    await button(page, 'Put the pin here').press('Enter');
+    expect(Number.parseFloat(await field(page, 'Coordinates').inputValue())).toBeGreaterThan(Number.parseFloat(start));
+  }).toPass({ timeout: 30_000 });
+});
+
+test('with no WebGL the places are listed by distance, and a pin can still be placed', async ({
+  world,
+  playwright,
+}) => {
   await addPlaces(world);
   const browser = await playwright.chromium.launch({
     executablePath: findChromium(),
@@ -109,7 +131,7 @@ test('with no WebGL the places are listed by distance', async ({ world, playwrig
   const context = await browser.newContext({ baseURL: world.url, geolocation: HERE, permissions: ['geolocation'] });
   const page = await context.newPage();
   await page.goto('/');
-  await signIn(page, await world.person());
+  await signIn(page, await world.person('editor'));
   await openTab(page, 'Map');
   await expect(text(page, 'The map can’t be shown')).toBeVisible();
   await expect(page.getByRole('link', { name: /^Test/ })).toHaveText([
@@ -120,5 +142,11 @@ test('with no WebGL the places are listed by distance', async ({ world, playwrig
     /hotel.*370 m/,
   ]);
   await checkScreen(page, 'map-list');
+
+  await openPicker(page);
+  await field(page, 'Coordinates').fill('41.15° N, 8.61° W');
+  await button(page, 'Move the pin north').click();
+  await expect(field(page, 'Coordinates')).toHaveValue('41.15090, -8.61000');
+  await checkScreen(page, 'picker-no-map');
   await browser.close();
 });
