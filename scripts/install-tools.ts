@@ -1,6 +1,15 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { FIREBASE_COMMAND, FIREBASE_FOLDER, findChromium, findOnPath, findPostgres } from './tools.ts';
+import {
+  FIREBASE_COMMAND,
+  FIREBASE_FOLDER,
+  findChromium,
+  findNginx,
+  findOnPath,
+  findPostgres,
+  findSeaweed,
+  SEAWEED_FOLDER,
+} from './tools.ts';
 
 interface Tool {
   name: string;
@@ -19,6 +28,7 @@ const TOOLS: Tool[] = [
   },
   { name: 'PostgreSQL', find: findPostgres, debianPackage: 'postgresql' },
   { name: 'ffmpeg', find: () => findOnPath('ffmpeg'), debianPackage: 'ffmpeg' },
+  { name: 'nginx', find: findNginx, debianPackage: 'nginx' },
 ];
 
 function run([command = '', ...args]: string[]): void {
@@ -35,6 +45,14 @@ for (const { download } of missing()) if (download) run(download);
 for (const { name, debianPackage } of missing()) {
   console.error(`The tests need ${name}. Install it (on Debian or Ubuntu: sudo apt-get install ${debianPackage}).`);
   process.exitCode = 1;
+}
+
+// Debian has no package of it.
+if (!findSeaweed() && findOnPath('micromamba')) {
+  run(['micromamba', 'create', '-y', '-q', '-p', SEAWEED_FOLDER, '-c', 'conda-forge', 'seaweedfs=4.18']);
+}
+if (!findSeaweed()) {
+  console.error('The tests of S3 storage and many servers will be skipped. Install micromamba, or SeaweedFS (weed).');
 }
 
 // One of its packages would try to download and compile a library that the Auth emulator does not use.

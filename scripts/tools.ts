@@ -1,4 +1,5 @@
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { chromium } from '@playwright/test';
 import which from 'which';
@@ -21,6 +22,17 @@ export function findPostgres(): string | undefined {
   const debian = versions.map((version) => join(DEBIAN_POSTGRES, version, 'bin/initdb')).find(existsSync);
   const initdb = debian ?? findOnPath('initdb');
   return initdb && dirname(realpathSync(initdb));
+}
+
+/** Debian keeps it off an ordinary user's PATH. */
+export function findNginx(): string | undefined {
+  return findOnPath('nginx', '/usr/sbin/nginx');
+}
+
+export const SEAWEED_FOLDER = join(homedir(), '.cache/travel-assistant/seaweedfs');
+
+export function findSeaweed(): string | undefined {
+  return findOnPath(join(SEAWEED_FOLDER, 'bin/weed'), 'weed');
 }
 
 /** Keeps Chromium from calling its maker's services. */

@@ -11,6 +11,7 @@ import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import { createBuiltInIdentity } from './ports/identity/built-in.ts';
 import { createSmtpMail } from './ports/mail/smtp.ts';
 import { createFileStore } from './ports/media/files.ts';
+import type { MediaStore } from './ports/media/port.ts';
 import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
 import { openEsri, openFirebase, openNominatim, openTwilio } from './providers.ts';
@@ -44,6 +45,13 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Lo
   }
 }
 
+async function openMediaStore(settings: Settings): Promise<MediaStore> {
+  const { S3_URL: url, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
+  if (!url || !accessKeyId || !secretAccessKey) return createFileStore(join(settings.DATA_DIR, 'media'));
+  const { createS3Store } = await import('./ports/media/s3.ts');
+  return createS3Store({ url, region: settings.S3_REGION, accessKeyId, secretAccessKey });
+}
+
 /** The only place that chooses adapters. Commands stop here; a server goes on to listen. */
 export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<Context> {
   const { clock = Date, log = createLog(settings.LOG_LEVEL), demo } = overrides;
@@ -66,7 +74,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     identity: firebase ?? (await createBuiltInIdentity(db, clock)),
     realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
     geocoder: nominatim ?? gazetteer,
-    media: await createFileStore(join(DATA_DIR, 'media')),
+    media: await openMediaStore(settings),
     mail: SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined,
   };
 }

@@ -11,11 +11,21 @@ const twilioSid = (prefix: string): z.ZodOptional<z.ZodString> =>
     .regex(new RegExp(`^${prefix}[0-9a-f]{32}$`, 'i'), `must be ${prefix} and 32 letters and digits`)
     .optional();
 const TWILIO_KEYS = ['TWILIO_ACCOUNT_SID', 'TWILIO_API_KEY', 'TWILIO_API_SECRET', 'TWILIO_SERVICE_SID'] as const;
+const S3_KEYS = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
 
 const Environment = z
   .object({
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+    S3_URL: webAddress.refine((address) => !/[?#@]/.test(address), 'must be the address of a bucket alone').optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
+    METRICS_TOKEN: z
+      .string()
+      .regex(/^[!-~]{16,}$/, 'must be at least 16 letters, digits or signs')
+      .optional(),
+    RETENTION_DAYS: count.min(1, 'must be at least 1').max(36_500, 'must be at most 36500').default(90),
     HOST: z.string().default('127.0.0.1'),
     PORT: Port.default(8080),
     PUBLIC_URL: origin.optional(),
@@ -68,6 +78,8 @@ const Environment = z
     if (!settings.FIREBASE_AUTH_EMULATOR_HOST) needs('FIREBASE_API_KEY', ['GOOGLE_APPLICATION_CREDENTIALS']);
     const twilioKey = TWILIO_KEYS.find((name) => settings[name] !== undefined);
     if (twilioKey) needs(twilioKey, [...TWILIO_KEYS]);
+    const s3Key = S3_KEYS.find((name) => settings[name] !== undefined);
+    if (s3Key) needs(s3Key, [...S3_KEYS]);
     needs('NOMINATIM_URL', ['NOMINATIM_CONTACT']);
     needs('SMTP_URL', ['MAIL_FROM', 'PUBLIC_URL']);
   });
