@@ -8,7 +8,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { requireAssertions: true },
     projects: [
-      { extends: true, test: { name: 'rules', include: ['test/{rules,ports,cli}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'rules', include: ['test/{rules,ports,cli,install,chaos}/**/*.test.ts'] } },
       { extends: true, test: { name: 'sqlite', include: ON_BOTH_DATABASES } },
       {
         extends: true,

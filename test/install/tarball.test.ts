@@ -1,0 +1,31 @@
+import { cpSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { packagePath } from '../../src/server/paths.ts';
+import { expectEveryModuleToLoad, expectWorkingDemo, openFolder, PACKAGE, pack, QUIETLY } from './installed.ts';
+
+const MAX_TARBALL_BYTES = 30_000_000;
+const SQLITE_ADDON = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
+const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|contract\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
+
+test('the tarball is lean, and its demo serves the whole app and carries a chat', { timeout: 600_000 }, async () => {
+  const folder = openFolder();
+  const { tarball, size, files } = await pack(folder);
+  const paths = files.map(({ path }) => path);
+  expect(size).toBeLessThan(MAX_TARBALL_BYTES);
+  expect(paths.filter((path) => !SHIPPED.test(path) || /\.(map|tsx?)$/.test(path))).toEqual([]);
+
+  // Compiling SQLite again would take minutes. `npm run test:release` does.
+  await folder.run('npm', 'install', '--ignore-scripts', ...QUIETLY, tarball);
+  cpSync(packagePath(SQLITE_ADDON), join(folder.path, SQLITE_ADDON));
+
+  const root = join(folder.path, 'node_modules', PACKAGE);
+  const read = (path) => readFileSync(join(root, path), 'utf8');
+  const code = paths.filter((path) => /^dist\/(server|contract)\//.test(path)).map(read);
+  const imported = [...code.join('').matchAll(/(?:from |import\()'((?:@[\w-]+\/)?\w[\w.-]*)['/]/g)];
+  expect([...new Set(imported.map(([, name]) => name))].sort()).toEqual(
+    Object.keys(JSON.parse(read('package.json')).dependencies).sort(),
+  );
+  await expectEveryModuleToLoad(folder, root);
+  await expectWorkingDemo(await folder.startDemo('node_modules/.bin/travel-assistant'));
+});
