@@ -4,7 +4,7 @@ import { distanceM, type Position } from './geo.ts';
 const ARRIVAL_RADIUS_M = 30;
 const MAX_ACCURACY_M = 50;
 /** How long the fixes must agree. A reflection off a wall rarely lasts as long. */
-export const DWELL_MS = 3000;
+const DWELL_MS = 3000;
 /** A brisk run. Anything faster is the fix jumping, not the person moving. */
 const MAX_SPEED_M_PER_SEC = 7;
 /** After this, a jump that has stayed put is taken to be the truth. */

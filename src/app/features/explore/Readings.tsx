@@ -4,6 +4,7 @@ import { createTextIndex, searchAmong, type Texts } from '../../../contract/expl
 import { type Guide, guidePath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import type { WalkaboutSummary } from '../../../contract/walkabouts.ts';
+import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
 import { List, Row, Section } from '../../ui/List.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
@@ -106,8 +107,8 @@ export function Walkabouts(search: ReadingsProps): ReactNode {
             icon={footstepsOutline}
             tone="caution"
             title={title}
-            detail={`${formatDistance(distanceM)} · ${durationMin} min · ${stopCount} stops`}
-            to={`/explore/walkabouts/${id}`}
+            detail={`${formatDistance(distanceM)} · ${formatMinutes(durationMin)} · ${stopCount} stops`}
+            to={walkaboutPath(id)}
           />
         ))}
     </List>

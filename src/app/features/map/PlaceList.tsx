@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { distanceM, formatDistance, type Position } from '../../../contract/geo.ts';
-import { walkaboutPath } from '../../../contract/walkabouts.ts';
+import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
 import { List, Row, ShowMore } from '../../ui/List.tsx';
 import { Empty } from '../../ui/States.tsx';
 import { ListingRow, useHours } from '../explore/index.ts';
@@ -38,7 +38,7 @@ export function PlaceList({ places, from }: { places: Place[]; from: Position | 
                 key={place.id}
                 icon={place.icon}
                 title={place.label}
-                detail={`Walkabout · ${formatDistance(place.walkabout.distanceM)} · ${place.walkabout.durationMin} min`}
+                detail={`Walkabout · ${formatDistance(place.walkabout.distanceM)} · ${formatMinutes(place.walkabout.durationMin)}`}
                 end={from && formatDistance(metres)}
                 to={walkaboutPath(place.walkabout.id)}
               />
