@@ -32,9 +32,15 @@ export async function startSeaweed() {
   async function isReady() {
     const put = (url, body) => client.fetch(url, { method: 'PUT', body, signal: AbortSignal.timeout(5000) });
     await put(S3_URL, undefined);
-    return (await put(`${S3_URL}/ready`, 'yes')).ok;
+    // Once it has a volume, it holds further writes back until it has run for 15 seconds.
+    return (await put(`${S3_URL}/ready`, 'yes')).ok && (await put(`${S3_URL}/ready`, 'yes'.repeat(1000))).ok;
   }
-  const launch = () => startProgram(findSeaweed(), args, { cwd: folder, env: { HOME: folder }, isReady });
+  const launch = () =>
+    startProgram(findSeaweed(), args, {
+      cwd: folder,
+      env: { HOME: folder, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' },
+      isReady,
+    });
   let halt = await launch();
   return {
     environment: { S3_URL, S3_ACCESS_KEY_ID: KEYS.accessKeyId, S3_SECRET_ACCESS_KEY: KEYS.secretAccessKey },
