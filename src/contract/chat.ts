@@ -73,6 +73,10 @@ export const Conversation = z.object({
 });
 export type Conversation = z.infer<typeof Conversation>;
 
+/** Points at something in the region's catalogue. The title is for a reader whose copy lacks it. */
+export const ChatCard = z.object({ kind: z.enum(['listing', 'guide', 'walkabout']), id: Id, title: textUpTo(200) });
+export type ChatCard = z.infer<typeof ChatCard>;
+
 const NoCoordinate = z.null().optional();
 export const MessageContent = z.discriminatedUnion('kind', [
   z.object({
@@ -83,6 +87,13 @@ export const MessageContent = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('image'), body: MediaUrl, lat: NoCoordinate, lon: NoCoordinate }),
   z.object({ kind: z.literal('location'), body: textUpTo(MAX_MESSAGE_LENGTH).default(''), lat: Lat, lon: Lon }),
+  z.object({
+    kind: z.literal('card'),
+    body: textUpTo(MAX_MESSAGE_LENGTH).default(''),
+    card: ChatCard,
+    lat: NoCoordinate,
+    lon: NoCoordinate,
+  }),
 ]);
 export type MessageContent = z.infer<typeof MessageContent>;
 
@@ -91,10 +102,12 @@ export const Message = z.object({
   conversationId: Id,
   seq: Seq,
   senderId: Id,
-  kind: z.enum(['text', 'image', 'location']),
+  kind: z.enum(['text', 'image', 'location', 'card']),
   body: z.string(),
   lat: Lat.nullable(),
   lon: Lon.nullable(),
+  /** Only in a card, whose `body` is the sender's note. */
+  card: ChatCard.optional(),
   sentAt: Timestamp,
   /** Always false from the server. A message is pending only while it is in a device's outbox. */
   pending: z.boolean(),
@@ -102,7 +115,7 @@ export const Message = z.object({
 export type Message = z.infer<typeof Message>;
 
 /** What is left of an erased message. No message that was sent is an empty text. */
-export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null } as const;
+export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null, card: null } as const;
 export const REMOVED_NOTE = 'This message was removed';
 
 export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boolean {

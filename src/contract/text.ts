@@ -37,3 +37,10 @@ export function fold(text: string): string {
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim();
 }
+
+/** At most `max` characters, the last of which is an ellipsis if any were dropped. */
+export function shorten(text: string, max: number): string {
+  if (fitsLength(text, max)) return text;
+  const kept = Array.from(segmenter.segment(text.slice(0, max)), ({ segment }) => segment).slice(0, -1);
+  return `${kept.join('')}…`;
+}

@@ -34,6 +34,8 @@ export const Stop = Position.extend({
   /** Null only in a private walk or a draft. */
   audioUrl: MediaUrl.nullable(),
   durationSec: z.number(),
+  /** In a private walk, the opening hours of the listing that it was made from. */
+  hours: z.string().optional(),
 });
 export type Stop = z.infer<typeof Stop>;
 

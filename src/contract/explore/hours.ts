@@ -47,7 +47,7 @@ const clockOf = memoize(
 );
 let lastReading = { timezone: '', at: 0, wall: 0 };
 
-function wallTime({ timezone }: HoursRegion, at: number): WallMs {
+export function wallTime({ timezone }: HoursRegion, at: number): WallMs {
   // Swedish dates are written as in ISO 8601. A list asks for one moment thousands of times.
   if (lastReading.timezone !== timezone || lastReading.at !== at)
     lastReading = { timezone, at, wall: Date.parse(`${clockOf(timezone).format(at).replace(' ', 'T')}Z`) };
@@ -91,10 +91,14 @@ function spansAround(text: string, { countryCode }: HoursRegion, now: WallMs): S
   return known.get(key) ?? false;
 }
 
-/** Undefined when the hours cannot be read, or say only "maybe" for that moment. */
-export function openStateAt(text: string, region: HoursRegion, at: number): OpenState | undefined {
+/**
+ * Undefined when the hours cannot be read, or say only "maybe" for that moment. Given the present time too, it answers
+ * for the next few days from what was read for today.
+ */
+export function openStateAt(text: string, region: HoursRegion, at: number, present = at): OpenState | undefined {
   const now = wallTime(region, at);
-  const spans = spansAround(text, region, now);
+  const readAt = at - present < (DAYS_AHEAD - 2) * DAY_MS ? now - Math.max(0, at - present) : now;
+  const spans = spansAround(text, region, readAt);
   if (!spans) return undefined;
   const span = spans.find(({ to }) => to > now);
   if (!span) return { isOpen: false, summary: 'Closed', next: '' };
@@ -104,7 +108,7 @@ export function openStateAt(text: string, region: HoursRegion, at: number): Open
     return { isOpen: false, summary: `Closed, opens ${opens}`, next: `Opens ${opens}` };
   }
   if (span.doubt !== undefined) return undefined;
-  if (span.to >= dayOf(now) + DAYS_AHEAD * DAY_MS) return { isOpen: true, summary: 'Open 24 hours', next: '' };
+  if (span.to >= dayOf(readAt) + DAYS_AHEAD * DAY_MS) return { isOpen: true, summary: 'Open 24 hours', next: '' };
   const closes = span.to - now < DAY_MS ? clockText(span.to) : withDay(span.to);
   return { isOpen: true, summary: `Open until ${closes}`, next: `Closes ${closes}` };
 }

@@ -19,7 +19,7 @@ export interface ListingSearch {
   find(query: ListingQuery): Business[];
 }
 
-const MAX_INTEREST = 5;
+export const MAX_INTEREST = 5;
 
 function textsOf(listing: Business): Texts {
   return {
@@ -30,7 +30,7 @@ function textsOf(listing: Business): Texts {
 }
 
 /** How much there is to read about it is the best sign that the data has of a place worth a visit. */
-function interestOf({ name, nameEn, description, audioUrl, hours, website, category }: Business): number {
+export function interestOf({ name, nameEn, description, audioUrl, hours, website, category }: Business): number {
   if (name === '') return 0;
   const isOuting = category === 'sight' || category === 'food';
   if (audioUrl || description.length > 80) return category === 'sight' ? MAX_INTEREST : isOuting ? 4 : 3;

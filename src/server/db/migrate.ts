@@ -8,6 +8,7 @@ import * as staffing from './migrations/006-staffing.ts';
 import * as walkabouts from './migrations/007-walkabouts.ts';
 import * as feed from './migrations/008-feed.ts';
 import * as services from './migrations/009-services.ts';
+import * as answers from './migrations/010-answers.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '007-walkabouts': walkabouts,
   '008-feed': feed,
   '009-services': services,
+  '010-answers': answers,
 };
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {

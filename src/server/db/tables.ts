@@ -9,6 +9,7 @@ import type { MediaTables } from './tables/media.ts';
 import type { RegionTables } from './tables/regions.ts';
 import type { ServiceTables } from './tables/services.ts';
 import type { StaffingTables } from './tables/staffing.ts';
+import type { TipTables } from './tables/tips.ts';
 import type { WalkaboutTables } from './tables/walkabouts.ts';
 
 export type Tables = CoreTables &
@@ -22,4 +23,5 @@ export type Tables = CoreTables &
   StaffingTables &
   ExploreTables &
   MapTables &
+  TipTables &
   WalkaboutTables;

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { account } from './account/index.ts';
 import { admin } from './admin/index.ts';
+import { answers } from './answers/index.ts';
 import { assist } from './assist/index.ts';
 import { audio } from './audio/index.ts';
 import { auditLog } from './audit/index.ts';
@@ -12,12 +13,14 @@ import { feed } from './feed/index.ts';
 import { map } from './map/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
+import { plans } from './plans/index.ts';
 import { privacy } from './privacy/index.ts';
 import { realtime } from './realtime/index.ts';
 import { regions } from './regions/index.ts';
 import { safety } from './safety/index.ts';
 import { staffing } from './staffing/index.ts';
 import { createSystemFeature } from './system/index.ts';
+import { tips } from './tips/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
 const product: Feature[] = [
@@ -37,6 +40,9 @@ const product: Feature[] = [
   editing,
   audio,
   walkabouts,
+  plans,
+  tips,
+  answers,
   feed,
   safety,
   privacy,

@@ -17,7 +17,7 @@ const STATUS_BADGES = {
 
 function previewOf({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
   if (isRemoved({ kind, body })) return REMOVED_NOTE;
-  return { text: body, image: 'Photo', location: 'Location' }[kind];
+  return { text: body, image: 'Photo', location: 'Location', card: body || 'A recommendation' }[kind];
 }
 
 interface Opening {

@@ -37,6 +37,8 @@ export interface ChatTables {
     body: string;
     lat: number | null;
     lon: number | null;
+    /** JSON. */
+    card: string | null;
     sentAt: EpochMs;
   };
 }

@@ -23,6 +23,7 @@ export { assignRoadsideChat } from './assign.ts';
 export { closeLocalChats } from './barriers.ts';
 export { loadOwnConversation, lockAnsweredConversation, lockConversation } from './conversations.ts';
 export { returnChatsOf } from './hand-back.ts';
+export { listCards } from './messages.ts';
 
 export const chat: Feature = {
   routes: [

@@ -22,8 +22,12 @@ export type NewMessage = Pick<MessageRow, 'id' | 'conversationId' | 'senderId'> 
 /** Rolls the transaction back, so that a repeat uses up no sequence number. */
 class AlreadyStored extends Error {}
 
-function toMessage(row: MessageRow): Message {
-  return { ...row, sentAt: toTimestamp(row.sentAt), pending: false };
+export function toMessage({ card, ...row }: MessageRow): Message {
+  return { ...row, ...(card && { card: JSON.parse(card) }), sentAt: toTimestamp(row.sentAt), pending: false };
+}
+
+function cardOf(message: NewMessage): string | null {
+  return message.kind === 'card' ? JSON.stringify(message.card) : null;
 }
 
 /** Stores all of the messages or none. Each is for a different conversation. */
@@ -39,12 +43,24 @@ async function appendMessages(ctx: Context, tx: Transaction, messages: readonly 
     )
     .returningAll()
     .execute();
-  const numbered = messages.map(({ id, conversationId, senderId, kind, body, lat = null, lon = null }) => {
+  const numbered = messages.map((message) => {
+    const { id, conversationId, senderId, kind, body, lat = null, lon = null } = message;
     const conversation = conversations.find((each) => each.id === conversationId);
     if (!conversation || !isParticipant(conversation, senderId)) throw notFound('conversation');
     return {
       conversation,
-      row: { id, conversationId, seq: conversation.lastSeq, senderId, kind, body, lat, lon, sentAt },
+      row: {
+        id,
+        conversationId,
+        seq: conversation.lastSeq,
+        senderId,
+        kind,
+        body,
+        lat,
+        lon,
+        card: cardOf(message),
+        sentAt,
+      },
     };
   });
 
@@ -92,7 +108,7 @@ async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
     .selectAll()
     .where((row) => row.and({ conversationId, id, senderId, kind, body }))
     .executeTakeFirst();
-  if (stored?.lat === lat && stored.lon === lon) return toMessage(stored);
+  if (stored?.lat === lat && stored.lon === lon && stored.card === cardOf(message)) return toMessage(stored);
   throw conflict('id_reused', 'A different message already has this id.');
 }
 
@@ -118,4 +134,9 @@ export async function listMessages(sql: Sql, conversationId: string, afterSeq: n
     .execute();
   const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(toMessage);
   return { items, next: rows.length > items.length ? String(items.at(-1)?.seq) : null };
+}
+
+export async function listCards(sql: Sql, conversationId: string): Promise<Message[]> {
+  const cards = sql.selectFrom('messages').selectAll().where('kind', '=', 'card');
+  return (await cards.where('conversationId', '=', conversationId).orderBy('seq').execute()).map(toMessage);
 }

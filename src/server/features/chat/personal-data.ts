@@ -1,6 +1,5 @@
 import { DELETED_USER } from '../../../contract/account.ts';
 import { REMOVED_CONTENT } from '../../../contract/chat.ts';
-import { toTimestamp } from '../../../contract/endpoint.ts';
 import type { PersonalData } from '../../feature.ts';
 import { removeMedia } from '../media/index.ts';
 import {
@@ -10,7 +9,7 @@ import {
   selectConversations,
   toConversation,
 } from './conversations.ts';
-import { CHAT_MEDIA } from './messages.ts';
+import { CHAT_MEDIA, toMessage } from './messages.ts';
 
 export const personalData: PersonalData = {
   async export({ db: { sql } }, userId) {
@@ -30,7 +29,7 @@ export const personalData: PersonalData = {
       .execute();
     return {
       conversations: conversations.map(toConversation),
-      messages: messages.map((message) => ({ ...message, sentAt: toTimestamp(message.sentAt) })),
+      messages: messages.map(toMessage),
     };
   },
 
@@ -52,11 +51,12 @@ export const personalData: PersonalData = {
     await sent
       .set(REMOVED_CONTENT)
       .where((row) => {
-        const category = row
-          .selectFrom('conversations')
-          .select('category')
-          .whereRef('conversations.id', '=', 'conversationId');
-        return row('kind', '<>', 'text').or(category, '=', 'medical');
+        const chat = row.selectFrom('conversations').whereRef('conversations.id', '=', 'conversationId');
+        // An expert's card is advice, but a place that a traveller attached may be where they sleep.
+        const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', DELETED_USER.id);
+        return row('kind', 'in', ['image', 'location'])
+          .or(isTravellersCard)
+          .or(chat.select('category'), '=', 'medical');
       })
       .execute();
     await sent.set({ senderId: DELETED_USER.id }).execute();

@@ -4,7 +4,7 @@ import type { PersonalData } from '../../feature.ts';
 import { type Route, route } from '../../http/route.ts';
 import { loadListing } from './listings.ts';
 
-function favouritesOf(sql: Sql, userId: string): Promise<{ id: string; regionId: string; name: string }[]> {
+export function favouritesOf(sql: Sql, userId: string): Promise<{ id: string; regionId: string; name: string }[]> {
   return sql
     .selectFrom('favourites')
     .innerJoin('listings', 'listings.id', 'favourites.listingId')

@@ -51,7 +51,8 @@ export async function reportChat(
   const latest = tx.sql
     .selectFrom('messages')
     .select('body')
-    .where((row) => row.and({ conversationId: id, senderId: userId, kind: 'text' }))
+    .where((row) => row.and({ conversationId: id, senderId: userId }))
+    .where('kind', 'in', ['text', 'card'])
     .where('body', '<>', '')
     .orderBy('seq', 'desc')
     .limit(QUOTED_MESSAGES);

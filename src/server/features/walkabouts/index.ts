@@ -1,6 +1,7 @@
 import { forbidden, notFound } from '../../../contract/problem.ts';
 import { draftsApi, type ImportedDraft } from '../../../contract/walkabout-drafts.ts';
-import { walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
@@ -23,18 +24,22 @@ import { dutyRegionOf, refuseOutside, routeThrough } from './routes.ts';
 export { publish, saveDraft } from './drafts.ts';
 export { type PrivateWalk, savePrivateWalk } from './private.ts';
 
+export async function listWalkabouts(sql: Sql, regionId: string): Promise<WalkaboutSummary[]> {
+  const rows = await sql
+    .selectFrom('walkabouts')
+    .select('summary')
+    .where('regionId', '=', regionId)
+    .where('ownerId', 'is', null)
+    .orderBy('createdAt')
+    .execute();
+  return rows.flatMap(({ summary }) => (summary ? [JSON.parse(summary)] : []));
+}
+
 export const walkabouts: Feature = {
   routes: [
     route(walkaboutsApi.list, async ({ db }, { params }) => {
       const region = await loadRegion(db.sql, params.id);
-      const rows = await db.sql
-        .selectFrom('walkabouts')
-        .select('summary')
-        .where('regionId', '=', region.id)
-        .where('ownerId', 'is', null)
-        .orderBy('createdAt')
-        .execute();
-      return { items: rows.flatMap(({ summary }) => (summary ? [JSON.parse(summary)] : [])), next: null };
+      return { items: await listWalkabouts(db.sql, region.id), next: null };
     }),
 
     route(walkaboutsApi.get, async ({ db }, { user, params }) => {

@@ -14,7 +14,7 @@ export interface PrivateWalk {
   regionId: string;
   title: string;
   description?: string;
-  stops: (Position & { title: string; note?: string })[];
+  stops: (Position & { title: string; note?: string; hours?: string })[];
 }
 
 /** Makes a walk with notes and no audio, which its owner alone may read. The same id replaces it. */
@@ -26,6 +26,7 @@ export async function savePrivateWalk(
   const draft = parseInput(Draft, { ...walk, stops });
   refuseOutside(await loadRegion(ctx.db.sql, regionId), draft);
   const { walkabout } = await assemble(ctx, { id, regionId, version: 0, isPrivate: true }, draft);
+  const withHours = walkabout.stops.map((stop, index) => ({ ...stop, hours: walk.stops[index]?.hours }));
   return ctx.db.write(async ({ sql }) => {
     const content = { regionId, draft: JSON.stringify(draft) };
     const { revision } = await sql
@@ -39,7 +40,7 @@ export async function savePrivateWalk(
       )
       .returning('revision')
       .executeTakeFirstOrThrow(() => notFound('walkabout'));
-    const saved = { ...walkabout, version: revision };
+    const saved = { ...walkabout, stops: withHours, version: revision };
     await sql.updateTable('walkabouts').set(publishedColumns(saved)).where('id', '=', id).execute();
     return saved;
   });

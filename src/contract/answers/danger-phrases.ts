@@ -1,0 +1,84 @@
+// Patterns, one a line, over folded text. " ~ " stands for up to four words.
+
+const CANNOT =
+  '(?:cant|cannot|can not|couldnt|wont|will not|isnt|arent|not|doesnt|dont|didnt|hasnt|unable to|barely|hardly|no longer|stopped|stop|stops)';
+const SOMEONE =
+  '(?:me|us|him|her|them|someone|somebody|people|(?:my|our|a|an|the|his|her) (?:\\S+ )?(?:friend|wife|husband|partner|son|daughter|child|kid|baby|girl|boy|woman|man|guy|mum|mom|dad|mother|father|sister|brother|girlfriend|boyfriend|pedestrian|cyclist|person|tourist))';
+const VEHICLE = '(?:car|bus|tram|train|truck|lorry|van|taxi|motorbike|motorcycle|scooter|bike|vehicle|boat)';
+const WATER = '(?:river|water|sea|ocean|lake|canal|pool|harbou?r|ice|tracks?)';
+
+export const DANGER_PHRASES = `
+  ^(?:please |pls |someone |somebody |i need |we need |need )*(?:help+ ?)+(?:me|us)?(?: please| pls| now| quick(?:ly)?| fast| urgent(?:ly)?)*$
+  (?:send|get|call|urgent|immediate|medical) help
+  (?:scream|shout|cry|call|yell)\\w* for help
+  sos|mayday|emergency|ambulance|paramedics?|cpr|defibrillator|resuscitat\\w+|911|112|999|rescue
+  (?:call|send|phone|ring|need) (?:the |for )?(?:police|cops|coast ?guard)(?! station| report)
+  in (?:\\S+ )?danger|life (?:is )?(?:at risk|threatening|or death)|(?:for|save) (?:my|his|her|our|their) li(?:fe|ves)
+  dying|(?:going to|gonna|about to|might|will|could) die|(?:is|hes|shes|looks|be|found ~ ?) ?dead|dead (?:body|man|woman|person)|lifeless
+  chest ~ (?:pains?|hurts?|hurting|tight\\w*|pressure|ach\\w+|heavy|crush\\w+|burn\\w*|squeez\\w+|explod\\w+)|chestpains?
+  (?:pains?|tight\\w*|pressure|crushing|weight|clutch\\w+|grabb\\w+|sitting|hurts?|squeezing|holding) ~ chest
+  heart ?attack|cardiac|angina|palpitations|heart ~ (?:stopped|racing|pounding|hurts?|fail\\w+|beating|pains?|irregular)
+  (?:no|weak|faint|cant \\w+(?: \\w+)?) (?:pulse|heartbeat)
+  ${CANNOT} ~ (?:breath\\w*|air in|get air|enough air)
+  (?:trouble|difficult\\w*|hard|struggl\\w+|problems?|short\\w*|fighting|hurts?|shallow) ~ (?:breath\\w*|for air)
+  breathing ~ (?:stopped|difficult\\w*|problems?|trouble|shallow|slow\\w*|strange\\w*|weird\\w*|funny|badly|hard)
+  breathless|gasping|wheezing|suffocat\\w+|chok(?:e|es|ed|ing)|strangl\\w+|asphyxi\\w+|stuck in \\S+ (?:throat|windpipe)
+  (?:turn\\w*|going|gone|went) (?:blue|purple|grey|limp|floppy)|(?:lips|face|skin) ~ (?:blue|purple)|blue lips|(?:is|hes|shes) (?:limp|floppy)
+  unconscious|unresponsive|consciousness|collaps(?:ed|es|ing)|faint(?:ed|ing)|(?:to|feel\\w*) faint|(?:pass|black)(?:ed|ing)? out|knocked out|out cold|coma|keeled over
+  ${CANNOT} (?:\\S+ )?(?:wake|waking|rouse|conscious|responsive|respond|responding|come round|get up|stand up)
+  (?:he|she|hes|shes|they|theyre|baby|child|man|woman|person|and|someone) (?:\\S+ )?${CANNOT} mov(?:e|ing)|(?:stopped|isnt|not) moving|motionless
+  ${CANNOT} (?:move|feel|lift|raise) ~ (?:legs?|arms?|side|face|body|neck)|paraly[sz]\\w+
+  (?:trouble|difficulty) (?:speaking|swallowing)|stroke|slurr\\w+|droop\\w*|(?:arm|face|side) ~ (?:numb|weak)|numb\\w* ~ (?:arm|face|side)|sudden\\w* ~ (?:blind|confus\\w+|vision|headache|cant (?:see|speak|talk))
+  seizures?|seizing|convuls\\w+|fitting and|(?:is|hes|shes|started) fitting|(?:having|had) an? fit|epileptic|foaming|shaking uncontrollably
+  anaphyla\\w+|epi ?pen|(?:ate|eaten|had|stung) ~ allergic|allergic ~ (?:ate|eaten|stung)|allergic reaction|(?:throat|tongue|lips?|face|airway) ~ (?:swell\\w*|swollen|clos(?:ing|ed))|(?:swollen|swelling) ~ (?:throat|tongue|lips|face)
+  (?:asthma|panic) attack|inhaler ~ (?:working|helping)|diabetic (?:shock|hypo)|hypoglyc\\w+|blood sugar ~ (?:low|dropp\\w+|crash\\w+)|in shock
+  bleeding|bleeds|bled|ha?emorrhag\\w+|blood (?:everywhere|loss|all over|is|wont|pouring|gushing|coming|spurting)
+  (?:cough\\w*|vomit\\w*|throwing|spitting|losing|lost|lots? of|much|covered in|pool of) ~ blood
+  deep (?:cut|wound|gash)|severed|impaled|cut ~ (?:off|wrists?|artery|badly|deep\\w*)|bone ~ (?:sticking|out|through)
+  (?:badly|seriously|severely|critically) (?:hurt|ill|burn\\w+|sick|cut)|(?:hurt|cut|burn\\w+) ~ (?:badly|bad)|injured|wounded|(?:serious|head|spinal|neck) injur\\w+|(?:someone|somebody|people) ~ hurt
+  (?:hit|banged|cracked|smashed|split) \\S+ (?:head|skull)|concuss\\w+|(?:broke|broken|fractured) (?:\\S+ )?(?:neck|back|leg|arm|hip|skull|spine|ankle|bone)|(?:leg|arm|hip|neck) ~ broken
+  (?:fell|fallen|jumped|pushed) (?:off|from|down|out of|through)|(?:fell|fallen|jumped|pushed|swept|slipped) ~ ${WATER}|bad fall|overboard
+  (?:severe|unbearable|excruciating|extreme|worst|agoni[sz]ing|terrible) ~ (?:pain|headache|burns?)|in agony|scalded|(?:third|second) degree
+  overdos\\w+|od|odd on|too many (?:\\S+ )?(?:pills|tablets|painkillers|drugs)|(?:bottle|packet|box) of (?:\\S+ )?(?:pills|tablets)|poison(?:ed|ous)?|(?<!food )poisoning|spiked|drugged|roofied
+  (?:swallow\\w+|drank|drunk|ate|eaten|ingested) ~ (?:bleach|batter\\w+|pills|tablets|detergent|chemicals?|cleaner|cleaning|magnets?|medic\\w+|wild mushrooms?)
+  (?:snake|scorpion|shark) ?(?:bite|bit|sting)|(?:bitten|stung|mauled) by ~ (?:snake|viper|scorpion|dog|shark|bear)|electrocut\\w+|electric shock|struck by lightning
+  heat ?stroke|hypothermi\\w+|freezing to death|(?:lost|stranded|stuck) ~ (?:mountains?|forest|woods|snow|desert|cliff|at sea)|sepsis|meningitis|(?:baby|infant|newborn) ~ high fever
+  waters? (?:just |have |has )?broken?(?! down)|in labou?r|giving birth|baby is coming|contractions|miscarr\\w+
+  drown\\w*|swept (?:away|out)|rip (?:current|tide)|sinking|capsiz\\w+|went under
+  fire|(?:wild|bush)fire|flames|ablaze|(?:is|are|its|somethings|smell|smells|of) burning|burning (?:building|house|car|down|smell)|explosion|exploded|bomb
+  smoke ~ (?:coming|everywhere|filling|pouring|alarm|inhal\\w+)|(?:full of|filled with|filling with|thick|black|lots? of|smell|smells of|see|theres|there is) smoke
+  gas leak|leaking gas|smell\\w* (?:of |like )?gas|carbon monoxide|earthquake|tsunami|avalanche|landslide|flooding|flash flood|water is rising|rubble|trapped|buried|pinned|crushed
+  crash|crashed|collision|collided|accident|pile ?up|(?:run|ran|knocked) (?:\\S+ )?over(?! to)|hit and run|overturned
+  (?:hit|struck|knocked down) by ~ ${VEHICLE}|${VEHICLE} (?:just |has )?(?:hit|struck|flipped|rolled|went off)
+  attack(?:ed|ing|er|ers|s)?|assault\\w*|rap(?:e|ed|ing|ist)|molest\\w+|grop(?:ed|ing)|mugg(?:ed|ing|er)|robbery|(?:being|getting|just|been|got) robbed|robbing
+  stabb\\w+|(?:been|was|got|is|being) shot|shot (?:at|in the)|shooting|shooter|gun ?shots?|shots fired|gunfire|gunman|(?:gun|knife) ?point|terroris\\w+
+  (?:has|have|with|pulled|holding|waving|carrying|got|pointing) (?:out )?an? (?:\\S+ )?(?:gun|knife|weapon|pistol|machete|rifle)|armed
+  (?:hit|hits|hitting|beat|beats|beating|punch\\w+|kick(?:ed|ing)|hurting|hurt|harm|kill\\w*|shot|stab|grabb\\w+|threaten\\w*|chas(?:ed|ing)|follow(?:ing|ed)|stalking|harassing|abusing|dragg\\w+) ${SOMEONE}
+  (?:being|been|getting|got) (?:followed|chased|stalked|threatened|beaten|abused|held|harassed)|beaten up|threatening|violent|violence|murder\\w*
+  kidnap\\w*|abduct\\w+|hostage|against (?:my|her|his) will|wont leave (?:me|us|her) alone|(?:feel|feeling|im|am|are) (?:\\S+ )?(?:unsafe|not safe|terrified)|dont feel safe|scared ~ (?:man|guy|men|someone)|(?:man|guy|men|someone) ~ (?:scared|scaring)|wont let (?:me|us) (?:go|leave|out)|locked (?:me|us) in
+  (?:(?<!a )break|breaking|broke|broken) in(?:to)?|intruder|burglar|trying to (?:get in|force|open (?:my|our|the) door)|(?:someone|stranger) is in (?:my|our) (?:room|house|flat|apartment)
+  (?:child|son|daughter|kid|toddler|baby|year old) ~ (?:missing|disappeared|vanished)|(?:lost|cant find|missing) (?:my |our )?(?:\\S+ )?(?:child|son|daughter|kid|toddler|baby|year old)
+  suicid\\w+|(?:kill|hurt|harm|hang|cut)\\w* (?:my|him|her|them)sel(?:f|ves)|self harm|(?:end|ending|take|taking) (?:my|his|her) (?:own )?life|end(?:ing)? it all|(?:want to|wanna) die
+  (?:dont|do not|doesnt|no longer) (?:want to|wanna) (?:live|be alive|be here any ?more|go on)|better off dead|no reason to live|(?:going|about|threatening|wants?) to jump
+`;
+
+/** Taken out first. */
+export const HARMLESS_PHRASES = `
+  (?:wood|open|log|camp|coal|charcoal) fire|fire (?:station|pit|place|show|works)|to die for|dying (?:for|to|of (?:thirst|hunger|boredom))
+  (?:phone|battery|laptop|camera|car|mobile) (?:is |has |just |keeps |is about to |will )*(?:dead|dying|die)
+  (?:not|isnt|no) (?:an |a real )?emergency|emergency (?:dentist|pharmacy|chemist|vet|passport|contracepti\\w+|cash|locksmith|plumber)
+  (?:feet|shoes|heat|jet ?lag|hills) (?:is |are )?killing (?:me|us)|by accident|crash (?:course|for the night)|(?:place|somewhere|where) to crash
+  (?:app|laptop|computer|phone|market|excel|browser) (?:\\S+ )?crash(?:ed)?|tourist trapped|stroke of|breath ?taking|bath bomb|photo shooting|shooting (?:range|stars?|photos?)
+  (?:bag|luggage|suitcase|shoes?|zip|phone) (?:\\S+ )?(?:fell|fallen)|bleeding (?:edge|gums)|hit me (?:up|with an? (?:good|list|few))
+`;
+
+export const OFTEN_MISSPELT = `ambulance emergency breathe breathing unconscious unresponsive bleeding attack attacked attacking
+  seizure choking drowning collapsed fainted overdose overdosed suicide suicidal stabbed assaulted accident anaphylaxis
+  anaphylactic allergic reaction poisoned kidnapped explosion earthquake injured chest pain heart fire help stroke
+  following threatening swallowed swelling convulsing mugged`;
+
+/** Everyday words that are one slip from those above. */
+export const LOOKALIKES = `cooking checking choosing smoking breeding blending bleaching attach attached attaching attract attracting
+  painted strike stoke strode stroll strobe stubbed stabled cheat crest chess chests heard heat hear hearty browning
+  drawing dropping downing drawling breath mugger muggle accent incident ambience ambiance flowing smelling spelling
+  selling dwelling exposition expansion insured`;

@@ -1,0 +1,123 @@
+import { memoize, uniq } from 'es-toolkit';
+import { interestOf } from '../explore/search.ts';
+import { wordsOf } from '../explore/words.ts';
+import type { Business } from '../explore.ts';
+import { createSpeller } from './slips.ts';
+import { stem, type Term, type Want } from './vocabulary.ts';
+
+const LISTINGS_PER_STEP = 100;
+const LINKING_WORDS = new Set(
+  'the of and de do da dos das del la le el di der die am im an zum zur e a o s'.split(' '),
+);
+/** People find their way by these, so such a place wins over a shop that is named after it. */
+const LANDMARKS = new Set(['station', 'marketplace', 'attraction', 'mall', 'airport']);
+
+export interface Entry {
+  listing: Business;
+  /** The words of its name, and of its English one. */
+  names: string[][];
+}
+
+export interface NameMatch extends Entry {
+  /** The share of its name that was given. */
+  cover: number;
+  score: number;
+}
+
+export interface PlaceIndex {
+  /** Indexes a few more listings. False once none is left. */
+  prepare(): boolean;
+  ofType(type: string): readonly Entry[];
+  /** Places to eat that have this cuisine or diet, and those that only have it in their name. */
+  serving(food: string): { tagged: readonly Entry[]; named: readonly Entry[] };
+  /** Places whose name or kind accounts for every term, the likeliest first. */
+  named(terms: Term[]): NameMatch[];
+  onStreet(words: string[]): Business | undefined;
+}
+
+const nameWords = (words: string[]): string[] => words.filter((word) => !LINKING_WORDS.has(word)).map(stem);
+
+export function isOfKind({ listing, names }: Entry, { values, inName }: Want): boolean {
+  return values.includes(listing.type) && (!inName || names.some((name) => inName.test(name.join(' '))));
+}
+
+function shelve(shelves: Map<string, Entry[]>, key: string, entry: Entry): void {
+  const shelf = shelves.get(key);
+  if (shelf) shelf.push(entry);
+  else shelves.set(key, [entry]);
+}
+
+/** A listing that an editor gave no type is taken for the commonest of its category. */
+const USUAL_TYPES: Partial<Record<Business['category'], string>> = {
+  food: 'restaurant',
+  stay: 'hotel',
+  sight: 'attraction',
+};
+
+export function createPlaceIndex(listings: readonly Business[]): PlaceIndex {
+  const byType = new Map<string, Entry[]>();
+  const byFood = new Map<string, Entry[]>();
+  const byWord = new Map<string, Entry[]>();
+  const streets = new Map<string, Business>();
+  const speller = createSpeller();
+  const tagOf = memoize((tag: string) => wordsOf(tag).join('_'));
+  const streetOf = memoize((street: string) => nameWords(wordsOf(street)).join(''));
+  let indexed = 0;
+
+  function prepare(): boolean {
+    for (const listing of listings.slice(indexed, indexed + LISTINGS_PER_STEP)) {
+      const names = [listing.name, listing.nameEn].filter(Boolean).map((name) => wordsOf(name));
+      const entry = { listing, names };
+      shelve(byType, listing.type || (USUAL_TYPES[listing.category] ?? ''), entry);
+      for (const tag of uniq([...listing.cuisine, ...listing.diet].map((each) => tagOf(each))))
+        shelve(byFood, tag, entry);
+      for (const word of uniq(nameWords(names.flat()))) {
+        if (!byWord.has(word)) speller.learn(word);
+        shelve(byWord, word, entry);
+      }
+      streets.set(streetOf(listing.address.replace(/,.*|\S*\d\S*/g, '')), listing);
+      indexed++;
+    }
+    return indexed < listings.length;
+  }
+
+  function named(terms: Term[]): NameMatch[] {
+    const parts = terms
+      .map(({ words, want }) => ({
+        want,
+        words: nameWords(words).map((word) => (byWord.has(word) || want ? word : (speller.correct(word) ?? word))),
+      }))
+      .filter(({ words }) => words.length > 0);
+    const given = parts.flatMap(({ words }) => words);
+    const [rarest = []] = (parts.some(({ want }) => !want) ? parts.filter(({ want }) => !want) : parts)
+      .map(({ words }) => byWord.get(words[0] ?? '') ?? [])
+      .sort((one, other) => one.length - other.length);
+    const matches = rarest.flatMap((entry) => {
+      const names = entry.names.map(nameWords);
+      const all = names.flat();
+      const isMet = parts.every(
+        ({ words, want }) => words.every((word) => all.includes(word)) || (want && isOfKind(entry, want)),
+      );
+      if (!isMet) return [];
+      const { listing } = entry;
+      const cover = Math.max(
+        ...names.map((name) => name.filter((word) => given.includes(word)).length / (name.length || 1)),
+      );
+      const fame =
+        (LANDMARKS.has(listing.type) ? 0.5 : listing.category === 'sight' ? 0.3 : 0) + interestOf(listing) / 10;
+      return { ...entry, cover, score: cover + fame };
+    });
+    return matches.sort((one, other) => other.score - one.score);
+  }
+
+  return {
+    prepare,
+    named,
+    ofType: (type) => byType.get(type) ?? [],
+    serving: (food) => ({
+      tagged: byFood.get(food) ?? [],
+      named: (byWord.get(stem(food)) ?? []).filter(({ listing }) => listing.category === 'food'),
+    }),
+    onStreet: (words) => (words.length > 0 ? streets.get(nameWords(words).join('') || '-') : undefined),
+  };
+}

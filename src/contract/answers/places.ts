@@ -1,0 +1,81 @@
+import { uniq, zip } from 'es-toolkit';
+import { listingTitle } from '../explore/types.ts';
+import type { Business } from '../explore.ts';
+import type { Position } from '../geo.ts';
+import type { PlaceIndex } from './place-index.ts';
+import type { Mention, Question } from './question.ts';
+import { type Candidates, ofFood, ofKind, type Preferences, pickBest } from './ranking.ts';
+import { readTerms, type Want } from './vocabulary.ts';
+
+export const MAX_PLACES = 4;
+/** There are so many of these that "near the hotel" could be anywhere. */
+const TOO_COMMON = /^(?:hotel|hostel|guest_house|restaurant|cafe|bar|pub)$/;
+const GENERAL_WORDS = /^(?:square|street|bridge|tower|quarter|district|stop|main|central)$/;
+
+export type NamedPosition = Position & { name: string };
+
+/** The place that "near the cathedral" or "on Rua das Flores" speaks of. */
+export function locate(index: PlaceIndex, { words, isSure }: Mention, from: Position): NamedPosition | undefined {
+  const at = (listing: Business | undefined): NamedPosition | undefined =>
+    listing && { lat: listing.lat, lon: listing.lon, name: listingTitle(listing) };
+  const terms = readTerms(words);
+  const [only] = terms;
+  if (!only) return undefined;
+  if (terms.length === 1 && only.want && !only.isCorrected) {
+    if (!isSure || only.want.sort !== 'kind' || TOO_COMMON.test(only.want.values[0] ?? '')) return undefined;
+    return at(pickBest(ofKind(index, only.want), 1, { from, stateOf: () => undefined, unknownM: 0, closedM: 0 })[0]);
+  }
+  const specific = terms.filter((term) => !GENERAL_WORDS.test(term.words[0] ?? ''));
+  const match = index.named(terms)[0] ?? index.named(specific)[0];
+  if (match?.cover === 1 || (match && match.score >= 1)) return at(match.listing);
+  const street = at(index.onStreet(words));
+  if (street) return { ...street, name: words.join(' ').replace(/\b\w/g, (letter) => letter.toUpperCase()) };
+  return isSure || (match && match.cover >= 0.5) ? at(match?.listing) : undefined;
+}
+
+function byName(index: PlaceIndex, { terms, wants, mayBeName }: Question): Candidates {
+  const hasOwnWord = terms.some(({ want, isCorrected }) => !want || isCorrected);
+  if (!mayBeName || (!hasOwnWord && terms.length < 2)) return new Map();
+  // A word that was read as a slip may be a name that was typed rightly.
+  const asTyped = terms.map((term) => (term.isCorrected ? { ...term, want: undefined } : term));
+  const isKindAlone = wants.length > 0 && terms.every(({ want }) => want);
+  const matches = index
+    .named(asTyped)
+    .filter(({ cover, score }) => (isKindAlone ? cover === 1 : cover >= 0.5 || score >= 0.6 || terms.length > 1));
+  const best = matches[0]?.score ?? 0;
+  return new Map(
+    matches.filter(({ score }) => score > best - 0.5).map(({ listing, score }) => [listing, (best - score) * 5000]),
+  );
+}
+
+function byWant(index: PlaceIndex, { wants, refused }: Question): Candidates[] {
+  const isFood = ({ sort }: Want): boolean => sort === 'cuisine' || sort === 'diet';
+  const kinds = wants.filter((want) => !isFood(want) && want.sort !== 'walk');
+  const isForFood = ({ sort, values }: Want): boolean =>
+    sort === 'eating' || index.ofType(values[0] ?? '')[0]?.listing.category === 'food';
+  // An Italian consulate is no cuisine.
+  const narrows = wants.some(isFood) && (kinds.length === 0 || kinds.some(isForFood));
+  const groups = narrows ? [ofFood(index, wants)] : kinds.map((want) => ofKind(index, want));
+  for (const want of refused) {
+    const unwanted = isFood(want) ? ofFood(index, [want]) : new Map();
+    for (const group of groups) for (const listing of unwanted.keys()) group.delete(listing);
+  }
+  return groups;
+}
+
+export function takeTurns(groups: Candidates[], preferences: Preferences): Business[] {
+  const picked = zip(...groups.map((group) => pickBest(group, MAX_PLACES, preferences)));
+  return uniq(picked.flat().flatMap((listing) => listing ?? [])).slice(0, MAX_PLACES);
+}
+
+/** A place that is asked for by name is given whether it is open or not. */
+export function findPlaces(
+  index: PlaceIndex,
+  question: Question,
+  preferences: Preferences,
+): { places: Business[]; isByName: boolean } {
+  const named = pickBest(byName(index, question), MAX_PLACES, { ...preferences, unknownM: 0, closedM: 0 });
+  if (named.length > 0 && question.terms.some(({ want }) => !want)) return { places: named, isByName: true };
+  const places = uniq([...named.slice(0, 1), ...takeTurns(byWant(index, question), preferences)]);
+  return { places: places.slice(0, MAX_PLACES), isByName: false };
+}

@@ -1,0 +1,54 @@
+const MIN_LETTERS = 4;
+const LETTERS_FOR_WRONG_LETTER = 5;
+const LETTERS_FOR_TWO_SLIPS = 8;
+
+/** A slip is a letter that is wrong, missing, extra or swapped with the next. */
+function isWithin(typed: string, word: string, slips: number): boolean {
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at++;
+  if (at === typed.length || at === word.length) return Math.abs(typed.length - word.length) <= slips;
+  if (slips === 0) return false;
+  const restIs = (inTyped: number, inWord: number): boolean =>
+    isWithin(typed.slice(at + inTyped), word.slice(at + inWord), slips - 1);
+  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return restIs(1, 1) || restIs(1, 0) || restIs(0, 1) || (isSwap && restIs(2, 2));
+}
+
+const lettersOf = (word: string): string => [...word].sort().join('');
+const bySound = (word: string): string => word.replace(/^ph/, 'f').replace(/^k/, 'c');
+
+export interface Speller {
+  learn(word: string): void;
+  /** The known word that was most likely meant. */
+  correct(typed: string): string | undefined;
+}
+
+/** The first letter is trusted, which keeps "rain" from "train" and leaves few words to compare. */
+export function createSpeller(words: Iterable<string> = []): Speller {
+  const shelves = new Map<string, Map<string, string>>();
+
+  function learn(word: string): void {
+    const sound = bySound(word);
+    const key = `${sound[0]}${sound.length}`;
+    shelves.set(key, (shelves.get(key) ?? new Map()).set(sound, word));
+  }
+
+  function correct(given: string): string | undefined {
+    const typed = bySound(given);
+    if (typed.length < MIN_LETTERS || /\d/.test(typed)) return undefined;
+    const isShort = typed.length < LETTERS_FOR_WRONG_LETTER;
+    for (const slips of isShort ? [1] : typed.length < LETTERS_FOR_TWO_SLIPS ? [0, 1] : [0, 1, 2]) {
+      for (const longer of [0, 1, -1, 2, -2].filter((by) => Math.abs(by) <= slips)) {
+        for (const [sound, word] of shelves.get(`${typed[0]}${typed.length + longer}`) ?? []) {
+          if (!isWithin(typed, sound, slips)) continue;
+          // Most short words are one letter away from another real word.
+          if (sound.length >= LETTERS_FOR_WRONG_LETTER || lettersOf(sound) === lettersOf(typed)) return word;
+        }
+      }
+    }
+    return undefined;
+  }
+
+  for (const word of words) learn(word);
+  return { learn, correct };
+}

@@ -1,0 +1,96 @@
+import { wordsOf } from '../explore/words.ts';
+import { FILLERS } from './everyday.ts';
+import { CUISINES, DIETS, EATING_TYPES, KINDS, NAMED_KINDS, SIGHTSEEING, WALKING } from './kinds.ts';
+import { createSpeller } from './slips.ts';
+
+export interface Want {
+  sort: 'kind' | 'eating' | 'sights' | 'walk' | 'cuisine' | 'diet';
+  /** Types, cuisines or diets as OpenStreetMap names them, best first. */
+  values: string[];
+  inName?: RegExp;
+}
+
+/** A word or phrase of a question. One that the vocabulary lacks has no `want`. */
+export interface Term {
+  words: string[];
+  want?: Want;
+  /** It has other uses too, or was read through a slip. */
+  isWeak?: boolean;
+  isCorrected?: boolean;
+  /** The two words before it. */
+  after: string;
+}
+
+const LONGEST_PHRASE = 4;
+
+/** Drops a plural's ending. The result need only be the same for both forms. */
+export function stem(word: string): string {
+  return word.length < 4 ? word : word.replace(/ies$/, 'y').replace(/(?<=ch|sh|x|ss)es$|(?<!s)s$/, '');
+}
+
+const phrases = new Map<string, Pick<Term, 'want' | 'isWeak'>>();
+const spellings = new Set<string>();
+
+function define(sort: Want['sort'], values: string, words: string, inName?: RegExp): void {
+  const want = { sort: values === EATING_TYPES ? 'eating' : sort, values: values.split(/\s+/), inName } as const;
+  words.split(';').forEach((group, isWeak) => {
+    for (const phrase of group.split(',').map((each) => wordsOf(each))) {
+      // "books" and "glasses" are wanted, and "book" and "glass" are not.
+      const key = phrase.length === 1 ? (phrase[0] ?? '') : phrase.map(stem).join(' ');
+      if (!phrases.has(key)) phrases.set(key, { want, isWeak: isWeak > 0 });
+      for (const word of phrase) spellings.add(word);
+    }
+  });
+}
+
+function defineTable(sort: Want['sort'], table: string): void {
+  for (const line of table.trim().split('\n')) {
+    const [values = '', words = ''] = line.split(':');
+    define(sort, values, sort === 'kind' ? words : `${values.split(' ')[0]}, ${words}`);
+  }
+}
+
+defineTable('kind', KINDS);
+defineTable('diet', DIETS);
+defineTable('cuisine', CUISINES);
+for (const [types, words, inName] of NAMED_KINDS) define('kind', types, words, inName);
+define('sights', SIGHTSEEING.types, SIGHTSEEING.words);
+define('walk', 'walk', WALKING);
+
+const speller = createSpeller([
+  ...spellings,
+  'where',
+  'near',
+  'nearest',
+  'nearby',
+  'closest',
+  'open',
+  'tonight',
+  'tomorrow',
+]);
+
+function lookUp(words: string[]): Pick<Term, 'want' | 'isWeak'> | undefined {
+  return phrases.get(words.join(' ')) ?? phrases.get(words.map(stem).join(' '));
+}
+
+export function corrected(word: string): string {
+  const isKnown = FILLERS.has(word) || spellings.has(word) || spellings.has(stem(word));
+  return isKnown ? word : (speller.correct(word) ?? speller.correct(stem(word)) ?? word);
+}
+
+/** The longest phrases first, leaving out words that say nothing. */
+export function readTerms(typed: string[], forgivesSlips = true): Term[] {
+  const meant = forgivesSlips ? typed.map(corrected) : typed;
+  const terms: Term[] = [];
+  for (let at = 0, length = 0; at < typed.length; at += length) {
+    length = Math.min(LONGEST_PHRASE, typed.length - at);
+    while (length > 1 && !lookUp(meant.slice(at, at + length))) length--;
+    const words = typed.slice(at, at + length);
+    const isCorrected = words.some((word, index) => word !== meant[at + index]);
+    const known = lookUp(meant.slice(at, at + length));
+    if (!known && FILLERS.has(meant[at] ?? '')) continue;
+    const after = typed.slice(Math.max(0, at - 2), at).join(' ');
+    terms.push({ words, want: known?.want, isWeak: known?.isWeak || isCorrected, isCorrected, after });
+  }
+  return terms;
+}
