@@ -4,6 +4,7 @@ import { compression } from 'vite-plugin-compression2';
 import { launchScreen } from './scripts/build-launch.ts';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
+import { slim } from './scripts/build-slim.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 /** Or all that a feature's index.ts offers to other features would be in the first screen. */
@@ -11,7 +12,7 @@ const OWN_MODULE = /\/src\/(contract|app\/features)\/.*\.tsx?$/;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
-  plugins: [react(), launchScreen(), pwa(), compression({ algorithms: ['gzip'] })],
+  plugins: [react(), slim(), launchScreen(), pwa(), compression({ algorithms: ['gzip', 'brotliCompress'] })],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
   server: { proxy: { '^/(api|p|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
   build: {
@@ -21,7 +22,10 @@ export default defineConfig({
     assetsInlineLimit: (file) => (file.endsWith('.woff2') ? false : undefined),
     // Ionic does not declare its components free of side effects, so all of them would be bundled.
     rolldownOptions: {
-      treeshake: { moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) || OWN_MODULE.test(id) ? false : undefined) },
+      treeshake: {
+        manualPureFunctions: ['createReactComponent', 'createForwardRef'],
+        moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) || OWN_MODULE.test(id) ? false : undefined),
+      },
     },
   },
 });
