@@ -1,6 +1,7 @@
-import * as icons from 'ionicons/icons';
+import * as ionicons from 'ionicons/icons';
 import type { Plugin } from 'vite';
 
+const icons: Record<string, string> = ionicons;
 const ICON_IMPORT = /import \{([^}]+)\} from ['"]ionicons\/icons['"];/g;
 const ZOD_JSON_SCHEMA = /\/zod\/v4\/core\/(json-schema-processors|to-json-schema)\.js$/;
 const EXPORT = /(?<=^export (?:const|function) )\w+/gm;
@@ -14,7 +15,7 @@ const inlineIcons: Plugin = {
     handler: (code) =>
       code.replace(ICON_IMPORT, (_line, list: string) =>
         [...list.matchAll(/(\w+)(?: as (\w+))?/g)]
-          .map(([, name, alias = name]) => `const ${alias} = ${JSON.stringify(icons[name as keyof typeof icons])};`)
+          .map(([, name, alias = name]) => `const ${alias} = ${JSON.stringify(icons[name ?? ''])};`)
           .join(''),
       ),
   },
