@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
+import { accountApi } from '../../src/contract/account.ts';
+import { adminApi } from '../../src/contract/admin.ts';
 import { escalationApi, escalationChanged } from '../../src/contract/assist/escalation.ts';
 import { assistApi, requestChanged } from '../../src/contract/assist.ts';
 import { chatApi } from '../../src/contract/chat.ts';
@@ -17,6 +19,7 @@ const MINUTE = 60_000;
 const LISBON = { lat: 38.72, lon: -9.14 };
 const queueOf = async (operator) => (await operator.api(assistApi.queue)).items;
 const chatOf = (person, params) => person.api(assistApi.chat, { params });
+const chatsOf = async (person) => (await person.api(chatApi.list)).items;
 const winners = (results) => results.filter(({ status }) => status === 'fulfilled');
 const titles = (device) => device.received.map(({ title }) => title);
 const demote = (world, { id }) => world.ctx.db.write((tx) => changeUser(world.ctx, tx, id, { role: 'traveller' }));
@@ -183,9 +186,60 @@ test.for([
   await leave(world, operator);
   await world.advance();
   expect(await readRequest(traveller, request)).toMatchObject({ status: 'open', operatorName: null, arrivesAt: null });
+  expect(await chatsOf(traveller)).toMatchObject([{ status: 'queued', expertId: null }]);
   const next = await world.person('operator');
   await setStatus(next, (await queueOf(next))[0], 'accepted');
   expect((await traveller.api(chatApi.list)).items[0]).toMatchObject({ status: 'active', expertId: next.id });
+});
+
+test('the chat cannot be handed back without its request, and closes when that is resolved', async ({ world }) => {
+  const { traveller, operator, request } = await acceptedRequest(world);
+  await expectProblem(operator.api(chatApi.handBack, { params: await chatOf(operator, request) }), 409, 'has_request');
+  await setStatus(operator, request, 'resolved');
+  await operator.api(accountApi.updateMe, { body: { available: false } });
+  expect(await chatsOf(traveller)).toMatchObject([{ status: 'closed', expertId: operator.id }]);
+});
+
+test.for([
+  [[], 'closed'],
+  [['Where can I buy a tyre?'], 'queued'],
+])('cancelling leaves a waiting chat that holds %j %s', async ([messages, status], { world }) => {
+  const traveller = await world.person();
+  const chat = await traveller.ask('roadside');
+  for (const message of messages) await traveller.send(chat, message);
+  await setStatus(traveller, await requestHelp(traveller), 'cancelled');
+  expect(await chatsOf(traveller)).toMatchObject([{ status }]);
+});
+
+test('an operator who accepts and falls silent is warned, and loses the request 30 minutes after their last word', async () => {
+  const { push, world } = await worldWithPush();
+  const { traveller, operator, request } = await acceptedRequest(world);
+  const desk = await push.subscribe(operator);
+  await world.advance(15 * MINUTE);
+  expect(titles(desk)).toEqual(['A traveller is waiting for news']);
+  await operator.send(await chatOf(operator, request), 'Still looking for a truck');
+  await world.advance(28 * MINUTE);
+  expect((await readRequest(traveller, request)).status).toBe('accepted');
+  await world.advance(2 * MINUTE);
+  expect(await readRequest(traveller, request)).toMatchObject({ status: 'open', operatorId: null });
+  expect(await chatsOf(operator)).toEqual([]);
+});
+
+test('an open request keeps calling, and reaches the administrator once the last operator has left', async () => {
+  const { push, world } = await worldWithPush();
+  const [traveller, operator] = [await world.person(), await world.person('operator')];
+  const admin = await world.person('traveller', { admin: true });
+  const [phone, desk, office] = await Promise.all([traveller, operator, admin].map((each) => push.subscribe(each)));
+  const waiting = async () => (await admin.api(adminApi.duty)).items.filter((queue) => queue.waiting > 0);
+  await requestHelp(traveller);
+  await world.advance(2 * MINUTE);
+  await operator.api(accountApi.updateMe, { body: { available: false } });
+  await world.advance(10 * MINUTE);
+  expect(titles(desk).at(-1)).toBe('A request has waited 12 minutes');
+  expect([titles(phone).length, titles(office)]).toEqual([1, ['Nobody is on duty in Porto']]);
+  expect(await waiting()).toMatchObject([{ category: 'roadside', waiting: 1 }]);
+  await traveller.ask('roadside');
+  expect(await waiting()).toMatchObject([{ category: 'roadside', waiting: 1 }]);
 });
 
 test('deleting a traveller’s account removes their request, and tells its operator', async ({ world }) => {

@@ -66,6 +66,23 @@ test('of experts who accept at the same moment one wins, and the rest cannot rea
   }
 });
 
+test('asking again in another region moves a waiting chat to its queue, and leaves an answered one', async ({
+  world,
+}) => {
+  const { traveller, chat: answered } = await world.activeChat();
+  const [inPorto, inMunich] = [
+    await world.person('medical_expert'),
+    await world.person('medical_expert', { region: 'munich' }),
+  ];
+  const { id } = await traveller.ask('medical');
+  const sockets = [await inPorto.listen(), await inMunich.listen()];
+  await traveller.api(accountApi.updateMe, { body: { regionId: 'munich' } });
+  expect(await traveller.ask('medical')).toMatchObject({ id, regionId: 'munich' });
+  for (const socket of sockets) await socket.next(queueChanged);
+  expect([await queueOf(inPorto), await queueOf(inMunich)]).toMatchObject([[], [{ id }]]);
+  expect(await traveller.ask()).toMatchObject({ id: answered.id, regionId: 'porto' });
+});
+
 test('an expert must be available to accept', async ({ world }) => {
   const expert = await world.person('local_expert', { available: false });
   const chat = await (await world.person()).ask();

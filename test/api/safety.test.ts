@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { accountApi } from '../../src/contract/account.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { feedApi, postModerated, publicPageOf } from '../../src/contract/feed.ts';
 import { mediaApi, mediaIdOf } from '../../src/contract/media.ts';
@@ -106,6 +107,16 @@ test.for(['medical', 'roadside'])('no block, report or suspension takes away %s 
   const [waiting] = (await expert.api(chatApi.queue)).items;
   expect((await expert.accept(waiting)).status).toBe('active');
   expect((await requestHelp(traveller)).status).toBe('open');
+});
+
+test('a suspended local expert goes off duty, and their travellers return to the queue', async ({ world }) => {
+  const { traveller, expert, chat } = await world.activeChat();
+  await traveller.api(safetyApi.reportChat, about(chat));
+  await (await world.person('editor')).api(safetyApi.suspend, about(expert));
+  expect(await traveller.api(chatApi.get, about(chat))).toMatchObject({ status: 'queued', returnReason: 'left' });
+  expect(await expert.api(accountApi.getMe)).toMatchObject({ available: false });
+  expect((await expert.api(chatApi.queue)).items).toEqual([]);
+  await expectProblem(expert.api(accountApi.updateMe, { body: { available: true } }), 403, 'suspended');
 });
 
 test('a suspension needs a report, and takes away the feed and local advice until it ends', async ({ world }) => {

@@ -1,5 +1,4 @@
-import { accountApi, isStaff } from '../../../contract/account.ts';
-import { invalid } from '../../../contract/problem.ts';
+import { accountApi } from '../../../contract/account.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { authRoutes } from './auth-routes.ts';
@@ -28,10 +27,9 @@ export const account: Feature = {
 
     route(accountApi.getMe, async (_ctx, { user }) => toUser(user)),
 
-    route(accountApi.updateMe, async (ctx, { user, body }) => {
-      if (body.available && !isStaff(user)) throw invalid('available', 'Only staff can go on duty.');
-      return toUser(await ctx.db.write((tx) => changeUser(ctx, tx, user.id, body)));
-    }),
+    route(accountApi.updateMe, async (ctx, { user, body }) =>
+      toUser(await ctx.db.write((tx) => changeUser(ctx, tx, user.id, body))),
+    ),
   ],
   personalData,
   jobs: [mailResetLink],

@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { toFlag } from '../../db/tables/core.ts';
+import { refuseSuspended } from './standing.ts';
 
 export interface NewUser {
   email: string;
@@ -136,6 +137,9 @@ export async function changeUser(ctx: Context, tx: Transaction, id: string, chan
   await checkRegion(tx.sql, 'dutyRegionId', changes.dutyRegionId);
   const before = await lockUser(tx, id);
   const { role = before.role, dutyRegionId: region = before.dutyRegionId, admin, available, ...plain } = changes;
+  if (available && !isStaff({ role })) throw invalid('available', 'Only staff can go on duty.');
+  // They could accept nothing, so travellers must not be told that someone is there.
+  if (available && role === 'local_expert') refuseSuspended(before);
   const dutyRegionId = isStaff({ role }) ? region : null;
   const hasMoved = role !== before.role || dutyRegionId !== before.dutyRegionId;
   const user = await tx.sql

@@ -13,10 +13,20 @@ export async function listDuty(sql: Sql): Promise<QueueDuty[]> {
     .where('isOpen', '=', 1)
     .orderBy('endsAt', 'desc')
     .execute();
-  const queues = await sql
+  // A traveller with both a request and its chat counts once.
+  const waiting = sql
     .selectFrom('conversations')
-    .select((row) => ['regionId', 'category', row.fn.countAll<number>().as('waiting')])
+    .select(['regionId', 'category', 'travellerId'])
     .where('status', '=', 'queued')
+    .union(
+      sql
+        .selectFrom('assistRequests')
+        .select((row) => ['regionId', row.cast<'roadside'>(row.val('roadside'), 'text').as('category'), 'travellerId'])
+        .where('status', '=', 'open'),
+    );
+  const queues = await sql
+    .selectFrom(waiting.as('travellers'))
+    .select((row) => ['regionId', 'category', row.fn.countAll<number>().as('waiting')])
     .groupBy(['regionId', 'category'])
     .execute();
   const staffIn = groupBy(shifts, ({ regionId, role }) => `${regionId} ${role}`);

@@ -8,7 +8,7 @@ import type { UserRow } from '../../db/tables/account.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { lockUser, onDuty } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
-import { assignRoadsideChat } from '../chat/index.ts';
+import { assignRoadsideChat, closeRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { changeRequest, isPartyTo, loadOwnRequest, lockRequest, type RequestChanges, screenOf } from './requests.ts';
 import { watch } from './waiting.ts';
@@ -24,6 +24,7 @@ async function cancel(ctx: Context, tx: Transaction, request: AssistRequestRow):
   if (!canMove(request.status, 'cancelled')) {
     throw conflict('not_open', 'An operator has already accepted this request. Tell them if you no longer need help.');
   }
+  await closeRoadsideChat(ctx, tx, request);
   return changeRequest(ctx, tx, request, { status: 'cancelled', endedAt: ctx.clock.now() });
 }
 
@@ -55,6 +56,7 @@ async function advance(
   const after = await changeRequest(ctx, tx, request, { status, ...changes[status] });
   if (request.status === 'open') await assignRoadsideChat(ctx, tx, { ...request, operatorId: operator.id });
   if (isLive(after)) await watch(ctx, tx, after);
+  else await closeRoadsideChat(ctx, tx, request);
   const title = isMove ? NEWS[status] : 'Your request was updated';
   await notify(ctx, tx, [after.travellerId], { title, body: 'Open it for the details.', path: screenOf(after) });
   if (isMove) {

@@ -1,7 +1,9 @@
 import { type Conversation, conversationLost } from '../../../contract/chat.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
-import { changeConversation, lockConversation } from './conversations.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
+import { changeConversation, closeConversation, lockConversation } from './conversations.ts';
+import { returnToQueue } from './hand-back.ts';
 import { startConversation } from './queue.ts';
 
 interface Assignment {
@@ -33,4 +35,31 @@ export async function assignRoadsideChat(ctx: Context, tx: Transaction, assignme
     acceptedAt: now,
     waitedMs: before.waitedMs ?? now - Math.min(createdAt, before.createdAt),
   });
+}
+
+/** The open roadside chat that is with the request's operator, or that waits like the request itself. */
+async function lockChatOf(
+  tx: Transaction,
+  { travellerId, operatorId }: Assignment,
+): Promise<ConversationRow | undefined> {
+  const open = await tx.sql
+    .selectFrom('conversations')
+    .select('id')
+    .where((row) => row.and({ travellerId, category: 'roadside' }))
+    .where('status', '<>', 'closed')
+    .executeTakeFirst();
+  const chat = open && (await lockConversation(tx, open.id));
+  return chat?.status !== 'closed' && chat?.expertId === operatorId ? chat : undefined;
+}
+
+/** The chat ends with its request, unless it holds a question that is still waiting for an operator. */
+export async function closeRoadsideChat(ctx: Context, tx: Transaction, assignment: Assignment): Promise<void> {
+  const chat = await lockChatOf(tx, assignment);
+  if (chat && (chat.status === 'active' || chat.lastSeq === 0)) await closeConversation(ctx, tx, chat);
+}
+
+/** An operator who loses a request loses its chat too. */
+export async function returnRoadsideChat(ctx: Context, tx: Transaction, assignment: Assignment): Promise<void> {
+  const chat = await lockChatOf(tx, assignment);
+  if (chat) await returnToQueue(ctx, tx, chat, 'left');
 }

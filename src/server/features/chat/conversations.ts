@@ -101,7 +101,10 @@ export async function changeConversation(
     conversation,
     channelOf(after),
   );
-  if ((before.status === 'queued') !== (after.status === 'queued')) await announceQueue(ctx, tx, after);
+  const queues = [before, after].filter(({ status }) => status === 'queued');
+  if (queues.length === 1 || before.regionId !== after.regionId) {
+    for (const queue of queues) await announceQueue(ctx, tx, queue);
+  }
   return conversation;
 }
 

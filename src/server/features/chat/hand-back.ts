@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { conversationLost, FIRST_ANSWER_MS, type ReturnReason, UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
+import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
@@ -40,6 +41,13 @@ async function goesWithRequest(sql: Sql, { category, travellerId, expertId }: Co
   return (await request.executeTakeFirst()) !== undefined;
 }
 
+export async function handBack(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<void> {
+  if (await goesWithRequest(tx.sql, conversation)) {
+    throw conflict('has_request', 'This chat goes with the traveller’s request. Hand over the request instead.');
+  }
+  await returnToQueue(ctx, tx, conversation, 'handed_back');
+}
+
 export async function returnChatsOf(
   ctx: Context,
   tx: Transaction,
@@ -58,6 +66,21 @@ export async function returnChatsOf(
     if (keepsRequests && (await goesWithRequest(tx.sql, conversation))) continue;
     await returnToQueue(ctx, tx, conversation, 'left');
   }
+}
+
+/** When the expert last wrote in any of these chats of theirs. Zero for never. */
+export async function lastWroteAt(
+  sql: Sql,
+  expertId: string,
+  among: { status: 'active' } | { travellerId: string },
+): Promise<number> {
+  const { sentAt } = await sql
+    .selectFrom('conversations')
+    .innerJoin('messages', 'conversationId', 'conversations.id')
+    .select((row) => row.fn.max<number | null>('sentAt').as('sentAt'))
+    .where((row) => row.and({ ...among, expertId, senderId: expertId }))
+    .executeTakeFirstOrThrow();
+  return sentAt ?? 0;
 }
 
 /** The earliest time at which the expert could count as gone. */

@@ -11,7 +11,7 @@ import {
   lockOwnConversation,
   toConversation,
 } from './conversations.ts';
-import { returnChatsOf, returnToQueue, watchExpert, withdrawClosedChats } from './hand-back.ts';
+import { handBack, returnChatsOf, watchExpert, withdrawClosedChats } from './hand-back.ts';
 import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
 import { personalData } from './personal-data.ts';
@@ -19,10 +19,10 @@ import { acceptConversation, listQueue, startConversation } from './queue.ts';
 import { notifyOfUnread } from './unread.ts';
 
 export { alertUncovered } from './alerts.ts';
-export { assignRoadsideChat } from './assign.ts';
+export { assignRoadsideChat, closeRoadsideChat, returnRoadsideChat } from './assign.ts';
 export { closeLocalChats } from './barriers.ts';
 export { loadOwnConversation, lockAnsweredConversation, lockConversation } from './conversations.ts';
-export { returnChatsOf } from './hand-back.ts';
+export { lastWroteAt, returnChatsOf } from './hand-back.ts';
 export { listCards } from './messages.ts';
 
 export const chat: Feature = {
@@ -44,9 +44,7 @@ export const chat: Feature = {
     ),
 
     route(chatApi.handBack, (ctx, { user, params }) =>
-      ctx.db.write(async (tx) =>
-        returnToQueue(ctx, tx, await lockAnsweredConversation(tx, user, params.id), 'handed_back'),
-      ),
+      ctx.db.write(async (tx) => handBack(ctx, tx, await lockAnsweredConversation(tx, user, params.id))),
     ),
 
     route(chatApi.offerMedical, (ctx, { user, params }) =>

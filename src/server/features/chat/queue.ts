@@ -69,6 +69,14 @@ export async function startConversation(
     .executeTakeFirst();
   // The one in the way was closed between the two statements.
   if (!open) return startConversation(ctx, tx, traveller, category, { isTaken });
+  if (open.status === 'queued' && open.regionId !== traveller.regionId) {
+    // The button that was tapped spoke of who is on duty here, not where the traveller asked before.
+    const waiting = await lockConversation(tx, open.id);
+    if (waiting.status !== 'queued') return startConversation(ctx, tx, traveller, category, { isTaken });
+    const { regionId } = traveller;
+    if (!isTaken) await callForExpert(ctx, tx, { ...waiting, regionId });
+    return changeConversation(ctx, tx, waiting, { regionId });
+  }
   const conversation = toConversation(open);
   if (started) {
     await announceQueue(ctx, tx, started);
@@ -80,7 +88,8 @@ export async function startConversation(
 
 export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undefined): Promise<Page<QueueItem>> {
   const category = categoryAnsweredBy(staff.role);
-  if (!category || !staff.dutyRegionId) return { items: [], next: null };
+  const isBarred = category === 'local' && staff.suspendedIn !== null;
+  if (!category || !staff.dutyRegionId || isBarred) return { items: [], next: null };
   const waiting = sql
     .selectFrom('conversations')
     .select(['id', 'category', 'queuedAt', 'returnReason'])

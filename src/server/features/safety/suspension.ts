@@ -3,7 +3,7 @@ import { forbidden, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { lockUser, toUser } from '../account/index.ts';
+import { changeUser, lockUser, toUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { closeLocalChats } from '../chat/index.ts';
 import { announceReports } from '../feed/index.ts';
@@ -60,6 +60,8 @@ export async function suspend(
   if (!(await wasReportedIn(tx.sql, editor.dutyRegionId ?? '', id))) throw notFound('reported user');
   if (user.admin || user.role === 'editor') throw forbidden('An editor cannot suspend an editor or an administrator.');
   if (user.suspendedIn !== null) return;
+  // The end of the shift returns their travellers to the queue.
+  if (user.role === 'local_expert') await changeUser(ctx, tx, id, { available: false });
   await setSuspension(ctx, tx, editor, id, reason);
   await closeLocalChats(ctx, tx, id);
 }

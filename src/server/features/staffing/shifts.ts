@@ -8,7 +8,7 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { administrators, changeUser, lockUser, onDuty } from '../account/index.ts';
-import { alertUncovered, returnChatsOf } from '../chat/index.ts';
+import { alertUncovered, lastWroteAt, returnChatsOf } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 
 export async function shiftEndOf(sql: Sql, userId: string): Promise<number | undefined> {
@@ -82,16 +82,6 @@ export async function renewShift(ctx: Context, tx: Transaction, userId: string):
   return endsAt;
 }
 
-async function lastWroteAt(sql: Sql, expertId: string): Promise<number> {
-  const { sentAt } = await sql
-    .selectFrom('conversations')
-    .innerJoin('messages', 'conversationId', 'conversations.id')
-    .select((row) => row.fn.max<number | null>('sentAt').as('sentAt'))
-    .where((row) => row.and({ expertId, status: 'active', senderId: expertId }))
-    .executeTakeFirstOrThrow();
-  return sentAt ?? 0;
-}
-
 export const lapseShift = defineJob({
   kind: 'lapse-shift',
   payload: z.string(),
@@ -102,7 +92,7 @@ export const lapseShift = defineJob({
       const planned = await shiftEndOf(tx.sql, userId);
       if (planned === undefined) return;
       // Nobody is cut off in the middle of a conversation.
-      const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId)) + UNREAD_LIMIT_MS);
+      const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId, { status: 'active' })) + UNREAD_LIMIT_MS);
       if (endsAt > ctx.clock.now()) return setShiftEnd(ctx, tx, userId, endsAt);
       await changeUser(ctx, tx, userId, { available: false });
       const body = 'Switch on “Available” to start another.';
