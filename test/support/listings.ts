@@ -25,5 +25,5 @@ export function putGuide(
 /** Each is `n1`, `n2` and so on unless it has a `sourceId`. */
 export function importListings({ ctx }, listings, regionId = 'porto') {
   const osm = listings.map((each, index) => ({ ...listingFields(each), sourceId: each.sourceId ?? `n${index + 1}` }));
-  return ctx.db.write((tx) => replaceOsmListings(tx, regionId, osm, '2026-03-01'));
+  return replaceOsmListings(ctx, { regionId, listings: osm, osmDate: '2026-03-01' });
 }

@@ -1,20 +1,8 @@
-import type { Kysely } from 'kysely';
+import type { CreateTableBuilder, Kysely } from 'kysely';
 import { belongsTo, key, required } from './columns.ts';
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
-  await schema
-    .createTable('catalogueChanges')
-    .addColumn('regionId', 'text', belongsTo('regions'))
-    .addColumn('number', 'integer', required)
-    .addColumn('stamp', 'text', required)
-    .addColumn('osmDate', 'text')
-    .addPrimaryKeyConstraint('catalogue_changes_order', ['regionId', 'number'])
-    .execute();
-
-  await schema
-    .createTable('listings')
-    .addColumn('id', 'text', key)
-    .addColumn('regionId', 'text', belongsTo('regions'))
+function listingColumns(table: CreateTableBuilder<string, string>): CreateTableBuilder<string, string> {
+  return table
     .addColumn('sourceId', 'text')
     .addColumn('name', 'text', required)
     .addColumn('nameEn', 'text', required)
@@ -32,9 +20,36 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('lon', 'double precision', required)
     .addColumn('edited', 'text', required)
     .addColumn('removedBy', 'text')
-    .addColumn('version', 'integer', required)
+    .addColumn('version', 'integer', required);
+}
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('catalogueChanges')
+    .addColumn('regionId', 'text', belongsTo('regions'))
+    .addColumn('number', 'integer', required)
+    .addColumn('stamp', 'text', required)
+    .addColumn('osmDate', 'text')
+    .addPrimaryKeyConstraint('catalogue_changes_order', ['regionId', 'number'])
+    .execute();
+
+  await schema
+    .createTable('listings')
+    .addColumn('id', 'text', key)
+    .addColumn('regionId', 'text', belongsTo('regions'))
+    .$call(listingColumns)
     .execute();
   await schema.createIndex('listings_changed').on('listings').columns(['regionId', 'version', 'id']).execute();
+
+  await schema
+    .createTable('stagedListings')
+    .addColumn('stageId', 'text', required)
+    .addColumn('keepUntil', 'bigint', required)
+    .addColumn('id', 'text', required)
+    .addColumn('regionId', 'text', required)
+    .$call(listingColumns)
+    .addPrimaryKeyConstraint('staged_listings_key', ['stageId', 'id'])
+    .execute();
 
   await schema
     .createTable('guides')

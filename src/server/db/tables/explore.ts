@@ -39,6 +39,8 @@ export interface ExploreTables {
     /** The number of the change that last wrote it. */
     version: number;
   };
+  /** An import's rows until it is published. Those of one that was killed may be removed after `keepUntil`. */
+  stagedListings: ExploreTables['listings'] & { stageId: string; keepUntil: number };
   guides: {
     id: string;
     regionId: string;

@@ -10,7 +10,7 @@ import { readListingFile } from './read-file.ts';
 
 const PREVIEW_ROWS = 20;
 /** Other writers wait for one batch at most, and the pause lets them in. An import that is cut short can be run again. */
-const ROWS_PER_WRITE = 1000;
+const ROWS_PER_WRITE = 250;
 const PAUSE_MS = 10;
 
 /** Returns the ids that an editor changed while the import ran, which keep their edit. */

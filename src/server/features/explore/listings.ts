@@ -1,15 +1,13 @@
 import { union } from 'es-toolkit';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Business, ListingFields } from '../../../contract/explore.ts';
 import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ListingRow } from '../../db/tables/explore.ts';
-import type { Tables } from '../../db/tables.ts';
 import { removeMedia } from '../media/index.ts';
 import { setAttachments } from './attachments.ts';
 import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';
-import { differences, editedFields, findRow, putRows, toBusiness, toColumns } from './listing-rows.ts';
+import { allRows, differences, editedFields, findRow, putRows, toBusiness, toColumns } from './listing-rows.ts';
 
 export async function loadListing(sql: Sql, id: string): Promise<Business> {
   const row = await findRow(sql, id);
@@ -17,19 +15,26 @@ export async function loadListing(sql: Sql, id: string): Promise<Business> {
   return toBusiness(row);
 }
 
-function selectListed(sql: Sql, regionId: string): SelectQueryBuilder<Tables, 'listings', ListingRow> {
-  return sql.selectFrom('listings').selectAll().where('regionId', '=', regionId).where('removedBy', 'is', null);
-}
-
 export async function listListings(sql: Sql, regionId: string): Promise<Business[]> {
-  const rows = await selectListed(sql, regionId).execute();
-  return rows.map(toBusiness);
+  const listings = new Map<string, Business>();
+  for await (const row of allRows(sql, regionId)) {
+    if (row.removedBy) listings.delete(row.id);
+    else listings.set(row.id, toBusiness(row));
+  }
+  return [...listings.values()];
 }
 
 /** Those of the ids that are still listed in the region. */
 export async function findListings(sql: Sql, regionId: string, ids: string[]): Promise<Business[]> {
   if (ids.length === 0) return [];
-  const rows = await selectListed(sql, regionId).where('id', 'in', ids).orderBy('id').execute();
+  const rows = await sql
+    .selectFrom('listings')
+    .selectAll()
+    .where('regionId', '=', regionId)
+    .where('removedBy', 'is', null)
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .execute();
   return rows.map(toBusiness);
 }
 

@@ -35,8 +35,11 @@ export const searchRoute = route(exploreApi.search, async ({ db, clock }, { para
   const region = await loadRegion(db.sql, params.id);
   const { openStateAt } = await import('../../../contract/explore/hours.ts');
   const found = (await searchOf(db.sql, region)).find({ q, category, near, nearestFirst: near && q === '' });
+  const page = found.slice(start, start + PAGE_SIZE + 1);
+  // Hours that are new today take a millisecond or more each to read, and are then remembered.
+  for (const { hours } of page) if (hours !== '') await nextTurn(openStateAt(hours, region, at));
   return toPage(
-    found.slice(start, start + PAGE_SIZE + 1),
+    page,
     PAGE_SIZE,
     () => start + PAGE_SIZE,
     (listing) => ({

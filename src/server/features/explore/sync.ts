@@ -6,9 +6,9 @@ import type { ChangeRow } from '../../db/tables/explore.ts';
 import { loadRegion } from '../regions/index.ts';
 import { latestChange } from './changes.ts';
 import { toGuide } from './guides.ts';
-import { toBusiness } from './listing-rows.ts';
+import { rowsAfter, toBusiness } from './listing-rows.ts';
 
-const PAGE_SIZE = 2500;
+const PAGE_SIZE = 1000;
 const LastRow = z.tuple([z.int32(), z.string()]);
 
 export function markOf(change: ChangeRow | undefined): string {
@@ -38,16 +38,7 @@ export async function changesSince(
   await loadRegion(sql, regionId);
   const latest = await latestChange(sql, regionId);
   const seen = await numberOf(sql, regionId, since);
-  const [version, id] = readCursor(cursor, LastRow) ?? [seen + 1, ''];
-  const rows = await sql
-    .selectFrom('listings')
-    .selectAll()
-    .where('regionId', '=', regionId)
-    .where((row) => row(row.refTuple('version', 'id'), '>', row.tuple(version, id)))
-    .orderBy('version')
-    .orderBy('id')
-    .limit(PAGE_SIZE + 1)
-    .execute();
+  const rows = await rowsAfter(sql, regionId, readCursor(cursor, LastRow) ?? [seen + 1, ''], PAGE_SIZE + 1);
   const { items, next } = toPage(
     rows,
     PAGE_SIZE,

@@ -88,12 +88,16 @@ export async function importOsm(
       { onProgress: receive, signal: AbortSignal.any([failed.signal, ...(signal ? [signal] : [])]) },
     ).finally(() => writing);
     onProgress?.({ stage: 'saving', share: null });
-    return ctx.db.write(async (tx) => {
-      signal?.throwIfAborted();
-      await prepare?.(tx);
-      const counts = await replaceOsmListings(tx, region.id, listings, facts.dataDate ?? undefined);
-      await draft.publish(tx, region.id, { ...facts, radiusM });
-      return { listings: counts, map: StreetMap.parse(await findMap(tx.sql, region.id)) };
+    const counts = await replaceOsmListings(ctx, {
+      regionId: region.id,
+      listings,
+      osmDate: facts.dataDate ?? undefined,
+      signal,
+      async alongWith(tx) {
+        await prepare?.(tx);
+        await draft.publish(tx, region.id, { ...facts, radiusM });
+      },
     });
+    return { listings: counts, map: StreetMap.parse(await findMap(ctx.db.sql, region.id)) };
   }).finally(() => rm(folder, { recursive: true, force: true }));
 }
