@@ -28,6 +28,7 @@ const TOOLS: Tool[] = [
   },
   { name: 'PostgreSQL', find: findPostgres, debianPackage: 'postgresql' },
   { name: 'ffmpeg', find: () => findOnPath('ffmpeg'), debianPackage: 'ffmpeg' },
+  { name: 'OpenSSL', find: () => findOnPath('openssl'), debianPackage: 'openssl' },
   { name: 'nginx', find: findNginx, debianPackage: 'nginx' },
 ];
 

@@ -18,7 +18,10 @@ import { openEsri, openFirebase, openNominatim, openTwilio } from './providers.t
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 
-export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>>;
+export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>> & {
+  /** Runs before the server listens. */
+  prepare?(ctx: Context): Promise<void>;
+};
 
 export interface Server {
   url: string;
@@ -96,6 +99,10 @@ export async function createServer(settings: Settings, overrides: Overrides = {}
     ctx,
     ctx.features.flatMap((feature) => feature.routes),
   );
+  await overrides.prepare?.(ctx).catch(async (error: unknown) => {
+    await closeContext(ctx);
+    throw error;
+  });
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: NodeJS.ErrnoException) => {
     await closeContext(ctx);
     throw cannotListen(settings, error);

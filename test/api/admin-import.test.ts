@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { createServer as createSecureServer } from 'node:https';
 import { join } from 'node:path';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { MAX_OSM_BYTES, mapApi } from '../../src/contract/map.ts';
 import { OSM_PART_BYTES, osmImportApi } from '../../src/contract/osm-import.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/server/clock.ts';
@@ -64,6 +66,30 @@ test('a wrong file, a huge one and an abandoned upload each end with a reason, a
   expect(await latest()).toMatchObject({ status: 'failed', outcome: 'The upload was not finished.' });
   await expectProblem(send(abandoned, 1, 'x'), 409, 'import_ended');
   expect([await map(), parts()]).toEqual([null, []]);
+});
+
+test('a file is imported from an https address, but only once its certificate is trusted', async ({ world }) => {
+  const [key, cert] = ['key.pem', 'cert.pem'].map((name) => join(world.folder, name));
+  const request = 'req -x509 -nodes -newkey rsa:2048 -subj /CN=test -addext subjectAltName=IP:127.0.0.1'.split(' ');
+  execFileSync('openssl', [...request, '-keyout', key, '-out', cert], { stdio: 'pipe' });
+  const site = createSecureServer({ key: readFileSync(key), cert: readFileSync(cert) }, (_request, response) =>
+    response.end(smallOsm()),
+  );
+  await once(site.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void site.close().closeAllConnections());
+  const { start, latest, map } = await importerIn(world);
+  async function importFromSite() {
+    await start({ from: 'address', url: `https://127.0.0.1:${site.address().port}/porto.osm` });
+    await world.advance();
+    return latest();
+  }
+
+  expect(await importFromSite()).toMatchObject({ status: 'failed', outcome: expect.stringMatching(/cert/i) });
+  // The download runs in a subprocess, which reads this as it starts.
+  vi.stubEnv('NODE_EXTRA_CA_CERTS', cert);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  expect(await importFromSite()).toMatchObject(IMPORTED);
+  expect(await map()).not.toBeNull();
 });
 
 test('a download can be cancelled, and one that a restart interrupts starts again', async () => {

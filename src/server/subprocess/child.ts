@@ -1,18 +1,16 @@
 import { once } from 'node:events';
-import { setPriority } from 'node:os';
+import { constants, setPriority } from 'node:os';
 import { Problem } from '../../contract/problem.ts';
 import type { ChildMessage, Task } from './run.ts';
-
-const BELOW_THE_SERVER = 19;
 
 function send(message: ChildMessage<unknown, unknown>): void {
   process.send?.(message);
 }
 
 process.on('disconnect', () => process.exit());
-setPriority(BELOW_THE_SERVER);
 try {
-  const [{ input }] = await once(process, 'message');
+  const [{ input, isBackground }] = await once(process, 'message');
+  if (isBackground) setPriority(constants.priority.PRIORITY_LOW);
   const { run }: { run: Task<unknown, unknown, unknown> } = await import(process.argv[2] ?? '');
   send({ type: 'done', output: await run(input, (progress) => send({ type: 'progress', progress })) });
 } catch (error) {

@@ -15,6 +15,13 @@ export type ChildMessage<Output, Progress> =
   | { type: 'refused'; status: number; code: string; detail: string; errors: FieldError[] }
   | { type: 'failed'; error: Error };
 
+interface SubprocessOptions<Progress> {
+  onProgress?(progress: Progress): void;
+  signal?: AbortSignal;
+  /** It gets only the time that nothing else wants, so no request may be waiting for it. */
+  isBackground?: boolean;
+}
+
 const EXTENSION = extname(import.meta.url);
 /** V8 would let the heap grow fourfold between collections, which doubles an import's peak memory. */
 const COLLECT_EARLY = '--heap-growing-percent=50';
@@ -26,7 +33,7 @@ const COLLECT_EARLY = '--heap-growing-percent=50';
 export function runInSubprocess<Input, Output, Progress = never>(
   module: URL,
   input: Input,
-  options: { onProgress?: (progress: Progress) => void; signal?: AbortSignal } = {},
+  options: SubprocessOptions<Progress> = {},
 ): Promise<Output> {
   const child = fork(fileURLToPath(new URL(`./child${EXTENSION}`, import.meta.url)), [module.href + EXTENSION], {
     execArgv: [COLLECT_EARLY, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
@@ -43,6 +50,6 @@ export function runInSubprocess<Input, Output, Progress = never>(
     });
     child.on('error', reject);
     child.on('close', (code, signal) => reject(new Error(`A subprocess ended early (${signal ?? code})`)));
-    child.send({ input });
+    child.send({ input, isBackground: options.isBackground });
   });
 }

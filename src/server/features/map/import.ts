@@ -85,7 +85,11 @@ export async function importOsm(
     const facts = await runInSubprocess<Order, Converted, Report>(
       new URL('./convert', import.meta.url),
       { region, within, path, from },
-      { onProgress: receive, signal: AbortSignal.any([failed.signal, ...(signal ? [signal] : [])]) },
+      {
+        isBackground: true,
+        onProgress: receive,
+        signal: AbortSignal.any([failed.signal, ...(signal ? [signal] : [])]),
+      },
     ).finally(() => writing);
     onProgress?.({ stage: 'saving', share: null });
     const counts = await replaceOsmListings(ctx, {
