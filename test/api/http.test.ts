@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { expect } from 'vitest';
+import { chunk, range } from 'es-toolkit';
+import { expect, vi } from 'vitest';
 import WebSocket from 'ws';
 import { accountApi } from '../../src/contract/account.ts';
 import { systemApi } from '../../src/contract/system.ts';
@@ -65,4 +66,12 @@ test('the rate limit goes by account, so one guest cannot use up a hotel’s', a
   for (let call = 0; call < 3; call++) await greedy.api(accountApi.getMe);
   await expectProblem(greedy.api(accountApi.getMe), 429, 'too_many_requests');
   expect((await other.api(accountApi.getMe)).id).toBe(other.id);
+});
+
+test('one address cannot try a password on account after account', async ({ world }) => {
+  vi.spyOn(world.ctx.identity, 'isPassword').mockResolvedValue(false);
+  const signIn = (n) => world.api(accountApi.signIn, { body: { email: `${n}@example.org`, password: 'leaked one' } });
+  for (const some of chunk(range(600), 50))
+    await Promise.all(some.map((n) => expect(signIn(n)).rejects.toThrow(/password/i)));
+  await expectProblem(signIn(600), 429, 'too_many_requests');
 });

@@ -23,7 +23,7 @@ async function expectLocalInstall(folder, source) {
 }
 
 // Each install compiles SQLite, so these run only with `npm run test:release`.
-describe.runIf(import.meta.env.MODE === 'release')('the demo works when installed', { timeout: 1_800_000 }, () => {
+describe.runIf(process.env.THOROUGH)('the demo works when installed', { timeout: 1_800_000 }, () => {
   test('from the tarball, globally', async () => {
     const folder = openFolder();
     await folder.run('npm', 'install', '-g', '--prefix', 'global', ...QUIETLY, (await pack(folder)).tarball);

@@ -3,8 +3,9 @@ import { FileReply, NoReply } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
 import { admit } from './authenticate.ts';
-import { readInput, readUpload } from './input.ts';
+import { readInput } from './input.ts';
 import type { FileAnswer, Route } from './route.ts';
+import { createUploads } from './uploads.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -25,6 +26,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
   app.decorateRequest('user', undefined);
 
   for (const { endpoint, handle } of routes) {
+    const takeUpload = endpoint.upload && createUploads(ctx.settings.DATA_DIR, endpoint.upload.maxBytes);
     const options: RouteOptions = {
       method: endpoint.method,
       url: `/api${endpoint.path}`,
@@ -35,15 +37,16 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
         limitRate,
       ],
       async handler(request, reply) {
-        const answer = await handle(ctx, {
+        const call = {
           user: request.user,
           params: readInput(endpoint.params, request.params),
           query: readInput(endpoint.query, request.query),
           body: readInput(endpoint.body, request.body),
-          file: endpoint.upload && (await readUpload(request, endpoint.upload.maxBytes)),
+          file: undefined,
           ip: request.ip,
           headers: request.headers,
-        });
+        };
+        const answer = await (takeUpload?.(request, (file) => handle(ctx, { ...call, file })) ?? handle(ctx, call));
         reply.header('cache-control', 'no-store');
         if (endpoint.reply === NoReply) return reply.code(204).send();
         // Parsing drops every field that the contract does not name.

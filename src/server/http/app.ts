@@ -14,6 +14,7 @@ import { sendProblem } from './errors.ts';
 import { appOrigins, isForeignToDemo, isOwnOrigin } from './origins.ts';
 import type { Route } from './route.ts';
 import { securityHeaders } from './security-headers.ts';
+import { dropSlowCallers } from './slow-callers.ts';
 import { serveWebApp } from './web-app.ts';
 
 const MAX_JSON_BYTES = 1_000_000;
@@ -26,6 +27,8 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 10 * MINUTE_MS,
+    // Silence for longer than any client of ours waits for a reply.
+    connectionTimeout: 5 * MINUTE_MS,
     trustProxy: (_address, hop) => hop < ctx.settings.TRUSTED_PROXIES,
     forceCloseConnections: true,
     frameworkErrors: sendProblem,
@@ -37,6 +40,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null, undefined) : parseJson(request, text, done),
   );
+  dropSlowCallers(app);
   const guards = securityHeaders(ctx);
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(guards).header(SERVER_TIME_HEADER, ctx.clock.now());

@@ -7,7 +7,7 @@ import {
   wrongCredentials,
 } from '../../../contract/account.ts';
 import { Problem } from '../../../contract/problem.ts';
-import { HOUR_MS } from '../../clock.ts';
+import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -16,6 +16,8 @@ import { builtInIdentity, checkPassword, confirmPassword, mailResetLink, setPass
 import { createUser, findUserByEmail, insertUser, loadUser, toUser } from './users.ts';
 
 const SIGN_UPS: Quota = { name: 'sign-up', max: 600, windowMs: HOUR_MS, refusal: 'Too many new accounts from here' };
+/** Slows the trying of leaked passwords, one for each account, which the counts by account never see. */
+const SIGN_INS: Quota = { name: 'sign-in', max: 600, windowMs: 5 * MINUTE_MS, refusal: 'Too many sign-ins from here' };
 const RESET_MAILS: Quota = {
   name: 'reset',
   max: 5,
@@ -35,6 +37,7 @@ export const authRoutes: Route[] = [
   }),
 
   route(accountApi.signIn, async (ctx, { body, ip }) => {
+    await ctx.db.write((tx) => spendQuota(tx, SIGN_INS, ip, ctx.clock.now()));
     const user = await checkPassword(ctx, { ...body, ip });
     if (!user) throw wrongCredentials();
     return signIn(ctx, user);

@@ -9,6 +9,8 @@ const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
 /** Bounds memory, and leaves Node's worker threads free for passwords and files. */
 const turns = new Semaphore(2);
 sharp.cache(false);
+// Even reading an SVG's size parses all of its XML.
+sharp.block({ operation: ['VipsForeignLoadSvgBuffer', 'VipsForeignLoadTiffBuffer'] });
 
 export interface Pixels {
   data: Buffer;

@@ -15,6 +15,8 @@ const MAX_FRAME_BYTES = 8192;
 const HELLO_WAIT_MS = 10_000;
 /** A reader this far behind is dropped. It catches up by fetching. */
 const MAX_UNSENT_BYTES = 1_000_000;
+/** One more replaces the oldest. */
+const MAX_SOCKETS_PER_USER = 20;
 const CLOSE_TRY_AGAIN = 1013;
 
 interface Connection {
@@ -43,6 +45,7 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
     const connection = { socket, expiresAt, hasAnswered: true };
     const own = connections.get(user.id) ?? new Set();
     connections.set(user.id, own.add(connection));
+    for (const oldest of [...own].slice(0, -MAX_SOCKETS_PER_USER)) oldest.socket.terminate();
     socket.on('pong', () => {
       connection.hasAnswered = true;
     });
@@ -85,6 +88,8 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
       server.handleUpgrade(request, stream, head, (socket) => {
         const silence = setTimeout(() => socket.terminate(), HELLO_WAIT_MS).unref();
         socket.on('error', () => socket.terminate());
+        // Each is answered, whether or not the answers are read.
+        socket.on('ping', () => socket.bufferedAmount > MAX_UNSENT_BYTES && socket.terminate());
         socket.once('message', (hello) => {
           clearTimeout(silence);
           greet(socket, String(hello), authenticate).catch((error: unknown) =>

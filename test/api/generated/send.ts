@@ -1,0 +1,35 @@
+import { RawJson } from './inputs.ts';
+
+function toJson(value) {
+  if (value instanceof RawJson) return value.text;
+  if (Array.isArray(value)) return `[${value.map((item) => toJson(item) ?? 'null')}]`;
+  if (value === null || typeof value !== 'object') return JSON.stringify(value);
+  const fields = Object.entries(value).filter(([, field]) => field !== undefined);
+  return `{${fields.map(([name, field]) => `${JSON.stringify(name)}:${toJson(field)}`)}}`;
+}
+
+function toUrlPart(value) {
+  // Short of Node's limit on a request's head, so that it reaches our code.
+  const text = (typeof value === 'string' ? value : String(toJson(value))).slice(0, 1200);
+  return text.isWellFormed() ? encodeURIComponent(text) : '%ED%A0%80';
+}
+
+/** Sends what the typed client would refuse to. A list in the query repeats its name. */
+export async function sendRaw(serverUrl, token, endpoint, { params = {}, query = {}, body, file }) {
+  const path = endpoint.path.replace(/:(\w+)/g, (_, name) => toUrlPart(params[name]));
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    [value ?? []].flat().map((each) => `${name}=${toUrlPart(each)}`),
+  );
+  const init = { method: endpoint.method, headers: token ? { authorization: `Bearer ${token}` } : {} };
+  if (file) {
+    init.body = new FormData();
+    init.body.set('file', file);
+  } else if (endpoint.body) {
+    init.headers['content-type'] = 'application/json';
+    init.body = toJson(body);
+  }
+  const address = `/api${path}?${pairs.join('&')}`;
+  const response = await fetch(serverUrl + address, init);
+  await response.arrayBuffer();
+  return { status: response.status, request: `${init.method} ${address} ${init.body ?? ''}`.slice(0, 1500) };
+}
