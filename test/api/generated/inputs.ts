@@ -102,11 +102,11 @@ export function variationsOf(endpoint, working, { seed, samples, draws, address 
   const shape = pick(endpoint, ['params', 'query', 'body']);
   if (Object.keys(shape).length === 0) return [];
   const schema = z.toJSONSchema(z.object(shape), { io: 'input', unrepresentable: 'any' });
-  const fit = (input, index) => ({
+  const redraw = (input, index) => ({
     ...input,
     ...fc.sample(fitting(schema, input, address), { seed: seed + index, numRuns: 1 })[0],
   });
-  const fitters = Array.from({ length: samples }, (_, index) => (input) => fit(input, index));
+  const fitters = Array.from({ length: samples }, (_, index) => (input) => redraw(input, index));
 
   const known = new Set(fitters.flatMap((vary) => [...pathsIn(pick(vary(working), Object.keys(shape)))].map(String)));
   const spoilers = [(input) => input, ...fitters].flatMap((base) =>
