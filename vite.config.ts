@@ -9,6 +9,8 @@ import { slim } from './scripts/build-slim.ts';
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 /** Or all that a feature's index.ts offers to other features would be in the first screen. */
 const OWN_MODULE = /\/src\/(contract|app\/features)\/.*\.tsx?$/;
+/** Kept apart from `assets`, all of which a browser saves for offline use. */
+const PHONE_MODULE = /\/ports\/device\/native\/|\/node_modules\/[^/]*(\/[^/]*)?(capacitor|capgo)/;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
@@ -22,6 +24,10 @@ export default defineConfig({
     assetsInlineLimit: (file) => (file.endsWith('.woff2') ? false : undefined),
     // Ionic does not declare its components free of side effects, so all of them would be bundled.
     rolldownOptions: {
+      output: {
+        chunkFileNames: ({ moduleIds }) =>
+          `${moduleIds.some((id) => PHONE_MODULE.test(id)) ? 'native' : 'assets'}/[name]-[hash].js`,
+      },
       treeshake: {
         manualPureFunctions: ['createReactComponent', 'createForwardRef'],
         moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) || OWN_MODULE.test(id) ? false : undefined),

@@ -38,5 +38,14 @@ export function findSeaweed(): string | undefined {
 /** Keeps Chromium from calling its maker's services. */
 export const CHROMIUM_FLAGS = ['--disable-quic', '--disable-background-networking', '--disable-component-update'];
 
+export const NODE_24_FOLDER = join(homedir(), '.cache/travel-assistant/node-24');
+const OLDEST_NODE_FOR_CAPACITOR = 22;
+
+/** Capacitor's command line needs a newer Node.js than the rest of the project does. */
+export function findNodeForCapacitor(): string | undefined {
+  if (Number.parseInt(process.versions.node, 10) >= OLDEST_NODE_FOR_CAPACITOR) return process.execPath;
+  return [join(NODE_24_FOLDER, 'bin/node')].find(existsSync);
+}
+
 export const FIREBASE_FOLDER = join(import.meta.dirname, '../test/firebase-emulator');
 export const FIREBASE_COMMAND = join(FIREBASE_FOLDER, 'node_modules/firebase-tools/lib/bin/firebase.js');

@@ -3,4 +3,5 @@ import * as z from 'zod';
 
 // The content security policy forbids the code that zod would otherwise generate.
 z.config({ jitless: true });
-setupIonicReact({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches });
+// Android's Back button is handled by the device's own adapter.
+setupIonicReact({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches, hardwareBackButton: false });

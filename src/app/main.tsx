@@ -18,10 +18,13 @@ import { registerServiceWorker } from './service-worker/register.ts';
 import { App } from './shell/App.tsx';
 
 async function start(root: HTMLElement): Promise<void> {
-  const serverUrl = location.origin;
+  // Only the phone apps' page names a server.
+  const phoneApp = document.querySelector<HTMLMetaElement>('meta[name=server]');
+  const serverUrl = phoneApp?.content ?? location.origin;
   const connection = createConnection(serverUrl);
   const settings = await loadSettings(serverUrl, connection);
-  const device = settings.demo ? withPretendPosition(webDevice, settings.demo.pretendPosition) : webDevice;
+  const real = phoneApp ? (await import('./ports/device/native/index.ts')).openNativeDevice(phoneApp) : webDevice;
+  const device = settings.demo ? withPretendPosition(real, settings.demo.pretendPosition) : real;
 
   const onRefused = (): void => sessions.expire();
   const api = createClient({ serverUrl, ...connection, onRefused, getToken: (refused) => identity.getToken(refused) });

@@ -18,6 +18,11 @@ export type Notification = z.infer<typeof Notification>;
 /** The same news, for an app that is open. */
 export const notified = eventKind('notification', Notification.partial(), ['urgent']);
 
+export const ANDROID_CHANNELS = {
+  usual: { id: 'answers', name: 'Answers and updates' },
+  urgent: { id: 'urgent', name: 'Urgent' },
+};
+
 const Address = z.string().min(1).max(2000);
 
 function base64UrlOf(bytes: number): z.ZodString {
@@ -31,6 +36,7 @@ export const PushTarget = z.discriminatedUnion('channel', [
     address: Address,
     keys: z.object({ p256dh: base64UrlOf(65), auth: base64UrlOf(16) }),
   }),
+  z.object({ channel: z.literal('fcm'), address: Address }),
 ]);
 export type PushTarget = z.infer<typeof PushTarget>;
 

@@ -8,7 +8,10 @@ export const FirebaseSettings = z.object({
 });
 export type FirebaseSettings = z.infer<typeof FirebaseSettings>;
 
-export function firebaseUrl({ emulatorUrl }: FirebaseSettings, api: 'identitytoolkit' | 'securetoken'): string {
+export function firebaseUrl(
+  { emulatorUrl }: Partial<FirebaseSettings>,
+  api: 'identitytoolkit' | 'securetoken',
+): string {
   return `${emulatorUrl ?? 'https:/'}/${api}.googleapis.com`;
 }
 

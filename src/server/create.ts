@@ -14,7 +14,7 @@ import { createFileStore } from './ports/media/files.ts';
 import type { MediaStore } from './ports/media/port.ts';
 import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
-import { openEsri, openFirebase, openNominatim, openTwilio } from './providers.ts';
+import { openEsri, openFcm, openFirebase, openNominatim, openTwilio } from './providers.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 
@@ -67,13 +67,14 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     openTwilio(settings, parts),
     openNominatim(settings, parts),
   ]);
+  const fcm = openFcm(settings, parts);
   return {
     ...parts,
     settings,
     demo,
     features,
-    push: { web: createWebPush(db, settings) },
-    providers: compact([firebase, twilio, nominatim, openEsri(settings)]),
+    push: { web: createWebPush(db, settings), fcm },
+    providers: compact([firebase, twilio, nominatim, openEsri(settings), fcm]),
     identity: firebase ?? (await createBuiltInIdentity(db, clock)),
     realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
     geocoder: nominatim ?? gazetteer,

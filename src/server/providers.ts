@@ -4,6 +4,7 @@ import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import type { Geocoder } from './ports/geocoder/port.ts';
 import type { HostedIdentity } from './ports/identity/port.ts';
 import type { Provider } from './ports/provider.ts';
+import { createFcm, type Fcm, readKeyFile } from './ports/push/fcm.ts';
 import type { HostedRealtime } from './ports/realtime/port.ts';
 import type { TwilioAccount } from './ports/realtime/twilio-api.ts';
 import type { Settings } from './settings.ts';
@@ -45,4 +46,8 @@ export async function openNominatim({ NOMINATIM_URL, NOMINATIM_CONTACT }: Settin
 
 export function openEsri({ ESRI_API_KEY, ESRI_URL, PUBLIC_URL }: Settings): Provider | undefined {
   return ESRI_API_KEY ? createEsri({ origin: ESRI_URL, apiKey: ESRI_API_KEY }, PUBLIC_URL) : undefined;
+}
+
+export function openFcm({ FCM_KEY_FILE }: Settings, { clock }: Parts): Fcm | undefined {
+  return FCM_KEY_FILE ? createFcm(readKeyFile(FCM_KEY_FILE), clock) : undefined;
 }

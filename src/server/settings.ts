@@ -35,6 +35,20 @@ const Environment = z
     SHIFT_HOURS: count.min(1, 'must be at least 1').max(168, 'must be at most 168').default(8),
     OVERPASS_URL: webAddress.default('https://overpass-api.de/api/interpreter'),
     PUSH_SERVICE_URL: origin.optional(),
+    FCM_KEY_FILE: z.string().optional(),
+    ANDROID_APP_ID: z
+      .string()
+      .regex(/^\w+(\.\w+)+$/, 'must be an application id, such as org.example.travel')
+      .optional(),
+    ANDROID_CERT_SHA256: z
+      .string()
+      .transform((list) => list.toUpperCase().split(/[\s,]+/))
+      .refine((all) => all.every((each) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(each)), 'must be SHA-256 fingerprints')
+      .optional(),
+    APPLE_APP_ID: z
+      .string()
+      .regex(/^[\dA-Z]{10}\.[\w.-]+$/, 'must be a team id, a dot and a bundle id')
+      .optional(),
     TERMS_URL: webAddress.optional(),
     SUPPORT_CONTACT: z.union([z.email(), webAddress], 'must be an e-mail address or a web address').optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
@@ -80,6 +94,8 @@ const Environment = z
     if (twilioKey) needs(twilioKey, [...TWILIO_KEYS]);
     const s3Key = S3_KEYS.find((name) => settings[name] !== undefined);
     if (s3Key) needs(s3Key, [...S3_KEYS]);
+    needs('ANDROID_APP_ID', ['ANDROID_CERT_SHA256']);
+    needs('ANDROID_CERT_SHA256', ['ANDROID_APP_ID']);
     needs('NOMINATIM_URL', ['NOMINATIM_CONTACT']);
     needs('SMTP_URL', ['MAIL_FROM', 'PUBLIC_URL']);
   });

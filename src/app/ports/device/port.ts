@@ -24,6 +24,8 @@ export interface Locator {
   /** Fails with a DeviceError within ten seconds of the permission being given. */
   getFix(): Promise<Fix>;
   watch(onFix: (fix: Fix) => void, onError: (error: DeviceError) => void): () => void;
+  /** Keeps the watches going while the phone is locked, until the result is called. A browser cannot. */
+  stayInBackground?(): () => void;
 }
 
 export interface Secrets {

@@ -20,7 +20,7 @@ export const notifications: Feature = {
     route(notificationsApi.webPushKey, async ({ push }) => ({ publicKey: await push.web.publicKey() })),
 
     route(notificationsApi.subscribe, async (ctx, { user, body }) => {
-      if (!channelFor(ctx, body).accepts(body)) {
+      if (!channelFor(ctx, body)?.accepts(body)) {
         throw invalid('address', 'This server cannot send notifications through that push service.');
       }
       const device = { userId: user.id, target: JSON.stringify(body), subscribedAt: ctx.clock.now() };

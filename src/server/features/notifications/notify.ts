@@ -10,7 +10,7 @@ import type { Recipients } from '../../ports/realtime/port.ts';
 /** News of a queue or a tow truck misleads when it is older. */
 const LIFETIME_MS = HOUR_MS;
 
-export function channelFor({ push }: Context, target: PushTarget): PushChannel<PushTarget> {
+export function channelFor({ push }: Context, target: PushTarget): PushChannel<PushTarget> | undefined {
   return push[target.channel];
 }
 
@@ -28,7 +28,7 @@ export const deliverNotification = defineJob({
     if (!device || lifetimeMs <= 0) return;
     const target = PushTarget.parse(JSON.parse(device.target));
     const channel = channelFor(ctx, target);
-    if (channel.accepts(target) && (await channel.send(target, notification, lifetimeMs)) === 'sent') return;
+    if (channel?.accepts(target) && (await channel.send(target, notification, lifetimeMs)) === 'sent') return;
     await ctx.db.write(({ sql }) => sql.deleteFrom('pushDevices').where('id', '=', deviceId).execute());
   },
 });

@@ -16,4 +16,5 @@ export interface WebPush extends PushChannel<TargetOn<'web'>> {
 /** Reaches a device while the app is closed. There is one adapter for each channel of `PushTarget`. */
 export interface Push {
   web: WebPush;
+  fcm?: PushChannel<TargetOn<'fcm'>>;
 }

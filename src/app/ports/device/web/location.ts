@@ -1,4 +1,5 @@
-import { DeviceError, type Fix, type Locator } from '../port.ts';
+import type { DeviceError, Fix, Locator } from '../port.ts';
+import { locationDenied, noPosition } from '../refusals.ts';
 
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, timeout: 9000, maximumAge: 15_000 };
 
@@ -7,9 +8,7 @@ function toFix({ coords, timestamp }: GeolocationPosition): Fix {
 }
 
 function toDeviceError(error: GeolocationPositionError): DeviceError {
-  return error.code === error.PERMISSION_DENIED
-    ? new DeviceError('denied', 'Location is switched off for this app. You can allow it in your settings.')
-    : new DeviceError('unavailable', 'Your position could not be found.');
+  return error.code === error.PERMISSION_DENIED ? locationDenied() : noPosition();
 }
 
 export const webLocation: Locator = {

@@ -1,4 +1,5 @@
-import { type Device, DeviceError } from '../port.ts';
+import type { Device } from '../port.ts';
+import { cameraDenied } from '../refusals.ts';
 
 const chooseFile: Device['pickPhoto'] = (source) =>
   new Promise((resolve) => {
@@ -26,8 +27,6 @@ async function isCameraDenied(): Promise<boolean> {
 }
 
 export const pickPhoto: Device['pickPhoto'] = async (source) => {
-  if (source === 'camera' && (await isCameraDenied())) {
-    throw new DeviceError('denied', 'The camera is switched off for this app. You can allow it in your settings.');
-  }
+  if (source === 'camera' && (await isCameraDenied())) throw cameraDenied();
   return chooseFile(source);
 };

@@ -1,0 +1,40 @@
+import { KeychainAccess, SecureStorage } from '@aparajita/capacitor-secure-storage';
+import { Capacitor } from '@capacitor/core';
+import { once } from 'es-toolkit';
+import type { Device } from '../port.ts';
+import { startRecording } from '../web/recorder.ts';
+import { nativeFiles } from './files.ts';
+import { openDirections, openSettings, saveFile, share } from './handover.ts';
+import { nativeLocation } from './location.ts';
+import { createNativeNotifier } from './notifier.ts';
+import { onPhotoRestored, pickPhoto } from './photos.ts';
+import { followSystem } from './shell.ts';
+import { nativeSpeaker } from './speaker.ts';
+
+/** Readable while the phone is locked during a walk, and never copied to another phone. */
+const ACCESS = KeychainAccess.afterFirstUnlockThisDeviceOnly;
+
+/** `server` is the tag that the phone build puts in the page. */
+export function openNativeDevice(server: HTMLMetaElement): Device {
+  const hasPush = server.dataset.push?.includes(Capacitor.getPlatform()) === true;
+  followSystem(server.content);
+  return {
+    location: nativeLocation,
+    secrets: {
+      get: (key) => SecureStorage.get(key, false) as Promise<string | null>,
+      set: (key, value) => SecureStorage.set(key, value, false, false, ACCESS),
+      remove: async (key) => void (await SecureStorage.remove(key)),
+    },
+    speaker: async () => nativeSpeaker,
+    files: async () => nativeFiles,
+    notifier: once(async () => createNativeNotifier(hasPush)),
+    // The web view asks for the microphone in the app's name.
+    startRecording,
+    pickPhoto,
+    onPhotoRestored,
+    share,
+    openSettings,
+    saveFile,
+    openDirections,
+  };
+}
