@@ -1,7 +1,8 @@
+import sharp from 'sharp';
 import { HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { button, checkScreen, expect, field, openTab, signIn, test, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
-import { attachPhoto, bubbles, write } from './chat-steps.ts';
+import { attach, attachPhoto, bubbles, write } from './chat-steps.ts';
 
 /** Stands between the page and its server. While it is cut no call or socket gets through, but the app still loads. */
 function createSignal() {
@@ -83,6 +84,7 @@ test('after a chat was closed unseen, all of it appears, and the unsent message 
   const { page, signal, expert, chat } = await openChat(world, phone);
   await signal.cut();
   await write(page, 'Are you there?');
+  await write(page, 'Hello?');
   for (let n = 1; n <= 40; n++) await expert.send(chat, `Tip ${n}.`);
   await expert.close(chat);
   signal.isCut = false;
@@ -90,14 +92,53 @@ test('after a chat was closed unseen, all of it appears, and the unsent message 
   await expect(bubbles(page)).toHaveText([
     ...Array.from({ length: 40 }, (_, n) => new RegExp(`Tip ${n + 1}\\.`)),
     'Are you there?',
+    'Hello?',
   ]);
   await button(page, 'Rate 4 of 5').click();
   await expect(text(page, 'You rated it 4 of 5')).toBeVisible();
-  await expect(text(page, /^Not sent/)).toBeVisible();
+  await expect(text(page, /^Not sent/)).toHaveCount(2);
   await checkScreen(page, 'chat-closed');
-  await button(page, 'Send in a new chat').click();
+  await button(page, 'Send in a new chat').last().click();
   await expect(text(page, 'Waiting for an expert…')).toBeVisible();
-  await expect(bubbles(page)).toHaveText([/Are you there\?.*Sent/]);
+  await expect(bubbles(page)).toHaveText([/Are you there\?.*Sent/, /Hello\?.*Sent/]);
+});
+
+test('on a weak signal a photo is sent small or withdrawn, a rough fix says so, and Ask still leads to help', async ({
+  world,
+  phone,
+}) => {
+  const geolocation = { latitude: 41.15, longitude: -8.61, accuracy: 3000 };
+  const options = { category: 'medical', permissions: ['geolocation'], geolocation };
+  const { page, signal, expert, chat } = await openChat(world, phone, options);
+  const noise = { type: 'gaussian', mean: 128, sigma: 20 };
+  const large = sharp({ create: { width: 3200, height: 2400, channels: 3, background: 'grey', noise } });
+  const photo = {
+    name: 'large.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await large.withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+  };
+  await page.route('**/api/media', () => undefined, { times: 1 });
+  await attachPhoto(page, photo);
+  const pending = bubbles(page).getByRole('img', { name: 'Shared in the chat' });
+  await expect(pending).toHaveJSProperty('naturalWidth', 1200);
+  await expect(pending).toHaveJSProperty('naturalHeight', 1600);
+  await attach(page, 'Share my location');
+  await expect(bubbles(page)).toHaveText([/Pending/, /Rough location, to about 3(\.0)? km.*Pending/]);
+  await checkScreen(page, 'chat-slow-photo');
+  await button(page, 'Don’t send this photo').click();
+  await expect(bubbles(page)).toHaveText([/Rough location.*Sent/]);
+  await attachPhoto(page, photo);
+  await expect(bubbles(page)).toHaveText([/Rough location/, /Sent/]);
+  expect((await expert.read(chat)).map(({ kind }) => kind)).toEqual(['location', 'image']);
+
+  await button(page, 'Back').click();
+  await signal.cut();
+  await button(page, /^Medical/).click();
+  await expect(page).toHaveURL(`/chat/${chat.id}`);
+  await button(page, 'Back').click();
+  await button(page, /^Roadside/).click();
+  await expect(page.getByRole('link', { name: 'Call 112' })).toBeVisible();
+  await expect(page).toHaveURL('/emergency');
 });
 
 test('with a slow clock, another zone and jumbled events, order and times are the server’s', async ({

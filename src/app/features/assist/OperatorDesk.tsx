@@ -4,16 +4,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { assistApi, isLive, type WaitingRequest } from '../../../contract/assist.ts';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
-import { describeDuration } from '../../../contract/staffing.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useUser } from '../../runtime/context.ts';
-import { useNow } from '../../runtime/now.ts';
 import { usePages } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
+import { List, Section } from '../../ui/List.tsx';
 import { MapView } from '../../ui/MapView.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { Loaded } from '../../ui/States.tsx';
+import { WaitingList } from '../chat/index.ts';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { EscalationList } from './EscalationList.tsx';
 import { createRequests, useOwnRequests } from './queries.ts';
@@ -53,9 +50,7 @@ function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest
 function Waiting({ region }: { region: Region }): ReactNode {
   const router = useIonRouter();
   const requests = useEngine(createRequests);
-  const { available } = useUser();
   const queue = usePages(assistApi.queue, {}, { live: true });
-  const now = useNow(10_000);
   const [hasMap, setHasMap] = useState(false);
   const accept = useAction(async (id: string) => {
     await requests.setStatus(id, { status: 'accepted' }).finally(queue.retry);
@@ -68,32 +63,19 @@ function Waiting({ region }: { region: Region }): ReactNode {
   );
   return (
     <Section title="Requests" action={toggle}>
-      <Failure error={accept.error} />
-      <Loaded from={queue}>
-        {(waiting) => (
-          <>
-            {hasMap && <QueueMap region={region} waiting={waiting} />}
-            {waiting.length === 0 && <p className="soft">No request is waiting. New ones appear here by themselves.</p>}
-            <List>
-              {waiting.map(({ id, type, createdAt, ...position }) => (
-                <Row
-                  key={id}
-                  icon={TYPES[type].icon}
-                  tone={TYPES[type].tone}
-                  title={TYPES[type].label}
-                  detail={`Waiting ${describeDuration(now - Date.parse(createdAt))} · about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`}
-                  action={
-                    <Button small disabled={!available || accept.isBusy} onClick={() => accept.run(id)}>
-                      Accept
-                    </Button>
-                  }
-                />
-              ))}
-            </List>
-            <ShowMore of={queue} />
-          </>
-        )}
-      </Loaded>
+      {hasMap && queue.data && <QueueMap region={region} waiting={queue.data} />}
+      <WaitingList
+        queue={queue}
+        accept={accept}
+        describe={({ type, createdAt, ...position }) => ({
+          icon: TYPES[type].icon,
+          tone: TYPES[type].tone,
+          title: TYPES[type].label,
+          since: createdAt,
+          note: `about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`,
+        })}
+        whenEmpty={<p className="soft">No request is waiting. New ones appear here by themselves.</p>}
+      />
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import { useIonRouter } from '@ionic/react';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
+import { isTemporary } from '../../../contract/client.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -10,6 +11,7 @@ import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Empty } from '../../ui/States.tsx';
+import { showToast } from '../../ui/toast.ts';
 import { useRegion } from '../regions/index.ts';
 import { ConversationList } from './ConversationList.tsx';
 import { CATEGORIES } from './categories.ts';
@@ -20,7 +22,14 @@ export default function AskScreen(): ReactNode {
   const router = useIonRouter();
   const session = useSession();
   const open = (id: string): void => router.push(`/chat/${id}`);
-  const ask = useAction(async (category: ChatCategory) => open(await openChat(session, category)));
+  const ask = useAction((category: ChatCategory) =>
+    openChat(session, category).then(open, (error: unknown) => {
+      if (category === 'local' || !isTemporary(error)) throw error;
+      // The number and the coordinates need no server.
+      showToast('The chat can’t be reached. In an emergency, call.');
+      router.push('/emergency');
+    }),
+  );
   return (
     <Screen title="Ask" subtitle={useRegion()?.name}>
       <Slot name="askTop" />

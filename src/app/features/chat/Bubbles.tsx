@@ -73,7 +73,9 @@ function Refused({ message, conversation }: { message: Unsent; conversation: Con
   const isTraveller = conversation.travellerId === useUser().id;
   const resend = useAction(async () => {
     const { id } = isClosed ? await chats.start(conversation.category) : conversation;
-    await chats.outbox.resend(message, id);
+    // The others would be left behind in the closed chat, unsent and out of sight.
+    const refused = chats.outbox.unsent.get().filter((each) => each.conversationId === conversation.id && each.failure);
+    for (const each of isClosed ? refused : [message]) await chats.outbox.resend(each, id);
     if (isClosed) router.push(`/chat/${id}`, 'forward', 'replace');
   });
   return (
@@ -97,7 +99,8 @@ function Refused({ message, conversation }: { message: Unsent; conversation: Con
 }
 
 export function UnsentBubble({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
-  const { photo, content, failure } = message;
+  const { outbox } = useEngine(createChats);
+  const { id, photo, content, failure } = message;
   return (
     <>
       <article className="bubble bubble-mine bubble-unsent">
@@ -110,6 +113,13 @@ export function UnsentBubble({ message, conversation }: { message: Unsent; conve
         )}
       </article>
       {failure && <Refused message={message} conversation={conversation} />}
+      {!failure && !content && (
+        <div className="bubble-refusal">
+          <Button small look="quiet" onClick={() => void outbox.discard(id)}>
+            Don’t send this photo
+          </Button>
+        </div>
+      )}
     </>
   );
 }

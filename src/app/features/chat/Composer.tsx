@@ -2,7 +2,6 @@ import { throttle } from 'es-toolkit';
 import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
 import { type Conversation, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
-import { checkPhotoSize } from '../../../contract/media.ts';
 import { fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
@@ -10,6 +9,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { locationToSend, photoToSend } from './attachments.ts';
 import { createChats } from './chats.ts';
 import { ExpertTools } from './ExpertTools.tsx';
 import { useUnsentDraft } from './unsent-draft.ts';
@@ -46,14 +46,10 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   });
   const attach = useAction(async (what: 'camera' | 'gallery' | 'location') => {
     setIsChoosing(false);
-    if (what === 'location') {
-      const { lat, lon } = await device.location.getFix();
-      return outbox.add(conversationId, { content: { kind: 'location', body: '', lat, lon } });
-    }
+    if (what === 'location')
+      return outbox.add(conversationId, { content: locationToSend(await device.location.getFix()) });
     const photo = await device.pickPhoto(what);
-    if (photo) checkPhotoSize(photo);
-    // A copy of the bytes, since the picked file may be gone by the time there is a signal.
-    if (photo) await outbox.add(conversationId, { photo: new Blob([await photo.arrayBuffer()], { type: photo.type }) });
+    if (photo) await outbox.add(conversationId, { photo: await photoToSend(photo) });
   });
 
   function submit(event: FormEvent): void {

@@ -2,6 +2,7 @@ import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export { type Question, useAskLocal } from './ask-local.ts';
+export { WaitingList } from './WaitingList.tsx';
 
 export const chat: AppFeature = {
   name: 'chat',

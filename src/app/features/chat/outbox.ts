@@ -29,6 +29,7 @@ export interface Outbox {
   add(conversationId: string, what: Pick<Unsent, 'content' | 'photo'>): Promise<void>;
   /** Queues a failed message again, in the same conversation or a new one. */
   resend(failed: Unsent, conversationId: string): Promise<void>;
+  /** For a failed message, or a photo that is not uploaded yet. Any other may already be stored. */
   discard(id: string): Promise<void>;
   /** Tries all that is pending, and resolves when it has. */
   flush(): Promise<void>;
@@ -40,6 +41,7 @@ export function createOutbox(
 ): Outbox {
   const unsent = createStore<Unsent[]>([]);
   const draining = new Map<string, Promise<void>>();
+  const uploading = new Map<string, AbortController>();
   let lastOrder = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -58,16 +60,27 @@ export function createOutbox(
   async function discard(id: string): Promise<void> {
     await saved.remove(`outbox ${id}`);
     unsent.set(others(id));
+    uploading.get(id)?.abort();
+  }
+
+  /** The address is saved before the message is sent, so that a retry repeats the very same message. */
+  async function upload(message: Unsent): Promise<void> {
+    const removed = new AbortController();
+    uploading.set(message.id, removed);
+    try {
+      const { url } = await api(mediaApi.upload, { file: message.photo ?? new Blob(), signal: removed.signal });
+      await keep({ ...message, content: { kind: 'image', body: url } });
+    } catch (error) {
+      if (!removed.signal.aborted) throw error;
+    } finally {
+      uploading.delete(message.id);
+    }
   }
 
   async function send(message: Unsent): Promise<void> {
-    const { id, conversationId, content, photo = new Blob() } = message;
+    const { id, conversationId, content } = message;
     try {
-      if (!content) {
-        // The address is saved first, so that a retry repeats the very same message.
-        const { url } = await api(mediaApi.upload, { file: photo });
-        return await keep({ ...message, content: { kind: 'image', body: url } });
-      }
+      if (!content) return await upload(message);
       onSent(await api(chatApi.send, { params: { id: conversationId, messageId: id }, body: content }));
     } catch (error) {
       if (!(error instanceof Problem) || isTemporary(error)) throw error;

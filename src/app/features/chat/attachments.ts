@@ -1,0 +1,38 @@
+import { faultOfFix } from '../../../contract/assist.ts';
+import type { MessageContent } from '../../../contract/chat.ts';
+import { formatDistance } from '../../../contract/geo.ts';
+import { checkPhotoSize, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import type { Fix } from '../../ports/device/port.ts';
+
+const SHRINK_FROM_BYTES = 500_000;
+const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
+
+async function shrink(photo: Blob): Promise<Blob> {
+  const image = await createImageBitmap(photo);
+  const scale = Math.min(1, LARGEST_PX / Math.max(image.width, image.height));
+  const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale));
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('There is no canvas to draw on');
+  context.imageSmoothingQuality = 'high';
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  image.close();
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+}
+
+/** No larger than the server keeps, since all that is written after a photo waits for its upload. */
+export async function photoToSend(photo: Blob): Promise<Blob> {
+  checkPhotoSize(photo);
+  // What this browser cannot draw, such as a HEIC, is left to the server.
+  const shrunk = photo.size > SHRINK_FROM_BYTES ? await shrink(photo).catch(() => undefined) : undefined;
+  // A copy of the bytes, since the picked file may be gone by the time there is a signal.
+  return shrunk ?? new Blob([await photo.arrayBuffer()], { type: photo.type });
+}
+
+/** A poor fix says so, since its coordinates look as exact as any. */
+export function locationToSend(fix: Fix): MessageContent {
+  const fault = faultOfFix(fix, Date.now());
+  const labels = { stale: 'An earlier location', vague: `Rough location, to about ${formatDistance(fix.accuracyM)}` };
+  return { kind: 'location', body: fault ? labels[fault] : '', lat: fix.lat, lon: fix.lon };
+}
