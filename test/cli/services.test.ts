@@ -56,6 +56,18 @@ test('doctor says what to fix for each provider, and the set-up command locks Tw
   expect(await doctor(environment)).toMatchObject({ Twilio: true, Nominatim: true, Esri: true });
 });
 
+test('doctor finds ffmpeg, or says that audio needs it', async () => {
+  const { DATA_DIR } = (await startFakes()).environment;
+  expect(await runCommand(['doctor'], { DATA_DIR })).toMatchObject({
+    code: 0,
+    stdout: expect.stringMatching(/ok +ffmpeg/),
+  });
+  expect(await runCommand(['doctor'], { DATA_DIR, PATH: DATA_DIR })).toMatchObject({
+    code: 1,
+    stdout: expect.stringMatching(/FIX +ffmpeg +Audio cannot be uploaded. Install ffmpeg/),
+  });
+});
+
 test('the set-up command fails when Twilio does not keep the change', async () => {
   const { twilio, environment } = await startFakes();
   twilio.intercept = (call, carryOut) => (call.startsWith('POST') ? [200, {}] : carryOut());

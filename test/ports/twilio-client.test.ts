@@ -2,7 +2,9 @@ import { decodeJwt } from 'jose';
 import { expect, test } from 'vitest';
 import { realtimeApi } from '../../src/contract/realtime.ts';
 import { expectProblem } from '../support/api.ts';
-import { liveChat, openDevice, until, withTwilio } from '../support/services/device.ts';
+import { requestHelp, setStatus } from '../support/assist.ts';
+import { liveChat, openDevice, until, untilHeard, withTwilio } from '../support/services/device.ts';
+import { isTwilioNoise } from '../support/services/twilio-noise.ts';
 
 test('a token names the user, is renewed before it expires, and is replaced when it has', async () => {
   const { world, twilio } = await withTwilio();
@@ -51,4 +53,36 @@ test('what a participant writes straight to Twilio is ignored', async () => {
   twilio.store.find(chat.id).say(expert.id, 'Forged', JSON.stringify({ event: 'message', seq: 1 }));
   await traveller.send(chat, 'Real');
   await until(() => expect(mine.bodies()).toEqual(['Real']));
+});
+
+test('an assist request reaches the operator’s queue, and each status the traveller, to the last', async () => {
+  const { world } = await withTwilio();
+  const [traveller, operator] = [await world.person(), await world.person('operator')];
+  await Promise.all([traveller, operator].map(({ api }) => api(realtimeApi.token)));
+  await world.advance();
+  const [mine, theirs] = await Promise.all([openDevice(world, traveller), openDevice(world, operator)]);
+  const queueNews = () => theirs.events.length + theirs.fetches;
+  const before = queueNews();
+  const request = await requestHelp(traveller);
+  await until(() => expect(queueNews()).toBeGreaterThan(before));
+  await setStatus(operator, request, 'accepted');
+  await untilHeard(mine, 'typing', () => theirs.signalTyping(`request-${request.id}`));
+  await setStatus(operator, request, 'en_route');
+  await until(() => expect(mine.events.map(({ data }) => data?.status)).toContain('en_route'));
+  // The conversation ends with the request, so the last status is fetched.
+  const { fetches } = mine;
+  await setStatus(operator, request, 'resolved', { outcome: 'fixed' });
+  await until(() => expect(mine.fetches).toBeGreaterThan(fetches));
+});
+
+test.for([
+  [true, 'Error: disconnected', '/app/node_modules/twilsock/dist/client.js:1:1'],
+  [true, 'Error: Unable to connect', 'http://127.0.0.1/assets/twilio-client-a1.js:1:1'],
+  [false, 'Error: Too Many Requests', '/app/node_modules/twilio/lib/base/Version.js:1:1'],
+  [false, 'Error: disconnected', '/app/src/app/ports/realtime/twilio-client.ts:1:1'],
+  [false, 'Error: disconnected', 'http://127.0.0.1/assets/index-a1.js:1:1'],
+  [false, 'TypeError: Not a function', 'http://127.0.0.1/assets/twilio-client-a1.js:1:1'],
+] as const)('the tests overlook it (%s) when “%s” arises in %s', ([isOverlooked, message, origin]) => {
+  const stack = `${message}\n    at ${origin}\n    at /app/node_modules/twilsock/dist/client.js:2:2`;
+  expect(isTwilioNoise({ message, stack })).toBe(isOverlooked);
 });

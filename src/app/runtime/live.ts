@@ -40,7 +40,7 @@ export function createLive(realtime: Realtime, isOnline: Store<boolean>, signal:
 
   let polls = 0;
   const poll = setInterval(() => {
-    if (!isConnected.get() || ++polls % (POLLS_SKIPPED_WHILE_CONNECTED + 1) === 0) catchUp();
+    if (realtime.isRelayed || !isConnected.get() || ++polls % (POLLS_SKIPPED_WHILE_CONNECTED + 1) === 0) catchUp();
   }, POLL_INTERVAL_MS);
   const stopWatching = isOnline.subscribe(() => isOnline.get() && wake());
   document.addEventListener('visibilitychange', () => document.hidden || wake(), { signal });

@@ -27,7 +27,9 @@ export function addDoctorCommand(program: Command): void {
       withContext(options, async ({ db, media, settings, providers }) => {
         const database = { name: 'Database', ok: true, detail: `The ${db.dialect} database is open and up to date.` };
         const store = { name: 'Media store', check: () => checkMediaStore(media, settings) };
-        const items = [database, ...(await Promise.all([store, ...providers].map(examine)))];
+        const { checkFfmpeg } = await import('../features/audio/index.ts');
+        const ffmpeg = { name: 'ffmpeg', check: checkFfmpeg };
+        const items = [database, ...(await Promise.all([store, ffmpeg, ...providers].map(examine)))];
         const rows = items.map(({ name, ok, detail }) => [ok ? 'ok' : 'FIX', name, detail]);
         printResult(options, { items, next: null }, toTable(rows));
         if (items.some(({ ok }) => !ok)) process.exitCode = 1;

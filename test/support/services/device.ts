@@ -5,12 +5,12 @@ import { createWebSocketRealtime } from '../../../src/app/ports/realtime/websock
 import { systemApi } from '../../../src/contract/system.ts';
 import { openWorld } from '../api.ts';
 import { startTwilio } from './twilio.ts';
+import { isTwilioNoise } from './twilio-noise.ts';
 
 vi.stubGlobal('WebSocket', WebSocket);
 vi.stubGlobal('CloseEvent', CloseEvent);
-// Twilio's client leaves some of its own requests unhandled when its socket closes while it opens a conversation.
 process.on('unhandledRejection', (error) => {
-  if (!/node_modules\/@?twil/.test(error.stack)) throw error;
+  if (!(error instanceof Error && isTwilioNoise(error))) throw error;
 });
 
 /** By then a job that failed is due again. */

@@ -5,10 +5,10 @@ import type { Position } from '../../../contract/geo.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { messageOf } from '../../runtime/errors.ts';
+import type { KnownPosition } from '../../runtime/position.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { type MapCamera, MapView } from '../../ui/MapView.tsx';
 import { showToast } from '../../ui/toast.ts';
-import type { OwnPosition } from './own-position.ts';
 import { PlaceCard } from './PlaceCard.tsx';
 import type { Place } from './places.ts';
 import { useStreetMap } from './queries.ts';
@@ -24,7 +24,7 @@ interface RegionMapProps {
   onChoose(ids: string[]): void;
   /** The map goes there whenever `key` changes. */
   focus: { position: Position; key: string } | undefined;
-  own: OwnPosition;
+  own: KnownPosition;
   /** The device's position, while that is in the region. */
   near: Position | undefined;
   fallback: ReactNode;

@@ -1,36 +1,23 @@
 import { arrowUp, footstepsOutline, locateOutline } from 'ionicons/icons';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { directionTo, isAt } from '../../../contract/arrival.ts';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
 import type { Stop } from '../../../contract/walkabouts.ts';
-import { useEngine, useServices, useStore } from '../../runtime/context.ts';
-import { useIsShown } from '../../runtime/shown.ts';
-import { createStore } from '../../runtime/store.ts';
+import { useServices } from '../../runtime/context.ts';
+import { type LivePosition, useLivePosition } from '../../runtime/position.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { createWhereabouts, type Whereabouts } from './player/whereabouts.ts';
 
-const UNWATCHED = createStore<Whereabouts>({});
-
-interface OwnPosition extends Whereabouts {
+interface OwnPosition extends Pick<LivePosition, 'fix' | 'error'> {
   /** Given until the person has let the app look. */
   ask?(): void;
 }
 
 /** Opening a walk never asks for permission by itself. */
 export function useOwnPosition(isNeeded: boolean): OwnPosition {
-  const { device } = useServices();
-  const whereabouts = useEngine(createWhereabouts);
-  const [isAllowed, setIsAllowed] = useState(false);
-  useEffect(() => {
-    device.location.isAllowed().then(
-      (allowed) => allowed && setIsAllowed(true),
-      () => undefined,
-    );
-  }, [device]);
-  const isWanted = isAllowed || isNeeded;
-  const now = useStore(useIsShown() && isWanted ? whereabouts : UNWATCHED);
-  return isWanted ? now : { ask: () => setIsAllowed(true) };
+  const [isAsked, setIsAsked] = useState(false);
+  const position = useLivePosition(isNeeded || isAsked);
+  return position.isFollowed ? position : { ask: () => setIsAsked(true) };
 }
 
 function describe({ fix, error, ask }: OwnPosition, stop: Stop): string {

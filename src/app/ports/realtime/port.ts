@@ -17,6 +17,8 @@ export interface Link {
 }
 
 export interface Realtime {
+  /** Events come through a provider, so a working connection does not show that the server can send any. */
+  isRelayed?: boolean;
   /** Keeps reconnecting until `signal` is aborted. */
   connect(signal: AbortSignal, listener: RealtimeListener): Link;
 }

@@ -12,6 +12,7 @@ export function createTwilioRealtime(settings: TwilioSettings, api: Api, onRefus
   let hasAskedToSignIn = false;
 
   return {
+    isRelayed: true,
     connect(signal, listener) {
       const getToken = async (): Promise<string> => (await api(realtimeApi.token, { signal })).token;
       let line: TwilioLine | undefined;

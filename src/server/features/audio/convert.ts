@@ -1,8 +1,10 @@
 import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { Semaphore } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC, MAX_RECORDING_MIN } from '../../../contract/audio.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
+import { SetupError } from '../../setup-error.ts';
 
 /** Ends each recording, so that a player which stops a moment late is still in silence. */
 const SILENCE_SEC = 0.7;
@@ -18,6 +20,7 @@ const ARGUMENTS = [
   `-map 0:a:0 -map_metadata -1 -af apad=pad_dur=${SILENCE_SEC}`,
   `-ac 1 -ar 32000 -c:a libmp3lame -b:a ${AUDIO_BYTES_PER_SEC * 8} -write_xing 0 -id3v2_version 0 -f mp3 pipe:1`,
 ].flatMap((group) => group.split(' '));
+const CHECK_ARGUMENTS = '-nostdin -f lavfi -i anullsrc -t 0.1 -c:a libmp3lame -f null -'.split(' ');
 
 function refuse(message: string): Problem {
   return fieldProblem(400, 'bad_audio', 'file', message);
@@ -53,4 +56,12 @@ export async function convertAudio(input: Uint8Array): Promise<Buffer> {
   const output = await runFfmpeg(input).finally(() => turns.release());
   if (output.length < (SILENCE_SEC + 0.2) * AUDIO_BYTES_PER_SEC) throw refuse('That file has no sound in it.');
   return output;
+}
+
+/** Converts a tenth of a second of silence, which also shows that this ffmpeg can write MP3. */
+export async function checkFfmpeg(): Promise<string> {
+  await promisify(execFile)('ffmpeg', CHECK_ARGUMENTS).catch(() => {
+    throw new SetupError('Audio cannot be uploaded. Install ffmpeg, with MP3 encoding (libmp3lame), on the PATH.');
+  });
+  return 'Audio uploads can be converted.';
 }

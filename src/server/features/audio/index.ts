@@ -5,6 +5,8 @@ import { route } from '../../http/route.ts';
 import { storeFile } from '../media/index.ts';
 import { convertAudio } from './convert.ts';
 
+export { checkFfmpeg } from './convert.ts';
+
 /** Takes what `convertAudio` made. */
 export async function storeRecording(ctx: Context, ownerId: string, mp3: Uint8Array): Promise<Recording> {
   return { url: await storeFile(ctx, ownerId, AUDIO_TYPE, mp3), durationSec: mp3.length / AUDIO_BYTES_PER_SEC };

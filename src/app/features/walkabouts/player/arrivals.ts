@@ -1,12 +1,12 @@
 import { type Approach, approach, waitingStops } from '../../../../contract/arrival.ts';
+import { createTracker } from '../../../runtime/position.ts';
 import type { Session } from '../../../runtime/session.ts';
 import { createPlayer } from './player.ts';
-import { createWhereabouts } from './whereabouts.ts';
 
 /** Starts a stop when the walker reaches it, for as long as the current walk asks for that. */
 export function followArrivals(session: Session): void {
   const player = session.engine(createPlayer);
-  const whereabouts = session.engine(createWhereabouts);
+  const whereabouts = session.engine(createTracker).live;
   let state: Approach = {};
   let dwelling: number | undefined;
   let arrivedAt: number | undefined;
