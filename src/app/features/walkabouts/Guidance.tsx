@@ -8,7 +8,7 @@ import { type LivePosition, useLivePosition } from '../../runtime/position.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 
-interface OwnPosition extends Pick<LivePosition, 'fix' | 'error'> {
+interface OwnPosition extends Partial<Pick<LivePosition, 'fix' | 'error'>> {
   /** Given until the person has let the app look. */
   ask?(): void;
 }
