@@ -16,7 +16,7 @@ export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
   plugins: [react(), slim(), launchScreen(), pwa(), compression({ algorithms: ['gzip', 'brotliCompress'] })],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
-  server: { proxy: { '^/(api|p|map-sdk)/': { target: 'http://127.0.0.1:8080', ws: true } } },
+  server: { proxy: { '^/(api|p|map-sdk)/': { target: `http://127.0.0.1:${process.env.PORT ?? 8080}`, ws: true } } },
   build: {
     outDir: '../../dist/app',
     emptyOutDir: true,
