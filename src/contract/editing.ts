@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, NoReply, pageOf, queryNumber } from './endpoint.ts';
 import { Business, Guide, GuideFields, ListingCategory, ListingFields, Version } from './explore.ts';
+import { eventKind } from './realtime.ts';
 
 export const MAX_LISTING_FILE_BYTES = 50_000_000;
 export const MAX_LISTING_FILE_ROWS = 200_000;
@@ -71,6 +72,11 @@ export const ImportReport = z.object({
   ),
 });
 export type ImportReport = z.infer<typeof ImportReport>;
+
+export const RowsSaved = z.object({ saved: z.number(), total: z.number() });
+export type RowsSaved = z.infer<typeof RowsSaved>;
+/** Sent to the editor about once a second while their import is saved. */
+export const rowsSaved = eventKind('listing-rows-saved', RowsSaved, ['saved', 'total']);
 
 const EDITORS = ['editor'] as const;
 /** The version that the editor started from; null for a new record. */

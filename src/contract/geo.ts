@@ -19,7 +19,8 @@ export function distanceM(from: Position, to: Position): number {
 
 export function formatDistance(metres: number): string {
   if (metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m`;
-  return `${(metres / 1000).toLocaleString('en', { maximumFractionDigits: metres < 10_000 ? 1 : 0 })} km`;
+  const km = metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000);
+  return `${km.toLocaleString('en')} km`;
 }
 
 export function formatPosition({ lat, lon }: Position): string {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { editingApi } from '../../src/contract/editing.ts';
+import { editingApi, rowsSaved } from '../../src/contract/editing.ts';
 import { saveListings } from '../../src/server/features/explore/index.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { addGuide, addListing, csvFile, saveGuide, saveListing } from '../support/editing.ts';
@@ -55,7 +55,9 @@ test(
       editor.api(editingApi.importListings, { ...porto, query: { dryRun }, file: content });
     const problems = [{ where: 'Row 3', name: 'Nowhere', reason: 'It has no position.' }];
     expect(await send(file, true)).toMatchObject({ added: 1, problems, preview: [{ name: 'Test inn', lat: 41.15 }] });
+    const { next } = await editor.listen();
     expect((await Promise.all([send(file), send(file)])).map(({ skipped }) => skipped)).toEqual([1, 1]);
+    expect(await next(rowsSaved)).toEqual({ saved: 1, total: 1 });
 
     const exported = await editor.api(editingApi.exportListings, porto);
     expect(await exported.text()).toContain(`"'=HYPERLINK(""x"")"`);

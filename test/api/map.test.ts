@@ -3,6 +3,7 @@ import { truncateSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { text as textOf } from 'node:stream/consumers';
 import { expect, onTestFinished } from 'vitest';
+import { openStreets } from '../../src/app/runtime/streets.ts';
 import { distanceM } from '../../src/contract/geo.ts';
 import { mapApi } from '../../src/contract/map.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
@@ -83,6 +84,15 @@ test('an update adds no duplicates, keeps an editor’s changes and replaces the
   );
   expect(await mapIds(world)).toEqual([second.map.id]);
   await expectProblem(world.api(mapApi.tile, { params: { id: first.map.id, z: 8, x: 121, y: 95 } }), 404, 'not_found');
+});
+
+test('a map that is open on a device goes on getting tiles after an update replaces it', SLOW, async ({ world }) => {
+  await seedMap(world.ctx);
+  const savedShared = { get: async () => undefined, set: async () => undefined };
+  const streets = await openStreets({ api: (await world.person()).api, savedShared }, 'porto');
+  await seedMap(world.ctx);
+  expect((await streets.readTile({ z: 8, x: 121, y: 95 })).byteLength).toBeGreaterThan(0);
+  expect(streets.hasGaps()).toBe(false);
 });
 
 test('a failed or stopped import leaves the region as it was', SLOW, async ({ world }) => {

@@ -1,5 +1,4 @@
 import { CHROMIUM_FLAGS, findChromium } from '../../scripts/tools.ts';
-import { listingPath } from '../../src/contract/explore.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
 import { button, checkScreen, expect, field, openTab, signIn, test, text } from '../support/browser.ts';
 import { putListing } from '../support/listings.ts';
@@ -22,7 +21,7 @@ async function addPlaces(world) {
 }
 
 test('a traveller filters the pins, opens their cards and finds a listing on the map', async ({ world, phone }) => {
-  const [, , , hotel] = await addPlaces(world);
+  await addPlaces(world);
   await publishWalk(world, await world.person('editor'));
   const page = await phone(await world.person(), { geolocation: HERE, permissions: ['geolocation'] });
   await openTab(page, 'Map');
@@ -47,7 +46,8 @@ test('a traveller filters the pins, opens their cards and finds a listing on the
   await page.getByRole('region', { name: 'Test bookshop' }).getByRole('link', { name: 'Details' }).click();
   await expect(page.getByRole('heading', { name: 'Test bookshop' }).first()).toBeVisible();
 
-  await page.goto(listingPath(hotel.id));
+  await openTab(page, 'Explore');
+  await page.getByRole('link', { name: /^Test hotel/ }).click();
   await page.getByRole('link', { name: 'Show on map' }).click();
   await expect(page.getByRole('region', { name: 'Test hotel' })).toBeVisible();
   await expect(button(page, 'Test hotel')).toContainText('Test hotel');
@@ -56,7 +56,10 @@ test('a traveller filters the pins, opens their cards and finds a listing on the
   await checkScreen(page, 'map-small');
 });
 
-test('a saved map draws after a cold start with no server, until it is removed', async ({ world, phone }) => {
+test('a saved map is updated, and draws after a cold start with no server, until it is removed', async ({
+  world,
+  phone,
+}) => {
   await addPlaces(world);
   const page = await phone(await world.person(), { serviceWorkers: 'allow' });
   const context = page.context();
@@ -72,6 +75,11 @@ test('a saved map draws after a cold start with no server, until it is removed',
   await button(page, /^Finish saving the map/).click();
   await expect(text(page, 'Saved for offline')).toBeVisible();
   await drawn(page);
+
+  await seedMap(world.ctx);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await button(page, /^Update the saved map/).click();
+  await expect(text(page, 'Saved for offline')).toBeVisible();
 
   // The list must be whole, since a walkabout's download saves it with no map ever opened.
   const listed = await page.evaluate(async () => {

@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import { audioApi } from '../../src/contract/audio.ts';
+import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
 import { SAMPLE_WALKS } from '../../src/server/demo/walk-scripts.ts';
 import { seedWalkabouts } from '../../src/server/demo/walkabouts.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { putGuide, putListing } from '../support/listings.ts';
 import { change, publish, publishWalk, STOPS, tone } from '../support/walks.ts';
 import { download, expectSound, openWalk, sendFix, speaker, stopRow, withFakePhone, withoutMap } from './walk-steps.ts';
 
@@ -22,6 +24,16 @@ async function pixelsOf(page, hex) {
   for (let at = 0; at < pixels.length; at += 3) if (pixels.toString('hex', at, at + 3) === hex) count++;
   return count;
 }
+
+const storedFiles = (page, { removeOne = false } = {}) =>
+  page.evaluate(async (removeOne) => {
+    const done = (request) =>
+      new Promise((resolve) => Object.assign(request, { onsuccess: () => resolve(request.result) }));
+    const database = await done(indexedDB.open('travel-assistant-files'));
+    const files = database.transaction('files', 'readwrite').objectStore('files');
+    if (removeOne) await done(files.delete((await done(files.getAllKeys()))[0]));
+    return done(files.count());
+  }, removeOne);
 
 test('acceptance 7: a downloaded walkabout plays every stop and shows its route with no connection', async ({
   world,
@@ -197,19 +209,98 @@ test('a download is whole or says that it is not, resumes, and is replaced only 
   await stopRow(page, 'The quay').click();
   await expectSound(page, 'The quay');
 
-  const storedFiles = () =>
-    page.evaluate(async () => {
-      const done = (request) =>
-        new Promise((resolve) => Object.assign(request, { onsuccess: () => resolve(request.result) }));
-      const database = await done(indexedDB.open('travel-assistant-files'));
-      return done(database.transaction('files').objectStore('files').count());
-    });
-  await expect.poll(storedFiles).toBe(3);
+  await expect.poll(() => storedFiles(page)).toBe(3);
   await openTab(page, 'Profile');
   await expect(page.getByRole('link', { name: /^Down to the river [\d.]+ [kM]B/ })).toBeVisible();
   await checkScreen(page, 'downloads');
   await button(page, 'Remove Down to the river').click();
   await button(page, 'Remove').click();
   await expect(text(page, /Download a walkabout from Explore/)).toBeVisible();
-  await expect.poll(storedFiles).toBe(0);
+  await expect.poll(() => storedFiles(page)).toBe(0);
+});
+
+test('a cut file, a login page and a full disk never pass for a download, nor does one that lost a file', async ({
+  world,
+  phone,
+}) => {
+  const stops = [...STOPS, { ...STOPS[0], title: 'Up again' }, { ...STOPS[1], title: 'The end' }];
+  const walk = await publishWalk(world, await world.person('editor'), { stops });
+  const urls = walk.draft.stops.map(({ audio }) => audio.url);
+  const page = await phone(await world.person(), { prepare });
+  const fetched = [];
+  page.on('request', (request) => fetched.push(urls.indexOf(new URL(request.url()).pathname) + 1));
+  const once = (stop, handle) => page.route(`**${urls[stop - 1]}*`, handle, { times: 1 });
+  await once(3, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.body()).subarray(0, 5000) });
+  });
+  await once(4, (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Sign in to the Wi-Fi</h1>' }));
+  await once(5, async (route) => {
+    await page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (...args) {
+        if (this.name !== 'files') return put.apply(this, args);
+        IDBObjectStore.prototype.put = put;
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await route.continue();
+  });
+
+  await openWalk(page, walk);
+  for (const cause of [/damaged on its way/, /Can’t reach the server/, /no storage left/]) {
+    await button(page, /^(Download for offline|Resume download)/).click();
+    await expect(text(page, cause)).toBeVisible();
+    await expect(text(page, /^Downloaded ·/)).toBeHidden();
+  }
+  await button(page, /^Resume download/).click();
+  await expect(text(page, /^Downloaded ·/)).toBeVisible({ timeout: 60_000 });
+  expect(fetched.splice(0).filter(Boolean)).toEqual([1, 2, 3, 3, 4, 4, 5, 5]);
+
+  await storedFiles(page, { removeOne: true });
+  await page.reload();
+  await button(page, /^Resume download/).click();
+  await expect(text(page, /^Downloaded ·/)).toBeVisible();
+  expect(fetched.filter(Boolean)).toHaveLength(1);
+});
+
+test('Explore finds walkabouts, and a listing’s and a guide’s audio play in the one player', async ({
+  world,
+  phone,
+}) => {
+  const editor = await world.person('editor');
+  const walk = await publishWalk(world, editor, { seconds: 30 });
+  const spoken = async () => ({
+    editorId: editor.id,
+    audioUrl: (await editor.api(audioApi.upload, { file: new Blob([tone(60)]) })).url,
+  });
+  await putListing(world, { name: 'Test tower', category: 'sight', ...(await spoken()) });
+  await putGuide(world, { title: 'Test tiles', ...(await spoken()) });
+  const page = await phone(await world.person(), { prepare });
+  const link = (name) => page.getByRole('link', { name });
+  const mini = page.getByRole('region', { name: 'Now playing' });
+  await openTab(page, 'Explore');
+  for (const title of ['Test tower', 'Test tiles']) {
+    await link(new RegExp(title)).click();
+    await button(page, 'Listen to the audio guide').click();
+    await expectSound(page, title);
+    await button(page, 'Back').click();
+    await expect(mini).toContainText(`${title}Audio guide`);
+  }
+
+  await button(page, 'Walkabouts').click();
+  await field(page, 'Search').fill('zeppelin');
+  await expect(text(page, 'No walkabouts found')).toBeVisible();
+  await field(page, 'Search').fill('rivre');
+  await link(/^Down to the river \d+ m · \d+ min · 3 stops/).click();
+  await stopRow(page, 'Cathedral').click();
+  await expectSound(page, 'Cathedral');
+
+  // Published again, it has a new stream, and the place in it is kept.
+  await editor.api(draftsApi.unpublish, { params: walk });
+  await publish(editor, walk);
+  await page.reload();
+  await expect(mini).toContainText('Cathedral');
+  await button(page, 'Next stop').click();
+  await expectSound(page, 'Ribeira');
 });

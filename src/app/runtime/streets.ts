@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { boundsOfTile, mapApi, overlaps, StreetMap, type Tile, tileName } from '../../contract/map.ts';
+import { Problem } from '../../contract/problem.ts';
 import type { Streets } from '../ports/map/port.ts';
 import type { Services } from './services.ts';
 
@@ -45,6 +46,19 @@ export async function openStreets(services: Services, regionId: string): Promise
   const map = await describeStreets(services, regionId);
   if (!map) return undefined;
   let hasGaps = false;
+  let current = map;
+
+  /** An import removes the map that it replaces, though a screen may still be showing it. */
+  async function fetchCurrent(tile: Tile): Promise<ArrayBuffer> {
+    try {
+      return await fetchTile(services, current, tile);
+    } catch (error) {
+      if (!(error instanceof Problem && error.status === 404)) throw error;
+      current = (await fetchStreetMap(services, regionId)) ?? current;
+      return fetchTile(services, current, tile);
+    }
+  }
+
   return {
     map,
     hasGaps: () => hasGaps,
@@ -52,8 +66,8 @@ export async function openStreets(services: Services, regionId: string): Promise
       const nothing = new ArrayBuffer(0);
       if (!overlaps(boundsOfTile(tile), map.bounds)) return nothing;
       const saved = await services.savedShared.get(tileKey(regionId, tileName(tile)), SavedTile);
-      if (saved && (saved.mapId === map.id || !services.connection.isOnline.get())) return saved.bytes;
-      return fetchTile(services, map, tile).catch(() => {
+      if (saved && (saved.mapId === current.id || !services.connection.isOnline.get())) return saved.bytes;
+      return fetchCurrent(tile).catch(() => {
         hasGaps ||= !saved;
         return saved?.bytes ?? nothing;
       });

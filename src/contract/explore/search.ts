@@ -1,6 +1,6 @@
 import type { Business, ListingCategory } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
-import { createTextIndex, type Texts } from './text-index.ts';
+import { createTextIndex, MAX_SCORE, type Texts } from './text-index.ts';
 import { typeWords } from './types.ts';
 
 export interface ListingQuery {
@@ -37,40 +37,76 @@ export function interestOf({ name, nameEn, description, audioUrl, hours, website
   return isOuting && (category === 'sight' ? nameEn || website : hours && website) ? 2 : 1;
 }
 
+const RANKS = (MAX_SCORE + 1) * (MAX_INTEREST + 1);
+
+// The next three run over every listing at each keystroke. They are small, and loop over typed arrays without looking
+// at the listings themselves, because that makes them several times faster.
+
+/** Zero leaves a listing out. */
+function ranksOf(scores: Uint8Array, interests: Uint8Array, scoreWeight: number, interestWeight: number): Uint16Array {
+  const ranks = new Uint16Array(scores.length);
+  for (let at = 0; at < scores.length; at++) {
+    const score = scores[at] ?? 0;
+    if (score > 0) ranks[at] = 1 + (score - 1) * scoreWeight + (interests[at] ?? 0) * interestWeight;
+  }
+  return ranks;
+}
+
+/** Where each rank begins in the results, the highest first. That of rank zero is their count. */
+function startsOf(ranks: Uint16Array): Uint32Array {
+  const starts = new Uint32Array(RANKS);
+  for (let at = 0; at < ranks.length; at++) {
+    const rank = ranks[at] ?? 0;
+    if (rank > 0) starts[rank - 1] = (starts[rank - 1] ?? 0) + 1;
+  }
+  for (let rank = RANKS - 2; rank >= 0; rank--) starts[rank] = (starts[rank] ?? 0) + (starts[rank + 1] ?? 0);
+  return starts;
+}
+
+/** A counting sort, which keeps `order` among equals. */
+function byRank(listings: readonly Business[], order: Uint32Array, ranks: Uint16Array): Business[] {
+  const next = startsOf(ranks);
+  const found = listings.slice(0, next[0]);
+  for (let at = 0; at < order.length; at++) {
+    const position = order[at] ?? 0;
+    const rank = ranks[position] ?? 0;
+    if (rank === 0) continue;
+    const place = next[rank] ?? 0;
+    found[place] = listings[position] as Business;
+    next[rank] = place + 1;
+  }
+  return found;
+}
+
 /** The one search, which runs on the device and behind the API. */
 export function createListingSearch(listings: readonly Business[], centre: Position): ListingSearch {
   const index = createTextIndex(listings, textsOf);
   const interests = Uint8Array.from(listings.map(interestOf));
-  let sorted: { from: Position; order: number[] } | undefined;
+  let sorted: { from: Position; order: Uint32Array } | undefined;
 
   /** Kept between searches, since a person types faster than they walk. */
-  function nearestTo(from: Position): number[] {
+  function nearestTo(from: Position): Uint32Array {
     if (sorted?.from.lat !== from.lat || sorted.from.lon !== from.lon) {
       // Whole metres and the place in the list share one number, since plain numbers sort many times faster.
       const keys = new Float64Array(
         listings.map((each, at) => Math.floor(distanceM(from, each)) * listings.length + at),
       );
-      const order: number[] = [];
-      for (const key of keys.sort()) order.push(key - Math.floor(key / listings.length) * listings.length);
-      sorted = { from, order };
+      sorted = { from, order: new Uint32Array(keys.sort().map((key) => key % listings.length)) };
     }
     return sorted.order;
   }
 
   function find({ q = '', category, near, nearestFirst, keep }: ListingQuery): Business[] {
-    const scores = index.score(q);
+    const matches = index.score(q);
+    const scores = matches ?? new Uint8Array(listings.length).fill(1);
+    if (category || keep)
+      listings.forEach((listing, at) => {
+        if (scores[at] && ((category && listing.category !== category) || (keep && !keep(listing)))) scores[at] = 0;
+      });
     // Someone who searches from a known position wants the nearest match, not the best known one.
-    const weighsInterest = !(scores && near);
-    const byRank: Business[][] = [];
-    for (const position of nearestTo(near ?? centre)) {
-      const score = scores?.[position] ?? 1;
-      const listing = score > 0 && listings[position];
-      if (!listing || (category && listing.category !== category) || (keep && !keep(listing))) continue;
-      const rank = nearestFirst ? 0 : score * (MAX_INTEREST + 1) + (weighsInterest ? (interests[position] ?? 0) : 0);
-      byRank[rank] ??= [];
-      byRank[rank].push(listing);
-    }
-    return ([] as Business[]).concat(...byRank.filter(Boolean).reverse());
+    const weighsInterest = !nearestFirst && !(matches && near);
+    const ranks = ranksOf(scores, interests, nearestFirst ? 0 : MAX_INTEREST + 1, weighsInterest ? 1 : 0);
+    return byRank(listings, nearestTo(near ?? centre), ranks);
   }
 
   return { prepare: index.prepare, find };

@@ -1,5 +1,6 @@
 import { memoize, uniq } from 'es-toolkit';
-import { type Likeness, wordsLike, wordsOf } from './words.ts';
+import { createVocabulary, type Likeness } from './vocabulary.ts';
+import { wordsOf } from './words.ts';
 
 /** What an item can be found by. */
 export interface Texts {
@@ -18,7 +19,7 @@ const POINTS: Record<keyof Texts, Record<Likeness, number>> = {
 const FIELDS = ['kinds', 'names', 'rest'] as const;
 const MAX_TERMS = 8;
 /** Given for typing a whole name. */
-const MAX_SCORE = MAX_TERMS * POINTS.kinds.same + 1;
+export const MAX_SCORE = MAX_TERMS * POINTS.kinds.same + 1;
 const ITEMS_PER_STEP = 200;
 
 export interface TextIndex {
@@ -28,72 +29,77 @@ export interface TextIndex {
   score(query: string, forgivesSlip?: boolean): Uint8Array | undefined;
 }
 
-function note(places: Map<string, number[]>, word: string, position: number): void {
-  const known = places.get(word);
-  if (!known) places.set(word, [position]);
-  else if (known.at(-1) !== position) known.push(position);
-}
-
 function addWhereBoth(total: Uint8Array, scores: Uint8Array): Uint8Array {
+  const sums = new Uint8Array(total.length);
   for (let position = 0; position < total.length; position++) {
     const sum = total[position] ?? 0;
     const score = scores[position] ?? 0;
-    total[position] = sum && score && sum + score;
+    if (sum && score) sums[position] = sum + score;
   }
-  return total;
+  return sums;
+}
+
+function hasAny(scores: Uint8Array): boolean {
+  for (let position = 0; position < scores.length; position++) if (scores[position]) return true;
+  return false;
+}
+
+function raise(scores: Uint8Array, positions: readonly number[], points: number): void {
+  for (let at = 0; at < positions.length; at++) {
+    const position = positions[at] ?? 0;
+    if (points > (scores[position] ?? 0)) scores[position] = points;
+  }
 }
 
 export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: Item) => Texts): TextIndex {
-  const places: Record<keyof Texts, Map<string, number[]>> = { kinds: new Map(), names: new Map(), rest: new Map() };
-  const wholeNames = new Map<string, number[]>();
+  const words = { kinds: createVocabulary(), names: createVocabulary(), rest: createVocabulary() };
+  const wholeNames = createVocabulary();
   const wordsOfPiece = memoize(wordsOf);
   const wordsIn = (text: string): string[] => text.split(' ').flatMap((piece) => wordsOfPiece(piece));
   const kindsIn = memoize((text: string) =>
     uniq(wordsIn(text).flatMap((word) => [word, word.endsWith('y') ? `${word.slice(0, -1)}ies` : `${word}s`])),
   );
-  const vocabularyOf = memoize((field: keyof Texts) => ` ${[...places[field].keys()].join(' ')} `);
   let indexed = 0;
 
   function prepare(): boolean {
+    if (indexed === items.length) return false;
     for (const item of items.slice(indexed, indexed + ITEMS_PER_STEP)) {
       const { names, kinds, rest } = textsOf(item);
-      for (const words of names.map(wordsIn)) {
-        if (words.length > 0) note(wholeNames, words.join(' '), indexed);
-        for (const word of words) note(places.names, word, indexed);
+      for (const name of names.map(wordsIn)) {
+        if (name.length > 0) wholeNames.add(name.join(' '), indexed);
+        for (const word of name) words.names.add(word, indexed);
       }
-      for (const word of kindsIn(kinds)) note(places.kinds, word, indexed);
-      for (const word of wordsIn(rest)) note(places.rest, word, indexed);
+      for (const word of kindsIn(kinds)) words.kinds.add(word, indexed);
+      for (const word of wordsIn(rest)) words.rest.add(word, indexed);
       indexed++;
     }
-    if (indexed === items.length) FIELDS.forEach((field) => void vocabularyOf(field));
+    if (indexed === items.length) for (const field of FIELDS) words[field].close();
     return indexed < items.length;
   }
 
-  function scoreTerm(term: string, forgivesSlip: boolean): Uint8Array {
-    const scores = new Uint8Array(items.length);
+  function scoreTerm(
+    term: string,
+    way: 'visitLike' | 'visitSlips',
+    scores: Uint8Array = new Uint8Array(items.length),
+  ): Uint8Array {
     for (const field of FIELDS) {
-      for (const [word, likeness] of wordsLike(term, vocabularyOf(field), forgivesSlip)) {
-        const points = POINTS[field][likeness];
-        for (const position of places[field].get(word) ?? [])
-          if (points > (scores[position] ?? 0)) scores[position] = points;
-      }
+      const points = POINTS[field];
+      words[field][way](term, (positions, likeness) => raise(scores, positions, points[likeness]));
     }
     return scores;
-  }
-
-  function scoreTerms(terms: string[], forgivesSlip: boolean): Uint8Array {
-    return terms.map((term) => scoreTerm(term, forgivesSlip)).reduce(addWhereBoth);
   }
 
   function score(query: string, forgivesSlip = true): Uint8Array | undefined {
     const terms = wordsOf(query).slice(0, MAX_TERMS);
     if (terms.length === 0) return undefined;
     while (prepare());
-    const scores = scoreTerms(terms, false);
+    const each = terms.map((term) => scoreTerm(term, 'visitLike'));
+    const scores = each.reduce(addWhereBoth);
     // Only as a last resort, or "cafe" would find cakes.
-    if (forgivesSlip && !scores.some(Boolean)) return scoreTerms(terms, true);
-    if (terms.some((term) => !places.kinds.has(term)))
-      for (const position of wholeNames.get(terms.join(' ')) ?? []) scores[position] = MAX_SCORE;
+    if (forgivesSlip && !hasAny(scores))
+      return terms.map((term, at) => scoreTerm(term, 'visitSlips', each[at])).reduce(addWhereBoth);
+    if (terms.some((term) => !words.kinds.positionsOf(term)))
+      raise(scores, wholeNames.positionsOf(terms.join(' ')) ?? [], MAX_SCORE);
     return scores;
   }
 

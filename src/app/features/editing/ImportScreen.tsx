@@ -7,19 +7,21 @@ import {
   type ImportOptions,
   type ImportReport,
   MAX_LISTING_FILE_BYTES,
+  type RowsSaved,
+  rowsSaved,
 } from '../../../contract/editing.ts';
 import { LISTING_CATEGORY_LABELS, ListingCategory } from '../../../contract/explore.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useServices, useSession } from '../../runtime/context.ts';
+import { useEvent, useServices, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FileButton } from '../../ui/FileButton.tsx';
 import { Card, Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Progress } from '../../ui/Progress.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Select } from '../../ui/Select.tsx';
-import { Loading } from '../../ui/States.tsx';
 import { refreshCatalogue } from '../explore/index.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { ImportResult } from './ImportResult.tsx';
@@ -66,9 +68,18 @@ function Introduction({ region }: { region: Region }): ReactNode {
   );
 }
 
+function Saving(): ReactNode {
+  const [rows, setRows] = useState<RowsSaved>();
+  useEvent(rowsSaved, setRows);
+  if (!rows) return <Progress label="Starting the import…" max={1} />;
+  const label = `Saved ${rows.saved.toLocaleString('en')} of ${rows.total.toLocaleString('en')}`;
+  return <Progress label={label} value={rows.saved} max={rows.total} />;
+}
+
 function Transfer({ region }: { region: Region }): ReactNode {
   const session = useSession();
   const [chosen, setChosen] = useState<Chosen>();
+  const [tried, setTried] = useState<Chosen>();
   const [done, setDone] = useState<ImportReport>();
 
   async function send(
@@ -90,6 +101,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
     retry: false,
   });
   const save = useAction(async (what: Chosen) => {
+    setTried(what);
     setDone(await send(what, false));
     setChosen(undefined);
     void refreshCatalogue(session, region.id);
@@ -101,12 +113,18 @@ function Transfer({ region }: { region: Region }): ReactNode {
   }
 
   const count = (preview.data?.added ?? 0) + (preview.data?.updated ?? 0);
+  const saveError = chosen && chosen.pickedAt === tried?.pickedAt ? save.error : undefined;
+  // Rows are saved in batches, so an import that broke off may have saved some.
+  const untouched = preview.data && count === 0 ? 'It adds and changes nothing.' : 'Nothing is saved yet.';
+  const broken = 'Some rows may be saved already. Importing again adds only the rest.';
+  const status = save.isBusy ? 'Importing…' : saveError ? broken : untouched;
   const isMisread = preview.error instanceof Problem && preview.error.code === 'bad_encoding';
   const footer = (
     <>
-      <Failure error={chosen && save.error} />
+      <Failure error={saveError} />
+      {save.isBusy && <Saving />}
       {chosen && count > 0 ? (
-        <Button busy={save.isBusy} onClick={() => save.run(chosen)}>
+        <Button disabled={save.isBusy} onClick={() => save.run(chosen)}>
           Import {count.toLocaleString('en')} {count === 1 ? 'listing' : 'listings'}
         </Button>
       ) : (
@@ -131,7 +149,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
           >
             <b dir="auto">{chosen.file.name}</b>
             <br />
-            {preview.data && count === 0 ? 'It adds and changes nothing.' : 'Nothing is saved yet.'}
+            {status}
           </Notice>
           <Failure error={preview.error} />
           {(isMisread || chosen.encoding) && (
@@ -142,7 +160,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
               onChange={(encoding) => setChosen({ ...chosen, encoding })}
             />
           )}
-          {preview.isPending && <Loading />}
+          {preview.isPending && <Progress label="Reading the file and checking its rows…" max={1} />}
           {preview.data && <ImportResult report={preview.data} />}
           {!preview.error && (
             <Select

@@ -8,9 +8,10 @@ import { SearchBox } from '../../ui/SearchBox.tsx';
 import { Loaded } from '../../ui/States.tsx';
 import { useRegion, useRegionId } from '../regions/index.ts';
 import { CategoryChips } from './CategoryChips.tsx';
+import type { Catalogue } from './catalogues.ts';
 import { type ChangeFilters, type Filters, NO_FILTERS } from './filters.ts';
-import { Places } from './Places.tsx';
-import { useCatalogue } from './queries.ts';
+import { type PlaceSources, Places, usePlaceSources } from './Places.tsx';
+import { useCatalogue, useWalkabouts } from './queries.ts';
 import { Guides, Walkabouts } from './Readings.tsx';
 import './explore.css';
 
@@ -57,29 +58,35 @@ function Toolbar({ store, onChange }: PartProps): ReactNode {
   );
 }
 
-function Results({ store, onChange }: PartProps): ReactNode {
+interface MatchesProps extends PartProps {
+  sources: PlaceSources;
+  walkabouts: ReturnType<typeof useWalkabouts>;
+}
+
+function Matches({ store, onChange, sources, walkabouts }: MatchesProps): ReactNode {
   const filters = useStore(store);
   const { q, only } = filters;
+  const { guides } = sources.catalogue;
+  if (only === 'guides') return <Guides guides={guides} q={q} isAlone />;
+  if (only === 'walkabouts') return <Walkabouts walkabouts={walkabouts} q={q} isAlone />;
   return (
-    <Loaded from={useCatalogue()}>
-      {(catalogue) => {
-        if (only === 'guides') return <Guides guides={catalogue.guides} q={q} isAlone />;
-        if (only === 'walkabouts') return <Walkabouts q={q} isAlone />;
-        return (
-          <>
-            {only === undefined && <Guides guides={catalogue.guides} q={q} />}
-            {only === undefined && <Walkabouts q={q} />}
-            <Places catalogue={catalogue} filters={{ ...filters, only }} onChange={onChange} />
-          </>
-        );
-      }}
-    </Loaded>
+    <>
+      {only === undefined && <Guides guides={guides} q={q} />}
+      {only === undefined && <Walkabouts walkabouts={walkabouts} q={q} />}
+      <Places sources={sources} filters={{ ...filters, only }} onChange={onChange} />
+    </>
   );
+}
+
+/** Holds the queries, so that a keystroke runs none of their hooks. */
+function Results({ catalogue, ...parts }: PartProps & { catalogue: Catalogue }): ReactNode {
+  return <Matches {...parts} sources={usePlaceSources(catalogue)} walkabouts={useWalkabouts()} />;
 }
 
 /** The filters live in a store, so that a keystroke does not draw the whole screen again. */
 export default function ExploreScreen(): ReactNode {
   const regionId = useRegionId();
+  const catalogue = useCatalogue();
   const store = useMemo(() => createStore(NO_FILTERS), []);
   const content = useRef<HTMLIonContentElement>(null);
   const isScrolled = useRef(false);
@@ -104,7 +111,7 @@ export default function ExploreScreen(): ReactNode {
   const toolbar = <Toolbar store={store} onChange={changeFromTop} />;
   return (
     <Screen title="Explore" subtitle={useRegion()?.name} toolbar={toolbar} contentRef={content}>
-      <Results store={store} onChange={change} />
+      <Loaded from={catalogue}>{(data) => <Results catalogue={data} store={store} onChange={change} />}</Loaded>
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { List, ShowMore } from '../../ui/List.tsx';
 import type { Hours } from './hours.ts';
 import { ListingRow } from './ListingRow.tsx';
 
-/** A tall phone's worth, since each keystroke draws these again. */
-const FIRST_ROWS = 10;
+/** What a phone shows under the search box, since each keystroke draws these again. */
+const FIRST_ROWS = 8;
 const MORE_ROWS = 30;
 
 const Row = memo(ListingRow);

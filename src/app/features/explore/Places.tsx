@@ -1,8 +1,10 @@
 import { heartOutline, navigateOutline, searchOutline, storefrontOutline, timeOutline } from 'ionicons/icons';
-import { type ReactNode, useMemo } from 'react';
-import type { ListingCategory } from '../../../contract/explore.ts';
-import { centreOf } from '../../../contract/regions.ts';
+import { memo, type ReactNode, useMemo } from 'react';
+import type { ListingSearch } from '../../../contract/explore/search.ts';
+import type { Business, ListingCategory } from '../../../contract/explore.ts';
+import { centreOf, type Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
+import type { KnownPosition } from '../../runtime/position.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Chip, Chips } from '../../ui/Chips.tsx';
 import { Section } from '../../ui/List.tsx';
@@ -13,18 +15,42 @@ import type { Catalogue } from './catalogues.ts';
 import { DataCredit } from './DataCredit.tsx';
 import { useFavourites } from './favourites.ts';
 import { type ChangeFilters, type Filters, NO_FILTERS } from './filters.ts';
-import { useHours, useIsOpen } from './hours.ts';
+import { type Hours, useHours, useIsOpen } from './hours.ts';
 import { ListingList } from './ListingList.tsx';
 import { useNear } from './near.ts';
 import { useListingSearch } from './queries.ts';
 
-interface PlacesProps {
+/** All that the list is made from, apart from the filters. */
+export interface PlaceSources extends KnownPosition {
   catalogue: Catalogue;
+  region: Region | undefined;
+  search: ListingSearch | undefined;
+  hours: Hours | undefined;
+  isOpen: ((listing: Business) => boolean) | undefined;
+  favouriteIds: ReadonlySet<string>;
+}
+
+export function usePlaceSources(catalogue: Catalogue): PlaceSources {
+  const hours = useHours();
+  return {
+    ...useNear(),
+    catalogue,
+    region: useRegion(),
+    search: useListingSearch(),
+    hours,
+    // Read ahead even with the filter off, so that no keystroke waits for its rows' hours.
+    isOpen: useIsOpen(catalogue.listings, hours),
+    favouriteIds: useFavourites().ids,
+  };
+}
+
+interface PlacesProps {
+  sources: PlaceSources;
   filters: Filters & { only: ListingCategory | undefined };
   onChange: ChangeFilters;
 }
 
-function NoPlaces({ filters, onChange }: Omit<PlacesProps, 'catalogue'>): ReactNode {
+function NoPlaces({ filters, onChange }: Omit<PlacesProps, 'sources'>): ReactNode {
   const { q, only, openNow, favourites } = filters;
   const showAll = (
     <Button look="outline" onClick={() => onChange(NO_FILTERS)}>
@@ -44,32 +70,51 @@ function NoPlaces({ filters, onChange }: Omit<PlacesProps, 'catalogue'>): ReactN
   );
 }
 
-export function Places({ catalogue, filters, onChange }: PlacesProps): ReactNode {
-  const { q, only: category, openNow, nearestFirst, favourites } = filters;
-  const region = useRegion();
-  const search = useListingSearch();
-  const hours = useHours();
-  const { fix: near, locate } = useNear();
-  const locating = useAction(locate);
-  const isOpen = useIsOpen(openNow ? catalogue.listings : undefined, hours);
-  const { ids } = useFavourites();
-  const favouriteIds = favourites ? ids : undefined;
+interface FilterChipsProps extends Omit<Filters, 'q' | 'only'>, Pick<PlaceSources, 'region' | 'fix' | 'locate'> {
+  onChange: ChangeFilters;
+}
 
-  const found = useMemo(() => {
-    if (openNow && !isOpen) return undefined;
-    return search?.find({
-      q,
-      category,
-      near,
-      nearestFirst,
-      keep: (listing) => (favouriteIds?.has(listing.id) ?? true) && (!openNow || isOpen?.(listing) === true),
-    });
-  }, [search, q, category, near, nearestFirst, openNow, isOpen, favouriteIds]);
-
+const FilterChips = memo(function FilterChips(props: FilterChipsProps): ReactNode {
+  const { nearestFirst, openNow, favourites, region, fix, onChange } = props;
+  const locating = useAction(props.locate);
   function sortByDistance(isOn: boolean): void {
     onChange({ nearestFirst: isOn });
     if (isOn) locating.run();
   }
+  return (
+    <>
+      <Chips label="Filters">
+        <Chip icon={navigateOutline} isOn={nearestFirst} onChange={sortByDistance}>
+          Nearest
+        </Chip>
+        <Chip icon={timeOutline} isOn={openNow} onChange={(openNow) => onChange({ openNow })}>
+          Open now
+        </Chip>
+        <Chip icon={heartOutline} isOn={favourites} onChange={(favourites) => onChange({ favourites })}>
+          Favourites
+        </Chip>
+      </Chips>
+      {nearestFirst && !fix && !locating.isBusy && (
+        <>
+          <Failure error={locating.error} />
+          <p className="soft">Distances are from the centre of {region?.name}.</p>
+        </>
+      )}
+    </>
+  );
+});
+
+export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
+  const { q, only: category, openNow, nearestFirst, favourites } = filters;
+  const { catalogue, region, search, hours, fix: near, locate } = sources;
+  const isOpen = openNow ? sources.isOpen : undefined;
+  const favouriteIds = favourites ? sources.favouriteIds : undefined;
+
+  const found = useMemo(() => {
+    if (openNow && !isOpen) return undefined;
+    const keep = (listing: Business): boolean => (favouriteIds?.has(listing.id) ?? true) && (isOpen?.(listing) ?? true);
+    return search?.find({ q, category, near, nearestFirst, keep: (favouriteIds || isOpen) && keep });
+  }, [search, q, category, near, nearestFirst, openNow, isOpen, favouriteIds]);
 
   if (catalogue.listings.length === 0)
     return (
@@ -84,23 +129,7 @@ export function Places({ catalogue, filters, onChange }: PlacesProps): ReactNode
   );
   return (
     <Section title="Places" action={count}>
-      <Chips label="Filters">
-        <Chip icon={navigateOutline} isOn={nearestFirst} onChange={sortByDistance}>
-          Nearest
-        </Chip>
-        <Chip icon={timeOutline} isOn={openNow} onChange={(openNow) => onChange({ openNow })}>
-          Open now
-        </Chip>
-        <Chip icon={heartOutline} isOn={favourites} onChange={(favourites) => onChange({ favourites })}>
-          Favourites
-        </Chip>
-      </Chips>
-      {nearestFirst && !near && !locating.isBusy && (
-        <>
-          <Failure error={locating.error} />
-          <p className="soft">Distances are from the centre of {region?.name}.</p>
-        </>
-      )}
+      <FilterChips {...{ nearestFirst, openNow, favourites, region, locate, onChange }} fix={near} />
       {!found && <Loading />}
       {found?.length === 0 && <NoPlaces filters={filters} onChange={onChange} />}
       {found && (

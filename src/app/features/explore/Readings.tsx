@@ -1,15 +1,16 @@
 import { bookOutline, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo } from 'react';
+import type { Page } from '../../../contract/endpoint.ts';
 import { createTextIndex, searchAmong, type Texts } from '../../../contract/explore/text-index.ts';
 import { type Guide, guidePath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import type { WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
+import type { Fetched } from '../../runtime/queries.ts';
 import { List, Row, Section } from '../../ui/List.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
 import { GuidePicture } from './GuidePicture.tsx';
-import { useWalkabouts } from './queries.ts';
 
 /** Above the places, these are a taste. Their own chips show them all. */
 const ROWS_ABOVE_PLACES = 3;
@@ -93,9 +94,11 @@ export function Guides({ guides, ...search }: ReadingsProps & { guides: readonly
   );
 }
 
-export function Walkabouts(search: ReadingsProps): ReactNode {
+export function Walkabouts({
+  walkabouts,
+  ...search
+}: ReadingsProps & { walkabouts: Fetched<Page<WalkaboutSummary>> }): ReactNode {
   const { q, isAlone } = search;
-  const walkabouts = useWalkabouts();
   const found = useMatching(walkabouts.data?.items, walkaboutTexts, search);
   const rows = (
     <List>

@@ -39,12 +39,12 @@ export function useHours(regionId?: string | null): Hours | undefined {
 
 /** A test for the listings that are known to be open. Undefined until all of their hours have been read. */
 export function useIsOpen(
-  listings: readonly Business[] | undefined,
+  listings: readonly Business[],
   hours: Hours | undefined,
 ): ((listing: Business) => boolean) | undefined {
   const [open, setOpen] = useState<Set<string>>();
   useEffect(() => {
-    if (!listings || !hours) return setOpen(undefined);
+    if (!hours) return setOpen(undefined);
     const unread = [...new Set(listings.map((listing) => listing.hours))];
     const found = new Set<string>();
     function readOne(): boolean {

@@ -29,6 +29,7 @@ export function useListingSearch(regionId?: string | null): ListingSearch | unde
   if (catalogue && region && !searches.has(catalogue))
     searches.set(catalogue, createListingSearch(catalogue.listings, centreOf(region)));
   const search = catalogue && searches.get(catalogue);
-  useEffect(() => search && workInSlices(search.prepare), [search]);
+  // A search for nothing in particular gets the code compiled before the first keystroke needs it.
+  useEffect(() => search && workInSlices(search.prepare, () => search.find({ q: 'a rehearsal' })), [search]);
   return search;
 }

@@ -10,6 +10,7 @@ export function useStreetMap(regionId: string): StreetMap | null | undefined {
   return useQuery({
     queryKey: ['street-map', regionId, isOnline],
     queryFn: async () => (await describeStreets(session, regionId)) ?? null,
+    meta: { live: true },
     placeholderData: (before) => before,
   }).data;
 }

@@ -77,6 +77,7 @@ async function carryOut(ctx: Context, row: OsmImportRow, stopping: AbortSignal):
   try {
     const outcome = await work(ctx, row, {
       signal: AbortSignal.any([cancelled.signal, stopping]),
+      isBackground: true,
       onProgress(latest) {
         progress = latest;
       },

@@ -1,5 +1,5 @@
-import { Semaphore } from 'es-toolkit';
-import { editingApi, type ImportReport } from '../../../contract/editing.ts';
+import { Semaphore, throttle } from 'es-toolkit';
+import { editingApi, type ImportReport, type RowsSaved, rowsSaved } from '../../../contract/editing.ts';
 import { ClientId } from '../../../contract/endpoint.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Sql } from '../../db/db.ts';
@@ -25,13 +25,14 @@ export function loadTransfer(): Promise<typeof import('./transfer.ts')> {
   return import('./transfer.ts');
 }
 
+const PROGRESS_EVERY_MS = 1000;
 /** Bounds the memory that files take at one time. */
 const turns = new Semaphore(2);
 
-async function transfer<Output>(input: Transfer): Promise<Output> {
+async function transfer<Output>(input: Transfer, onProgress?: (rows: RowsSaved) => void): Promise<Output> {
   await turns.acquire();
   const task = new URL('./transfer-task', import.meta.url);
-  return runInSubprocess<Transfer, Output>(task, input).finally(() => turns.release());
+  return runInSubprocess<Transfer, Output, RowsSaved>(task, input, { onProgress }).finally(() => turns.release());
 }
 
 function onDuty<Record extends { regionId: string }>(user: UserRow, record: Record): Record {
@@ -90,7 +91,9 @@ export const editing: Feature = {
     route(editingApi.importListings, async (ctx, { user, params, query, file }) => {
       const { regionId } = onDuty(user, { regionId: params.id });
       const upload = { bytes: file.bytes, options: query };
-      const report = await transfer<ImportReport>({ settings: ctx.settings, regionId, upload });
+      const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
+      const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
+      const report = await transfer<ImportReport>({ settings: ctx.settings, regionId, upload }, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
         const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>

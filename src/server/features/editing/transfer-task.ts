@@ -1,4 +1,4 @@
-import type { ImportOptions, ImportReport } from '../../../contract/editing.ts';
+import type { ImportOptions, ImportReport, RowsSaved } from '../../../contract/editing.ts';
 import { openDatabase } from '../../create.ts';
 import { createLog } from '../../log.ts';
 import type { Settings } from '../../settings.ts';
@@ -15,11 +15,14 @@ export interface Transfer {
   upload?: { bytes: Buffer; options: ImportOptions };
 }
 
-export const run: Task<Transfer, ImportReport | Buffer> = async ({ settings, regionId, upload }) => {
+export const run: Task<Transfer, ImportReport | Buffer, RowsSaved> = async (
+  { settings, regionId, upload },
+  onSaved,
+) => {
   const db = await openDatabase(settings, createLog(settings.LOG_LEVEL));
   try {
     if (!upload) return Buffer.from(await exportListings(db, regionId));
-    const { problems, warnings, ...report } = await importListings(db, regionId, upload.bytes, upload.options);
+    const { problems, warnings, ...report } = await importListings(db, regionId, upload.bytes, upload.options, onSaved);
     return { ...report, problems: problems.slice(0, MAX_REMARKS), warnings: warnings.slice(0, MAX_REMARKS) };
   } finally {
     await db.close();

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { chunk, pick, sortBy } from 'es-toolkit';
-import type { ImportOptions, ImportReport } from '../../../contract/editing.ts';
+import type { ImportOptions, ImportReport, RowsSaved } from '../../../contract/editing.ts';
 import type { Db } from '../../db/db.ts';
 import { listListings, saveListings } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
@@ -14,10 +14,18 @@ const ROWS_PER_WRITE = 250;
 const PAUSE_MS = 10;
 
 /** Returns the ids that an editor changed while the import ran, which keep their edit. */
-async function write(db: Db, regionId: string, changes: Change[]): Promise<Set<string>> {
+async function write(
+  db: Db,
+  regionId: string,
+  changes: Change[],
+  report?: (rows: RowsSaved) => void,
+): Promise<Set<string>> {
   const refused = new Set<string>();
+  let saved = 0;
   for (const batch of chunk(changes, ROWS_PER_WRITE)) {
     for (const id of await db.write((tx) => saveListings(tx, regionId, batch))) refused.add(id);
+    saved += batch.length;
+    report?.({ saved, total: changes.length });
     await delay(PAUSE_MS);
   }
   return refused;
@@ -38,6 +46,7 @@ export async function importListings(
   regionId: string,
   bytes: Buffer,
   { dryRun, category, encoding }: ImportOptions,
+  report?: (rows: RowsSaved) => void,
 ): Promise<ImportReport> {
   const region = await loadRegion(db.sql, regionId);
   const { rows, notes } = await readListingFile(bytes, encoding);
@@ -50,7 +59,7 @@ export async function importListings(
   const listings = await listListings(db.sql, regionId);
   const plan = planImport(rows, { region, listings, deletedIds: new Set(deleted.map(({ id }) => id)), category });
 
-  const refused = dryRun ? new Set<string>() : await write(db, regionId, plan.changes);
+  const refused = dryRun ? new Set<string>() : await write(db, regionId, plan.changes, report);
   const made = plan.changes.filter(({ id }) => !refused.has(id));
   const problems = plan.problems.concat(
     plan.changes

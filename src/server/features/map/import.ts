@@ -23,6 +23,8 @@ export interface ImportOptions {
   radiusM?: number;
   onProgress?(progress: ImportProgress): void;
   signal?: AbortSignal;
+  /** Takes only the processor time that a running server leaves. A command does not, since someone is waiting for it. */
+  isBackground?: boolean;
   /** Runs first in the transaction that publishes the import, as to add a new region only if its import succeeds. */
   prepare?(tx: Transaction): Promise<unknown>;
 }
@@ -86,7 +88,7 @@ export async function importOsm(
       new URL('./convert', import.meta.url),
       { region, within, path, from },
       {
-        isBackground: true,
+        isBackground: options.isBackground,
         onProgress: receive,
         signal: AbortSignal.any([failed.signal, ...(signal ? [signal] : [])]),
       },

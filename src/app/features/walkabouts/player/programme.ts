@@ -35,8 +35,9 @@ export function programmeOf(walk: Walkabout, path: string): Programme {
   return { path, edition: String(walk.version), title: walk.title, streamUrl: walk.trackUrl, fileNames, chapters };
 }
 
+/** A walk that is withdrawn and published again keeps its edition, but its old stream is gone. */
 export function isSame(a: Programme | undefined, b: Programme): boolean {
-  return a?.path === b.path && a.edition === b.edition;
+  return a?.path === b.path && a.edition === b.edition && a.streamUrl === b.streamUrl;
 }
 
 export function chapterAt({ chapters }: Programme, atSec: number): Chapter | undefined {
