@@ -64,6 +64,9 @@ export const Conversation = z.object({
   createdAt: Timestamp,
   queuedAt: Timestamp,
   lastMessageAt: Timestamp,
+  closedAt: Timestamp.nullable(),
+  /** Its shared positions have been erased, some time after it closed. */
+  isExpired: z.boolean(),
   /** Messages are numbered 1 to `lastSeq` with no gaps. */
   lastSeq: Seq,
   travellerReadSeq: Seq,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { endpoint, Role } from './endpoint.ts';
 import { Position } from './geo.ts';
 import { EsriSettings, FirebaseSettings, TwilioSettings } from './providers.ts';
+import { DEFAULT_RETENTION_DAYS } from './retention.ts';
 
 export const Demo = z.object({
   accounts: z.array(z.object({ role: Role, displayName: z.string(), email: z.string(), password: z.string() })),
@@ -15,6 +16,7 @@ export const PublicSettings = z.object({
   termsUrl: z.string().optional(),
   /** An e-mail address or a web address. */
   supportContact: z.string().optional(),
+  retentionDays: z.number().default(DEFAULT_RETENTION_DAYS),
   demo: Demo.optional(),
   firebase: FirebaseSettings.optional(),
   twilio: TwilioSettings.optional(),
@@ -29,6 +31,13 @@ export const systemApi = {
     summary: 'Whether the server is running',
     access: 'public',
     reply: z.object({ status: z.literal('ok') }),
+  }),
+  ready: endpoint({
+    method: 'GET',
+    path: '/ready',
+    summary: 'Whether the server can reach its database. It answers 503 if not',
+    access: 'public',
+    reply: z.object({ status: z.literal('ready') }),
   }),
   settings: endpoint({
     method: 'GET',

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { compact } from 'es-toolkit';
 import type { Context } from './context.ts';
 import type { Db } from './db/db.ts';
+import { drainable } from './http/drain.ts';
 import { createJobs } from './jobs/jobs.ts';
 import { relayEvent } from './jobs/relay.ts';
 import { createLog, type Log } from './log.ts';
@@ -26,7 +27,8 @@ export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>> & {
 export interface Server {
   url: string;
   ctx: Context;
-  close(): Promise<void>;
+  /** Requests that are under way get `graceMs` to finish. */
+  close(graceMs?: number): Promise<void>;
 }
 
 async function prepareDataFolder(path: string): Promise<void> {
@@ -104,6 +106,7 @@ export async function createServer(settings: Settings, overrides: Overrides = {}
     await closeContext(ctx);
     throw error;
   });
+  const drain = drainable(app.server);
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: NodeJS.ErrnoException) => {
     await closeContext(ctx);
     throw cannotListen(settings, error);
@@ -114,8 +117,11 @@ export async function createServer(settings: Settings, overrides: Overrides = {}
   return {
     url: `http://${address.includes(':') ? `[${address}]` : address}:${port}`,
     ctx,
-    async close() {
+    async close(graceMs = 0) {
+      const draining = drain(graceMs);
+      // At once, so that devices connect to another server.
       ctx.realtime.close();
+      await draining;
       await app.close();
       await closeContext(ctx);
     },

@@ -22,9 +22,21 @@ export interface PersonalData {
   erase(ctx: Context, tx: Transaction, userId: string): Promise<void>;
 }
 
+/** A value and its labels. */
+export type Sample = Record<string, string | number> & { value: number };
+
+/** A gauge for `/metrics`. It is read when that is asked for, so requests pay nothing for it. */
+export interface Measure {
+  name: string;
+  help: string;
+  labelNames: string[];
+  read(ctx: Context): Promise<Sample[]>;
+}
+
 export interface Feature {
   routes: Route[];
   jobs?: Job[];
+  measures?: Measure[];
   personalData?: PersonalData;
   /** Runs in the transaction of every change to a user's row, with that row locked. */
   userChanged?(ctx: Context, tx: Transaction, before: UserRow, after: UserRow): Promise<void>;

@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { type DestinationStream, type Logger, pino } from 'pino';
 
 export type Log = Logger;
 
@@ -8,6 +8,6 @@ function describeError(error: Error & { code?: unknown }): object {
   return { type: error.name, code: error.code, at: frames?.map((line) => line.slice(7)) };
 }
 
-export function createLog(level: string): Log {
-  return pino({ level, serializers: { err: describeError } }, process.stderr);
+export function createLog(level: string, destination: DestinationStream = process.stderr): Log {
+  return pino({ level, serializers: { err: describeError } }, destination);
 }

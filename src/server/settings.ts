@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DEFAULT_RETENTION_DAYS } from '../contract/retention.ts';
 import { SetupError } from './setup-error.ts';
 
 export const Port = z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be at most 65535');
@@ -25,7 +26,10 @@ const Environment = z
       .string()
       .regex(/^[!-~]{16,}$/, 'must be at least 16 letters, digits or signs')
       .optional(),
-    RETENTION_DAYS: count.min(1, 'must be at least 1').max(36_500, 'must be at most 36500').default(90),
+    RETENTION_DAYS: count
+      .min(1, 'must be at least 1')
+      .max(36_500, 'must be at most 36500')
+      .default(DEFAULT_RETENTION_DAYS),
     HOST: z.string().default('127.0.0.1'),
     PORT: Port.default(8080),
     PUBLIC_URL: origin.optional(),

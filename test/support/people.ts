@@ -8,8 +8,8 @@ import { SOCKET_PATH, SOCKET_READY } from '../../src/contract/realtime.ts';
 export const PASSWORD = 'correct horse';
 
 /** A socket that remembers what it was sent. `next` takes the earliest match not taken yet. */
-export async function openSocket(serverUrl, token) {
-  const socket = new WebSocket(serverUrl.replace('http', 'ws') + SOCKET_PATH);
+export async function openSocket(serverUrl, token, options = {}) {
+  const socket = new WebSocket(serverUrl.replace('http', 'ws') + SOCKET_PATH, options);
   const events = [];
   const taken = new Set();
   const closed = new Promise((resolve) => socket.on('close', resolve));

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type * as z from 'zod';
 import { type AnyInput, addressOf, type Input, isTemporary, type Reply } from '../../contract/client.ts';
 import type { Endpoint, Page } from '../../contract/endpoint.ts';
 import { useSession } from './context.ts';
@@ -51,6 +52,17 @@ export async function readSavedReply<E extends Endpoint>(
   input: Input<E>,
 ): Promise<Reply<E> | undefined> {
   return (await place.get(savedKeyOf(endpoint, input), endpoint.reply)) as Reply<E> | undefined;
+}
+
+/** Changes or removes the private copies of an endpoint's replies, whatever was asked for. */
+export async function reviseSavedReplies<E extends Endpoint>(
+  { saved, queries }: Session,
+  endpoint: E,
+  change: (reply: Reply<E>) => Reply<E> | undefined,
+): Promise<void> {
+  const prefix = `reply /api${endpoint.path.split(':')[0]}`;
+  await saved.revise(prefix, endpoint.reply as z.ZodType<Reply<E>>, change);
+  await queries.invalidateQueries({ predicate: ({ queryKey }) => String(queryKey[1]).startsWith(prefix) });
 }
 
 function useSavedReply<E extends Endpoint>(

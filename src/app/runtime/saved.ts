@@ -7,6 +7,8 @@ export interface Saved {
   /** The readable values whose keys start with `prefix`, in the order of their keys. */
   list<Value>(prefix: string, schema: z.ZodType<Value>): Promise<Value[]>;
   set(key: string, value: unknown): Promise<void>;
+  /** Replaces each readable value under `prefix` in one step, or removes it if `change` returns nothing. */
+  revise<Value>(prefix: string, schema: z.ZodType<Value>, change: (value: Value) => Value | undefined): Promise<void>;
   remove(key: string): Promise<void>;
   removeAll(prefix?: string): Promise<void>;
 }
@@ -23,6 +25,19 @@ export function openSaved(scope: string, until?: AbortSignal): Saved {
       return values.flatMap((value) => schema.safeParse(value).data ?? []);
     },
     set: async (key, value) => (until?.aborted ? undefined : set(full(key), value, store)),
+    revise: (prefix, schema, change) =>
+      store('readwrite', (objects) => {
+        const walk = objects.openCursor(range(prefix));
+        walk.onsuccess = (): void => {
+          const { result: cursor } = walk;
+          if (!cursor) return;
+          const { data } = schema.safeParse(cursor.value);
+          const changed = data && change(data);
+          if (changed !== data) changed === undefined ? cursor.delete() : cursor.update(changed);
+          cursor.continue();
+        };
+        return promisifyRequest(objects.transaction);
+      }),
     remove: (key) => del(full(key), store),
     removeAll: (prefix = '') => del(range(prefix) as unknown as IDBValidKey, store),
   };

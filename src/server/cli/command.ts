@@ -1,8 +1,12 @@
 import type { Command } from 'commander';
+import { SECOND_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { closeContext, openContext, type Server } from '../create.ts';
 import { withRelayedEvents } from '../jobs/relay.ts';
 import { readSettings, type Settings } from '../settings.ts';
+
+const GRACE_MS = 20 * SECOND_MS;
+const EXIT_BY_MS = 28 * SECOND_MS;
 
 export interface DataOptions {
   data?: string;
@@ -58,7 +62,15 @@ export function toTable(rows: string[][]): string[] {
   );
 }
 
+/** A second signal ends the process at once. */
 export function closeOnSignal(server: Server): void {
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void server.close().then(() => process.exit()));
+  const signals = ['SIGINT', 'SIGTERM'];
+  function stop(): void {
+    for (const signal of signals) process.off(signal, stop);
+    server.ctx.log.info('stopping');
+    // A database that does not answer must not keep it alive. Jobs that are cut off run again.
+    setTimeout(() => process.exit(1), EXIT_BY_MS).unref();
+    void server.close(GRACE_MS).then(() => process.exit());
+  }
+  for (const signal of signals) process.on(signal, stop);
 }

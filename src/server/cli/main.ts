@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { Problem } from '../../contract/problem.ts';
 import { SetupError } from '../setup-error.ts';
 import { VERSION } from '../version.ts';
+import { addBackupCommands } from './backup.ts';
 import { addDemoCommand } from './demo.ts';
 import { addDoctorCommand } from './doctor.ts';
 import { addListingsCommands } from './listings.ts';
@@ -20,6 +21,7 @@ addUserCommands(program);
 addRegionCommands(program);
 addListingsCommands(program);
 addTwilioCommands(program);
+addBackupCommands(program);
 addDoctorCommand(program);
 
 try {

@@ -28,6 +28,8 @@ export interface Db {
    * decides on, or lets a constraint decide. After a deadlock there, `work` runs again.
    */
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Reads the database as it is at its first query, however long that goes on and whatever is written meanwhile. */
+  openSnapshot(): Promise<{ sql: Sql; close(): Promise<void> }>;
   bus: Bus;
   /** Overwrites the copies of deleted rows that the database's own files still hold, where it can. */
   scrub(): Promise<void>;

@@ -1,4 +1,5 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
+import { VERSION } from '../version.ts';
 import * as core from './migrations/001-core.ts';
 import * as chat from './migrations/002-chat.ts';
 import * as explore from './migrations/003-explore.ts';
@@ -9,6 +10,7 @@ import * as walkabouts from './migrations/007-walkabouts.ts';
 import * as feed from './migrations/008-feed.ts';
 import * as services from './migrations/009-services.ts';
 import * as answers from './migrations/010-answers.ts';
+import * as operations from './migrations/011-operations.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -23,9 +25,21 @@ const MIGRATIONS: Record<string, Migration> = {
   '008-feed': feed,
   '009-services': services,
   '010-answers': answers,
+  '011-operations': operations,
 };
+
+export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);
+
+/** Runs these and keeps no record of it. */
+export async function runMigrations<Schema>(db: Kysely<Schema>, names: string[]): Promise<void> {
+  for (const name of names) await MIGRATIONS[name]?.up(db);
+}
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  if (!/previously executed migration .* is missing/.test(String(error))) throw error;
+  throw new Error(
+    `a version newer than this ${VERSION} has changed it. Upgrade, or restore a backup into an empty one`,
+  );
 }

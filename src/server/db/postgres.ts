@@ -71,6 +71,10 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     sql,
     bus,
     write: (work) => transact(sql, work),
+    async openSnapshot() {
+      const snapshot = await sql.startTransaction().setIsolationLevel('repeatable read').execute();
+      return { sql: snapshot, close: () => snapshot.rollback().execute() };
+    },
     // Its autovacuum reclaims them.
     scrub: async () => undefined,
     async close() {

@@ -130,6 +130,11 @@ export async function openSqlite(file: string): Promise<Db> {
         queue.push({ work, resolve: (result) => resolve(result as Result), reject });
         draining ??= drain();
       }),
+    async openSnapshot() {
+      const { sql, run, database } = connect(file, ['query_only = ON']);
+      run('begin');
+      return { sql, close: async () => void database.close() };
+    },
     bus: { send: (topic, message) => events.emit(topic, message), listen: (topic, on) => events.on(topic, on) },
     async scrub() {
       while (draining) await draining;

@@ -13,6 +13,7 @@ import { feed } from './feed/index.ts';
 import { map } from './map/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
+import { operations } from './operations/index.ts';
 import { plans } from './plans/index.ts';
 import { privacy } from './privacy/index.ts';
 import { realtime } from './realtime/index.ts';
@@ -46,6 +47,7 @@ const product: Feature[] = [
   feed,
   safety,
   privacy,
+  operations,
 ];
 const described: Feature[] = [...product, createMediaFeature(product)];
 

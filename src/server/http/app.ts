@@ -14,6 +14,7 @@ import { sendProblem } from './errors.ts';
 import { appOrigins, isForeignToDemo, isOwnOrigin } from './origins.ts';
 import type { Route } from './route.ts';
 import { securityHeaders } from './security-headers.ts';
+import { sharedRateStore } from './shared-rates.ts';
 import { dropSlowCallers } from './slow-callers.ts';
 import { serveWebApp } from './web-app.ts';
 
@@ -60,8 +61,10 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     customTypes: /json/,
     globalDecompression: false,
   });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, { global: false, store: sharedRateStore(ctx.db.bus, ctx.clock) });
   await app.register(multipart);
+  const { METRICS_TOKEN } = ctx.settings;
+  if (METRICS_TOKEN) (await import('./metrics.ts')).mountMetrics(app, ctx, METRICS_TOKEN);
   mountApi(app, ctx, routes);
   await serveWebApp(app);
 

@@ -20,6 +20,7 @@ const withRefreshToken = async ({ owner }, world) => ({ body: await world.ctx.id
 
 export const rows = [
   { endpoint: systemApi.health, allowed: EVERYONE },
+  { endpoint: systemApi.ready, allowed: EVERYONE },
   { endpoint: systemApi.settings, allowed: EVERYONE },
   { endpoint: systemApi.openApi, allowed: EVERYONE },
   {

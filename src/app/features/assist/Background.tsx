@@ -1,7 +1,8 @@
 import { useIonRouter } from '@ionic/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { callAdvised } from '../../../contract/assist/escalation.ts';
-import { useEngine, useEvent } from '../../runtime/context.ts';
+import { useEngine, useEvent, useSession } from '../../runtime/context.ts';
+import { expireSavedRequests } from './expiry.ts';
 import { createRequests, useOwnRequests } from './queries.ts';
 
 export default function Background(): ReactNode {
@@ -9,6 +10,8 @@ export default function Background(): ReactNode {
   useEngine(createRequests);
   // Keeps a request's status saved on the device, whichever screen is open when the signal goes.
   useOwnRequests();
+  const session = useSession();
+  useEffect(() => void expireSavedRequests(session).catch(() => undefined), [session]);
   // The call card must not wait behind another screen.
   useEvent(callAdvised, ({ conversationId }) => {
     const chat = `/chat/${conversationId}`;

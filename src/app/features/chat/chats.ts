@@ -14,6 +14,7 @@ import { isTemporary } from '../../../contract/client.ts';
 import type { Role } from '../../../contract/endpoint.ts';
 import { refetch } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
+import { expireSavedChats } from './expiry.ts';
 import { createOutbox, type Outbox } from './outbox.ts';
 import { createTimeline, SAVED_CHAT, SavedTimeline, type Timeline } from './timeline.ts';
 
@@ -62,6 +63,8 @@ export function createChats(session: Session): Chats {
     refreshQueue();
   }
 
+  // First, since the device's store answers in order: no chat that is opened later finds what has expired.
+  expireSavedChats(session).catch(() => undefined);
   const savedAtStart = saved.list(SAVED_CHAT, SavedTimeline.pick({ conversation: true })).catch(() => []);
 
   async function checkUnlisted(listed: Conversation[], role: Role): Promise<void> {

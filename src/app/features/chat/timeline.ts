@@ -33,6 +33,11 @@ export interface Timeline {
   loadEarlier(): Promise<void>;
 }
 
+/** The deletion of an account, and expiry, are the only things that change messages which were already fetched. */
+function countErasures(conversation: Conversation): number {
+  return Number(isParticipant(conversation, DELETED_USER.id)) + Number(conversation.isExpired);
+}
+
 export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, id: string): Timeline {
   const params = { id };
   const savedKey = SAVED_CHAT + id;
@@ -70,8 +75,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
 
   function keepNewer(candidate: Conversation): void {
     if (conversation && candidate.version < conversation.version) return;
-    // The deletion of an account is the one thing that changes messages which were already fetched.
-    if (conversation && !isParticipant(conversation, DELETED_USER.id) && isParticipant(candidate, DELETED_USER.id)) {
+    if (conversation && countErasures(candidate) > countErasures(conversation)) {
       range = undefined;
       known.clear();
     }
@@ -85,7 +89,14 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   }
 
   async function fetchMissing(): Promise<void> {
+    const held = state.get();
     const fresh = await api(chatApi.get, { params });
+    // Only a server that was restored from a backup can be behind what it had already sent.
+    if (fresh.version < (held.conversation?.version ?? 0) || fresh.lastSeq < (held.messages.at(-1)?.seq ?? 0)) {
+      conversation = undefined;
+      range = undefined;
+      known.clear();
+    }
     keepNewer(fresh);
     const from = Math.max(0, fresh.lastSeq - MESSAGE_PAGE_SIZE);
     const reached = range ?? { from, to: from };

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { ChatCategory, Conversation, Message } from '../../../contract/chat.ts';
 import type { EpochMs, Flag } from './core.ts';
 
@@ -19,6 +19,8 @@ export interface ChatTables {
     queuedAt: EpochMs;
     acceptedAt: EpochMs | null;
     closedAt: EpochMs | null;
+    /** Its retention has run out, and its medical content or positions are erased. */
+    isExpired: Generated<Flag>;
     lastMessageAt: EpochMs;
     lastSeq: number;
     travellerReadSeq: number;

@@ -2,6 +2,8 @@ import type { Selectable } from 'kysely';
 import type { EpochMs } from './core.ts';
 
 export interface MediaTables {
+  /** While one lasts, no stored file is removed. */
+  fileHolds: { id: string; until: EpochMs };
   media: {
     id: string;
     ownerId: string | null;

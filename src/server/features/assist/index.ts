@@ -3,6 +3,7 @@ import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { loadUser, onDuty } from '../account/index.ts';
 import { escalationRoutes } from './escalations.ts';
+import { expireRequests } from './expiry.ts';
 import { handOver, openChat, setStatus } from './handling.ts';
 import { listOwnRequests, listQueue } from './lists.ts';
 import { personalData } from './personal-data.ts';
@@ -38,7 +39,7 @@ export const assist: Feature = {
 
     ...escalationRoutes,
   ],
-  jobs: [watchRequest],
+  jobs: [watchRequest, expireRequests],
   releaseWork: releaseRequests,
   personalData,
 };

@@ -31,8 +31,10 @@ export function selectConversations(sql: Sql): SelectQueryBuilder<Tables, 'conve
 
 export function toConversation(row: NamedConversation): Conversation {
   return {
-    ...omit(row, ['acceptedAt', 'closedAt', 'waitedMs', 'travellerToldSeq', 'expertToldSeq']),
+    ...omit(row, ['acceptedAt', 'waitedMs', 'travellerToldSeq', 'expertToldSeq']),
     isMedicalOffered: row.isMedicalOffered === 1,
+    isExpired: row.isExpired === 1,
+    closedAt: row.closedAt === null ? null : toTimestamp(row.closedAt),
     travellerName: row.travellerName ?? DELETED_USER.displayName,
     expertName: row.expertId && (row.expertName ?? DELETED_USER.displayName),
     createdAt: toTimestamp(row.createdAt),

@@ -11,6 +11,7 @@ import {
   lockOwnConversation,
   toConversation,
 } from './conversations.ts';
+import { expireChats } from './expiry.ts';
 import { handBack, returnChatsOf, watchExpert, withdrawClosedChats } from './hand-back.ts';
 import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
@@ -99,7 +100,7 @@ export const chat: Feature = {
     }),
   ],
 
-  jobs: [watchExpert, notifyOfUnread],
+  jobs: [watchExpert, notifyOfUnread, expireChats],
 
   releaseWork: returnChatsOf,
 

@@ -3,10 +3,12 @@ import { buffer } from 'node:stream/consumers';
 import * as z from 'zod';
 import { mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
 import { invalid, notFound } from '../../../contract/problem.ts';
+import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import type { Transaction } from '../../db/db.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
 import type { MediaRow } from '../../db/tables/media.ts';
-import { defineJob } from '../../jobs/jobs.ts';
+import { defineJob, type Job } from '../../jobs/jobs.ts';
+import { areFilesHeld } from './holds.ts';
 
 export interface MediaSubject {
   kind: string;
@@ -103,11 +105,20 @@ export async function readMedia({ db, media }: Context, url: string, wantedPx?: 
   return buffer(await media.read(keyOf(row, wantedPx)));
 }
 
-export const removeFiles = defineJob({
+export async function listStoredFiles(sql: Sql): Promise<{ key: string; isAttached: boolean }[]> {
+  const rows = await sql.selectFrom('media').select(['id', 'width', 'subjectKind']).execute();
+  return rows.flatMap((row) => keysOf(row).map((key) => ({ key, isAttached: row.subjectKind !== null })));
+}
+
+export const removeFiles: Job<string[]> = defineJob({
   kind: 'remove-files',
   payload: z.array(z.string()),
-  async run({ media }, keys) {
-    for (const key of keys) await media.remove(key);
+  async run(ctx, keys) {
+    // A backup that began before the rows were deleted still has to copy these.
+    if (await areFilesHeld(ctx)) {
+      return ctx.db.write((tx) => ctx.jobs.add(tx, removeFiles, keys, { runAt: ctx.clock.now() + MINUTE_MS }));
+    }
+    for (const key of keys) await ctx.media.remove(key);
   },
 });
 

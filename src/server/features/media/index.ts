@@ -7,10 +7,11 @@ import { route } from '../../http/route.ts';
 import { keyOf, removeFiles, storePhoto } from './files.ts';
 import { personalData } from './personal-data.ts';
 import { sendStoredFile } from './send.ts';
-import { sweepUnusedPhotos } from './sweep.ts';
+import { sweepUnusedUploads } from './sweep.ts';
 
 export {
   attachMedia,
+  listStoredFiles,
   type MediaSubject,
   moveMedia,
   readMedia,
@@ -19,6 +20,7 @@ export {
   storePhoto,
   toPhoto,
 } from './files.ts';
+export { holdingFiles } from './holds.ts';
 export { disownUploads, readUploads } from './personal-data.ts';
 export { sendStoredFile } from './send.ts';
 
@@ -63,6 +65,6 @@ export function createMediaFeature(others: Feature[]): Feature {
       }),
     ],
     personalData,
-    jobs: [removeFiles, sweepUnusedPhotos],
+    jobs: [removeFiles, sweepUnusedUploads],
   };
 }

@@ -4,11 +4,11 @@ import { defineJob } from '../../jobs/jobs.ts';
 import { removeMedia } from './files.ts';
 
 /** Long enough for a draft that waits until the end of a trip. */
-const UNUSED_PHOTO_LIFE_MS = 30 * DAY_MS;
+const UNUSED_UPLOAD_LIFE_MS = 30 * DAY_MS;
 
-/** Removes the photos that were uploaded for a draft and never attached to anything. */
-export const sweepUnusedPhotos = defineJob({
-  kind: 'sweep-unused-photos',
+/** Removes the photos and recordings that were uploaded for a draft and never attached to anything. */
+export const sweepUnusedUploads = defineJob({
+  kind: 'sweep-unused-uploads',
   payload: z.null(),
   everyMs: DAY_MS,
   async run(ctx) {
@@ -16,8 +16,7 @@ export const sweepUnusedPhotos = defineJob({
       .selectFrom('media')
       .select('id')
       .where('subjectKind', 'is', null)
-      .where('width', 'is not', null)
-      .where('createdAt', '<', ctx.clock.now() - UNUSED_PHOTO_LIFE_MS)
+      .where('createdAt', '<', ctx.clock.now() - UNUSED_UPLOAD_LIFE_MS)
       .execute();
     for (const { id } of unused) await ctx.db.write((tx) => removeMedia(ctx, tx, { id, subjectKind: null }));
   },

@@ -19,6 +19,7 @@ export function createSystemFeature(others: Feature[]): Feature {
       canSendMail: mail !== undefined,
       termsUrl: settings.TERMS_URL,
       supportContact: settings.SUPPORT_CONTACT,
+      retentionDays: settings.RETENTION_DAYS,
       demo,
       ...Object.assign({}, ...providers.map((each) => each.publicSettings)),
     })),

@@ -1,0 +1,26 @@
+import { type Conversation, chatApi, REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { isPastRetention } from '../../../contract/retention.ts';
+import { reviseSavedReplies } from '../../runtime/queries.ts';
+import type { Session } from '../../runtime/session.ts';
+import { SAVED_CHAT, SavedTimeline } from './timeline.ts';
+
+/** Erases from the device what the server erases by now, also with no signal and in chats that are never opened. */
+export async function expireSavedChats(session: Session): Promise<void> {
+  const { saved, settings, connection } = session;
+  const isDue = ({ closedAt }: Conversation): boolean => isPastRetention(closedAt, settings, connection.now());
+  const isErased = (chat: Conversation): boolean => chat.category === 'medical' && isDue(chat);
+  await Promise.all([
+    saved.revise(SAVED_CHAT, SavedTimeline, (copy) => {
+      if (isErased(copy.conversation)) return undefined;
+      if (!isDue(copy.conversation) || !copy.messages.some(({ kind }) => kind === 'location')) return copy;
+      const messages = copy.messages.map((each) =>
+        each.kind === 'location' ? { ...each, ...REMOVED_CONTENT, card: undefined } : each,
+      );
+      return { ...copy, messages };
+    }),
+    reviseSavedReplies(session, chatApi.list, (page) => ({
+      ...page,
+      items: page.items.filter((chat) => !isErased(chat)),
+    })),
+  ]);
+}

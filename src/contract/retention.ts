@@ -1,0 +1,11 @@
+export const DEFAULT_RETENTION_DAYS = 90;
+const DAY_MS = 86_400_000;
+
+/** What ended at this moment or earlier has lost its medical content and positions. */
+export function retentionCutoff(retentionDays: number, now: number): number {
+  return now - retentionDays * DAY_MS;
+}
+
+export function isPastRetention(endedAt: string | null, settings: { retentionDays: number }, now: number): boolean {
+  return endedAt !== null && Date.parse(endedAt) <= retentionCutoff(settings.retentionDays, now);
+}

@@ -1,0 +1,78 @@
+import { buffer } from 'node:stream/consumers';
+import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
+import { toTimestamp } from '../../contract/endpoint.ts';
+import type { Context } from '../context.ts';
+import type { Db, Sql } from '../db/db.ts';
+import { MIGRATION_NAMES } from '../db/migrate.ts';
+import { describeTables, type Table } from '../db/schema.ts';
+import { holdingFiles, listStoredFiles } from '../features/media/index.ts';
+import { VERSION } from '../version.ts';
+import { type Entry, writeArchive } from './archive.ts';
+import { MANIFEST, type Manifest, mediaEntry, type Row, rowsEntry, type Summary } from './format.ts';
+
+const ROWS_PER_PART = 500;
+const BINARY_ROWS_PER_PART = 50;
+const FILES_AT_ONCE = 4;
+
+async function* readParts(dialect: Db['dialect'], snapshot: Sql, table: Table): AsyncGenerator<Row[]> {
+  const from = sql.table(table.name);
+  const size = sql.lit(table.binaryColumns.length > 0 ? BINARY_ROWS_PER_PART : ROWS_PER_PART);
+  if (dialect === 'postgres') await sql`declare parts cursor for select * from ${from}`.execute(snapshot);
+  for (let after: unknown = 0; ; ) {
+    const next =
+      dialect === 'postgres'
+        ? sql<Row>`fetch ${size} from parts`
+        : sql<Row>`select rowid, * from ${from} where rowid > ${after} order by rowid limit ${size}`;
+    const { rows } = await next.execute(snapshot);
+    if (rows.length === 0) break;
+    after = rows.at(-1)?.rowid;
+    yield rows;
+  }
+  if (dialect === 'postgres') await sql`close parts`.execute(snapshot);
+}
+
+/** Every table as it was at one moment, and the files that its rows name. */
+export async function backUp(ctx: Context, file: string): Promise<Summary & { missingFiles: string[] }> {
+  const { db, media } = ctx;
+  const about = { version: VERSION, createdAt: toTimestamp(ctx.clock.now()) };
+  const summary = { file, ...about, rows: 0, files: 0, missingFiles: [] as string[] };
+
+  async function* tables(snapshot: Sql): AsyncGenerator<Entry> {
+    for (const table of await describeTables(MIGRATION_NAMES)) {
+      let part = 0;
+      for await (const rows of readParts(db.dialect, snapshot, table)) {
+        summary.rows += rows.length;
+        yield await rowsEntry(table, ++part, rows);
+      }
+    }
+  }
+
+  async function copy({ key, isAttached }: { key: string; isAttached: boolean }): Promise<Entry[]> {
+    if ((await media.sizeOf(key)) === undefined) {
+      // An upload that is under way has its row before its file.
+      if (isAttached) summary.missingFiles.push(key);
+      return [];
+    }
+    summary.files++;
+    return [mediaEntry(key, await buffer(await media.read(key)))];
+  }
+
+  async function* entries(): AsyncGenerator<Entry> {
+    const manifest: Manifest = { ...about, migrations: MIGRATION_NAMES };
+    yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
+    // Closed before the files are copied, since the database keeps old rows for as long as it is open.
+    const snapshot = await db.openSnapshot();
+    let files: Awaited<ReturnType<typeof listStoredFiles>>;
+    try {
+      files = await listStoredFiles(snapshot.sql);
+      yield* tables(snapshot.sql);
+    } finally {
+      await snapshot.close();
+    }
+    for (const some of chunk(files, FILES_AT_ONCE)) yield* (await Promise.all(some.map(copy))).flat();
+  }
+
+  await holdingFiles(ctx, () => writeArchive(file, entries()));
+  return summary;
+}

@@ -1,0 +1,82 @@
+import { chunk, difference } from 'es-toolkit';
+import type { Kysely } from 'kysely';
+import type { Context } from '../context.ts';
+import { MIGRATION_NAMES, runMigrations } from '../db/migrate.ts';
+import { type AnyTables, describeTables } from '../db/schema.ts';
+import { holdingFiles, listStoredFiles } from '../features/media/index.ts';
+import { SetupError } from '../setup-error.ts';
+import { VERSION } from '../version.ts';
+import { readArchive, verifyArchive } from './archive.ts';
+import { keyIn, MANIFEST, Manifest, rowsIn, type Summary, tableIn } from './format.ts';
+
+/** SQLite takes 32,766 in one statement. */
+const MAX_PARAMETERS = 30_000;
+const FILES_AT_ONCE = 8;
+
+async function readManifest(file: string): Promise<Manifest> {
+  await verifyArchive(file);
+  for await (const { name, bytes } of readArchive(file)) {
+    if (name !== MANIFEST) break;
+    const manifest = Manifest.parse(JSON.parse(String(bytes)));
+    if (difference(manifest.migrations, MIGRATION_NAMES).length === 0) return manifest;
+    throw new SetupError(`${file} is from version ${manifest.version}, newer than this ${VERSION}. Upgrade first.`);
+  }
+  throw new SetupError(`${file} is not a backup.`);
+}
+
+async function loadFiles({ media }: Context, file: string, keys: string[]): Promise<void> {
+  const puts: Promise<void>[] = [];
+  try {
+    for await (const entry of readArchive(file)) {
+      const key = keyIn(entry);
+      if (!key) continue;
+      keys.push(key);
+      const put = media.put(key, entry.bytes);
+      // Its failure is reported when its turn comes to be awaited.
+      put.catch(() => undefined);
+      if (puts.push(put) >= FILES_AT_ONCE) await puts.shift();
+    }
+    await Promise.all(puts);
+  } finally {
+    await Promise.allSettled(puts);
+  }
+}
+
+/** Goes back to the backup's own schema, so that the migrations since then carry its rows forward. */
+async function loadTables(sql: Kysely<AnyTables>, file: string, { migrations }: Manifest): Promise<number> {
+  for (const { name } of (await describeTables(MIGRATION_NAMES)).reverse()) await sql.schema.dropTable(name).execute();
+  await runMigrations(sql, migrations);
+  const tables = await describeTables(migrations);
+  let count = 0;
+  for await (const entry of readArchive(file)) {
+    if (keyIn(entry)) break;
+    const name = tableIn(entry);
+    if (!name) continue;
+    const table = tables.find((each) => each.name === name);
+    if (!table) throw new Error(`it holds the unknown table ${name}`);
+    for (const rows of chunk(await rowsIn(entry, table), Math.floor(MAX_PARAMETERS / table.columns.length))) {
+      await sql.insertInto(name).values(rows).execute();
+      count += rows.length;
+    }
+  }
+  await runMigrations(sql, difference(MIGRATION_NAMES, migrations));
+  return count;
+}
+
+/** Files come first and the tables in one transaction, so a failure leaves the deployment as it was. */
+export async function restore(ctx: Context, file: string): Promise<Summary> {
+  const manifest = await readManifest(file);
+  const storedKeys = async (): Promise<string[]> => (await listStoredFiles(ctx.db.sql)).map(({ key }) => key);
+  const before = await storedKeys();
+  const loaded: string[] = [];
+  try {
+    const rows = await holdingFiles(ctx, async () => {
+      await loadFiles(ctx, file, loaded);
+      return ctx.db.write(({ sql }) => loadTables(sql as unknown as Kysely<AnyTables>, file, manifest));
+    });
+    return { file, version: manifest.version, createdAt: manifest.createdAt, rows, files: loaded.length };
+  } finally {
+    // Those of the side that lost: no row names them, so nothing else would ever remove them.
+    for (const key of difference([...before, ...loaded], await storedKeys())) await ctx.media.remove(key);
+  }
+}

@@ -1,0 +1,63 @@
+import * as z from 'zod';
+import { DELETED_USER } from '../../../contract/account.ts';
+import { conversationLost, REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { retentionCutoff } from '../../../contract/retention.ts';
+import { HOUR_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import { removeMedia } from '../media/index.ts';
+import { changeConversation, lockConversation } from './conversations.ts';
+import { CHAT_MEDIA } from './messages.ts';
+
+const CHATS_PER_WRITE = 20;
+
+/** Its times and rating stay for the service report, with no link to either person. */
+async function eraseMedicalChat(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
+  const { id, travellerId, expertId } = chat;
+  await tx.sql.deleteFrom('messages').where('conversationId', '=', id).execute();
+  await tx.sql.deleteFrom('escalations').where('conversationId', '=', id).execute();
+  await removeMedia(ctx, tx, { subjectKind: CHAT_MEDIA, subjectId: id });
+  await tx.sql
+    .updateTable('conversations')
+    .set({ isExpired: 1, travellerId: DELETED_USER.id, expertId: expertId && DELETED_USER.id })
+    .where('id', '=', id)
+    .execute();
+  const readers = [travellerId, expertId].filter((userId) => userId !== DELETED_USER.id);
+  await ctx.realtime.publish(tx, readers, conversationLost, { id });
+}
+
+/** Blanked, not deleted: devices rely on sequence numbers having no gaps. */
+async function erasePositions(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
+  const { numUpdatedRows } = await tx.sql
+    .updateTable('messages')
+    .set(REMOVED_CONTENT)
+    .where((row) => row.and({ conversationId: chat.id, kind: 'location' }))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) await changeConversation(ctx, tx, chat, { isExpired: 1 });
+  else await tx.sql.updateTable('conversations').set({ isExpired: 1 }).where('id', '=', chat.id).execute();
+}
+
+export const expireChats = defineJob({
+  kind: 'expire-chats',
+  payload: z.null(),
+  everyMs: HOUR_MS,
+  async run(ctx, _payload, stopping) {
+    const due = ctx.db.sql
+      .selectFrom('conversations')
+      .select('id')
+      .where('isExpired', '=', 0)
+      .where('closedAt', '<=', retentionCutoff(ctx.settings.RETENTION_DAYS, ctx.clock.now()))
+      .limit(CHATS_PER_WRITE);
+    for (let chats = await due.execute(); chats.length > 0; chats = await due.execute()) {
+      stopping.throwIfAborted();
+      await ctx.db.write(async (tx) => {
+        for (const { id } of chats) {
+          const chat = await lockConversation(tx, id);
+          await (chat.category === 'medical' ? eraseMedicalChat : erasePositions)(ctx, tx, chat);
+        }
+      });
+    }
+  },
+});

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { Problem } from '../../../contract/problem.ts';
+import { systemApi } from '../../../contract/system.ts';
+import { HOUR_MS } from '../../clock.ts';
+import type { Feature } from '../../feature.ts';
+import { route } from '../../http/route.ts';
+import { defineJob } from '../../jobs/jobs.ts';
+import { isDatabaseUp, measures } from './measures.ts';
+
+const sweepLapsed = defineJob({
+  kind: 'sweep-lapsed',
+  payload: z.null(),
+  everyMs: HOUR_MS,
+  run: ({ db, clock }) =>
+    db.write(async ({ sql }) => {
+      await sql.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+      await sql.deleteFrom('quotas').where('resetsAt', '<=', clock.now()).execute();
+      await sql.deleteFrom('fileHolds').where('until', '<=', clock.now()).execute();
+    }),
+});
+
+export const operations: Feature = {
+  routes: [
+    // The media store is left out: when it is away, chat and emergencies must still be served.
+    route(systemApi.ready, async (ctx) => {
+      if (!(await isDatabaseUp(ctx))) throw new Problem(503, 'not_ready', 'The database does not answer.');
+      return { status: 'ready' as const };
+    }),
+  ],
+  jobs: [sweepLapsed],
+  measures,
+};
