@@ -85,3 +85,14 @@ test.skipIf(!hasRealData)('real phone photos, HEIC too, are stored upright with 
   }
   expect(await metadataInStoredCopies(world)).toEqual([]);
 });
+
+test('a burst of photos never takes all of the worker threads, which tokens and files need too', async ({ world }) => {
+  const person = await world.person();
+  const bytes = await sharp({ create: { width: 1600, height: 1200, channels: 3, background: 'grey' } })
+    .jpeg()
+    .toBuffer();
+  const busy = [];
+  const sampling = setInterval(() => busy.push(sharp.counters().process), 1);
+  await Promise.all([1, 2, 3, 4].map(() => upload(person, bytes))).finally(() => clearInterval(sampling));
+  expect([1, 2]).toContain(Math.max(...busy));
+});

@@ -32,6 +32,11 @@ test('acceptance 8: tapping smile twice raises the count by 1, then restores it'
   await expect(smile).toHaveText('Smile 3');
   await expect.poll(countOnServer).toBe(3);
 
+  const [, { id, text: words }] = await readFeed(reader);
+  await world.ctx.db.write(({ sql }) => sql.deleteFrom('posts').where('id', '=', id).execute());
+  await button(cards(page).nth(1), /^Smile/).click();
+  await expect(text(page, words)).toBeHidden();
+
   await button(cards(page).first(), 'Share').click();
   await expect(text(page, 'Link copied')).toBeVisible();
   await page.goto(await page.evaluate(() => navigator.clipboard.readText()));

@@ -161,6 +161,8 @@ describe('only Firebase', () => {
     await expectProblem(moved.api(accountApi.enter, { body: { token: 'made up' } }), 401, 'unauthorised');
     const token = await firebaseToken(firebase.environment, TRAVELLER, 'signUp');
     await expectProblem(moved.api(accountApi.enter, { body: { token } }), 409, 'email_taken');
+    await expect(moved.api(accountApi.enter, { body: { token } })).rejects.toThrow('Ask support');
+    await expect(issueResetLink(moved.ctx, id)).rejects.toThrow('delete it in the Firebase console');
 
     // Its owner moves over with a reset link, and keeps their id.
     await firebase.reset();
@@ -186,6 +188,14 @@ describe('only Firebase', () => {
     await app.requestReset('nobody@example.org');
     await app.requestReset(TRAVELLER.email);
     expect((await app.resetPassword(await firebase.mailedCode(TRAVELLER.email), 'a new password')).id).toBe(id);
+  });
+
+  test('nobody signs in to a deleted account that Firebase still has', async () => {
+    const { world, app } = await withFirebase();
+    await app.signUp(TRAVELLER);
+    await world.ctx.jobs.stop();
+    await app.api(privacyApi.deleteMe, { body: {} });
+    await expectProblem(app.signIn(TRAVELLER), 401, 'wrong_password');
   });
 
   test('an old sign-in cannot delete the account', async () => {

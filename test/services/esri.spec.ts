@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 import { OSM_CREDIT } from '../../src/contract/map.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
+import { shareOfWater } from '../e2e/map-steps.ts';
 import { button, expect, openTab, test, text } from '../support/browser.ts';
+import { putListing } from '../support/listings.ts';
 import { ESRI_COLOUR, ESRI_CREDIT } from '../support/services/esri.ts';
 
 const DRAWING = { timeout: 90_000 };
@@ -41,4 +43,29 @@ test('Esri’s basemap shows with its credit and is never stored; when it is ref
   await expect(text(page, ESRI_CREDIT)).toBeHidden(DRAWING);
   await expect(text(page, OSM_CREDIT).first()).toBeVisible();
   await expect.poll(() => isEsriDrawn(page), DRAWING).toBe(false);
+});
+
+test('offline, a saved map’s own streets take Esri’s place until the connection returns', async ({ world, phone }) => {
+  test.slow();
+  await seedMap(world.ctx);
+  // One on each bank, so that the river is in view.
+  for (const lat of [41.1436, 41.1372]) await putListing(world, { lat, lon: -8.6131 });
+  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+  await openTab(page, 'Map');
+  await button(page, /^Save for offline/).click();
+  await expect(text(page, 'Saved for offline')).toBeVisible(DRAWING);
+  await expect.poll(() => isEsriDrawn(page), DRAWING).toBe(true);
+
+  await page.context().setOffline(true);
+  await expect.poll(() => shareOfWater(page), DRAWING).toBeGreaterThan(0.05);
+  await expect(text(page, ESRI_CREDIT)).toBeHidden();
+  const stored = await page.evaluate(async () => {
+    const lists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+    return lists.flat().map(({ url }) => new URL(url).origin);
+  });
+  expect(new Set(stored)).toEqual(new Set([world.url]));
+
+  await page.context().setOffline(false);
+  await expect.poll(() => isEsriDrawn(page), DRAWING).toBe(true);
 });

@@ -53,6 +53,7 @@ export default function ProfileScreen(): ReactNode {
         onConfirm={sessions.signOut}
       >
         <Slot name="signOutWarning" /> Your chats are removed from this device, and come back when you sign in again.
+        Drafts are deleted.
       </Confirm>
     </Screen>
   );

@@ -19,9 +19,14 @@ import './feed.css';
 const showFailure = (error: unknown): void => showToast(messageOf(error));
 
 function Smile({ post }: { post: Post }): ReactNode {
-  const { wanted, want } = useEngine(createFeeds).smiles;
+  const { smiles, recheck } = useEngine(createFeeds);
+  const { wanted, want } = smiles;
   const tapped = useSyncExternalStore(wanted.subscribe, () => wanted.get()[post.id]);
   const { smiled, smileCount } = withWanted(post, tapped);
+  function onRefused(error: unknown): void {
+    showFailure(error);
+    recheck(post.id);
+  }
   if (!canSmile(post, useUser().id)) {
     return (
       <p className="post-smiles soft">
@@ -34,7 +39,7 @@ function Smile({ post }: { post: Post }): ReactNode {
     <Pressable
       className="post-smiles"
       aria-pressed={smiled}
-      onClick={() => void want(post.id, !smiled).catch(showFailure)}
+      onClick={() => void want(post.id, !smiled).catch(onRefused)}
     >
       <Icon icon={smiled ? happy : happyOutline} />
       Smile <span className="post-count">{smileCount}</span>

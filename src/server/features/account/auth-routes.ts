@@ -1,12 +1,5 @@
-import {
-  accountApi,
-  DisplayName,
-  emailTaken,
-  linkExpired,
-  type SignedIn,
-  wrongCredentials,
-} from '../../../contract/account.ts';
-import { Problem } from '../../../contract/problem.ts';
+import { accountApi, DisplayName, linkExpired, type SignedIn, wrongCredentials } from '../../../contract/account.ts';
+import { fieldProblem, Problem } from '../../../contract/problem.ts';
 import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
@@ -24,6 +17,7 @@ const RESET_MAILS: Quota = {
   windowMs: HOUR_MS,
   refusal: 'Several links were asked for already',
 };
+const FROM_BEFORE_FIREBASE = 'This address has an older account here. Ask support for a link to reset its password.';
 
 async function signIn(ctx: Context, user: UserRow): Promise<SignedIn> {
   return { ...(await builtInIdentity(ctx).startSession(user)), user: toUser(user) };
@@ -56,7 +50,9 @@ export const authRoutes: Route[] = [
         await identity.shareRole(tx, id);
       }
       const user = await tx.sql.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-      if (!user) throw emailTaken();
+      if (!user) throw fieldProblem(409, 'email_taken', 'email', FROM_BEFORE_FIREBASE);
+      // Deleted here, and not yet at Firebase.
+      if (user.tokensValidFrom === Number.MAX_SAFE_INTEGER) throw wrongCredentials();
       return toUser(user);
     });
   }),

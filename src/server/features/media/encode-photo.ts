@@ -6,7 +6,7 @@ import { runInSubprocess } from '../../subprocess/run.ts';
 
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
 const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
-/** Bounds memory, and leaves Node's worker threads free for passwords and files. */
+/** Bounds memory, and leaves two of Node's four worker threads free for tokens, passwords and files. */
 const turns = new Semaphore(2);
 sharp.cache(false);
 // Even reading an SVG's size parses all of its XML.
@@ -29,6 +29,15 @@ function refuse(message: string, status = 400): Problem {
   return fieldProblem(status, status === 413 ? 'too_large' : 'bad_photo', 'file', message);
 }
 
+async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  await turns.acquire();
+  try {
+    return await work();
+  } finally {
+    turns.release();
+  }
+}
+
 function fitWithin(image: Sharp, px: number): Sharp {
   return image.resize(px, px, { fit: 'inside', withoutEnlargement: true });
 }
@@ -48,16 +57,12 @@ async function decode(bytes: Buffer): Promise<Pixels> {
   if (facts.width * facts.height > MAX_PHOTO_PIXELS) {
     throw refuse(`The photo is larger than the limit of ${MAX_PHOTO_PIXELS / 1e6} megapixels.`, 413);
   }
-  await turns.acquire();
-  try {
+  return inTurn<Pixels>(() =>
     // sharp reads a HEIC's size but cannot decode it.
-    if (facts.compression === 'hevc') return await runInSubprocess(new URL('./decode-heic', import.meta.url), bytes);
-    return await shrink(sharp(bytes, { autoOrient: true, failOn: 'truncated' }));
-  } catch {
-    throw refuse('The photo is damaged or cut short.');
-  } finally {
-    turns.release();
-  }
+    facts.compression === 'hevc'
+      ? runInSubprocess(new URL('./decode-heic', import.meta.url), bytes)
+      : shrink(sharp(bytes, { autoOrient: true, failOn: 'truncated' })),
+  ).catch(() => Promise.reject(refuse('The photo is damaged or cut short.')));
 }
 
 /** Only the upright pixels are carried over, so no copy holds a position or any other metadata. */
@@ -66,8 +71,8 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   const { width, height, channels } = info;
   const image = (): Sharp => sharp(data, { raw: { width, height, channels } });
   const [dot, ...copies] = await Promise.all([
-    image().resize(1, 1, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer(),
-    ...PHOTO_SIZES_PX.map((px) => fitWithin(image(), px).jpeg({ quality: 80 }).toBuffer()),
+    inTurn(() => image().resize(1, 1, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer()),
+    ...PHOTO_SIZES_PX.map((px) => inTurn(() => fitWithin(image(), px).jpeg({ quality: 80 }).toBuffer())),
   ]);
   return { copies, width, height, colour: `#${dot.toString('hex', 0, 3)}` };
 }

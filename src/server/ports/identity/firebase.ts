@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type AppOptions, type Credential, cert, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import * as z from 'zod';
-import { emailTaken } from '../../../contract/account.ts';
-import { Problem, unauthorised } from '../../../contract/problem.ts';
+import { fieldProblem, Problem, unauthorised } from '../../../contract/problem.ts';
 import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
 import { type Clock, SECOND_MS } from '../../clock.ts';
 import type { Db } from '../../db/db.ts';
@@ -38,7 +37,10 @@ function unlessMissing(error: SdkError): undefined {
 }
 
 function explain(error: SdkError): never {
-  if (error.code === 'auth/email-already-exists') throw emailTaken();
+  if (error.code === 'auth/email-already-exists') {
+    const advice = 'If its owner cannot sign in here with it, delete it in the Firebase console and try again.';
+    throw fieldProblem(409, 'email_taken', 'email', `Firebase has an account with this address. ${advice}`);
+  }
   throw new Problem(503, 'firebase_failed', `Firebase did not do it: ${reasonOf(error)}`);
 }
 
