@@ -86,7 +86,7 @@ export function routeAlong(coordinates: Coordinates): WalkRoute {
 }
 
 const EDITORS = { access: ['editor'], params: ById } as const;
-const AtRevision = z.object({ revision: z.int32().min(0) });
+const AtRevision = z.object({ revision: z.int().min(0).max(2_000_000_000) });
 
 export const draftsApi = {
   list: endpoint({
