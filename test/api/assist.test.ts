@@ -308,6 +308,17 @@ test('an escalation reaches the traveller and the operators once, with a positio
   await expectProblem(operator.read(params), 404, 'not_found');
 });
 
+test('escalating counts as the expert’s answer, and a rough position is passed on as rough', async ({ world }) => {
+  const { traveller, expert, chat: params } = await world.activeChat('medical');
+  await traveller.send(params, { kind: 'location', ...PORTO });
+  expect((await expert.api(escalationApi.escalate, { params })).position.isExact).toBe(true);
+  await traveller.send(params, { kind: 'location', body: 'Rough location, to about 3 km', ...PORTO });
+  await world.advance(5 * MINUTE);
+  expect((await expert.api(escalationApi.get, { params })).escalation.position.isExact).toBe(false);
+  await world.advance(5 * MINUTE);
+  expect(await chatsOf(traveller)).toMatchObject([{ status: 'queued', returnReason: 'silent' }]);
+});
+
 test('an administrator’s correction replaces the table’s numbers, and the radius decides who is served', async ({
   world,
 }) => {

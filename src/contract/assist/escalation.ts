@@ -10,8 +10,8 @@ export const Escalation = z.object({
   travellerName: z.string(),
   expertName: z.string().nullable(),
   escalatedAt: Timestamp,
-  /** The latest that the traveller shared in the chat. */
-  position: Position.extend({ sharedAt: Timestamp }).nullable(),
+  /** The latest that the traveller shared in the chat. One that came with a label is a poor fix or a place. */
+  position: Position.extend({ sharedAt: Timestamp, isExact: z.boolean() }).nullable(),
   isAnyoneOnDuty: z.boolean(),
   /** The operator who is following it up. */
   operatorName: z.string().nullable(),

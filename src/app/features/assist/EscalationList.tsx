@@ -20,7 +20,10 @@ export function Whereabouts({ escalation: { position, regionId } }: { escalation
     <>
       {position ? (
         <div className="assist-spread">
-          <Coordinates of={position} note={`Shared at ${times.moment(position.sharedAt)}`} />
+          <Coordinates
+            of={position}
+            note={`${position.isExact ? 'Shared' : 'Not exact. Shared'} at ${times.moment(position.sharedAt)}`}
+          />
           <Button look="quiet" small icon={navigateOutline} onClick={() => device.openDirections(position)}>
             Directions
           </Button>

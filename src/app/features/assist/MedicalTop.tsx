@@ -14,7 +14,12 @@ function CallCard({ escalation: { position } }: { escalation: Escalation }): Rea
     <div className="assist-alarm assist-band stack">
       <h2 role="alert">Call emergency services now</h2>
       <EmergencyNumbers />
-      {position && <Coordinates of={position} note="The position that you shared, to read out" />}
+      {position && (
+        <Coordinates
+          of={position}
+          note={position.isExact ? 'The position that you shared, to read out' : 'Only roughly where you are'}
+        />
+      )}
       <p className="soft">
         Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
         position that you share here.

@@ -19,13 +19,13 @@ const LISTED_FOR_MS = 6 * HOUR_MS;
 async function lastPosition(sql: Sql, conversationId: string, senderId: string): Promise<Escalation['position']> {
   const shared = await sql
     .selectFrom('messages')
-    .select(['lat', 'lon', 'sentAt'])
+    .select(['lat', 'lon', 'sentAt', 'body'])
     .where((row) => row.and({ conversationId, senderId, kind: 'location' }))
     .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
   if (!shared || shared.lat === null || shared.lon === null) return null;
-  return { lat: shared.lat, lon: shared.lon, sharedAt: toTimestamp(shared.sentAt) };
+  return { lat: shared.lat, lon: shared.lon, sharedAt: toTimestamp(shared.sentAt), isExact: shared.body === '' };
 }
 
 async function findEscalations(

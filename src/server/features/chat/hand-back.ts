@@ -89,11 +89,14 @@ async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number):
   const acceptedAt = conversation.acceptedAt ?? now;
   const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
   const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();
-  if (!answer || answer.sentAt < acceptedAt) return acceptedAt + FIRST_ANSWER_MS;
+  // An expert who has escalated may be on the phone to the ambulance, reading out the position.
+  const escalation = sql.selectFrom('escalations').select('escalatedAt').where('conversationId', '=', id);
+  const actedAt = Math.max(answer?.sentAt ?? 0, (await escalation.executeTakeFirst())?.escalatedAt ?? 0);
+  if (actedAt < acceptedAt) return acceptedAt + FIRST_ANSWER_MS;
   // Reading is enough from then on, since a "thank you" needs no reply.
   const unread = await messages
     .where('senderId', '=', travellerId)
-    .where('seq', '>', Math.max(answer.seq, expertReadSeq))
+    .where('seq', '>', Math.max(answer?.seq ?? 0, expertReadSeq))
     .orderBy('seq')
     .executeTakeFirst();
   return (unread?.sentAt ?? now) + UNREAD_LIMIT_MS;
