@@ -11,7 +11,10 @@ import { findNodeForCapacitor } from './tools.ts';
 
 /** Android's build also fails on a file beside its compressed twin. */
 const FOR_BROWSERS_ONLY = /(\.gz|\.br|[\\/]sw\.js|\.webmanifest)$/;
-const FIREBASE_FILES = { android: 'android/app/google-services.json', ios: 'ios/App/App/GoogleService-Info.plist' };
+export const FIREBASE_FILES = {
+  android: 'android/app/google-services.json',
+  ios: 'ios/App/App/GoogleService-Info.plist',
+};
 const LINK_HOSTS = {
   'android/app/src/main/res/values/strings.xml': /(?<="link_host">)[^<]*/,
   'ios/App/App/App.entitlements': /(?<=applinks:)[^<]*/,

@@ -2,6 +2,7 @@ import { assistApi } from '../../src/contract/assist.ts';
 import { readRequest, requestHelp, setStatus } from '../support/assist.ts';
 import { button, checkScreen, expect, field, test, text } from '../support/browser.ts';
 import { PORTO } from '../support/world.ts';
+import { askWithLocationDenied } from './assist-steps.ts';
 import { attach } from './chat-steps.ts';
 
 const link = (page, name) => page.getByRole('link', { name, exact: typeof name === 'string' });
@@ -24,15 +25,7 @@ test('acceptance 5: with location denied, the emergency request shows manual pla
 }) => {
   const traveller = await world.person();
   const page = await phone(traveller, { permissions: [], viewport: { width: 320, height: 640 } });
-  await button(page, /Roadside/).click();
-  await expect(link(page, 'Call 112')).toHaveAttribute('href', 'tel:112');
-  await checkScreen(page, 'assist-roadside-chat');
-  await link(page, 'Request assistance').click();
-  await button(page, 'Use my position').click();
-  await expect(text(page, 'Location is switched off for this app')).toBeVisible();
-  await expect(button(page, 'Place a pin on the map')).toBeVisible();
-  await expect(link(page, 'Call 112')).toBeInViewport();
-  await expect(button(page, 'Send request')).toBeDisabled();
+  await askWithLocationDenied(page, () => checkScreen(page, 'assist-roadside-chat'));
   await checkScreen(page, 'assist-denied');
 
   await button(page, 'Place a pin on the map').click();

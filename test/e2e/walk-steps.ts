@@ -1,5 +1,11 @@
+import sharp from 'sharp';
 import { walkaboutPath } from '../../src/contract/walkabouts.ts';
-import { button, expect, text } from '../support/browser.ts';
+import { seedMap } from '../../src/server/demo/map.ts';
+import { SAMPLE_WALKS } from '../../src/server/demo/walk-scripts.ts';
+import { seedWalkabouts } from '../../src/server/demo/walkabouts.ts';
+import { button, expect, openTab, text } from '../support/browser.ts';
+
+const [ROUTE_COLOUR, WATER_COLOUR] = ['1b44a0', 'b4cdf0'];
 
 /** What the device is really playing, as against what the screen says. */
 export const speaker = (page) =>
@@ -54,3 +60,43 @@ export const sendFix = (page, { lat, lon }) =>
     },
     { latitude: lat, longitude: lon, accuracy: 8 },
   );
+
+/** How much of the map's own drawing, without its markers and buttons, is in this colour. */
+async function pixelsOf(page, hex) {
+  const style = '.map-marker, .map-controls { visibility: hidden }';
+  const pixels = await sharp(await page.locator('.map:visible').screenshot({ style }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  let count = 0;
+  for (let at = 0; at < pixels.length; at += 3) if (pixels.toString('hex', at, at + 3) === hex) count++;
+  return count;
+}
+
+/** The first half of acceptance check 7. */
+export async function downloadSampleWalk(world, phone) {
+  await world.person('editor');
+  await Promise.all([seedMap(world.ctx), seedWalkabouts(world.ctx)]);
+  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  await openTab(page, 'Explore');
+  await page.getByRole('link', { name: new RegExp(SAMPLE_WALKS[0].title) }).click();
+  await download(page);
+  return page;
+}
+
+/** The second half, after a restart with nothing in the browser's cache. */
+export async function playSampleWalk(page) {
+  const [{ stops }] = SAMPLE_WALKS;
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.reload();
+  await expect(button(page, /^Stop \d: /)).toHaveCount(stops.length, { timeout: 60_000 });
+  await expect.poll(() => pixelsOf(page, ROUTE_COLOUR), { timeout: 60_000 }).toBeGreaterThan(500);
+  await expect.poll(() => pixelsOf(page, WATER_COLOUR), { timeout: 60_000 }).toBeGreaterThan(500);
+  await button(page, 'Play').click();
+  for (const stop of stops) {
+    await expectSound(page, stop.title);
+    await button(page, stop === stops.at(-1) ? 'Pause' : 'Next stop').click();
+  }
+  const picture = page.getByRole('img', { name: stops.at(-1).title, exact: true });
+  await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+}

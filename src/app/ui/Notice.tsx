@@ -1,7 +1,9 @@
 import { alertCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { DeviceError } from '../ports/device/port.ts';
 import { messageOf } from '../runtime/errors.ts';
 import { Icon } from './Icon.tsx';
+import { OpenSettings } from './OpenSettings.tsx';
 import type { Tone } from './tone.ts';
 import './Notice.css';
 
@@ -30,8 +32,9 @@ export function Notice({ tone = 'info', icon, action, banner, role = 'status', c
 /** Shows nothing while there is no error. */
 export function Failure({ error, action }: { error: unknown; action?: ReactNode }): ReactNode {
   if (!error) return null;
+  const isDenied = error instanceof DeviceError && error.reason === 'denied';
   return (
-    <Notice tone="caution" icon={alertCircleOutline} role="alert" action={action}>
+    <Notice tone="caution" icon={alertCircleOutline} role="alert" action={action ?? (isDenied && <OpenSettings />)}>
       {messageOf(error)}
     </Notice>
   );

@@ -7,6 +7,7 @@ import { centreOf } from '../../../contract/regions.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/List.tsx';
+import { OpenSettings } from '../../ui/OpenSettings.tsx';
 import { PositionPicker } from '../../ui/PositionPicker.tsx';
 import { Coordinates, describeSource } from './Coordinates.tsx';
 import type { Locating } from './locating.ts';
@@ -51,6 +52,7 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
               {isSearching && 'Finding your position…'}
               {trouble && `${trouble} Place a pin where you are.`}
             </p>
+            {locating.isDenied && <OpenSettings />}
           </>
         )}
         <div className="assist-pair">

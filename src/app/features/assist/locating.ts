@@ -17,6 +17,7 @@ export interface Locating {
   rough: Fix | undefined;
   /** Why there is no usable fix, once that is known. */
   trouble: string | undefined;
+  isDenied: boolean;
   isSearching: boolean;
   /** Asks for the permission if need be. */
   search(): void;
@@ -72,5 +73,13 @@ export function useLocating(): Locating {
   const fault = rough && describeFault(rough);
   const fix = fault ? undefined : rough;
   const trouble = fix || isSearching ? undefined : error ? messageOf(error) : fault;
-  return { fix, rough, trouble, isSearching: isSearching === true && !fix, search: () => setSearches(searches + 1) };
+  const isDenied = error instanceof DeviceError && error.reason === 'denied';
+  return {
+    fix,
+    rough,
+    trouble,
+    isDenied,
+    isSearching: isSearching === true && !fix,
+    search: () => setSearches(searches + 1),
+  };
 }

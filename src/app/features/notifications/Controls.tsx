@@ -1,3 +1,4 @@
+import { isPlatform } from '@ionic/react';
 import { notificationsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useAction } from '../../runtime/action.ts';
@@ -6,11 +7,14 @@ import { Button } from '../../ui/Button.tsx';
 import { Switch } from '../../ui/Form.tsx';
 import { Card } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
+import { OpenSettings } from '../../ui/OpenSettings.tsx';
 import { createSubscription } from './subscription.ts';
 
 const DETAILS = {
   unknown: '',
-  unsupported: 'This browser has none. On an iPhone, add the app to the Home Screen first.',
+  unsupported: isPlatform('hybrid')
+    ? 'This edition of the app has none.'
+    : 'This browser has none. On an iPhone, add the app to the Home Screen first.',
   denied: 'They are blocked for this app in your device’s settings.',
   off: 'Hear of answers while the app is closed.',
   on: 'They never show what a message says.',
@@ -29,6 +33,7 @@ export function NotificationsSwitch(): ReactNode {
         <div>
           <strong>Notifications</strong>
           <p className="soft">{DETAILS[state]}</p>
+          {state === 'denied' && <OpenSettings />}
         </div>
       )}
       <Failure error={isPossible && change.error} />

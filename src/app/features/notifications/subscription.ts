@@ -43,6 +43,8 @@ export function createSubscription({ api, device, saved, live, ended }: Session)
   const tryToRenew = (): void => void renew().catch(() => undefined);
   tryToRenew();
   live.isConnected.subscribe(tryToRenew);
+  // The person may be back from the device's settings.
+  live.onCatchUp(() => void readState().catch(() => undefined));
   ended.addEventListener('abort', () => void leaveDevice().catch(() => undefined));
 
   return {

@@ -37,6 +37,15 @@ export function followArrivals(session: Session): void {
     }, near.dueAt - fix.takenAt);
   }
 
+  function follow(): () => void {
+    const leaveBackground = session.device.location.stayInBackground?.();
+    const unsubscribe = whereabouts.subscribe(onPosition);
+    return () => {
+      unsubscribe();
+      leaveBackground?.();
+    };
+  }
+
   function onListening(): void {
     const now = player.listening.get();
     const path = now?.startsOnArrival && !now.isFinished ? now.programme.path : undefined;
@@ -44,7 +53,7 @@ export function followArrivals(session: Session): void {
       following?.stop();
       clearTimeout(dwelling);
       [state, arrivedAt] = [{}, undefined];
-      following = path === undefined ? undefined : { path, stop: whereabouts.subscribe(onPosition) };
+      following = path === undefined ? undefined : { path, stop: follow() };
     }
     if (!following) return;
     onPosition();

@@ -1,0 +1,72 @@
+import { Rejection } from './bridge.ts';
+
+/** The audio plugin, with its platform's habits. It really plays, through an element that `speaker` can look at. */
+export function fakeAudioPlayer(page, platform) {
+  let source = null;
+  const onElement = (act, argument) => page.locator('body > audio').evaluate(act, argument);
+  const tell = (status) => source?.onStatus?.({ status });
+  const play = () => onElement((audio) => audio.play().catch(() => {}));
+  const pause = () => onElement((audio) => audio.pause());
+
+  const onceCreated = {
+    onAudioReady: (_, { reply }) => void Object.assign(source, { onReady: reply }),
+    onAudioEnd: (_, { reply }) => void Object.assign(source, { onEnd: reply }),
+    onPlaybackStatusChange: (_, { reply }) => void Object.assign(source, { onStatus: reply }),
+    async initialize() {
+      const { address, onReady, onEnd } = source;
+      const element = await page.evaluateHandle((src) => {
+        const audio = document.body.appendChild(new Audio(window.Capacitor.convertFileSrc(src)));
+        const on = (name) => new Promise((resolve) => audio.addEventListener(name, () => resolve()));
+        return { canplay: on('canplay'), ended: on('ended') };
+      }, address);
+      const when = (name, act) => element.evaluate((all, key) => all[key], name).then(act, () => {});
+      void when('canplay', () => onReady());
+      void when('ended', () => onEnd());
+    },
+    getDuration: async () => ({ duration: await onElement((audio) => audio.duration) }),
+    getCurrentTime: async () => ({ currentTime: await onElement((audio) => audio.currentTime) }),
+    async play() {
+      if (platform === 'ios') await onElement((audio) => Object.assign(audio, { playbackRate: 1 }) && undefined);
+      await play();
+      if (platform === 'android') await tell('playing');
+    },
+    async pause() {
+      if ((await page.locator('body > audio').count()) > 0) await pause();
+      if (platform === 'android') await tell('paused');
+    },
+    async seek({ timeInSeconds }) {
+      if (!Number.isInteger(timeInSeconds)) throw new Error('The plugin seeks only to whole seconds');
+      await onElement((audio, currentTime) => void Object.assign(audio, { currentTime }), timeInSeconds);
+    },
+    async setRate({ rate }) {
+      await onElement((audio, playbackRate) => void Object.assign(audio, { playbackRate }), rate);
+      if (platform === 'ios') await play();
+    },
+    changeMetadata: ({ friendlyTitle }) =>
+      page.evaluate((title) => {
+        navigator.mediaSession.metadata = new MediaMetadata({ title });
+      }, friendlyTitle),
+    async destroy() {
+      source = null;
+      await page.evaluate(() => document.querySelector('body > audio')?.remove());
+    },
+  };
+
+  const plugin = {
+    create({ audioSource }) {
+      if (source) return new Rejection({ message: 'There was an issue creating the audio player [0].' });
+      source = { address: audioSource };
+    },
+  };
+  for (const [name, method] of Object.entries(onceCreated))
+    plugin[name] = (...given) => (source ? method(...given) : new Rejection({}));
+
+  return {
+    plugin,
+    /** As the lock screen or a call does it, without asking the app. */
+    async press(action) {
+      await (action === 'play' ? onceCreated.play() : pause());
+      await tell(action === 'play' ? 'playing' : 'paused');
+    },
+  };
+}
