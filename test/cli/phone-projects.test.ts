@@ -68,8 +68,7 @@ test('every resource that the Android project names is there', () => {
   const files = readdirSync(main, { recursive: true }).filter((name) => /^(res\/.*\.|AndroidManifest)/.test(name));
   const xml = files.flatMap((name) => (name.endsWith('.xml') ? readFileSync(join(main, name), 'utf8') : [])).join('');
   const isThere = ([, kind, name]) =>
-    xml.includes(`<${kind} name="${name}"`) ||
-    files.some((file) => file.match(`res/${kind}[^/]*/${name}\\.`));
+    xml.includes(`<${kind} name="${name}"`) || files.some((file) => file.match(`res/${kind}[^/]*/${name}\\.`));
   const named = [...xml.matchAll(/@(\w+)\/([\w.]+)/g)];
   expect(named.length).toBeGreaterThan(10);
   expect(named.filter((each) => !isThere(each)).map(([whole]) => whole)).toEqual([]);

@@ -9,6 +9,7 @@ import { SOCKET_PATH } from '../../contract/realtime.ts';
 import { MINUTE_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { mountApi } from './api.ts';
+import { serveAppLinks } from './app-links.ts';
 import { authenticate } from './authenticate.ts';
 import { sendProblem } from './errors.ts';
 import { appOrigins, isForeignToDemo, isOwnOrigin } from './origins.ts';
@@ -66,6 +67,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
   const { METRICS_TOKEN } = ctx.settings;
   if (METRICS_TOKEN) (await import('./metrics.ts')).mountMetrics(app, ctx, METRICS_TOKEN);
   mountApi(app, ctx, routes);
+  serveAppLinks(app, ctx.settings);
   await serveWebApp(app);
 
   app.server.on('upgrade', (request, socket, head) => {
