@@ -38,16 +38,16 @@ export function walkingOrder<Place extends Position>(places: readonly Place[], s
   return untangle(minBy(tries, (order) => sum(legsOf(start ? [start, ...order] : order))) ?? [], start);
 }
 
-/** The stops that are known to be closed on arrival, for someone who is at the first one at `startAt`. */
+/** The stops that are known to be closed on arrival, for someone who is at the given stop at the given time. */
 export function closedStops(
   { stops, distanceM: routeM }: Pick<Walkabout, 'stops' | 'distanceM'>,
-  startAt: number,
+  from: { order: number; at: number },
   stateAt: (hours: string, at: number) => OpenState | undefined,
 ): { stop: Stop; at: number; state: OpenState }[] {
   const legs = legsOf(stops);
-  return stops.flatMap((stop, index) => {
-    const walkedM = (routeM * sum(legs.slice(0, index + 1))) / (sum(legs) || 1);
-    const at = startAt + ((index && walkMinutes(walkedM, [])) + index * MINUTES_AT_A_STOP) * 60_000;
+  return stops.slice(from.order - 1).flatMap((stop, index) => {
+    const walkedM = (routeM * sum(legs.slice(from.order, stop.order))) / (sum(legs) || 1);
+    const at = from.at + ((index && walkMinutes(walkedM, [])) + index * MINUTES_AT_A_STOP) * 60_000;
     const state = stateAt(stop.hours ?? '', at);
     return state?.isOpen === false ? { stop, at, state } : [];
   });

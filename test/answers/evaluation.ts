@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { answersApi } from '../../src/contract/answers.ts';
 import { openStateAt } from '../../src/contract/explore/hours.ts';
 import { distanceM } from '../../src/contract/geo.ts';
+import { realFile } from '../support/files.ts';
+import { importInto } from '../support/osm.ts';
 import { MUNICH, PORTO } from '../support/world.ts';
 
 const CITIES = {
@@ -68,13 +70,21 @@ export const QUESTIONS = readFileSync(new URL('./questions.txt', import.meta.url
   .map(toQuestion);
 
 /** A false alarm makes any other answer wrong. */
-export function isRight({ group, fits }, { urgent, items }) {
+function isRight({ group, fits }, { urgent, items }) {
   if (group === 'urgent' || urgent) return urgent && group === 'urgent';
   if (group === 'nothing') return items.length === 0;
   return items.slice(0, 3).some((item) => item.kind === 'listing' && fits(item));
 }
 
-/** Asks every question over HTTP. `tally` gives the right and the wrong ones of a group. */
+export async function importCities(world) {
+  await Promise.all(
+    Object.keys(CITIES).map((regionId) =>
+      importInto(world, { file: realFile(`osm/${regionId}.osm.pbf`) }, { regionId }),
+    ),
+  );
+}
+
+/** Asks every question over HTTP. `tally` names no question, so that the held-out third stays unseen. */
 export async function evaluate(person) {
   const results = [];
   for (const question of QUESTIONS) {
@@ -83,7 +93,6 @@ export async function evaluate(person) {
   }
   return function tally(group, isHeldOut) {
     const asked = results.filter((each) => each.group === group && each.isHeldOut === isHeldOut);
-    const wrong = asked.filter((each) => !each.isRight).map(({ q }) => q);
-    return { count: asked.length, wrong, share: 1 - wrong.length / asked.length };
+    return { count: asked.length, share: asked.filter((each) => each.isRight).length / asked.length };
   };
 }

@@ -1,6 +1,8 @@
 import { type ComponentType, createContext, type ReactNode, Suspense, use } from 'react';
-import type { ChatCategory, Conversation } from '../../contract/chat.ts';
+import type { ChatCard, ChatCategory, Conversation, Message } from '../../contract/chat.ts';
+import type { Business } from '../../contract/explore.ts';
 import type { City } from '../../contract/regions.ts';
+import type { Walkabout } from '../../contract/walkabouts.ts';
 
 /** The places where one feature shows something on another's screen, with what each is given. */
 interface SlotProps {
@@ -23,6 +25,19 @@ interface SlotProps {
   chatTop: { conversation: Conversation };
   chatActions: { conversation: Conversation };
   chatWaiting: { conversation: Conversation };
+  /** While a traveller waits. `texts` is what they have written, sent or not. */
+  chatAnswer: { conversation: Conversation; texts: string[] };
+  cardPicker: { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
+  chatCard: { card: ChatCard; regionId: string };
+  /** For the traveller, under the messages of a chat that has cards. */
+  afterCards: { conversation: Conversation; cards: ChatCard[] };
+  /** Under each text that an expert wrote in a local-advice chat. */
+  ownReply: { message: Message };
+  /** Above the list of all a region's favourites. */
+  favourites: { regionId: string; count: number };
+  listingEnd: { listing: Business };
+  /** Under the map. `fromOrder` is the current stop. */
+  privateWalk: { walk: Walkabout; fromOrder: number };
   /** On the screen of a listing or guide that has a recording. `path` leads back to that screen. */
   audioGuide: { audioUrl: string; title: string; path: string };
   /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */

@@ -1,5 +1,6 @@
 import { account } from '../features/account/index.ts';
 import { admin } from '../features/admin/index.ts';
+import { answers } from '../features/answers/index.ts';
 import { assist } from '../features/assist/index.ts';
 import { chat } from '../features/chat/index.ts';
 import { demo } from '../features/demo/index.ts';
@@ -9,10 +10,12 @@ import { explore } from '../features/explore/index.ts';
 import { feed } from '../features/feed/index.ts';
 import { map } from '../features/map/index.ts';
 import { notifications } from '../features/notifications/index.ts';
+import { plans } from '../features/plans/index.ts';
 import { privacy } from '../features/privacy/index.ts';
 import { regions } from '../features/regions/index.ts';
 import { safety } from '../features/safety/index.ts';
 import { staffing } from '../features/staffing/index.ts';
+import { tips } from '../features/tips/index.ts';
 import { walkabouts } from '../features/walkabouts/index.ts';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
@@ -30,6 +33,9 @@ export const features: AppFeature[] = [
   notifications,
   explore,
   editing,
+  answers,
+  plans,
+  tips,
   safety,
   feed,
   privacy,

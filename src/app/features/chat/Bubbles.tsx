@@ -6,6 +6,7 @@ import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
 import { formatPosition } from '../../../contract/geo.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useServices, useUser } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Failure } from '../../ui/Notice.tsx';
@@ -19,11 +20,19 @@ function Content({
   body,
   lat,
   lon,
-}: Pick<Message, 'kind' | 'body'> & Partial<Pick<Message, 'lat' | 'lon'>>): ReactNode {
+  card,
+  regionId,
+}: Pick<Message, 'kind' | 'body' | 'card'> & Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string }): ReactNode {
   const { device } = useServices();
   if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE}</em>;
   if (kind === 'image') return <ChatPhoto url={body} />;
-  if (lat == null || lon == null) return <p dir="auto">{body}</p>;
+  if (lat == null || lon == null)
+    return (
+      <>
+        {card && <Slot name="chatCard" card={card} regionId={regionId} />}
+        {body && <p dir="auto">{body}</p>}
+      </>
+    );
   return (
     <button type="button" className="bubble-place tiled" onClick={() => device.openDirections({ lat, lon }, body)}>
       <Icon icon={location} />
@@ -38,6 +47,7 @@ function Content({
 
 interface SentProps {
   message: Message;
+  regionId: string;
   times: Times;
   sender: string;
   /** Labelled for all to see, lest whoever takes over read it as the traveller's words. */
@@ -48,6 +58,7 @@ interface SentProps {
 
 export const SentBubble = memo(function SentBubble({
   message,
+  regionId,
   times,
   sender,
   isEarlierExpert,
@@ -56,7 +67,7 @@ export const SentBubble = memo(function SentBubble({
   return (
     <article className={`bubble ${mark ? 'bubble-mine' : ''}`}>
       {isEarlierExpert ? <strong className="soft">Earlier expert</strong> : <span className="unseen">{sender}: </span>}
-      <Content {...message} />
+      <Content {...message} regionId={regionId} />
       <footer>
         <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>
         {mark && <Icon icon={mark === 'Read' ? checkmarkDone : checkmark} />}
@@ -104,7 +115,7 @@ export function UnsentBubble({ message, conversation }: { message: Unsent; conve
   return (
     <>
       <article className="bubble bubble-mine bubble-unsent">
-        {photo ? <LocalPhoto photo={photo} /> : content && <Content {...content} />}
+        {photo ? <LocalPhoto photo={photo} /> : content && <Content {...content} regionId={conversation.regionId} />}
         {!failure && (
           <footer>
             <Icon icon={timeOutline} />

@@ -1,10 +1,17 @@
 import { throttle } from 'es-toolkit';
-import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline } from 'ionicons/icons';
+import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline, storefrontOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
-import { type Conversation, MAX_MESSAGE_LENGTH, TYPING_INTERVAL_MS } from '../../../contract/chat.ts';
+import {
+  type ChatCard,
+  type Conversation,
+  MAX_MESSAGE_LENGTH,
+  type MessageContent,
+  TYPING_INTERVAL_MS,
+} from '../../../contract/chat.ts';
 import { fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
@@ -19,13 +26,16 @@ const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('e
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const conversationId = conversation.id;
   const isExpert = conversation.expertId === useUser().id;
+  const pickerTitle = isExpert ? 'Recommend a place, guide or walk' : 'Attach a place';
   const { live, device } = useSession();
   const { outbox } = useEngine(createChats);
-  const { text, setText, place, setPlace } = useUnsentDraft(conversationId);
+  const { text, setText, place, setPlace, card, setCard } = useUnsentDraft(conversationId);
   const [isChoosing, setIsChoosing] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
   const box = useRef<HTMLTextAreaElement>(null);
   const body = text.trim().toWellFormed();
   const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
+  const canSend = (body !== '' || card !== undefined) && !isTooLong;
 
   const signalTyping = useMemo(
     () => throttle(() => live.signalTyping(conversationId), TYPING_INTERVAL_MS, { edges: ['leading'] }),
@@ -34,10 +44,18 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   const send = useAction(async () => {
     setText('');
-    await outbox.add(conversationId, { content: { kind: 'text', body } }).catch((error: unknown) => {
+    setCard(undefined);
+    // An expert's words are the card's note. A traveller's stay a text, which the queue shows as their question.
+    const contents: MessageContent[] = [];
+    if (body && !(card && isExpert)) contents.push({ kind: 'text', body });
+    if (card) contents.push({ kind: 'card', body: isExpert ? body : '', card });
+    try {
+      for (const content of contents) await outbox.add(conversationId, { content });
+    } catch (error) {
       setText(text);
+      setCard(card);
       throw error;
-    });
+    }
     if (!place) return;
     await outbox.add(conversationId, {
       content: { kind: 'location', body: place.name, lat: place.lat, lon: place.lon },
@@ -52,9 +70,19 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     if (photo) await outbox.add(conversationId, { photo: await photoToSend(photo) });
   });
 
+  function openPicker(): void {
+    setIsChoosing(false);
+    setIsPicking(true);
+  }
+
+  function pick(picked: ChatCard): void {
+    setCard(picked);
+    setIsPicking(false);
+  }
+
   function submit(event: FormEvent): void {
     event.preventDefault();
-    if (body && !isTooLong) send.run();
+    if (canSend) send.run();
     box.current?.focus();
   }
 
@@ -74,6 +102,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           With the place: {place.name}
         </Notice>
       )}
+      {card && (
+        <Notice
+          icon={storefrontOutline}
+          action={<IconButton icon={close} label="Leave out the card" onClick={() => setCard(undefined)} />}
+        >
+          Attached: <bdi>{card.title}</bdi>
+        </Notice>
+      )}
       <form className="composer" onSubmit={submit}>
         <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
         {isExpert && <ExpertTools conversation={conversation} insert={(reply) => setText(`${body} ${reply}`.trim())} />}
@@ -84,7 +120,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           dir="auto"
           aria-label="Message"
           aria-invalid={isTooLong}
-          placeholder="Write a message"
+          placeholder={card && isExpert ? 'Add a note' : 'Write a message'}
           value={text}
           onKeyDown={sendOnEnter}
           onChange={(event) => {
@@ -92,14 +128,18 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
             signalTyping();
           }}
         />
-        <IconButton look="main" type="submit" icon={arrowUp} label="Send" disabled={!body || isTooLong} />
+        <IconButton look="main" type="submit" icon={arrowUp} label="Send" disabled={!canSend} />
       </form>
       <Sheet title="Add to the chat" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
         <List>
+          <Row icon={storefrontOutline} title={pickerTitle} onClick={openPicker} />
           <Row icon={cameraOutline} title="Take a photo" onClick={() => attach.run('camera')} />
           <Row icon={imageOutline} title="Choose a photo" onClick={() => attach.run('gallery')} />
           <Row icon={locationOutline} title="Share my location" onClick={() => attach.run('location')} />
         </List>
+      </Sheet>
+      <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>
+        <Slot name="cardPicker" regionId={conversation.regionId} placesOnly={!isExpert} onPick={pick} />
       </Sheet>
     </div>
   );

@@ -2,6 +2,7 @@ import { Fragment, type ReactNode, useEffect, useRef } from 'react';
 import { type Conversation, isParticipant, type Message } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { useTimes } from '../regions/index.ts';
@@ -34,6 +35,11 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
     if (newestUnsentId) scroller.current?.scrollTo({ top: 0 });
   }, [newestUnsentId]);
 
+  const isAdviser = !isTraveller && conversation.category === 'local';
+  const cards = messages.flatMap(({ card }) => card ?? []);
+  const own = [...messages.filter(({ senderId }) => senderId === me), ...unsent.map(({ content }) => content)];
+  const ownTexts = own.flatMap((each) => (each?.kind === 'text' ? each.body : []));
+
   let lastDay = '';
   return (
     // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it
@@ -57,11 +63,13 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
                 {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
                 <SentBubble
                   message={message}
+                  regionId={conversation.regionId}
                   times={times}
                   sender={isMine ? 'You' : otherName}
                   isEarlierExpert={isEarlierExpert}
                   mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
                 />
+                {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
               </Fragment>
             );
           })}
@@ -69,7 +77,8 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
             <UnsentBubble key={message.id} message={message} conversation={conversation} />
           ))}
         </div>
-        {conversation.status === 'queued' && <Waiting conversation={conversation} />}
+        {isTraveller && cards.length > 0 && <Slot name="afterCards" conversation={conversation} cards={cards} />}
+        {conversation.status === 'queued' && <Waiting conversation={conversation} texts={ownTexts} />}
         {conversation.status === 'active' && <Typing conversationId={conversation.id} name={otherName} />}
       </div>
     </section>

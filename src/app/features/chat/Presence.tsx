@@ -20,10 +20,11 @@ const RETURN_NOTICES: Record<ReturnReason, string> = {
   handed_back: 'Your expert has passed this chat on.',
 };
 
-export function Waiting({ conversation }: { conversation: Conversation }): ReactNode {
+export function Waiting({ conversation, texts }: { conversation: Conversation; texts: string[] }): ReactNode {
   const waitedMs = useNow(1000) - Date.parse(conversation.createdAt);
   return (
     <div className="chat-waiting stack">
+      {texts.length > 0 && <Slot name="chatAnswer" conversation={conversation} texts={texts} />}
       <div className="chat-waiting-line" role="status">
         <IonSpinner name="dots" aria-hidden="true" />
         <strong>Waiting for an expert…</strong>

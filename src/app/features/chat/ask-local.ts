@@ -1,5 +1,6 @@
 import { useIonRouter } from '@ionic/react';
 import * as z from 'zod';
+import type { ChatCard } from '../../../contract/chat.ts';
 import { Position } from '../../../contract/geo.ts';
 import { type Action, useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
@@ -10,6 +11,7 @@ export const NamedPlace = Position.extend({ name: z.string() });
 export interface Question {
   text: string;
   place?: z.infer<typeof NamedPlace>;
+  card?: ChatCard;
 }
 
 /** A question on its way to a chat's text box, which may be mounted already. */

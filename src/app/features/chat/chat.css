@@ -52,7 +52,7 @@
 
 /* Above a keyboard there is room for the latest message or for the notices, not both. */
 @media (max-height: 500px) {
-  .chat:has(textarea:focus) .chat-waiting > :not(.chat-waiting-line) {
+  .chat:has(textarea:focus) .chat-waiting > :not(.chat-waiting-line, .answer-danger) {
     display: none;
   }
 }

@@ -1,14 +1,17 @@
 import { useEffect } from 'react';
 import * as z from 'zod';
+import { ChatCard } from '../../../contract/chat.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
 import { createHandOver, NamedPlace, type Question } from './ask-local.ts';
 
 const Text = z.string();
+const Card = ChatCard.optional();
 const Place = NamedPlace.optional();
 
 interface UnsentDraft extends Question {
   setText(text: string): void;
+  setCard(card: Question['card']): void;
   setPlace(place: Question['place']): void;
 }
 
@@ -16,6 +19,7 @@ interface UnsentDraft extends Question {
 export function useUnsentDraft(conversationId: string): UnsentDraft {
   const [text, setText] = useDraft(`chat ${conversationId}`, Text, '');
   const [place, setPlace] = useDraft(`chat place ${conversationId}`, Place, undefined);
+  const [card, setCard] = useDraft(`chat card ${conversationId}`, Card, undefined);
   const handOver = useEngine(createHandOver);
   const question = useStore(handOver);
   useEffect(() => {
@@ -23,6 +27,7 @@ export function useUnsentDraft(conversationId: string): UnsentDraft {
     handOver.set(undefined);
     if (!text.includes(question.text.trim())) setText(`${text.trim()}\n${question.text}`.trimStart());
     setPlace(question.place);
+    setCard(question.card);
   });
-  return { text: text ?? '', setText, place, setPlace };
+  return { text: text ?? '', setText, place, setPlace, card, setCard };
 }

@@ -130,6 +130,7 @@ export default function ListingScreen(): ReactNode {
         )}
       </Section>
       <Contact listing={listing} />
+      <Slot name="listingEnd" listing={listing} />
       {guides.length > 0 && (
         <Section title="In these guides">
           <GuideRows guides={guides} />

@@ -5,6 +5,7 @@ import type { Business, ListingCategory } from '../../../contract/explore.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import type { KnownPosition } from '../../runtime/position.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Chip, Chips } from '../../ui/Chips.tsx';
 import { Section } from '../../ui/List.tsx';
@@ -130,6 +131,9 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
   return (
     <Section title="Places" action={count}>
       <FilterChips {...{ nearestFirst, openNow, favourites, region, locate, onChange }} fix={near} />
+      {favourites && found && q === '' && !category && !openNow && (
+        <Slot name="favourites" regionId={catalogue.regionId} count={found.length} />
+      )}
       {!found && <Loading />}
       {found?.length === 0 && <NoPlaces filters={filters} onChange={onChange} />}
       {found && (

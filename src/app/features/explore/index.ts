@@ -3,11 +3,13 @@ import type { AppFeature } from '../../runtime/slots.tsx';
 
 export { CategoryChips } from './CategoryChips.tsx';
 export { type Catalogue, refreshCatalogue } from './catalogues.ts';
+export { DataCredit } from './DataCredit.tsx';
 export { GuidePicture } from './GuidePicture.tsx';
 export { type Hours, useHours } from './hours.ts';
 export { CATEGORY_ICONS, iconOf } from './icons.ts';
 export { ListingRow } from './ListingRow.tsx';
-export { useCatalogue, useListingSearch } from './queries.ts';
+export { useCatalogue, useListingSearch, useWalkabouts } from './queries.ts';
+export { workInSlices } from './slices.ts';
 export { WeekHours } from './WeekHours.tsx';
 
 /** Lazy, so put it inside a `Suspense`. */

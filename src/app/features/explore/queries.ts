@@ -16,8 +16,9 @@ export function useCatalogue(regionId?: string | null): Fetched<Catalogue> {
   return { ...useStore(catalogue.state), retry: () => void catalogue.refresh() };
 }
 
-export function useWalkabouts(): Fetched<Page<WalkaboutSummary>> {
-  return useApi(walkaboutsApi.list, { params: { id: useRegionId() } }, { save: 'shared', live: true });
+export function useWalkabouts(regionId?: string): Fetched<Page<WalkaboutSummary>> {
+  const browsedId = useRegionId();
+  return useApi(walkaboutsApi.list, { params: { id: regionId ?? browsedId } }, { save: 'shared', live: true });
 }
 
 const searches = new WeakMap<Catalogue, ListingSearch>();

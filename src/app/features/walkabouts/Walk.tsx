@@ -4,6 +4,7 @@ import { isAt } from '../../../contract/arrival.ts';
 import { formatClock } from '../../../contract/audio.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import { formatMinutes, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
+import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Switch } from '../../ui/Form.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -127,6 +128,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
           <Guidance position={position} stop={heading} isLast={heading.order === walk.stopCount} />
         )}
         <StraightLines to={walk.straightTo} />
+        {walk.isPrivate && <Slot name="privateWalk" walk={walk} fromOrder={stop.order} />}
         {children}
         {walk.stops.some(({ audioUrl }) => audioUrl) && (
           <Card>

@@ -1,5 +1,12 @@
 import { lazy } from 'react';
+import type { Walkabout } from '../../../contract/walkabouts.ts';
+import type { Session } from '../../runtime/session.ts';
 import type { AppFeature } from '../../runtime/slots.tsx';
+
+export async function downloadWalk(session: Session, walk: Walkabout): Promise<void> {
+  const { createDownloads } = await import('./downloads/downloads.ts');
+  session.engine(createDownloads).start(walk);
+}
 
 export const walkabouts: AppFeature = {
   name: 'walkabouts',

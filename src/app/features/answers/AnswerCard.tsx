@@ -1,0 +1,117 @@
+import { bookOutline, footstepsOutline, navigateOutline, sparklesOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import type { Answer, PlaceItem, ReadingItem } from '../../../contract/answers.ts';
+import { tagLabel, typeLabel } from '../../../contract/explore/types.ts';
+import { guidePath, listingPath } from '../../../contract/explore.ts';
+import { formatDistance } from '../../../contract/geo.ts';
+import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
+import { useServices } from '../../runtime/context.ts';
+import type { Fetched } from '../../runtime/queries.ts';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { List, Row } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Loading } from '../../ui/States.tsx';
+import { DataCredit, iconOf, useCatalogue } from '../explore/index.ts';
+import { useRegion, useTimes } from '../regions/index.ts';
+import { TipRow } from '../tips/index.ts';
+import './answers.css';
+
+function PlaceRow({ place }: { place: PlaceItem }): ReactNode {
+  const { device } = useServices();
+  const { id, name, distanceM, openThen, hoursNote } = place;
+  const about = [formatDistance(distanceM ?? 0), typeLabel(place), ...[...place.diet, ...place.cuisine].map(tagLabel)];
+  return (
+    <Row
+      icon={iconOf(place)}
+      title={name}
+      detail={
+        <>
+          <span className="answer-about">{[...new Set(about)].filter((each) => each !== name).join(' · ')}</span>
+          <span data-open={openThen}>{hoursNote}</span>
+        </>
+      }
+      to={listingPath(id)}
+      action={
+        <IconButton
+          look="outline"
+          icon={navigateOutline}
+          label={`Directions to ${name}`}
+          onClick={() => device.openDirections(place, name)}
+        />
+      }
+    />
+  );
+}
+
+function ReadingRow({ item, regionId }: { item: ReadingItem; regionId: string }): ReactNode {
+  const { id, name, description } = item;
+  if (item.kind === 'tip') return <TipRow tip={{ ...item, regionId, title: name, body: description }} />;
+  if (item.kind === 'guide')
+    return <Row icon={bookOutline} title={name} detail={description || 'Guide'} to={guidePath(id)} />;
+  const detail = `Walkabout · ${formatMinutes(item.durationMin)}`;
+  return <Row icon={footstepsOutline} tone="caution" title={name} detail={detail} to={walkaboutPath(id)} />;
+}
+
+function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; limit?: number }): ReactNode {
+  const { name, timezone: timeZone } = useRegion(regionId) ?? {};
+  const { clock, zoneNote } = useTimes(regionId);
+  const osmDate = useCatalogue(regionId).data?.osmDate ?? null;
+  const { measuredFrom, askedFor, notes } = answer;
+  const items = answer.items.slice(0, limit);
+  const places = items.filter((item) => item.kind === 'listing');
+  if (items.length === 0) return <p role="status">There is nothing on that in the listings for {name}.</p>;
+  const then =
+    askedFor &&
+    `${new Date(askedFor).toLocaleDateString('en-GB', { weekday: 'long', timeZone })} ${clock(askedFor)} ${zoneNote}`;
+  const facts = [...notes, then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
+  return (
+    <>
+      <p className="soft" role="status">
+        {places.length > 0 ? facts.filter(Boolean).join(' ') : `From ${name}’s guides, walks and tips.`}
+      </p>
+      <List>
+        {items.map((item) =>
+          item.kind === 'listing' ? (
+            <PlaceRow key={item.id} place={item} />
+          ) : (
+            <ReadingRow key={item.id} item={item} regionId={regionId} />
+          ),
+        )}
+      </List>
+      {places.some(({ sourceId }) => sourceId) && <DataCredit osmDate={osmDate} />}
+    </>
+  );
+}
+
+interface AnswerCardProps {
+  answer: Fetched<Answer>;
+  regionId: string;
+  limit?: number;
+  /** Beside the heading. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export function AnswerCard({ answer: { data, error, retry }, action, children, ...found }: AnswerCardProps): ReactNode {
+  // "Nothing found" under a call button would only distract.
+  if (data?.urgent && data.items.length === 0) return null;
+  const again = (
+    <Button look="quiet" small onClick={retry}>
+      Try again
+    </Button>
+  );
+  return (
+    <section className="answer" aria-label="Automatic answer">
+      <header>
+        <h2>
+          <Icon icon={sparklesOutline} />
+          Automatic answer
+        </h2>
+        {action}
+      </header>
+      {data ? <Found answer={data} {...found} /> : error ? <Failure error={error} action={again} /> : <Loading />}
+      {children}
+    </section>
+  );
+}

@@ -1,0 +1,55 @@
+import { arrowForward } from 'ionicons/icons';
+import { type FormEvent, lazy, type ReactNode, Suspense, useRef, useState } from 'react';
+import * as z from 'zod';
+import { MAX_MESSAGE_LENGTH } from '../../../contract/chat.ts';
+import { useDraft } from '../../runtime/draft.ts';
+import { IconButton } from '../../ui/Button.tsx';
+import { Loading } from '../../ui/States.tsx';
+import '../../ui/Form.css';
+import './answers.css';
+
+const AskedAnswer = lazy(() => import('./AskedAnswer.tsx'));
+const Text = z.string();
+
+/** The code and the index behind it are made ready while the person types, so Ask itself starts no slower. */
+export default function QuestionBox(): ReactNode {
+  const [text = '', setText] = useDraft('question', Text, '');
+  const [asked, setAsked] = useState<string>();
+  const box = useRef<HTMLInputElement>(null);
+
+  function submit(event: FormEvent): void {
+    event.preventDefault();
+    setAsked(text.trim());
+    // The keyboard would cover the answer.
+    if (matchMedia('(pointer: coarse)').matches) box.current?.blur();
+  }
+
+  function dismiss(): void {
+    setAsked('');
+    setText('');
+  }
+
+  return (
+    <div className="stack">
+      <form className="question-box" onSubmit={submit}>
+        <input
+          ref={box}
+          className="input"
+          dir="auto"
+          enterKeyHint="search"
+          autoComplete="off"
+          maxLength={MAX_MESSAGE_LENGTH}
+          aria-label="Your question"
+          placeholder="Just ask: “pharmacy open now”"
+          value={text}
+          onFocus={() => setAsked(asked ?? '')}
+          onChange={({ target }) => (target.value === '' ? dismiss() : setText(target.value))}
+        />
+        <IconButton look="main" type="submit" icon={arrowForward} label="Get an answer" disabled={text.trim() === ''} />
+      </form>
+      <Suspense fallback={asked && <Loading />}>
+        {asked !== undefined && <AskedAnswer q={asked} onDismiss={dismiss} />}
+      </Suspense>
+    </div>
+  );
+}

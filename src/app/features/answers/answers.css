@@ -1,0 +1,74 @@
+.question-box {
+  position: relative;
+  display: flex;
+  align-items: center;
+}
+
+.question-box > .input {
+  min-height: 56px;
+  padding-inline-end: 56px;
+  text-overflow: ellipsis;
+}
+
+.question-box > .btn {
+  position: absolute;
+  inset-inline-end: 6px;
+}
+
+.answer {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+}
+
+.answer header {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  margin-bottom: -8px;
+}
+
+.answer h2 {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  color: var(--cobalt);
+  font-size: var(--text-m);
+}
+
+.answer .state-loading {
+  min-height: 0;
+  padding: 8px;
+}
+
+.answer-about {
+  display: block;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.answer [data-open="true"] {
+  color: var(--good);
+  font-weight: 600;
+}
+
+.answer [data-open="false"] {
+  color: var(--caution);
+}
+
+.answer-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.answer-actions > .btn {
+  flex: 1 0 auto;
+}
+
+.answer-danger {
+  padding: 12px var(--gap);
+  border-radius: var(--radius);
+  background: var(--emergency-wash);
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import type { ChatCard, Conversation } from '../../../contract/chat.ts';
+import { plansApi } from '../../../contract/plans.ts';
+import { MakeWalk } from './MakeWalk.tsx';
+
+export default function ChatWalk({
+  conversation,
+  cards,
+}: {
+  conversation: Conversation;
+  cards: ChatCard[];
+}): ReactNode {
+  const places = new Set(cards.filter(({ kind }) => kind === 'listing').map(({ id }) => id));
+  return <MakeWalk endpoint={plansApi.fromChat} id={conversation.id} placeCount={places.size} />;
+}

@@ -1,0 +1,47 @@
+import { useIonRouter } from '@ionic/react';
+import { footstepsOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { MIN_PLAN_STOPS, type plansApi } from '../../../contract/plans.ts';
+import { walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useIsOnline, useSession } from '../../runtime/context.ts';
+import { usePosition } from '../../runtime/position.ts';
+import { queryKeyOf } from '../../runtime/queries.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { downloadWalk } from '../walkabouts/index.ts';
+
+const RENEW_POSITION_MS = 60_000;
+
+interface MakeWalkProps {
+  endpoint: (typeof plansApi)[keyof typeof plansApi];
+  id: string;
+  placeCount: number;
+}
+
+export function MakeWalk({ endpoint, id, placeCount }: MakeWalkProps): ReactNode {
+  const session = useSession();
+  const router = useIonRouter();
+  const isOnline = useIsOnline();
+  const { fix } = usePosition(RENEW_POSITION_MS, useIsShown());
+  const make = useAction(async () => {
+    const walk = await session.api(endpoint, {
+      params: { id },
+      body: { start: fix && { lat: fix.lat, lon: fix.lon } },
+    });
+    session.queries.setQueryData(queryKeyOf(walkaboutsApi.get, { params: { id: walk.id } }), walk);
+    await downloadWalk(session, walk);
+    router.push(walkaboutPath(walk.id));
+  });
+  if (placeCount < MIN_PLAN_STOPS) return null;
+  return (
+    <>
+      <Button look="outline" icon={footstepsOutline} disabled={!isOnline} busy={make.isBusy} onClick={make.run}>
+        Make a walk of these {placeCount} places
+      </Button>
+      {!isOnline && <p className="soft">Making a walk needs a connection. Those made before are in Profile.</p>}
+      <Failure error={make.error} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { bulbOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { tipsApi } from '../../../contract/tips.ts';
+import { useUser } from '../../runtime/context.ts';
+import { useApi } from '../../runtime/queries.ts';
+import { Row } from '../../ui/List.tsx';
+import { Count } from '../../ui/Notice.tsx';
+
+export default function TipsRow(): ReactNode {
+  const { role } = useUser();
+  const tips = useApi(tipsApi.list, {}, { live: true, enabled: role === 'editor' }).data?.items ?? [];
+  if (role === 'local_expert')
+    return <Row icon={bulbOutline} title="Your tips" detail="Replies that you offered to everyone" to="/staff/tips" />;
+  const waiting = tips.filter(({ status }) => status === 'offered').length;
+  const count = waiting > 0 && <Count value={waiting} of="waiting" />;
+  return (
+    role === 'editor' && (
+      <Row icon={bulbOutline} title="Tips" detail="Offered by local experts" to="/staff/tips" end={count} />
+    )
+  );
+}

@@ -1,0 +1,90 @@
+import { bulbOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { type Tip, tipsApi } from '../../../contract/tips.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useSession, useUser } from '../../runtime/context.ts';
+import { refetch, useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Section } from '../../ui/List.tsx';
+import { Failure } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { Empty, Loaded } from '../../ui/States.tsx';
+import { TipRow } from './TipRow.tsx';
+
+const SECTIONS = { offered: 'Waiting for approval', approved: 'In instant answers', declined: 'Declined' };
+
+function Decisions({ tip: { id, status }, isEditor }: { tip: Tip; isEditor: boolean }): ReactNode {
+  const session = useSession();
+  const [isAsking, setIsAsking] = useState(false);
+  const params = { id };
+  const refresh = (): Promise<void> => refetch(session, tipsApi.list, tipsApi.approved);
+  const review = (decision: 'approved' | 'declined'): Promise<unknown> =>
+    session.api(tipsApi.review, { params, body: { decision } }).then(refresh);
+  const approve = useAction(() => review('approved'));
+  const remove = (): Promise<unknown> =>
+    isEditor ? review('declined') : session.api(tipsApi.withdraw, { params }).then(refresh);
+  const removal = isEditor ? (status === 'offered' ? 'Decline' : 'Take down') : 'Withdraw';
+  return (
+    <>
+      <Failure error={approve.error} />
+      <div className="cluster">
+        {isEditor && status === 'offered' && (
+          <Button small busy={approve.isBusy} onClick={approve.run}>
+            Approve
+          </Button>
+        )}
+        <Button small look="outline" onClick={() => setIsAsking(true)}>
+          {removal}
+        </Button>
+      </div>
+      <Confirm
+        title={`${removal} this tip?`}
+        action={`${removal} tip`}
+        isOpen={isAsking}
+        onClose={() => setIsAsking(false)}
+        onConfirm={remove}
+      >
+        Travellers will not see it.
+      </Confirm>
+    </>
+  );
+}
+
+export default function TipsScreen(): ReactNode {
+  const isEditor = useUser().role === 'editor';
+  const tips = useApi(tipsApi.list, {}, { live: true });
+  const none = (
+    <Empty icon={bulbOutline} title="No tips yet">
+      {isEditor
+        ? 'Local experts can offer their replies as tips. Those that you approve appear in instant answers.'
+        : 'Tap “Offer as a tip” under a reply of yours that would help other travellers.'}
+    </Empty>
+  );
+  return (
+    <Screen title={isEditor ? 'Tips' : 'Your tips'} back="/staff">
+      <Loaded from={tips}>
+        {({ items }) =>
+          items.length === 0
+            ? none
+            : Object.entries(SECTIONS).map(([status, title]) => {
+                const rows = items
+                  .filter((tip) => tip.status === status)
+                  .map((tip) => (
+                    <TipRow key={tip.id} tip={tip}>
+                      <Decisions tip={tip} isEditor={isEditor} />
+                    </TipRow>
+                  ));
+                return (
+                  rows.length > 0 && (
+                    <Section key={status} title={title}>
+                      <List>{rows}</List>
+                    </Section>
+                  )
+                );
+              })
+        }
+      </Loaded>
+    </Screen>
+  );
+}

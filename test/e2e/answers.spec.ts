@@ -1,0 +1,153 @@
+import { chatApi } from '../../src/contract/chat.ts';
+import { exploreApi } from '../../src/contract/explore/api.ts';
+import { tipsApi } from '../../src/contract/tips.ts';
+import { offerTip, TIP } from '../support/answers.ts';
+import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { importListings, putGuide, putListing } from '../support/listings.ts';
+import { PORTO } from '../support/world.ts';
+import { attach, bubbles, write } from './chat-steps.ts';
+import { withoutMap } from './walk-steps.ts';
+
+const north = (metres) => ({ lat: PORTO.lat + metres / 111_195 });
+const HERE = { permissions: ['geolocation'], geolocation: { latitude: PORTO.lat, longitude: PORTO.lon } };
+const answer = (page) => page.getByRole('region', { name: 'Automatic answer' });
+const cards = (page) => answer(page).getByRole('listitem');
+
+async function ask(page, question) {
+  await field(page, 'Your question').fill(question);
+  await button(page, 'Get an answer').click();
+}
+
+/** Starts the app afresh with no network. */
+async function restartOffline(page) {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await page.reload();
+}
+
+test.describe.configure({ timeout: 120_000 });
+
+test('a question is answered with no signal, and can be carried to a local', async ({ world, phone }) => {
+  const pharmacy = { category: 'health', type: 'pharmacy' };
+  await importListings(world, [
+    { ...pharmacy, name: 'Farmácia Fechada', hours: 'Mo-Su off', ...north(50) },
+    { ...pharmacy, name: 'Farmácia Sem Horário', ...north(100) },
+    { ...pharmacy, name: 'Farmácia da Noite', hours: '24/7', ...north(400) },
+    { name: 'Horta', type: 'restaurant', diet: ['vegan'], hours: '24/7', ...north(-200) },
+  ]);
+  const [editor, active] = await Promise.all([world.person('editor'), world.activeChat()]);
+  await editor.api(tipsApi.review, { params: await offerTip(active), body: { decision: 'approved' } });
+  const page = await phone(await world.person(), { ...HERE, serviceWorkers: 'allow' });
+  await openTab(page, 'Explore');
+  await expect(text(page, '4 places')).toBeVisible();
+  await openTab(page, 'Ask');
+  await checkScreen(page, 'ask-question');
+  await restartOffline(page);
+
+  await ask(page, 'pharmcy open now');
+  await expect(cards(page)).toHaveText([
+    /Farmácia da Noite.*400 m.*Open 24 hours/,
+    /Sem Horário.*100 m.*Hours not known/,
+  ]);
+  await expect(button(page, 'Directions to Farmácia da Noite')).toBeVisible();
+  await checkScreen(page, 'answer-offline');
+
+  await ask(page, 'how do metro tickets work?');
+  await expect(cards(page)).toHaveText([new RegExp(`${TIP.body}Tip from ${active.expert.displayName} · Today`)]);
+  await ask(page, 'who won the world cup');
+  await expect(answer(page)).toContainText('There is nothing on that in the listings for Porto.');
+  await ask(page, 'my dad has chest pain');
+  await expect(page.getByRole('link', { name: 'Call 112' })).toHaveAttribute('href', 'tel:112');
+  await expect(answer(page)).toBeHidden();
+  await checkScreen(page, 'answer-danger');
+
+  await page.context().setOffline(false);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await ask(page, 'vegan dinner');
+  await checkScreen(page, 'answer-narrow');
+  await button(page, 'Ask a local').click();
+  await expect(field(page, 'Message')).toHaveValue('vegan dinner');
+  await button(page, 'Send').click();
+  await expect(cards(page)).toHaveText([/Horta/]);
+  await expect(text(page, 'Waiting for an expert…')).toBeInViewport();
+  await expect(bubbles(page)).toHaveText([/vegan dinner.*Sent/]);
+  expect((await active.expert.api(chatApi.queue)).items).toMatchObject([{ question: 'vegan dinner' }]);
+  await checkScreen(page, 'answer-in-chat');
+  await write(page, 'now she is not breathing');
+  await expect(page.getByRole('link', { name: 'Call 112' })).toBeInViewport();
+});
+
+test('a local’s cards become a downloaded walk, and their reply becomes a tip', async ({ world, phone }) => {
+  const places = [];
+  for (const [name, metres, hours] of [
+    ['Adega Longe', 600, 'Mo-Su off'],
+    ['Café Perto', 100, '24/7'],
+    ['Tasca do Meio', 300, ''],
+  ])
+    places.push(await putListing(world, { name, type: 'restaurant', hours, ...north(metres) }));
+  await putGuide(world, { title: 'Eating like a local' });
+  const { traveller, expert, chat } = await world.activeChat();
+  const [page, desk] = await Promise.all([
+    phone(traveller, { ...HERE, serviceWorkers: 'allow', prepare: withoutMap }),
+    phone(expert),
+  ]);
+
+  await page.goto(`/explore/listings/${places[2].id}`);
+  await button(page, 'Ask a local about this place').click();
+  await expect(text(page, 'Attached: Tasca do Meio')).toBeVisible();
+  await write(page, 'Is this any good?');
+  await desk.goto(`/chat/${chat.id}`);
+  await expect(bubbles(desk)).toHaveText([/Is this any good/, /Tasca do Meio/]);
+
+  for (const [search, title, note] of [
+    ['adega', /Adega Longe/, 'Ask for the house red.'],
+    ['perto', /Café Perto/, 'Sit upstairs.'],
+    ['eating', /Eating like a local/, ''],
+  ]) {
+    await attach(desk, 'Recommend a place, guide or walk');
+    await field(desk, 'Search places, guides and walks').fill(search);
+    if (search === 'adega') await checkScreen(desk, 'card-picker');
+    await desk.getByRole('dialog').getByRole('button', { name: title }).click();
+    await write(desk, note);
+  }
+  await expect(bubbles(page).nth(2)).toContainText(/Adega Longe.*Closed.*Ask for the house red/);
+  await expect(bubbles(page).getByRole('link', { name: /Eating like a local/ })).toBeVisible();
+  await checkScreen(page, 'chat-cards');
+
+  await button(page, 'Make a walk of these 3 places').click();
+  await expect(text(page, /^Downloaded ·/)).toBeVisible({ timeout: 60_000 });
+  await restartOffline(page);
+  await expect(page.getByRole('listitem')).toHaveText([/1Café Perto/, /2Tasca do Meio/, /3Adega Longe/]);
+  await expect(text(page, 'Sit upstairs.')).toBeVisible();
+  await expect(page.getByRole('note')).toContainText(/^Adega Longe will be closed when you get there/);
+  await checkScreen(page, 'private-walk');
+
+  for (const { id } of places.slice(0, 2)) await traveller.api(exploreApi.addFavourite, { params: { id } });
+  await page.context().setOffline(false);
+  await page.goto('/explore');
+  await button(page, 'Favourites').click();
+  await button(page, 'Make a walk of these 2 places').click();
+  await expect(page.getByRole('heading', { name: 'Your favourites' })).toBeVisible();
+
+  await write(desk, TIP.body);
+  await button(desk, 'Offer as a tip').click();
+  await field(desk, 'What it is about').fill('Is this any good?');
+  await button(desk, 'Send to the editors').click();
+  await expect(text(desk, /A tip may not quote or name the traveller/)).toBeVisible();
+  await checkScreen(desk, 'tip-offer');
+  await field(desk, 'What it is about').fill(TIP.title);
+  await button(desk, 'Send to the editors').click();
+  await expect(button(desk, 'Offered as a tip')).toBeDisabled();
+  await checkScreen(desk, 'chat-cards-expert');
+
+  const editor = await phone(await world.person('editor'));
+  await editor.getByRole('link', { name: /^Tips/ }).click();
+  await expect(button(editor, 'Approve')).toBeVisible();
+  await checkScreen(editor, 'tips-review');
+  await button(editor, 'Approve').click();
+  await expect(editor.getByRole('heading', { name: 'In instant answers' })).toBeVisible();
+  await page.goto('/ask');
+  await ask(page, 'metro ticket');
+  await expect(cards(page)).toHaveText([/Validate your Andante card/]);
+  await checkScreen(page, 'answer-tip');
+});
