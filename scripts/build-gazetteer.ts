@@ -16,7 +16,7 @@ export function buildGazetteer(): void {
   const db = new Sqlite(draft);
   db.exec(`
     create table cities (id integer primary key, name, countryCode, lat, lon, timezone, population);
-    create index cities_lat on cities (lat);
+    create index cities_lat on cities (lat, lon);
     create table names (name, cityId, isMain, primary key (name, cityId)) without rowid;
     begin`);
   const addCity = db.prepare('insert into cities values (?, ?, ?, ?, ?, ?, ?)');

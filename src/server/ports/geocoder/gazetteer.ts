@@ -45,8 +45,11 @@ export function findCities(query: string, { orStartingWith = false } = {}): Gaze
 /** A large city claims its outskirts, but not a town whose centre one is standing in. */
 function cityAt(position: Position): GazetteerCity | undefined {
   const nearby = open()
-    .prepare<number[], GazetteerCity>('select * from cities where lat between ? and ?')
-    .all(position.lat - NEARBY_DEGREES, position.lat + NEARBY_DEGREES)
+    .prepare<object, GazetteerCity>(
+      `select * from cities where lat between :lat - :span and :lat + :span
+       and min(abs(lon - :lon), 360 - abs(lon - :lon)) * cos(radians(:lat)) <= :span`,
+    )
+    .all({ lat: position.lat, lon: position.lon, span: NEARBY_DEGREES })
     .filter((city) => distanceM(city, position) <= NEARBY_M);
   return maxBy(nearby, (city) => (city.population + 500) / (distanceM(city, position) + 1500) ** 2);
 }
