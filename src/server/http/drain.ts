@@ -9,7 +9,8 @@ export function drainable(server: Server): (graceMs: number) => Promise<void> {
   }
   server.prependListener('request', (_request, response) => {
     open++;
-    response.on('close', finish);
+    // A streamed reply already has as many listeners as Node.js allows without a warning.
+    response.setMaxListeners(response.getMaxListeners() + 1).on('close', finish);
     // Or a busy connection would keep bringing more.
     if (onIdle) response.setHeader('connection', 'close');
   });

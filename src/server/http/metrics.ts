@@ -1,4 +1,5 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
+import { withTimeout } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { unauthorised } from '../../contract/problem.ts';
@@ -8,6 +9,8 @@ import type { Measure } from '../feature.ts';
 import { bearerOf } from './authenticate.ts';
 
 const PREFIX = 'travel_assistant_';
+/** Prometheus gives up after 10 seconds by default. */
+const READ_WAIT_MS = 5 * SECOND_MS;
 const DURATION_BUCKETS_SEC = [0.005, 0.025, 0.1, 0.5, 2.5, 10];
 
 const digestOf = (token: string): Buffer => createHash('sha256').update(token).digest();
@@ -20,7 +23,7 @@ function toGauge(ctx: Context, { name, help, labelNames, read }: Measure): Gauge
     labelNames,
     registers: [],
     async collect() {
-      const samples = await read(ctx).catch((error: unknown) => {
+      const samples = await withTimeout(() => read(ctx), READ_WAIT_MS).catch((error: unknown) => {
         ctx.log.warn({ err: error, metric: name }, 'could not read a metric');
         return [];
       });

@@ -1,0 +1,43 @@
+import { DAY_MS } from '../../src/server/clock.ts';
+import { requestHelp, setStatus } from '../support/assist.ts';
+import { expect, test, text } from '../support/browser.ts';
+import { bubbles } from './chat-steps.ts';
+
+const SECRETS = ['A rash', '41.149731', 'A flat tyre'];
+
+function readDevice(page) {
+  return page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('travel-assistant'));
+    return JSON.stringify(await resultOf(database.transaction('saved').objectStore('saved').getAll()));
+  });
+}
+
+test('a phone that cannot reach the server erases its own copies after 90 days', async ({ world, phone }) => {
+  const traveller = await world.person();
+  const [medical, local] = [await traveller.ask('medical'), await traveller.ask()];
+  await traveller.send(medical, 'A rash');
+  await traveller.send(local, { kind: 'location', lat: 41.149731, lon: -8.61 });
+  await traveller.send(local, 'Where is a bakery?');
+  for (const chat of [medical, local]) await traveller.close(chat);
+  await setStatus(traveller, await requestHelp(traveller, { note: 'A flat tyre' }), 'cancelled');
+
+  const page = await phone(traveller, { serviceWorkers: 'block' });
+  const secretsKept = async () => {
+    const saved = await readDevice(page);
+    return SECRETS.filter((secret) => saved.includes(secret));
+  };
+  await page.goto(`/chat/${medical.id}`);
+  await expect(bubbles(page)).toHaveCount(1);
+  await page.goto(`/chat/${local.id}`);
+  await expect(bubbles(page)).toHaveCount(2);
+  await expect.poll(secretsKept).toEqual(SECRETS);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 91 * DAY_MS);
+  await page.reload();
+  await expect(text(page, 'This message was removed')).toBeVisible();
+  await expect(bubbles(page).last()).toContainText('Where is a bakery?');
+  await expect.poll(secretsKept).toEqual([]);
+});
