@@ -180,3 +180,10 @@ test.skipIf(!hasRealData || inject('postgresUrl'))(
     }
   },
 );
+
+test('a chat full of the longest possible words does not hold up the check of a tip', async ({ world }) => {
+  const active = await world.activeChat();
+  const word = `x${'\u0301'.repeat(31)}`.repeat(1600);
+  for (let sent = 0; sent < 20; sent++) await active.traveller.send(active.chat, word);
+  expect(await offerTip(active)).toMatchObject({ status: 'offered' });
+});

@@ -35,7 +35,9 @@ async function startCrowd(site, ledger, tally) {
   const ending = new AbortController();
   setMaxListeners(0, ending.signal);
   onTestFinished(() => ending.abort());
-  const people = await Promise.all(range(PLAN.clients).map((n) => site.deployment.person(ROLE_MIX[n % 10])));
+  const people = [];
+  while (people.length < PLAN.clients)
+    people.push(...(await Promise.all(ROLE_MIX.map((role) => site.deployment.person(role)))));
   const devices = people.map((person) => openDevice(site.url, person, { tally, ended: ending.signal }));
   const photo = await photoBlob();
   let isBusy = true;

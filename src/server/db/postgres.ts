@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log.ts';
 import type { Db, Transaction } from './db.ts';
@@ -7,6 +7,8 @@ import { openPostgresBus } from './postgres-bus.ts';
 import type { Tables } from './tables.ts';
 
 const DEADLOCK = '40P01';
+/** Otherwise a server that vanishes in mid-write keeps its locks for hours, and the others queue up behind them. */
+const ABANDONED_AFTER_MS = 30_000;
 const MAX_ATTEMPTS = 3;
 const MAX_PREPARED_STATEMENTS = 500;
 const MAX_PREPARED_LENGTH = 4000;
@@ -16,7 +18,14 @@ function createPool(connectionString: string, log: Log): pg.Pool {
   // Times and counts fit a double, and SQLite returns them as numbers too.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   pool.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
   // A connection that drops while in use fails its query, which is where it is reported.
   pool.on('connect', (client) => client.on('error', () => undefined));
@@ -73,6 +82,8 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
     write: (work) => transact(sql, work),
     async openSnapshot() {
       const snapshot = await sql.startTransaction().setIsolationLevel('repeatable read').execute();
+      // It locks no row, and waits while a backup is written.
+      await snapshot.executeQuery(CompiledQuery.raw('set local idle_in_transaction_session_timeout = 0'));
       return { sql: snapshot, close: () => snapshot.rollback().execute() };
     },
     // Its autovacuum reclaims them.

@@ -13,8 +13,8 @@ const OFFERS = { name: 'tips', max: 50, windowMs: 24 * HOUR_MS, refusal: 'You ha
 /** Fewer words in a row may be shared by chance, or be the name of a place, unless they are a whole message. */
 const QUOTE_WORDS = 6;
 const WHOLE_MESSAGE_WORDS = 4;
-/** An e-mail address, a handle or a phone number. */
-const CONTACT = /\S*@\S+\w|\d[\d ().-]{5,}\d/g;
+/** An e-mail address, a handle or a phone number. It tries each word once, however long. */
+const CONTACT = /(?<!\S)[^\s@]*@\S+\w|\d[\d ().-]{5,}\d/g;
 
 function quotesOf(message: string): string[] {
   const words = fold(message).split(' ');
