@@ -59,7 +59,7 @@ export const plansApi = {
   fromChat: endpoint({
     method: 'POST',
     path: '/conversations/:id/walk',
-    summary: 'Make a private walk through the places of your chat, replacing the last one made from it',
+    summary: 'Make a private walk through the places of your local-advice chat, replacing the last one made from it',
     access: 'user',
     params: ById,
     body: Start,

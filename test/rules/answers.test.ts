@@ -99,7 +99,22 @@ test('every labelled danger is heard, also in capitals or deep in a long message
 });
 
 test.each([
+  ['my mother can’t stay awake', true],
+  ['she’s pale and clammy and won’t talk', true],
+  ['two men are fighting with knives', true],
+  ['hit by a cyclist', true],
+  ['I feel like ending things', true],
+  ['we need an ambulence', true],
+  ['I could murder a kebab', false],
+  ['need a break in a cafe', false],
+  ['where is the fire station', false],
+  ['my phone is dead', false],
+])('danger in “%s”: %s', (q, expected) => expect(hasDanger(q)).toBe(expected));
+
+test.each([
   ['now', '2027-01-12T13:00Z', '2027-01-12T13:00Z'],
+  ['stolen this morning', '2027-01-12T13:00Z', '2027-01-12T13:00Z'],
+  ['toothache since sunday night', '2027-01-12T13:00Z', '2027-01-12T13:00Z'],
   ['lunch', '2027-01-12T13:00Z', '2027-01-12T13:00Z'],
   ['tonight', '2027-01-12T13:00Z', '2027-01-12T19:30Z'],
   ['tonight', '2027-01-13T00:30Z', '2027-01-13T00:30Z'],

@@ -19,6 +19,8 @@ import type { ReadingIndex } from './readings.ts';
 const MAX_READINGS = 2;
 const CARE = ['pharmacy', 'hospital'];
 const HELP_IN_DANGER = [...CARE, 'police', 'defibrillator'];
+/** The first runs of the patterns and of the ranking are many times slower than later ones. */
+const REHEARSALS = ['where is the resturant near central square', 'vegan lunch on sunday', 'what to see'];
 const DETOURS = {
   open: { unknownM: 5000, closedM: 50_000 },
   later: { unknownM: 500, closedM: 5000 },
@@ -45,11 +47,14 @@ export interface Answerer {
 export function createAnswerer(region: Region, listings: readonly Business[]): Answerer {
   const index = createPlaceIndex(listings);
   const unreadHours = [...new Set(listings.map(({ hours }) => hours))];
+  const rehearsals = [...REHEARSALS];
 
   function prepare(now?: number): boolean {
     if (index.prepare()) return true;
     if (now === undefined) return false;
-    openStateAt(unreadHours.pop() ?? '', region, now);
+    const q = rehearsals.pop();
+    if (q) answer({ q, at: now }, { prepare: () => false, find: () => [] });
+    else openStateAt(unreadHours.pop() ?? '', region, now);
     return unreadHours.length > 0;
   }
 
@@ -60,7 +65,9 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
       near && isWithinReach(region, near) ? { ...near, name: 'you' } : { ...centreOf(region), name: 'the centre' };
     const question = readQuestion(q, region, now, (mention) => locate(index, mention, here));
     const from = question.place ?? here;
-    const at = urgent ? now : question.at;
+    const isForCare = urgent || category === 'medical';
+    // A time in such a message is usually when the trouble began.
+    const at = isForCare ? now : question.at;
     const stateOf: Preferences['stateOf'] = ({ hours }) => openStateAt(hours, region, at, now);
     const preferences = { from, stateOf, ...DETOURS[question.mustBeOpen ? 'open' : at === now ? 'unsaid' : 'later'] };
     const nearest = (types: string[]): Business[] =>
@@ -79,7 +86,7 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     });
     const reply = { urgent, measuredFrom: from.name, askedFor: at === now ? null : toTimestamp(at) };
 
-    if (urgent || category === 'medical') {
+    if (isForCare) {
       const types = question.wants.map(({ values }) => values[0] ?? '');
       const asked = (category === 'medical' ? CARE : HELP_IN_DANGER).filter((type) => types.includes(type));
       // Offered unasked in danger, a pharmacy would read as advice to go there instead of calling.

@@ -17,7 +17,7 @@ export const DANGER_PHRASES = `
   dying|(?:going to|gonna|about to|might|will|could) die|(?:is|hes|shes|looks|be|found ~ ?) ?dead|dead (?:body|man|woman|person)|lifeless
   chest ~ (?:pains?|hurts?|hurting|tight\\w*|pressure|ach\\w+|heavy|crush\\w+|burn\\w*|squeez\\w+|explod\\w+)|chestpains?
   (?:pains?|tight\\w*|pressure|crushing|weight|clutch\\w+|grabb\\w+|sitting|hurts?|squeezing|holding) ~ chest
-  heart ?attack|cardiac|angina|palpitations|heart ~ (?:stopped|racing|pounding|hurts?|fail\\w+|beating|pains?|irregular)
+  heart ?attack|cardiac|angina|palpitations|heart ~ (?:stopped|racing|pounding|hurts?|hurting|fail\\w+|beating|pains?|irregular)
   (?:no|weak|faint|cant \\w+(?: \\w+)?) (?:pulse|heartbeat)
   ${CANNOT} ~ (?:breath\\w*|air in|get air|enough air)
   (?:trouble|difficult\\w*|hard|struggl\\w+|problems?|short\\w*|fighting|hurts?|shallow) ~ (?:breath\\w*|for air)
@@ -39,7 +39,7 @@ export const DANGER_PHRASES = `
   (?:hit|banged|cracked|smashed|split) \\S+ (?:head|skull)|concuss\\w+|(?:broke|broken|fractured) (?:\\S+ )?(?:neck|back|leg|arm|hip|skull|spine|ankle|bone)|(?:leg|arm|hip|neck) ~ broken
   (?:fell|fallen|jumped|pushed) (?:off|from|down|out of|through)|(?:fell|fallen|jumped|pushed|swept|slipped) ~ ${WATER}|bad fall|overboard
   (?:severe|unbearable|excruciating|extreme|worst|agoni[sz]ing|terrible) ~ (?:pain|headache|burns?)|in agony|scalded|(?:third|second) degree
-  overdos\\w+|od|odd on|too many (?:\\S+ )?(?:pills|tablets|painkillers|drugs)|(?:bottle|packet|box) of (?:\\S+ )?(?:pills|tablets)|poison(?:ed|ous)?|(?<!food )poisoning|spiked|drugged|roofied
+  overdos\\w+|od(?:ed|ing)?|(?:friend|he|she|has|just) odd|too many (?:\\S+ )?(?:pills|tablets|painkillers|drugs)|(?:bottle|packet|box) of (?:\\S+ )?(?:pills|tablets)|poison(?:ed|ous)?|(?<!food )poisoning|spiked|drugged|roofied
   (?:swallow\\w+|drank|drunk|ate|eaten|ingested) ~ (?:bleach|batter\\w+|pills|tablets|detergent|chemicals?|cleaner|cleaning|magnets?|medic\\w+|wild mushrooms?)
   (?:snake|scorpion|shark) ?(?:bite|bit|sting)|(?:bitten|stung|mauled) by ~ (?:snake|viper|scorpion|dog|shark|bear)|electrocut\\w+|electric shock|struck by lightning
   heat ?stroke|hypothermi\\w+|freezing to death|(?:lost|stranded|stuck) ~ (?:mountains?|forest|woods|snow|desert|cliff|at sea)|sepsis|meningitis|(?:baby|infant|newborn) ~ high fever
@@ -58,6 +58,14 @@ export const DANGER_PHRASES = `
   kidnap\\w*|abduct\\w+|hostage|against (?:my|her|his) will|wont leave (?:me|us|her) alone|(?:feel|feeling|im|am|are) (?:\\S+ )?(?:unsafe|not safe|terrified)|dont feel safe|scared ~ (?:man|guy|men|someone)|(?:man|guy|men|someone) ~ (?:scared|scaring)|wont let (?:me|us) (?:go|leave|out)|locked (?:me|us) in
   (?:(?<!a )break|breaking|broke|broken) in(?:to)?|intruder|burglar|trying to (?:get in|force|open (?:my|our|the) door)|(?:someone|stranger) is in (?:my|our) (?:room|house|flat|apartment)
   (?:child|son|daughter|kid|toddler|baby|year old) ~ (?:missing|disappeared|vanished)|(?:lost|cant find|missing) (?:my |our )?(?:\\S+ )?(?:child|son|daughter|kid|toddler|baby|year old)
+  ${CANNOT} (?:\\S+ )?(?:stay awake|keep ~ awake|answering me|making sense|recogni[sz]e (?:me|us)|open \\S+ eyes)|hard to wake|drowsy|lethargic|delirious|disorient\\w+|eyes (?:are )?roll\\w+
+  (?:he|she|hes|shes|and) (?:\\S+ ){0,2}${CANNOT} (?:talk|speak|walk|stand|see|swallow)(?:ing)?(?: properly| straight| any ?more| now)?$|(?:suddenly|now) ${CANNOT} (?:talk|speak|walk|stand|see)
+  clammy|cold sweats?|(?:gone|very|turning|turned|looks) (?:all )?pale|(?:he|she|hes|shes|baby|child|and) (?:is |keeps |started )?(?:shaking|twitching|jerking)|(?:very|really|so) dizzy
+  (?:lying|slumped|laying|fell|fallen) ~ (?:ground|floor|road|pavement|sidewalk|stairs|steps)|(?:stuck|caught|wedged) (?:under|inside|in the (?:car|lift|elevator|wreck))|driver is stuck|(?:into|in) a ditch|off (?:the road|a cliff)
+  (?:ate|eaten|swallowed) ~ (?:berries|mushrooms?|plants?|coins?|glass|something toxic)|(?:child|kid|son|daughter|toddler|baby) (?:\\S+ )?swallowed|${CANNOT} stop (?:vomiting|throwing up|shaking)|hives ~ swelling
+  (?:its|is|looks|very|really|something) (?:\\S+ )?(?:serious|critical)|(?:seriously|terribly|very) wrong with|(?:doctor|hospital|medic|help) (?:right now|immediately|urgently|asap|quick|fast|now)|urgent(?:ly)? needs? ~ (?:doctor|hospital|medic\\w*)
+  knives|weapons?|brawl|riot|stampede|(?:men|guys|people) (?:are )?fighting|(?:a|big) fight|(?:hit|struck|knocked \\S+) by an?|forc(?:ed|ing) (?:me|her|him|himself)|touching (?:me|her)|afraid ~ (?:kill|hurt)|hiding from
+  end(?:ing)? (?:things|everything)|cant go on|wish i (?:was|were) dead|not worth living|took ~ (?:all|whole) ~ (?:pills|tablets|bottle|medication)
   suicid\\w+|(?:kill|hurt|harm|hang|cut)\\w* (?:my|him|her|them)sel(?:f|ves)|self harm|(?:end|ending|take|taking) (?:my|his|her) (?:own )?life|end(?:ing)? it all|(?:want to|wanna) die
   (?:dont|do not|doesnt|no longer) (?:want to|wanna) (?:live|be alive|be here any ?more|go on)|better off dead|no reason to live|(?:going|about|threatening|wants?) to jump
 `;
@@ -69,7 +77,7 @@ export const HARMLESS_PHRASES = `
   (?:not|isnt|no) (?:an |a real )?emergency|emergency (?:dentist|pharmacy|chemist|vet|passport|contracepti\\w+|cash|locksmith|plumber)
   (?:feet|shoes|heat|jet ?lag|hills) (?:is |are )?killing (?:me|us)|by accident|crash (?:course|for the night)|(?:place|somewhere|where) to crash
   (?:app|laptop|computer|phone|market|excel|browser) (?:\\S+ )?crash(?:ed)?|tourist trapped|stroke of|breath ?taking|bath bomb|photo shooting|shooting (?:range|stars?|photos?)
-  (?:bag|luggage|suitcase|shoes?|zip|phone) (?:\\S+ )?(?:fell|fallen)|bleeding (?:edge|gums)|hit me (?:up|with an? (?:good|list|few))
+  (?:bag|luggage|suitcase|shoes?|zip|phone) (?:\\S+ )?(?:fell|fallen)|bleeding (?:edge|gums)|could (?:murder|kill for)|hit me (?:up|with an? (?:good|list|few))
 `;
 
 export const OFTEN_MISSPELT = `ambulance emergency breathe breathing unconscious unresponsive bleeding attack attacked attacking

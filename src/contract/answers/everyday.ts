@@ -20,7 +20,7 @@ export const FILLERS = setOf(`
   open opens opened opening closed closes closing hours hour time times still now right currently today asap urgently soon
   late early until till after before during minutes minute mins min half couple few two three four
   wife husband partner friend friends family mum mom dad people person everyone anyone someone home arrived all more much
-  maybe possible possibly available located location address number actually well else both english speaking dying killer smoke happening
+  maybe possible possibly available located location address number murder actually well else both english speaking dying killer smoke happening
   finding sit relax try trying hoping wondering tired cheaply reasonably priced expensive upscale casual outdoor terrace rooftop
   seating accessible wheelchair nearer visiting staying trip holiday ask question fix fixed repair repaired lost website
 `);
@@ -42,9 +42,9 @@ export const NOT_FOR_A_PLACE = new RegExp(
     'how (?:many|tall|old|big|deep|heavy)|how (?:is|are) .+ made|how does .+ work|when (?:did|was|were)',
     'recipes?|calories|invented|ingredients|history of|origin of|meaning|definition|difference between|capital of|population',
     '(?:bad|good|healthy|safe) for (?:you|me|my|dogs|cats|health)|come from|made (?:of|from)|stand for|what does .+ mean',
-    'password|log ?in|account|subscription|refund|jokes?|poem|essay|homework|horoscope|lyrics|weather|forecast',
+    'password|log ?in|account|subscription|refund|jokes?|poem|essay|homework|horoscope|lyrics|weather|forecast|netflix|youtube|spotify',
     'invest\\w*|stocks?|bitcoin|crypto\\w*|mortgage|loan|tax(?:es)?|interest rates?|exchange rate|online|programming|python|javascript',
     '^(?:my \\w+|he|she) (?:is|was|works as) an? \\w+$|^i (?:like|love|enjoy) \\w+$|^what(?:s| is) an? \\w+$|drink the (?:tap )?water',
-    'your favou?rite|do you (?:like|love|eat|drink)|i (?:hate|dreamt|dreamed)|of all time|in the world',
+    'your favou?rite|d(?:o|id) you (?:like|love|eat|drink|have for)|best \\w+ to buy|i (?:hate|dreamt|dreamed)|of all time|in the world',
   ].join('|')})\\b`,
 );

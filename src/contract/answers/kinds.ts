@@ -28,7 +28,7 @@ fast_food bakery cafe food_court: fast food, takeaway, take away, takeout, stree
 cafe: cafe, coffee shop, coffeeshop, coffee house, espresso, cappuccino, latte, flat white, tea room, tearoom, hot chocolate, cuppa, caffeine; coffee, tea, wifi, wi fi
 cafe bakery pastry: breakfast, brunch
 bakery pastry: bakery, baker, patisserie, pastry, croissant, pastel de nata, pasteis de nata, custard tart, pretzel, donut, doughnut; bread, nata
-pastry cafe bakery ice_cream: dessert, something sweet; cake
+pastry cafe bakery ice_cream: dessert, cheesecake, cupcake, strudel, something sweet; cake
 ice_cream: ice cream, icecream, gelato, gelateria, frozen yogurt, sorbet
 bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, nightlife, night out, booze; drink, thirsty, gin, whisky
 pub biergarten bar brewery: pub, pint, tavern, craft beer, beer hall, brewery, taproom; beer
@@ -65,7 +65,7 @@ car_wash: car wash
 bicycle_rental: bike rental, bike hire, bicycle rental, bicycle hire, rent a bike, hire a bike, rent bike, hire bike, rent a bicycle, hire a bicycle, bike share
 bicycle bicycle_repair_station bicycle_rental: bike shop, bike repair, bicycle repair, bicycle shop, fix my bike; bike, bicycle, puncture
 motorcycle_rental: scooter rental, scooter hire, rent a scooter; scooter, motorbike
-luggage_locker left_luggage: left luggage, luggage storage, locker, leave my bag, leave our bag, store my bag, store our bag, leave my luggage, store my luggage, store luggage, leave our luggage, bag storage
+luggage_locker left_luggage: left luggage, luggage storage, locker, leave my bag, leave our bag, store my bag, store our bag, leave my luggage, store my luggage, store luggage, leave our luggage, bag storage, leave my suitcase, store my suitcase, leave our suitcase, drop my bag, drop our bag
 information: tourist information, tourist info, tourist office, tourism office, visitor centre, visitor center, information centre, information office, city map
 travel_agency travel_agent: travel agent, travel agency
 laundry dry_cleaning: laundry, laundromat, launderette, laundrette, wash my clothes, wash clothes, wash our clothes, wash some clothes, dirty clothes, clothes washed, washing machine; washing

@@ -6,6 +6,7 @@ import { createSpeller } from './slips.ts';
 import { stem, type Term, type Want } from './vocabulary.ts';
 
 const LISTINGS_PER_STEP = 100;
+const MAX_NAME_TERMS = 6;
 const LINKING_WORDS = new Set(
   'the of and de do da dos das del la le el di der die am im an zum zur e a o s'.split(' '),
 );
@@ -82,6 +83,7 @@ export function createPlaceIndex(listings: readonly Business[]): PlaceIndex {
   }
 
   function named(terms: Term[]): NameMatch[] {
+    if (terms.length > MAX_NAME_TERMS) return [];
     const parts = terms
       .map(({ words, want }) => ({
         want,

@@ -8,6 +8,7 @@ import { readWhen } from './when.ts';
 /** Only the search for words of danger reads further. */
 const MAX_WORDS = 60;
 const MAX_PLACE_WORDS = 6;
+const MAX_MENTIONS = 4;
 const NEAR =
   /\b(?:near(?:by)?(?: to)?|(?:close|closest|nearest|next) to|around|beside|opposite|behind|outside|by|(?:far|distance|walk|minutes) (?:from|of)|(in|at|on))\b/g;
 /** Ends the name of a place. */
@@ -49,7 +50,10 @@ function wantsOf(terms: Term[], text: string): Want[] {
   const known = terms.filter(({ want, after }) => want && !REFUSED.test(after));
   const strangers = terms.filter(({ want }) => !want).length;
   const allowed = SEEKING.test(text) ? 4 : WISHING.test(text) ? 1 : 0;
-  const sure = known.filter(({ isWeak }) => strangers <= (isWeak ? allowed : 1 + allowed * 3));
+  // "French" is no cuisine in "French revolution".
+  const isAdjective = ({ want, words }: Term): boolean =>
+    want?.sort === 'cuisine' && terms.some((next) => !next.want && next.after.endsWith(words.join(' ')));
+  const sure = known.filter((term) => strangers <= (term.isWeak || isAdjective(term) ? allowed : 1 + allowed * 3));
   const weigh = ({ isWeak, after, want }: Term): number =>
     (IN_PASSING.test(after) ? 0 : 4) + (isWeak ? 0 : 2) + (want?.sort === 'sights' ? -1 : 0);
   const best = Math.max(...sure.map(weigh));
@@ -69,7 +73,7 @@ function takePlace<Place>(
   locate: (mention: Mention) => Place | undefined,
 ): { rest: string; place?: Place; unknownPlace?: string } {
   let unknown: { rest: string; unknownPlace: string } | undefined;
-  for (const found of text.matchAll(NEAR)) {
+  for (const found of [...text.matchAll(NEAR)].slice(0, MAX_MENTIONS)) {
     const following = text
       .slice(found.index + found[0].length)
       .split(' ')

@@ -3,15 +3,18 @@ const LETTERS_FOR_WRONG_LETTER = 5;
 const LETTERS_FOR_TWO_SLIPS = 8;
 
 /** A slip is a letter that is wrong, missing, extra or swapped with the next. */
-function isWithin(typed: string, word: string, slips: number): boolean {
-  let at = 0;
-  while (at < typed.length && typed[at] === word[at]) at++;
-  if (at === typed.length || at === word.length) return Math.abs(typed.length - word.length) <= slips;
+function isWithin(typed: string, word: string, slips: number, fromTyped = 0, fromWord = 0): boolean {
+  let t = fromTyped;
+  let w = fromWord;
+  for (; t < typed.length && typed.charCodeAt(t) === word.charCodeAt(w); w++) t++;
+  if (t === typed.length || w === word.length) return Math.abs(typed.length - t - word.length + w) <= slips;
   if (slips === 0) return false;
-  const restIs = (inTyped: number, inWord: number): boolean =>
-    isWithin(typed.slice(at + inTyped), word.slice(at + inWord), slips - 1);
-  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
-  return restIs(1, 1) || restIs(1, 0) || restIs(0, 1) || (isSwap && restIs(2, 2));
+  return (
+    isWithin(typed, word, slips - 1, t + 1, w + 1) ||
+    isWithin(typed, word, slips - 1, t + 1, w) ||
+    isWithin(typed, word, slips - 1, t, w + 1) ||
+    (typed[t] === word[w + 1] && typed[t + 1] === word[w] && isWithin(typed, word, slips - 1, t + 2, w + 2))
+  );
 }
 
 const lettersOf = (word: string): string => [...word].sort().join('');
@@ -25,12 +28,13 @@ export interface Speller {
 
 /** The first letter is trusted, which keeps "rain" from "train" and leaves few words to compare. */
 export function createSpeller(words: Iterable<string> = []): Speller {
-  const shelves = new Map<string, Map<string, string>>();
+  const shelves = new Map<string, { sound: string; word: string }[]>();
 
   function learn(word: string): void {
     const sound = bySound(word);
     const key = `${sound[0]}${sound.length}`;
-    shelves.set(key, (shelves.get(key) ?? new Map()).set(sound, word));
+    if (!shelves.has(key)) shelves.set(key, []);
+    shelves.get(key)?.push({ sound, word });
   }
 
   function correct(given: string): string | undefined {
@@ -39,7 +43,7 @@ export function createSpeller(words: Iterable<string> = []): Speller {
     const isShort = typed.length < LETTERS_FOR_WRONG_LETTER;
     for (const slips of isShort ? [1] : typed.length < LETTERS_FOR_TWO_SLIPS ? [0, 1] : [0, 1, 2]) {
       for (const longer of [0, 1, -1, 2, -2].filter((by) => Math.abs(by) <= slips)) {
-        for (const [sound, word] of shelves.get(`${typed[0]}${typed.length + longer}`) ?? []) {
+        for (const { sound, word } of shelves.get(`${typed[0]}${typed.length + longer}`) ?? []) {
           if (!isWithin(typed, sound, slips)) continue;
           // Most short words are one letter away from another real word.
           if (sound.length >= LETTERS_FOR_WRONG_LETTER || lettersOf(sound) === lettersOf(typed)) return word;

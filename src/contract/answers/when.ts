@@ -42,6 +42,8 @@ const PARTS: [words: RegExp, hour: number, from: number, to: number][] = [
 /** Meals stay in the question, since they also say what is wanted. */
 const TIME_WORDS =
   /\b(?:(?:after|past) midnight|midnight|noon|midday|tonight|tonite|lunchtime|first thing|24 7|24 ?h(?:ours?|rs?)?)\b/g;
+const PAST =
+  /\b(?:since|last|yesterday|earlier|all)(?: this)? (?:\w+day|morning|afternoon|evening|lunch|breakfast|dinner)(?: morning| afternoon| evening| night)?\b/g;
 const speller = createSpeller([...WEEKDAYS, 'tomorrow', 'tonight', 'morning', 'afternoon', 'evening', 'midnight']);
 
 export interface When {
@@ -84,11 +86,12 @@ function hoursAhead(text: string, today: number, hourNow: number): number {
   if (hour === undefined || (clock === undefined && (isWithinPart || /\bnow\b/.test(text)))) return hourNow;
   if (hourNow < DAWN && hour - 24 >= hourNow) return hour - 24;
   if (hour >= hourNow) return hour;
+  if (!day && /\b(?:this|today)\b/.test(text)) return hourNow;
   return hour + (day ? 7 * 24 : 24);
 }
 
 export function readWhen(typed: string, region: HoursRegion, now: number): When {
-  const text = typed.replace(/\S{6,}/g, (word) => speller.correct(word) ?? word);
+  const text = typed.replace(/\S{6,}/g, (word) => speller.correct(word) ?? word).replace(PAST, '');
   const wall = wallTime(region, now);
   const hourNow = (wall % DAY_MS) / HOUR_MS;
   const aheadMs = Math.round((hoursAhead(text, new Date(wall).getUTCDay(), hourNow) - hourNow) * HOUR_MS);

@@ -25,7 +25,11 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-bottom: -8px;
+  margin-bottom: -4px;
+}
+
+.answer .data-credit {
+  font-size: var(--text-xs);
 }
 
 .answer h2 {

@@ -10,6 +10,7 @@ export default function ChatWalk({
   conversation: Conversation;
   cards: ChatCard[];
 }): ReactNode {
+  if (conversation.category !== 'local') return null;
   const places = new Set(cards.filter(({ kind }) => kind === 'listing').map(({ id }) => id));
   return <MakeWalk endpoint={plansApi.fromChat} id={conversation.id} placeCount={places.size} />;
 }

@@ -56,8 +56,10 @@ async function makeWalk(ctx: Context, { ownerId, regionId, sourceId, title, plac
 export const plans: Feature = {
   routes: [
     route(plansApi.fromChat, async (ctx, { user, params, body }) => {
-      const { id, regionId, travellerId } = await loadOwnConversation(ctx.db.sql, user, params.id);
-      if (travellerId !== user.id) throw forbidden('Only the traveller makes a walk of a chat.');
+      const { id, regionId, travellerId, category } = await loadOwnConversation(ctx.db.sql, user, params.id);
+      // Notes from a medical chat must not be copied to where they would outlive it.
+      if (travellerId !== user.id || category !== 'local')
+        throw forbidden('A walk is made from your own local-advice chat.');
       const places = (await listCards(ctx.db.sql, id)).flatMap(({ card, body: note, senderId }) =>
         card?.kind === 'listing' ? { id: card.id, note: senderId === user.id ? undefined : note } : [],
       );
