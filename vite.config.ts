@@ -29,7 +29,7 @@ export default defineConfig({
           `${moduleIds.some((id) => PHONE_MODULE.test(id)) ? 'native' : 'assets'}/[name]-[hash].js`,
       },
       treeshake: {
-        manualPureFunctions: ['createReactComponent', 'createForwardRef'],
+        manualPureFunctions: ['createReactComponent', 'createForwardRef', 'React.Component'],
         moduleSideEffects: (id) => (IONIC_COMPONENT.test(id) || OWN_MODULE.test(id) ? false : undefined),
       },
     },

@@ -13,6 +13,7 @@
   <body>
     <div id="root"></div>
     <div id="toasts" role="status"></div>
+    <div id="news" aria-live="polite"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

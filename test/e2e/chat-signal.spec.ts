@@ -244,6 +244,6 @@ test('a long history opens at its end, loads earlier pages, and stays usable abo
   await expect(text(page, 'at most 1,600 characters')).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
   await page.setViewportSize({ width: 360, height: 640 });
-  await button(page, 'Show earlier messages').click();
+  await bubbles(page).first().scrollIntoViewIfNeeded();
   await expect(bubbles(page)).toHaveCount(130);
 });

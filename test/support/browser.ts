@@ -90,7 +90,16 @@ export async function signIn(page, { email }, password = PASSWORD) {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
-  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  const choice = page.getByRole('heading', { name: 'Choose a region' });
+  await expect(page.getByRole('tab', { name: 'Profile' }).or(choice)).toBeVisible();
+}
+
+/** What axe finds against WCAG 2.2 AA, or against the given rules alone. */
+export async function findViolations(page, rules = undefined) {
+  const axe = new AxeBuilder({ page }).setLegacyMode();
+  if (rules) axe.withRules(rules);
+  else axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
+  return (await axe.analyze()).violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id} ${node.html}`));
 }
 
 /** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */
@@ -107,12 +116,7 @@ export async function checkScreen(page, name) {
     });
     if (process.env.SCREENSHOTS)
       await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}-${colorScheme}.png` });
-    const axe = new AxeBuilder({ page }).setLegacyMode();
-    if (colorScheme === 'dark') axe.withRules('color-contrast');
-    else axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
-    const { violations } = await axe.analyze();
-    expect(
-      violations.flatMap(({ id, nodes }) => nodes.map((node) => `${name}, ${colorScheme}: ${id} ${node.html}`)),
-    ).toEqual([]);
+    const rules = colorScheme === 'dark' ? ['color-contrast'] : undefined;
+    expect(await findViolations(page, rules), `${name}, ${colorScheme}`).toEqual([]);
   }
 }

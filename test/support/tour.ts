@@ -109,7 +109,8 @@ export function findOverflow(page) {
   return page.evaluate(() =>
     [...document.querySelectorAll('.ion-page:not(.ion-page-hidden) *, dialog *')]
       .filter((node) => {
-        if (!node.checkVisibility() || node.parentElement.closest('.chips, .map, .scrolls, .unseen, svg')) return false;
+        if (!node.checkVisibility() || node.parentElement.closest('.chips, .map, .guide-shelf, .unseen, svg'))
+          return false;
         const { left, right, width } = node.getBoundingClientRect();
         return width > 1 && (left < -1 || right > innerWidth + 1);
       })

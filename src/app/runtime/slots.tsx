@@ -8,7 +8,7 @@ import type { Walkabout } from '../../contract/walkabouts.ts';
 interface SlotProps {
   /** On every screen, signed in or not: beside the title, under it, and at the bottom. */
   headerEnd: object;
-  banner: object;
+  banner: { isTab: boolean };
   dock: object;
   /** Mounted once for a session, above the router's screens. */
   background: object;

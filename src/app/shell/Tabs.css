@@ -20,7 +20,7 @@ ion-tab-button {
   --padding-end: 0;
 }
 
-ion-tab-button ion-icon {
+ion-tab-button .icon {
   margin: 4px 0 2px;
   font-size: 24px;
 }

@@ -23,7 +23,7 @@
   cursor: default;
 }
 
-.btn ion-icon,
+.btn .icon,
 .btn ion-spinner {
   width: 20px;
   height: 20px;
@@ -62,7 +62,17 @@
   padding: 0;
 }
 
-.btn-icon ion-icon {
+.btn-icon .icon {
   width: 24px;
   height: 24px;
+}
+
+@media (max-width: 16em) {
+  .btn:not(.btn-icon) {
+    padding-inline: 8px;
+  }
+
+  .btn:not(.btn-icon, .btn-emergency) > .icon {
+    display: none;
+  }
 }

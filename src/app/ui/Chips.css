@@ -38,7 +38,7 @@
   white-space: nowrap;
 }
 
-.chip ion-icon {
+.chip .icon {
   color: var(--cobalt);
   font-size: 1.2em;
 }
@@ -53,6 +53,6 @@
   color: var(--on-cobalt);
 }
 
-.chip[aria-pressed="true"] ion-icon {
+.chip[aria-pressed="true"] .icon {
   color: inherit;
 }

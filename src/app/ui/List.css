@@ -1,8 +1,13 @@
 .section-head {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 8px;
+  gap: 0 8px;
+}
+
+.section-head > :first-child {
+  flex: 1 1 min(8rem, 100%);
 }
 
 .card,
@@ -54,7 +59,7 @@
   background: var(--sunken);
 }
 
-.row-body > ion-icon {
+.row-body > .icon {
   color: var(--edge);
 }
 
@@ -102,4 +107,40 @@
   background: var(--wash);
   color: var(--tone);
   font-size: 22px;
+}
+
+.long-list-block {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  gap: inherit;
+}
+
+/* Large text on a small screen: the words get the whole width. */
+@media (max-width: 16em) {
+  .row,
+  .row-body {
+    flex-wrap: wrap;
+  }
+
+  .row-body {
+    flex-basis: 60%;
+    row-gap: 4px;
+  }
+
+  .row-body > .tile {
+    display: none;
+  }
+
+  .row-end {
+    flex: 1 0 100%;
+    flex-flow: row wrap;
+    align-items: center;
+    max-width: none;
+    text-align: start;
+  }
+
+  .row-action {
+    margin: 0 0 8px auto;
+  }
 }

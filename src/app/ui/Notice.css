@@ -9,23 +9,36 @@
   font-size: var(--text-s);
 }
 
-.notice > ion-icon {
+.notice > .icon {
   color: var(--tone);
   font-size: 20px;
 }
 
 .notice-text {
-  flex: 1 1 9em;
+  flex: 1 1 min(9em, 70%);
   padding-block: 12px;
 }
 
 .notice-banner {
+  flex-wrap: nowrap;
+  font-size: min(var(--text-s), 20px);
   padding-inline: var(--gap) 4px;
   border-radius: 0;
 }
 
 .notice-banner .notice-text {
   padding-block: 6px;
+}
+
+.notice-banner > .btn:not(.btn-icon) {
+  flex: none;
+  max-width: 40%;
+  padding-inline: 4px;
+  font-size: inherit;
+}
+
+.notice-banner > .btn + .btn {
+  margin-left: -10px;
 }
 
 .badge {

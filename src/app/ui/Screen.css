@@ -7,33 +7,53 @@
 .screen-bar {
   display: flex;
   align-items: center;
-  gap: 4px;
   min-height: 60px;
-  padding: 6px 12px 6px var(--gap);
+  padding: 0 12px 0 var(--gap);
 }
 
 .screen-bar-inner {
-  padding-left: 4px;
+  padding-left: 0;
+}
+
+/* On a desktop the title stands over the column. */
+.screen-bar-column {
+  margin-left: max(0px, (100% - var(--column)) / 2);
 }
 
 .screen-title {
   flex: 1;
   min-width: 0;
+  padding: 4px 4px 4px 0;
+  container-type: inline-size;
 }
 
 .screen-title > * {
+  display: -webkit-box;
   overflow: hidden;
   text-align: left;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 
+/* The bar never scrolls away, so its text grows only as far as there is room. */
 .screen-title h1 {
-  font-size: min(var(--text-xl), 40px);
+  font-size: min(var(--text-xl), 18cqi);
+  line-height: 1.15;
 }
 
 .screen-bar-inner h1 {
-  font-size: min(var(--text-l), 30px);
+  font-size: clamp(16px, 11cqi, var(--text-l));
+}
+
+.screen-title p {
+  font-size: clamp(13px, 9cqi, var(--text-s));
+  line-height: 1.25;
+  -webkit-line-clamp: 1;
+}
+
+.screen-bar .btn-quiet.btn-small {
+  padding-inline: 6px;
+  font-size: min(var(--text-s), 17px);
 }
 
 .screen-column,

@@ -47,7 +47,7 @@ export function Screen({
   return (
     <>
       <IonHeader className="screen-header ion-no-border">
-        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''}`}>
+        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''} ${fill ? '' : 'screen-bar-column'}`}>
           {back && <IconButton icon={chevronBack} label="Back" onClick={() => goBack(back)} />}
           <div className="screen-title">
             <h1 dir="auto">{title}</h1>
@@ -56,7 +56,7 @@ export function Screen({
           {actions}
           <Slot name="headerEnd" />
         </div>
-        <Slot name="banner" />
+        <Slot name="banner" isTab={!back} />
         {toolbar && <div className="screen-toolbar">{toolbar}</div>}
       </IonHeader>
       <IonContent ref={contentRef} scrollY={!fill}>

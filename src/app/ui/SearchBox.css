@@ -4,7 +4,7 @@
   align-items: center;
 }
 
-.search-box > ion-icon {
+.search-box > .icon {
   position: absolute;
   left: 12px;
   color: var(--ink-soft);

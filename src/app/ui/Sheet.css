@@ -6,7 +6,8 @@
   padding: 0;
   border: 0;
   border-radius: 12px 12px 0 0;
-  background: var(--ground);
+  overflow: visible;
+  background: none;
   color: var(--ink);
 }
 
@@ -15,7 +16,7 @@
 }
 
 @media (prefers-reduced-motion: no-preference) {
-  .sheet {
+  .sheet-body {
     animation: sheet-rise 0.2s ease-out;
   }
 }
@@ -28,13 +29,21 @@
 }
 
 .sheet-body {
-  max-height: 90dvh;
+  max-height: calc(100dvh - 64px - var(--ion-safe-area-top));
+  border-radius: inherit;
+  background: var(--ground);
   padding: 8px var(--gap) calc(var(--gap) + env(safe-area-inset-bottom));
   overflow-y: auto;
 }
 
 .sheet-body > * {
   flex: none;
+}
+
+.sheet-sos {
+  position: fixed;
+  top: calc(8px + var(--ion-safe-area-top));
+  right: calc(12px + var(--ion-safe-area-right));
 }
 
 .sheet-head {

@@ -2,6 +2,7 @@ import { close } from 'ionicons/icons';
 import { type ReactNode, useEffect, useId, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import { useIsOnTop } from '../runtime/shown.ts';
+import { Slot } from '../runtime/slots.tsx';
 import { Button, IconButton } from './Button.tsx';
 import { Failure } from './Notice.tsx';
 import './Sheet.css';
@@ -39,6 +40,10 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
           <IconButton icon={close} label="Dismiss" onClick={onClose} />
         </div>
         {children}
+      </div>
+      {/* All behind a dialog is out of reach, and SOS must never be. */}
+      <div className="sheet-sos">
+        <Slot name="headerEnd" />
       </div>
     </dialog>
   );

@@ -32,8 +32,9 @@
   --text-xs: 0.75rem;
   --text-s: 0.875rem;
   --text-m: 1rem;
-  --text-l: 1.25rem;
-  --text-xl: 1.75rem;
+  /* Large text grows less than small text, as on Android, so that a word still fits a line. */
+  --text-l: calc(0.875rem + 6px);
+  --text-xl: calc(0.625rem + 18px);
   --radius: 6px;
   --gap: 16px;
   --target: 48px;
@@ -112,6 +113,13 @@ label {
   line-height: inherit;
 }
 
+fieldset {
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+
 a {
   color: var(--cobalt);
 }
@@ -128,8 +136,27 @@ button {
   outline-offset: 2px;
 }
 
-ion-icon {
+.icon {
+  display: inline-block;
   flex: none;
+  width: 1em;
+  height: 1em;
+  fill: currentcolor;
+  stroke: currentcolor;
+}
+
+.icon svg {
+  display: block;
+  width: 100%;
+  height: 100%;
+}
+
+.ionicon-fill-none {
+  fill: none;
+}
+
+.ionicon-stroke-width {
+  stroke-width: 32px;
 }
 
 .soft {
@@ -156,6 +183,23 @@ ion-icon {
   height: 1px;
   overflow: hidden;
   clip-path: inset(50%);
+}
+
+/* A screen's one cobalt block. */
+.panel {
+  display: flex;
+  flex-direction: column;
+  gap: 4px;
+  padding: 20px var(--gap);
+  border-bottom: 4px solid var(--ochre);
+  border-radius: var(--radius);
+  background: var(--panel);
+  color: var(--on-panel);
+}
+
+.panel h2 {
+  margin-bottom: 4px;
+  font-size: var(--text-xl);
 }
 
 /* Lays the tile pattern over a block, in its text colour. */
@@ -204,8 +248,10 @@ ion-icon {
 }
 
 @media (prefers-reduced-motion: reduce) {
-  * {
-    scroll-behavior: auto;
-    transition: none;
+  *,
+  ::before,
+  ::after {
+    /* biome-ignore lint/complexity/noImportantStyles: it must beat every other rule */
+    transition: none !important;
   }
 }

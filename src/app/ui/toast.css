@@ -1,6 +1,6 @@
 .toast {
   position: fixed;
-  inset: auto var(--gap) calc(76px + env(safe-area-inset-bottom));
+  inset: auto var(--gap) calc(136px + env(safe-area-inset-bottom));
   z-index: 1000;
   width: fit-content;
   margin-inline: auto;
@@ -10,4 +10,15 @@
   color: var(--ground);
   font-size: var(--text-s);
   pointer-events: none;
+}
+
+/* Just above the footer of whichever screen is shown. */
+@supports (anchor-name: --footer) {
+  .screen-footer {
+    anchor-name: --footer;
+  }
+
+  .toast {
+    bottom: calc(anchor(--footer top, 0px) + 12px);
+  }
 }

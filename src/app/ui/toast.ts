@@ -1,10 +1,15 @@
 import './toast.css';
 
-const TOAST_MS = 5000;
+const SHOWN_MS = 5000;
+
+function say(regionId: string, className: string, message: string): void {
+  const line = Object.assign(document.createElement('p'), { className, textContent: message });
+  document.getElementById(regionId)?.replaceChildren(line);
+  setTimeout(() => line.remove(), SHOWN_MS);
+}
 
 /** A passing word on something that needs no answer. */
-export function showToast(message: string): void {
-  const toast = Object.assign(document.createElement('p'), { className: 'toast', textContent: message });
-  document.getElementById('toasts')?.replaceChildren(toast);
-  setTimeout(() => toast.remove(), TOAST_MS);
-}
+export const showToast = (message: string): void => say('toasts', 'toast', message);
+
+/** For screen readers alone: what others see as a count or a badge that changes. */
+export const announce = (message: string): void => say('news', 'unseen', message);

@@ -8,7 +8,6 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Confirm, Sheet } from '../../ui/Sheet.tsx';
 import { useRegion } from '../regions/index.ts';
 import { NameForm, PasswordForm } from './ProfileForms.tsx';
-import './account.css';
 
 export default function ProfileScreen(): ReactNode {
   const { sessions } = useServices();
@@ -18,7 +17,7 @@ export default function ProfileScreen(): ReactNode {
   const onClose = (): void => setSheet(undefined);
   return (
     <Screen title="Profile">
-      <div className="welcome tiled">
+      <div className="panel tiled">
         <h2 dir="auto">{user.displayName}</h2>
         <p>
           {ROLE_NAMES[user.role]}

@@ -5,7 +5,6 @@ import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import './account.css';
 
 export function SignInScreen(): ReactNode {
   const { identity, sessions } = useServices();
@@ -14,7 +13,7 @@ export function SignInScreen(): ReactNode {
   );
   return (
     <Screen title="Welcome">
-      <div className="welcome tiled">
+      <div className="panel tiled">
         <h2>A friend in every city</h2>
         <p>Ask people who live there, get help at any hour, and keep the city in your pocket.</p>
       </div>

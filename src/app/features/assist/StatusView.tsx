@@ -34,7 +34,7 @@ function Unaccepted({ request }: { request: AssistRequest }): ReactNode {
 function Headline({ request }: { request: AssistRequest }): ReactNode {
   const { status, helperName, operatorName } = request;
   return (
-    <div className="assist-headline tiled" role="status">
+    <div className="panel tiled" role="status">
       <h2>{STATUSES[status].headline}</h2>
       {status === 'open' && <p>Keep your phone close. Wait away from the traffic.</p>}
       {status === 'accepted' && <p>{operatorName} is arranging help and may call you.</p>}

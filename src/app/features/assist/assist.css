@@ -2,10 +2,6 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
 }
 
 .assist-group legend {
@@ -47,7 +43,7 @@
   font-weight: 650;
 }
 
-.assist-choices ion-icon {
+.assist-choices .icon {
   font-size: 20px;
 }
 
@@ -74,7 +70,7 @@
 }
 
 .assist-coordinates {
-  font-size: 1.625rem;
+  font-size: calc(0.5rem + 18px);
   font-weight: 700;
   font-variant-numeric: tabular-nums;
   line-height: 1.2;
@@ -125,22 +121,6 @@
 
 .assist-alert > .stack {
   margin-top: 12px;
-}
-
-.assist-headline {
-  display: flex;
-  flex-direction: column;
-  gap: 4px;
-  padding: 20px var(--gap);
-  border-bottom: 4px solid var(--ochre);
-  border-radius: var(--radius);
-  background: var(--panel);
-  color: var(--on-panel);
-}
-
-.assist-headline h2 {
-  margin-bottom: 4px;
-  font-size: var(--text-xl);
 }
 
 .assist-code {

@@ -1,4 +1,4 @@
-import { medkitOutline, syncOutline } from 'ionicons/icons';
+import { cloudOfflineOutline, medkitOutline, syncOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import { isStaff } from '../../../contract/account.ts';
 import { type Conversation, chatApi } from '../../../contract/chat.ts';
@@ -31,7 +31,8 @@ function Reconnecting(): ReactNode {
   }, [isConnected]);
   if (isOnline && !isOverdue) return null;
   return (
-    <Notice banner tone="plain" icon={syncOutline}>
+    <Notice banner tone={isOnline ? 'plain' : 'caution'} icon={isOnline ? syncOutline : cloudOfflineOutline}>
+      {!isOnline && <strong>Offline · </strong>}
       Reconnecting…
     </Notice>
   );

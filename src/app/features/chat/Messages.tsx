@@ -1,14 +1,19 @@
-import { Fragment, type ReactNode, useEffect, useRef } from 'react';
+import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type Conversation, isParticipant, type Message } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { LongList } from '../../ui/LongList.tsx';
 import { Failure } from '../../ui/Notice.tsx';
+import { useNearness } from '../../ui/near.ts';
 import { useTimes } from '../regions/index.ts';
 import { SentBubble, UnsentBubble } from './Bubbles.tsx';
 import { createChats } from './chats.ts';
 import { Typing, Waiting } from './Presence.tsx';
+
+const BLOCK_MESSAGES = 20;
+const USUAL_BUBBLE_PX = 80;
 
 interface MessagesProps {
   conversation: Conversation;
@@ -29,50 +34,66 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
     ({ id, conversationId }) => conversationId === conversation.id && !messages.some((message) => message.id === id),
   );
 
-  const scroller = useRef<HTMLElement>(null);
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const top = useRef<HTMLDivElement>(null);
+  useNearness(
+    top,
+    scroller,
+    (isNear) => isNear && hasEarlier && !earlier.isBusy && !earlier.error && earlier.run(),
+    `${messages[0]?.seq} ${hasEarlier} ${earlier.isBusy}`,
+  );
   const newestUnsentId = unsent.at(-1)?.id;
   useEffect(() => {
-    if (newestUnsentId) scroller.current?.scrollTo({ top: 0 });
-  }, [newestUnsentId]);
+    if (newestUnsentId) scroller?.scrollTo({ top: 0 });
+  }, [scroller, newestUnsentId]);
 
   const isAdviser = !isTraveller && conversation.category === 'local';
   const cards = messages.flatMap(({ card }) => card ?? []);
   const own = [...messages.filter(({ senderId }) => senderId === me), ...unsent.map(({ content }) => content)];
   const ownTexts = own.flatMap((each) => (each?.kind === 'text' ? each.body : []));
 
-  let lastDay = '';
   return (
     // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it
-    <section ref={scroller} className="chat-scroller" aria-label="Messages" tabIndex={0}>
+    <section ref={setScroller} className="chat-scroller" aria-label="Messages" tabIndex={0}>
       <div className="chat-column">
-        {hasEarlier && (
-          <Button small look="quiet" busy={earlier.isBusy} onClick={earlier.run}>
-            Show earlier messages
-          </Button>
-        )}
+        <div ref={top} className="stack">
+          {hasEarlier && (
+            <Button small look="quiet" busy={earlier.isBusy} onClick={earlier.run}>
+              Show earlier messages
+            </Button>
+          )}
+        </div>
         <Failure error={earlier.error} />
-        <div className="chat-log" role="log" aria-busy={earlier.isBusy}>
-          {messages.map((message) => {
-            const day = times.day(message.sentAt);
-            const startsDay = day !== lastDay;
-            const isMine = message.senderId === me;
-            const isEarlierExpert = !isMine && !isParticipant(conversation, message.senderId);
-            lastDay = day;
-            return (
-              <Fragment key={message.id}>
-                {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
-                <SentBubble
-                  message={message}
-                  regionId={conversation.regionId}
-                  times={times}
-                  sender={isMine ? 'You' : otherName}
-                  isEarlierExpert={isEarlierExpert}
-                  mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
-                />
-                {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
-              </Fragment>
-            );
-          })}
+        <div className="chat-log" role="log">
+          <LongList
+            fromEnd
+            items={messages}
+            blockOf={({ seq }) => Math.floor(seq / BLOCK_MESSAGES)}
+            usualItemPx={USUAL_BUBBLE_PX}
+            scroller={scroller}
+          >
+            {(message, index) => {
+              const day = times.day(message.sentAt);
+              const before = messages[index - 1];
+              const startsDay = !before || times.day(before.sentAt) !== day;
+              const isMine = message.senderId === me;
+              const isEarlierExpert = !isMine && !isParticipant(conversation, message.senderId);
+              return (
+                <Fragment key={message.id}>
+                  {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
+                  <SentBubble
+                    message={message}
+ regionId={conversation.regionId}
+                    times={times}
+                    sender={isMine ? 'You' : otherName}
+                    isEarlierExpert={isEarlierExpert}
+                    mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
+                  />
+{isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
+</Fragment>
+              );
+            }}
+          </LongList>
           {unsent.map((message) => (
             <UnsentBubble key={message.id} message={message} conversation={conversation} />
           ))}

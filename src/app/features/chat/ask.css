@@ -23,7 +23,7 @@
   opacity: 0.1;
 }
 
-.ask-button > ion-icon {
+.ask-button > .icon {
   font-size: 32px;
 }
 

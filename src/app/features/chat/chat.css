@@ -155,7 +155,7 @@
   text-align: start;
 }
 
-.bubble-place > ion-icon {
+.bubble-place > .icon {
   font-size: 28px;
 }
 
@@ -194,9 +194,6 @@
 }
 
 .chat-closed fieldset {
-  margin: 0;
-  padding: 0;
-  border: 0;
   text-align: center;
 }
 

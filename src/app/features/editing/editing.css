@@ -3,10 +3,6 @@
 .editor-formats {
   display: flex;
   flex-direction: column;
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
 }
 
 .editor-form {

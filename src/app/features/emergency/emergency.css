@@ -1,6 +1,7 @@
 .btn.sos {
   flex: none;
-  font-size: min(var(--text-s), 20px);
+  margin-left: 4px;
+  font-size: min(var(--text-s), 17px);
   font-weight: 800;
   letter-spacing: 0.06em;
 }
@@ -31,7 +32,7 @@
   padding: 6px 8px;
 }
 
-.call-buttons .btn:has(ion-icon) {
+.call-buttons .btn:has(.icon) {
   flex-direction: row;
   gap: 10px;
 }

@@ -33,7 +33,7 @@ function Heading({ listing }: { listing: Business }): ReactNode {
   const { fix } = useNear();
   const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing)]);
   return (
-    <div className="listing-heading tiled">
+    <div className="panel tiled">
       <p className="listing-kind">
         <Icon icon={iconOf(listing)} />
         {[...kinds].join(' · ')}

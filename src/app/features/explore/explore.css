@@ -14,7 +14,7 @@
 }
 
 .guide-shelf {
-  grid-auto-columns: 13.5rem;
+  grid-auto-columns: min(13.5rem, 75vw);
   grid-auto-flow: column;
   margin-inline: calc(-1 * var(--gap));
   padding-inline: var(--gap);

@@ -1,18 +1,3 @@
-.listing-heading {
-  display: flex;
-  flex-direction: column;
-  gap: 4px;
-  padding: var(--gap);
-  border-bottom: 4px solid var(--ochre);
-  border-radius: var(--radius);
-  background: var(--panel);
-  color: var(--on-panel);
-}
-
-.listing-heading h2 {
-  font-size: var(--text-xl);
-}
-
 .listing-kind {
   display: flex;
   align-items: center;
@@ -22,7 +7,7 @@
   font-weight: 600;
 }
 
-.listing-kind ion-icon {
+.listing-kind .icon {
   font-size: 24px;
 }
 
@@ -70,7 +55,7 @@
   background: var(--sunken);
 }
 
-.listing-action ion-icon {
+.listing-action .icon {
   font-size: 24px;
 }
 
@@ -89,17 +74,17 @@
 
 .driver-request {
   color: var(--cobalt);
-  font-size: clamp(1.375rem, 6vw, 2.25rem);
+  font-size: clamp(22px, 6vw, 36px);
   font-weight: 650;
   line-height: 1.2;
 }
 
 .driver-card h2 {
-  font: 800 clamp(2.25rem, 12vw, 5rem) / 1.1 var(--font-text);
+  font: 800 clamp(36px, 12vw, 80px) / 1.1 var(--font-text);
 }
 
 .driver-address {
-  font-size: clamp(1.5rem, 8vw, 3rem);
+  font-size: clamp(24px, 8vw, 48px);
   line-height: 1.2;
 }
 

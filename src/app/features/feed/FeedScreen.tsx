@@ -5,10 +5,12 @@ import { useAction } from '../../runtime/action.ts';
 import { useEngine, useIsOnline, useSession, useStore } from '../../runtime/context.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
+import { LongList } from '../../ui/LongList.tsx';
 import { Failure } from '../../ui/Notice.tsx';
+import { useNearness } from '../../ui/near.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
-import { useRegion, useRegionId } from '../regions/index.ts';
+import { useRegion, useRegionId, useTimes } from '../regions/index.ts';
 import { SuspensionNotice } from '../safety/index.ts';
 import type { Feed } from './feed.ts';
 import { createFeeds } from './feeds.ts';
@@ -16,21 +18,13 @@ import { PostCard } from './PostCard.tsx';
 import { PULL_PX, usePull } from './pull.ts';
 
 const CHECK_INTERVAL_MS = 30_000;
-/** The next page is fetched while the end is still about this far below the screen. */
-const LOOK_AHEAD = '0px 0px 150% 0px';
+const BLOCK_POSTS = 5;
+const USUAL_POST_PX = 440;
 
 function End({ feed, scroller }: { feed: Feed; scroller: HTMLElement | undefined }): ReactNode {
   const { next, isCopy, error } = useStore(feed.state);
   const end = useRef<HTMLDivElement>(null);
-  useEffect(() => {
-    if (!next || error || !scroller || !end.current) return;
-    const observer = new IntersectionObserver((seen) => seen.at(-1)?.isIntersecting && void feed.loadMore(), {
-      root: scroller,
-      rootMargin: LOOK_AHEAD,
-    });
-    observer.observe(end.current);
-    return () => observer.disconnect();
-  }, [feed, next, error, scroller]);
+  useNearness(end, scroller, (isNear) => isNear && next && !error && void feed.loadMore(), error ?? next);
 
   const again = (
     <Button small look="quiet" onClick={() => void feed.loadMore()}>
@@ -51,6 +45,7 @@ export default function FeedScreen(): ReactNode {
   const feed = useEngine(createFeeds).of(regionId);
   const { posts, hasNewer, starts, error } = useStore(feed.state);
   const region = useRegion();
+  const times = useTimes();
   const isShown = useIsShown();
   const isOnline = useIsOnline();
   const content = useRef<HTMLIonContentElement>(null);
@@ -114,9 +109,14 @@ export default function FeedScreen(): ReactNode {
               </Empty>
             ) : (
               <>
-                {items.map((post) => (
-                  <PostCard key={post.id} post={post} />
-                ))}
+                <LongList
+                  items={items}
+                  blockOf={(_post, index) => Math.floor(index / BLOCK_POSTS)}
+                  usualItemPx={USUAL_POST_PX}
+                  scroller={scroller}
+                >
+                  {(post) => <PostCard key={post.id} post={post} times={times} />}
+                </LongList>
                 <End feed={feed} scroller={scroller} />
               </>
             )

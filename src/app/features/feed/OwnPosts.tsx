@@ -64,6 +64,10 @@ export function OwnPostsSection(): ReactNode {
   );
 }
 
+function OwnCard({ post }: { post: Post }): ReactNode {
+  return <PostCard post={post} times={useTimes(post.regionId)} />;
+}
+
 export default function OwnPostsScreen(): ReactNode {
   const own = useOwnPosts();
   return (
@@ -76,7 +80,7 @@ export default function OwnPostsScreen(): ReactNode {
                 <Empty icon={imagesOutline} title="No posts yet" action={<Button to="/compose">New post</Button>} />
               )}
               {posts.map((post) => (
-                <PostCard key={post.id} post={post} />
+                <OwnCard key={post.id} post={post} />
               ))}
               <ShowMore of={own} />
             </>

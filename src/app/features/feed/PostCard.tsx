@@ -9,7 +9,7 @@ import { Badge, Notice } from '../../ui/Notice.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { showToast } from '../../ui/toast.ts';
-import { useTimes } from '../regions/index.ts';
+import type { Times } from '../regions/index.ts';
 import { createFeeds } from './feeds.ts';
 import { PostMenu } from './PostMenu.tsx';
 import { PostPhoto } from './PostPhoto.tsx';
@@ -60,8 +60,7 @@ function Share({ post }: { post: Post }): ReactNode {
   );
 }
 
-export const PostCard = memo(function PostCard({ post }: { post: Post }): ReactNode {
-  const times = useTimes(post.regionId);
+export const PostCard = memo(function PostCard({ post, times }: { post: Post; times: Times }): ReactNode {
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <article className="post" aria-label={`Post by ${post.authorName}`}>

@@ -36,7 +36,7 @@
   opacity: 0.7;
 }
 
-:is(.compose-sources button, .compose-photo) > ion-icon {
+:is(.compose-sources button, .compose-photo) > .icon {
   font-size: 30px;
 }
 

@@ -56,6 +56,9 @@
 }
 
 .post-head h2 {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
   font: 650 var(--text-m) / 1.25 var(--font-text);
 }
 
@@ -142,7 +145,7 @@
   outline-offset: -3px;
 }
 
-.post-smiles ion-icon {
+.post-smiles .icon {
   border-radius: 50%;
   font-size: 26px;
   transition: scale 0.15s;
@@ -153,11 +156,11 @@ button.post-smiles {
   font-weight: 650;
 }
 
-button.post-smiles:active ion-icon {
+button.post-smiles:active .icon {
   scale: 1.25;
 }
 
-.post-smiles[aria-pressed="true"] ion-icon {
+.post-smiles[aria-pressed="true"] .icon {
   background: radial-gradient(closest-side, var(--on-ochre) 74%, transparent 76%);
   color: var(--ochre);
 }

@@ -42,7 +42,7 @@
   padding: 4px 10px;
 }
 
-.map-note ion-icon {
+.map-note .icon {
   color: var(--good);
   font-size: 18px;
 }

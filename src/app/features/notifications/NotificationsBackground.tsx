@@ -5,6 +5,7 @@ import { isStaff } from '../../../contract/account.ts';
 import { notified } from '../../../contract/notifications.ts';
 import { useEngine, useEvent, useSession, useUser } from '../../runtime/context.ts';
 import { useIsShown } from '../../runtime/shown.ts';
+import { announce } from '../../ui/toast.ts';
 import { createSubscription } from './subscription.ts';
 
 export default function NotificationsBackground(): ReactNode {
@@ -29,7 +30,9 @@ export default function NotificationsBackground(): ReactNode {
         .catch(() => undefined);
   }, [device, isShown, pathname]);
 
-  useEvent(notified, ({ urgent }) => {
+  useEvent(notified, ({ urgent, title = 'There is news in the app', path }) => {
+    // The screen that it is about announces its own changes.
+    if (path !== pathname) announce(title);
     if (urgent && (isStaff(user) || user.admin)) void device.notifier().then((notifier) => notifier.chime());
   });
   return null;

@@ -30,7 +30,7 @@ function Offer(): ReactNode {
 
   const here = regionCovering(regions, fix);
   const actions = (
-    <span className="cluster">
+    <>
       <Button
         small
         look="quiet"
@@ -40,7 +40,7 @@ function Offer(): ReactNode {
         {here ? `Switch to ${here.name}` : 'Switch region'}
       </Button>
       <IconButton icon={close} label={`Stay in ${region.name}`} onClick={() => kept.set(region.id)} />
-    </span>
+    </>
   );
   return (
     <Notice banner icon={navigateOutline} action={actions}>
@@ -51,6 +51,7 @@ function Offer(): ReactNode {
   );
 }
 
-export function SwitchOffer(): ReactNode {
-  return useOptionalSession() && <Offer />;
+/** Never in the middle of a chat, a form or an emergency. */
+export function SwitchOffer({ isTab }: { isTab: boolean }): ReactNode {
+  return useOptionalSession() && isTab && <Offer />;
 }

@@ -1,8 +1,15 @@
+import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useServices } from '../../runtime/context.ts';
 import { useRegion } from './queries.ts';
 
 const DAY_MS = 86_400_000;
+
+/** A formatter is slow to make, and every row of a list asks for one. */
+const formatsIn = memoize((timeZone: string | undefined) => ({
+  clocks: new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }),
+  days: new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium' }),
+}));
 
 /** Formats instants in a region's zone. */
 export interface Times {
@@ -20,9 +27,8 @@ export function useTimes(regionId?: string): Times {
   const { now } = useServices().connection;
   const { timezone: timeZone, name } = useRegion(regionId) ?? {};
   return useMemo(() => {
-    const clocks = new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' });
-    const days = new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium' });
-    const isForeign = clocks.format(now()) !== new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' }).format(now());
+    const { clocks, days } = formatsIn(timeZone);
+    const isForeign = clocks.format(now()) !== new Date(now()).toTimeString().slice(0, 5);
     const zoneNote = isForeign ? `${name} time` : '';
     const clock = (at: string): string => clocks.format(new Date(at));
     function day(at: string): string {

@@ -1,10 +1,3 @@
-.reasons {
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
-}
-
 .reasons legend {
   margin-bottom: 4px;
   padding: 0;

@@ -1,0 +1,91 @@
+import { button, expect, findViolations, openTab, signIn, test, text } from '../support/browser.ts';
+import { post } from '../support/posts.ts';
+import { declaredRoutes, findOverflow, setStage, TOURS, visit } from '../support/tour.ts';
+import { bubbles } from './chat-steps.ts';
+
+const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) AppleWebKit/605.1.15 Mobile/15E148';
+const heading = (page, name) => page.getByRole('heading', { level: 1, name });
+
+test('every screen fits 320 px with 200% text, and axe finds no fault', async ({ world, newPage }) => {
+  test.setTimeout(600_000);
+  const toured = Object.values(TOURS).flatMap((stops) => stops.map((stop) => stop.split(' ')[0]));
+  expect(new Set(toured)).toEqual(new Set(declaredRoutes()));
+
+  const { people, addressOf } = await setStage(world);
+  for (const [who, stops] of Object.entries(TOURS)) {
+    const page = await newPage(world.url, { viewport: { width: 320, height: 640 } });
+    const devtools = await page.context().newCDPSession(page);
+    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await page.goto('/');
+    if (people[who]) await signIn(page, people[who]);
+    for (const address of stops.map(addressOf)) {
+      await visit(page, address);
+      expect.soft(new URL(page.url()).pathname).toBe(address);
+      await expect.soft(text(page, /This (screen didn’t open|didn’t load)/), address).toBeHidden();
+      expect.soft([...(await findOverflow(page)), ...(await findViolations(page))], `${who} at ${address}`).toEqual([]);
+    }
+    await page.close();
+  }
+});
+
+for (const [mode, userAgent] of Object.entries({ ios: IPHONE, md: undefined }))
+  test(`with animations in ${mode} mode, news is announced and SOS is in reach from a sheet`, async ({
+    world,
+    phone,
+  }) => {
+    const { traveller, expert, chat } = await world.activeChat();
+    const page = await phone(traveller, { userAgent, reducedMotion: 'no-preference' });
+    const settled = (name) => expect(page.getByRole('heading', { level: 1 })).toHaveText([name]);
+    await expect(page.locator('html')).toHaveAttribute('mode', mode);
+    await button(page, /^Local advice/).click();
+    await settled(expert.displayName);
+    await button(page, 'Close').click();
+    await page.getByRole('dialog').getByRole('link', { name: 'SOS' }).click();
+    await settled('Emergency');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await button(page, 'Back').click();
+    await button(page, 'Cancel').click();
+    await settled(expert.displayName);
+    await button(page, 'Back').click();
+    await settled('Ask');
+
+    await openTab(page, 'Profile');
+    await settled('Profile');
+    await expert.send(chat, 'Try the market');
+    await expect(page.locator('#news[aria-live=polite]')).toContainText(/message/i);
+  });
+
+test('a long chat and a long feed keep only what is near in the page, and lose no place', async ({ world, phone }) => {
+  const { traveller, expert, chat } = await world.activeChat();
+  await expert.send(chat, 'The first');
+  await Promise.all(Array.from({ length: 400 }, () => expert.send(chat, 'Between')));
+  await expert.send(chat, 'The last');
+  await post(expert, { text: 'The oldest' });
+  await world.advance(1000);
+  for (let authors = 0; authors < 10; authors++) {
+    const author = await world.person();
+    await Promise.all(Array.from({ length: 8 }, () => post(author)));
+  }
+  const page = await phone(traveller);
+  async function scrollTo(words, stepPx) {
+    await page.mouse.move(200, 400);
+    await expect(async () => {
+      await page.mouse.wheel(0, stepPx);
+      await expect(text(page, words).last()).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  }
+
+  await openTab(page, 'Feed');
+  await scrollTo('The oldest', 3000);
+  await expect.poll(() => page.getByRole('article').count()).toBeLessThan(40);
+  await openTab(page, 'Ask');
+  await expect(heading(page, 'Feed')).toBeHidden();
+  await openTab(page, 'Feed');
+  await expect(text(page, 'The oldest')).toBeInViewport();
+
+  await openTab(page, 'Ask');
+  await button(page, /^Local advice/).click();
+  await scrollTo('The first', -5000);
+  await expect.poll(() => bubbles(page).count()).toBeLessThan(150);
+  await scrollTo('The last', 5000);
+});
