@@ -58,7 +58,8 @@ for (const [mode, userAgent] of Object.entries({ ios: IPHONE, md: undefined }))
 test('a long chat and a long feed keep only what is near in the page, and lose no place', async ({ world, phone }) => {
   const { traveller, expert, chat } = await world.activeChat();
   await expert.send(chat, 'The first');
-  await Promise.all(Array.from({ length: 400 }, () => expert.send(chat, 'Between')));
+  for (let sent = 0; sent < 400; sent += 20)
+    await Promise.all(Array.from({ length: 20 }, () => expert.send(chat, 'Between')));
   await expert.send(chat, 'The last');
   await post(expert, { text: 'The oldest' });
   await world.advance(1000);

@@ -3,6 +3,8 @@ import type { ChatCard, ChatCategory, Conversation, Message } from '../../contra
 import type { Business } from '../../contract/explore.ts';
 import type { City } from '../../contract/regions.ts';
 import type { Walkabout } from '../../contract/walkabouts.ts';
+import { useStore } from './context.ts';
+import { hasStarted } from './started.ts';
 
 /** The places where one feature shows something on another's screen, with what each is given. */
 interface SlotProps {
@@ -70,10 +72,14 @@ export interface AppFeature {
 export const FeaturesContext = createContext<AppFeature[]>([]);
 
 export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: Name } & SlotProps[Name]): ReactNode {
+  const isStarted = useStore(hasStarted);
   return use(FeaturesContext).map((feature) => {
     const Part = feature.slots?.[name] as ComponentType<object> | undefined;
+    // A lazy part is an object, and its code must not compete with the first screen.
+    const isDue = isStarted || typeof Part === 'function';
     return (
-      Part && (
+      Part &&
+      isDue && (
         <Suspense key={feature.name}>
           <Part {...props} />
         </Suspense>

@@ -4,6 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Navigate, Route } from 'react-router-dom';
 import { type AppServices, ServicesContext, SessionContext, useStore, useUser } from '../runtime/context.ts';
+import { Navigation } from '../runtime/navigation.tsx';
 import { FeaturesContext, Slot } from '../runtime/slots.tsx';
 import { features } from './features.ts';
 import { newcomerScreens, type signedInScreens, signedOutScreens, toRoute } from './routes.tsx';
@@ -13,10 +14,12 @@ import { Tabs } from './Tabs.tsx';
 function Gate({ screens, home }: { screens: typeof signedInScreens; home: string }): ReactNode {
   return (
     <IonReactRouter>
-      <IonRouterOutlet>
-        {screens.map(toRoute)}
-        <Route path="*" element={<Navigate to={home} replace />} />
-      </IonRouterOutlet>
+      <Navigation>
+        <IonRouterOutlet>
+          {screens.map(toRoute)}
+          <Route path="*" element={<Navigate to={home} replace />} />
+        </IonRouterOutlet>
+      </Navigation>
     </IonReactRouter>
   );
 }
@@ -25,8 +28,10 @@ function SignedIn(): ReactNode {
   if (useUser().regionId === null) return <Gate screens={newcomerScreens} home="/first-region" />;
   return (
     <IonReactRouter>
-      <Tabs />
-      <Slot name="background" />
+      <Navigation>
+        <Tabs />
+        <Slot name="background" />
+      </Navigation>
     </IonReactRouter>
   );
 }

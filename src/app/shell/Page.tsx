@@ -2,6 +2,7 @@ import { IonPage } from '@ionic/react';
 import { refreshOutline } from 'ionicons/icons';
 import { Component, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { IsOnTopContext } from '../runtime/shown.ts';
+import { startOncePainted } from '../runtime/started.ts';
 import { Button } from '../ui/Button.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Empty, Loading } from '../ui/States.tsx';
@@ -38,6 +39,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     const element = page.current;
     if (!element) return;
+    startOncePainted(element);
     const observer = new MutationObserver(() => setIsOnTop(!element.classList.contains('ion-page-hidden')));
     observer.observe(element, { attributeFilter: ['class'] });
     return () => observer.disconnect();

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Route } from 'react-router-dom';
 import { features } from './features.ts';
@@ -13,11 +14,12 @@ export const signedInScreens = screensFor(undefined);
 export const signedOutScreens = screensFor('signedOut');
 export const newcomerScreens = screensFor('newcomer');
 
-export function toRoute({ path, Screen }: (typeof screens)[number]): ReactNode {
+/** The same element each time, or every open screen would be drawn again at each move. */
+export const toRoute = memoize(({ path, Screen }: (typeof screens)[number]): ReactNode => {
   const page = (
     <Page>
       <Screen />
     </Page>
   );
   return <Route key={path} path={path} element={page} />;
-}
+});

@@ -1,6 +1,7 @@
-import { IonContent, IonFooter, IonHeader, useIonRouter } from '@ionic/react';
+import { IonContent, IonFooter, IonHeader } from '@ionic/react';
 import { chevronBack } from 'ionicons/icons';
 import { type ReactNode, type Ref, useEffect } from 'react';
+import { useRouterRef } from '../runtime/navigation.tsx';
 import { useIsShown } from '../runtime/shown.ts';
 import { Slot } from '../runtime/slots.tsx';
 import { IconButton } from './Button.tsx';
@@ -33,15 +34,15 @@ export function Screen({
   contentRef,
   children,
 }: ScreenProps): ReactNode {
-  const router = useIonRouter();
+  const router = useRouterRef();
   const isShown = useIsShown();
   useEffect(() => {
     if (isShown) document.title = `${title} · Travel Assistant`;
   }, [isShown, title]);
 
   function goBack(to: string): void {
-    if (router.canGoBack()) router.goBack();
-    else router.push(to, 'back', 'replace');
+    if (router.current.canGoBack()) router.current.goBack();
+    else router.current.push(to, 'back', 'replace');
   }
 
   return (

@@ -1,11 +1,12 @@
-import { useIonRouter } from '@ionic/react';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useSession } from '../../runtime/context.ts';
+import { useSession, useStore } from '../../runtime/context.ts';
+import { useRouterRef } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
+import { hasStarted } from '../../runtime/started.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
@@ -13,21 +14,24 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Empty } from '../../ui/States.tsx';
 import { showToast } from '../../ui/toast.ts';
 import { useRegion } from '../regions/index.ts';
-import { ConversationList } from './ConversationList.tsx';
 import { CATEGORIES } from './categories.ts';
 import { openChat } from './open-chat.ts';
 import './ask.css';
 
-export default function AskScreen(): ReactNode {
-  const router = useIonRouter();
+const ConversationList = lazy(async () => ({ default: (await import('./ConversationList.tsx')).ConversationList }));
+
+/** Part of the first screen's code. The chats themselves follow once it is painted. */
+export function AskScreen(): ReactNode {
+  const router = useRouterRef();
   const session = useSession();
-  const open = (id: string): void => router.push(`/chat/${id}`);
+  const isStarted = useStore(hasStarted);
+  const open = (id: string): void => router.current.push(`/chat/${id}`);
   const ask = useAction((category: ChatCategory) =>
     openChat(session, category).then(open, (error: unknown) => {
       if (category === 'local' || !isTemporary(error)) throw error;
       // The number and the coordinates need no server.
       showToast('The chat can’t be reached. In an emergency, call.');
-      router.push('/emergency');
+      router.current.push('/emergency');
     }),
   );
   return (
@@ -55,10 +59,14 @@ export default function AskScreen(): ReactNode {
         <Failure error={ask.error} />
       </div>
       <Section title="Your chats">
-        <ConversationList
-          onOpen={open}
-          whenEmpty={<Empty icon={chatbubbleEllipsesOutline} title="No chats yet – ask anything" />}
-        />
+        <Suspense>
+          {isStarted && (
+            <ConversationList
+              onOpen={open}
+              whenEmpty={<Empty icon={chatbubbleEllipsesOutline} title="No chats yet – ask anything" />}
+            />
+          )}
+        </Suspense>
       </Section>
     </Screen>
   );

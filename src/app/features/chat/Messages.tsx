@@ -83,14 +83,14 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
                   {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
                   <SentBubble
                     message={message}
- regionId={conversation.regionId}
+                    regionId={conversation.regionId}
                     times={times}
                     sender={isMine ? 'You' : otherName}
                     isEarlierExpert={isEarlierExpert}
                     mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
                   />
-{isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
-</Fragment>
+                  {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
+                </Fragment>
               );
             }}
           </LongList>

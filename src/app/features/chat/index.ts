@@ -1,5 +1,6 @@
 import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
+import { AskScreen } from './AskScreen.tsx';
 
 export { type Question, useAskLocal } from './ask-local.ts';
 export { WaitingList } from './WaitingList.tsx';
@@ -7,7 +8,7 @@ export { WaitingList } from './WaitingList.tsx';
 export const chat: AppFeature = {
   name: 'chat',
   screens: [
-    { path: '/ask', Screen: lazy(() => import('./AskScreen.tsx')) },
+    { path: '/ask', Screen: AskScreen },
     { path: '/staff', Screen: lazy(() => import('./StaffScreen.tsx')) },
     { path: '/chat/:id', Screen: lazy(() => import('./ChatScreen.tsx')), hidesTabs: true },
   ],

@@ -2,13 +2,13 @@ import { type ChatCategory, chatApi } from '../../../contract/chat.ts';
 import { isTemporary, Unreachable } from '../../../contract/client.ts';
 import { readSavedReply } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
-import { createChats } from './chats.ts';
 
 /** The id of the traveller's chat of this category. Offline, one that was open can still be written to. */
 export async function openChat(session: Session, category: ChatCategory): Promise<string> {
   try {
     // Asking anyway would keep them waiting for the timeout.
     if (!session.connection.isOnline.get()) throw new Unreachable();
+    const { createChats } = await import('./chats.ts').catch(() => Promise.reject(new Unreachable()));
     return (await session.engine(createChats).start(category)).id;
   } catch (error) {
     const saved = isTemporary(error) ? await readSavedReply(session.saved, chatApi.list, {}) : undefined;
