@@ -17,7 +17,12 @@ export function SaveMap({ regionId, map }: { regionId: string; map: StreetMap })
   const isOnline = useIsOnline();
   const copy = saved?.find((each) => each.regionId === regionId);
   const isCurrent = copy?.isWhole && copy.mapId === map.id;
-  const { data: plan } = useQuery({
+  const {
+    data: plan,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ['street-map-plan', map.id],
     queryFn: () => saver.plan(regionId),
     enabled: saved !== undefined && !isCurrent && isOnline,
@@ -48,17 +53,16 @@ export function SaveMap({ regionId, map }: { regionId: string; map: StreetMap })
   const verb = copy ? (copy.isWhole ? 'Update the saved map' : 'Finish saving the map') : 'Save for offline';
   return (
     <>
-      {failed?.regionId === regionId && <Failure error={failed.error} />}
-      {plan && (
-        <Button
-          small
-          icon={downloadOutline}
-          disabled={running !== undefined}
-          onClick={() => saver.save(regionId, plan)}
-        >
-          {verb} · {formatBytes(plan.sizeBytes)}
-        </Button>
-      )}
+      <Failure error={error ?? (failed?.regionId === regionId ? failed.error : undefined)} />
+      <Button
+        small
+        icon={downloadOutline}
+        busy={!plan && isFetching}
+        disabled={running !== undefined}
+        onClick={() => (plan ? saver.save(regionId, plan) : void refetch())}
+      >
+        {plan ? `${verb} · ${formatBytes(plan.sizeBytes)}` : verb}
+      </Button>
     </>
   );
 }
