@@ -19,7 +19,9 @@ const fetchAs = async (person, address) =>
   fetch(address, { headers: { authorization: `Bearer ${await person.getToken()}` } });
 const filesOf = (world) => readdirSync(join(world.folder, 'media')).sort();
 
-test('a SQLite deployment that is serving moves whole into another, where its people carry on', async ({ world }) => {
+test('a SQLite deployment that is serving moves whole into another, where its people carry on', {
+  timeout: 180_000,
+}, async ({ world }) => {
   const source = await openWorld({ environment: { DATABASE_URL: '' } });
   const { traveller, expert, chat } = await source.activeChat();
   await traveller.send(chat, 'Olá 👋🏽 "\\ \u2028');

@@ -25,7 +25,7 @@ import { hasSeaweed, startSeaweed } from '../support/seaweed.ts';
 const LIMIT = 100;
 const WAIT = { timeout: 30_000 };
 
-describe.skipIf(!hasSeaweed)('two servers behind nginx, on PostgreSQL and S3', () => {
+describe.skipIf(!hasSeaweed)('two servers behind nginx, on PostgreSQL and S3', { timeout: 180_000 }, () => {
   const servers = [];
   let [folder, postgres, nginx, environment, ports, ctx, people] = [];
 

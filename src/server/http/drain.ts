@@ -1,5 +1,8 @@
 import type { Server } from 'node:http';
 
+/** A page that is streamed from a file gathers more than the ten at which Node.js writes a warning into the log. */
+const MAX_REPLY_LISTENERS = 30;
+
 /** Returns a function that stops listening, and resolves once the open requests are answered or `graceMs` has passed. */
 export function drainable(server: Server): (graceMs: number) => Promise<void> {
   let open = 0;
@@ -9,8 +12,7 @@ export function drainable(server: Server): (graceMs: number) => Promise<void> {
   }
   server.prependListener('request', (_request, response) => {
     open++;
-    // A streamed reply already has as many listeners as Node.js allows without a warning.
-    response.setMaxListeners(response.getMaxListeners() + 1).on('close', finish);
+    response.setMaxListeners(MAX_REPLY_LISTENERS).on('close', finish);
     // Or a busy connection would keep bringing more.
     if (onIdle) response.setHeader('connection', 'close');
   });
