@@ -3,12 +3,27 @@ import * as z from 'zod';
 
 /** The longest emoji sequences are about half this; more is a pile of combining marks. */
 const MAX_UNITS_PER_CHARACTER = 32;
+/** Node copies the whole text for each character that it finds, so a long text is counted a piece at a time. */
+const PIECE_UNITS = 256;
 const segmenter = new Intl.Segmenter();
 
 /** Counts what a reader sees as characters. Stops early once the count is past `stopAfter`. */
 export function countCharacters(text: string, stopAfter = Number.POSITIVE_INFINITY): number {
   let count = 0;
-  for (const _ of segmenter.segment(text)) if (++count > stopAfter) break;
+  for (let start = 0, size = PIECE_UNITS; start < text.length && count <= stopAfter; ) {
+    const cut = start + size;
+    const end = (text.codePointAt(cut - 1) ?? 0) > 0xffff ? cut + 1 : cut;
+    let next = 0;
+    for (const { index } of segmenter.segment(text.slice(start, end))) {
+      if (index > 0) count++;
+      next = index;
+      if (index >= PIECE_UNITS) break;
+    }
+    // The last character that was found may go on past the piece, so the next piece starts with it.
+    if (next === 0 && end >= text.length) return count + 1;
+    start += next;
+    size = next > 0 ? PIECE_UNITS : size * 2;
+  }
   return count;
 }
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { distanceM, formatDistance } from '../../src/contract/geo.ts';
 import { isWithinReach } from '../../src/contract/regions.ts';
-import { fitsLength, fold } from '../../src/contract/text.ts';
+import { countCharacters, fitsLength, fold } from '../../src/contract/text.ts';
 
 test('a length counts each visible character once, however it is encoded', () => {
   const character = fc.constantFrom('a', 'é', 'e\u0301', '東', '👍🏽', '👨‍👩‍👧‍👦', '🇵🇹');
@@ -12,6 +12,30 @@ test('a length counts each visible character once, however it is encoded', () =>
     }),
     { seed: 1 },
   );
+});
+
+test('a long text is counted as it would be whole, wherever its pieces are cut', () => {
+  const part = fc.constantFrom(
+    'a',
+    '\r',
+    '\n',
+    '\u0301',
+    '\u0301'.repeat(300),
+    '👍',
+    '🏽',
+    '\u200d',
+    '🇵',
+    '🇹',
+    'ᄀ',
+    'ᅡ',
+  );
+  fc.assert(
+    fc.property(fc.array(part, { maxLength: 300, size: 'max' }), (parts) => {
+      expect(countCharacters(parts.join(''))).toBe([...new Intl.Segmenter().segment(parts.join(''))].length);
+    }),
+    { seed: 1, numRuns: 50 },
+  );
+  expect(countCharacters('👍🏽'.repeat(200_000))).toBe(200_000);
 });
 
 test('folding forgives case, accents and punctuation', () => {
