@@ -1,5 +1,5 @@
 import { decodeJwt } from 'jose';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { realtimeApi } from '../../src/contract/realtime.ts';
 import { expectProblem } from '../support/api.ts';
 import { requestHelp, setStatus } from '../support/assist.ts';
@@ -25,6 +25,30 @@ test('a token names the user, is renewed before it expires, and is replaced when
   await until(() => expect(device.connections).toBe(2));
   device.end();
   await until(() => expect(twilio.clients.size).toBe(0));
+});
+
+test('a renewed token that comes after its connection has ended opens no second one', async () => {
+  const { world, twilio } = await withTwilio();
+  const person = await world.person();
+  const api = vi.fn(person.api);
+  const device = await openDevice(world, { api });
+  const [first] = twilio.clients;
+  const renew = await new Promise((asked) => {
+    api.mockImplementationOnce(() => new Promise(asked));
+    first.send({ method: 'client_update', client_update_type: 'token_about_to_expire' });
+  });
+  first.expire();
+  await until(() => expect(device.connections).toBe(2));
+  // The SDK skips a token that equals its own, as one from the same second does.
+  const token = await until(async () => {
+    const fresh = await world.ctx.realtime.issueToken(person.id);
+    expect(fresh).not.toBe(first.tokens[0]);
+    return fresh;
+  }, 200);
+  renew({ token });
+  for (const client of twilio.clients) client.expire();
+  await until(() => expect(device.connections).toBe(3));
+  expect(twilio.clients.size).toBe(1);
 });
 
 test('two refused tokens send the user to sign in', async () => {

@@ -43,6 +43,8 @@ export function openLine(
   let wasReady = false;
   let hasEnded = false;
 
+  const hangUp = (): void => void options.twilsockClient?.disconnect().catch(() => undefined);
+
   const ended = new Promise<Ending>((resolve) => {
     const slowStart = setTimeout(end, START_WAIT_MS);
 
@@ -53,7 +55,9 @@ export function openLine(
       client.removeAllListeners();
       joined.clear();
       resolve({ wasReady, wasRefused: !wasReady && options.twilsockClient?.state === 'denied' });
-      options.twilsockClient?.disconnect().catch(() => undefined);
+      hangUp();
+      // It ignores that just after a failed renewal, and connects again by itself.
+      options.twilsockClient?.on('connected', hangUp);
     }
 
     signal.addEventListener('abort', end);
@@ -76,7 +80,8 @@ export function openLine(
   // If this fails the token expires, and the next client fetches its own.
   client.on('tokenAboutToExpire', () => {
     getToken()
-      .then((fresh) => client.updateToken(fresh))
+      // A new token would revive a client that has ended.
+      .then((fresh) => (hasEnded ? undefined : client.updateToken(fresh)))
       .catch(() => undefined);
   });
   client.on('messageAdded', (message) => passOn(message, { onEvent: listener.onEvent, onMissed }));
