@@ -11,7 +11,7 @@ const FOLDER = packagePath('docs/pictures');
 const MAX_BYTES = 150_000;
 const WAIT_MS = 90_000;
 const PHONE = { viewport: { width: 390, height: 780 }, deviceScaleFactor: 1.5, hasTouch: true };
-const DESKTOP = { viewport: { width: 1170, height: 700 } };
+const DESKTOP = { viewport: { width: 1170, height: 780 } };
 
 const data = mkdtempSync(join(tmpdir(), 'travel-pictures-'));
 const demo = await startCommand(['demo', '--port', '0', '--data', data]);
@@ -42,8 +42,8 @@ async function say(page: Page, listener: Page, words: string): Promise<void> {
 
 async function take(page: Page, name: string, address?: string): Promise<void> {
   if (address) await page.goto(address, { waitUntil: 'networkidle' });
-  await page.waitForFunction(`!document.querySelector('.state-loading, [aria-busy=true]')`);
-  await page.evaluate('document.activeElement.blur()');
+  await page.waitForFunction(() => !document.querySelector('.state-loading, [aria-busy=true]'));
+  await page.evaluate(() => document.activeElement.blur());
   await page.mouse.move(0, 0);
   const file = `${FOLDER}/${name}.webp`;
   const { size } = await sharp(await page.screenshot())

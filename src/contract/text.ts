@@ -1,11 +1,12 @@
-import { deburr } from 'es-toolkit';
+import { deburr, once } from 'es-toolkit';
 import * as z from 'zod';
 
 /** The longest emoji sequences are about half this; more is a pile of combining marks. */
 const MAX_UNITS_PER_CHARACTER = 32;
 /** Node copies the whole text for each character that it finds, so a long text is counted a piece at a time. */
 const PIECE_UNITS = 256;
-const segmenter = new Intl.Segmenter();
+/** Slow to make, and seldom needed. */
+const segmenter = once(() => new Intl.Segmenter());
 
 /** Counts what a reader sees as characters. Stops early once the count is past `stopAfter`. */
 export function countCharacters(text: string, stopAfter = Number.POSITIVE_INFINITY): number {
@@ -14,7 +15,7 @@ export function countCharacters(text: string, stopAfter = Number.POSITIVE_INFINI
     const cut = start + size;
     const end = (text.codePointAt(cut - 1) ?? 0) > 0xffff ? cut + 1 : cut;
     let next = 0;
-    for (const { index } of segmenter.segment(text.slice(start, end))) {
+    for (const { index } of segmenter().segment(text.slice(start, end))) {
       if (index > 0) count++;
       next = index;
       if (index >= PIECE_UNITS) break;
@@ -56,6 +57,6 @@ export function fold(text: string): string {
 /** At most `max` characters, the last of which is an ellipsis if any were dropped. */
 export function shorten(text: string, max: number): string {
   if (fitsLength(text, max)) return text;
-  const kept = Array.from(segmenter.segment(text.slice(0, max)), ({ segment }) => segment).slice(0, -1);
+  const kept = Array.from(segmenter().segment(text.slice(0, max)), ({ segment }) => segment).slice(0, -1);
   return `${kept.join('')}…`;
 }

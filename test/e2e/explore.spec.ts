@@ -90,7 +90,7 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
 
 test('an empty region fills up, a long list grows, and odd content stays text', async ({ world, phone }) => {
   const page = await phone(await world.person(), {
-    prepare: (page) => page.route('**/catalogue*', (route) => route.abort()),
+    prepare: (page) => page.route('**/api/**/catalogue*', (route) => route.abort()),
   });
   await openTab(page, 'Explore');
   await expect(text(page, 'This didn’t load')).toBeVisible();

@@ -12,7 +12,7 @@ test('every screen fits 320 px with 200% text, and axe finds no fault', async ({
   expect(new Set(toured)).toEqual(new Set(declaredRoutes()));
 
   const { people, addressOf } = await setStage(world);
-  for (const [who, stops] of Object.entries(TOURS)) {
+  async function tour([who, stops]) {
     const page = await newPage(world.url, { viewport: { width: 320, height: 640 } });
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
@@ -26,6 +26,7 @@ test('every screen fits 320 px with 200% text, and axe finds no fault', async ({
     }
     await page.close();
   }
+  await Promise.all(Object.entries(TOURS).map(tour));
 });
 
 for (const [mode, userAgent] of Object.entries({ ios: IPHONE, md: undefined }))
@@ -54,6 +55,15 @@ for (const [mode, userAgent] of Object.entries({ ios: IPHONE, md: undefined }))
     await expert.send(chat, 'Try the market');
     await expect(page.locator('#news[aria-live=polite]')).toContainText(/message/i);
   });
+
+test('code that fails to arrive for a background part leaves the app usable', async ({ world, phone }) => {
+  const page = await phone(await world.person(), {
+    prepare: (page) => page.route(/assets\/(FeedBackground|MiniPlayer|TabBadge)/, (route) => route.abort()),
+  });
+  await expect(text(page, 'No chats yet')).toBeVisible();
+  await openTab(page, 'Profile');
+  await expect(heading(page, 'Profile')).toBeVisible();
+});
 
 test('a long chat and a long feed keep only what is near in the page, and lose no place', async ({ world, phone }) => {
   const { traveller, expert, chat } = await world.activeChat();

@@ -56,7 +56,7 @@ export const test = base.extend({
       const context = await browser.newContext({ baseURL: url, ...options });
       contexts.push(context);
       context.on('weberror', (webError) => {
-        if (!isTwilioNoise(webError.error())) faults.push(webError.error().stack);
+        if (!isTwilioNoise(webError.error())) faults.push(webError.error().stack || webError.error().message);
       });
       context.on('request', (request) => {
         if (/^https?:\/\/(?!127\.0\.0\.1|localhost)/.test(request.url()))

@@ -1,8 +1,9 @@
-import { type ComponentType, createContext, type ReactNode, Suspense, use } from 'react';
+import { type ComponentType, createContext, Fragment, type ReactNode, Suspense, use } from 'react';
 import type { ChatCard, ChatCategory, Conversation, Message } from '../../contract/chat.ts';
 import type { Business } from '../../contract/explore.ts';
 import type { City } from '../../contract/regions.ts';
 import type { Walkabout } from '../../contract/walkabouts.ts';
+import { Boundary } from './Boundary.tsx';
 import { useStore } from './context.ts';
 import { hasStarted } from './started.ts';
 
@@ -71,8 +72,12 @@ export interface AppFeature {
 
 export const FeaturesContext = createContext<AppFeature[]>([]);
 
+/** No screen's own boundary is around these, so a part that failed would blank the whole app. */
+const UNGUARDED = new Set<keyof SlotProps>(['background', 'dock', 'homeTabBadge']);
+
 export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: Name } & SlotProps[Name]): ReactNode {
   const isStarted = useStore(hasStarted);
+  const Guard = UNGUARDED.has(name) ? Boundary : Fragment;
   return use(FeaturesContext).map((feature) => {
     const Part = feature.slots?.[name] as ComponentType<object> | undefined;
     // A lazy part is an object, and its code must not compete with the first screen.
@@ -80,9 +85,11 @@ export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: N
     return (
       Part &&
       isDue && (
-        <Suspense key={feature.name}>
-          <Part {...props} />
-        </Suspense>
+        <Guard key={feature.name}>
+          <Suspense>
+            <Part {...props} />
+          </Suspense>
+        </Guard>
       )
     );
   });

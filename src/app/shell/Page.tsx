@@ -1,6 +1,7 @@
 import { IonPage } from '@ionic/react';
 import { refreshOutline } from 'ionicons/icons';
-import { Component, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
+import { type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
+import { Boundary } from '../runtime/Boundary.tsx';
 import { IsOnTopContext } from '../runtime/shown.ts';
 import { startOncePainted } from '../runtime/started.ts';
 import { Button } from '../ui/Button.tsx';
@@ -8,27 +9,18 @@ import { Screen } from '../ui/Screen.tsx';
 import { Empty, Loading } from '../ui/States.tsx';
 
 /** A screen that breaks still leaves its header, and with it the emergency number. */
-class Fallback extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
-  }
-
-  override render(): ReactNode {
-    if (!this.state.hasFailed) return this.props.children;
-    return (
-      <Screen title="Travel Assistant" back="/">
-        <Empty
-          icon={refreshOutline}
-          title="This screen didn’t open"
-          action={<Button onClick={() => location.reload()}>Reload</Button>}
-        >
-          Nothing that you saved or typed is lost.
-        </Empty>
-      </Screen>
-    );
-  }
+function Broken(): ReactNode {
+  return (
+    <Screen title="Travel Assistant" back="/">
+      <Empty
+        icon={refreshOutline}
+        title="This screen didn’t open"
+        action={<Button onClick={() => location.reload()}>Reload</Button>}
+      >
+        Nothing that you saved or typed is lost.
+      </Empty>
+    </Screen>
+  );
 }
 
 /** Ionic needs the page at once, even while its screen's code is still loading. */
@@ -47,7 +39,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   return (
     <IonPage ref={page}>
       <IsOnTopContext value={isOnTop}>
-        <Fallback>
+        <Boundary instead={<Broken />}>
           <Suspense
             fallback={
               <Screen title=" ">
@@ -57,7 +49,7 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
           >
             {children}
           </Suspense>
-        </Fallback>
+        </Boundary>
       </IsOnTopContext>
     </IonPage>
   );

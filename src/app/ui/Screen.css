@@ -23,7 +23,7 @@
 .screen-title {
   flex: 1;
   min-width: 0;
-  padding: 4px 4px 4px 0;
+  padding: 7px 4px 6px 0;
   container-type: inline-size;
 }
 
@@ -42,7 +42,7 @@
 }
 
 .screen-bar-inner h1 {
-  font-size: clamp(16px, 11cqi, var(--text-l));
+  font-size: clamp(16px, 10cqi, var(--text-l));
 }
 
 .screen-title p {

@@ -18,6 +18,6 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   app.setNotFoundHandler((request, reply) => {
     const isScreen = request.method === 'GET' && !/^\/(api|assets)\/|^[^?]*\.\w+(\?|$)/.test(request.url);
     if (!isScreen) throw notFound('address');
-    return reply.sendFile('index.html');
+    void reply.sendFile('index.html');
   });
 }

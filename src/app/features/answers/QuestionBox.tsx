@@ -12,7 +12,7 @@ const AskedAnswer = lazy(() => import('./AskedAnswer.tsx'));
 const Text = z.string();
 
 /** The code and the index behind it are made ready while the person types, so Ask itself starts no slower. */
-export default function QuestionBox(): ReactNode {
+export function QuestionBox(): ReactNode {
   const [text = '', setText] = useDraft('question', Text, '');
   const [asked, setAsked] = useState<string>();
   const box = useRef<HTMLInputElement>(null);

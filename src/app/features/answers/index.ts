@@ -1,10 +1,12 @@
 import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
+import { QuestionBox } from './QuestionBox.tsx';
 
 export const answers: AppFeature = {
   name: 'answers',
   slots: {
-    askTop: lazy(() => import('./QuestionBox.tsx')),
+    // Not lazy, or it would push Ask's buttons from under a thumb.
+    askTop: QuestionBox,
     chatAnswer: lazy(() => import('./ChatAnswer.tsx')),
   },
 };

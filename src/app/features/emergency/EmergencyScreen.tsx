@@ -1,4 +1,5 @@
-import { Component, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { Boundary } from '../../runtime/Boundary.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -14,19 +15,6 @@ const HOW_KNOWN: Record<LocalNumbers['from'], string> = {
   region: 'Country taken from your region.',
   'time zone': 'Country guessed from your time zone.',
 };
-
-/** Whatever fails in here, as code that cannot be fetched does, the numbers stay. */
-class Expendable extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError(): { hasFailed: boolean } {
-    return { hasFailed: true };
-  }
-
-  override render(): ReactNode {
-    return this.state.hasFailed ? <p>The request form did not load. Calls do not need it.</p> : this.props.children;
-  }
-}
 
 /** Part of the first screen's code: nothing that it needs for the numbers is fetched. */
 export function EmergencyScreen(): ReactNode {
@@ -58,9 +46,9 @@ export function EmergencyScreen(): ReactNode {
           )}
           {(isChoosing || !countryCode) && <CountryChoice current={countryCode} onDone={() => setIsChoosing(false)} />}
         </div>
-        <Expendable>
+        <Boundary instead={<p>The request form did not load. Calls do not need it.</p>}>
           <Slot name="emergencyHelp" />
-        </Expendable>
+        </Boundary>
         {numbers && (
           <p className="soft call-source">
             Numbers {numbers.standing === 'confirmed' ? 'confirmed by' : 'from'} {numbers.source}.

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { countryName } from '../../../contract/regions.ts';
-import { useServices } from '../../runtime/context.ts';
+import { useServices, useStore } from '../../runtime/context.ts';
+import { hasStarted } from '../../runtime/started.ts';
 import { Button } from '../../ui/Button.tsx';
 import { followDevice, isCurrent, whereabouts } from './country.ts';
 import { endLaunch, rememberForLaunch } from './launch.ts';
@@ -11,13 +12,12 @@ const FIND_AFTER_MS = 5000;
 
 export const IsEmergencyScreen = createContext(false);
 
-/** It also gets the numbers ready, so that they are right at once when they are needed. */
-export function SosButton(): ReactNode {
+/** Gets the numbers ready, so that they are right at once when they are needed. */
+function Preparation(): ReactNode {
   const { location } = useServices().device;
   const { countryCode, from, numbers } = useKnownNumbers();
 
   useEffect(() => {
-    endLaunch();
     const timer = setTimeout(() => isCurrent(whereabouts.get()) || followDevice(location), FIND_AFTER_MS);
     return () => clearTimeout(timer);
   }, [location]);
@@ -28,10 +28,20 @@ export function SosButton(): ReactNode {
     rememberForLaunch(`Emergency services in ${countryName(countryCode)}${standing}`, numbers?.first ?? []);
   }, [countryCode, from, numbers]);
 
-  if (use(IsEmergencyScreen)) return null;
+  return null;
+}
+
+export function SosButton(): ReactNode {
+  const isStarted = useStore(hasStarted);
+  useEffect(endLaunch, []);
   return (
-    <Button look="emergency" small className="sos" to="/emergency">
-      SOS
-    </Button>
+    <>
+      {isStarted && <Preparation />}
+      {!use(IsEmergencyScreen) && (
+        <Button look="emergency" small className="sos" to="/emergency">
+          SOS
+        </Button>
+      )}
+    </>
   );
 }
