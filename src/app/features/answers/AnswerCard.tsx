@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { bookOutline, footstepsOutline, navigateOutline, sparklesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Answer, PlaceItem, ReadingItem } from '../../../contract/answers.ts';
@@ -16,6 +17,8 @@ import { DataCredit, iconOf, useCatalogue } from '../explore/index.ts';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { TipRow } from '../tips/index.ts';
 import './answers.css';
+
+const weekdaysIn = memoize((timeZone?: string) => new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone }));
 
 function PlaceRow({ place }: { place: PlaceItem }): ReactNode {
   const { device } = useServices();
@@ -61,9 +64,7 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const items = answer.items.slice(0, limit);
   const places = items.filter((item) => item.kind === 'listing');
   if (items.length === 0) return <p role="status">There is nothing on that in the listings for {name}.</p>;
-  const then =
-    askedFor &&
-    `${new Date(askedFor).toLocaleDateString('en-GB', { weekday: 'long', timeZone })} ${clock(askedFor)} ${zoneNote}`;
+  const then = askedFor && `${weekdaysIn(timeZone).format(new Date(askedFor))} ${clock(askedFor)} ${zoneNote}`;
   const facts = [...notes, then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
   return (
     <>
@@ -71,9 +72,10 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
         {places.length > 0 ? facts.filter(Boolean).join(' ') : `From ${name}’s guides, walks and tips.`}
       </p>
       <List>
-        {items.map((item) =>
+        {items.map((item, rank) =>
           item.kind === 'listing' ? (
-            <PlaceRow key={item.id} place={item} />
+            // biome-ignore lint/suspicious/noArrayIndexKey: rows hold no state, and the next answer draws faster in the same ones
+            <PlaceRow key={rank} place={item} />
           ) : (
             <ReadingRow key={item.id} item={item} regionId={regionId} />
           ),

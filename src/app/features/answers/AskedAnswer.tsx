@@ -18,7 +18,8 @@ export default function AskedAnswer({ q, onDismiss }: { q: string; onDismiss(): 
   const { fix, locate } = usePosition(Number.POSITIVE_INFINITY, false);
   const locating = useAction(locate);
   if (q === '') return null;
-  const lacksPosition = !fix && answer.data?.measuredFrom === 'the centre' && answer.data.items.length > 0;
+  const lacksPosition =
+    !fix && answer.data?.measuredFrom === 'the centre' && answer.data.items.some(({ kind }) => kind === 'listing');
   return (
     <>
       {hasDanger(q) && <Danger />}
