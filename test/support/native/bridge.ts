@@ -7,6 +7,9 @@ const BRIDGE_SCRIPTS = {
 /** Capacitor itself reads these, not the plugin. */
 const OF_THE_BRIDGE = ['addListener', 'removeListener', 'checkPermissions', 'requestPermissions', 'appRestoredResult'];
 
+/** An iPhone accepts a listener for these, and never calls it. */
+const ANDROID_EVENTS = ['backButton', 'appRestoredResult'];
+
 /** What a plugin passes to `call.reject`. */
 export class Rejection {
   constructor(error) {
@@ -64,7 +67,8 @@ export async function attachBridge(page, platform, plugins, faults) {
     const { pluginId, methodName, options } = call;
     if (pluginId === 'Console') return;
     calls.push(call);
-    check(pluginId, methodName, { fields: options, event: options.eventName });
+    if (!ANDROID_EVENTS.includes(options.eventName) || platform === 'android')
+      check(pluginId, methodName, { fields: options, event: options.eventName });
     if (methodName === 'removeListener') {
       listeners = listeners.filter(({ callbackId }) => callbackId !== options.callbackId);
     } else if (methodName === 'addListener') {

@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { devices } from '@playwright/test';
 import Fastify from 'fastify';
 import { buildPhoneApp, FIREBASE_FILES } from '../../../scripts/build-phone.ts';
 import { test as base, expect, signIn } from '../browser.ts';
@@ -37,10 +38,11 @@ export const test = base.extend({
     mkdirSync(dirname(firebaseFile), { recursive: true });
     writeFileSync(firebaseFile, '');
     buildPhoneApp(site.folder, world.url);
+    const { userAgent } = devices[platform === 'ios' ? 'iPhone 15' : 'Pixel 7'];
     const faults = [];
 
     await use(async (person, { prepare = async (_page) => {}, permissions, ...options } = {}) => {
-      const page = await newPage(site.url, { ...options, serviceWorkers: 'allow' });
+      const page = await newPage(site.url, { ...options, userAgent, serviceWorkers: 'allow' });
       const state = {
         answer: permissions?.length === 0 ? 'denied' : 'granted',
         location: 'prompt',

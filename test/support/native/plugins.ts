@@ -68,8 +68,8 @@ export function fakeLocation(state) {
 export function fakeOthers(state) {
   const done = () => undefined;
   return {
-    App: { minimizeApp: done },
-    Keyboard: { setAccessoryBarVisible: done },
+    App: { minimizeApp: done, getState: () => ({ isActive: true }) },
+    Keyboard: { getResizeMode: () => ({ mode: 'native' }), setAccessoryBarVisible: done },
     Haptics: { impact: done, notification: done },
     NativeSettings: { open: () => ({ status: true }) },
     AppLauncher: { openUrl: () => ({ completed: state.hasOtherApps }) },

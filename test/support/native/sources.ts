@@ -22,7 +22,7 @@ export function nativeSourceOf(name, platform) {
 const METHOD = {
   android:
     /@PluginMethod(?<type>\([^)]*\))?\s+(?:@\w+(?:\([^)]*\))?\s+)*(?:public |override )*(?:void|fun) (?<name>\w+)/g,
-  ios: /(?:CAPPluginMethod\(\s*name: "|\.init\(name: "|CAP_PLUGIN_METHOD\()(?<name>\w+)(?<type>[^)]*)/g,
+  ios: /(?:CAPPluginMethod\(\s*name: "|\.init\(name: "|\.init\(#selector\(|CAP_PLUGIN_METHOD\()(?<name>\w+)(?<type>[^)]*)/g,
 };
 /** Every plugin inherits these. */
 const INHERITED = {

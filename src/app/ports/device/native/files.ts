@@ -6,6 +6,7 @@ import { DeviceError } from '../port.ts';
 
 /** Bytes cross the bridge as text, so a large file goes in pieces. */
 const PIECE_BYTES = 768 * 1024;
+const TYPE_BYTES = 256;
 /** Downloads are left out of an iPhone's backup, as Apple requires of what can be fetched again. */
 const KEPT = { directory: Directory.LibraryNoCloud, path: 'downloads' };
 const PASSING = { directory: Directory.Cache, path: 'passing' };
@@ -16,6 +17,15 @@ const inside = ({ directory, path }: Place, name: string): Place => ({ directory
 const uriOf = async (place: Place): Promise<string> => (await Filesystem.getUri(place)).uri;
 const remove = (place: Place): Promise<void> => Filesystem.deleteFile(place).catch(() => undefined);
 const clearLeftovers = once(() => Filesystem.rmdir({ ...PASSING, recursive: true }).catch(() => undefined));
+
+/** A file has no media type of its own, and a drawing cannot be shown without one, so it is kept at the front. */
+function withType(content: Blob): Blob {
+  return new Blob([content.type.padEnd(TYPE_BYTES), content]);
+}
+
+async function withoutType(file: Blob): Promise<Blob> {
+  return file.slice(TYPE_BYTES, undefined, (await file.slice(0, TYPE_BYTES).text()).trim());
+}
 
 function toBase64(piece: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -62,7 +72,7 @@ export const nativeFiles: Files = {
     return files.map(({ name }) => name);
   },
   async write(name, content) {
-    const draft = await writePassing(crypto.randomUUID(), content);
+    const draft = await writePassing(crypto.randomUUID(), withType(content));
     // It fails if the folder is there already.
     await Filesystem.mkdir({ ...KEPT, recursive: true }).catch(() => undefined);
     const to = inside(KEPT, name);
@@ -71,6 +81,7 @@ export const nativeFiles: Files = {
   read: (name) =>
     uriOf(inside(KEPT, name))
       .then(readFile)
+      .then(withoutType)
       .catch(() => undefined),
   remove: (name) => remove(inside(KEPT, name)),
   async join(names) {

@@ -15,9 +15,9 @@ import { nativeSpeaker } from './speaker.ts';
 const ACCESS = KeychainAccess.afterFirstUnlockThisDeviceOnly;
 
 /** `server` is the tag that the phone build puts in the page. */
-export function openNativeDevice(server: HTMLMetaElement): Device {
+export async function openNativeDevice(server: HTMLMetaElement): Promise<Device> {
   const hasPush = server.dataset.push?.includes(Capacitor.getPlatform()) === true;
-  followSystem(server.content);
+  await followSystem(server.content);
   return {
     location: nativeLocation,
     secrets: {

@@ -39,9 +39,9 @@ function onClick(event: MouseEvent): void {
 }
 
 /** Joins the page to the phone around it. The system bars follow light and dark by themselves. */
-export function followSystem(serverUrl: string): void {
+export async function followSystem(serverUrl: string): Promise<void> {
   document.addEventListener('click', onClick);
-  void App.addListener('appUrlOpen', ({ url }) => openLink(url, serverUrl));
+  await App.addListener('appUrlOpen', ({ url }) => openLink(url, serverUrl));
   // A web view's own signal is unreliable.
   void Network.addListener('networkStatusChange', ({ connected }) =>
     dispatchEvent(new Event(connected ? 'online' : 'offline')),
@@ -50,4 +50,6 @@ export function followSystem(serverUrl: string): void {
   if (Capacitor.getPlatform() === 'android') void App.addListener('backButton', goBack);
   // An iPhone's number pad has no other key that closes it.
   else void Keyboard.setAccessoryBarVisible({ isVisible: true });
+  // The plugin answers in order, so a link that started the app arrives before the router picks a first screen.
+  await App.getState();
 }
