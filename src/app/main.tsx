@@ -23,7 +23,7 @@ async function start(root: HTMLElement): Promise<void> {
   const serverUrl = phoneApp?.content ?? location.origin;
   const connection = createConnection(serverUrl);
   const settings = await loadSettings(serverUrl, connection);
-  const real = phoneApp ? (await import('./ports/device/native/index.ts')).openNativeDevice(phoneApp) : webDevice;
+  const real = phoneApp ? await (await import('./ports/device/native/index.ts')).openNativeDevice(phoneApp) : webDevice;
   const device = settings.demo ? withPretendPosition(real, settings.demo.pretendPosition) : real;
 
   const onRefused = (): void => sessions.expire();

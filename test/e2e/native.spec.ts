@@ -131,6 +131,7 @@ for (const platform of ['android', 'ios']) {
       await page.native.moveTo(STOPS[0]);
       await expectSound(page, 'São Bento');
       await button(page, /^Speed/).click();
+      await expect.poll(() => speaker(page)).toMatchObject({ rate: 1.25 });
       await page.native.press('pause');
       await expect(button(page, 'Play')).toBeVisible();
       await button(page, /^Speed/).click();
@@ -139,7 +140,7 @@ for (const platform of ['android', 'ios']) {
       await page.native.press('play');
       await expect.poll(() => speaker(page)).toMatchObject({ isPlaying: true, rate: 1.5 });
 
-      // The next stop starts within a second, and the plugin seeks only to whole ones.
+      // It waits at the next stop's start, which lies between two of the plugin's whole seconds.
       await field(page, 'Position').fill('28');
       await expect(text(page, 'Stop 2 of 3')).toBeVisible();
       await expect(button(page, 'Play')).toBeVisible();

@@ -38,10 +38,14 @@ export function fakeAudioPlayer(page, platform) {
       if (!Number.isInteger(timeInSeconds)) throw new Error('The plugin seeks only to whole seconds');
       await onElement((audio, currentTime) => void Object.assign(audio, { currentTime }), timeInSeconds);
     },
-    async setRate({ rate }) {
-      await onElement((audio, playbackRate) => void Object.assign(audio, { playbackRate }), rate);
-      if (platform === 'ios') await play();
-    },
+    setRate: ({ rate }) =>
+      onElement(
+        (audio, [playbackRate, alsoPlays]) => {
+          audio.playbackRate = playbackRate;
+          if (alsoPlays) audio.play().catch(() => {});
+        },
+        [rate, platform === 'ios'],
+      ),
     changeMetadata: ({ friendlyTitle }) =>
       page.evaluate((title) => {
         navigator.mediaSession.metadata = new MediaMetadata({ title });
