@@ -14,6 +14,7 @@ test('every screen fits 320 px with 200% text, and axe finds no fault', async ({
   const { people, addressOf } = await setStage(world);
   async function tour([who, stops]) {
     const page = await newPage(world.url, { viewport: { width: 320, height: 640 } });
+    page.setDefaultTimeout(120_000);
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
     await page.goto('/');

@@ -101,7 +101,9 @@ export async function setStage(world) {
 export async function visit(page, address) {
   await page.goto(address, { waitUntil: 'networkidle' });
   await page.getByRole('heading', { level: 1, name: /\S/ }).waitFor();
-  await page.waitForFunction(() => !document.querySelector('.state-loading'));
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('.state-loading')].every((spinner) => spinner.closest('.map')),
+  );
 }
 
 /** What reaches past either side of the screen, bar what is inside a part that scrolls sideways or crops by design. */

@@ -42,7 +42,7 @@
 }
 
 .screen-bar-inner h1 {
-  font-size: clamp(16px, 10cqi, var(--text-l));
+  font-size: clamp(16px, 10cqi + 0.375rem - 6px, var(--text-l));
 }
 
 .screen-title p {
@@ -67,6 +67,7 @@
 }
 
 .screen-column {
+  outline-offset: -3px;
   gap: 24px;
   min-height: 100%;
   padding: var(--gap) var(--gap) 32px;

@@ -61,7 +61,10 @@ export function Screen({
         {toolbar && <div className="screen-toolbar">{toolbar}</div>}
       </IonHeader>
       <IonContent ref={contentRef} scrollY={!fill}>
-        <div className={fill ? 'screen-fill' : 'screen-column'}>{children}</div>
+        {/* A keyboard must be able to scroll a screen that holds only text. */}
+        <div className={fill ? 'screen-fill' : 'screen-column'} tabIndex={fill ? undefined : 0}>
+          {children}
+        </div>
       </IonContent>
       <IonFooter className="screen-footer ion-no-border">
         {footer && <div className="screen-actions">{footer}</div>}

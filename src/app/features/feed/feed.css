@@ -56,9 +56,10 @@
 }
 
 .post-head h2 {
+  display: -webkit-box;
   overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
   font: 650 var(--text-m) / 1.25 var(--font-text);
 }
 
