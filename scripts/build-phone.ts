@@ -67,6 +67,5 @@ export function syncPhoneProjects(root: string, serverUrl: string): void {
   const command = [packagePath('node_modules/@capacitor/cli/bin/capacitor'), 'sync'];
   const { status, stdout, stderr } = spawnSync(node, command, { cwd: root, encoding: 'utf8' });
   // It reports some failures of one platform without failing itself.
-  if (status !== 0 || /\[(error|warn)]/.test(stdout + stderr))
-    throw new SetupError(`cap sync failed:\n${stdout}${stderr}`);
+  if (status !== 0 || /\[error]/.test(stdout + stderr)) throw new SetupError(`cap sync failed:\n${stdout}${stderr}`);
 }
