@@ -236,3 +236,9 @@ test('a refused or repeated message spoils none of those that arrive with it', a
   ]);
   expect(await foreign.traveller.send(foreign.chat, 'hi')).toMatchObject({ seq: 1 });
 });
+
+test('closing a chat again, as after a lost reply, changes nothing', async ({ world }) => {
+  const { traveller, chat } = await world.activeChat();
+  const closed = await traveller.close(chat);
+  expect(await traveller.close(chat)).toEqual(closed);
+});

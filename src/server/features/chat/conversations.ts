@@ -110,11 +110,16 @@ export async function changeConversation(
   return conversation;
 }
 
-export function closeConversation(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<Conversation> {
-  return changeConversation(ctx, tx, conversation, {
-    status: 'closed',
-    closedAt: conversation.closedAt ?? ctx.clock.now(),
-  });
+/** A repeat changes nothing, so a device that has seen the chat close need not fetch it again. */
+export async function closeConversation(
+  ctx: Context,
+  tx: Transaction,
+  conversation: ConversationRow,
+): Promise<Conversation> {
+  const { id, status } = conversation;
+  if (status !== 'closed')
+    return changeConversation(ctx, tx, conversation, { status: 'closed', closedAt: ctx.clock.now() });
+  return toConversation(await selectConversations(tx.sql).where('id', '=', id).executeTakeFirstOrThrow());
 }
 
 /** For what only the expert of an active conversation may do. */
