@@ -99,7 +99,17 @@ export async function findViolations(page, rules = undefined) {
   const axe = new AxeBuilder({ page }).setLegacyMode();
   if (rules) axe.withRules(rules);
   else axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
-  return (await axe.analyze()).violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id} ${node.html}`));
+  const found = (await axe.analyze()).violations.flatMap(({ id, nodes }) => nodes.map((node) => ({ id, ...node })));
+  // WCAG exempts map pins from its target size, since they must lie where their places are, even under a button.
+  return page.evaluate(
+    (all) =>
+      all
+        .filter(
+          ({ id, target }) => !(id === 'target-size' && document.querySelector(target[0])?.closest('.map-marker')),
+        )
+        .map(({ id, html }) => `${id} ${html}`),
+    found,
+  );
 }
 
 /** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */

@@ -12,13 +12,13 @@
   pointer-events: none;
 }
 
-/* Just above the footer of whichever screen is shown. */
+/* Just above the footer or text box of whichever screen is shown. */
 @supports (anchor-name: --footer) {
   .screen-footer {
     anchor-name: --footer;
   }
 
   .toast {
-    bottom: calc(anchor(--footer top, 0px) + 12px);
+    bottom: calc(max(anchor(--footer top, 0px), anchor(--composer top, 0px)) + 12px);
   }
 }

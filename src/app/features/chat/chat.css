@@ -165,6 +165,7 @@
 }
 
 .chat-bottom {
+  anchor-name: --composer;
   display: flex;
   flex-direction: column;
   gap: 8px;
