@@ -115,6 +115,21 @@ test('a backup that is damaged, newer or cannot be loaded changes nothing', asyn
   expect(await state()).toEqual(before);
 });
 
+test('a move to another database that fails leaves the files that both would share', async ({ world }) => {
+  const source = await openWorld();
+  await upload(await source.person());
+  const file = join(source.folder, 'backup.tar');
+  const { files } = await backUp(source.ctx, file);
+  const before = filesOf(source);
+  expect(files).toBeGreaterThan(0);
+  async function put(key, bytes) {
+    await source.ctx.media.put(key, bytes);
+    throw new Error('away');
+  }
+  await expect(restore({ ...world.ctx, media: { ...source.ctx.media, put } }, file)).rejects.toThrow('away');
+  expect(filesOf(source)).toEqual(before);
+});
+
 test('a backup that fails leaves no file, and one that lacks media says so', async ({ world }) => {
   const traveller = await world.person();
   await post(traveller, { photoUrl: await upload(traveller) });

@@ -107,6 +107,28 @@ test.for([
   expect(readdirSync(join(world.folder, 'media'))).toEqual([]);
 });
 
+test('a chat that nobody closes is closed after 30 silent days, and then expires', async ({ world }) => {
+  const { traveller, chat: medical } = await world.activeChat('medical');
+  const [local, roadside] = [await traveller.ask(), await traveller.ask('roadside')];
+  await traveller.send(medical, 'A rash');
+  await traveller.send(local, POSITION);
+  await requestHelp(traveller, { lat: 41.2 });
+  const areClosed = () =>
+    Promise.all(
+      [medical, local, roadside].map(async (params) => (await traveller.api(chatApi.get, { params })).status === 'closed'),
+    );
+  await world.advance(29 * DAY_MS);
+  expect(await areClosed()).toEqual([false, false, false]);
+  await traveller.send(local, 'Anyone there?');
+  await world.advance(2 * DAY_MS);
+  expect(await areClosed()).toEqual([true, false, false]);
+  await world.advance(29 * DAY_MS);
+  expect(await areClosed()).toEqual([true, true, false]);
+  expect(await traveller.read(medical)).toHaveLength(1);
+  await world.advance(91 * DAY_MS);
+  expect(JSON.stringify(await contentsOf(world.ctx, []))).not.toMatch(/A rash|41\.149731/);
+});
+
 test('an upload may wait four weeks to be used, and then goes, as do lapsed sessions and counts', async ({ world }) => {
   const traveller = await world.person();
   const chat = await traveller.ask();

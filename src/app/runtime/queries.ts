@@ -4,7 +4,7 @@ import type * as z from 'zod';
 import { type AnyInput, addressOf, type Input, isTemporary, type Reply } from '../../contract/client.ts';
 import type { Endpoint, Page } from '../../contract/endpoint.ts';
 import { useSession } from './context.ts';
-import type { Saved } from './saved.ts';
+import { COPIES, type Saved } from './saved.ts';
 import type { Session } from './session.ts';
 
 export interface FetchOptions {
@@ -43,7 +43,7 @@ export async function refetch({ queries }: Session, ...endpoints: Endpoint[]): P
 }
 
 const savedKeyOf = <E extends Endpoint>(endpoint: E, input: Input<E>): string =>
-  `reply ${queryKeyOf(endpoint, input)[1]}`;
+  COPIES.reply + queryKeyOf(endpoint, input)[1];
 
 /** The last reply that a query with `save` kept on the device. */
 export async function readSavedReply<E extends Endpoint>(
@@ -60,7 +60,7 @@ export async function reviseSavedReplies<E extends Endpoint>(
   endpoint: E,
   change: (reply: Reply<E>) => Reply<E> | undefined,
 ): Promise<void> {
-  const prefix = `reply /api${endpoint.path.split(':')[0]}`;
+  const prefix = `${COPIES.reply}/api${endpoint.path.split(':')[0]}`;
   await saved.revise(prefix, endpoint.reply as z.ZodType<Reply<E>>, change);
   await queries.invalidateQueries({ predicate: ({ queryKey }) => String(queryKey[1]).startsWith(prefix) });
 }

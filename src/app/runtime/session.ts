@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { accountApi, accountChanged, User } from '../../contract/account.ts';
 import { createLive, type Live } from './live.ts';
 import { readJson } from './local.ts';
-import { openSaved, type Saved } from './saved.ts';
+import { COPIES, openSaved, type Saved } from './saved.ts';
 import type { Services } from './services.ts';
 import { createStore, type Store } from './store.ts';
 
@@ -22,7 +22,7 @@ export interface Session extends Services {
 export interface Sessions {
   current: Store<Session | undefined>;
   begin(user: User): void;
-  /** For refused tokens. Unsent messages stay on the device, for the same user's next sign-in. */
+  /** For refused tokens. Copies of chats and replies go. Unsent messages stay, for the same user's next sign-in. */
   expire(): void;
   signOut(): Promise<void>;
 }
@@ -89,6 +89,7 @@ export function createSessions(services: Services): Sessions {
     const session = current.get();
     if (!session) return;
     ending.abort();
+    for (const prefix of Object.values(COPIES)) session.saved.removeAll(prefix).catch(() => undefined);
     localStorage.removeItem(userKey(session.user.get().id));
     current.set(undefined);
   }

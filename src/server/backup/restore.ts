@@ -24,19 +24,26 @@ async function readManifest(file: string): Promise<Manifest> {
   throw new SetupError(`${file} is not a backup.`);
 }
 
-async function loadFiles({ media }: Context, file: string, keys: string[]): Promise<void> {
+/** `added` gets the keys that are new to the store. The others may be in use by the deployment that was backed up. */
+async function loadFiles({ media }: Context, file: string, added: string[]): Promise<number> {
   const puts: Promise<void>[] = [];
+  let count = 0;
+  async function load(key: string, bytes: Buffer): Promise<void> {
+    if ((await media.sizeOf(key)) === undefined) added.push(key);
+    await media.put(key, bytes);
+  }
   try {
     for await (const entry of readArchive(file)) {
       const key = keyIn(entry);
       if (!key) continue;
-      keys.push(key);
-      const put = media.put(key, entry.bytes);
+      count++;
+      const put = load(key, entry.bytes);
       // Its failure is reported when its turn comes to be awaited.
       put.catch(() => undefined);
       if (puts.push(put) >= FILES_AT_ONCE) await puts.shift();
     }
     await Promise.all(puts);
+    return count;
   } finally {
     await Promise.allSettled(puts);
   }
@@ -68,15 +75,15 @@ export async function restore(ctx: Context, file: string): Promise<Summary> {
   const manifest = await readManifest(file);
   const storedKeys = async (): Promise<string[]> => (await listStoredFiles(ctx.db.sql)).map(({ key }) => key);
   const before = await storedKeys();
-  const loaded: string[] = [];
+  const added: string[] = [];
   try {
-    const rows = await holdingFiles(ctx, async () => {
-      await loadFiles(ctx, file, loaded);
-      return ctx.db.write(({ sql }) => loadTables(sql as unknown as Kysely<AnyTables>, file, manifest));
+    return await holdingFiles(ctx, async () => {
+      const files = await loadFiles(ctx, file, added);
+      const rows = await ctx.db.write(({ sql }) => loadTables(sql as unknown as Kysely<AnyTables>, file, manifest));
+      return { file, version: manifest.version, createdAt: manifest.createdAt, rows, files };
     });
-    return { file, version: manifest.version, createdAt: manifest.createdAt, rows, files: loaded.length };
   } finally {
     // Those of the side that lost: no row names them, so nothing else would ever remove them.
-    for (const key of difference([...before, ...loaded], await storedKeys())) await ctx.media.remove(key);
+    for (const key of difference([...before, ...added], await storedKeys())) await ctx.media.remove(key);
   }
 }

@@ -9,9 +9,12 @@ export async function expireSavedChats(session: Session): Promise<void> {
   const { saved, settings, connection } = session;
   const isDue = ({ closedAt }: Conversation): boolean => isPastRetention(closedAt, settings, connection.now());
   const isErased = (chat: Conversation): boolean => chat.category === 'medical' && isDue(chat);
+  // It may have been closed and erased since this device last saw it.
+  const isStale = ({ closedAt, lastMessageAt }: Conversation): boolean =>
+    closedAt === null && isPastRetention(lastMessageAt, settings, connection.now());
   await Promise.all([
     saved.revise(SAVED_CHAT, SavedTimeline, (copy) => {
-      if (isErased(copy.conversation)) return undefined;
+      if (isErased(copy.conversation) || isStale(copy.conversation)) return undefined;
       if (!isDue(copy.conversation) || !copy.messages.some(({ kind }) => kind === 'location')) return copy;
       const messages = copy.messages.map((each) =>
         each.kind === 'location' ? { ...each, ...REMOVED_CONTENT, card: undefined } : each,

@@ -3,10 +3,11 @@ import { DELETED_USER } from '../../../contract/account.ts';
 import { Conversation, chatApi, isParticipant, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
 import { notFound } from '../../../contract/problem.ts';
+import { COPIES } from '../../runtime/saved.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 
-export const SAVED_CHAT = 'chat ';
+export const SAVED_CHAT = COPIES.chat;
 export const SavedTimeline = z.object({ conversation: Conversation, messages: z.array(Message) });
 
 export interface TimelineState {

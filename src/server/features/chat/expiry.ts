@@ -2,16 +2,38 @@ import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { conversationLost, REMOVED_CONTENT } from '../../../contract/chat.ts';
 import { retentionCutoff } from '../../../contract/retention.ts';
-import { HOUR_MS } from '../../clock.ts';
+import { DAY_MS, HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { removeMedia } from '../media/index.ts';
-import { changeConversation, lockConversation } from './conversations.ts';
+import { changeConversation, closeConversation, lockConversation } from './conversations.ts';
 import { CHAT_MEDIA } from './messages.ts';
 
 const CHATS_PER_WRITE = 20;
+const ABANDONED_AFTER_MS = 30 * DAY_MS;
+
+/** Retention counts from closing, so a chat that nobody closes would be kept for good. */
+async function closeAbandoned(ctx: Context, stopping: AbortSignal): Promise<void> {
+  const since = ctx.clock.now() - ABANDONED_AFTER_MS;
+  const seekingHelp = ctx.db.sql.selectFrom('assistRequests').select('travellerId').where('endedAt', 'is', null);
+  const abandoned = await ctx.db.sql
+    .selectFrom('conversations')
+    .select(['id', 'version', 'lastSeq'])
+    .where('status', 'in', ['queued', 'active'])
+    .where('lastMessageAt', '<=', since)
+    .where((row) => row.or([row('acceptedAt', 'is', null), row('acceptedAt', '<=', since)]))
+    .where((row) => row.or([row('category', '<>', 'roadside'), row('travellerId', 'not in', seekingHelp)]))
+    .execute();
+  for (const { id, version, lastSeq } of abandoned) {
+    stopping.throwIfAborted();
+    await ctx.db.write(async (tx) => {
+      const chat = await lockConversation(tx, id);
+      if (chat.version === version && chat.lastSeq === lastSeq) await closeConversation(ctx, tx, chat);
+    });
+  }
+}
 
 /** Its times and rating stay for the service report, with no link to either person. */
 async function eraseMedicalChat(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
@@ -44,6 +66,7 @@ export const expireChats = defineJob({
   payload: z.null(),
   everyMs: HOUR_MS,
   async run(ctx, _payload, stopping) {
+    await closeAbandoned(ctx, stopping);
     const due = ctx.db.sql
       .selectFrom('conversations')
       .select('id')

@@ -1,0 +1,53 @@
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { expireSavedChats } from '../../src/app/features/chat/expiry.ts';
+import { createSessions } from '../../src/app/runtime/session.ts';
+import { createStore } from '../../src/app/runtime/store.ts';
+import { DAY_MS } from '../../src/server/clock.ts';
+
+const device = vi.hoisted(() => new Map());
+
+// Node has no IndexedDB.
+vi.mock('../../src/app/runtime/saved.ts', async (original) => {
+  const under = (prefix) => [...device].filter(([key]) => key.startsWith(prefix));
+  const saved = {
+    async removeAll(prefix) {
+      for (const [key] of under(prefix)) device.delete(key);
+    },
+    async revise(prefix, _schema, change) {
+      for (const [key, value] of under(prefix)) if (!change(value)) device.delete(key);
+    },
+  };
+  return { ...(await original<object>()), openSaved: () => saved };
+});
+
+afterEach(() => device.clear());
+
+function signIn() {
+  const storage = { getItem: () => null, setItem: vi.fn(), removeItem: vi.fn() };
+  for (const name of ['localStorage', 'sessionStorage']) vi.stubGlobal(name, storage);
+  for (const name of ['window', 'document']) vi.stubGlobal(name, new EventTarget());
+  const sessions = createSessions({
+    identity: { resume: vi.fn() },
+    realtime: { connect: () => ({}) },
+    connection: { isOnline: createStore(false), now: Date.now },
+    settings: { retentionDays: 90 },
+  });
+  sessions.begin({ id: 'traveller' });
+  onTestFinished(sessions.expire);
+  return sessions;
+}
+
+test('a sign-in that lapses takes the copies of chats and requests with it, and leaves what was typed', () => {
+  for (const key of ['chat 1', 'reply /api/conversations', 'draft chat 1', 'outbox 2']) device.set(key, {});
+  signIn().expire();
+  expect([...device.keys()]).toEqual(['draft chat 1', 'outbox 2']);
+});
+
+test('the copy of a chat that was last seen open goes 90 days after its last message', async () => {
+  for (const days of [89, 91]) {
+    const lastMessageAt = new Date(Date.now() - days * DAY_MS).toISOString();
+    device.set(`chat ${days}`, { conversation: { category: 'medical', closedAt: null, lastMessageAt }, messages: [] });
+  }
+  await expireSavedChats(signIn().current.get());
+  expect([...device.keys()]).toEqual(['chat 89']);
+});
