@@ -115,7 +115,9 @@ test('a chat that nobody closes is closed after 30 silent days, and then expires
   await requestHelp(traveller, { lat: 41.2 });
   const areClosed = () =>
     Promise.all(
-      [medical, local, roadside].map(async (params) => (await traveller.api(chatApi.get, { params })).status === 'closed'),
+      [medical, local, roadside].map(
+        async (params) => (await traveller.api(chatApi.get, { params })).status === 'closed',
+      ),
     );
   await world.advance(29 * DAY_MS);
   expect(await areClosed()).toEqual([false, false, false]);

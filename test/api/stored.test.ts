@@ -7,6 +7,7 @@ import { chatApi } from '../../src/contract/chat.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { mapApi } from '../../src/contract/map.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
+import { readArchive } from '../../src/server/backup/archive.ts';
 import { restore } from '../../src/server/backup/restore.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { VERSION } from '../../src/server/version.ts';
@@ -21,7 +22,12 @@ test('this version has a stored data set, from test/stored/make.ts', () => expec
 
 test.for(SETS)('the data of %s opens, and its traveller carries on', async (name) => {
   const world = await openWorld({ regions: [] });
-  await restore(world.ctx, packagePath(`test/stored/${name}`));
+  const file = packagePath(`test/stored/${name}`);
+  // Back to the day when it was made, before its chats were abandoned.
+  for await (const entry of readArchive(file)) {
+    if (entry.name === 'manifest.json') await world.advance(Date.parse(JSON.parse(entry.bytes).createdAt) - Date.now());
+  }
+  await restore(world.ctx, file);
   await world.restart();
   const body = { email: 'person1@example.org', password: PASSWORD };
   const { user, token } = await world.api(accountApi.signIn, { body });

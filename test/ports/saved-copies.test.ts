@@ -1,4 +1,5 @@
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { expireSavedRequests } from '../../src/app/features/assist/expiry.ts';
 import { expireSavedChats } from '../../src/app/features/chat/expiry.ts';
 import { createSessions } from '../../src/app/runtime/session.ts';
 import { createStore } from '../../src/app/runtime/store.ts';
@@ -50,4 +51,12 @@ test('the copy of a chat that was last seen open goes 90 days after its last mes
   }
   await expireSavedChats(signIn().current.get());
   expect([...device.keys()]).toEqual(['chat 89']);
+});
+
+test('the copy of an escalation goes after 90 days', async () => {
+  const keyOf = (days) => `reply /api/conversations/${days}/escalation`;
+  for (const days of [89, 91])
+    device.set(keyOf(days), { escalation: { escalatedAt: new Date(Date.now() - days * DAY_MS).toISOString() } });
+  await expireSavedRequests(signIn().current.get());
+  expect([...device.keys()]).toEqual([keyOf(89)]);
 });

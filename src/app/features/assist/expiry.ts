@@ -1,14 +1,18 @@
+import { escalationApi } from '../../../contract/assist/escalation.ts';
 import { type AssistRequest, assistApi } from '../../../contract/assist.ts';
 import { isPastRetention } from '../../../contract/retention.ts';
 import { reviseSavedReplies } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
 
-/** Erases from the device the requests that the server erases by now. */
+/** Erases from the device the requests that the server erases by now, and old escalations, which hold a position. */
 export async function expireSavedRequests(session: Session): Promise<void> {
-  const isKept = ({ endedAt }: AssistRequest): boolean =>
-    !isPastRetention(endedAt, session.settings, session.connection.now());
+  const isDue = (since: string | null): boolean => isPastRetention(since, session.settings, session.connection.now());
+  const isKept = ({ endedAt }: AssistRequest): boolean => !isDue(endedAt);
   await Promise.all([
     reviseSavedReplies(session, assistApi.get, (request) => (isKept(request) ? request : undefined)),
     reviseSavedReplies(session, assistApi.list, (page) => ({ ...page, items: page.items.filter(isKept) })),
+    reviseSavedReplies(session, escalationApi.get, (reply) =>
+      isDue(reply.escalation?.escalatedAt ?? null) ? undefined : reply,
+    ),
   ]);
 }
