@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import type { Answer, PlaceItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
 import { toTimestamp } from '../endpoint.ts';
@@ -68,7 +68,8 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     const isForCare = urgent || category === 'medical';
     // A time in such a message is usually when the trouble began.
     const at = isForCare ? now : question.at;
-    const stateOf: Preferences['stateOf'] = ({ hours }) => openStateAt(hours, region, at, now);
+    const stateBy = memoize((hours: string) => openStateAt(hours, region, at, now));
+    const stateOf: Preferences['stateOf'] = ({ hours }) => stateBy(hours);
     const preferences = { from, stateOf, ...DETOURS[question.mustBeOpen ? 'open' : at === now ? 'unsaid' : 'later'] };
     const nearest = (types: string[]): Business[] =>
       takeTurns(

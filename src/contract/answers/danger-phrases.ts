@@ -1,9 +1,11 @@
 // Patterns, one a line, over folded text. " ~ " stands for up to four words.
 
 const CANNOT =
-  '(?:cant|cannot|can not|couldnt|wont|will not|isnt|arent|not|doesnt|dont|didnt|hasnt|unable to|barely|hardly|no longer|stopped|stop|stops)';
+  '(?:cant|cannot|can not|no can|couldnt|wont|will not|isnt|arent|not|doesnt|dont|didnt|hasnt|unable to|barely|hardly|no longer|stopped|stop|stops)';
 const SOMEONE =
   '(?:me|us|him|her|them|someone|somebody|people|(?:my|our|a|an|the|his|her) (?:\\S+ )?(?:friend|wife|husband|partner|son|daughter|child|kid|baby|girl|boy|woman|man|guy|mum|mom|dad|mother|father|sister|brother|girlfriend|boyfriend|pedestrian|cyclist|person|tourist))';
+const THEY =
+  '(?:he|she|hes|shes|friend|wife|husband|son|daughter|child|kid|baby|toddler|man|woman|lady|mum|mom|dad|mother|father|grand\\w+|brother|sister|someone|somebody)';
 const VEHICLE = '(?:car|bus|tram|train|truck|lorry|van|taxi|motorbike|motorcycle|scooter|bike|vehicle|boat)';
 const WATER = '(?:river|water|sea|ocean|lake|canal|pool|harbou?r|ice|tracks?)';
 
@@ -68,11 +70,29 @@ export const DANGER_PHRASES = `
   end(?:ing)? (?:things|everything)|cant go on|wish i (?:was|were) dead|not worth living|took ~ (?:all|whole) ~ (?:pills|tablets|bottle|medication)
   suicid\\w+|(?:kill|hurt|harm|hang|cut)\\w* (?:my|him|her|them)sel(?:f|ves)|self harm|(?:end|ending|take|taking) (?:my|his|her) (?:own )?life|end(?:ing)? it all|(?:want to|wanna) die
   (?:dont|do not|doesnt|no longer) (?:want to|wanna) (?:live|be alive|be here any ?more|go on)|better off dead|no reason to live|(?:going|about|threatening|wants?) to jump
+  (?:no|never|without) (?:more |is |have )?(?:breath\\w*|oxygen|air(?! con\\w*))|${CANNOT} (?:\\S+ )?(?:respir\\w+|inhale)|(?:breath|breathe) (?:is )?(?:not|no|bad|stop\\w*)
+  ${THEY} (?:\\S+ ){0,2}(?:no|not|never) (?:answer\\w*|wake|awake|move|react\\w*|respon\\w+|open eyes?|alive)|${THEY} (?:is |has |just )?(?:falls?|fell|fallen|die|dies|died|dead|bleed|faint|collapse|choke)(?! asleep| in love)
+  ${THEY} (?:is |are |feels? |looks? |seems? )?(?:very|really|so|too|extremely) (?:very )?(?:sick|ill|bad|weak|unwell|hurt)|${THEY} (?:\\S+ ){0,3}(?:confused(?! about| by)|stiff|not right|cold to the touch)
+  (?:much|many|big|has|have|is|theres) blood(?! oranges?| sausages?| pudding)|blood ~ (?:head|mouth|ears?|stop|come|comes|out)|(?:big|strong|very|bad) pain(?! au)|pain ~ (?:heart|jaw|left arm|very much)
+  (?:see|seeing) (?:the|his|her|my) bone|bone is (?:showing|visible)|(?:head|leg|arm|hand) ~ (?:split|cut|cracked) open|lost (?:a|his|her|my) (?:finger|sight|vision)|(?:gone|went|going) blind|seeing double
+  (?:boiling|scalding) (?:water|oil|tea|coffee)(?! for)|acid ~ (?:face|eyes?|skin)|(?:bleach|chemicals?) ~ eyes?|skin ~ (?:peeling|coming) off|(?:burn(?:ed|t)?|burns) ~ (?:face|body|child|baby)
+  (?:diabet\\w+|insulin|pregnant|asthma\\w*|epilep\\w+|pacemaker) (?:\\S+ ){0,6}(?:confus\\w+|sweat\\w*|shak\\w+|dizzy|blood|pains?|cramps?|sleepy)|too much (?:insulin|medic\\w+|cocaine|heroin)|(?:took|taken|swallowed) (?:\\d\\d+|lots of|a lot of|many) ~ (?:pills|tablets|paracetamol)
+  stiff neck ~ (?:fever|rash)|(?:fever|rash) ~ stiff neck|(?:fever|temperature) ~ (?:4[0-3]|10[4-9])|(?:left|locked|shut) in (?:a|the) (?:hot )?car|stopped sweating|narcan|naloxone
+  under ?water ~ (?:minutes|long)|${CANNOT} (?:come (?:back )?up|resurface\\w*|swim back|get back to (?:the )?shore)|(?:pulled|dragged|carried) (?:under|out to sea)|face down|through the ice|taking on water
+  (?:room|house|hotel|building|kitchen|car|bus|engine|flat|apartment) (?:is )?(?:burns?|burning|smoking|flood\\w*)|(?:much|big|many) smoke|smoke in (?:the|my|our)|out of control|brakes ~ (?:fail\\w*|working)|(?:roof|ceiling|wall) ~ (?:fell|caved|came down)
+  (?:wants?|trying|tried|going|try) (?:to )?(?:kill|hurt|strangle|grab|drag|snatch) (?:me|us|her|him)|(?:follow|follows|attack|punch|chase|touch|touched|rob) (?:me|us|her)|(?:took|taken|snatched) (?:my|our) (?:child|son|daughter|kid|baby)
+  (?:banging|pounding|kicking) (?:on|at|down) (?:my|our|the) door|(?:scared|afraid|frightened) (?:of (?:him|them|my \\w+)|for (?:my|our) safety)|put something in (?:my|her|his) drink|(?:someone|woman|girl|people) (?:is |are )?screaming|police (?:please|quick\\w*|fast|help)
+  nobody would (?:miss me|care if)|(?:dont|do not) want to wake up|no point (?:in )?(?:living|going on)|tired of (?:living|life)|socorro|hilfe|ayuda|aiuto|au secours
+  ${THEY} (?:is |was )?on the (?:floor|ground)|${CANNOT} getting up|(?:cyclist|man|woman|person|rider) (?:is )?down(?! the)|after (?:the|a|his|her) fall|clutching (?:his|her|my)|left arm ~ (?:hurts?|tingl\\w+|pain)|dieing
+  ${VEHICLE} (?:is )?(?:upside down|on its (?:side|roof))|water ~ (?:coming|pouring|rushing|getting) in(?:to)?|(?:in the|under) ${WATER} ~ too long
+  (?:biting|bit|mauling|pushed|shoved|pulling|cornered|slapped) ${SOMEONE}|${CANNOT} see ~ eyes?|(?:tongue|throat|lips) ~ (?:huge|big|bigger|tight|puff\\w+)
+  (?:baby|infant|newborn) (?:is )?(?:\\S+ )?(?:hot|burning up|cold and|not (?:drinking|feeding|crying))|antifreeze|methanol|weed ?killer|pesticide|(?:drank|swallowed) ~ (?:petrol|gasoline|acid|paint|perfume)
+  (?:bridge|roof|ledge|edge|tracks) (?:\\S+ ){0,3}(?:going to|gonna|about to) do it
 `;
 
 /** Taken out first. */
 export const HARMLESS_PHRASES = `
-  (?:wood|open|log|camp|coal|charcoal) fire|fire (?:station|pit|place|show|works)|to die for|dying (?:for|to|of (?:thirst|hunger|boredom))
+  (?:wood|(?<=an |with |on |over )open|log|camp|coal|charcoal) fire(?! (?:\\S+ ){0,2}spread)|fire (?:station|pit|place|show|works|grill\\w*|roast\\w*|baked|cooked|museum|festival)|(?:is|are) the bomb|cherry bomb|dead (?:cheap|easy|tired|cent\\w+|end)|(?:snack|hunger|shopping) attack|follow(?:ing)? (?:me|us) on \\w+|to die for|dying (?:for|to|of (?:thirst|hunger|boredom))
   (?:phone|battery|laptop|camera|car|mobile) (?:is |has |just |keeps |is about to |will )*(?:dead|dying|die)
   (?:not|isnt|no) (?:an |a real )?emergency|emergency (?:dentist|pharmacy|chemist|vet|passport|contracepti\\w+|cash|locksmith|plumber)
   (?:feet|shoes|heat|jet ?lag|hills) (?:is |are )?killing (?:me|us)|by accident|crash (?:course|for the night)|(?:place|somewhere|where) to crash

@@ -23,6 +23,8 @@ export const FILLERS = setOf(`
   maybe possible possibly available located location address number murder actually well else both english speaking dying killer smoke happening
   finding sit relax try trying hoping wondering tired cheaply reasonably priced expensive upscale casual outdoor terrace rooftop
   seating accessible wheelchair nearer visiting staying trip holiday ask question fix fixed repair repaired lost website
+  joint joints breathtaking gorgeous stunning amazing awesome fantastic incredible excellent perfect superb charming peaceful
+  drop dead yummy inexpensive
 `);
 
 /** The question is plainly after a place. */

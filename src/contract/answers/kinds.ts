@@ -30,7 +30,7 @@ cafe bakery pastry: breakfast, brunch
 bakery pastry: bakery, baker, patisserie, pastry, croissant, pastel de nata, pasteis de nata, custard tart, pretzel, donut, doughnut; bread, nata
 pastry cafe bakery ice_cream: dessert, cheesecake, cupcake, strudel, something sweet; cake
 ice_cream: ice cream, icecream, gelato, gelateria, frozen yogurt, sorbet
-bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, nightlife, night out, booze; drink, thirsty, gin, whisky
+bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, nightlife, night out, booze; tequila, vodka, rum, drink, thirsty, gin, whisky
 pub biergarten bar brewery: pub, pint, tavern, craft beer, beer hall, brewery, taproom; beer
 biergarten: beer garden, biergarten
 nightclub: nightclub, night club, clubbing, disco, techno, rave; club, dance, dancing, party
@@ -111,7 +111,7 @@ castle palace manor fort: castle, palace, fortress
 archaeological_site ruins citywalls city_gate: ruins, city wall
 place_of_worship: place of worship; pray, worship
 viewpoint: viewpoint, view point, lookout, panorama, panoramic, miradouro, photo spot, skyline, scenic, watch the sunset, see the sunset, watch the sunrise; view, sunset, sunrise
-park garden picnic_site nature_reserve: green space, picnic, botanical garden; park, garden, nature, jog, jogging, a run, fresh air
+park garden picnic_site nature_reserve: green space, somewhere green, greenery, picnic, botanical garden; park, garden, nature, jog, jogging, a run, fresh air
 playground park zoo aquarium theme_park: playground, play area; kids, children, toddler
 fountain: fountain
 beach beach_resort: beach, seaside, sunbathe; surf
@@ -178,7 +178,7 @@ burger burgers hamburgueria: hamburger, cheeseburger
 kebab doner shawarma turkish: doner, shawarma, kebap, gyros
 falafel lebanese arab middle_eastern: lebanese, middle eastern, hummus, arabic
 steak steak_house steakhouse grill: steakhouse, steak house
-barbecue bbq grill churrasqueira: bbq, grill
+barbecue bbq grill churrasqueira: bbq, grill, fire grilled
 seafood fish marisqueira: fish, sea food, oyster, shellfish, sardine, bacalhau, octopus, lobster
 fish_and_chips: fish n chips
 sandwich sandwiches: sub, panini, baguette
@@ -191,7 +191,7 @@ german bavarian:
 crepe crepes pancake: pancake, waffle
 chicken: fried chicken, wings
 bubble_tea: boba
-juice: smoothie
+juice: smoothie, orange juice
 salad: healthy food
 hot_dog: hotdog
 ${'french greek turkish korean american mediterranean african brazilian peruvian argentinian moroccan persian afghan ethiopian eritrean russian georgian polish austrian irish british caribbean malaysian indonesian filipino bagel soup organic'.replaceAll(' ', ':\n')}:

@@ -63,7 +63,9 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const { measuredFrom, askedFor, notes } = answer;
   const items = answer.items.slice(0, limit);
   const places = items.filter((item) => item.kind === 'listing');
-  if (items.length === 0) return <p role="status">There is nothing on that in the listings for {name}.</p>;
+  // A danger that the word lists miss usually ends here.
+  if (items.length === 0)
+    return <p role="status">There is nothing on that in the listings for {name}. If anyone is in danger, tap SOS.</p>;
   const then = askedFor && `${weekdaysIn(timeZone).format(new Date(askedFor))} ${clock(askedFor)} ${zoneNote}`;
   const facts = [...notes, then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
   return (

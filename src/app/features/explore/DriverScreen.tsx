@@ -6,7 +6,7 @@ import { formatPosition } from '../../../contract/geo.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { useRegion } from '../regions/index.ts';
 import { Missing } from './Missing.tsx';
-import { useCatalogue } from './queries.ts';
+import { useCatalogue, useRegionIdOf } from './queries.ts';
 import './listing.css';
 
 const REQUEST = 'Please take me here';
@@ -35,8 +35,9 @@ const REQUESTS: Record<string, string> = {
 /** Large enough to read from the front seat. */
 export default function DriverScreen(): ReactNode {
   const { id = '' } = useParams();
-  const region = useRegion();
-  const listing = useCatalogue().data?.listing(id);
+  const regionId = useRegionIdOf(id);
+  const region = useRegion(regionId);
+  const listing = useCatalogue(regionId).data?.listing(id);
   if (!listing || !region) return <Missing what="Place" />;
   const { language } = new Intl.Locale('und', { region: region.countryCode }).maximize();
   const request = REQUESTS[language];

@@ -10,13 +10,14 @@ import { useHours } from './hours.ts';
 import { ListingRow } from './ListingRow.tsx';
 import { Missing } from './Missing.tsx';
 import { useNear } from './near.ts';
-import { useCatalogue } from './queries.ts';
+import { useCatalogue, useRegionIdOf } from './queries.ts';
 
 export default function GuideScreen(): ReactNode {
   const { id = '' } = useParams();
-  const hours = useHours();
-  const { fix } = useNear();
-  const catalogue = useCatalogue().data;
+  const regionId = useRegionIdOf(id);
+  const hours = useHours(regionId);
+  const { fix } = useNear(regionId);
+  const catalogue = useCatalogue(regionId).data;
   const guide = catalogue?.guides.find((each) => each.id === id);
   if (!catalogue || !guide) return <Missing what="Guide" />;
 

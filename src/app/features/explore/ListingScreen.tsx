@@ -13,7 +13,7 @@ import { Card, Section } from '../../ui/List.tsx';
 import { Badge } from '../../ui/Notice.tsx';
 import { Pressable, type PressableProps } from '../../ui/Pressable.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { useTimes } from '../regions/index.ts';
+import { useRegionId, useTimes } from '../regions/index.ts';
 import { Contact } from './Contact.tsx';
 import { DataCredit } from './DataCredit.tsx';
 import { useFavourites } from './favourites.ts';
@@ -21,7 +21,7 @@ import { useHours } from './hours.ts';
 import { iconOf } from './icons.ts';
 import { Missing } from './Missing.tsx';
 import { useNear } from './near.ts';
-import { useCatalogue } from './queries.ts';
+import { useCatalogue, useRegionIdOf } from './queries.ts';
 import { GuideRows } from './Readings.tsx';
 import { WeekHours } from './WeekHours.tsx';
 import './explore.css';
@@ -29,8 +29,8 @@ import './listing.css';
 
 function Heading({ listing }: { listing: Business }): ReactNode {
   const title = listingTitle(listing);
-  const state = useHours()?.stateOf(listing.hours);
-  const { fix } = useNear();
+  const state = useHours(listing.regionId)?.stateOf(listing.hours);
+  const { fix } = useNear(listing.regionId);
   const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing)]);
   return (
     <div className="panel tiled">
@@ -63,6 +63,7 @@ function Action({ icon, children, ...press }: PressableProps & { icon: string })
 
 function Actions({ listing }: { listing: Business }): ReactNode {
   const favourites = useFavourites();
+  const isOnMap = useRegionId() === listing.regionId;
   const isFavourite = favourites.ids.has(listing.id);
   const call = phonesIn(listing.phone).find((phone) => phone.href);
   return (
@@ -72,9 +73,11 @@ function Actions({ listing }: { listing: Business }): ReactNode {
           Call
         </Action>
       )}
-      <Action icon={mapOutline} to={`/map?listing=${encodeURIComponent(listing.id)}`}>
-        Show on map
-      </Action>
+      {isOnMap && (
+        <Action icon={mapOutline} to={`/map?listing=${encodeURIComponent(listing.id)}`}>
+          Show on map
+        </Action>
+      )}
       <Action icon={carOutline} to={`${listingPath(listing.id)}/driver`}>
         Show a driver
       </Action>
@@ -88,8 +91,9 @@ function Actions({ listing }: { listing: Business }): ReactNode {
 export default function ListingScreen(): ReactNode {
   const { id = '' } = useParams();
   const { device } = useServices();
-  const { zoneNote } = useTimes();
-  const catalogue = useCatalogue().data;
+  const regionId = useRegionIdOf(id);
+  const { zoneNote } = useTimes(regionId);
+  const catalogue = useCatalogue(regionId).data;
   const listing = catalogue?.listing(id);
   if (!catalogue || !listing) return <Missing what="Place" />;
 
@@ -125,7 +129,7 @@ export default function ListingScreen(): ReactNode {
           <p className="soft">Not known.</p>
         ) : (
           <Card>
-            <WeekHours text={listing.hours} />
+            <WeekHours text={listing.hours} regionId={regionId} />
           </Card>
         )}
       </Section>

@@ -87,8 +87,14 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
   return { state, refresh };
 }
 
+/** The copies that have been opened so far, by region. */
+export function createOpenedCatalogues(): Map<string, RegionCatalogue> {
+  return new Map();
+}
+
 export function createCatalogues(session: Session): (regionId: string) => RegionCatalogue {
-  const of = memoize((regionId: string) => openCatalogue(session, regionId));
+  const cache = session.engine(createOpenedCatalogues);
+  const of = memoize((regionId: string) => openCatalogue(session, regionId), { cache });
   session.live.onCatchUp(() => {
     const { regionId } = session.user.get();
     if (regionId) void of(regionId).refresh();

@@ -6,8 +6,8 @@ import { useRegion } from '../regions/index.ts';
 const RENEW_EVERY_MS = 60_000;
 
 /** The position while it is in the region. Distances would tell someone who is planning from home nothing. */
-export function useNear(): KnownPosition {
-  const region = useRegion();
+export function useNear(regionId?: string): KnownPosition {
+  const region = useRegion(regionId);
   const { fix, locate } = usePosition(RENEW_EVERY_MS, useIsShown());
   return { fix: fix && region && isWithinReach(region, fix) ? fix : undefined, locate };
 }

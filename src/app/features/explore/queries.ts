@@ -6,7 +6,7 @@ import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabou
 import { useEngine, useStore } from '../../runtime/context.ts';
 import { type Fetched, useApi } from '../../runtime/queries.ts';
 import { useRegion, useRegionId } from '../regions/index.ts';
-import { type Catalogue, createCatalogues } from './catalogues.ts';
+import { type Catalogue, createCatalogues, createOpenedCatalogues } from './catalogues.ts';
 import { workInSlices } from './slices.ts';
 
 /** The saved copy of the given region, or else of the one being browsed. It is there offline too. */
@@ -14,6 +14,17 @@ export function useCatalogue(regionId?: string | null): Fetched<Catalogue> {
   const browsedId = useRegionId();
   const catalogue = useEngine(createCatalogues)(regionId ?? browsedId);
   return { ...useStore(catalogue.state), retry: () => void catalogue.refresh() };
+}
+
+/** The region of a listing or guide. A chat's card can lead to one outside the region being browsed. */
+export function useRegionIdOf(id: string): string {
+  const browsedId = useRegionId();
+  const opened = useEngine(createOpenedCatalogues);
+  function holdsIt(regionId: string): boolean {
+    const catalogue = opened.get(regionId)?.state.get().data;
+    return Boolean(catalogue?.listing(id) ?? catalogue?.guides.find((guide) => guide.id === id));
+  }
+  return [browsedId, ...opened.keys()].find(holdsIt) ?? browsedId;
 }
 
 export function useWalkabouts(regionId?: string): Fetched<Page<WalkaboutSummary>> {

@@ -11,7 +11,8 @@ import { cardOf } from './cards.ts';
 export default function AskAboutPlace({ listing }: { listing: Business }): ReactNode {
   const ask = useAskLocal();
   const user = useUser();
-  if (isStaff(user)) return null;
+  // The chat would be with a local of the region being browsed.
+  if (isStaff(user) || listing.regionId !== user.regionId) return null;
   return (
     <div className="stack">
       <Failure error={ask.error} />
