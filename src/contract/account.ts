@@ -30,7 +30,7 @@ export const NewPassword = z
   .string('Choose a password.')
   .max(256, 'Use at most 256 characters.')
   .refine((text) => !fitsLength(text, MIN_PASSWORD_LENGTH - 1), `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
-export const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
+const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
 export const DisplayName = requiredText(60, 'Enter the name that others will see.');
 
 /** Shows that the caller owns the account. With Firebase it is empty, and the token must come from a fresh sign-in. */

@@ -7,8 +7,8 @@ import { eventKind } from './realtime.ts';
 import { centreOf, nearestRegion } from './regions.ts';
 import { requiredText, textUpTo } from './text.ts';
 
-export const MAX_FIX_ACCURACY_M = 100;
-export const MAX_FIX_AGE_MS = 120_000;
+const MAX_FIX_ACCURACY_M = 100;
+const MAX_FIX_AGE_MS = 120_000;
 export const OUT_OF_AREA = 'No operator covers this position, so nobody would come. Call the emergency number.';
 
 export const AssistType = z.enum(['breakdown', 'flat_tyre', 'accident', 'medical', 'other'], 'Choose what happened.');

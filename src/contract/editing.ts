@@ -7,12 +7,12 @@ export const MAX_LISTING_FILE_BYTES = 50_000_000;
 export const MAX_LISTING_FILE_ROWS = 200_000;
 
 /** A cash machine or a fountain goes by its type, but a listing needs one or the other. */
-export const NamedListing = ListingFields.refine(({ name, type }) => name !== '' || type !== '', {
+const NamedListing = ListingFields.refine(({ name, type }) => name !== '' || type !== '', {
   path: ['name'],
   message: 'Give a name.',
 });
 
-export const PublishableGuide = GuideFields.refine(({ status, body }) => status === 'draft' || body !== '', {
+const PublishableGuide = GuideFields.refine(({ status, body }) => status === 'draft' || body !== '', {
   path: ['body'],
   message: 'Write the guide before you publish it.',
 });

@@ -18,7 +18,7 @@ export const LISTING_CATEGORY_LABELS: Record<ListingCategory, string> = {
 };
 
 export const MAX_GUIDE_IMAGES = 20;
-export const MAX_GUIDE_LISTINGS = 100;
+const MAX_GUIDE_LISTINGS = 100;
 
 const Website = textUpTo(500).refine(
   (text) => text === '' || z.httpUrl().safeParse(text).success,

@@ -4,12 +4,12 @@ import { ById, ClientId, Cursor, endpoint, FileReply, Id, NoReply, pageOf, Times
 import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
 import { MediaUrl, Photo } from './media.ts';
 import { eventKind } from './realtime.ts';
-import { requiredText, textUpTo } from './text.ts';
+import { countOf, requiredText, textUpTo } from './text.ts';
 
 export const MAX_POST_LENGTH = 500;
 export const FEED_PAGE_SIZE = 20;
 
-export const PostText = requiredText(MAX_POST_LENGTH, 'Write something about it.');
+const PostText = requiredText(MAX_POST_LENGTH, 'Write something about it.');
 export const PhotoAlt = textUpTo(300);
 export const PlaceName = textUpTo(120);
 
@@ -61,7 +61,7 @@ export function canSmile(post: Pick<Post, 'authorId'>, userId: string): boolean 
 }
 
 export function describeSmiles(count: number): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? 'smile' : 'smiles'}`;
+  return countOf(count, 'smile');
 }
 
 /** To about a kilometre: enough for a neighbourhood, too little for a front door. */

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ById, endpoint, FileReply, queryNumber } from './endpoint.ts';
 import { invalid } from './problem.ts';
 
-export const MAX_PHOTO_BYTES = 25_000_000;
+const MAX_PHOTO_BYTES = 25_000_000;
 export const MAX_PHOTO_PIXELS = 120_000_000;
 /** The longest side of each stored copy of a photo, smallest first. */
 export const PHOTO_SIZES_PX = [480, 960, 1600] as const;

@@ -1,5 +1,6 @@
+import { DAY_MS } from './time.ts';
+
 export const DEFAULT_RETENTION_DAYS = 90;
-const DAY_MS = 86_400_000;
 
 /** What ended at this moment or earlier has lost its medical content and positions. */
 export function retentionCutoff(retentionDays: number, now: number): number {

@@ -60,3 +60,8 @@ export function shorten(text: string, max: number): string {
   const kept = Array.from(segmenter().segment(text.slice(0, max)), ({ segment }) => segment).slice(0, -1);
   return `${kept.join('')}…`;
 }
+
+/** "1 stop" or "1,200 stops", for a noun whose plural takes an s. */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -3,7 +3,7 @@ import { MAX_MESSAGE_LENGTH } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
 import { requiredText } from './text.ts';
 
-export const MAX_TIP_TITLE_LENGTH = 80;
+const MAX_TIP_TITLE_LENGTH = 80;
 
 /** It holds no trace of the conversation that it came from. */
 export const Tip = z.object({

@@ -3,7 +3,7 @@ import { createDatabase } from './postgres.ts';
 import { startWorld } from './world.ts';
 
 /** The settings for an empty database of the kind that this run is on. */
-export async function databaseEnvironment() {
+async function databaseEnvironment() {
   const postgresUrl = inject('postgresUrl');
   if (!postgresUrl) return {};
   const database = await createDatabase(postgresUrl);

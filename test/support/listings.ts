@@ -3,7 +3,7 @@ import { GuideFields, ListingFields } from '../../src/contract/explore.ts';
 import { replaceOsmListings, saveGuide, saveListing } from '../../src/server/features/explore/index.ts';
 import { PORTO } from './world.ts';
 
-export const listingFields = (fields = {}) =>
+const listingFields = (fields = {}) =>
   ListingFields.parse({ name: 'Test café', category: 'food', ...PORTO, ...fields });
 
 /** Saves as an editor would. Given a saved listing with some fields changed, it edits that one. */

@@ -4,7 +4,7 @@ import { Business, Guide, ListingCategory } from '../explore.ts';
 import { Lat, Lon } from '../geo.ts';
 import { textUpTo } from '../text.ts';
 
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
 
 /** A moment in a query string. A `+` that was not escaped arrives as a space. */
 export const QueryTime = z

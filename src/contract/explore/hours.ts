@@ -2,6 +2,7 @@ import { memoize, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
 import type { Region } from '../regions.ts';
+import { DAY_MS } from '../time.ts';
 
 // The library is large, so both the app and the server load this file on demand.
 
@@ -32,7 +33,6 @@ interface Span {
   doubt: string | undefined;
 }
 
-const DAY_MS = 86_400_000;
 const DAYS_AHEAD = 8;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 /** The library would work these out for the device's zone, or fall back on 06:00 and 18:00. */

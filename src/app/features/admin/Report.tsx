@@ -2,11 +2,9 @@ import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { ServiceReport } from '../../../contract/admin.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
+import { HOUR_MS, MINUTE_MS } from '../../../contract/time.ts';
 import { Card, Section } from '../../ui/List.tsx';
 import { type Column, Columns, evenTop } from './Columns.tsx';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 type Day = ServiceReport['days'][number];
 

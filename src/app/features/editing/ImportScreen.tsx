@@ -13,6 +13,7 @@ import {
 import { LISTING_CATEGORY_LABELS, ListingCategory } from '../../../contract/explore.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
+import { countOf } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEvent, useServices, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -125,7 +126,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
       {save.isBusy && <Saving />}
       {chosen && count > 0 ? (
         <Button disabled={save.isBusy} onClick={() => save.run(chosen)}>
-          Import {count.toLocaleString('en')} {count === 1 ? 'listing' : 'listings'}
+          Import {countOf(count, 'listing')}
         </Button>
       ) : (
         <FileButton icon={documentOutline} onPick={choose}>

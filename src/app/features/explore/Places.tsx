@@ -3,6 +3,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import type { ListingSearch } from '../../../contract/explore/search.ts';
 import type { Business, ListingCategory } from '../../../contract/explore.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
+import { countOf } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import type { KnownPosition } from '../../runtime/position.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -125,7 +126,7 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
     );
   const count = (
     <span className="soft" role="status">
-      {found && `${found.length.toLocaleString('en')} ${found.length === 1 ? 'place' : 'places'}`}
+      {found && countOf(found.length, 'place')}
     </span>
   );
   return (

@@ -2,11 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { DayHours, OpenState } from '../../../contract/explore/hours.ts';
 import type { Business } from '../../../contract/explore.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
 import { useNow } from '../../runtime/now.ts';
 import { useRegion } from '../regions/index.ts';
 import { workInSlices } from './slices.ts';
-
-const MINUTE_MS = 60_000;
 
 /** Reads opening hours as of now, in a region's zone. Both give undefined for hours that cannot be read. */
 export interface Hours {

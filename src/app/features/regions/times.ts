@@ -1,9 +1,8 @@
 import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
+import { DAY_MS } from '../../../contract/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useRegion } from './queries.ts';
-
-const DAY_MS = 86_400_000;
 
 /** A formatter is slow to make, and every row of a list asks for one. */
 const formatsIn = memoize((timeZone: string | undefined) => ({

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC, MAX_RECORDING_MIN } from '../../../contract/audio.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
@@ -9,7 +9,6 @@ import { SetupError } from '../../setup-error.ts';
 /** Ends each recording, so that a player which stops a moment late is still in silence. */
 const SILENCE_SEC = 0.7;
 const MAX_OUTPUT_BYTES = MAX_RECORDING_MIN * 60 * AUDIO_BYTES_PER_SEC;
-const turns = new Semaphore(2);
 
 const ARGUMENTS = [
   '-loglevel error',
@@ -50,10 +49,11 @@ function runFfmpeg(input: Uint8Array): Promise<Buffer> {
   });
 }
 
+const runInTurn = limitAsync(runFfmpeg, 2);
+
 /** MP3 is the one format that every iPhone, Android phone and browser plays. */
 export async function convertAudio(input: Uint8Array): Promise<Buffer> {
-  await turns.acquire();
-  const output = await runFfmpeg(input).finally(() => turns.release());
+  const output = await runInTurn(input);
   if (output.length < (SILENCE_SEC + 0.2) * AUDIO_BYTES_PER_SEC) throw refuse('That file has no sound in it.');
   return output;
 }

@@ -1,4 +1,4 @@
-import { Semaphore, throttle } from 'es-toolkit';
+import { limitAsync, throttle } from 'es-toolkit';
 import { editingApi, type ImportReport, type RowsSaved, rowsSaved } from '../../../contract/editing.ts';
 import { ClientId } from '../../../contract/endpoint.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
@@ -26,14 +26,12 @@ export function loadTransfer(): Promise<typeof import('./transfer.ts')> {
 }
 
 const PROGRESS_EVERY_MS = 1000;
-/** Bounds the memory that files take at one time. */
-const turns = new Semaphore(2);
 
-async function transfer<Output>(input: Transfer, onProgress?: (rows: RowsSaved) => void): Promise<Output> {
-  await turns.acquire();
+/** Two at a time, which bounds the memory that files take. */
+const transfer = limitAsync(<Output>(input: Transfer, onProgress?: (rows: RowsSaved) => void): Promise<Output> => {
   const task = new URL('./transfer-task', import.meta.url);
-  return runInSubprocess<Transfer, Output, RowsSaved>(task, input, { onProgress }).finally(() => turns.release());
-}
+  return runInSubprocess<Transfer, Output, RowsSaved>(task, input, { onProgress });
+}, 2);
 
 function onDuty<Record extends { regionId: string }>(user: UserRow, record: Record): Record {
   if (user.dutyRegionId !== record.regionId) throw forbidden('You can edit only your own duty region.');

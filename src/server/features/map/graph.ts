@@ -23,7 +23,7 @@ export function positionAt({ lats, lons }: Graph, point: number): Position {
   return { lat: (lats[point] ?? 0) / UNITS_PER_DEGREE, lon: (lons[point] ?? 0) / UNITS_PER_DEGREE };
 }
 
-export function neighboursOf({ starts, neighbours }: Graph, point: number): Int32Array {
+function neighboursOf({ starts, neighbours }: Graph, point: number): Int32Array {
   return neighbours.subarray(starts[point], starts[point + 1]);
 }
 

@@ -1,4 +1,4 @@
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 import sharp, { type Sharp } from 'sharp';
 import { MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
@@ -7,7 +7,7 @@ import { runInSubprocess } from '../../subprocess/run.ts';
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
 const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
 /** Bounds memory, and leaves two of Node's four worker threads free for tokens, passwords and files. */
-const turns = new Semaphore(2);
+const inTurn = limitAsync(<Result>(work: () => Promise<Result>): Promise<Result> => work(), 2);
 sharp.cache(false);
 // Even reading an SVG's size parses all of its XML.
 sharp.block({ operation: ['VipsForeignLoadSvgBuffer', 'VipsForeignLoadTiffBuffer'] });
@@ -27,15 +27,6 @@ export interface EncodedPhoto {
 
 function refuse(message: string, status = 400): Problem {
   return fieldProblem(status, status === 413 ? 'too_large' : 'bad_photo', 'file', message);
-}
-
-async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  await turns.acquire();
-  try {
-    return await work();
-  } finally {
-    turns.release();
-  }
 }
 
 function fitWithin(image: Sharp, px: number): Sharp {

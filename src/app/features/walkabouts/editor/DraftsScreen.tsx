@@ -3,7 +3,7 @@ import { add, walkOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
-import { requiredText } from '../../../../contract/text.ts';
+import { countOf, requiredText } from '../../../../contract/text.ts';
 import { draftsApi, MAX_TITLE_LENGTH } from '../../../../contract/walkabout-drafts.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { useApi } from '../../../runtime/queries.ts';
@@ -60,7 +60,7 @@ export default function DraftsScreen(): ReactNode {
                   icon={walkOutline}
                   tone={status === 'draft' ? 'plain' : 'good'}
                   title={title || 'Untitled'}
-                  detail={`${STATUS_NAMES[status]} · ${stopCount} ${stopCount === 1 ? 'stop' : 'stops'}`}
+                  detail={`${STATUS_NAMES[status]} · ${countOf(stopCount, 'stop')}`}
                   to={`${EDITOR_PATH}/${id}`}
                 />
               ))}
