@@ -15,7 +15,6 @@ export {
   findUserByEmail,
   loadUser,
   lockUser,
-  type NewUser,
   onDuty,
   staffOf,
   toUser,

@@ -26,7 +26,7 @@ function keysOf(media: Pick<MediaRow, 'id' | 'width'>): string[] {
   return [...new Set(PHOTO_SIZES_PX.map((size) => keyOf(media, size)))];
 }
 
-export function toPhoto({ id, width, height, colour }: Pick<MediaRow, 'id' | 'width' | 'height' | 'colour'>): Photo {
+function toPhoto({ id, width, height, colour }: Pick<MediaRow, 'id' | 'width' | 'height' | 'colour'>): Photo {
   return { url: mediaUrl(id), width: width ?? 0, height: height ?? 0, colour: colour ?? '' };
 }
 

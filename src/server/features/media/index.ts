@@ -12,17 +12,14 @@ import { sweepUnusedUploads } from './sweep.ts';
 export {
   attachMedia,
   listStoredFiles,
-  type MediaSubject,
   moveMedia,
   readMedia,
   removeMedia,
   storeFile,
   storePhoto,
-  toPhoto,
 } from './files.ts';
 export { holdingFiles } from './holds.ts';
 export { disownUploads, readUploads } from './personal-data.ts';
-export { sendStoredFile } from './send.ts';
 
 const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };
 

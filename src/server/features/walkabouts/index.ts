@@ -22,7 +22,7 @@ import { privateWalks } from './private.ts';
 import { dutyRegionOf, refuseOutside, routeThrough } from './routes.ts';
 
 export { publish, saveDraft } from './drafts.ts';
-export { type PrivateWalk, savePrivateWalk } from './private.ts';
+export { savePrivateWalk } from './private.ts';
 
 export async function listWalkabouts(sql: Sql, regionId: string): Promise<WalkaboutSummary[]> {
   const rows = await sql
