@@ -4,6 +4,7 @@ import { CHROMIUM_FLAGS, findChromium } from './scripts/tools.ts';
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

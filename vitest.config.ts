@@ -4,6 +4,7 @@ const ON_BOTH_DATABASES = ['test/api/**/*.test.ts'];
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true },

@@ -42,7 +42,7 @@ export function categoryAnsweredBy(role: Role): ChatCategory | undefined {
 }
 
 const Seq = z.number().int().min(0).max(2_000_000_000);
-export const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
+const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
 
 const ReturnReason = z.enum(['silent', 'left', 'handed_back']);
 export type ReturnReason = z.infer<typeof ReturnReason>;

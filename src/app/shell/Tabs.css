@@ -37,3 +37,11 @@ ion-tab-button.tab-selected::after {
   height: 3px;
   background: var(--ochre);
 }
+
+/* With no animation between them, two screens must never be readable at the same moment. */
+@media (prefers-reduced-motion: reduce) {
+  ion-router-outlet > .ion-page-invisible,
+  ion-router-outlet > .ion-page:has(~ .ion-page:not(.ion-page-hidden, .ion-page-invisible)) {
+    visibility: hidden;
+  }
+}

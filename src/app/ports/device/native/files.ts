@@ -16,7 +16,7 @@ type Place = typeof KEPT;
 const inside = ({ directory, path }: Place, name: string): Place => ({ directory, path: `${path}/${name}` });
 const uriOf = async (place: Place): Promise<string> => (await Filesystem.getUri(place)).uri;
 const remove = (place: Place): Promise<void> => Filesystem.deleteFile(place).catch(() => undefined);
-const clearLeftovers = once(() => Filesystem.rmdir({ ...PASSING, recursive: true }).catch(() => undefined));
+export const clearLeftovers = once(() => Filesystem.rmdir({ ...PASSING, recursive: true }).catch(() => undefined));
 
 /** A file has no media type of its own, and a drawing cannot be shown without one, so it is kept at the front. */
 function withType(content: Blob): Blob {

@@ -3,7 +3,7 @@ import { Capacitor } from '@capacitor/core';
 import { once } from 'es-toolkit';
 import type { Device } from '../port.ts';
 import { startRecording } from '../web/recorder.ts';
-import { nativeFiles } from './files.ts';
+import { clearLeftovers, nativeFiles } from './files.ts';
 import { openDirections, openSettings, saveFile, share } from './handover.ts';
 import { nativeLocation } from './location.ts';
 import { createNativeNotifier } from './notifier.ts';
@@ -16,6 +16,7 @@ const ACCESS = KeychainAccess.afterFirstUnlockThisDeviceOnly;
 
 /** `server` is the tag that the phone build puts in the page. */
 export async function openNativeDevice(server: HTMLMetaElement): Promise<Device> {
+  void clearLeftovers();
   const hasPush = server.dataset.push?.includes(Capacitor.getPlatform()) === true;
   await followSystem(server.content);
   return {
