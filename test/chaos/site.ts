@@ -64,7 +64,8 @@ export async function openSite(store) {
         expect(await servers.shift().kill('SIGKILL'), 'the server was still running').toEqual([null, 'SIGKILL']);
         servers.push(await start());
       },
-      'cut sockets': ({ felt }) => Promise.all([felt('no answer'), cut()]),
+      // Repeated, since one cut may catch no call under way.
+      'cut sockets': ({ felt }) => felt('no answer', async () => cut()),
       async 'stall sockets'({ stallMs }) {
         const releases = links.map((link) => link.stall());
         await delay(stallMs);
