@@ -45,3 +45,13 @@ ion-tab-button.tab-selected::after {
     visibility: hidden;
   }
 }
+
+/* A screen that was left keeps its layout, so that coming back does not work it all out again. */
+@supports (content-visibility: hidden) {
+  ion-router-outlet > .ion-page.ion-page-hidden {
+    /* biome-ignore lint/complexity/noImportantStyles: Ionic's own rule is important */
+    display: flex !important;
+    content-visibility: hidden;
+    pointer-events: none;
+  }
+}
