@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { ById, endpoint } from './endpoint.ts';
 import type { OpenState } from './explore/hours.ts';
 import { distanceM, Position } from './geo.ts';
+import { MINUTE_MS } from './time.ts';
 import { walkMinutes } from './walkabout-drafts.ts';
 import { type Stop, Walkabout } from './walkabouts.ts';
 
@@ -47,7 +48,7 @@ export function closedStops(
   const legs = legsOf(stops);
   return stops.slice(from.order - 1).flatMap((stop, index) => {
     const walkedM = (routeM * sum(legs.slice(from.order, stop.order))) / (sum(legs) || 1);
-    const at = from.at + ((index && walkMinutes(walkedM, [])) + index * MINUTES_AT_A_STOP) * 60_000;
+    const at = from.at + ((index && walkMinutes(walkedM, [])) + index * MINUTES_AT_A_STOP) * MINUTE_MS;
     const state = stateAt(stop.hours ?? '', at);
     return state?.isOpen === false ? { stop, at, state } : [];
   });

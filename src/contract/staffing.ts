@@ -3,6 +3,7 @@ import { ANSWERING_ROLES, ChatCategory } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './text.ts';
+import { MINUTE_MS } from './time.ts';
 
 export const MAX_SAVED_REPLIES = 50;
 const MAX_SAVED_REPLY_LENGTH = 1000;
@@ -24,8 +25,8 @@ export type SavedReply = z.infer<typeof SavedReply>;
 
 /** "under a minute", "4 min" or "3 h" */
 export function describeDuration(ms: number): string {
-  const minutes = Math.round(ms / 60_000);
-  if (ms < 60_000) return 'under a minute';
+  const minutes = Math.round(ms / MINUTE_MS);
+  if (ms < MINUTE_MS) return 'under a minute';
   return minutes < 120 ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
 }
 

@@ -28,6 +28,10 @@ const LISTINGS = [
   ['Huerta', 'food restaurant', 150, { diet: ['vegan'], hours: 'Mo-Sa 12:00-23:00' }],
   ['Napoli', 'food restaurant', 60, { cuisine: ['pizza'], hours: 'Mo-Su 12:00-23:00' }],
   ['Corner Hotel', 'stay hotel', 10, {}],
+  ['Taza', 'food cafe', 5, { hours: '24/7' }],
+  ['Pedal', 'shop bicycle', 400, {}],
+  ['Retiro Rentals', 'shop bicycle', 2500, {}],
+  ['Puerto', 'sight marina', 700, {}],
 ].map(([name, kind, metres, rest], index) => {
   const [category, type] = kind.split(' ');
   const fields = ListingFields.parse({ name, category, type, ...north(metres), ...rest });
@@ -55,7 +59,10 @@ test.each([
   ['vegan pizza', []],
   ['pizza joint', ['Napoli']],
   ['drop dead gorgeous cathedral', ['Catedral de la Almudena']],
-  ['restaurant but not pizza', ['Huerta', 'Verde']],
+  ['restaurant but not pizza', ['Huerta', 'Taza', 'Verde']],
+  ['resturant open now', ['Napoli', 'Huerta', 'Taza']],
+  ['rent a bike', ['Retiro Rentals', 'Pedal']],
+  ['any bicycles for hire', ['Retiro Rentals', 'Pedal']],
   ['is there an atm at my hotel', ['Cash machine']],
   ['when does napolli close', ['Napoli']],
   ['something to do for an hour', ['Old lanes', 'San Ginés', 'Catedral de la Almudena']],
@@ -69,6 +76,10 @@ test('an answer says what it could not meet, and where it measured from', () => 
   expect(ask('pizza at 4am')).toMatchObject({
     notes: ['None nearby is known to be open then.'],
     items: [{ openNow: true, openThen: false, hoursNote: 'Closed, opens 12:00' }],
+  });
+  expect(ask('renting a kayak')).toMatchObject({
+    notes: ['No close match for “Boat rental”, so these are the next best.'],
+    items: [{ name: 'Puerto' }],
   });
   expect(ask('pizza near Atlantis')).toMatchObject({
     notes: ['“atlantis” is not in the listings.'],

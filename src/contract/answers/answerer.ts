@@ -3,7 +3,7 @@ import type { Answer, PlaceItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
 import { toTimestamp } from '../endpoint.ts';
 import { openStateAt } from '../explore/hours.ts';
-import { listingTitle } from '../explore/types.ts';
+import { listingTitle, typeLabel } from '../explore/types.ts';
 import type { Business } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
 import { centreOf, isWithinReach, type Region } from '../regions.ts';
@@ -11,7 +11,7 @@ import { hasDanger } from './danger.ts';
 import { createPlaceIndex } from './place-index.ts';
 import { findPlaces, locate, takeTurns } from './places.ts';
 import { readQuestion } from './question.ts';
-import { ofKind, type Preferences } from './ranking.ts';
+import { ofKind, type Preferences, standsIn } from './ranking.ts';
 import type { ReadingIndex } from './readings.ts';
 
 // The opening-hours library is large, so both the app and the server load this file on demand.
@@ -99,7 +99,15 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     const notClosed = found.filter(({ openThen }) => openThen !== false);
     const wantsOpen = !isByName && (question.mustBeOpen || at !== now);
     const shown = wantsOpen && notClosed.length > 0 ? notClosed : found;
+    const [best] = shown;
+    const [only, ...others] = question.wants;
     const notes = [
+      best &&
+        only &&
+        others.length === 0 &&
+        !isByName &&
+        standsIn(best, only) &&
+        `No close match for “${typeLabel({ ...best, type: only.values[0] ?? '' })}”, so these are the next best.`,
       question.unknownPlace && `“${question.unknownPlace}” is not in the listings.`,
       wantsOpen &&
         !shown.some(({ openThen }) => openThen) &&

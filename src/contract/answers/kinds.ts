@@ -1,6 +1,17 @@
+/** The ways to ask for the use of each of these things. */
+function hiring(things: string): string {
+  const ways = ['% rental', '% hire', 'rental %', '% for rent', '% for hire', '% to rent', '% to hire'];
+  for (const verb of ['rent', 'hire', 'renting', 'hiring']) ways.push(`${verb} %`, `${verb} a %`, `${verb} an %`);
+  return things
+    .split(' ')
+    .flatMap((thing) => ways.map((way) => way.replace('%', thing)))
+    .join(', ');
+}
+
 /**
- * What people ask for, one kind a line: OpenStreetMap types, best first, then the words for it. Words after the
- * semicolon also have other uses, so they count only in a question that is plainly after a place.
+ * What people ask for, one kind a line: OpenStreetMap types, best first, then the words for it. Types after the slash
+ * only stand in where the real thing is far off. Words after the semicolon also have other uses, so they count only in
+ * a question that is plainly after a place.
  */
 export const KINDS = `
 pharmacy: pharmacy, chemist, drugstore, drug store, apotheke, farmacia, pharmacie, apteka, painkiller, pain killer, paracetamol, ibuprofen, aspirin, tylenol, advil, antihistamine, antibiotic, prescription, morning after pill, emergency contraception, insulin, inhaler, cough syrup, eye drop, band aid, bandaid, bandage, pregnancy test; medicine, medication, meds, pill, tablet, plaster, headache, migraine, hay fever, sore throat, cough, a cold, flu, diarrhoea, diarrhea, upset stomach, blister, sunburn, sunburnt, hangover, mosquito bite, insect bite, allergy
@@ -10,48 +21,52 @@ hospital: hospital, a e, a and e, er, emergency room, casualty; x ray, stitches
 dentist: dentist, dental, toothache, tooth ache; tooth, teeth, filling
 optician optometrist: optician, optometrist, contact lens, eye test, sunglasses, spectacles; glasses
 veterinary: vet, veterinarian, veterinary, animal hospital
-physiotherapist: physio, physiotherapist
+physiotherapist physiotherapy: physio, physiotherapist
 defibrillator: defibrillator, aed
 police: police, police station, cops, pickpocketed, pickpocket, report a theft, report a crime; stolen, stole, theft, robbed, scammed
 fire_station: fire station
 embassy: embassy, consulate, lost my passport, emergency passport
-lost_property police: lost property, lost and found
+lost_property / police: lost property, lost and found
 toilets: toilet, loo, wc, restroom, rest room, washroom, lavatory, bathroom, pee, a wee, a piss, poo, mens room, ladies room, baby changing, nature calls; gents
 drinking_water water_point: drinking water, water fountain, drinking fountain, water bottle, refill, water tap; tap water, water
 shower public_bath: ; shower
 atm bank: atm, cash machine, cashpoint, cash point, cash dispenser, withdraw, withdrawal, bankomat, multibanco, geldautomat, hole in the wall; cash, money, euros
 bank: ; bank
-bureau_de_change money_transfer bank: bureau de change, currency exchange, money exchange, exchange money, change money, money changer, exchange office, forex, western union; exchange, currency, change dollars, change pounds
+bureau_de_change money_transfer / bank: bureau de change, currency exchange, money exchange, exchange money, change money, money changer, exchange office, forex, western union; exchange, currency, change dollars, change pounds
 post_office: post office, postage, post box, postbox, mailbox, send a postcard, post a, mail a, send a letter, send a parcel, send a package; stamp, parcel
-restaurant fast_food food_court cafe: restaurant, eatery, bistro, diner, brasserie, trattoria, dine, dining, hungry, starving, famished, eat out; eat, eating, food, meal, dinner, supper, lunch, cuisine, grub, feed
-fast_food bakery cafe food_court: fast food, takeaway, take away, takeout, street food, quick bite, bite to eat, snack, peckish, food court; bite
+restaurant / fast_food food_court cafe: restaurant, bistro, brasserie, trattoria, dine, dining, eat out; dinner, supper
+restaurant fast_food food_court cafe: eatery, diner, hungry, starving, famished; eat, eating, food, meal, lunch, cuisine, grub, feed
+fast_food food_court / bakery cafe: fast food, takeaway, take away, takeout, street food
+fast_food bakery cafe food_court: quick bite, bite to eat, snack, peckish, food court; bite
 cafe: cafe, coffee shop, coffeeshop, coffee house, espresso, cappuccino, latte, flat white, tea room, tearoom, hot chocolate, cuppa, caffeine; coffee, tea, wifi, wi fi
 cafe bakery pastry: breakfast, brunch
 bakery pastry: bakery, baker, patisserie, pastry, croissant, pastel de nata, pasteis de nata, custard tart, pretzel, donut, doughnut; bread, nata
 pastry cafe bakery ice_cream: dessert, cheesecake, cupcake, strudel, something sweet; cake
-ice_cream: ice cream, icecream, gelato, gelateria, frozen yogurt, sorbet
+ice_cream / cafe: ice cream, icecream, gelato, gelateria, frozen yogurt, sorbet
 bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, nightlife, night out, booze; tequila, vodka, rum, drink, thirsty, gin, whisky
 pub biergarten bar brewery: pub, pint, tavern, craft beer, beer hall, brewery, taproom; beer
-biergarten: beer garden, biergarten
-nightclub: nightclub, night club, clubbing, disco, techno, rave; club, dance, dancing, party
+biergarten / pub: beer garden, biergarten
+nightclub / bar: nightclub, night club, clubbing, disco, techno, rave; club, dance, dancing, party
 music_venue concert_hall events_venue arts_centre: live music, concert, gig; jazz
 winery wine_cellar wine: winery, wine tasting, port tasting, wine cellar, port cellar, port lodge, port wine, vineyard; cellar, tasting
 wine alcohol beverages: wine shop, liquor store, liquor, off licence, bottle shop, bottle of wine; wine, alcohol, spirits
-supermarket convenience greengrocer: supermarket, grocery, grocer, food shop, food store, food shopping, bottled water, bottle of water; milk, eggs, supplies
+supermarket / convenience greengrocer: supermarket
+supermarket convenience greengrocer: grocery, grocer, food shop, food store, food shopping, bottled water, bottle of water; milk, eggs, supplies
 convenience kiosk supermarket: convenience store, corner shop, corner store, minimarket, mini market, kiosk
 greengrocer marketplace supermarket: greengrocer; fruit, vegetable
 marketplace: flea market, farmers market, food market, marketplace, bazaar; market
 butcher: butcher
 deli cheese: deli, delicatessen; cheese
 confectionery chocolate: sweet shop, candy, sweets; chocolate
-hotel guest_house hostel apartment motel: hotel, accommodation, lodging, motel, place to stay, somewhere to stay, where to stay, spend the night, stay the night, place to crash, somewhere to crash; stay, sleep, room, bed
-hostel: hostel, dorm, backpacker, cheap bed
-guest_house: guest house, guesthouse, bed and breakfast, b b, bnb, pension
+hotel motel / guest_house hostel apartment: hotel, motel
+hotel guest_house hostel apartment motel: accommodation, lodging, place to stay, somewhere to stay, where to stay, spend the night, stay the night, place to crash, somewhere to crash; stay, sleep, room, bed
+hostel / guest_house: hostel, dorm, backpacker, cheap bed
+guest_house / hotel hostel: guest house, guesthouse, bed and breakfast, b b, bnb, pension
 camp_site caravan_site: campsite, camp site, campground, camping
 station subway_entrance halt: train station, railway station, railway, metro, metro station, subway, subway station, u bahn, s bahn, ubahn, sbahn, skytrain; train, station, underground, tube
 station tram_stop bus_stop subway_entrance: public transport, public transit
 bus_stop bus_station: bus stop; bus
-bus_station: bus station, coach station, bus terminal
+bus_station / bus_stop: bus station, coach station, bus terminal
 tram_stop: tram, tram stop, streetcar
 ferry_terminal: ferry, boat trip, river cruise, boat tour; boat
 airport terminal: airport
@@ -60,35 +75,36 @@ parking: parking, car park, parking lot, parking garage, to park, i park, we par
 fuel: petrol, petrol station, gas station, gasoline, diesel, filling station, service station, refuel; fuel, gas, fill up, tank
 charging_station: charging station, charging point, ev charger, ev charging, ev, electric car, electric vehicle, charge my car, charge the car, tesla
 car_repair tyres: mechanic, car repair, auto repair, flat tyre, flat tire, broke down, broken down, wont start, fix my car; garage, tyre, tire
-car_rental car_sharing: car rental, car hire, rent a car, hire a car, rental car, hire car
+car_rental car_sharing: ${hiring('car')}
 car_wash: car wash
-bicycle_rental: bike rental, bike hire, bicycle rental, bicycle hire, rent a bike, hire a bike, rent bike, hire bike, rent a bicycle, hire a bicycle, bike share
-bicycle bicycle_repair_station bicycle_rental: bike shop, bike repair, bicycle repair, bicycle shop, fix my bike; bike, bicycle, puncture
-motorcycle_rental: scooter rental, scooter hire, rent a scooter; scooter, motorbike
+bicycle_rental / bicycle: ${hiring('bike bicycle cycle ebike')}, rent an e bike, hire an e bike, bike share
+bicycle bicycle_repair_station / bicycle_rental: bike shop, bike repair, bicycle repair, bicycle shop, fix my bike; bike, bicycle, puncture
+motorcycle_rental / motorcycle: ${hiring('scooter moped motorbike motorcycle')}; scooter, motorbike
+boat_rental / marina: ${hiring('boat kayak canoe')}
 luggage_locker left_luggage: left luggage, luggage storage, locker, leave my bag, leave our bag, store my bag, store our bag, leave my luggage, store my luggage, store luggage, leave our luggage, bag storage, leave my suitcase, store my suitcase, leave our suitcase, drop my bag, drop our bag
 information: tourist information, tourist info, tourist office, tourism office, visitor centre, visitor center, information centre, information office, city map
 travel_agency travel_agent: travel agent, travel agency
-laundry dry_cleaning: laundry, laundromat, launderette, laundrette, wash my clothes, wash clothes, wash our clothes, wash some clothes, dirty clothes, clothes washed, washing machine; washing
-dry_cleaning laundry: dry cleaner, dry cleaning, dry clean
+laundry / dry_cleaning: laundry, laundromat, launderette, laundrette, wash my clothes, wash clothes, wash our clothes, wash some clothes, dirty clothes, clothes washed, washing machine; washing
+dry_cleaning / laundry: dry cleaner, dry cleaning, dry clean
 hairdresser: hairdresser, haircut, hair cut, barber, hair salon; hair, shave
 beauty massage sauna: beauty salon, manicure, pedicure, nail salon, nails done, waxing, spa
-massage beauty: massage
+massage / beauty: massage
 sauna public_bath: sauna, thermal bath
 tattoo: tattoo, piercing
 mobile_phone electronics: sim, sim card, esim, phone shop, phone repair, phone store, mobile data, phone screen, fix my phone, phone fixed, phone credit; phone
 electronics mobile_phone computer: electronics, charger, adapter, adaptor, power bank, headphone, earphone, usb, memory card, computer repair, laptop repair; cable, battery
 photo: camera shop, passport photo; camera
 copyshop internet_cafe: copy shop, photocopy, internet cafe; print, printing
-coworking_space library cafe: coworking, co working, place to work, somewhere to work
+coworking_space / library cafe: coworking, co working, place to work, somewhere to work
 gift: souvenir, gift shop, fridge magnet, keepsake; gift, present, postcard
 clothes department_store boutique: clothes, clothing, boutique, jacket, t shirt, jeans, sweater, underwear, raincoat, swimsuit, trousers; coat, shirt, dress, sock, scarf, glove, hat, fashion
 shoes: shoe, shoe shop, sneaker, trainers, sandal, footwear, flip flop; boots
-shoemaker: cobbler, shoe repair
+shoemaker shoe_repair: cobbler, shoe repair
 tailor: tailor, alterations
 department_store mall convenience: ; umbrella
 mall department_store: mall, shopping centre, shopping center, department store, go shopping; shopping
-second_hand charity antiques: second hand, thrift, vintage, charity shop
-antiques: antique
+second_hand charity thrift / antiques: second hand, thrift, vintage, charity shop
+antiques / second_hand: antique
 books: bookshop, bookstore, book shop, book store, guidebook, buy a book; books
 newsagent kiosk: newsagent, newspaper; magazine
 stationery: stationery; notebook, pen
@@ -103,8 +119,9 @@ music musical_instrument: record shop, record store, music shop, vinyl
 hardware doityourself: hardware store, diy; hardware, tools
 locksmith key_cutter: locksmith, key cut, locked out
 pet: pet shop, pet store, dog food, cat food
-museum: museum, exhibition
-gallery art_gallery museum arts_centre: gallery, art gallery; art, painting
+museum / gallery: museum, exhibition
+gallery art_gallery / museum arts_centre art: gallery, art gallery
+gallery art_gallery museum arts_centre: ; art, painting
 artwork: street art, mural, graffiti, sculpture, public art
 monument memorial: monument, memorial, statue
 castle palace manor fort: castle, palace, fortress
@@ -112,12 +129,14 @@ archaeological_site ruins citywalls city_gate: ruins, city wall
 place_of_worship: place of worship; pray, worship
 viewpoint: viewpoint, view point, lookout, panorama, panoramic, miradouro, photo spot, skyline, scenic, watch the sunset, see the sunset, watch the sunrise; view, sunset, sunrise
 park garden picnic_site nature_reserve: green space, somewhere green, greenery, picnic, botanical garden; park, garden, nature, jog, jogging, a run, fresh air
-playground park zoo aquarium theme_park: playground, play area; kids, children, toddler
+playground / park: playground, play area
+playground park zoo aquarium theme_park: ; kids, children, toddler
 fountain: fountain
 beach beach_resort: beach, seaside, sunbathe; surf
-swimming_pool water_park beach: swimming pool; swim, swimming, pool
+swimming_pool water_park / beach: swimming pool; pool
+swimming_pool water_park beach: ; swim, swimming
 fitness_centre sports_centre: gym, fitness, work out, workout, yoga; exercise
-zoo aquarium: zoo
+zoo / aquarium: zoo
 aquarium: aquarium
 cinema: cinema, movie theater, movie theatre; movie, film
 theatre concert_hall: theatre, theater, opera, ballet, see a show, see a play; musical

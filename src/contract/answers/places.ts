@@ -7,7 +7,7 @@ import type { Mention, Question } from './question.ts';
 import { type Candidates, ofFood, ofKind, type Preferences, pickBest } from './ranking.ts';
 import { readTerms, type Want } from './vocabulary.ts';
 
-export const MAX_PLACES = 4;
+const MAX_PLACES = 4;
 /** There are so many of these that "near the hotel" could be anywhere. */
 const TOO_COMMON = /^(?:hotel|hostel|guest_house|restaurant|cafe|bar|pub)$/;
 const GENERAL_WORDS = /^(?:square|street|bridge|tower|quarter|district|stop|main|central)$/;

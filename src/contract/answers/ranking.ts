@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import TinyQueue from 'tinyqueue';
 import type { OpenState } from '../explore/hours.ts';
 import { interestOf, MAX_INTEREST } from '../explore/search.ts';
@@ -9,6 +10,7 @@ import type { Want } from './vocabulary.ts';
 // Every drawback is counted as a detour, in metres.
 const SECOND_BEST_M = 250;
 const UNLIKELY_M = 1200;
+const STAND_IN_M = 4000;
 const DULL_M = 200;
 /** Reading opening hours is slow, so beyond the nearest places only those that may never close are read. */
 const MAX_HOURS_READ = 400;
@@ -24,6 +26,11 @@ export interface Preferences {
   closedM: number;
 }
 
+/** A bicycle shop that has "Rental" in its name is the real thing. */
+export function standsIn({ type, name }: Business, { values: [wanted = ''], standIns }: Want): boolean {
+  return Boolean(standIns?.includes(type)) && !name.toLowerCase().includes(wanted.slice(wanted.indexOf('_') + 1));
+}
+
 export function ofKind(index: PlaceIndex, want: Want): Candidates {
   const found: Candidates = new Map();
   want.values.forEach((type, rank) => {
@@ -32,7 +39,9 @@ export function ofKind(index: PlaceIndex, want: Want): Candidates {
       const detour =
         want.sort === 'sights'
           ? rank * 15 + (MAX_INTEREST - interestOf(entry.listing)) * DULL_M
-          : Math.min(rank, 2) * SECOND_BEST_M;
+          : standsIn(entry.listing, want)
+            ? STAND_IN_M
+            : Math.min(rank, 2) * SECOND_BEST_M;
       found.set(entry.listing, detour);
     }
   });
@@ -61,7 +70,9 @@ export function ofFood(index: PlaceIndex, wants: Want[]): Candidates {
   const [first = [], ...others] = [...(cuisines.length > 0 ? [cuisines] : []), ...diets].map((each) =>
     serving(index, each),
   );
-  const types = wants.flatMap(({ sort, values }) => (sort === 'kind' || sort === 'eating' ? values : []));
+  const types = wants.flatMap(({ sort, values, standIns = [] }) =>
+    sort === 'kind' || sort === 'eating' ? difference(values, standIns) : [],
+  );
   const found: Candidates = new Map();
   for (const [listing, detour] of first) {
     const isLikely = types.length > 0 ? types.includes(listing.type) : listing.category === 'food';

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import type { ReadingItem } from '../answers.ts';
 import { wordsOf } from '../explore/words.ts';
 import type { Guide } from '../explore.ts';
@@ -29,12 +29,15 @@ const rootOf = (word: string): string =>
     .replace(/(?<=...)(?:ing|ed|e)$/, '')
     .replace(/(.)\1$/, '$1');
 
+/** "Restaurant" and "eat" prefer different places, but are one subject. */
+const subjectOf = memoize(({ values, inName }: Want): string => `=${values.toSorted()} ${inName}`);
+
 /** With what they mean, so that "loo" finds a tip on toilets. */
-function keysOf({ words, want }: Term): (string | Want)[] {
-  return [words.map(rootOf).join(' '), ...(want ? [want] : [])];
+function keysOf({ words, want }: Term): string[] {
+  return [words.map(rootOf).join(' '), ...(want ? [subjectOf(want)] : [])];
 }
 
-function keysIn(text: string): Set<string | Want> {
+function keysIn(text: string): Set<string> {
   const words = wordsOf(text);
   return new Set([...words.map(rootOf), ...readTerms(words, false).flatMap(keysOf)]);
 }
@@ -69,7 +72,8 @@ export function createReadingIndex({ guides, walkabouts, tips }: Readings): Read
         .filter(Boolean);
       const share = hits.reduce((sum, each) => sum + each, 0) / (asked.length || 1);
       // One word in common is chance, unless it is all that was asked or it is the subject of both.
-      const isAbout = hits.length > 1 || (!isOffTopic && (asked.length === 1 || wants.some((want) => title.has(want))));
+      const isAbout =
+        hits.length > 1 || (!isOffTopic && (asked.length === 1 || wants.some((want) => title.has(subjectOf(want)))));
       const score = isAbout ? share : 0;
       if (item.kind !== 'walkabout') return { item, score };
       return { item, score: item.durationMin > minutes ? 0 : score + (wantsWalk ? ENOUGH : 0) };

@@ -7,6 +7,8 @@ export interface Want {
   sort: 'kind' | 'eating' | 'sights' | 'walk' | 'cuisine' | 'diet';
   /** Types, cuisines or diets as OpenStreetMap names them, best first. */
   values: string[];
+  /** Those of `values` that are only the next best thing, as a café is to a restaurant. */
+  standIns?: string[];
   inName?: RegExp;
 }
 
@@ -32,7 +34,9 @@ const phrases = new Map<string, Pick<Term, 'want' | 'isWeak'>>();
 const spellings = new Set<string>();
 
 function define(sort: Want['sort'], values: string, words: string, inName?: RegExp): void {
-  const want = { sort: values === EATING_TYPES ? 'eating' : sort, values: values.split(/\s+/), inName } as const;
+  const all = values.split(/[\s/]+/);
+  const standIns = values.split(' / ')[1]?.split(' ');
+  const want = { sort: all.join(' ') === EATING_TYPES ? 'eating' : sort, values: all, standIns, inName } as const;
   words.split(';').forEach((group, isWeak) => {
     for (const phrase of group.split(',').map((each) => wordsOf(each))) {
       // "books" and "glasses" are wanted, and "book" and "glass" are not.

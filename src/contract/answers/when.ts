@@ -1,8 +1,7 @@
 import { type HoursRegion, wallTime } from '../explore/hours.ts';
+import { DAY_MS, HOUR_MS } from '../time.ts';
 import { createSpeller } from './slips.ts';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 /** Until this hour, the night still belongs to the day before. */
 const DAWN = 5;
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];

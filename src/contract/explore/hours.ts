@@ -2,7 +2,7 @@ import { memoize, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
 import type { Region } from '../regions.ts';
-import { DAY_MS } from '../time.ts';
+import { DAY_MS, MINUTE_MS } from '../time.ts';
 
 // The library is large, so both the app and the server load this file on demand.
 
@@ -59,7 +59,7 @@ const clockText = (wall: WallMs): string => new Date(wall).toISOString().slice(1
 const weekday = (wall: WallMs): string => WEEKDAYS[new Date(wall).getUTCDay()] ?? '';
 /** The library reads and writes a date's local fields, whatever the zone of the process. */
 const toLocalDate = (wall: WallMs): Date => new Date(new Date(wall).toISOString().slice(0, 16));
-const toWall = (date: Date): WallMs => date.getTime() - date.getTimezoneOffset() * 60_000;
+const toWall = (date: Date): WallMs => date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
 
 function readSpans(text: string, countryCode: string, today: WallMs): Span[] | false {
   const isAmbiguous = [...text.matchAll(TWELVE_HOUR_RANGE)].some(([, from, to]) => Number(to) <= Number(from));

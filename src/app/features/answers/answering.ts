@@ -4,6 +4,7 @@ import type { Answerer, createAnswerer as CreateAnswerer } from '../../../contra
 import type { createReadingIndex as CreateReadingIndex } from '../../../contract/answers/readings.ts';
 import type { Answer } from '../../../contract/answers.ts';
 import type { ChatCategory } from '../../../contract/chat.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
 import { usePosition } from '../../runtime/position.ts';
@@ -13,7 +14,6 @@ import { type Catalogue, useCatalogue, useWalkabouts, workInSlices } from '../ex
 import { useRegion } from '../regions/index.ts';
 import { useTips } from '../tips/index.ts';
 
-const MINUTE_MS = 60_000;
 const answerers = new WeakMap<Catalogue, Answerer>();
 
 async function loadEngine(): Promise<{

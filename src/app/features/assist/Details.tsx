@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatPhone } from '../../../contract/assist/phone.ts';
 import type { AssistRequest } from '../../../contract/assist.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
 import { useNow } from '../../runtime/now.ts';
 import { Card } from '../../ui/List.tsx';
 import { useTimes } from '../regions/index.ts';
@@ -47,7 +48,7 @@ export function Estimate({ request: { arrivesAt, regionId } }: { request: Assist
   const now = useNow(10_000);
   const times = useTimes(regionId);
   if (!arrivesAt) return <p>No arrival estimate yet.</p>;
-  const minutes = Math.round((Date.parse(arrivesAt) - now) / 60_000);
+  const minutes = Math.round((Date.parse(arrivesAt) - now) / MINUTE_MS);
   if (minutes < 1) return <p>Was expected at {times.moment(arrivesAt)}.</p>;
   return (
     <p>

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { PHONE_RULE, toInternational } from '../../../contract/assist/phone.ts';
 import { AssistDetails, AssistType, areaServing, isUrgent, OUT_OF_AREA } from '../../../contract/assist.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { HOUR_MS } from '../../../contract/time.ts';
 import { useIsOnline, useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
@@ -19,7 +20,7 @@ import { useSending } from './sending.ts';
 import { TYPES } from './words.ts';
 
 /** An older pin in a draft marks where the traveller was, not where they are. */
-const PIN_KEPT_MS = 3_600_000;
+const PIN_KEPT_MS = HOUR_MS;
 const OPTIONS = AssistType.options.map((value) => ({ value, ...TYPES[value] }));
 const Typed = AssistDetails.extend({ phone: AssistDetails.shape.phone.refine(toInternational, PHONE_RULE) });
 

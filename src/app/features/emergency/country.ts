@@ -2,13 +2,14 @@ import { memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { COUNTRIES_WITH_NUMBERS } from '../../../contract/emergency.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { HOUR_MS } from '../../../contract/time.ts';
 import type { Locator } from '../../ports/device/port.ts';
 import { readJson } from '../../runtime/local.ts';
 import { createStore } from '../../runtime/store.ts';
 import { deviceTimeZone } from './launch.ts';
 
 const KEY = 'country';
-const TRUSTED_MS = 12 * 3_600_000;
+const TRUSTED_MS = 12 * HOUR_MS;
 
 const Whereabouts = z.object({
   countryCode: z.string(),

@@ -2,6 +2,7 @@ import { useIonRouter } from '@ionic/react';
 import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { MIN_PLAN_STOPS, type plansApi } from '../../../contract/plans.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
 import { walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useIsOnline, useSession } from '../../runtime/context.ts';
@@ -12,7 +13,7 @@ import { Button } from '../../ui/Button.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { downloadWalk } from '../walkabouts/index.ts';
 
-const RENEW_POSITION_MS = 60_000;
+const RENEW_POSITION_MS = MINUTE_MS;
 
 interface MakeWalkProps {
   endpoint: (typeof plansApi)[keyof typeof plansApi];

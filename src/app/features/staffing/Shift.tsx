@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { accountApi, accountChanged } from '../../../contract/account.ts';
 import { categoryAnsweredBy, chatApi } from '../../../contract/chat.ts';
 import { staffingApi } from '../../../contract/staffing.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEvent, useSession, useUser } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
@@ -14,7 +15,7 @@ import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
 import { useTimes } from '../regions/index.ts';
 
-const ENDS_SOON_MS = 30 * 60_000;
+const ENDS_SOON_MS = 30 * MINUTE_MS;
 
 function EndsSoon({ endsAt }: { endsAt: string }): ReactNode {
   const session = useSession();
