@@ -82,6 +82,8 @@ export const AssistProgress = z.object({
   acceptedAt: Timestamp.nullable(),
   enRouteAt: Timestamp.nullable(),
   endedAt: Timestamp.nullable(),
+  /** Cancelled by the server, since nobody took it. */
+  isLapsed: z.boolean().default(false),
   /** Grows with every change, so that a late copy never replaces a newer one. */
   version: z.number(),
 });

@@ -55,6 +55,18 @@ export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | str
   return z.union([z.number(), z.string().trim().min(1, 'Give a number.').transform(Number)]).pipe(schema);
 }
 
+/** For a switch that is set by one call and cleared by another, so that a delayed call cannot undo a later one. */
+export const CallOrder = z
+  .object({
+    sender: Id.optional().meta({ description: 'A random name that the client keeps while it runs' }),
+    seq: queryNumber(z.int32().min(0)).optional().meta({ description: 'Rises with each call of that sender' }),
+  })
+  .refine(({ sender, seq }) => (sender === undefined) === (seq === undefined), {
+    path: ['seq'],
+    error: 'Give both sender and seq.',
+  });
+export type CallOrder = z.infer<typeof CallOrder>;
+
 export function toTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 import * as z from 'zod';
-import { ById, ClientId, Cursor, endpoint, FileReply, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { ById, CallOrder, ClientId, Cursor, endpoint, FileReply, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
 import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
 import { MediaUrl, Photo } from './media.ts';
 import { eventKind } from './realtime.ts';
@@ -141,6 +141,7 @@ export const feedApi = {
     summary: 'Smile at someone else’s post; repeating it changes nothing',
     access: 'user',
     params: ById,
+    query: CallOrder,
     reply: Smiles,
   }),
   unsmile: endpoint({
@@ -149,6 +150,7 @@ export const feedApi = {
     summary: 'Take a smile back',
     access: 'user',
     params: ById,
+    query: CallOrder,
     reply: Smiles,
   }),
   nearbyListings: endpoint({

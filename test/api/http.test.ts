@@ -75,3 +75,20 @@ test('one address cannot try a password on account after account', async ({ worl
     await Promise.all(some.map((n) => expect(signIn(n)).rejects.toThrow(/password/i)));
   await expectProblem(signIn(600), 429, 'too_many_requests');
 });
+
+test.for([
+  ['an IPv6 /64', (n) => `2001:db8:0:1:${n}::${n}`, '2001:db8:0:2::1'],
+  ['an IPv4 address, however written,', (n) => ['192.0.2.1', '::ffff:192.0.2.1'][n % 2], '::ffff:192.0.2.2'],
+])('%s is one caller to the limits by address', async ([, inside, outside]) => {
+  const world = await openWorld({ environment: { TRUSTED_PROXIES: '1', RATE_LIMIT_PER_MINUTE: '1' } });
+  async function guessFrom(address) {
+    const headers = { 'x-forwarded-for': address, 'content-type': 'application/json' };
+    const body = JSON.stringify({ email: 'someone@example.org', password: 'a wrong guess' });
+    return (await (await fetch(`${world.url}/api/auth/sign-in`, { method: 'POST', headers, body })).json()).detail;
+  }
+  const answers = [];
+  for (const n of range(11)) answers.push(await guessFrom(inside(n)));
+  expect(answers.findIndex((detail) => detail.startsWith('Too many wrong passwords'))).toBe(5);
+  expect(answers.findIndex((detail) => detail.startsWith('Too many requests'))).toBe(10);
+  expect(await guessFrom(outside)).toBe(answers[0]);
+});

@@ -70,11 +70,11 @@ export function openDevice(serverUrl, { id, role, getToken }, { tally, ended }) 
     catchUp,
     /** Repeats a call until it is answered. A refusal gives no `reply`. */
     async insist(endpoint, input) {
-      for (let attempts = 1; ; attempts++) {
+      for (;;) {
         try {
-          return { reply: await api(endpoint, input), attempts };
+          return { reply: await api(endpoint, input) };
         } catch (error) {
-          if (error instanceof Problem && !isTemporary(error)) return { attempts };
+          if (error instanceof Problem && !isTemporary(error)) return {};
           if (!isTemporary(error) || ended.aborted) throw error;
         }
         await delay(RETRY_MS);

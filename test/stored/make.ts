@@ -70,7 +70,7 @@ try {
   const listing = await addContent(world, editor);
   await addHelp(world, active, listing);
   await addFeed(active.traveller, reader);
-  await active.traveller.api(exploreApi.addFavourite, { params: listing });
+  await active.traveller.api(exploreApi.addFavourite, { params: listing, query: { sender: randomUUID(), seq: 1 } });
   await loner.api(safetyApi.block, { params: reader });
   // Nothing ever notifies this account, so a server that opens the set posts nowhere.
   await services[0].subscribe(loner);

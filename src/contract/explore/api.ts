@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ById, Cursor, endpoint, Id, NoReply, pageOf, queryNumber } from '../endpoint.ts';
+import { ById, CallOrder, Cursor, endpoint, Id, NoReply, pageOf, queryNumber } from '../endpoint.ts';
 import { Business, Guide, ListingCategory } from '../explore.ts';
 import { Lat, Lon } from '../geo.ts';
 import { textUpTo } from '../text.ts';
@@ -75,6 +75,7 @@ export const exploreApi = {
     summary: 'Make a listing a favourite',
     access: 'user',
     params: ById,
+    query: CallOrder,
     reply: NoReply,
   }),
   removeFavourite: endpoint({
@@ -83,6 +84,7 @@ export const exploreApi = {
     summary: 'Remove a listing from your favourites',
     access: 'user',
     params: ById,
+    query: CallOrder,
     reply: NoReply,
   }),
 };

@@ -11,6 +11,7 @@ import * as feed from './migrations/008-feed.ts';
 import * as services from './migrations/009-services.ts';
 import * as answers from './migrations/010-answers.ts';
 import * as operations from './migrations/011-operations.ts';
+import * as reliability from './migrations/012-reliability.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -26,6 +27,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '009-services': services,
   '010-answers': answers,
   '011-operations': operations,
+  '012-reliability': reliability,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

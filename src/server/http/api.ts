@@ -4,6 +4,7 @@ import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
 import { admit } from './authenticate.ts';
 import { readInput } from './input.ts';
+import { callerOf, networkOf } from './network.ts';
 import type { FileAnswer, Route } from './route.ts';
 import { createUploads } from './uploads.ts';
 
@@ -20,7 +21,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
   const { RATE_LIMIT_PER_MINUTE } = ctx.settings;
   const limitRate = app.rateLimit({
     timeWindow: '1 minute',
-    keyGenerator: (request) => request.user?.id ?? request.ip,
+    keyGenerator: callerOf,
     max: (request) => RATE_LIMIT_PER_MINUTE * (request.user ? 1 : GUESTS_PER_ADDRESS),
   });
   app.decorateRequest('user', undefined);
@@ -43,7 +44,9 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
           query: readInput(endpoint.query, request.query),
           body: readInput(endpoint.body, request.body),
           file: undefined,
-          ip: request.ip,
+          get ip() {
+            return networkOf(request);
+          },
           headers: request.headers,
         };
         const answer = await (takeUpload?.(request, (file) => handle(ctx, { ...call, file })) ?? handle(ctx, call));

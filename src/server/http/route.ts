@@ -18,6 +18,7 @@ export interface Call<E extends Endpoint> {
   query: Parsed<E, 'query'>;
   body: Parsed<E, 'body'>;
   file: E extends { upload: object } ? Upload : undefined;
+  /** For limits: the caller's IPv4 address, or IPv6 network. */
   ip: string;
   headers: Record<string, string | string[] | undefined>;
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { Semaphore } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { fieldProblem, invalid, Problem } from '../../contract/problem.ts';
+import { callerOf } from './network.ts';
 import type { Upload } from './route.ts';
 
 const MULTIPART_OVERHEAD_BYTES = 16_384;
@@ -69,7 +70,7 @@ export function createUploads(folder: string, maxBytes: number): TakeUpload {
 
   return async (request, use) => {
     if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge(maxBytes);
-    const caller = request.user?.id ?? request.ip;
+    const caller = callerOf(request);
     let scratch: FileHandle | undefined;
     try {
       if (count(caller, 1) > MAX_UPLOADS_PER_CALLER) {

@@ -32,10 +32,13 @@ function Unaccepted({ request }: { request: AssistRequest }): ReactNode {
 }
 
 function Headline({ request }: { request: AssistRequest }): ReactNode {
-  const { status, helperName, operatorName } = request;
+  const { status, helperName, operatorName, isLapsed } = request;
   return (
     <div className="panel tiled" role="status">
-      <h2>{STATUSES[status].headline}</h2>
+      <h2>{isLapsed ? 'This request has lapsed' : STATUSES[status].headline}</h2>
+      {isLapsed && (
+        <p>No operator was handling it. If you still need help, send a new one or call the emergency number.</p>
+      )}
       {status === 'open' && <p>Keep your phone close. Wait away from the traffic.</p>}
       {status === 'accepted' && <p>{operatorName} is arranging help and may call you.</p>}
       {status === 'en_route' && (

@@ -7,7 +7,8 @@ import type { Session } from '../../runtime/session.ts';
 /** Erases from the device the requests that the server erases by now, and old escalations, which hold a position. */
 export async function expireSavedRequests(session: Session): Promise<void> {
   const isDue = (since: string | null): boolean => isPastRetention(since, session.settings, session.connection.now());
-  const isKept = ({ endedAt }: AssistRequest): boolean => !isDue(endedAt);
+  // One that was live when this device last saw it may have ended and been erased since.
+  const isKept = ({ endedAt, createdAt }: AssistRequest): boolean => !isDue(endedAt ?? createdAt);
   await Promise.all([
     reviseSavedReplies(session, assistApi.get, (request) => (isKept(request) ? request : undefined)),
     reviseSavedReplies(session, assistApi.list, (page) => ({ ...page, items: page.items.filter(isKept) })),

@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import * as z from 'zod';
 import { isTemporary } from '../../../contract/client.ts';
 import { exploreApi } from '../../../contract/explore/api.ts';
+import { nextCallOrder } from '../../runtime/call-order.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
@@ -36,9 +37,10 @@ export function createFavourites({ api, saved, live }: Session): Favourites {
     isQueued = false;
     const sent = Object.entries(kept.wanted);
     for (const [id, isFavourite] of sent) {
-      await api(isFavourite ? exploreApi.addFavourite : exploreApi.removeFavourite, { params: { id } }).catch(
-        (error: unknown) => (isTemporary(error) ? Promise.reject(error) : undefined),
-      );
+      await api(isFavourite ? exploreApi.addFavourite : exploreApi.removeFavourite, {
+        params: { id },
+        query: nextCallOrder(),
+      }).catch((error: unknown) => (isTemporary(error) ? Promise.reject(error) : undefined));
     }
     const { items } = await api(exploreApi.favourites);
     const settled = sent.filter(([id, isFavourite]) => kept.wanted[id] === isFavourite).map(([id]) => id);

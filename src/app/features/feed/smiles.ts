@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { feedApi, type Post } from '../../../contract/feed.ts';
+import { nextCallOrder } from '../../runtime/call-order.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 
@@ -26,7 +27,10 @@ export function createSmiles(api: Session['api'], onSettled: (postId: string, se
       if (isSending) return;
       try {
         for (let smiled = first; ; smiled = !smiled) {
-          const { smileCount } = await api(smiled ? feedApi.smile : feedApi.unsmile, { params: { id } });
+          const { smileCount } = await api(smiled ? feedApi.smile : feedApi.unsmile, {
+            params: { id },
+            query: nextCallOrder(),
+          });
           onSettled(id, { smiled, smileCount });
           if (wanted.get()[id] === smiled) return;
         }

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { AssistStatus, AssistType, Outcome } from '../../../contract/assist.ts';
 import type { EmergencyLines } from '../../../contract/emergency.ts';
 import type { EpochMs, Flag } from './core.ts';
@@ -32,6 +32,8 @@ export interface AssistTables {
     arrivesAt: EpochMs | null;
     /** Null while the request is live. */
     endedAt: EpochMs | null;
+    /** The server cancelled it, since nobody took it. */
+    isLapsed: Generated<Flag>;
     version: number;
   };
   escalations: { conversationId: string; escalatedAt: EpochMs; operatorId: string | null };

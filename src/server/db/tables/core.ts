@@ -11,5 +11,6 @@ export interface CoreTables {
   /** Values that every server of a deployment must agree on, such as signing keys. */
   constants: { name: string; value: string };
   jobs: { id: string; kind: string; payload: string; runAt: EpochMs; attempts: number; lease: string | null };
+  latestCalls: { key: string; seq: number; expiresAt: EpochMs };
   quotas: { key: string; used: number; resetsAt: EpochMs };
 }

@@ -1,14 +1,48 @@
 import * as z from 'zod';
 import { retentionCutoff } from '../../../contract/retention.ts';
-import { HOUR_MS } from '../../clock.ts';
+import { DAY_MS, HOUR_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Transaction } from '../../db/db.ts';
 import { defineJob } from '../../jobs/jobs.ts';
+import { audit } from '../audit/index.ts';
+import { closeRoadsideChat } from '../chat/index.ts';
+import { notify } from '../notifications/index.ts';
+import { changeRequest, lockRequest, screenOf } from './requests.ts';
+
+const LAPSES_AFTER_MS = 3 * DAY_MS;
+
+/** Retention counts from the end. One whose operator falls silent returns to the queue, so it comes here too. */
+async function lapse(ctx: Context, tx: Transaction, id: string): Promise<void> {
+  const request = await lockRequest(tx, id);
+  if (request?.status !== 'open') return;
+  await closeRoadsideChat(ctx, tx, request);
+  await changeRequest(ctx, tx, request, { status: 'cancelled', isLapsed: 1, endedAt: ctx.clock.now() });
+  await notify(ctx, tx, [request.travellerId], {
+    title: 'Your request has lapsed',
+    body: 'If you still need help, send a new one or call the emergency number.',
+    path: screenOf(request),
+  });
+  const summary = 'An assist request lapsed in the queue';
+  await audit(ctx, tx, { actorId: null, action: 'assist.lapsed', summary, regionId: request.regionId });
+}
 
 /** A request is a position, a phone number and often a medical note, so all of it goes. */
 export const expireRequests = defineJob({
   kind: 'expire-assist-requests',
   payload: z.null(),
   everyMs: HOUR_MS,
-  async run({ db, clock, settings }) {
+  async run(ctx, _payload, stopping) {
+    const { db, clock, settings } = ctx;
+    const forgotten = await db.sql
+      .selectFrom('assistRequests')
+      .select('id')
+      .where('status', '=', 'open')
+      .where('createdAt', '<=', clock.now() - LAPSES_AFTER_MS)
+      .execute();
+    for (const { id } of forgotten) {
+      stopping.throwIfAborted();
+      await db.write((tx) => lapse(ctx, tx, id));
+    }
     const endedBy = retentionCutoff(settings.RETENTION_DAYS, clock.now());
     await db.write(({ sql }) => sql.deleteFrom('assistRequests').where('endedAt', '<=', endedBy).execute());
   },

@@ -81,7 +81,12 @@ export async function setStatus(
     return cancel(ctx, tx, request);
   }
   if (!request || user.role !== 'operator' || user.dutyRegionId !== request.regionId) throw notFound('request');
-  if (request.status === 'cancelled') throw conflict('cancelled', 'The traveller has cancelled this request.');
+  if (request.status === 'cancelled') {
+    throw conflict(
+      'cancelled',
+      request.isLapsed ? 'This request has lapsed.' : 'The traveller has cancelled this request.',
+    );
+  }
   if (request.status !== 'open' && request.operatorId !== user.id) {
     throw conflict('taken', 'Someone else has taken this request.');
   }

@@ -42,6 +42,7 @@ export async function toRequest(sql: Sql, { isRoutine: _, ...row }: NamedRequest
   return {
     ...row,
     travellerName: row.travellerName ?? '',
+    isLapsed: row.isLapsed === 1,
     placedByHand: row.accuracyM === null,
     isAnyoneOnDuty: await isAnyoneOnDuty(sql, row.regionId),
     createdAt: toTimestamp(row.createdAt),

@@ -1,7 +1,9 @@
 import { exploreApi } from '../../../contract/explore/api.ts';
+import type { Context } from '../../context.ts';
+import { isOvertaken } from '../../db/call-order.ts';
 import type { Sql } from '../../db/db.ts';
 import type { PersonalData } from '../../feature.ts';
-import { type Route, route } from '../../http/route.ts';
+import { type Call, type Route, route } from '../../http/route.ts';
 import { loadListing } from './listings.ts';
 
 export function favouritesOf(sql: Sql, userId: string): Promise<{ id: string; regionId: string; name: string }[]> {
@@ -14,28 +16,37 @@ export function favouritesOf(sql: Sql, userId: string): Promise<{ id: string; re
     .execute();
 }
 
+function setFavourite(
+  { db, clock }: Context,
+  { user, params, query }: Call<(typeof exploreApi)['addFavourite' | 'removeFavourite']>,
+  isFavourite: boolean,
+): Promise<void> {
+  const favourite = { userId: user.id, listingId: params.id };
+  return db.write(async (tx) => {
+    if (await isOvertaken(tx, `favourite ${user.id} ${params.id}`, query, clock.now())) return;
+    if (!isFavourite)
+      return void (await tx.sql
+        .deleteFrom('favourites')
+        .where((row) => row.and(favourite))
+        .execute());
+    await loadListing(tx.sql, params.id);
+    await tx.sql
+      .insertInto('favourites')
+      .values(favourite)
+      .onConflict((clash) => clash.doNothing())
+      .execute();
+  });
+}
+
 export const favouriteRoutes: Route[] = [
   route(exploreApi.favourites, async ({ db }, { user }) => ({
     items: (await favouritesOf(db.sql, user.id)).map(({ id }) => id),
     next: null,
   })),
 
-  route(exploreApi.addFavourite, ({ db }, { user, params }) =>
-    db.write(async ({ sql }) => {
-      const listing = await loadListing(sql, params.id);
-      await sql
-        .insertInto('favourites')
-        .values({ userId: user.id, listingId: listing.id })
-        .onConflict((clash) => clash.doNothing())
-        .execute();
-    }),
-  ),
+  route(exploreApi.addFavourite, (ctx, call) => setFavourite(ctx, call, true)),
 
-  route(exploreApi.removeFavourite, ({ db }, { user, params }) =>
-    db.write(async ({ sql }) => {
-      await sql.deleteFrom('favourites').where('userId', '=', user.id).where('listingId', '=', params.id).execute();
-    }),
-  ),
+  route(exploreApi.removeFavourite, (ctx, call) => setFavourite(ctx, call, false)),
 ];
 
 export const personalData: PersonalData = {

@@ -7,7 +7,7 @@ import { POST_MEDIA, photoReaders } from './photos.ts';
 import { findNearbyListings } from './places.ts';
 import { findPost, loadPost, readFeed, readOwnPosts, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
 import { renderPublicPage } from './public-page.ts';
-import { setSmile } from './smiles.ts';
+import { answerSmile } from './smiles.ts';
 import { deletePost, savePost } from './writing.ts';
 
 export { NO_PHOTO, prunePhotos } from './photos.ts';
@@ -36,9 +36,9 @@ export const feed: Feature = {
 
     route(feedApi.remove, (ctx, { user, params }) => ctx.db.write((tx) => deletePost(ctx, tx, user, params.id))),
 
-    route(feedApi.smile, ({ db }, { user, params }) => db.write((tx) => setSmile(tx, user, params.id, true))),
+    route(feedApi.smile, (ctx, call) => answerSmile(ctx, call, true)),
 
-    route(feedApi.unsmile, ({ db }, { user, params }) => db.write((tx) => setSmile(tx, user, params.id, false))),
+    route(feedApi.unsmile, (ctx, call) => answerSmile(ctx, call, false)),
 
     route(feedApi.nearbyListings, async (ctx, { params, query }) => ({
       items: await findNearbyListings(ctx, params.id, query),

@@ -1,8 +1,11 @@
 import { chunk } from 'es-toolkit';
-import { canSmile } from '../../../contract/feed.ts';
+import { canSmile, type feedApi } from '../../../contract/feed.ts';
 import { Problem } from '../../../contract/problem.ts';
+import type { Context } from '../../context.ts';
+import { isOvertaken } from '../../db/call-order.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import type { Call } from '../../http/route.ts';
 import { refuseSuspended } from '../account/index.ts';
 import { loadPost, lockPost, selectVisiblePosts } from './posts.ts';
 
@@ -22,12 +25,13 @@ export async function setSmile(
   user: UserRow,
   postId: string,
   smiled: boolean,
+  isLate = false,
 ): Promise<{ smileCount: number }> {
   if (smiled) refuseSuspended(user);
   await lockPost(tx, postId);
   const post = await loadPost(selectVisiblePosts(tx.sql, user.id), postId);
   if (smiled && !canSmile(post, user.id)) throw new Problem(403, 'own_post', 'You cannot smile at your own post.');
-  if (post.smiled === smiled) return post;
+  if (isLate || post.smiled === smiled) return post;
 
   const smile = { postId, userId: user.id };
   await (smiled
@@ -37,6 +41,17 @@ export async function setSmile(
   const change = smiled ? 1 : -1;
   await addToCounts(tx, [postId], change);
   return { smileCount: post.smileCount + change };
+}
+
+export function answerSmile(
+  { db, clock }: Context,
+  { user, params, query }: Call<(typeof feedApi)['smile' | 'unsmile']>,
+  smiled: boolean,
+): Promise<{ smileCount: number }> {
+  return db.write(async (tx) => {
+    const isLate = await isOvertaken(tx, `smile ${user.id} ${params.id}`, query, clock.now());
+    return setSmile(tx, user, params.id, smiled, isLate);
+  });
 }
 
 export async function removeSmilesOf(tx: Transaction, userId: string): Promise<void> {

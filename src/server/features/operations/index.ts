@@ -15,6 +15,7 @@ const sweepLapsed = defineJob({
     db.write(async ({ sql }) => {
       await sql.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
       await sql.deleteFrom('quotas').where('resetsAt', '<=', clock.now()).execute();
+      await sql.deleteFrom('latestCalls').where('expiresAt', '<=', clock.now()).execute();
       await sql.deleteFrom('fileHolds').where('until', '<=', clock.now()).execute();
     }),
 });
