@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
@@ -163,11 +163,15 @@ test('an upload may wait four weeks to be used, and then goes, as do lapsed sess
   const recording = await storeFile(world.ctx, traveller.id, 'audio/mpeg', Buffer.from('sound'));
   const isStored = (url) =>
     readdirSync(join(world.folder, 'media')).some((name) => name.startsWith(url.split('/').at(-1)));
+  // As a crash in the middle of storing it leaves it.
+  const halfWritten = join(world.folder, 'media', `.${never.split('/').at(-1)}-480.part`);
+  writeFileSync(halfWritten, 'half');
   await world.advance(28 * DAY_MS);
   await traveller.send(chat, { kind: 'image', body: late });
   expect([late, never, recording].map(isStored)).toEqual([true, true, true]);
   await world.advance(3 * DAY_MS);
   expect([late, never, recording].map(isStored)).toEqual([true, false, false]);
+  expect(existsSync(halfWritten)).toBe(false);
 
   await world.advance(400 * DAY_MS);
   await traveller.api(accountApi.getMe);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, vi } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
@@ -177,4 +178,16 @@ test('the export holds what the user wrote and uploaded, and no secret or report
   expect(data).not.toContain('argon2');
   expect(Object.keys(files).sort()).toEqual(['data.json', ...photos.map((id) => `files/${id}.jpeg`).sort()]);
   for (const { file } of JSON.parse(data).uploads) expect([...files[file].slice(0, 2)]).toEqual([0xff, 0xd8]);
+});
+
+test('an export that is cut off closes the file that it was reading', async ({ world }) => {
+  const user = await world.person();
+  await postPhoto(user);
+  const endless = new Readable({ read: () => setImmediate(() => endless.push(Buffer.alloc(50_000))) });
+  vi.spyOn(world.ctx.media, 'read').mockResolvedValue(endless);
+  const headers = { authorization: `Bearer ${await user.getToken()}` };
+  const { body } = await fetch(`${world.url}/api/me/export`, { headers });
+  await expect.poll(() => endless.readableDidRead).toBe(true);
+  await body.cancel();
+  await expect.poll(() => endless.destroyed, { timeout: 20_000 }).toBe(true);
 });

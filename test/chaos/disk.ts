@@ -26,6 +26,7 @@ export function openSmallDisk() {
 
   return {
     path,
+    filler,
     fill: isMounted ? fill : undefined,
     free: () => rm(filler),
     close() {

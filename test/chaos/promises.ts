@@ -1,4 +1,4 @@
-import { groupBy, range, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, partition, range, uniq, uniqBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { assistApi } from '../../src/contract/assist.ts';
 import { chatApi, MESSAGE_PAGE_SIZE } from '../../src/contract/chat.ts';
@@ -13,9 +13,12 @@ async function expectOwnMessagesKept(device, stored) {
   const numbered = (messages) => messages.map(({ id, seq }) => `${id} ${seq}`).sort();
   expect(numbered(own), 'what is stored is what was acknowledged').toEqual(numbered(device.acknowledged));
 
-  const refused = device.outbox.unsent.get();
+  // A photo that met a full disk is shown as not sent, and the messages after it go ahead.
+  const isSetAside = ({ photo, failure }) => photo && failure?.code === 'storage_full';
+  const [setAside, refused] = partition(device.outbox.unsent.get(), isSetAside);
+  const queued = device.typed.filter((_, index) => !setAside.some(({ order }) => order === index + 1));
   expect(refused.filter(({ failure }) => failure?.code !== 'closed')).toEqual([]);
-  for (const [id, typed] of Object.entries(groupBy(device.typed, (each) => each.conversationId))) {
+  for (const [id, typed] of Object.entries(groupBy(queued, (each) => each.conversationId))) {
     const isHere = ({ conversationId }) => conversationId === id;
     const sent = own.filter(isHere).map(({ kind, body }) => (kind === 'image' ? 'photo' : body));
     expect([...sent, ...refused.filter(isHere).map(bodyOf)], 'each once, in the order typed').toEqual(

@@ -10,6 +10,8 @@ export interface Quota {
   windowMs: number;
   /** The start of the refusal, such as "Too many wrong passwords". */
   refusal: string;
+  /** In place of `too_many_requests`, for a refusal that the app must show rather than wait out. */
+  code?: 'daily_limit';
 }
 
 type Allowance = Omit<Quota, 'refusal'>;
@@ -29,13 +31,14 @@ async function countUse(
   quota: Allowance,
   subject: string,
   now: number,
+  amount = 1,
 ): Promise<{ used: number; resetsAt: number }> {
   const key = keyOf(quota, subject);
   await sql.deleteFrom('quotas').where('key', '=', key).where('resetsAt', '<=', now).execute();
   return sql
     .insertInto('quotas')
-    .values({ key, used: 1, resetsAt: now + quota.windowMs })
-    .onConflict((clash) => clash.column('key').doUpdateSet((row) => ({ used: row('quotas.used', '+', 1) })))
+    .values({ key, used: amount, resetsAt: now + quota.windowMs })
+    .onConflict((clash) => clash.column('key').doUpdateSet((row) => ({ used: row('quotas.used', '+', amount) })))
     .returning(['used', 'resetsAt'])
     .executeTakeFirstOrThrow();
 }
@@ -45,10 +48,20 @@ export async function fitsQuota(tx: Transaction, quota: Allowance, subject: stri
   return (await countUse(tx, quota, subject, now)).used <= quota.max;
 }
 
-export async function spendQuota(tx: Transaction, quota: Quota, subject: string, now: number): Promise<void> {
-  const { used, resetsAt } = await countUse(tx, quota, subject, now);
+export async function spendQuota(
+  tx: Transaction,
+  quota: Quota,
+  subject: string,
+  now: number,
+  amount = 1,
+): Promise<void> {
+  const { used, resetsAt } = await countUse(tx, quota, subject, now, amount);
   if (used > quota.max) {
-    throw new Problem(429, 'too_many_requests', `${quota.refusal}. Try again ${describeWait(resetsAt - now)}.`);
+    throw new Problem(
+      429,
+      quota.code ?? 'too_many_requests',
+      `${quota.refusal}. Try again ${describeWait(resetsAt - now)}.`,
+    );
   }
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, rm } from 'node:fs/promises';
+import { type FileHandle, open, rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Semaphore } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
@@ -11,6 +11,8 @@ const MULTIPART_OVERHEAD_BYTES = 16_384;
 const MAX_UPLOADS_PER_CALLER = 16;
 /** For each endpoint, so that long recordings hold up no photo. */
 const MAX_IN_MEMORY = 4;
+const RESERVED_SHARE = 1 / 20;
+const MAX_RESERVED_BYTES = 2e9;
 
 export type TakeUpload = <Answer>(request: FastifyRequest, use: (file: Upload) => Promise<Answer>) => Promise<Answer>;
 
@@ -20,6 +22,13 @@ function tooLarge(maxBytes: number): Problem {
 
 function incomplete(): Problem {
   return invalid('file', 'Send the whole file as multipart form data, in the field `file`.');
+}
+
+/** The end of the disk is kept for the database, so that however many accounts upload, help can still be called. */
+async function refuseWhenNearlyFull(folder: string): Promise<void> {
+  const { bavail, blocks, bsize } = await statfs(folder);
+  if (bavail * bsize >= Math.min(blocks * bsize * RESERVED_SHARE, MAX_RESERVED_BYTES)) return;
+  throw new Problem(507, 'storage_full', 'The server has no room for more files. Text can still be sent.');
 }
 
 /** It has no name once it is open, so not even a crash leaves it behind. */
@@ -76,6 +85,7 @@ export function createUploads(folder: string, maxBytes: number): TakeUpload {
       if (count(caller, 1) > MAX_UPLOADS_PER_CALLER) {
         throw new Problem(429, 'too_many_requests', 'Too many uploads at once. Wait for the others to finish.');
       }
+      await refuseWhenNearlyFull(folder);
       scratch = await openScratchFile(folder);
       const { filename, sizeBytes } = await receive(request, maxBytes, scratch);
       await turns.acquire();

@@ -41,9 +41,16 @@ async function store(ctx: Context, details: Details, copies: Uint8Array[]): Prom
   return row;
 }
 
-export async function storePhoto(ctx: Context, ownerId: string | null, bytes: Buffer): Promise<Photo> {
+/** `admit` may refuse the copies, before anything is stored. */
+export async function storePhoto(
+  ctx: Context,
+  ownerId: string | null,
+  bytes: Buffer,
+  admit?: (copies: Buffer[]) => Promise<void>,
+): Promise<Photo> {
   const { encodePhoto } = await import('./encode-photo.ts');
   const { copies, ...details } = await encodePhoto(bytes);
+  await admit?.(copies);
   return toPhoto(await store(ctx, { ownerId, contentType: 'image/jpeg', ...details }, copies));
 }
 

@@ -1,10 +1,9 @@
 import { mediaApi } from '../../../contract/media.ts';
 import { notFound, unauthorised } from '../../../contract/problem.ts';
-import { DAY_MS } from '../../clock.ts';
-import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { Feature, MediaReaders } from '../../feature.ts';
 import { route } from '../../http/route.ts';
-import { keyOf, removeFiles, storePhoto } from './files.ts';
+import { storeWithinAllowance } from './allowance.ts';
+import { keyOf, removeFiles } from './files.ts';
 import { personalData } from './personal-data.ts';
 import { sendStoredFile } from './send.ts';
 import { sweepUnusedUploads } from './sweep.ts';
@@ -21,8 +20,6 @@ export {
 export { holdingFiles } from './holds.ts';
 export { disownUploads, readUploads } from './personal-data.ts';
 
-const UPLOADS: Quota = { name: 'upload', max: 1000, windowMs: DAY_MS, refusal: 'Too many photos today' };
-
 export function createMediaFeature(others: Feature[]): Feature {
   const readersByKind = new Map<string | null, MediaReaders>(
     others.flatMap((feature) => Object.entries(feature.mediaReaders ?? {})),
@@ -30,10 +27,7 @@ export function createMediaFeature(others: Feature[]): Feature {
 
   return {
     routes: [
-      route(mediaApi.upload, async (ctx, { user, file }) => {
-        await ctx.db.write((tx) => spendQuota(tx, UPLOADS, user.id, ctx.clock.now()));
-        return storePhoto(ctx, user.id, file.bytes);
-      }),
+      route(mediaApi.upload, (ctx, { user, file }) => storeWithinAllowance(ctx, user.id, file.bytes)),
 
       route(mediaApi.read, async (ctx, { user, params, query, headers }) => {
         const media = await ctx.db.sql.selectFrom('media').selectAll().where('id', '=', params.id).executeTakeFirst();

@@ -19,8 +19,13 @@ function fileNameOf({ id, contentType }: MediaRow): string {
 export async function* readUploads(ctx: Context, ownerId: string): AsyncGenerator<{ name: string; input: Readable }> {
   for (const upload of await listUploads(ctx, ownerId)) {
     const key = keyOf(upload);
-    if ((await ctx.media.sizeOf(key)) !== undefined)
-      yield { name: fileNameOf(upload), input: await ctx.media.read(key) };
+    if ((await ctx.media.sizeOf(key)) === undefined) continue;
+    const input = await ctx.media.read(key);
+    try {
+      yield { name: fileNameOf(upload), input };
+    } finally {
+      input.destroy();
+    }
   }
 }
 

@@ -1,9 +1,9 @@
-import { Readable } from 'node:stream';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { EXPORT_FILE_NAME } from '../../../contract/privacy.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
+import type { ZipEntry } from '../../formats/write-zip.ts';
 import type { FileAnswer } from '../../http/route.ts';
 import { readUploads } from '../media/index.ts';
 
@@ -14,13 +14,13 @@ export async function exportData(ctx: Context, userId: string): Promise<FileAnsw
   const data = { exportedAt: toTimestamp(ctx.clock.now()) };
   for (const feature of ctx.features) Object.assign(data, await feature.personalData?.export(ctx, userId));
 
-  async function* entries(): AsyncGenerator<{ name: string; input: string | AsyncIterable<Uint8Array> }> {
+  async function* entries(): AsyncGenerator<ZipEntry> {
     yield { name: 'data.json', input: JSON.stringify(data, null, 2) };
     yield* readUploads(ctx, userId);
   }
-  const { makeZip } = await import('client-zip');
+  const { writeZip } = await import('../../formats/write-zip.ts');
   return {
     headers: { 'content-type': 'application/zip', 'content-disposition': `attachment; filename="${EXPORT_FILE_NAME}"` },
-    content: Readable.from(makeZip(entries())),
+    content: writeZip(entries()),
   };
 }

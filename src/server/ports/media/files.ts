@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -12,9 +11,11 @@ export async function syncFolder(path: string): Promise<void> {
 
 export async function createFileStore(folder: string): Promise<MediaStore> {
   await mkdir(folder, { recursive: true, mode: 0o700 });
+  // Named after its key, so that what a crash left half written goes when the file does.
+  const draftOf = (key: string): string => join(folder, `.${key}.part`);
   return {
     async put(key, bytes) {
-      const draft = join(folder, `.${randomUUID()}`);
+      const draft = draftOf(key);
       try {
         await writeFile(draft, bytes, { mode: 0o600, flush: true });
         await rename(draft, join(folder, key));
@@ -29,6 +30,8 @@ export async function createFileStore(folder: string): Promise<MediaStore> {
         (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)),
       ),
     read: async (key, range) => createReadStream(join(folder, key), range),
-    remove: (key) => rm(join(folder, key), { force: true }),
+    async remove(key) {
+      for (const path of [join(folder, key), draftOf(key)]) await rm(path, { force: true });
+    },
   };
 }

@@ -1,0 +1,43 @@
+import { sumBy } from 'es-toolkit';
+import type { Photo } from '../../../contract/media.ts';
+import { DAY_MS } from '../../clock.ts';
+import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/db.ts';
+import { type Quota, spendQuota } from '../../db/quotas.ts';
+import { storePhoto } from './files.ts';
+
+export const DAILY_PHOTO_KB: Quota = {
+  name: 'photo-kb',
+  max: 200_000,
+  windowMs: DAY_MS,
+  refusal: 'You have reached today’s limit for photos, but can still send text',
+  code: 'daily_limit',
+};
+/** Kept back so that a day of holiday pictures never stops the photo of an injury. */
+const URGENT_RESERVE_KB = 50_000;
+/** What a small or refused file counts as, which bounds their number too. */
+const LEAST_KB = 200;
+
+async function isInUrgentChat(sql: Sql, userId: string): Promise<boolean> {
+  const chat = await sql
+    .selectFrom('conversations')
+    .select('id')
+    .where((row) => row.or({ travellerId: userId, expertId: userId }))
+    .where('category', '<>', 'local')
+    .where('status', '<>', 'closed')
+    .limit(1)
+    .executeTakeFirst();
+  return chat !== undefined;
+}
+
+/** Counts the size of the stored copies, so that one account cannot fill the disk. */
+export async function storeWithinAllowance(ctx: Context, userId: string, bytes: Buffer): Promise<Photo> {
+  const max = DAILY_PHOTO_KB.max + ((await isInUrgentChat(ctx.db.sql, userId)) ? URGENT_RESERVE_KB : 0);
+  const spend = (kb: number): Promise<void> =>
+    ctx.db.write((tx) => spendQuota(tx, { ...DAILY_PHOTO_KB, max }, userId, ctx.clock.now(), kb));
+  await spend(LEAST_KB);
+  return storePhoto(ctx, userId, bytes, async (copies) => {
+    const kb = Math.ceil(sumBy(copies, ({ length }) => length) / 1000);
+    if (kb > LEAST_KB) await spend(kb - LEAST_KB);
+  });
+}

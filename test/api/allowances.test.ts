@@ -1,0 +1,66 @@
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { sumBy } from 'es-toolkit';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { createOutbox } from '../../src/app/features/chat/outbox.ts';
+import { mediaApi } from '../../src/contract/media.ts';
+import { DAY_MS } from '../../src/server/clock.ts';
+import { spendQuota } from '../../src/server/db/quotas.ts';
+import { BULKY_MESSAGES } from '../../src/server/features/chat/bulky.ts';
+import { DAILY_PHOTO_KB } from '../../src/server/features/media/allowance.ts';
+import { expectProblem, test } from '../support/api.ts';
+import { requestHelp } from '../support/assist.ts';
+import { photoBlob } from '../support/files.ts';
+import { createMemorySaved } from '../support/memory-saved.ts';
+
+const upload = async (person, file = undefined) => person.api(mediaApi.upload, { file: file ?? (await photoBlob()) });
+const useAllBut = ({ ctx, clock }, quota, { id }, left) =>
+  ctx.db.write((tx) => spendQuota(tx, quota, id, clock.now(), quota.max - left));
+
+test('an account’s photos stop at the day’s allowance, by their stored size', async ({ world }) => {
+  const [person, other] = [await world.person(), await world.person()];
+  const noise = { width: 900, height: 900, channels: 3, background: 'grey', noise: { type: 'gaussian', sigma: 60 } };
+  const heavy = new Blob([await sharp({ create: noise }).jpeg({ quality: 95 }).toBuffer()]);
+  const folder = join(world.folder, 'media');
+  const storedKb = () => sumBy(readdirSync(folder), (name) => statSync(join(folder, name)).size) / 1000;
+  await upload(other, heavy);
+  const each = Math.ceil(storedKb());
+  expect(each).toBeGreaterThan(600);
+
+  await useAllBut(world, DAILY_PHOTO_KB, person, 2 * each - 1);
+  await upload(person, heavy);
+  await expectProblem(upload(person, heavy), 429, 'daily_limit');
+  expect(storedKb()).toBeLessThanOrEqual(2 * each);
+  await world.advance(DAY_MS);
+  expect(await upload(person, heavy)).toMatchObject({ width: 900 });
+});
+
+test('a photo past the allowance holds up no message, and help can still be called and shown', async ({ world }) => {
+  const { traveller, expert, chat } = await world.activeChat();
+  await useAllBut(world, DAILY_PHOTO_KB, traveller, 199);
+  const session = { api: traveller.api, saved: createMemorySaved(), ended: AbortSignal.abort() };
+  const outbox = createOutbox(session, () => undefined);
+  await outbox.add(chat.id, { photo: await photoBlob() });
+  await outbox.add(chat.id, { content: { kind: 'text', body: 'I have fallen' } });
+  await outbox.flush();
+  expect(await expert.read(chat)).toMatchObject([{ body: 'I have fallen' }]);
+  expect(outbox.unsent.get()).toMatchObject([{ failure: { message: expect.stringContaining('limit for photos') } }]);
+
+  const medical = await traveller.ask('medical');
+  expect(await traveller.send(medical, { kind: 'image', body: (await upload(traveller)).url })).toMatchObject({
+    seq: 1,
+  });
+  await traveller.close(medical);
+  await expectProblem(upload(traveller), 429, 'daily_limit');
+  expect(await requestHelp(traveller)).toMatchObject({ status: 'open' });
+});
+
+test('long messages have a daily cap, and short ones go on', async ({ world }) => {
+  const { traveller, chat } = await world.activeChat('medical');
+  await useAllBut(world, BULKY_MESSAGES, traveller, 1);
+  const long = '👨‍👩‍👧‍👦'.repeat(1600);
+  await traveller.send(chat, long);
+  await expectProblem(traveller.send(chat, long), 429, 'daily_limit');
+  expect(await traveller.send(chat, 'a'.repeat(1600))).toMatchObject({ seq: 2 });
+});
