@@ -56,6 +56,7 @@ test('a question is answered with no signal, and can be carried to a local', asy
   await expect(cards(page)).toHaveText([new RegExp(`${TIP.body}Tip from ${active.expert.displayName} · Today`)]);
   await ask(page, 'who won the world cup');
   await expect(answer(page)).toContainText('There is nothing on that in the listings for Porto.');
+  await checkScreen(page, 'answer-empty');
   await ask(page, 'my dad has chest pain');
   await expect(page.getByRole('link', { name: 'Call 112' })).toHaveAttribute('href', 'tel:112');
   await expect(answer(page)).toBeHidden();
@@ -128,6 +129,18 @@ test('a local’s cards become a downloaded walk, and so do favourites', async (
   await button(page, 'Favourites').click();
   await button(page, 'Make a walk of these 2 places').click();
   await expect(page.getByRole('heading', { name: 'Your favourites' })).toBeVisible();
+
+  await page.goto('/region');
+  await button(page, /^Munich/).click();
+  await expect(text(page, 'Regions we cover')).toBeHidden();
+  await page.goto(`/chat/${chat.id}`);
+  await bubbles(page)
+    .getByRole('link', { name: /Café Perto/ })
+    .click();
+  await expect(button(page, 'Directions')).toBeVisible();
+  await restartOffline(page);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Café Perto');
+  await checkScreen(page, 'card-from-another-region');
 });
 
 test('a reply becomes a tip once an editor approves it', async ({ world, phone }) => {

@@ -139,6 +139,18 @@ test('a deployment breaks no open page, and the new version then works offline',
   await openTab(newer, 'Explore');
   await expect(link(newer, 'Café')).toBeVisible();
 
+  line.state = 'up';
+  await openTab(older, 'Ask');
+  await field(older, 'Your question').fill('half typed');
+  await older.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await checkScreen(older, 'update-offer');
+  await expect(async () => {
+    await button(older, 'Update').click({ timeout: 2000 });
+    await expect(older.locator('script[type=module]').first()).toHaveAttribute('src', /\.second\./, { timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
+  await expect(field(older, 'Your question')).toHaveValue('half typed');
+
+  line.state = 'down';
   await older.close();
   await newer.goto('about:blank');
   await expect.poll(stateOfUpdate).toBe('activated');

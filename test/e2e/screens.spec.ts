@@ -41,6 +41,7 @@ for (const [mode, userAgent] of Object.entries({ ios: IPHONE, md: undefined }))
     await expect(page.locator('html')).toHaveAttribute('mode', mode);
     await button(page, /^Local advice/).click();
     await settled(expert.displayName);
+    await expect(page.locator(':focus').getByRole('heading', { level: 1 })).toHaveText(expert.displayName);
     await button(page, 'Close').click();
     await page.getByRole('dialog').getByRole('link', { name: 'SOS' }).click();
     await settled('Emergency');

@@ -3,7 +3,7 @@ import { refreshOutline } from 'ionicons/icons';
 import { type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import { Boundary } from '../runtime/Boundary.tsx';
 import { IsOnTopContext } from '../runtime/shown.ts';
-import { startOncePainted } from '../runtime/started.ts';
+import { hasStarted, startOncePainted } from '../runtime/started.ts';
 import { Button } from '../ui/Button.tsx';
 import { Screen } from '../ui/Screen.tsx';
 import { Empty, Loading } from '../ui/States.tsx';
@@ -23,6 +23,13 @@ function Broken(): ReactNode {
   );
 }
 
+/** A keyboard or screen reader would otherwise be left on a control of the screen before. A tab keeps its focus. */
+function takeFocus(page: HTMLElement): void {
+  const active = document.activeElement;
+  const isLeftBehind = active === document.body || (active?.closest('ion-router-outlet') && !page.contains(active));
+  if (isLeftBehind && hasStarted.get()) page.focus({ preventScroll: true });
+}
+
 /** Ionic needs the page at once, even while its screen's code is still loading. */
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const [isOnTop, setIsOnTop] = useState(true);
@@ -32,12 +39,18 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
     const element = page.current;
     if (!element) return;
     startOncePainted(element);
-    const observer = new MutationObserver(() => setIsOnTop(!element.classList.contains('ion-page-hidden')));
+    let wasSeen = false;
+    const observer = new MutationObserver(() => {
+      setIsOnTop(!element.classList.contains('ion-page-hidden'));
+      const isSeen = !element.matches('.ion-page-hidden, .ion-page-invisible');
+      if (isSeen && !wasSeen) takeFocus(element);
+      wasSeen = isSeen;
+    });
     observer.observe(element, { attributeFilter: ['class'] });
     return () => observer.disconnect();
   }, []);
   return (
-    <IonPage ref={page}>
+    <IonPage ref={page} tabIndex={-1}>
       <IsOnTopContext value={isOnTop}>
         <Boundary instead={<Broken />}>
           <Suspense

@@ -55,3 +55,46 @@ ion-tab-button.tab-selected::after {
     pointer-events: none;
   }
 }
+
+/* On a desktop the tabs stand in a rail at the side, where they take none of the height. */
+@media (min-width: 900px) and (min-height: 480px) {
+  .tabs-shown {
+    --bottom-inset: var(--ion-safe-area-bottom);
+  }
+
+  ion-tabs {
+    flex-direction: row-reverse;
+  }
+
+  ion-tab-bar {
+    flex-direction: column;
+    justify-content: flex-start;
+    width: 88px;
+    height: auto;
+    padding-top: calc(60px + var(--ion-safe-area-top));
+    border-right: var(--border);
+    border-top: 0;
+  }
+
+  ion-tab-button {
+    flex: none;
+    width: 100%;
+    height: 72px;
+  }
+
+  ion-tab-button.tab-selected::after {
+    inset: 14px auto 14px 0;
+    width: 3px;
+    height: auto;
+  }
+
+  ion-tab-button .count {
+    margin-top: 6px;
+  }
+}
+
+@media (hover: hover) {
+  ion-tab-button:hover {
+    background: var(--hover);
+  }
+}

@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import { account } from '../features/account/index.ts';
 import { admin } from '../features/admin/index.ts';
 import { answers } from '../features/answers/index.ts';
@@ -24,6 +25,7 @@ import { OfflineBanner } from './OfflineBanner.tsx';
 export const features: AppFeature[] = [
   demo,
   { name: 'shell', slots: { banner: OfflineBanner } },
+  { name: 'update', slots: { banner: lazy(() => import('./UpdateBanner.tsx')) } },
   account,
   regions,
   emergency,

@@ -55,6 +55,13 @@ textarea.input {
   resize: vertical;
 }
 
+/* A short box grows with what is in it, instead of cutting a line in half. */
+textarea.input[rows="2"] {
+  min-height: calc(2lh + 24px);
+  max-height: 40dvh;
+  field-sizing: content;
+}
+
 .input[aria-invalid="true"] {
   border-color: var(--caution);
   outline-color: var(--caution);

@@ -8,6 +8,7 @@
 
 .section-head > :first-child {
   flex: 1 1 min(8rem, 100%);
+  text-align: left;
 }
 
 .card,

@@ -37,6 +37,10 @@
   font-size: inherit;
 }
 
+.notice-banner > .btn:not(.btn-icon):last-child {
+  margin-right: 8px;
+}
+
 .notice-banner > .btn + .btn {
   margin-left: -10px;
 }

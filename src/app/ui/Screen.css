@@ -79,6 +79,10 @@
   padding: 8px var(--gap);
 }
 
+.screen-toolbar-wide {
+  max-width: none;
+}
+
 .screen-fill {
   position: relative;
   display: flex;

@@ -19,6 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The content fills the screen and does its own scrolling, as a map or a chat does. */
   fill?: boolean;
+  /** The content takes a desktop's whole width, so the title and the toolbar start at its edge. */
+  wide?: boolean;
   contentRef?: Ref<HTMLIonContentElement>;
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function Screen({
   toolbar,
   footer,
   fill,
+  wide,
   contentRef,
   children,
 }: ScreenProps): ReactNode {
@@ -48,7 +51,7 @@ export function Screen({
   return (
     <>
       <IonHeader className="screen-header ion-no-border">
-        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''} ${fill ? '' : 'screen-bar-column'}`}>
+        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''} ${wide ? '' : 'screen-bar-column'}`}>
           {back && <IconButton icon={chevronBack} label="Back" onClick={() => goBack(back)} />}
           <div className="screen-title">
             <h1 dir="auto">{title}</h1>
@@ -58,7 +61,7 @@ export function Screen({
           <Slot name="headerEnd" />
         </div>
         <Slot name="banner" isTab={!back} />
-        {toolbar && <div className="screen-toolbar">{toolbar}</div>}
+        {toolbar && <div className={`screen-toolbar ${wide ? 'screen-toolbar-wide' : ''}`}>{toolbar}</div>}
       </IonHeader>
       <IonContent ref={contentRef} scrollY={!fill}>
         {/* A keyboard must be able to scroll a screen that holds only text. */}

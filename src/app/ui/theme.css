@@ -27,6 +27,9 @@
   --on-emergency: #fff;
   --emergency-wash: #fce8e4;
 
+  /* A tint in the text's own colour, for what a mouse is over. */
+  --hover: color-mix(in srgb, currentcolor 8%, transparent);
+
   --font-title: "Fraunces Variable", georgia, serif;
   --font-text: "Figtree Variable", system-ui, sans-serif;
   --text-xs: 0.75rem;
@@ -136,6 +139,10 @@ button {
   outline-offset: 2px;
 }
 
+.ion-page:focus-visible {
+  outline: none;
+}
+
 .icon {
   display: inline-block;
   flex: none;
@@ -220,6 +227,13 @@ button {
     url("./tiles.svg") right top / 56px,
     linear-gradient(to left, #000 10%, transparent 75%);
   mask-composite: intersect;
+}
+
+@media (hover: hover) {
+  :is(.btn:not(:disabled), :is(a, button).row-body, .ask-button, .guide-card, .listing-action):hover,
+  .chip:hover > span {
+    background-image: linear-gradient(var(--hover), var(--hover));
+  }
 }
 
 .tone-plain {

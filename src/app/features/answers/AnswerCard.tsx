@@ -65,7 +65,14 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const places = items.filter((item) => item.kind === 'listing');
   // A danger that the word lists miss usually ends here.
   if (items.length === 0)
-    return <p role="status">There is nothing on that in the listings for {name}. If anyone is in danger, tap SOS.</p>;
+    return (
+      <div role="status">
+        <p>There is nothing on that in the listings for {name}.</p>
+        <p className="answer-sos">
+          If anyone is in danger, tap <strong>SOS</strong> at the top.
+        </p>
+      </div>
+    );
   const then = askedFor && `${weekdaysIn(timeZone).format(new Date(askedFor))} ${clock(askedFor)} ${zoneNote}`;
   const facts = [...notes, then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
   return (

@@ -76,3 +76,12 @@
   border-radius: var(--radius);
   background: var(--emergency-wash);
 }
+
+.answer-sos {
+  margin-top: 4px;
+  font-size: var(--text-s);
+}
+
+.answer-sos strong {
+  color: var(--emergency);
+}

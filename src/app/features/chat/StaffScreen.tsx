@@ -51,7 +51,12 @@ export default function StaffScreen(): ReactNode {
     </>
   );
   return (
-    <Screen title="Staff" subtitle={[ROLE_NAMES[role], region?.name].filter(Boolean).join(' · ')} fill={isSplit}>
+    <Screen
+      title="Staff"
+      subtitle={[ROLE_NAMES[role], region?.name].filter(Boolean).join(' · ')}
+      fill={isSplit}
+      wide={isSplit}
+    >
       {isSplit ? (
         <div className="desk">
           <div className="desk-work">{work}</div>

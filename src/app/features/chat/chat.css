@@ -169,7 +169,7 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 8px max(8px, (100% - var(--column)) / 2);
+  padding: 8px max(8px, (100% - var(--column)) / 2 + 12px);
   border-top: 1px solid var(--line);
   background: var(--surface);
 }

@@ -6,7 +6,7 @@ import { formatPosition } from '../../../contract/geo.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { useRegion } from '../regions/index.ts';
 import { Missing } from './Missing.tsx';
-import { useCatalogue, useRegionIdOf } from './queries.ts';
+import { useCatalogue, useRegionOf } from './queries.ts';
 import './listing.css';
 
 const REQUEST = 'Please take me here';
@@ -35,10 +35,10 @@ const REQUESTS: Record<string, string> = {
 /** Large enough to read from the front seat. */
 export default function DriverScreen(): ReactNode {
   const { id = '' } = useParams();
-  const regionId = useRegionIdOf(id);
+  const { regionId } = useRegionOf(id);
   const region = useRegion(regionId);
   const listing = useCatalogue(regionId).data?.listing(id);
-  if (!listing || !region) return <Missing what="Place" />;
+  if (!listing || !region) return <Missing id={id} what="Place" />;
   const { language } = new Intl.Locale('und', { region: region.countryCode }).maximize();
   const request = REQUESTS[language];
   return (

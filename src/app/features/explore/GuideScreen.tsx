@@ -10,16 +10,16 @@ import { useHours } from './hours.ts';
 import { ListingRow } from './ListingRow.tsx';
 import { Missing } from './Missing.tsx';
 import { useNear } from './near.ts';
-import { useCatalogue, useRegionIdOf } from './queries.ts';
+import { useCatalogue, useRegionOf } from './queries.ts';
 
 export default function GuideScreen(): ReactNode {
   const { id = '' } = useParams();
-  const regionId = useRegionIdOf(id);
+  const { regionId } = useRegionOf(id);
   const hours = useHours(regionId);
   const { fix } = useNear(regionId);
   const catalogue = useCatalogue(regionId).data;
   const guide = catalogue?.guides.find((each) => each.id === id);
-  if (!catalogue || !guide) return <Missing what="Guide" />;
+  if (!catalogue || !guide) return <Missing id={id} what="Guide" />;
 
   const places = guide.businessIds.flatMap((placeId) => catalogue.listing(placeId) ?? []);
   return (

@@ -13,7 +13,7 @@ import { Card, Section } from '../../ui/List.tsx';
 import { Badge } from '../../ui/Notice.tsx';
 import { Pressable, type PressableProps } from '../../ui/Pressable.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { useRegionId, useTimes } from '../regions/index.ts';
+import { useRegion, useRegionId, useTimes } from '../regions/index.ts';
 import { Contact } from './Contact.tsx';
 import { DataCredit } from './DataCredit.tsx';
 import { useFavourites } from './favourites.ts';
@@ -21,7 +21,7 @@ import { useHours } from './hours.ts';
 import { iconOf } from './icons.ts';
 import { Missing } from './Missing.tsx';
 import { useNear } from './near.ts';
-import { useCatalogue, useRegionIdOf } from './queries.ts';
+import { useCatalogue, useRegionOf } from './queries.ts';
 import { GuideRows } from './Readings.tsx';
 import { WeekHours } from './WeekHours.tsx';
 import './explore.css';
@@ -31,7 +31,9 @@ function Heading({ listing }: { listing: Business }): ReactNode {
   const title = listingTitle(listing);
   const state = useHours(listing.regionId)?.stateOf(listing.hours);
   const { fix } = useNear(listing.regionId);
-  const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing)]);
+  const region = useRegion(listing.regionId);
+  const elsewhere = useRegionId() === listing.regionId ? [] : [region?.name];
+  const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing), ...elsewhere]);
   return (
     <div className="panel tiled">
       <p className="listing-kind">
@@ -91,11 +93,11 @@ function Actions({ listing }: { listing: Business }): ReactNode {
 export default function ListingScreen(): ReactNode {
   const { id = '' } = useParams();
   const { device } = useServices();
-  const regionId = useRegionIdOf(id);
+  const { regionId } = useRegionOf(id);
   const { zoneNote } = useTimes(regionId);
   const catalogue = useCatalogue(regionId).data;
   const listing = catalogue?.listing(id);
-  if (!catalogue || !listing) return <Missing what="Place" />;
+  if (!catalogue || !listing) return <Missing id={id} what="Place" />;
 
   const title = listingTitle(listing);
   const tags = [...new Set([...listing.cuisine, ...listing.diet])];

@@ -4,18 +4,18 @@ import { useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Empty, Loaded, Loading } from '../../ui/States.tsx';
-import { useRegion, useRegionId } from '../regions/index.ts';
+import { useRegion } from '../regions/index.ts';
 import { refreshCatalogue } from './catalogues.ts';
-import { useCatalogue } from './queries.ts';
+import { useCatalogue, useRegionOf } from './queries.ts';
 
 /** The screen for a place or guide that the saved copy lacks. A link can be newer than the copy, so it checks first. */
-export function Missing({ what }: { what: 'Place' | 'Guide' }): ReactNode {
+export function Missing({ id, what }: { id: string; what: 'Place' | 'Guide' }): ReactNode {
   const session = useSession();
-  const regionId = useRegionId();
+  const { regionId, isLooking } = useRegionOf(id);
   const region = useRegion();
-  const catalogue = useCatalogue();
-  const [isChecked, setIsChecked] = useState(false);
-  useEffect(() => void refreshCatalogue(session, regionId).then(() => setIsChecked(true)), [session, regionId]);
+  const catalogue = useCatalogue(regionId);
+  const [checkedId, setCheckedId] = useState<string>();
+  useEffect(() => void refreshCatalogue(session, regionId).then(() => setCheckedId(regionId)), [session, regionId]);
   const explore = (
     <Button look="outline" to="/explore">
       Explore {region?.name}
@@ -28,9 +28,13 @@ export function Missing({ what }: { what: 'Place' | 'Guide' }): ReactNode {
   );
   return (
     <Screen title={what} back="/explore">
-      <Loaded from={catalogue.error ? { ...catalogue, data: undefined } : catalogue}>
-        {() => (isChecked ? gone : <Loading />)}
-      </Loaded>
+      {isLooking ? (
+        <Loading />
+      ) : (
+        <Loaded from={catalogue.error ? { ...catalogue, data: undefined } : catalogue}>
+          {() => (checkedId === regionId ? gone : <Loading />)}
+        </Loaded>
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { isEqual, memoize } from 'es-toolkit';
+import * as z from 'zod';
 import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
 import type { Business, Guide } from '../../../contract/explore.ts';
 import type { Session } from '../../runtime/session.ts';
@@ -8,6 +9,10 @@ import { savePictures } from './pictures.ts';
 /** A check for changes that takes longer counts as offline. The next try is patient, in case there is much to fetch. */
 const QUICK_MS = 6000;
 const PATIENT_MS = 120_000;
+
+const KEY_START = 'catalogue ';
+const Ids = z.array(z.object({ id: z.string(), regionId: z.string() }));
+const SavedIds = z.object({ listings: Ids, guides: Ids });
 
 /** A region's listings and published guides. A change makes a new object. */
 export interface Catalogue {
@@ -32,7 +37,7 @@ function toCatalogue(regionId: string, { listings, guides, osmDate }: CatalogueC
 }
 
 function openCatalogue(session: Session, regionId: string): RegionCatalogue {
-  const key = `catalogue ${regionId}`;
+  const key = KEY_START + regionId;
   const state = createStore<ReturnType<RegionCatalogue['state']['get']>>({ data: undefined, error: undefined });
   let copy: CatalogueCopy | undefined;
   let savedMark: string | undefined;
@@ -100,6 +105,14 @@ export function createCatalogues(session: Session): (regionId: string) => Region
     if (regionId) void of(regionId).refresh();
   });
   return of;
+}
+
+/** The region whose copy on this device holds a listing or guide. */
+export async function findSavedRegionId({ savedShared }: Session, id: string): Promise<string | null> {
+  const copies = await savedShared.list(KEY_START, SavedIds);
+  return (
+    copies.flatMap(({ listings, guides }) => [...listings, ...guides]).find((each) => each.id === id)?.regionId ?? null
+  );
 }
 
 /** Fetches a region's changes now, as after an editor's save. */

@@ -5,6 +5,21 @@
   margin-block: -2px -4px;
 }
 
+/* Where chips wrap, all eight fit one line only without their icons. */
+@media (min-width: 44em) {
+  .explore-toolbar .chip {
+    flex: auto;
+  }
+
+  .explore-toolbar .chip > span {
+    justify-content: center;
+  }
+
+  .explore-toolbar .chip .icon {
+    display: none;
+  }
+}
+
 .guide-shelf,
 .guide-grid {
   display: grid;

@@ -1,12 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Page } from '../../../contract/endpoint.ts';
 import { createListingSearch, type ListingSearch } from '../../../contract/explore/search.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
-import { useEngine, useStore } from '../../runtime/context.ts';
+import { useEngine, useSession, useStore } from '../../runtime/context.ts';
 import { type Fetched, useApi } from '../../runtime/queries.ts';
 import { useRegion, useRegionId } from '../regions/index.ts';
-import { type Catalogue, createCatalogues, createOpenedCatalogues } from './catalogues.ts';
+import { type Catalogue, createCatalogues, createOpenedCatalogues, findSavedRegionId } from './catalogues.ts';
 import { workInSlices } from './slices.ts';
 
 /** The saved copy of the given region, or else of the one being browsed. It is there offline too. */
@@ -17,14 +18,23 @@ export function useCatalogue(regionId?: string | null): Fetched<Catalogue> {
 }
 
 /** The region of a listing or guide. A chat's card can lead to one outside the region being browsed. */
-export function useRegionIdOf(id: string): string {
+export function useRegionOf(id: string): { regionId: string; isLooking: boolean } {
+  const session = useSession();
   const browsedId = useRegionId();
+  const browsed = useCatalogue();
   const opened = useEngine(createOpenedCatalogues);
   function holdsIt(regionId: string): boolean {
     const catalogue = opened.get(regionId)?.state.get().data;
     return Boolean(catalogue?.listing(id) ?? catalogue?.guides.find((guide) => guide.id === id));
   }
-  return [browsedId, ...opened.keys()].find(holdsIt) ?? browsedId;
+  const openedId = [browsedId, ...opened.keys()].find(holdsIt);
+  // After a restart, only the browsed region has been opened.
+  const saved = useQuery({
+    queryKey: ['region-of', id],
+    queryFn: () => findSavedRegionId(session, id),
+    enabled: !openedId && Boolean(browsed.data ?? browsed.error),
+  });
+  return { regionId: openedId ?? saved.data ?? browsedId, isLooking: !openedId && saved.isPending };
 }
 
 export function useWalkabouts(regionId?: string): Fetched<Page<WalkaboutSummary>> {

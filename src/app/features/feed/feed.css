@@ -1,11 +1,13 @@
+/* Photos are too tall in the usual column. */
+.ion-page:has(> ion-content > .screen-column > .feed) {
+  --column: 36rem;
+}
+
 .feed {
   display: flex;
   flex: 1;
   flex-direction: column;
   gap: var(--gap);
-  width: 100%;
-  max-width: 34rem;
-  margin-inline: auto;
 }
 
 /* Takes no room, so that the hint moves no post when it appears. */

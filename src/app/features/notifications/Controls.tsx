@@ -16,7 +16,7 @@ const DETAILS = {
     ? 'This edition of the app has none.'
     : 'This browser has none. On an iPhone, add the app to the Home Screen first.',
   denied: 'They are blocked for this app in your device’s settings.',
-  off: 'Hear of answers while the app is closed.',
+  off: 'Hear of new messages while the app is closed.',
   on: 'They never show what a message says.',
 };
 

@@ -9,7 +9,7 @@ export { SuspensionNotice };
 export const safety: AppFeature = {
   name: 'safety',
   screens: [
-    { path: '/reports', Screen: lazy(() => import('./ReportsScreen.tsx')) },
+    { path: '/reports', Screen: lazy(() => import('./ReportsScreen.tsx')), hidesTabs: true },
     { path: '/blocked', Screen: lazy(() => import('./BlockedScreen.tsx')), hidesTabs: true },
     { path: '/terms', Screen: lazy(() => import('./TermsScreen.tsx')), for: 'anyone', hidesTabs: true },
   ],

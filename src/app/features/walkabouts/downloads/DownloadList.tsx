@@ -1,4 +1,4 @@
-import { trashOutline, walkOutline } from 'ionicons/icons';
+import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { formatBytes } from '../../../../contract/bytes.ts';
 import { type Walkabout, walkaboutPath, walkaboutsApi } from '../../../../contract/walkabouts.ts';
@@ -22,7 +22,7 @@ function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkab
   return (
     <>
       <Row
-        icon={walkOutline}
+        icon={footstepsOutline}
         tone={download.whole ? 'info' : 'caution'}
         title={walk.title}
         detail={describe(download, listed?.find(({ id }) => id === walk.id)?.version ?? 0)}

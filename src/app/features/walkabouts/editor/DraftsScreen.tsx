@@ -1,5 +1,5 @@
 import { useIonRouter } from '@ionic/react';
-import { add, walkOutline } from 'ionicons/icons';
+import { add, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
@@ -10,6 +10,7 @@ import { useApi } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../../ui/Form.tsx';
 import { List, Row } from '../../../ui/List.tsx';
+import { Badge } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Empty, Loaded } from '../../../ui/States.tsx';
@@ -49,7 +50,7 @@ export default function DraftsScreen(): ReactNode {
       <Loaded from={drafts}>
         {({ items }) =>
           items.length === 0 ? (
-            <Empty icon={walkOutline} title="No walkabouts yet">
+            <Empty icon={footstepsOutline} title="No walkabouts yet">
               Place some stops and tell their stories. The route is worked out for you.
             </Empty>
           ) : (
@@ -57,10 +58,13 @@ export default function DraftsScreen(): ReactNode {
               {items.map(({ id, title, status, stopCount }) => (
                 <Row
                   key={id}
-                  icon={walkOutline}
-                  tone={status === 'draft' ? 'plain' : 'good'}
+                  icon={footstepsOutline}
+                  tone="caution"
                   title={title || 'Untitled'}
-                  detail={`${STATUS_NAMES[status]} · ${countOf(stopCount, 'stop')}`}
+                  detail={[countOf(stopCount, 'stop'), status === 'changed' && STATUS_NAMES.changed]
+                    .filter(Boolean)
+                    .join(' · ')}
+                  end={status === 'draft' ? <Badge>Draft</Badge> : <Badge tone="good">Published</Badge>}
                   to={`${EDITOR_PATH}/${id}`}
                 />
               ))}

@@ -1,4 +1,4 @@
-import { walkOutline } from 'ionicons/icons';
+import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../runtime/context.ts';
 import { Row } from '../../../ui/List.tsx';
@@ -7,7 +7,7 @@ import { EDITOR_PATH } from './editing.ts';
 export default function EditorRow(): ReactNode {
   return (
     useUser().role === 'editor' && (
-      <Row icon={walkOutline} title="Walkabouts" detail="Stops, routes and audio" to={EDITOR_PATH} />
+      <Row icon={footstepsOutline} title="Walkabouts" detail="Stops, routes and audio" to={EDITOR_PATH} />
     )
   );
 }
