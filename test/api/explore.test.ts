@@ -36,8 +36,15 @@ test('search gives each listing’s name, type and whether it is open, the neare
   ]);
   expect(await search({ q: 'near', at: '2027-07-05T18:30:00+01:00' })).toMatchObject([{ openNow: true }]);
   expect(await search({ category: 'food' })).toMatchObject([{ name: 'Café Łódź', distanceM: null }]);
-  await putListing(world, { name: 'Lodz Bar' });
+  const bar = await putListing(world, { name: 'Lodz Bar' });
   expect(await search({ q: 'lodz' })).toHaveLength(2);
+  await putListing(world, { ...bar, name: 'Gdansk Bar' });
+  expect(await search({ q: 'bar' })).toMatchObject([{ name: 'Gdansk Bar' }]);
+  await world.ctx.db.write((tx) => deleteListing(world.ctx, tx, bar.id));
+  expect(await search({ category: 'food' })).toMatchObject([{ name: 'Café Łódź' }]);
+  await importListings(world, Array(150).fill({ name: 'Kiosk', category: 'shop' }));
+  expect(await search({ q: 'lodz' })).toEqual([]);
+  expect(await search({ q: 'kiosk' })).toHaveLength(50);
 
   await expectProblem(search({ lat: 41 }), 400, 'invalid_input', 'lon');
   await expectProblem(search({ at: '2027-07-05T18:30' }), 400, 'invalid_input', 'at');

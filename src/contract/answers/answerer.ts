@@ -3,6 +3,7 @@ import type { Answer, PlaceItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
 import { toTimestamp } from '../endpoint.ts';
 import { openStateAt } from '../explore/hours.ts';
+import type { Revisable } from '../explore/search.ts';
 import { listingTitle, typeLabel } from '../explore/types.ts';
 import type { Business } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
@@ -34,7 +35,7 @@ export interface Asking {
   category?: ChatCategory;
 }
 
-export interface Answerer {
+export interface Answerer extends Revisable {
   /**
    * Does a few milliseconds of the work that the first question would otherwise do, which given the time includes
    * reading that day's opening hours. False once none is left.
@@ -123,5 +124,5 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     return { ...reply, items: [...lead, ...shown, ...rest], notes };
   }
 
-  return { prepare, answer };
+  return { prepare, answer, revise: index.revise };
 }

@@ -1,5 +1,5 @@
-import { memoize, uniq } from 'es-toolkit';
-import { interestOf } from '../explore/search.ts';
+import { memoize, partition, uniq } from 'es-toolkit';
+import { interestOf, type Revisable } from '../explore/search.ts';
 import { wordsOf } from '../explore/words.ts';
 import type { Business } from '../explore.ts';
 import { createSpeller } from './slips.ts';
@@ -25,7 +25,7 @@ export interface NameMatch extends Entry {
   score: number;
 }
 
-export interface PlaceIndex {
+export interface PlaceIndex extends Revisable {
   /** Indexes a few more listings. False once none is left. */
   prepare(): boolean;
   ofType(type: string): readonly Entry[];
@@ -48,6 +48,12 @@ function shelve(shelves: Map<string, Entry[]>, key: string, entry: Entry): void 
   else shelves.set(key, [entry]);
 }
 
+function unshelve(shelves: Map<string, Entry[]>, key: string, entry: Entry): void {
+  const rest = shelves.get(key)?.filter(({ listing }) => listing !== entry.listing) ?? [];
+  if (rest.length > 0) shelves.set(key, rest);
+  else shelves.delete(key);
+}
+
 /** A listing that an editor gave no type is taken for the commonest of its category. */
 const USUAL_TYPES: Partial<Record<Business['category'], string>> = {
   food: 'restaurant',
@@ -55,39 +61,53 @@ const USUAL_TYPES: Partial<Record<Business['category'], string>> = {
   sight: 'attraction',
 };
 
-export function createPlaceIndex(listings: readonly Business[]): PlaceIndex {
+export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
+  let listings = initial;
   const byType = new Map<string, Entry[]>();
   const byFood = new Map<string, Entry[]>();
   const byWord = new Map<string, Entry[]>();
-  const streets = new Map<string, Business>();
+  const byStreet = new Map<string, Entry[]>();
   const speller = createSpeller();
   const tagOf = memoize((tag: string) => wordsOf(tag).join('_'));
   const streetOf = memoize((street: string) => nameWords(wordsOf(street)).join(''));
   let indexed = 0;
 
+  function file(listing: Business, move: typeof shelve): void {
+    const names = [listing.name, listing.nameEn].filter(Boolean).map((name) => wordsOf(name));
+    const entry = { listing, names };
+    move(byType, listing.type || (USUAL_TYPES[listing.category] ?? ''), entry);
+    for (const tag of uniq([...listing.cuisine, ...listing.diet].map((each) => tagOf(each)))) move(byFood, tag, entry);
+    for (const word of uniq(nameWords(names.flat()))) {
+      if (!byWord.has(word)) speller.learn(word);
+      move(byWord, word, entry);
+    }
+    move(byStreet, streetOf(listing.address.replace(/,.*|\S*\d\S*/g, '')), entry);
+  }
+
   function prepare(): boolean {
     for (const listing of listings.slice(indexed, indexed + LISTINGS_PER_STEP)) {
-      const names = [listing.name, listing.nameEn].filter(Boolean).map((name) => wordsOf(name));
-      const entry = { listing, names };
-      shelve(byType, listing.type || (USUAL_TYPES[listing.category] ?? ''), entry);
-      for (const tag of uniq([...listing.cuisine, ...listing.diet].map((each) => tagOf(each))))
-        shelve(byFood, tag, entry);
-      for (const word of uniq(nameWords(names.flat()))) {
-        if (!byWord.has(word)) speller.learn(word);
-        shelve(byWord, word, entry);
-      }
-      streets.set(streetOf(listing.address.replace(/,.*|\S*\d\S*/g, '')), listing);
+      file(listing, shelve);
       indexed++;
     }
     return indexed < listings.length;
   }
+
+  function revise(outdatedIds: ReadonlySet<string>, added: readonly Business[]): void {
+    while (prepare());
+    const [outdated, kept] = partition(listings, ({ id }) => outdatedIds.has(id));
+    for (const listing of outdated) file(listing, unshelve);
+    listings = kept.concat(added);
+    indexed = kept.length;
+  }
+
+  const spell = (word: string): string => speller.correct(word, (known) => byWord.has(known)) ?? word;
 
   function named(terms: Term[]): NameMatch[] {
     if (terms.length > MAX_NAME_TERMS) return [];
     const parts = terms
       .map(({ words, want }) => ({
         want,
-        words: nameWords(words).map((word) => (byWord.has(word) || want ? word : (speller.correct(word) ?? word))),
+        words: nameWords(words).map((word) => (byWord.has(word) || want ? word : spell(word))),
       }))
       .filter(({ words }) => words.length > 0);
     const given = parts.flatMap(({ words }) => words);
@@ -114,12 +134,14 @@ export function createPlaceIndex(listings: readonly Business[]): PlaceIndex {
 
   return {
     prepare,
+    revise,
     named,
     ofType: (type) => byType.get(type) ?? [],
     serving: (food) => ({
       tagged: byFood.get(food) ?? [],
       named: (byWord.get(stem(food)) ?? []).filter(({ listing }) => listing.category === 'food'),
     }),
-    onStreet: (words) => (words.length > 0 ? streets.get(nameWords(words).join('') || '-') : undefined),
+    onStreet: (words) =>
+      words.length > 0 ? byStreet.get(nameWords(words).join('') || '-')?.at(-1)?.listing : undefined,
   };
 }

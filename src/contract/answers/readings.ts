@@ -1,4 +1,5 @@
 import { memoize, once } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import type { ReadingItem } from '../answers.ts';
 import { wordsOf } from '../explore/words.ts';
 import type { Guide } from '../explore.ts';
@@ -37,15 +38,19 @@ function keysOf({ words, want }: Term): string[] {
   return [words.map(rootOf).join(' '), ...(want ? [subjectOf(want)] : [])];
 }
 
-function keysIn(text: string): Set<string> {
-  const words = wordsOf(text);
-  return new Set([...words.map(rootOf), ...readTerms(words, false).flatMap(keysOf)]);
-}
+/** Remembered, so that one new tip does not have every guide read again. */
+const keysIn = new LRUCache<string, Set<string | Want>>({
+  max: 5000,
+  memoMethod(text) {
+    const words = wordsOf(text);
+    return new Set([...words.map(rootOf), ...readTerms(words, false).flatMap(keysOf)]);
+  },
+});
 
 export function createReadingIndex({ guides, walkabouts, tips }: Readings): ReadingIndex {
   const entry = (item: ReadingItem, title: string, body: string) => ({
     item,
-    keys: once(() => ({ title: keysIn(title), body: keysIn(body) })),
+    keys: once(() => ({ title: keysIn.memo(title), body: keysIn.memo(body) })),
   });
   const entries = [
     ...tips.map(({ id, title, body, authorName, writtenAt }) =>

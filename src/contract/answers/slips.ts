@@ -22,8 +22,8 @@ const bySound = (word: string): string => word.replace(/^ph/, 'f').replace(/^k/,
 
 export interface Speller {
   learn(word: string): void;
-  /** The known word that was most likely meant. */
-  correct(typed: string): string | undefined;
+  /** The word that was most likely meant, of those that were learnt and still count. */
+  correct(typed: string, counts?: (word: string) => boolean): string | undefined;
 }
 
 /** The first letter is trusted, which keeps "rain" from "train" and leaves few words to compare. */
@@ -37,14 +37,14 @@ export function createSpeller(words: Iterable<string> = []): Speller {
     shelves.get(key)?.push({ sound, word });
   }
 
-  function correct(given: string): string | undefined {
+  function correct(given: string, counts = (_word: string): boolean => true): string | undefined {
     const typed = bySound(given);
     if (typed.length < MIN_LETTERS || /\d/.test(typed)) return undefined;
     const isShort = typed.length < LETTERS_FOR_WRONG_LETTER;
     for (const slips of isShort ? [1] : typed.length < LETTERS_FOR_TWO_SLIPS ? [0, 1] : [0, 1, 2]) {
       for (const longer of [0, 1, -1, 2, -2].filter((by) => Math.abs(by) <= slips)) {
         for (const { sound, word } of shelves.get(`${typed[0]}${typed.length + longer}`) ?? []) {
-          if (!isWithin(typed, sound, slips)) continue;
+          if (!isWithin(typed, sound, slips) || !counts(word)) continue;
           // Most short words are one letter away from another real word.
           if (sound.length >= LETTERS_FOR_WRONG_LETTER || lettersOf(sound) === lettersOf(typed)) return word;
         }

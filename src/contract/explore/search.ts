@@ -13,7 +13,12 @@ export interface ListingQuery {
   keep?(listing: Business): boolean;
 }
 
-export interface ListingSearch {
+export interface Revisable {
+  /** Takes out the listings with those ids and puts in the others, for far less than indexing all of them again. */
+  revise(outdatedIds: ReadonlySet<string>, added: readonly Business[]): void;
+}
+
+export interface ListingSearch extends Revisable {
   /** Does a few milliseconds of the work that the first search would otherwise do. False once none is left. */
   prepare(): boolean;
   find(query: ListingQuery): Business[];
@@ -79,9 +84,11 @@ function byRank(listings: readonly Business[], order: Uint32Array, ranks: Uint16
 }
 
 /** The one search, which runs on the device and behind the API. */
-export function createListingSearch(listings: readonly Business[], centre: Position): ListingSearch {
+export function createListingSearch(initial: readonly Business[], centre: Position): ListingSearch {
+  const listings = [...initial];
   const index = createTextIndex(listings, textsOf);
-  const interests = Uint8Array.from(listings.map(interestOf));
+  let interests = Uint8Array.from(listings.map(interestOf));
+  const dropped = new Set<number>();
   let sorted: { from: Position; order: Uint32Array } | undefined;
 
   /** Kept between searches, since a person types faster than they walk. */
@@ -99,6 +106,7 @@ export function createListingSearch(listings: readonly Business[], centre: Posit
   function find({ q = '', category, near, nearestFirst, keep }: ListingQuery): Business[] {
     const matches = index.score(q);
     const scores = matches ?? new Uint8Array(listings.length).fill(1);
+    for (const at of dropped) scores[at] = 0;
     if (category || keep)
       listings.forEach((listing, at) => {
         if (scores[at] && ((category && listing.category !== category) || (keep && !keep(listing)))) scores[at] = 0;
@@ -109,5 +117,16 @@ export function createListingSearch(listings: readonly Business[], centre: Posit
     return byRank(listings, nearestTo(near ?? centre), ranks);
   }
 
-  return { prepare: index.prepare, find };
+  function revise(outdatedIds: ReadonlySet<string>, added: readonly Business[]): void {
+    listings.forEach(({ id }, at) => {
+      if (!outdatedIds.has(id)) return;
+      index.drop(at);
+      dropped.add(at);
+    });
+    listings.push(...added);
+    interests = Uint8Array.from(listings.map(interestOf));
+    sorted = undefined;
+  }
+
+  return { prepare: index.prepare, find, revise };
 }

@@ -25,6 +25,8 @@ const ITEMS_PER_STEP = 200;
 export interface TextIndex {
   /** Indexes a few more items, so that a caller can spread the work. False once none is left. */
   prepare(): boolean;
+  /** Nothing finds the item at that position any more. Its successor, if any, is pushed onto `items`. */
+  drop(position: number): void;
   /** For each item in order, 0 unless it has every word of the query. Undefined for a query with no words. */
   score(query: string, forgivesSlip?: boolean): Uint8Array | undefined;
 }
@@ -61,18 +63,19 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
   );
   let indexed = 0;
 
+  function file(position: number, how: 'add' | 'remove'): void {
+    const { names, kinds, rest } = textsOf(items[position] as Item);
+    for (const name of names.map(wordsIn)) {
+      if (name.length > 0) wholeNames[how](name.join(' '), position);
+      for (const word of name) words.names[how](word, position);
+    }
+    for (const word of kindsIn(kinds)) words.kinds[how](word, position);
+    for (const word of wordsIn(rest)) words.rest[how](word, position);
+  }
+
   function prepare(): boolean {
     if (indexed === items.length) return false;
-    for (const item of items.slice(indexed, indexed + ITEMS_PER_STEP)) {
-      const { names, kinds, rest } = textsOf(item);
-      for (const name of names.map(wordsIn)) {
-        if (name.length > 0) wholeNames.add(name.join(' '), indexed);
-        for (const word of name) words.names.add(word, indexed);
-      }
-      for (const word of kindsIn(kinds)) words.kinds.add(word, indexed);
-      for (const word of wordsIn(rest)) words.rest.add(word, indexed);
-      indexed++;
-    }
+    for (const end = Math.min(items.length, indexed + ITEMS_PER_STEP); indexed < end; indexed++) file(indexed, 'add');
     if (indexed === items.length) for (const field of FIELDS) words[field].close();
     return indexed < items.length;
   }
@@ -98,12 +101,17 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
     // Only as a last resort, or "cafe" would find cakes.
     if (forgivesSlip && !hasAny(scores))
       return terms.map((term, at) => scoreTerm(term, 'visitSlips', each[at])).reduce(addWhereBoth);
-    if (terms.some((term) => !words.kinds.positionsOf(term)))
-      raise(scores, wholeNames.positionsOf(terms.join(' ')) ?? [], MAX_SCORE);
+    if (terms.some((term) => words.kinds.positionsOf(term).length === 0))
+      raise(scores, wholeNames.positionsOf(terms.join(' ')), MAX_SCORE);
     return scores;
   }
 
-  return { prepare, score };
+  function drop(position: number): void {
+    while (prepare());
+    file(position, 'remove');
+  }
+
+  return { prepare, drop, score };
 }
 
 /** For short lists, such as a region's guides: those that match, the best first. */

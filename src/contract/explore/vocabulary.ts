@@ -13,7 +13,8 @@ type Visit = (positions: readonly number[], likeness: Likeness) => void;
 export interface Vocabulary {
   /** Positions come in rising order. */
   add(word: string, position: number): void;
-  positionsOf(word: string): readonly number[] | undefined;
+  remove(word: string, position: number): void;
+  positionsOf(word: string): readonly number[];
   /** Readies it for searching, once every word is in. */
   close(): void;
   /** Visits the words that are like a term, which may be only half typed. */
@@ -62,6 +63,12 @@ export function createVocabulary(): Vocabulary {
     shelf.positions.push(positions);
   }
 
+  function remove(word: string, position: number): void {
+    const positions = known.get(word) ?? [];
+    const at = positions.indexOf(position);
+    if (at >= 0) positions.splice(at, 1);
+  }
+
   function visitMatches(shelf: Shelf | undefined, pattern: RegExp, visit: Visit): void {
     const text = shelf?.text ?? '';
     for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
@@ -99,7 +106,8 @@ export function createVocabulary(): Vocabulary {
 
   return {
     add,
-    positionsOf: (word) => known.get(word),
+    remove,
+    positionsOf: (word) => known.get(word) ?? [],
     close() {
       for (const shelf of shelves.values()) shelf.text = ['', ...shelf.words, ''].join(' ');
     },

@@ -1,32 +1,36 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isEqual } from 'es-toolkit';
-import type { ReadingIndex, Readings } from '../../../contract/answers/readings.ts';
+import type { Answerer } from '../../../contract/answers/answerer.ts';
+import type { ReadingIndex } from '../../../contract/answers/readings.ts';
 import { answersApi } from '../../../contract/answers.ts';
+import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
-import { keptUntilChanged, listGuides, listListings, positionIn } from '../explore/index.ts';
+import { keptCurrent, listGuides, positionIn } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { approvedTips } from '../tips/index.ts';
 import { listWalkabouts } from '../walkabouts/index.ts';
 
-const knowledgeOf = keptUntilChanged(async (sql, region) => {
+const answererOf = keptCurrent(async (region, listings) => {
   const { createAnswerer } = await import('../../../contract/answers/answerer.ts');
-  const { createReadingIndex } = await import('../../../contract/answers/readings.ts');
-  const answerer = createAnswerer(region, await listListings(sql, region.id));
-  while (answerer.prepare()) await nextTurn();
-  const guides = (await listGuides(sql, region.id)).filter(({ status }) => status === 'published');
-  let last: { others: Omit<Readings, 'guides'>; index: ReadingIndex } | undefined;
-
-  /** Walkabouts and tips change without the catalogue's mark, so they are compared. */
-  async function readingsWith(others: Omit<Readings, 'guides'>): Promise<ReadingIndex> {
-    if (!last || !isEqual(last.others, others)) last = { others, index: createReadingIndex({ ...others, guides }) };
-    const { index } = last;
-    while (index.prepare()) await nextTurn();
-    return index;
-  }
-
-  return { answerer, readingsWith };
+  return createAnswerer(region, listings);
 });
+
+const lastReadings = new WeakMap<Answerer, { source: unknown; index: ReadingIndex }>();
+
+/** Walkabouts and tips change without the catalogue's mark, so they are compared. */
+async function readingsOf(sql: Sql, regionId: string, answerer: Answerer, mark: string): Promise<ReadingIndex> {
+  const [walkabouts, tips] = await Promise.all([listWalkabouts(sql, regionId), approvedTips(sql, regionId)]);
+  const source = { mark, walkabouts, tips };
+  const last = lastReadings.get(answerer);
+  if (last && isEqual(last.source, source)) return last.index;
+  const { createReadingIndex } = await import('../../../contract/answers/readings.ts');
+  const guides = (await listGuides(sql, regionId)).filter(({ status }) => status === 'published');
+  const index = createReadingIndex({ walkabouts, tips, guides });
+  while (index.prepare()) await nextTurn();
+  lastReadings.set(answerer, { source, index });
+  return index;
+}
 
 export const answers: Feature = {
   routes: [
@@ -34,12 +38,8 @@ export const answers: Feature = {
       const { q, category, at = clock.now() } = query;
       const near = positionIn(query);
       const region = await loadRegion(sql, params.id);
-      const [{ answerer, readingsWith }, walkabouts, tips] = await Promise.all([
-        knowledgeOf(sql, region),
-        listWalkabouts(sql, region.id),
-        approvedTips(sql, region.id),
-      ]);
-      return answerer.answer({ q, near, at, category }, await readingsWith({ walkabouts, tips }));
+      const { index: answerer, mark } = await answererOf(sql, region);
+      return answerer.answer({ q, near, at, category }, await readingsOf(sql, region.id, answerer, mark));
     }),
   ],
 };

@@ -7,12 +7,12 @@ import { searchRoute } from './search.ts';
 import { changesSince } from './sync.ts';
 
 export type { Save } from './changes.ts';
-export { keptUntilChanged } from './derived.ts';
+export { keptCurrent } from './derived.ts';
 export { favouritesOf } from './favourites.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
 export { deleteListing, findListings, listListings, loadListing, saveListing, saveListings } from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
-export { positionIn, searchOf } from './search.ts';
+export { positionIn } from './search.ts';
 
 export const explore: Feature = {
   routes: [

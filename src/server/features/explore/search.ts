@@ -9,17 +9,14 @@ import { centreOf } from '../../../contract/regions.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
-import { keptUntilChanged } from './derived.ts';
-import { listListings } from './listings.ts';
+import { keptCurrent } from './derived.ts';
 
 const PAGE_SIZE = 50;
 
 /** The region's listings as they are now, indexed. */
-export const searchOf = keptUntilChanged(async (sql, region): Promise<ListingSearch> => {
+const searchOf = keptCurrent(async (region, listings): Promise<ListingSearch> => {
   const { createListingSearch } = await import('../../../contract/explore/search.ts');
-  const search = createListingSearch(await listListings(sql, region.id), centreOf(region));
-  while (search.prepare()) await nextTurn();
-  return search;
+  return createListingSearch(listings, centreOf(region));
 });
 
 export function positionIn({ lat, lon }: Partial<Position>): Position | undefined {
@@ -34,7 +31,8 @@ export const searchRoute = route(exploreApi.search, async ({ db, clock }, { para
   const start = readCursor(query.cursor, z.int().nonnegative()) ?? 0;
   const region = await loadRegion(db.sql, params.id);
   const { openStateAt } = await import('../../../contract/explore/hours.ts');
-  const found = (await searchOf(db.sql, region)).find({ q, category, near, nearestFirst: near && q === '' });
+  const { index } = await searchOf(db.sql, region);
+  const found = index.find({ q, category, near, nearestFirst: near && q === '' });
   const page = found.slice(start, start + PAGE_SIZE + 1);
   // Hours that are new today take a millisecond or more each to read, and are then remembered.
   for (const { hours } of page) if (hours !== '') await nextTurn(openStateAt(hours, region, at));

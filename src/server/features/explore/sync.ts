@@ -16,7 +16,7 @@ export function markOf(change: ChangeRow | undefined): string {
 }
 
 /** Zero for a mark that this database never gave out, as after a restore from a backup. */
-async function numberOf(sql: Sql, regionId: string, mark = ''): Promise<number> {
+export async function numberOf(sql: Sql, regionId: string, mark = ''): Promise<number> {
   const number = Number(/^\d{1,9}/.exec(mark)?.[0] ?? 0);
   const change = await sql
     .selectFrom('catalogueChanges')
