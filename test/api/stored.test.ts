@@ -1,5 +1,7 @@
 import { readdirSync } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { gunzipSync } from 'node:zlib';
+import { mapValues, omit } from 'es-toolkit';
 import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { assistApi } from '../../src/contract/assist.ts';
@@ -9,9 +11,13 @@ import { mapApi } from '../../src/contract/map.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { readArchive } from '../../src/server/backup/archive.ts';
 import { restore } from '../../src/server/backup/restore.ts';
+import { closeContext, openContext } from '../../src/server/create.ts';
+import { MIGRATION_NAMES, runMigrations } from '../../src/server/db/migrate.ts';
+import { describeTables } from '../../src/server/db/schema.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { VERSION } from '../../src/server/version.ts';
 import { openWorld, test } from '../support/api.ts';
+import { contentsOf } from '../support/backups.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
 import { readFeed } from '../support/posts.ts';
 import { PORTO } from '../support/world.ts';
@@ -20,14 +26,71 @@ const SETS = readdirSync(packagePath('test/stored')).filter((name) => name.endsW
 
 test('this version has a stored data set, from test/stored/make.ts', () => expect(SETS).toContain(`${VERSION}.tar`));
 
-test.for(SETS)('the data of %s opens, and its traveller carries on', async (name) => {
-  const world = await openWorld({ regions: [] });
-  const file = packagePath(`test/stored/${name}`);
-  // Back to the day when it was made, before its chats were abandoned.
-  for await (const entry of readArchive(file)) {
-    if (entry.name === 'manifest.json') await world.advance(Date.parse(JSON.parse(entry.bytes).createdAt) - Date.now());
+async function readSet(file) {
+  const set = { file, rows: {}, files: {} };
+  for await (const { name, bytes } of readArchive(file)) {
+    const [kind, key] = name.split('/');
+    if (kind === 'manifest.json') Object.assign(set, JSON.parse(bytes));
+    if (kind === 'tables') set.rows[key] = [...(set.rows[key] ?? []), ...JSON.parse(gunzipSync(bytes))];
+    if (kind === 'media') set.files[key] = bytes;
   }
-  await restore(world.ctx, file);
+  return set;
+}
+
+/** Leaves the deployment as that version's own server left it, so that the next start has to migrate it. */
+async function layDown({ db, media }, { migrations, rows, files }) {
+  for (const [key, bytes] of Object.entries(files)) await media.put(key, bytes);
+  await db.write(async ({ sql }) => {
+    for (const { name } of (await describeTables(MIGRATION_NAMES)).reverse())
+      await sql.schema.dropTable(name).execute();
+    await sql.deleteFrom('kysely_migration').where('name', 'not in', migrations).execute();
+    await runMigrations(sql, migrations);
+    for (const { name, binaryColumns } of await describeTables(migrations)) {
+      const decode = (value, column) =>
+        value && binaryColumns.includes(column) ? Buffer.from(value, 'base64') : value;
+      await sql
+        .insertInto(name)
+        .values(rows[name].map((row) => mapValues(row, decode)))
+        .execute();
+    }
+  });
+}
+
+/** Every value and file is still there, and the tables are those of a new deployment. */
+async function expectWhole(ctx, { rows, files }, columns) {
+  expect(await columnsOf(ctx)).toEqual(columns);
+  const contents = await contentsOf(ctx, []);
+  const encode = (value) => (Buffer.isBuffer(value) ? value.toString('base64') : value);
+  for (const [table, stored] of Object.entries(omit(rows, ['fileHolds']))) {
+    const asText = (row) => JSON.stringify(mapValues(row, encode), Object.keys(stored[0]));
+    expect(contents[table].map(asText).sort(), table).toEqual(stored.map(asText).sort());
+  }
+  for (const [key, bytes] of Object.entries(files))
+    expect(bytes.equals(await buffer(await ctx.media.read(key))), key).toBe(true);
+}
+
+async function columnsOf({ db }) {
+  const tables = await db.sql.introspection.getTables();
+  return tables.flatMap(({ name, columns }) => columns.map((each) => `${name}.${each.name} ${each.dataType}`)).sort();
+}
+
+const WAYS = { restored: (ctx, { file }) => restore(ctx, file), 'migrated in place': layDown };
+const CASES = SETS.flatMap((name) => Object.keys(WAYS).map((way) => [name, way]));
+
+test.for(CASES)('the data of %s, %s, opens whole and its traveller carries on', async ([name, way]) => {
+  const world = await openWorld({ regions: [] });
+  const set = await readSet(packagePath(`test/stored/${name}`));
+  // Back to the day when it was made, before its chats were abandoned.
+  await world.advance(Date.parse(set.createdAt) - Date.now());
+  const { settings } = world.ctx;
+  const columns = await columnsOf(world.ctx);
+  await world.stop();
+  // With no server, whose jobs would change rows.
+  for (const step of [WAYS[way], expectWhole]) {
+    const ctx = await openContext(settings, { clock: world.clock });
+    await step(ctx, set, columns).finally(() => closeContext(ctx));
+  }
+
   await world.restart();
   const body = { email: 'person1@example.org', password: PASSWORD };
   const { user, token } = await world.api(accountApi.signIn, { body });
@@ -41,7 +104,7 @@ test.for(SETS)('the data of %s opens, and its traveller carries on', async (name
     { card: { title: 'Test bakery' } },
   ]);
   expect(await traveller.send(chat, 'Back again')).toMatchObject({ seq: chat.lastSeq + 1 });
-  expect((await traveller.api(assistApi.list)).items).toMatchObject([{ type: 'breakdown' }]);
+  expect((await traveller.api(assistApi.list)).items).toMatchObject([{ type: 'breakdown', isLapsed: false }]);
 
   const own = (await readFeed(traveller)).find(({ photoUrl }) => photoUrl);
   expect(own.smileCount).toBe(1);

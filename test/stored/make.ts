@@ -1,5 +1,6 @@
 // Writes the stored data set of this version: npx tsx test/stored/make.ts
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { escalationApi } from '../../src/contract/assist/escalation.ts';
 import { emergencyApi } from '../../src/contract/emergency.ts';
@@ -57,6 +58,9 @@ async function addFeed(traveller, reader) {
   await reader.api(safetyApi.reportUser, { params: traveller, body: { reason: 'Spam' } });
 }
 
+const file = join(import.meta.dirname, `${VERSION}.tar`);
+if (existsSync(file)) throw new Error(`${file} exists, and a released set never changes. Set a new version first.`);
+
 const services = await Promise.all([startPushService(), startNominatim(), startTwilio()]);
 const world = await startWorld({ environment: Object.assign({}, ...services.map((each) => each.environment)) });
 try {
@@ -80,7 +84,7 @@ try {
   const contents = await holdingFiles(world.ctx, () => contentsOf(world.ctx, []));
   const empty = Object.keys(contents).filter((table) => contents[table].length === 0);
   if (empty.length > 0) throw new Error(`Make this script put a row in ${empty.join(', ')}`);
-  console.log(await backUp(world.ctx, join(import.meta.dirname, `${VERSION}.tar`)));
+  console.log(await backUp(world.ctx, file));
 } finally {
   await world.close();
   await Promise.all(services.map((each) => each.close()));

@@ -1,8 +1,14 @@
 import { useEffect, useState } from 'react';
-import type * as z from 'zod';
+import * as z from 'zod';
+import { retentionCutoff } from '../../contract/retention.ts';
 import { useSession } from './context.ts';
+import type { Session } from './session.ts';
 
 export const draftKeyOf = (key: string): string => `draft ${key}`;
+
+/** When a draft was last changed, kept beside it. */
+const DraftStamp = z.object({ key: z.string(), at: z.number() });
+const stampKeyOf = (key: string): string => `changed ${key}`;
 
 /** State that survives Back and a restart. It is undefined while the saved value is being read. */
 export function useDraft<Value>(
@@ -10,7 +16,7 @@ export function useDraft<Value>(
   schema: z.ZodType<Value>,
   empty: Value,
 ): [Value | undefined, (value: Value) => void] {
-  const { saved } = useSession();
+  const { saved, connection } = useSession();
   const [draft, setDraft] = useState<{ key: string; value: Value | undefined }>();
 
   useEffect(() => {
@@ -20,8 +26,24 @@ export function useDraft<Value>(
 
   function update(value: Value): void {
     setDraft({ key, value });
-    (value === empty ? saved.remove(draftKeyOf(key)) : saved.set(draftKeyOf(key), value)).catch(() => undefined);
+    const keep = (under: string, what: unknown): void =>
+      void (value === empty ? saved.remove(under) : saved.set(under, what)).catch(() => undefined);
+    keep(draftKeyOf(key), value);
+    keep(stampKeyOf(key), { key, at: connection.now() });
   }
 
   return [draft?.key === key ? (draft.value ?? empty) : undefined, update];
+}
+
+/** For drafts that can hold an ailment or a position: erases those under `prefix` that were left for the retention period. */
+export async function expireDrafts(
+  { saved, settings, connection }: Session,
+  prefix: string,
+  erase: (savedKey: string) => Promise<void> = saved.remove,
+): Promise<void> {
+  for (const { key, at } of await saved.list(stampKeyOf(prefix), DraftStamp)) {
+    if (at > retentionCutoff(settings.retentionDays, connection.now())) continue;
+    await erase(draftKeyOf(key));
+    await saved.remove(stampKeyOf(key));
+  }
 }

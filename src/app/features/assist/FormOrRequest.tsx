@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useUser } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
 import { useIsOnTop } from '../../runtime/shown.ts';
-import { Draft, NO_DRAFT } from './draft.ts';
+import { DRAFT_KEY, Draft, NO_DRAFT, withoutIncident } from './draft.ts';
 import LiveRequest from './LiveRequest.tsx';
 import { useLiveRequestOf, useOwnRequests } from './queries.ts';
 import { RequestForm } from './RequestForm.tsx';
@@ -11,7 +11,7 @@ import { RequestForm } from './RequestForm.tsx';
 export default function FormOrRequest(): ReactNode {
   const router = useIonRouter();
   const isOnTop = useIsOnTop();
-  const [draft, setDraft] = useDraft('assist', Draft, NO_DRAFT);
+  const [draft, setDraft] = useDraft(DRAFT_KEY, Draft, NO_DRAFT);
   const requests = useOwnRequests().data;
   const live = useLiveRequestOf(useUser().id);
   const confirmedId = useRef<string>(undefined);
@@ -19,7 +19,7 @@ export default function FormOrRequest(): ReactNode {
   function confirm(id: string): void {
     if (!draft || confirmedId.current === id) return;
     confirmedId.current = id;
-    setDraft({ ...NO_DRAFT, phone: draft.phone, vehicle: draft.vehicle, plate: draft.plate });
+    setDraft(withoutIncident(draft));
     if (isOnTop) router.push(`/assist/${id}`, 'forward', 'replace');
   }
 

@@ -15,3 +15,9 @@ export const Draft = z.object({
 export type Draft = z.infer<typeof Draft>;
 
 export const NO_DRAFT: Draft = { note: '', phone: '', vehicle: '', plate: '' };
+export const DRAFT_KEY = 'assist';
+
+/** What is worth having ready for the next request. */
+export function withoutIncident({ phone, vehicle, plate }: Draft): Draft {
+  return { ...NO_DRAFT, phone, vehicle, plate };
+}

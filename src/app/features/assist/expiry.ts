@@ -1,8 +1,10 @@
 import { escalationApi } from '../../../contract/assist/escalation.ts';
 import { type AssistRequest, assistApi } from '../../../contract/assist.ts';
 import { isPastRetention } from '../../../contract/retention.ts';
+import { expireDrafts } from '../../runtime/draft.ts';
 import { reviseSavedReplies } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
+import { DRAFT_KEY, Draft, withoutIncident } from './draft.ts';
 
 /** Erases from the device the requests that the server erases by now, and old escalations, which hold a position. */
 export async function expireSavedRequests(session: Session): Promise<void> {
@@ -10,6 +12,7 @@ export async function expireSavedRequests(session: Session): Promise<void> {
   // One that was live when this device last saw it may have ended and been erased since.
   const isKept = ({ endedAt, createdAt }: AssistRequest): boolean => !isDue(endedAt ?? createdAt);
   await Promise.all([
+    expireDrafts(session, DRAFT_KEY, (key) => session.saved.revise(key, Draft, withoutIncident)),
     reviseSavedReplies(session, assistApi.get, (request) => (isKept(request) ? request : undefined)),
     reviseSavedReplies(session, assistApi.list, (page) => ({ ...page, items: page.items.filter(isKept) })),
     reviseSavedReplies(session, escalationApi.get, (reply) =>

@@ -63,8 +63,9 @@ export function createChats(session: Session): Chats {
     refreshQueue();
   }
 
+  const outbox = createOutbox(session, receiveMessage);
   // First, since the device's store answers in order: no chat that is opened later finds what has expired.
-  expireSavedChats(session).catch(() => undefined);
+  expireSavedChats(session, outbox).catch(() => undefined);
   const savedAtStart = saved.list(SAVED_CHAT, SavedTimeline.pick({ conversation: true })).catch(() => []);
 
   async function checkUnlisted(listed: Conversation[], role: Role): Promise<void> {
@@ -79,7 +80,6 @@ export function createChats(session: Session): Chats {
     }
   }
 
-  const outbox = createOutbox(session, receiveMessage);
   live.on(messageAdded, receiveMessage);
   live.on(conversationChanged, receive);
   live.on(conversationLost, ({ id }) => lose(id));

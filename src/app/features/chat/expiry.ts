@@ -1,11 +1,13 @@
 import { type Conversation, chatApi, REMOVED_CONTENT } from '../../../contract/chat.ts';
-import { isPastRetention } from '../../../contract/retention.ts';
+import { isPastRetention, retentionCutoff } from '../../../contract/retention.ts';
+import { expireDrafts } from '../../runtime/draft.ts';
 import { reviseSavedReplies } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
+import type { Outbox } from './outbox.ts';
 import { SAVED_CHAT, SavedTimeline } from './timeline.ts';
 
 /** Erases from the device what the server erases by now, also with no signal and in chats that are never opened. */
-export async function expireSavedChats(session: Session): Promise<void> {
+export async function expireSavedChats(session: Session, outbox: Outbox): Promise<void> {
   const { saved, settings, connection } = session;
   const isDue = ({ closedAt }: Conversation): boolean => isPastRetention(closedAt, settings, connection.now());
   const isErased = (chat: Conversation): boolean => chat.category === 'medical' && isDue(chat);
@@ -25,5 +27,9 @@ export async function expireSavedChats(session: Session): Promise<void> {
       ...page,
       items: page.items.filter((chat) => !isErased(chat)),
     })),
+    expireDrafts(session, 'chat '),
+    // What is typed on Ask becomes a chat's first message.
+    expireDrafts(session, 'question'),
+    outbox.discardRefused(retentionCutoff(settings.retentionDays, Date.now())),
   ]);
 }

@@ -19,7 +19,7 @@ const Unsent = z.object({
   content: MessageContent.optional(),
   photo: z.instanceof(Blob).optional(),
   /** Set once the server has refused it for good. Until then it is pending. */
-  failure: z.object({ code: z.string(), message: z.string() }).optional(),
+  failure: z.object({ code: z.string(), message: z.string(), at: z.number().optional() }).optional(),
 });
 export type Unsent = z.infer<typeof Unsent>;
 
@@ -31,6 +31,8 @@ export interface Outbox {
   resend(failed: Unsent, conversationId: string): Promise<void>;
   /** For a failed message, or a photo that is not uploaded yet. Any other may already be stored. */
   discard(id: string): Promise<void>;
+  /** Removes the messages that failed at that time or earlier. A pending one stays, however old. */
+  discardRefused(by: number): Promise<void>;
   /** Tries all that is pending, and resolves when it has. */
   flush(): Promise<void>;
 }
@@ -86,7 +88,7 @@ export function createOutbox(
       if (!(error instanceof Problem) || isTemporary(error)) throw error;
       // Otherwise another window has sent this photo, from an upload of its own.
       if (error.code !== 'id_reused')
-        return keep({ ...message, failure: { code: error.code, message: messageOf(error) } });
+        return keep({ ...message, failure: { code: error.code, message: messageOf(error), at: Date.now() } });
     }
     await discard(id);
   }
@@ -123,6 +125,10 @@ export function createOutbox(
     unsent,
     flush,
     discard,
+    async discardRefused(by) {
+      await loading;
+      for (const { id, failure } of unsent.get()) if (failure?.at && failure.at <= by) await discard(id);
+    },
     add: (conversationId, what) => enqueue({ id: newId(), conversationId, ...what }),
     resend: ({ id, content, photo }, conversationId) =>
       enqueue({ id, conversationId, photo, content: photo ? undefined : content }),
