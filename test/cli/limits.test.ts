@@ -89,11 +89,25 @@ describe.runIf(process.platform === 'linux')(`a server with a 192 MB heap stays 
     const crowded = `<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9">${'<g/>'.repeat(900_000)}</svg>`;
     for (const [bytes, cause] of [
       [await sharp({ create: blank }).png({ compressionLevel: 1 }).toBuffer(), '120 megapixels'],
+      [
+        await sharp({ create: { ...blank, width: 70_000, height: 2 } })
+          .png()
+          .toBuffer(),
+        '65,535 pixels',
+      ],
       [crowded, 'not a photo'],
       [gzipSync(crowded), 'not a photo'],
     ]) {
       await expect(editor.api(mediaApi.upload, { file: new Blob([bytes]) })).rejects.toThrow(cause);
     }
+    await expectSmallAndServing();
+  });
+
+  test('and takes a small file that has to be decoded whole', async () => {
+    const bytes = await sharp({ create: { width: 8000, height: 8000, channels: 3, background: 'grey' } })
+      .jpeg({ progressive: true, chromaSubsampling: '4:4:4' })
+      .toBuffer();
+    expect(await editor.api(mediaApi.upload, { file: new Blob([bytes]) })).toMatchObject({ width: 1600 });
     await expectSmallAndServing();
   });
 

@@ -1,13 +1,19 @@
 import { limitAsync } from 'es-toolkit';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp } from 'sharp';
 import { MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
 const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
+/** All that a JPEG can have. A decoder's memory grows with the length of a row. */
+const MAX_SIDE_PX = 65_535;
+const LIGHT_SIDE_PX = 16_384;
+const LIGHT_PIXELS = 13_000_000;
+const perform = <Result>(work: () => Promise<Result>): Promise<Result> => work();
 /** Bounds memory, and leaves two of Node's four worker threads free for tokens, passwords and files. */
-const inTurn = limitAsync(<Result>(work: () => Promise<Result>): Promise<Result> => work(), 2);
+const inTurn = limitAsync(perform, 2);
+const alone = limitAsync(perform, 1);
 sharp.cache(false);
 // Even reading an SVG's size parses all of its XML.
 sharp.block({ operation: ['VipsForeignLoadSvgBuffer', 'VipsForeignLoadTiffBuffer'] });
@@ -37,6 +43,25 @@ export function shrink(image: Sharp): Promise<Pixels> {
   return fitWithin(image, LARGEST_PX).flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true });
 }
 
+export function decodeWithSharp(bytes: Buffer): Promise<Pixels> {
+  return shrink(sharp(bytes, { autoOrient: true, failOn: 'truncated' }));
+}
+
+/** A plain JPEG or PNG is read a strip at a time. Others can take 8 bytes a pixel, however small the file. */
+function isHeavy({ format, isProgressive, depth, width, height }: Metadata): boolean {
+  const isPlain = ['jpeg', 'png'].includes(format) && !isProgressive && depth === 'uchar';
+  return Math.max(width, height) > LIGHT_SIDE_PX || (!isPlain && width * height > LIGHT_PIXELS);
+}
+
+function decodeInTurn(bytes: Buffer, facts: Metadata): Promise<Pixels> {
+  const work = (): Promise<Pixels> => {
+    // sharp reads a HEIC's size but cannot decode it.
+    if (facts.compression === 'hevc') return runInSubprocess(new URL('./decode-heic', import.meta.url), bytes);
+    return isHeavy(facts) ? runInSubprocess(new URL('./decode-heavy', import.meta.url), bytes) : decodeWithSharp(bytes);
+  };
+  return isHeavy(facts) ? alone(() => inTurn(work)) : inTurn(work);
+}
+
 async function decode(bytes: Buffer): Promise<Pixels> {
   const facts =
     bytes.length > 0 &&
@@ -48,12 +73,10 @@ async function decode(bytes: Buffer): Promise<Pixels> {
   if (facts.width * facts.height > MAX_PHOTO_PIXELS) {
     throw refuse(`The photo is larger than the limit of ${MAX_PHOTO_PIXELS / 1e6} megapixels.`, 413);
   }
-  return inTurn<Pixels>(() =>
-    // sharp reads a HEIC's size but cannot decode it.
-    facts.compression === 'hevc'
-      ? runInSubprocess(new URL('./decode-heic', import.meta.url), bytes)
-      : shrink(sharp(bytes, { autoOrient: true, failOn: 'truncated' })),
-  ).catch(() => Promise.reject(refuse('The photo is damaged or cut short.')));
+  if (Math.max(facts.width, facts.height) > MAX_SIDE_PX) {
+    throw refuse(`A side of the photo is longer than the limit of ${MAX_SIDE_PX.toLocaleString('en')} pixels.`, 413);
+  }
+  return decodeInTurn(bytes, facts).catch(() => Promise.reject(refuse('The photo is damaged or cut short.')));
 }
 
 /** Only the upright pixels are carried over, so no copy holds a position or any other metadata. */
