@@ -1,8 +1,9 @@
-import { memoize, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
 import type { Region } from '../regions.ts';
 import { DAY_MS, MINUTE_MS } from '../time.ts';
+import { type WallMs, wallTime } from '../wall-time.ts';
 
 // The library is large, so both the app and the server load this file on demand.
 
@@ -23,9 +24,6 @@ export interface DayHours {
   times: string[];
 }
 
-/** A reading of the region's clock, held as if it were an instant in UTC. */
-type WallMs = number;
-
 interface Span {
   from: WallMs;
   to: WallMs;
@@ -41,18 +39,6 @@ const SUN = /sunrise|sunset|dawn|dusk/i;
 const TWELVE_HOUR_RANGE =
   /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)?\s*(?:[-–]|to)\s*([1-9])(?:[:.]\d\d)?(?![\d:.]|\s*[ap]\.?m)/gi;
 const GUESSES: opening_hours_warning_type[] = ['ambiguous_word', 'interpreted_as_year', 'nothing_useful', 'vague'];
-
-const clockOf = memoize(
-  (timeZone: string) => new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
-);
-let lastReading = { timezone: '', at: 0, wall: 0 };
-
-export function wallTime({ timezone }: HoursRegion, at: number): WallMs {
-  // Swedish dates are written as in ISO 8601. A list asks for one moment thousands of times.
-  if (lastReading.timezone !== timezone || lastReading.at !== at)
-    lastReading = { timezone, at, wall: Date.parse(`${clockOf(timezone).format(at).replace(' ', 'T')}Z`) };
-  return lastReading.wall;
-}
 
 const dayOf = (wall: WallMs): WallMs => Math.floor(wall / DAY_MS) * DAY_MS;
 const clockText = (wall: WallMs): string => new Date(wall).toISOString().slice(11, 16);

@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import { ImportOptions, type ImportReport, MAX_LISTING_FILE_BYTES, type RowRemark } from '../../contract/editing.ts';
 import { formatPosition } from '../../contract/geo.ts';
 import { parseInput } from '../../contract/problem.ts';
-import { loadTransfer } from '../features/editing/index.ts';
+import { exportListings, loadTransfer } from '../features/editing/index.ts';
 import { SetupError } from '../setup-error.ts';
 import {
   addCommand,
@@ -76,10 +76,9 @@ export function addListingsCommands(program: Command): void {
     .requiredOption('--region <id>', 'the region, as “region list” shows it')
     .action((options: DataOptions & { region: string }) =>
       withContext(options, async ({ db }) => {
-        const { exportListings } = await loadTransfer();
         // A reader such as `head` may stop early.
         process.stdout.on('error', ({ code }) => process.exit(code === 'EPIPE' ? 0 : 1));
-        process.stdout.write(await exportListings(db, options.region));
+        process.stdout.write(await exportListings(db.sql, options.region));
       }),
     );
 }

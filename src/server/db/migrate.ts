@@ -12,6 +12,7 @@ import * as services from './migrations/009-services.ts';
 import * as answers from './migrations/010-answers.ts';
 import * as operations from './migrations/011-operations.ts';
 import * as reliability from './migrations/012-reliability.ts';
+import * as indexes from './migrations/013-indexes.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -28,6 +29,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '010-answers': answers,
   '011-operations': operations,
   '012-reliability': reliability,
+  '013-indexes': indexes,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '../../clock.ts';
+import { chunk, memoize, range } from 'es-toolkit';
+import { wallTime } from '../../../contract/wall-time.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 
 /** Every time zone's hours and days begin on a quarter of an hour in UTC. */
 export const QUARTER_MS = 15 * MINUTE_MS;
@@ -22,6 +24,29 @@ export function gapsIn(period: Span, shifts: readonly Span[]): Span[] {
 
 export function quarterOf(at: number): number {
   return Math.floor(at / QUARTER_MS);
+}
+
+export interface LocalQuarter {
+  index: number;
+  day: string;
+  hour: number;
+}
+
+/** The quarters of an hour of the zone's last `days` days, today's so far included. */
+export function localQuarters(timezone: string, now: number, days: number): LocalQuarter[] {
+  const offsetAt = (index: number): number => wallTime({ timezone }, index * QUARTER_MS) - index * QUARTER_MS;
+  const dateOf = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+  const indexes = range(quarterOf(now - (days + 1) * DAY_MS), quarterOf(now) + 1);
+  const quarters = chunk(indexes, DAY_MS / QUARTER_MS).flatMap((some) => {
+    // Asking the zone is slow, and only on a day when the clocks change must it be asked about every quarter.
+    const [early, late] = [Math.min(...some), Math.max(...some)].map(offsetAt);
+    return some.map((index) => {
+      const wall = index * QUARTER_MS + (early === late ? (early ?? 0) : offsetAt(index));
+      return { index, day: dateOf(Math.floor(wall / DAY_MS)), hour: Math.floor((wall % DAY_MS) / HOUR_MS) };
+    });
+  });
+  const kept = new Set([...new Set(quarters.map(({ day }) => day))].slice(-days));
+  return quarters.filter(({ day }) => kept.has(day));
 }
 
 /** How many milliseconds of each quarter of an hour lie within the spans, by `quarterOf`. */

@@ -1,32 +1,39 @@
-import { countBy, groupBy, median, range, sumBy } from 'es-toolkit';
+import { groupBy, mean, range, sumBy, zipWith } from 'es-toolkit';
+import { type RawBuilder, sql as raw } from 'kysely';
 import type { ServiceReport } from '../../../contract/admin.ts';
 import { ANSWERING_ROLE, type ChatCategory } from '../../../contract/chat.ts';
-import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
-import { byQuarter, gapsIn, QUARTER_MS, quarterOf } from './coverage.ts';
+import { byQuarter, gapsIn, type LocalQuarter, localQuarters, QUARTER_MS, type Span } from './coverage.ts';
 
-interface LocalQuarter {
-  index: number;
-  day: string;
-  hour: number;
+interface Chats {
+  /** Of those that were accepted. */
+  waits: number[];
+  /** One for each chat: 0 where it has none. */
+  ratings: number[];
 }
 
-/** The quarters of an hour of the zone's last `days` days, today's so far included. */
-function localQuarters(timeZone: string, now: number, days: number): LocalQuarter[] {
-  // Swedish writes a moment as 2027-01-05 14:00.
-  const local = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-  const quarters = range(quarterOf(now - (days + 1) * DAY_MS), quarterOf(now) + 1).map((index) => {
-    const moment = local.format(index * QUARTER_MS);
-    return { index, day: moment.slice(0, 10), hour: Number(moment.slice(11, 13)) };
-  });
-  const kept = new Set([...new Set(quarters.map(({ day }) => day))].slice(-days));
-  return quarters.filter(({ day }) => kept.has(day));
+/** As lists in text, since both drivers take several times as long over a season's rows one by one. */
+async function readChats(sql: Sql, regionId: string, category: ChatCategory, days: Span[]): Promise<Chats[]> {
+  const bounds = days.map(({ from, to }) => raw`(cast(${from} as bigint), cast(${to} as bigint))`);
+  const listOf = (value: RawBuilder<unknown>): RawBuilder<unknown> => raw`(
+    select '[' || coalesce(string_agg(cast(${value} as text), ','), '') || ']' from conversations
+    where "regionId" = ${regionId} and category = ${category} and "createdAt" >= column1 and "createdAt" < column2)`;
+  const { rows } = await raw<Record<keyof Chats, string>>`
+    select ${listOf(raw`"waitedMs"`)} as waits, ${listOf(raw`coalesce(rating, 0)`)} as ratings
+    from (values ${raw.join(bounds)}) as days order by column1`.execute(sql);
+  return rows.map(({ waits, ratings }) => ({ waits: JSON.parse(waits), ratings: JSON.parse(ratings) }));
 }
 
-function summariseWaits(chats: { waitedMs: number | null }[]): Pick<ServiceReport, 'chats' | 'medianWaitMs'> {
-  const waits = chats.flatMap(({ waitedMs }) => waitedMs ?? []);
-  return { chats: chats.length, medianWaitMs: waits.length > 0 ? median(waits) : null };
+function summarise({ waits, ratings }: Chats): Pick<ServiceReport, 'chats' | 'medianWaitMs'> {
+  // A typed array sorts several times faster.
+  const middle = new Float64Array(waits).sort().subarray((waits.length - 1) >> 1, (waits.length >> 1) + 1);
+  return { chats: ratings.length, medianWaitMs: waits.length > 0 ? mean([...middle]) : null };
+}
+
+function spanOf(quarters: LocalQuarter[]): Span {
+  return { from: (quarters[0]?.index ?? 0) * QUARTER_MS, to: ((quarters.at(-1)?.index ?? 0) + 1) * QUARTER_MS };
 }
 
 export async function reportOn(
@@ -36,14 +43,9 @@ export async function reportOn(
 ): Promise<ServiceReport> {
   const now = clock.now();
   const quarters = localQuarters(timezone, now, days);
-  const period = { from: (quarters[0]?.index ?? 0) * QUARTER_MS, to: now };
-  const chats = await db.sql
-    .selectFrom('conversations')
-    .select(['createdAt', 'waitedMs', 'rating'])
-    .where((row) => row.and({ regionId, category }))
-    .where('createdAt', '>=', period.from)
-    .where('createdAt', '<=', period.to)
-    .execute();
+  const period = { ...spanOf(quarters), to: now };
+  const quartersOn = groupBy(quarters, ({ day }) => day);
+  const chatsOn = await readChats(db.sql, regionId, category, Object.values(quartersOn).map(spanOf));
   const shifts = await db.sql
     .selectFrom('shifts')
     .select(['startedAt as from', 'endsAt as to'])
@@ -54,20 +56,21 @@ export async function reportOn(
   const [elapsed, uncovered] = [byQuarter([period]), byQuarter(gapsIn(period, shifts))];
   const total = (ms: Map<number, number>, some: LocalQuarter[]): number =>
     sumBy(some, ({ index }) => ms.get(index) ?? 0);
-  const chatsIn = groupBy(chats, ({ createdAt }) => quarterOf(createdAt));
-  const rated = countBy(chats, ({ rating }) => rating ?? 0);
+  const whole = (list: keyof Chats): number[] => ([] as number[]).concat(...chatsOn.map((chats) => chats[list]));
+  const all = { waits: whole('waits'), ratings: whole('ratings') };
+  const inHour = groupBy(quarters, ({ hour }) => hour);
   return {
-    ...summariseWaits(chats),
+    ...summarise(all),
     uncoveredMs: total(uncovered, quarters),
-    unanswered: chats.filter(({ waitedMs }) => waitedMs === null).length,
-    ratings: range(1, 6).map((stars) => rated[stars] ?? 0),
-    days: Object.entries(groupBy(quarters, ({ day }) => day)).map(([day, some]) => ({
+    unanswered: all.ratings.length - all.waits.length,
+    ratings: range(1, 6).map((stars) => all.ratings.filter((rating) => rating === stars).length),
+    days: zipWith(Object.entries(quartersOn), chatsOn, ([day, some], chats) => ({
       day,
-      ...summariseWaits(some.flatMap(({ index }) => chatsIn[index] ?? [])),
+      ...summarise(chats),
       uncoveredMs: total(uncovered, some),
     })),
     uncoveredByHour: range(24).map((hour) => {
-      const some = quarters.filter((quarter) => quarter.hour === hour);
+      const some = inHour[hour] ?? [];
       return total(uncovered, some) / Math.max(1, total(elapsed, some));
     }),
   };

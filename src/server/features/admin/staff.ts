@@ -1,3 +1,4 @@
+import { sql as raw } from 'kysely';
 import * as z from 'zod';
 import { isStaff, ROLE_NAMES, type User } from '../../../contract/account.ts';
 import type { StaffChanges } from '../../../contract/admin.ts';
@@ -11,6 +12,8 @@ import { changeUser, loadUser, lockUser, toUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 
 const PAGE_SIZE = 100;
+/** Word for word as in its index, which is not used for a condition with parameters. */
+const IS_STAFF = raw<boolean>`(role <> 'traveller' or admin = 1)`;
 const StaffKey = z.tuple([z.int(), z.string()]);
 
 export async function listStaff(sql: Sql, { email, cursor }: { email?: string; cursor?: string }): Promise<Page<User>> {
@@ -18,7 +21,7 @@ export async function listStaff(sql: Sql, { email, cursor }: { email?: string; c
     .selectFrom('users')
     .selectAll()
     // Travellers cannot be browsed. One is found only by an address that the administrator already knows.
-    .where((row) => (email ? row('email', '=', email) : row('role', '<>', 'traveller').or('admin', '=', 1)))
+    .where((row) => (email ? row('email', '=', email) : IS_STAFF))
     .orderBy('createdAt')
     .orderBy('id')
     .limit(PAGE_SIZE + 1);

@@ -35,7 +35,9 @@ async function findEscalations(
 ): Promise<Escalation[]> {
   const rows = await sql
     .selectFrom('escalations')
-    .innerJoin('conversations', 'conversations.id', 'conversationId')
+    // SQLite keeps the order of a cross join. Left to choose, it goes through all of the region's chats.
+    .crossJoin('conversations')
+    .whereRef('conversations.id', '=', 'conversationId')
     .innerJoin('users as traveller', 'traveller.id', 'travellerId')
     .leftJoin('users as expert', 'expert.id', 'expertId')
     .leftJoin('users as operator', 'operator.id', 'operatorId')

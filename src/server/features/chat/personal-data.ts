@@ -1,5 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
 import { DELETED_USER } from '../../../contract/account.ts';
-import { REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
+import type { Sql } from '../../db/db.ts';
 import type { PersonalData } from '../../feature.ts';
 import { removeMedia } from '../media/index.ts';
 import {
@@ -11,26 +14,44 @@ import {
 } from './conversations.ts';
 import { CHAT_MEDIA, toMessage } from './messages.ts';
 
+const CHATS_PER_READ = 50;
+
+/** Staff get what they wrote, and not what travellers told them. That can be years of work, so it is read in steps. */
+async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
+  const chats = await sql
+    .selectFrom('messages')
+    .select('conversationId as id')
+    .where('senderId', '=', userId)
+    .union(sql.selectFrom('conversations').select('id').where('travellerId', '=', userId))
+    .orderBy('id')
+    .execute();
+  const messages: Message[] = [];
+  for (const ids of chunk(
+    chats.map(({ id }) => id),
+    CHATS_PER_READ,
+  )) {
+    await nextTurn();
+    const rows = await sql
+      .selectFrom('messages')
+      .innerJoin('conversations', 'conversations.id', 'conversationId')
+      .selectAll('messages')
+      .where('conversationId', 'in', ids)
+      .where((row) => row.or({ senderId: userId, travellerId: userId }))
+      .orderBy('conversationId')
+      .orderBy('seq')
+      .execute();
+    for (const row of rows) messages.push(toMessage(row));
+  }
+  return messages;
+}
+
 export const personalData: PersonalData = {
   async export({ db: { sql } }, userId) {
     const conversations = await selectConversations(sql)
       .where('travellerId', '=', userId)
       .orderBy('createdAt')
       .execute();
-    // Staff get what they wrote, and not what travellers told them.
-    const asTraveller = sql.selectFrom('conversations').select('id').where('travellerId', '=', userId);
-    const messages = await sql
-      .selectFrom('messages')
-      .selectAll()
-      .where('senderId', '=', userId)
-      .union(sql.selectFrom('messages').selectAll().where('conversationId', 'in', asTraveller))
-      .orderBy('conversationId')
-      .orderBy('seq')
-      .execute();
-    return {
-      conversations: conversations.map(toConversation),
-      messages: messages.map(toMessage),
-    };
+    return { conversations: conversations.map(toConversation), messages: await messagesOf(sql, userId) };
   },
 
   async erase(ctx, tx, userId) {

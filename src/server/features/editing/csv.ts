@@ -34,6 +34,10 @@ const EXPORTED = [
   'version',
 ] as const;
 
+function guard(cell: string): string {
+  return cell.search(FORMULA_START) < 0 ? cell : cell.replace(FORMULA_START, "$1$2'$3");
+}
+
 export function unguard(cell: string): string {
   return cell.includes("'") ? cell.replace(GUARDED, '$1$2$3') : cell;
 }
@@ -43,14 +47,16 @@ export function cellOf(value: string | number | string[] | null): string {
 }
 
 /** With a byte-order mark, without which Excel misreads UTF-8. */
-export function writeCsv(listings: Business[]): string {
+export const CSV_HEAD = `\uFEFF${EXPORTED.join(',')}\r\n`;
+
+export function toCsvRows(listings: Business[]): string {
   const rows = listings.map((listing) =>
     EXPORTED.map((column) => {
       const value = listing[column];
-      return typeof value === 'number' ? value : cellOf(value).replace(FORMULA_START, "$1$2'$3");
+      return typeof value === 'number' ? value : guard(cellOf(value));
     }),
   );
-  return `\uFEFF${Papa.unparse([[...EXPORTED], ...rows])}\r\n`;
+  return `${Papa.unparse(rows)}\r\n`;
 }
 
 function parse(text: string, delimiter: string, preview = 0): { rows: SheetRow[]; errors: Papa.ParseError[] } {

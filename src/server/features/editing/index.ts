@@ -20,18 +20,25 @@ import {
 } from '../explore/index.ts';
 import type { Transfer } from './transfer-task.ts';
 
-/** Its parsers are loaded only when a file is read or written. */
+/** Its parsers are loaded only when a file is read. */
 export function loadTransfer(): Promise<typeof import('./transfer.ts')> {
   return import('./transfer.ts');
 }
 
 const PROGRESS_EVERY_MS = 1000;
 
-/** Two at a time, which bounds the memory that files take. */
-const transfer = limitAsync(<Output>(input: Transfer, onProgress?: (rows: RowsSaved) => void): Promise<Output> => {
+/** Of each kind, which bounds the memory that files take. */
+const FILES_AT_ONCE = 2;
+
+const transfer = limitAsync((input: Transfer, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
   const task = new URL('./transfer-task', import.meta.url);
-  return runInSubprocess<Transfer, Output, RowsSaved>(task, input, { onProgress });
-}, 2);
+  return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { onProgress });
+}, FILES_AT_ONCE);
+
+export const exportListings = limitAsync(
+  async (sql: Sql, regionId: string): Promise<Buffer> => (await import('./export.ts')).exportListings(sql, regionId),
+  FILES_AT_ONCE,
+);
 
 function onDuty<Record extends { regionId: string }>(user: UserRow, record: Record): Record {
   if (user.dutyRegionId !== record.regionId) throw forbidden('You can edit only your own duty region.');
@@ -91,7 +98,7 @@ export const editing: Feature = {
       const upload = { bytes: file.bytes, options: query };
       const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
-      const report = await transfer<ImportReport>({ settings: ctx.settings, regionId, upload }, onSaved);
+      const report = await transfer({ settings: ctx.settings, regionId, upload }, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
         const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>
@@ -101,14 +108,14 @@ export const editing: Feature = {
       return report;
     }),
 
-    route(editingApi.exportListings, async ({ settings }, { user, params }) => {
+    route(editingApi.exportListings, async ({ db }, { user, params }) => {
       const { regionId } = onDuty(user, { regionId: params.id });
       return {
         headers: {
           'content-type': 'text/csv; charset=utf-8',
           'content-disposition': 'attachment; filename="listings.csv"',
         },
-        content: await transfer<Buffer>({ settings, regionId }),
+        content: await exportListings(db.sql, regionId),
       };
     }),
   ],

@@ -3,7 +3,7 @@ import { openDatabase } from '../../create.ts';
 import { createLog } from '../../log.ts';
 import type { Settings } from '../../settings.ts';
 import type { Task } from '../../subprocess/run.ts';
-import { exportListings, importListings } from './transfer.ts';
+import { importListings } from './transfer.ts';
 
 /** A reply with every row of a wrong file would stall the server and the screen. The command prints them all. */
 const MAX_REMARKS = 1000;
@@ -11,17 +11,12 @@ const MAX_REMARKS = 1000;
 export interface Transfer {
   settings: Settings;
   regionId: string;
-  /** Without one, the region is exported. */
-  upload?: { bytes: Buffer; options: ImportOptions };
+  upload: { bytes: Buffer; options: ImportOptions };
 }
 
-export const run: Task<Transfer, ImportReport | Buffer, RowsSaved> = async (
-  { settings, regionId, upload },
-  onSaved,
-) => {
+export const run: Task<Transfer, ImportReport, RowsSaved> = async ({ settings, regionId, upload }, onSaved) => {
   const db = await openDatabase(settings, createLog(settings.LOG_LEVEL));
   try {
-    if (!upload) return Buffer.from(await exportListings(db, regionId));
     const { problems, warnings, ...report } = await importListings(db, regionId, upload.bytes, upload.options, onSaved);
     return { ...report, problems: problems.slice(0, MAX_REMARKS), warnings: warnings.slice(0, MAX_REMARKS) };
   } finally {

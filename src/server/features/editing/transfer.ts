@@ -1,10 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { chunk, pick, sortBy } from 'es-toolkit';
+import { chunk, pick } from 'es-toolkit';
 import type { ImportOptions, ImportReport, RowsSaved } from '../../../contract/editing.ts';
 import type { Db } from '../../db/db.ts';
 import { listListings, saveListings } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
-import { writeCsv } from './csv.ts';
 import { CHANGED_MEANWHILE, type Change, planImport, remarkOn } from './plan.ts';
 import { readListingFile } from './read-file.ts';
 
@@ -81,9 +80,4 @@ export async function importListings(
     notes,
     preview: made.slice(0, PREVIEW_ROWS).map(toPreview),
   };
-}
-
-export async function exportListings({ sql }: Db, regionId: string): Promise<string> {
-  await loadRegion(sql, regionId);
-  return writeCsv(sortBy(await listListings(sql, regionId), ['category', 'name', 'id']));
 }

@@ -9,6 +9,7 @@ import { findMap, readUnpacked } from './store.ts';
 
 /** A stop further than this from any path is off the map. */
 const MAX_APPROACH_M = 250;
+const UNREACHED = -1;
 const UNITS_PER_METRE = UNITS_PER_DEGREE / 111_195;
 
 export interface Leg {
@@ -52,28 +53,40 @@ function nearestPoint(graph: Graph, position: Position): number | undefined {
   return nearest;
 }
 
-/** A* search. The two points are in one network. */
-function shortestPath(graph: Graph, from: number, to: number): Position[] {
+/** A* search, between two points of one network. `cameFrom` is room to work in, with a place for each point. */
+function shortestPath(graph: Graph, from: number, to: number, cameFrom: Int32Array): Position[] {
   const { lats, lons, starts, neighbours } = graph;
   const measure = ruler(graph, positionAt(graph, from));
   const between = (a: number, b: number): number => measure(a, lats[b] ?? 0, lons[b] ?? 0);
-  // Counted from 1, so that zero means "not reached" and the array needs no filling.
-  const cameFrom = new Int32Array(lats.length);
+  /** Most points are only a bend in a street, with no choice to make. */
+  const isBend = (point: number): boolean =>
+    point !== to && point !== from && (starts[point + 1] ?? 0) - (starts[point] ?? 0) === 2;
+  const beyond = (bend: number, last: number): number =>
+    (neighbours[starts[bend] ?? 0] ?? 0) + (neighbours[(starts[bend] ?? 0) + 1] ?? 0) - last;
   const open = new TinyQueue([{ point: from, via: from, walked: 0, estimate: 0 }], (a, b) => a.estimate - b.estimate);
+  cameFrom.fill(UNREACHED);
 
-  for (let best = open.pop(); best && !cameFrom[to]; best = open.pop()) {
+  for (let best = open.pop(); best && cameFrom[to] === UNREACHED; best = open.pop()) {
     const { point, via, walked } = best;
-    if (cameFrom[point]) continue;
-    cameFrom[point] = via + 1;
+    if (cameFrom[point] !== UNREACHED) continue;
+    cameFrom[point] = via;
     for (let slot = starts[point] ?? 0; slot < (starts[point + 1] ?? 0); slot++) {
-      const next = neighbours[slot] ?? 0;
-      const further = walked + between(point, next);
-      if (!cameFrom[next])
-        open.push({ point: next, via: point, walked: further, estimate: further + between(next, to) });
+      let last = point;
+      let next = neighbours[slot] ?? 0;
+      let further = walked + between(last, next);
+      while (cameFrom[next] === UNREACHED && isBend(next)) {
+        cameFrom[next] = last;
+        const after = beyond(next, last);
+        last = next;
+        next = after;
+        further += between(last, next);
+      }
+      if (cameFrom[next] === UNREACHED)
+        open.push({ point: next, via: last, walked: further, estimate: further + between(next, to) });
     }
   }
   const path = [to];
-  for (let point = to; point !== from; path.push(point)) point = (cameFrom[point] ?? 0) - 1;
+  for (let point = to; point !== from; path.push(point)) point = cameFrom[point] ?? from;
   return path.reverse().map((point) => positionAt(graph, point));
 }
 
@@ -81,6 +94,7 @@ function shortestPath(graph: Graph, from: number, to: number): Position[] {
 export async function walkThrough(sql: Sql, regionId: string, stops: readonly Position[]): Promise<Leg[]> {
   const map = await findMap(sql, regionId);
   const graph = map && (await graphs.fetch(map.id, { context: sql }));
+  const room = new Int32Array(graph?.lats.length ?? 0);
   const legs: Leg[] = [];
   let last: { stop: Position; point: number | undefined } | undefined;
   for (const { lat, lon } of stops) {
@@ -90,7 +104,7 @@ export async function walkThrough(sql: Sql, regionId: string, stops: readonly Po
       const from = last.point;
       const isJoined =
         graph && from !== undefined && point !== undefined && graph.networks[from] === graph.networks[point];
-      const line = [last.stop, ...(isJoined ? shortestPath(graph, from, point) : []), stop];
+      const line = [last.stop, ...(isJoined ? shortestPath(graph, from, point, room) : []), stop];
       const metres = sumBy(line, (each, index) => distanceM(line[index - 1] ?? each, each));
       legs.push({ line, distanceM: metres, isStraight: !isJoined });
     }
