@@ -91,5 +91,8 @@ test.for(matrix)(
     }
     await world.advance();
     expect(forbidden.calls).toBe(0);
+    // A push address is called only later, when its owner is notified.
+    const devices = await world.ctx.db.sql.selectFrom('pushDevices').select('target').execute();
+    expect(devices.filter(({ target }) => JSON.parse(target).address.includes(forbidden.host))).toEqual([]);
   },
 );
