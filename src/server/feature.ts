@@ -18,6 +18,8 @@ export type MediaReaders =
 /** All that a feature holds about one user. */
 export interface PersonalData {
   export(ctx: Context, userId: string): Promise<Record<string, unknown>>;
+  /** Runs ahead of `erase`, in small writes of its own, over what could be too much for that one transaction. */
+  eraseBulk?(ctx: Context, userId: string): Promise<void>;
   /** Part of deleting the account. It may run again after a crash. */
   erase(ctx: Context, tx: Transaction, userId: string): Promise<void>;
 }

@@ -2,13 +2,16 @@ import { fold } from '../text.ts';
 import { DANGER_PHRASES, HARMLESS_PHRASES, LOOKALIKES, OFTEN_MISSPELT } from './danger-phrases.ts';
 import { createSpeller } from './slips.ts';
 
-function anyOf(phrases: string, flags = ''): RegExp {
-  const choices = phrases.trim().split(/\s*\n\s*/);
-  return new RegExp(`\\b(?:${choices.join('|').replaceAll(' ~ ', ' (?:\\S+ ){0,4}')})\\b`, flags);
+function linesOf(phrases: string): string[] {
+  return phrases
+    .trim()
+    .replaceAll(' ~ ', ' (?:\\S+ ){0,4}')
+    .split(/\s*\n\s*/);
 }
 
-const DANGER = anyOf(DANGER_PHRASES);
-const HARMLESS = anyOf(HARMLESS_PHRASES, 'g');
+/** One pattern for them all takes three times as long to compile, which the first question waits for. */
+const DANGERS = linesOf(DANGER_PHRASES).map((line) => new RegExp(`\\b(?:${line})\\b`));
+const HARMLESS = new RegExp(`\\b(?:${linesOf(HARMLESS_PHRASES).join('|')})\\b`, 'g');
 const speller = createSpeller(OFTEN_MISSPELT.split(/\s+/));
 const lookalikes = new Set(LOOKALIKES.split(/\s+/));
 
@@ -16,5 +19,5 @@ const lookalikes = new Set(LOOKALIKES.split(/\s+/));
 export function hasDanger(question: string): boolean {
   const typed = fold(question).replace(HARMLESS, '_');
   const corrected = typed.replace(/\S+/g, (word) => (lookalikes.has(word) ? word : (speller.correct(word) ?? word)));
-  return DANGER.test(typed) || DANGER.test(corrected.replace(HARMLESS, '_'));
+  return [typed, corrected.replace(HARMLESS, '_')].some((text) => DANGERS.some((danger) => danger.test(text)));
 }

@@ -70,10 +70,26 @@ function readSpans(text: string, countryCode: string, today: WallMs): Span[] | f
 
 const known = new LRUCache<string, Span[] | false>({ max: 30_000 });
 
+let readingsLeft = Number.POSITIVE_INFINITY;
+
+/**
+ * Hours that are new today take up to a millisecond each to read. This throws away the result of `work` if it needs
+ * more than `max` of them. Those that it read are remembered, so each try gets further.
+ */
+export function withFewReadings<Result>(max: number, work: () => Result): Result | undefined {
+  readingsLeft = max;
+  try {
+    const result = work();
+    return readingsLeft < 0 ? undefined : result;
+  } finally {
+    readingsLeft = Number.POSITIVE_INFINITY;
+  }
+}
+
 function spansAround(text: string, { countryCode }: HoursRegion, now: WallMs): Span[] | false {
   if (text.trim() === '') return false;
   const key = `${countryCode} ${dayOf(now)} ${text}`;
-  if (!known.has(key)) known.set(key, readSpans(text.trim(), countryCode, dayOf(now)));
+  if (!known.has(key) && --readingsLeft >= 0) known.set(key, readSpans(text.trim(), countryCode, dayOf(now)));
   return known.get(key) ?? false;
 }
 

@@ -21,7 +21,6 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .columns(['createdAt', 'id'])
     .where(sql<boolean>`role <> 'traveller' or admin = 1`)
     .execute();
-  await schema.createIndex('listings_position').on('listings').columns(['regionId', 'lat']).execute();
   await schema.createIndex('auditLog_actor').on('auditLog').column('actorId').execute();
   await schema.createIndex('auditLog_user').on('auditLog').column('userId').execute();
   await schema.createIndex('sessions_expiry').on('sessions').column('expiresAt').execute();

@@ -6,7 +6,7 @@ import { answersApi } from '../../../contract/answers.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
-import { keptCurrent, listGuides, positionIn } from '../explore/index.ts';
+import { keptCurrent, listGuides, positionIn, readingHoursInSteps } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { approvedTips } from '../tips/index.ts';
 import { listWalkabouts } from '../walkabouts/index.ts';
@@ -39,7 +39,8 @@ export const answers: Feature = {
       const near = positionIn(query);
       const region = await loadRegion(sql, params.id);
       const { index: answerer, mark } = await answererOf(sql, region);
-      return answerer.answer({ q, near, at, category }, await readingsOf(sql, region.id, answerer, mark));
+      const readings = await readingsOf(sql, region.id, answerer, mark);
+      return readingHoursInSteps(() => answerer.answer({ q, near, at, category }, readings));
     }),
   ],
 };

@@ -1,8 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
+import { sql as raw, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
 import type { Sql } from '../../db/db.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { PersonalData } from '../../feature.ts';
 import { removeMedia } from '../media/index.ts';
 import {
@@ -15,6 +17,7 @@ import {
 import { CHAT_MEDIA, toMessage } from './messages.ts';
 
 const CHATS_PER_READ = 50;
+const MESSAGES_PER_WRITE = 250;
 
 /** Staff get what they wrote, and not what travellers told them. That can be years of work, so it is read in steps. */
 async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
@@ -45,6 +48,20 @@ async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
   return messages;
 }
 
+async function disown(sent: UpdateQueryBuilder<Tables, 'messages', 'messages', UpdateResult>): Promise<void> {
+  // Blanked, not deleted: devices rely on sequence numbers having no gaps.
+  await sent
+    .set(REMOVED_CONTENT)
+    .where((row) => {
+      const chat = row.selectFrom('conversations').whereRef('conversations.id', '=', 'conversationId');
+      // An expert's card is advice, but a place that a traveller attached may be where they sleep.
+      const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', DELETED_USER.id);
+      return row('kind', 'in', ['image', 'location']).or(isTravellersCard).or(chat.select('category'), '=', 'medical');
+    })
+    .execute();
+  await sent.set({ senderId: DELETED_USER.id }).execute();
+}
+
 export const personalData: PersonalData = {
   async export({ db: { sql } }, userId) {
     const conversations = await selectConversations(sql)
@@ -52,6 +69,22 @@ export const personalData: PersonalData = {
       .orderBy('createdAt')
       .execute();
     return { conversations: conversations.map(toConversation), messages: await messagesOf(sql, userId) };
+  },
+
+  /** What they wrote as staff. */
+  async eraseBulk({ db }, userId) {
+    const some = db.sql
+      .selectFrom('messages')
+      .innerJoin('conversations', 'conversations.id', 'conversationId')
+      .select(['conversationId', 'seq'])
+      .where('senderId', '=', userId)
+      .where('travellerId', '<>', userId)
+      .limit(MESSAGES_PER_WRITE);
+    for (let keys = await some.execute(); keys.length > 0; keys = await some.execute()) {
+      const list = raw.join(keys.map(({ conversationId, seq }) => raw`(${conversationId}, cast(${seq} as integer))`));
+      const isListed = raw<boolean>`("conversationId", seq) in (select * from (values ${list}) as listed)`;
+      await db.write(({ sql }) => disown(sql.updateTable('messages').where(isListed)));
+    }
   },
 
   async erase(ctx, tx, userId) {
@@ -67,20 +100,7 @@ export const personalData: PersonalData = {
       await changeConversation(ctx, tx, await lockConversation(tx, id), { [side]: DELETED_USER.id });
     }
 
-    // Blanked, not deleted: devices rely on sequence numbers having no gaps.
-    const sent = tx.sql.updateTable('messages').where('senderId', '=', userId);
-    await sent
-      .set(REMOVED_CONTENT)
-      .where((row) => {
-        const chat = row.selectFrom('conversations').whereRef('conversations.id', '=', 'conversationId');
-        // An expert's card is advice, but a place that a traveller attached may be where they sleep.
-        const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', DELETED_USER.id);
-        return row('kind', 'in', ['image', 'location'])
-          .or(isTravellersCard)
-          .or(chat.select('category'), '=', 'medical');
-      })
-      .execute();
-    await sent.set({ senderId: DELETED_USER.id }).execute();
+    await disown(tx.sql.updateTable('messages').where('senderId', '=', userId));
     await removeMedia(ctx, tx, { ownerId: userId, subjectKind: CHAT_MEDIA });
   },
 };

@@ -12,7 +12,7 @@ export { favouritesOf } from './favourites.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
 export { deleteListing, findListings, listListings, loadListing, saveListing, saveListings } from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
-export { positionIn } from './search.ts';
+export { positionIn, readingHoursInSteps } from './search.ts';
 
 export const explore: Feature = {
   routes: [

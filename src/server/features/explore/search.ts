@@ -12,12 +12,22 @@ import { loadRegion } from '../regions/index.ts';
 import { keptCurrent } from './derived.ts';
 
 const PAGE_SIZE = 50;
+const HOURS_PER_STEP = 25;
 
 /** The region's listings as they are now, indexed. */
 const searchOf = keptCurrent(async (region, listings): Promise<ListingSearch> => {
   const { createListingSearch } = await import('../../../contract/explore/search.ts');
   return createListingSearch(listings, centreOf(region));
 });
+
+/** Lets other requests in while `work`, which may be run several times, reads opening hours. */
+export async function readingHoursInSteps<Result extends object>(work: () => Result): Promise<Result> {
+  const { withFewReadings } = await import('../../../contract/explore/hours.ts');
+  for (; ; await nextTurn()) {
+    const result = withFewReadings(HOURS_PER_STEP, work);
+    if (result) return result;
+  }
+}
 
 export function positionIn({ lat, lon }: Partial<Position>): Position | undefined {
   if (lat !== undefined && lon !== undefined) return { lat, lon };
@@ -34,17 +44,17 @@ export const searchRoute = route(exploreApi.search, async ({ db, clock }, { para
   const { index } = await searchOf(db.sql, region);
   const found = index.find({ q, category, near, nearestFirst: near && q === '' });
   const page = found.slice(start, start + PAGE_SIZE + 1);
-  // Hours that are new today take a millisecond or more each to read, and are then remembered.
-  for (const { hours } of page) if (hours !== '') await nextTurn(openStateAt(hours, region, at));
-  return toPage(
-    page,
-    PAGE_SIZE,
-    () => start + PAGE_SIZE,
-    (listing) => ({
-      ...listing,
-      name: listingTitle(listing),
-      openNow: openStateAt(listing.hours, region, at)?.isOpen ?? null,
-      distanceM: near ? Math.round(distanceM(near, listing)) : null,
-    }),
+  return readingHoursInSteps(() =>
+    toPage(
+      page,
+      PAGE_SIZE,
+      () => start + PAGE_SIZE,
+      (listing) => ({
+        ...listing,
+        name: listingTitle(listing),
+        openNow: openStateAt(listing.hours, region, at)?.isOpen ?? null,
+        distanceM: near ? Math.round(distanceM(near, listing)) : null,
+      }),
+    ),
   );
 });

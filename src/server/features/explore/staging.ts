@@ -43,20 +43,19 @@ export async function publishStaged(
     .execute();
 }
 
+async function clearStage(db: Db, stageId: string): Promise<void> {
+  const removeSome = async ({ sql }: Transaction): Promise<boolean> => {
+    const some = sql.selectFrom('stagedListings').select('id').where('stageId', '=', stageId).limit(ROWS_PER_DELETE);
+    const query = sql.deleteFrom('stagedListings').where('stageId', '=', stageId).where('id', 'in', some);
+    return (await query.executeTakeFirstOrThrow()).numDeletedRows >= ROWS_PER_DELETE;
+  };
+  do await delay(PAUSE_MS);
+  while (await db.write(removeSome));
+}
+
 /** Also what an import that was killed left behind. */
 export async function clearStaged(db: Db, stageId: string, now: number): Promise<void> {
-  const left = await db.sql
-    .selectFrom('stagedListings')
-    .select('stageId')
-    .distinct()
-    .where('keepUntil', '<', now)
-    .execute();
-  for (const each of [stageId, ...left.map((row) => row.stageId)]) {
-    const removeSome = async ({ sql }: Transaction): Promise<boolean> => {
-      const some = sql.selectFrom('stagedListings').select('id').where('stageId', '=', each).limit(ROWS_PER_DELETE);
-      const query = sql.deleteFrom('stagedListings').where('stageId', '=', each).where('id', 'in', some);
-      return (await query.executeTakeFirstOrThrow()).numDeletedRows >= ROWS_PER_DELETE;
-    };
-    while (await db.write(removeSome)) await delay(PAUSE_MS);
-  }
+  await clearStage(db, stageId);
+  const left = db.sql.selectFrom('stagedListings').select('stageId').distinct().where('keepUntil', '<', now);
+  for (const each of await left.execute()) await clearStage(db, each.stageId);
 }

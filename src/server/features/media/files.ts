@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import * as z from 'zod';
 import { mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
 import { invalid, notFound } from '../../../contract/problem.ts';
@@ -109,7 +108,7 @@ export async function readMedia({ db, media }: Context, url: string, wantedPx?: 
     .where('id', '=', mediaIdOf(url))
     .executeTakeFirst();
   if (!row) throw notFound('file');
-  return buffer(await media.read(keyOf(row, wantedPx)));
+  return Buffer.concat(await (await media.read(keyOf(row, wantedPx))).toArray());
 }
 
 export async function listStoredFiles(sql: Sql): Promise<{ key: string; isAttached: boolean }[]> {

@@ -23,6 +23,7 @@ export const eraseAccount = defineJob({
   kind: 'erase-account',
   payload: z.object({ userId: z.string() }),
   async run(ctx, { userId }) {
+    for (const feature of ctx.features) await feature.personalData?.eraseBulk?.(ctx, userId);
     // First, so that an identity service that is down holds nothing else up.
     await ctx.db.write((tx) => eraseEverywhere(ctx, tx, userId));
     await ctx.identity.remove(userId);

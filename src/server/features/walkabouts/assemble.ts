@@ -1,4 +1,5 @@
-import { createHash } from 'node:crypto';
+import { subtle } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
 import { invalid } from '../../../contract/problem.ts';
@@ -12,6 +13,24 @@ export function urlsOf({ stops }: Draft): string[] {
   return uniq(stops.flatMap(({ audio, imageUrl }) => [audio?.url ?? [], imageUrl ?? []].flat()));
 }
 
+type WalkFile = Walkabout['files'][number];
+
+// A walk's audio may be 100 MB, which is too much to hash or to copy in one turn of the event loop.
+
+async function describeFile(url: string, bytes: Buffer): Promise<WalkFile> {
+  return { url, sizeBytes: bytes.length, sha256: Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex') };
+}
+
+export async function joinRecordings(recordings: Buffer[]): Promise<Buffer> {
+  const track = Buffer.alloc(sumBy(recordings, ({ length }) => length));
+  let filled = 0;
+  for (const recording of recordings) {
+    filled += recording.copy(track, filled);
+    await nextTurn();
+  }
+  return track;
+}
+
 /** A draft as travellers read it, and the audio of its stops in order. */
 export async function assemble(
   ctx: Context,
@@ -21,10 +40,15 @@ export async function assemble(
   const [first] = draft.stops;
   if (!first) throw invalid('stops', 'Add a stop first.');
   const contents = new Map<string | undefined, Buffer>();
+  const files: Promise<WalkFile>[] = [];
   const recordings: Buffer[] = [];
   for (const { audio, imageUrl } of draft.stops) {
-    for (const url of [audio?.url, imageUrl])
-      if (url && !contents.has(url)) contents.set(url, await readMedia(ctx, url, STOP_PICTURE_PX));
+    for (const url of [audio?.url, imageUrl]) {
+      if (!url || contents.has(url)) continue;
+      const bytes = await readMedia(ctx, url, STOP_PICTURE_PX);
+      contents.set(url, bytes);
+      files.push(describeFile(url, bytes));
+    }
     recordings.push(contents.get(audio?.url) ?? Buffer.alloc(0));
     if (sumBy(recordings, ({ length }) => length) > MAX_WALK_AUDIO_MIN * 60 * AUDIO_BYTES_PER_SEC)
       throw invalid('stops', `A walkabout holds at most ${MAX_WALK_AUDIO_MIN / 60} hours of audio.`);
@@ -50,11 +74,7 @@ export async function assemble(
     start: { lat: first.lat, lon: first.lon },
     imageUrl: stops.find((stop) => stop.imageUrl)?.imageUrl ?? null,
     trackUrl: null,
-    files: [...contents].map(([url = '', bytes]) => ({
-      url,
-      sizeBytes: bytes.length,
-      sha256: createHash('sha256').update(bytes).digest('hex'),
-    })),
+    files: await Promise.all(files),
   };
   return { walkabout, recordings };
 }

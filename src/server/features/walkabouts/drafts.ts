@@ -7,7 +7,7 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { WalkaboutRow } from '../../db/tables/walkabouts.ts';
 import { attachMedia, moveMedia, removeMedia, storeFile } from '../media/index.ts';
-import { assemble, publishedColumns, urlsOf } from './assemble.ts';
+import { assemble, joinRecordings, publishedColumns, urlsOf } from './assemble.ts';
 import { dutyRegionOf, refuseOutside } from './routes.ts';
 
 export const PUBLIC_FILES = 'walkabout';
@@ -111,7 +111,7 @@ export async function publish(ctx: Context, user: UserRow, id: string, revision:
   if (before.publishedRevision === revision) return toSavedDraft(before);
 
   const { walkabout, recordings } = await assembleDraft(ctx, before);
-  const trackUrl = await storeFile(ctx, user.id, AUDIO_TYPE, Buffer.concat(recordings));
+  const trackUrl = await storeFile(ctx, user.id, AUDIO_TYPE, await joinRecordings(recordings));
   return ctx.db.write(async (tx) => {
     const row = await tx.sql
       .updateTable('walkabouts')
