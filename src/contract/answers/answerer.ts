@@ -21,7 +21,12 @@ const MAX_READINGS = 2;
 const CARE = ['pharmacy', 'hospital'];
 const HELP_IN_DANGER = [...CARE, 'police', 'defibrillator'];
 /** The first runs of the patterns and of the ranking are many times slower than later ones. */
-const REHEARSALS = ['where is the resturant near central square', 'vegan lunch on sunday', 'what to see'];
+const REHEARSALS = [
+  'where is the resturant near central square',
+  'vegan lunch on sunday',
+  'what to see',
+  'chemist open now',
+];
 const DETOURS = {
   open: { unknownM: 5000, closedM: 50_000 },
   later: { unknownM: 500, closedM: 5000 },
@@ -56,11 +61,10 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     const q = rehearsals.pop();
     if (q) answer({ q, at: now }, { prepare: () => false, find: () => [] });
     else openStateAt(unreadHours.pop() ?? '', region, now);
-    return unreadHours.length > 0;
+    return rehearsals.length + unreadHours.length > 0;
   }
 
   function answer({ q, near, at: now, category }: Asking, readings: ReadingIndex): Answer {
-    while (index.prepare());
     const urgent = hasDanger(q);
     const here =
       near && isWithinReach(region, near) ? { ...near, name: 'you' } : { ...centreOf(region), name: 'the centre' };

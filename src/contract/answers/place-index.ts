@@ -5,7 +5,8 @@ import type { Business } from '../explore.ts';
 import { createSpeller } from './slips.ts';
 import { stem, type Term, type Want } from './vocabulary.ts';
 
-const LISTINGS_PER_STEP = 100;
+const KINDS_PER_STEP = 2000;
+const NAMES_PER_STEP = 100;
 const MAX_NAME_TERMS = 6;
 const LINKING_WORDS = new Set(
   'the of and de do da dos das del la le el di der die am im an zum zur e a o s'.split(' '),
@@ -15,16 +16,18 @@ const LANDMARKS = new Set(['station', 'marketplace', 'attraction', 'mall', 'airp
 
 export interface Entry {
   listing: Business;
-  /** The words of its name, and of its English one. */
-  names: string[][];
+  /** Kept by `namesOf`. */
+  names?: string[][];
 }
 
-export interface NameMatch extends Entry {
+export interface NameMatch {
+  listing: Business;
   /** The share of its name that was given. */
   cover: number;
   score: number;
 }
 
+/** Names take far longer to index than kinds, so a question that needs only kinds does not wait for them. */
 export interface PlaceIndex extends Revisable {
   /** Indexes a few more listings. False once none is left. */
   prepare(): boolean;
@@ -38,8 +41,14 @@ export interface PlaceIndex extends Revisable {
 
 const nameWords = (words: string[]): string[] => words.filter((word) => !LINKING_WORDS.has(word)).map(stem);
 
-export function isOfKind({ listing, names }: Entry, { values, inName }: Want): boolean {
-  return values.includes(listing.type) && (!inName || names.some((name) => inName.test(name.join(' '))));
+/** The words of its name, and of its English one. */
+function namesOf(entry: Entry): string[][] {
+  entry.names ??= [entry.listing.name, entry.listing.nameEn].filter(Boolean).map((name) => wordsOf(name));
+  return entry.names;
+}
+
+export function isOfKind(entry: Entry, { values, inName }: Want): boolean {
+  return values.includes(entry.listing.type) && (!inName || namesOf(entry).some((name) => inName.test(name.join(' '))));
 }
 
 function shelve(shelves: Map<string, Entry[]>, key: string, entry: Entry): void {
@@ -70,40 +79,55 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
   const speller = createSpeller();
   const tagOf = memoize((tag: string) => wordsOf(tag).join('_'));
   const streetOf = memoize((street: string) => nameWords(wordsOf(street)).join(''));
-  let indexed = 0;
+  let kindsIndexed = 0;
+  let namesIndexed = 0;
 
-  function file(listing: Business, move: typeof shelve): void {
-    const names = [listing.name, listing.nameEn].filter(Boolean).map((name) => wordsOf(name));
-    const entry = { listing, names };
-    move(byType, listing.type || (USUAL_TYPES[listing.category] ?? ''), entry);
+  function fileKind(listing: Business, move: typeof shelve): void {
+    move(byType, listing.type || (USUAL_TYPES[listing.category] ?? ''), { listing });
+  }
+
+  function fileWords(listing: Business, move: typeof shelve): void {
+    const entry = { listing };
     for (const tag of uniq([...listing.cuisine, ...listing.diet].map((each) => tagOf(each)))) move(byFood, tag, entry);
-    for (const word of uniq(nameWords(names.flat()))) {
+    for (const word of uniq(nameWords(namesOf(entry).flat()))) {
       if (!byWord.has(word)) speller.learn(word);
       move(byWord, word, entry);
     }
     move(byStreet, streetOf(listing.address.replace(/,.*|\S*\d\S*/g, '')), entry);
   }
 
+  function prepareKinds(): boolean {
+    const step = listings.slice(kindsIndexed, kindsIndexed + KINDS_PER_STEP);
+    for (const listing of step) fileKind(listing, shelve);
+    kindsIndexed += step.length;
+    return kindsIndexed < listings.length;
+  }
+
   function prepare(): boolean {
-    for (const listing of listings.slice(indexed, indexed + LISTINGS_PER_STEP)) {
-      file(listing, shelve);
-      indexed++;
-    }
-    return indexed < listings.length;
+    if (prepareKinds()) return true;
+    const step = listings.slice(namesIndexed, namesIndexed + NAMES_PER_STEP);
+    for (const listing of step) fileWords(listing, shelve);
+    namesIndexed += step.length;
+    return namesIndexed < listings.length;
   }
 
   function revise(outdatedIds: ReadonlySet<string>, added: readonly Business[]): void {
     while (prepare());
     const [outdated, kept] = partition(listings, ({ id }) => outdatedIds.has(id));
-    for (const listing of outdated) file(listing, unshelve);
+    for (const listing of outdated) {
+      fileKind(listing, unshelve);
+      fileWords(listing, unshelve);
+    }
     listings = kept.concat(added);
-    indexed = kept.length;
+    kindsIndexed = kept.length;
+    namesIndexed = kept.length;
   }
 
   const spell = (word: string): string => speller.correct(word, (known) => byWord.has(known)) ?? word;
 
   function named(terms: Term[]): NameMatch[] {
     if (terms.length > MAX_NAME_TERMS) return [];
+    while (prepare());
     const parts = terms
       .map(({ words, want }) => ({
         want,
@@ -115,7 +139,7 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
       .map(({ words }) => byWord.get(words[0] ?? '') ?? [])
       .sort((one, other) => one.length - other.length);
     const matches = rarest.flatMap((entry) => {
-      const names = entry.names.map(nameWords);
+      const names = namesOf(entry).map(nameWords);
       const all = names.flat();
       const isMet = parts.every(
         ({ words, want }) => words.every((word) => all.includes(word)) || (want && isOfKind(entry, want)),
@@ -127,7 +151,7 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
       );
       const fame =
         (LANDMARKS.has(listing.type) ? 0.5 : listing.category === 'sight' ? 0.3 : 0) + interestOf(listing) / 10;
-      return { ...entry, cover, score: cover + fame };
+      return { listing, cover, score: cover + fame };
     });
     return matches.sort((one, other) => other.score - one.score);
   }
@@ -136,12 +160,20 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
     prepare,
     revise,
     named,
-    ofType: (type) => byType.get(type) ?? [],
-    serving: (food) => ({
-      tagged: byFood.get(food) ?? [],
-      named: (byWord.get(stem(food)) ?? []).filter(({ listing }) => listing.category === 'food'),
-    }),
-    onStreet: (words) =>
-      words.length > 0 ? byStreet.get(nameWords(words).join('') || '-')?.at(-1)?.listing : undefined,
+    ofType(type) {
+      while (prepareKinds());
+      return byType.get(type) ?? [];
+    },
+    serving(food) {
+      while (prepare());
+      return {
+        tagged: byFood.get(food) ?? [],
+        named: (byWord.get(stem(food)) ?? []).filter(({ listing }) => listing.category === 'food'),
+      };
+    },
+    onStreet(words) {
+      while (prepare());
+      return byStreet.get(nameWords(words).join('') || '-')?.at(-1)?.listing;
+    },
   };
 }

@@ -39,7 +39,7 @@ function keysOf({ words, want }: Term): string[] {
 }
 
 /** Remembered, so that one new tip does not have every guide read again. */
-const keysIn = new LRUCache<string, Set<string | Want>>({
+const keysIn = new LRUCache<string, Set<string>>({
   max: 5000,
   memoMethod(text) {
     const words = wordsOf(text);

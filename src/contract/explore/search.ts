@@ -42,6 +42,8 @@ export function interestOf({ name, nameEn, description, audioUrl, hours, website
   return isOuting && (category === 'sight' ? nameEn || website : hours && website) ? 2 : 1;
 }
 
+/** The first runs of each way through the search are many times slower than later ones. */
+const REHEARSALS = ['a rehearsal', 'resturant', 'cafe s', 'b', 'c'];
 const RANKS = (MAX_SCORE + 1) * (MAX_INTEREST + 1);
 
 // The next three run over every listing at each keystroke. They are small, and loop over typed arrays without looking
@@ -89,6 +91,7 @@ export function createListingSearch(initial: readonly Business[], centre: Positi
   const index = createTextIndex(listings, textsOf);
   let interests = Uint8Array.from(listings.map(interestOf));
   const dropped = new Set<number>();
+  const rehearsals = [...REHEARSALS];
   let sorted: { from: Position; order: Uint32Array } | undefined;
 
   /** Kept between searches, since a person types faster than they walk. */
@@ -128,5 +131,13 @@ export function createListingSearch(initial: readonly Business[], centre: Positi
     sorted = undefined;
   }
 
-  return { prepare: index.prepare, find, revise };
+  function prepare(): boolean {
+    if (index.prepare()) return true;
+    const q = rehearsals.pop();
+    // From the same place as the last search, or the next would have to sort again.
+    if (q) find({ q, near: sorted?.from });
+    return rehearsals.length > 0;
+  }
+
+  return { prepare, find, revise };
 }

@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize, uniq, zip } from 'es-toolkit';
 import { createVocabulary, type Likeness } from './vocabulary.ts';
 import { wordsOf } from './words.ts';
 
@@ -62,8 +62,11 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
     uniq(wordsIn(text).flatMap((word) => [word, word.endsWith('y') ? `${word.slice(0, -1)}ies` : `${word}s`])),
   );
   let indexed = 0;
+  /** A keystroke changes only one term. */
+  let lastScores = new Map<string, Uint8Array>();
 
   function file(position: number, how: 'add' | 'remove'): void {
+    if (lastScores.size > 0) lastScores = new Map();
     const { names, kinds, rest } = textsOf(items[position] as Item);
     for (const name of names.map(wordsIn)) {
       if (name.length > 0) wholeNames[how](name.join(' '), position);
@@ -96,11 +99,12 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
     const terms = wordsOf(query).slice(0, MAX_TERMS);
     if (terms.length === 0) return undefined;
     while (prepare());
-    const each = terms.map((term) => scoreTerm(term, 'visitLike'));
-    const scores = each.reduce(addWhereBoth);
+    const each = terms.map((term) => lastScores.get(term) ?? scoreTerm(term, 'visitLike'));
+    lastScores = new Map(zip(terms, each));
+    const scores = each.reduce(addWhereBoth).slice();
     // Only as a last resort, or "cafe" would find cakes.
     if (forgivesSlip && !hasAny(scores))
-      return terms.map((term, at) => scoreTerm(term, 'visitSlips', each[at])).reduce(addWhereBoth);
+      return terms.map((term, at) => scoreTerm(term, 'visitSlips', each[at]?.slice())).reduce(addWhereBoth);
     if (terms.some((term) => words.kinds.positionsOf(term).length === 0))
       raise(scores, wholeNames.positionsOf(terms.join(' ')), MAX_SCORE);
     return scores;

@@ -1,4 +1,4 @@
-import { inRange } from 'es-toolkit';
+import { inRange, range } from 'es-toolkit';
 
 /** Scripts that put no spaces between words. */
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
@@ -31,18 +31,20 @@ interface Shelf {
   text: string;
 }
 
-/** The slips that leave the first letter as it is. */
-function laterSlipsOf(letters: string[]): RegExp {
-  const slips = letters.flatMap((letter, at) => {
-    if (at === 0) return [];
-    const [before, after] = [letters.slice(1, at).join(''), letters.slice(at + 1)];
-    return [
-      `${before}[^ ]?${after.join('')}`,
-      `${before}[^ ]${letter}${after.join('')}`,
-      `${before}${after[0] ?? ''}${letter}${after.slice(1).join('')}`,
-    ];
-  });
-  return new RegExp(` ${letters[0]}(?:${slips.join('|')})`, 'g');
+/** A test for the words that start as the term does, but for one slip after the first letter. */
+function startsNearly(term: string): (word: string) => boolean {
+  const tails = range(term.length + 2).map((from) => term.slice(from));
+  return (word) => {
+    let at = 1;
+    while (at < term.length && word.charCodeAt(at) === term.charCodeAt(at)) at++;
+    const after = tails[at + 1] ?? '';
+    return (
+      word.startsWith(after, at) ||
+      word.startsWith(after, at + 1) ||
+      word.startsWith(tails[at] ?? '', at + 1) ||
+      (word[at] === term[at + 1] && word[at + 1] === term[at] && word.startsWith(tails[at + 2] ?? '', at + 2))
+    );
+  };
 }
 
 export function createVocabulary(): Vocabulary {
@@ -69,26 +71,29 @@ export function createVocabulary(): Vocabulary {
     if (at >= 0) positions.splice(at, 1);
   }
 
-  function visitMatches(shelf: Shelf | undefined, pattern: RegExp, visit: Visit): void {
-    const text = shelf?.text ?? '';
-    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const word = text.slice(text.lastIndexOf(' ', match.index) + 1, text.indexOf(' ', match.index + 1));
-      visit(known.get(word) ?? [], 'part');
-    }
+  /** Visits the words that hold `part` at a place that `fits`. A plain search is many times faster than a pattern. */
+  function visitHolding(part: string, fits: (text: string, at: number) => boolean, visit: Visit): void {
+    for (const { text } of shelves.values())
+      for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1))
+        if (fits(text, at))
+          visit(known.get(text.slice(text.lastIndexOf(' ', at) + 1, text.indexOf(' ', at))) ?? [], 'part');
   }
 
-  function visitStarting(start: string, visit: (positions: number[]) => void): void {
+  function visitStarting(
+    start: string,
+    visit: (positions: number[]) => void,
+    fits = (word: string): boolean => word.startsWith(start),
+  ): void {
     const { words = [], positions = [] } = shelves.get(start.charAt(0)) ?? {};
     for (let at = 0; at < words.length; at++)
-      if (start.length === 1 || words[at]?.startsWith(start)) visit(positions[at] ?? []);
+      if (start.length === 1 || fits(words[at] ?? '')) visit(positions[at] ?? []);
   }
 
   function visitLike(term: string, visit: Visit): void {
     visit(known.get(term) ?? [], 'same');
     visitStarting(term, (positions) => visit(positions, 'start'));
     if (term.length < MIN_LETTERS_INSIDE && !UNSPACED.test(term)) return;
-    const inside = new RegExp(`(?<! )${term}`, 'g');
-    for (const shelf of shelves.values()) visitMatches(shelf, inside, visit);
+    visitHolding(term, (text, at) => text[at - 1] !== ' ', visit);
   }
 
   function visitSlips(term: string, visit: Visit): void {
@@ -96,12 +101,11 @@ export function createVocabulary(): Vocabulary {
     const letters = [...term];
     const [first = '', second = ''] = letters;
     const rest = letters.slice(2).join('');
-    visitMatches(shelves.get(term.charAt(0)), laterSlipsOf(letters), visit);
-    for (const start of [second + rest, second + first + rest])
-      visitStarting(start, (positions) => visit(positions, 'part'));
+    const visitPart = (positions: number[]): void => visit(positions, 'part');
+    visitStarting(term, visitPart, startsNearly(term));
+    for (const start of [second + rest, second + first + rest]) visitStarting(start, visitPart);
     // A first letter that is missing leaves a part of the word, which `visitLike` finds.
-    const wrongFirst = new RegExp(`(?<= [^ ])${second}${rest}`, 'g');
-    for (const shelf of shelves.values()) visitMatches(shelf, wrongFirst, visit);
+    visitHolding(second + rest, (text, at) => text[at - 2] === ' ', visit);
   }
 
   return {

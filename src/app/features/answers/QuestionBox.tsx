@@ -1,21 +1,39 @@
 import { arrowForward } from 'ionicons/icons';
-import { type FormEvent, lazy, type ReactNode, Suspense, useRef, useState } from 'react';
+import { type FormEvent, lazy, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../../../contract/chat.ts';
+import { useStore } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
+import { useIsShown } from '../../runtime/shown.ts';
+import { hasStarted } from '../../runtime/started.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { Loading } from '../../ui/States.tsx';
 import '../../ui/Form.css';
 import './answers.css';
 
+const READY_AFTER_MS = 1000;
 const AskedAnswer = lazy(() => import('./AskedAnswer.tsx'));
 const Text = z.string();
 
-/** The code and the index behind it are made ready while the person types, so Ask itself starts no slower. */
+/** The code and the index behind it are made ready once Ask is at rest or the box is tapped, so Ask starts no slower. */
 export function QuestionBox(): ReactNode {
   const [text = '', setText] = useDraft('question', Text, '');
   const [asked, setAsked] = useState<string>();
   const box = useRef<HTMLInputElement>(null);
+
+  const isShown = useIsShown();
+  const isStarted = useStore(hasStarted);
+  useEffect(() => {
+    if (!isShown || !isStarted) return;
+    // Loaded first, so that code which fails to arrive breaks no screen for someone who never asked for it.
+    const getReady = (): void =>
+      void import('./AskedAnswer.tsx').then(
+        () => setAsked((before) => before ?? ''),
+        () => undefined,
+      );
+    const timer = setTimeout(getReady, READY_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, isStarted]);
 
   function submit(event: FormEvent): void {
     event.preventDefault();

@@ -35,7 +35,8 @@ export function useAnswer(regionId: string, q: string, category?: ChatCategory):
   const catalogue = saved.data;
   const walkabouts = useWalkabouts(regionId).data;
   const tips = useTips(regionId).data;
-  const near = usePosition(MINUTE_MS, useIsShown()).fix;
+  const isShown = useIsShown();
+  const near = usePosition(MINUTE_MS, isShown).fix;
   const at = Math.floor(useNow(MINUTE_MS / 4) / MINUTE_MS) * MINUTE_MS;
   const code = useQuery({ queryKey: ['answer-engine'], queryFn: loadEngine, staleTime: Number.POSITIVE_INFINITY });
   const engine = code.data;
@@ -53,8 +54,9 @@ export function useAnswer(regionId: string, q: string, category?: ChatCategory):
     [engine, catalogue, walkabouts, tips],
   );
   useEffect(
-    () => answerer && readings && workInSlices(() => readings.prepare() || answerer.prepare(now())),
-    [answerer, readings, now],
+    () =>
+      answerer && readings && isShown ? workInSlices(() => readings.prepare() || answerer.prepare(now())) : undefined,
+    [answerer, readings, now, isShown],
   );
   const data = useMemo(
     () => (q !== '' && readings ? answerer?.answer({ q, near, at, category }, readings) : undefined),

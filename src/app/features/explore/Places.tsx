@@ -118,6 +118,8 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
     return search?.find({ q, category, near, nearestFirst, keep: (favouriteIds || isOpen) && keep });
   }, [search, q, category, near, nearestFirst, openNow, isOpen, favouriteIds]);
 
+  const isFromOsm = useMemo(() => catalogue.listings.some(({ sourceId }) => sourceId), [catalogue]);
+
   if (catalogue.listings.length === 0)
     return (
       <Empty icon={storefrontOutline} title="No places here yet">
@@ -145,7 +147,7 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
           hours={hours}
         />
       )}
-      {found?.some((listing) => listing.sourceId) && <DataCredit osmDate={catalogue.osmDate} />}
+      {isFromOsm && found && found.length > 0 && <DataCredit osmDate={catalogue.osmDate} />}
     </Section>
   );
 }

@@ -51,7 +51,6 @@ export function useListingSearch(regionId?: string | null): ListingSearch | unde
   if (catalogue && region && !searches.has(catalogue))
     searches.set(catalogue, createListingSearch(catalogue.listings, centreOf(region)));
   const search = catalogue && searches.get(catalogue);
-  // A search for nothing in particular gets the code compiled before the first keystroke needs it.
-  useEffect(() => search && workInSlices(search.prepare, () => search.find({ q: 'a rehearsal' })), [search]);
+  useEffect(() => search && workInSlices(search.prepare), [search]);
   return search;
 }

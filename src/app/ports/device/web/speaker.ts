@@ -46,7 +46,8 @@ export const webSpeaker: Speaker = {
     ),
   pause: () => element.pause(),
   seek(atSec) {
-    element.currentTime = Math.max(0, atSec);
+    // Even a seek to where it is takes time, which the next one waits for.
+    if (atSec !== element.currentTime) element.currentTime = Math.max(0, atSec);
   },
   setRate(rate) {
     element.defaultPlaybackRate = rate;

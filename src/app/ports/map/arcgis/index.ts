@@ -57,6 +57,12 @@ export const openArcGisMap: OpenMap = async (container, label, start, events) =>
     { initial: true },
   );
 
+  // Each frame that it draws holds up taps and sound, even when it has been scrolled out of sight.
+  const sight = new IntersectionObserver((changes) =>
+    container.toggleAttribute('data-out-of-sight', !changes.at(-1)?.isIntersecting),
+  );
+  sight.observe(container);
+
   let isDark = false;
   let route: readonly Position[] = [];
   function drawRoute(): void {
@@ -101,6 +107,9 @@ export const openArcGisMap: OpenMap = async (container, label, start, events) =>
       route = line;
       drawRoute();
     },
-    close: () => view.destroy(),
+    close() {
+      sight.disconnect();
+      view.destroy();
+    },
   };
 };

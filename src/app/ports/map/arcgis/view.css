@@ -38,3 +38,7 @@
 .esri-attribution__powered-by {
   flex: none;
 }
+
+.esri-view[data-out-of-sight] canvas {
+  visibility: hidden;
+}
