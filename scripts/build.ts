@@ -1,10 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { build as buildWithVite } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
 import { buildGazetteer } from './build-gazetteer.ts';
 import { buildMapSdk, linkMapSdk, MAP_SDK_INPUTS } from './build-map-sdk.ts';
+import { buildServer } from './build-server.ts';
 
 interface Step {
   name: string;
@@ -23,13 +23,8 @@ const STEPS: Step[] = [
   {
     name: 'server',
     label: 'Building the server',
-    inputs: ['src/contract', 'src/server', 'package-lock.json'],
-    run() {
-      for (const folder of ['dist/contract', 'dist/server'])
-        rmSync(packagePath(folder), { recursive: true, force: true });
-      const tsc = packagePath('node_modules/typescript/bin/tsc');
-      execFileSync(process.execPath, [tsc, '-p', packagePath('tsconfig.build.json')], { stdio: 'inherit' });
-    },
+    inputs: ['src/contract', 'src/server', 'scripts/build-server.ts', 'package-lock.json'],
+    run: buildServer,
   },
   { name: 'app-map', label: 'Bundling the map', inputs: MAP_SDK_INPUTS, run: buildMapSdk },
   {

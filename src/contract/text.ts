@@ -38,7 +38,7 @@ export function textUpTo(max: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => fitsLength(text, max), `Use at most ${max.toLocaleString('en')} characters.`)
+    .refine((text) => fitsLength(text, max), { error: () => `Use at most ${countOf(max, 'character')}.` })
     .meta({ description: `At most ${max} characters, counted as graphemes` });
 }
 

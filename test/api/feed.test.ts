@@ -41,6 +41,17 @@ test('paging repeats and skips nothing, while posts come and go and share a mill
   await expectProblem(readFeed(reader, 'atlantis'), 404, 'not_found');
 });
 
+test('people who read at the same moment each get their own page', async ({ world }) => {
+  const [author, ...readers] = await crowd(world, 41);
+  const posts = await Promise.all(Array.from({ length: 10 }, () => post(author)));
+  await Promise.all(readers.map((reader, n) => smile(reader, posts[n % 10])));
+  const elsewhere = await post(await world.person('traveller', { region: 'munich' }));
+
+  const pages = await Promise.all(readers.map((reader, n) => readFeed(reader, n % 3 ? 'porto' : 'munich')));
+  const marked = pages.map((page) => page.filter((each) => each.smiled || each.regionId === 'munich'));
+  expect(marked).toMatchObject(readers.map((_, n) => [{ id: (n % 3 ? posts[n % 10] : elsewhere).id }]));
+});
+
 test('length is counted as a reader sees it', async ({ world }) => {
   const author = await world.person();
   const families = '👨‍👩‍👧‍👦'.repeat(500);

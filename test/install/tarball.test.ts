@@ -6,7 +6,7 @@ import { expectEveryModuleToLoad, expectWorkingDemo, openFolder, PACKAGE, pack, 
 
 const MAX_TARBALL_BYTES = 30_000_000;
 const SQLITE_ADDON = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
-const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|contract\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
+const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
 
 test('the tarball is lean, and its demo serves the whole app and carries a chat', { timeout: 600_000 }, async () => {
   const folder = openFolder();
@@ -21,11 +21,12 @@ test('the tarball is lean, and its demo serves the whole app and carries a chat'
 
   const root = join(folder.path, 'node_modules', PACKAGE);
   const read = (path) => readFileSync(join(root, path), 'utf8');
-  const code = paths.filter((path) => /^dist\/(server|contract)\//.test(path)).map(read);
-  const imported = [...code.join('').matchAll(/(?:from |import\()'((?:@[\w-]+\/)?\w[\w.-]*)['/]/g)];
+  const code = paths.filter((path) => /^dist\/server\/.*\.js$/.test(path)).map(read);
+  const imported = [...code.join('\n').matchAll(/(?:^import .* from |import\()"((?:@[\w-]+\/)?\w[\w.-]*)["/]/gm)];
   expect([...new Set(imported.map(([, name]) => name))].sort()).toEqual(
     Object.keys(JSON.parse(read('package.json')).dependencies).sort(),
   );
+  expect(read('dist/server/LICENSES.md')).toMatch(/kysely.*Permission is hereby granted/s);
   await expectEveryModuleToLoad(folder, root);
   await expectWorkingDemo(await folder.startDemo('node_modules/.bin/travel-assistant'));
 });

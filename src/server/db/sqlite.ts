@@ -6,10 +6,12 @@ import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Transaction } from './db.ts';
 import { migrate } from './migrate.ts';
+import { rowMaker } from './rows.ts';
 import type { Tables } from './tables.ts';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
+const CHECKPOINT_PAGES = 1000;
 
 interface QueuedWrite {
   work: (tx: Transaction) => Promise<unknown>;
@@ -17,28 +19,25 @@ interface QueuedWrite {
   reject: (error: unknown) => void;
 }
 
+/** `log` and `checkpointed` count pages. */
+type Checkpoint = Record<'busy' | 'log' | 'checkpointed', number>;
+
 interface Connection {
   database: Sqlite.Database;
   sql: Kysely<Tables>;
   run(statement: string): void;
+  checkpoint(mode: 'noop' | 'passive' | 'truncate'): Checkpoint;
 }
 
-/** Rows are read as arrays and named here, which takes half as long as letting the native side do it. */
 function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
   const statement = database.prepare<[readonly unknown[]], unknown[]>(text);
   if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values: unknown[]): unknown {
-    const row = { ...blank };
-    names.forEach((name, index) => {
-      row[name] = values[index];
-    });
-    return row;
-  }
+  const toRow = rowMaker(
+    statement
+      .raw()
+      .columns()
+      .map(({ name }) => name),
+  );
   const all = (parameters: readonly unknown[]): unknown[] => statement.all(parameters).map(toRow);
   return {
     reader: true,
@@ -57,7 +56,12 @@ function connect(file: string, pragmas: string[]): Connection {
   });
   const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
-  return { database, sql: new Kysely<Tables>({ dialect }), run: (statement) => prepare(statement).run([]) };
+  return {
+    database,
+    sql: new Kysely<Tables>({ dialect }),
+    run: (statement) => prepare(statement).run([]),
+    checkpoint: (mode) => prepare(`pragma wal_checkpoint(${mode})`).all([])[0] as Checkpoint,
+  };
 }
 
 /** Waits for another process's write, such as a command's, without blocking the event loop. */
@@ -100,6 +104,16 @@ async function commitTogether(writer: Connection, writes: QueuedWrite[]): Promis
   for (const outcome of outcomes) outcome();
 }
 
+/** SQLite would do this inside a commit, while its writers wait for their answers. */
+function checkpointIfDue({ checkpoint }: Connection): void {
+  try {
+    const { log, checkpointed } = checkpoint('noop');
+    if (log - checkpointed >= CHECKPOINT_PAGES) checkpoint('passive');
+  } catch {
+    // As on a full disk. The log keeps what was written, and the next commit tries again.
+  }
+}
+
 export async function openSqlite(file: string): Promise<Db> {
   closeSync(openSync(file, 'a', 0o600));
   const writer = connect(file, ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']);
@@ -108,6 +122,9 @@ export async function openSqlite(file: string): Promise<Db> {
   await migrate(writer.sql);
   writer.run('commit');
   writer.database.pragma('busy_timeout = 0');
+  writer.database.pragma('wal_autocheckpoint = 0');
+  // In KiB. A write touches few pages, and the operating system caches the file too.
+  writer.database.pragma('cache_size = -2000');
   const reader = connect(file, ['query_only = ON']);
 
   const events = new EventEmitter();
@@ -115,9 +132,11 @@ export async function openSqlite(file: string): Promise<Db> {
   let draining: Promise<void> | undefined;
 
   async function drain(): Promise<void> {
+    await nextTurn();
     do {
-      await nextTurn();
       await commitTogether(writer, queue.splice(0));
+      await nextTurn();
+      checkpointIfDue(writer);
     } while (queue.length > 0);
     draining = undefined;
   }
@@ -138,8 +157,7 @@ export async function openSqlite(file: string): Promise<Db> {
     bus: { send: (topic, message) => events.emit(topic, message), listen: (topic, on) => events.on(topic, on) },
     async scrub() {
       while (draining) await draining;
-      const isBusy = writer.database.pragma('wal_checkpoint(TRUNCATE)', { simple: true });
-      if (isBusy) throw new Error('Another process is using the write-ahead log');
+      if (writer.checkpoint('truncate').busy) throw new Error('Another process is using the write-ahead log');
     },
     async close() {
       await draining;

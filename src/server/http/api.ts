@@ -1,4 +1,6 @@
+import { once } from 'es-toolkit';
 import type { FastifyInstance, RouteOptions } from 'fastify';
+import * as z from 'zod';
 import { FileReply, NoReply } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
@@ -28,6 +30,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
 
   for (const { endpoint, handle } of routes) {
     const takeUpload = endpoint.upload && createUploads(ctx.settings.DATA_DIR, endpoint.upload.maxBytes);
+    const replySchema = once(() => z.compile(endpoint.reply));
     const options: RouteOptions = {
       method: endpoint.method,
       url: `/api${endpoint.path}`,
@@ -53,7 +56,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
         reply.header('cache-control', 'no-store');
         if (endpoint.reply === NoReply) return reply.code(204).send();
         // Parsing drops every field that the contract does not name.
-        if (endpoint.reply !== FileReply) return endpoint.reply.parse(answer);
+        if (endpoint.reply !== FileReply) return replySchema().parse(answer);
         const { status = 200, headers, content } = answer as FileAnswer;
         return reply.code(status).headers(headers).send(content);
       },

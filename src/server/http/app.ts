@@ -22,6 +22,11 @@ import { serveWebApp } from './web-app.ts';
 const MAX_JSON_BYTES = 1_000_000;
 const COMPRESS_FROM_BYTES = 16_000;
 
+/** Stands in for Fastify's own schema compilers, which would take memory and never be called. */
+function noJsonSchema(): never {
+  throw new Error('Declare the schema in the contract');
+}
+
 export async function createHttpApp(ctx: Context, routes: Route[]): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
@@ -34,6 +39,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
     trustProxy: (_address, hop) => hop < ctx.settings.TRUSTED_PROXIES,
     forceCloseConnections: true,
     frameworkErrors: sendProblem,
+    schemaController: { compilersFactory: { buildValidator: () => noJsonSchema, buildSerializer: () => noJsonSchema } },
   });
   app.setErrorHandler(sendProblem);
   app.removeContentTypeParser('text/plain');

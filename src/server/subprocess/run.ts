@@ -28,14 +28,14 @@ const COLLECT_EARLY = '--heap-growing-percent=50';
 
 /**
  * Runs a task in a process of its own, so that it neither stalls chat nor leaves the server's
- * memory grown. `module` has no extension, as in `new URL('./decode', import.meta.url)`.
+ * memory grown. `module` is a `new URL` of a neighbouring file, with no extension, which the build looks for.
  */
 export function runInSubprocess<Input, Output, Progress = never>(
   module: URL,
   input: Input,
   options: SubprocessOptions<Progress> = {},
 ): Promise<Output> {
-  const child = fork(fileURLToPath(new URL(`./child${EXTENSION}`, import.meta.url)), [module.href + EXTENSION], {
+  const child = fork(fileURLToPath(new URL('./child', import.meta.url)) + EXTENSION, [module.href + EXTENSION], {
     execArgv: [COLLECT_EARLY, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     signal: options.signal,

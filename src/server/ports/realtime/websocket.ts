@@ -39,6 +39,13 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
     else socket.send(frame);
   }
 
+  function beat(connection: Connection): void {
+    if (!connection.hasAnswered) connection.socket.terminate();
+    connection.hasAnswered = false;
+    connection.socket.ping();
+    send(connection, toFrame(SOCKET_HEARTBEAT));
+  }
+
   async function greet(socket: WebSocket, hello: string, authenticate: Authenticate): Promise<void> {
     const { user, expiresAt } = await authenticate(SocketHello.parse(JSON.parse(hello)).token);
     if (socket.readyState !== socket.OPEN) return;
@@ -49,23 +56,15 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
     socket.on('pong', () => {
       connection.hasAnswered = true;
     });
+    // A timer each, since ten thousand beats at once would hold up every chat.
+    const heartbeat = setInterval(beat, HEARTBEAT_INTERVAL_MS, connection).unref();
     socket.on('close', () => {
+      clearInterval(heartbeat);
       own.delete(connection);
       if (own.size === 0) connections.delete(user.id);
     });
     send(connection, toFrame(SOCKET_READY));
   }
-
-  const heartbeat = setInterval(() => {
-    for (const own of connections.values()) {
-      for (const connection of own) {
-        if (!connection.hasAnswered) connection.socket.terminate();
-        connection.hasAnswered = false;
-        connection.socket.ping();
-        send(connection, toFrame(SOCKET_HEARTBEAT));
-      }
-    }
-  }, HEARTBEAT_INTERVAL_MS).unref();
 
   bus.listen<[Recipients, string]>('event', ([to, frame]) => {
     for (const userId of to) for (const connection of connections.get(userId ?? '') ?? []) send(connection, frame);
@@ -99,7 +98,6 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
       });
     },
     close() {
-      clearInterval(heartbeat);
       for (const socket of server.clients) socket.terminate();
       server.close();
     },

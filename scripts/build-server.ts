@@ -1,0 +1,40 @@
+import { basename } from 'node:path';
+import { build, type Plugin } from 'vite';
+import { packagePath } from '../src/server/paths.ts';
+
+/** Hundreds of small files, mostly unused, each of which Node would load and keep. Other libraries stay outside. */
+const BUNDLED = ['es-toolkit', 'kysely', 'zod'];
+const SUBPROCESS_MODULE = /new URL\('(\.[^']+)', import\.meta\.url\)/g;
+
+/** A module that is started by its address keeps its name, beside the code that starts it. */
+const subprocessModules: Plugin = {
+  name: 'subprocess-modules',
+  async transform(code, importer) {
+    for (const [, path = ''] of code.matchAll(SUBPROCESS_MODULE)) {
+      const { id } = (await this.resolve(`${path}.ts`, importer)) ?? this.error(`There is no module ${path}`);
+      this.emitFile({ type: 'chunk', id, fileName: `${basename(path)}.js`, preserveSignature: 'strict' });
+    }
+  },
+  enforce: 'pre',
+};
+
+export function buildServer(): Promise<unknown> {
+  return build({
+    configFile: false,
+    root: packagePath(''),
+    logLevel: 'warn',
+    plugins: [subprocessModules],
+    ssr: { noExternal: BUNDLED },
+    build: {
+      ssr: true,
+      target: 'node20.19',
+      outDir: 'dist/server',
+      license: { fileName: 'LICENSES.md' },
+      rolldownOptions: {
+        input: { 'cli/main': packagePath('src/server/cli/main.ts') },
+        // Names and lines stay, so that a stack in the log can be read.
+        output: { chunkFileNames: '[name]-[hash].js', comments: false },
+      },
+    },
+  });
+}
