@@ -58,9 +58,9 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
   function prepare(now?: number): boolean {
     if (index.prepare()) return true;
     if (now === undefined) return false;
-    const q = rehearsals.pop();
-    if (q) answer({ q, at: now }, { prepare: () => false, find: () => [] });
-    else openStateAt(unreadHours.pop() ?? '', region, now);
+    // The hours come first, or a rehearsal would read hundreds of them in one step.
+    if (unreadHours.length > 0) openStateAt(unreadHours.pop() ?? '', region, now);
+    else answer({ q: rehearsals.pop() ?? '', at: now }, { prepare: () => false, find: () => [] });
     return rehearsals.length + unreadHours.length > 0;
   }
 

@@ -1,4 +1,4 @@
-import { isEqual, memoize } from 'es-toolkit';
+import { chunk, delay, isEqual, memoize } from 'es-toolkit';
 import * as z from 'zod';
 import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
 import type { Business, Guide } from '../../../contract/explore.ts';
@@ -11,6 +11,8 @@ const QUICK_MS = 6000;
 const PATIENT_MS = 120_000;
 
 const KEY_START = 'catalogue ';
+const LISTINGS_PER_CHECK = 2000;
+const UncheckedCopy = CatalogueCopy.extend({ listings: z.custom<unknown[]>(Array.isArray) });
 const Ids = z.array(z.object({ id: z.string(), regionId: z.string() }));
 const SavedIds = z.object({ listings: Ids, guides: Ids });
 
@@ -34,6 +36,18 @@ function toCatalogue(regionId: string, { listings, guides, osmDate }: CatalogueC
   const byId = new Map(listings.map((listing) => [listing.id, listing]));
   const newestFirst = guides.toSorted((one, other) => other.version - one.version);
   return { regionId, listings, guides: newestFirst, osmDate, listing: (id) => byId.get(id) };
+}
+
+/** Checked a part at a time, since a large region would hold up every tap, SOS included. */
+async function readSaved({ savedShared }: Session, key: string): Promise<CatalogueCopy | undefined> {
+  const saved = await savedShared.get(key, UncheckedCopy);
+  if (!saved) return undefined;
+  const listings: Business[] = [];
+  for (const part of chunk(saved.listings, LISTINGS_PER_CHECK)) {
+    if (listings.length > 0) await delay(0);
+    listings.push(...CatalogueCopy.shape.listings.parse(part));
+  }
+  return { ...saved, listings };
 }
 
 function openCatalogue(session: Session, regionId: string): RegionCatalogue {
@@ -73,7 +87,7 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
     }
   }
 
-  let last: Promise<void> = session.savedShared.get(key, CatalogueCopy).then(
+  let last: Promise<void> = readSaved(session, key).then(
     (saved) => {
       savedMark = saved?.mark;
       show(saved);
