@@ -47,9 +47,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
           query: readInput(endpoint.query, request.query),
           body: readInput(endpoint.body, request.body),
           file: undefined,
-          get ip() {
-            return networkOf(request);
-          },
+          ip: networkOf(request),
           headers: request.headers,
         };
         const answer = await (takeUpload?.(request, (file) => handle(ctx, { ...call, file })) ?? handle(ctx, call));
