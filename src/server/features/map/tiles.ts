@@ -5,6 +5,7 @@ import vtpbf from 'vt-pbf';
 import {
   type Bounds,
   boundsOf,
+  boundsOfTile,
   contains,
   MAX_TILE_ZOOM,
   MIN_TILE_ZOOM,
@@ -28,6 +29,7 @@ type Packed = Omit<Shape, 'lines'> & { lines: number[][] };
 /** The close tiles are cut for one tile of this zoom at a time, so that memory follows the densest, not the city. */
 const BLOCK_ZOOM = 13;
 const BLOCK_MARGIN_DEGREES = 0.001;
+const MAX_BLOCKS_UNCUT = 4;
 const FIRST_ZOOM_WITH_STREET_NAMES = 13;
 
 function clip({ layer, lines }: Shape, bounds: Bounds): Line[] {
@@ -35,6 +37,10 @@ function clip({ layer, lines }: Shape, bounds: Bounds): Line[] {
   if (layer === 'lines') return lines.flatMap((line) => (line.length > 1 ? clipPolyline(line, bounds) : []));
   const rings = lines.map((ring) => (ring.length > 2 ? clipPolygon(ring, bounds) : []));
   return rings[0]?.length ? rings.flatMap((ring) => (ring[0] ? [[...ring, ring[0]]] : [])) : [];
+}
+
+function widen([west, south, east, north]: Bounds, degrees: number): Bounds {
+  return [west - degrees, south - degrees, east + degrees, north + degrees];
 }
 
 function toFeature(shape: Packed): GeoJSON.Feature {
@@ -91,11 +97,22 @@ export function* cutTiles(
   function place(shape: Shape): void {
     const lines = clip(shape, bounds);
     if (lines.length === 0) return;
-    const packed = { ...shape, minZoom: Math.min(shape.minZoom, MAX_TILE_ZOOM), lines: lines.map(flatten) };
-    const [west, south, east, north] = boundsOf(lines.flatMap((line) => line.map(toPosition)));
-    const margin = BLOCK_MARGIN_DEGREES;
-    for (const block of tilesOver([west - margin, south - margin, east + margin, north + margin], BLOCK_ZOOM))
-      blocks.get(blockOf(block))?.shapes.push(packed);
+    const pack = (some: Line[]): Packed => ({
+      ...shape,
+      minZoom: Math.min(shape.minZoom, MAX_TILE_ZOOM),
+      lines: some.map(flatten),
+    });
+    const packed = pack(lines);
+    const reach = widen(boundsOf(lines.flatMap((line) => line.map(toPosition))), BLOCK_MARGIN_DEGREES);
+    const touched = tilesOver(reach, BLOCK_ZOOM);
+    for (const block of touched) {
+      // Or every block would go through the whole of the sea. The cut lies beyond what its tiles show.
+      const isWide = touched.length > MAX_BLOCKS_UNCUT;
+      const part = isWide
+        ? pack(clip({ ...shape, lines }, widen(boundsOfTile(block), 2 * BLOCK_MARGIN_DEGREES)))
+        : packed;
+      if (part.lines.length > 0) blocks.get(blockOf(block))?.shapes.push(part);
+    }
     if (packed.minZoom < BLOCK_ZOOM) blocks.get('far')?.shapes.push(packed);
   }
 
