@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import { basename } from 'node:path';
 import { build, type Plugin } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
@@ -18,8 +19,8 @@ const subprocessModules: Plugin = {
   enforce: 'pre',
 };
 
-export function buildServer(): Promise<unknown> {
-  return build({
+export async function buildServer(): Promise<void> {
+  await build({
     configFile: false,
     root: packagePath(''),
     logLevel: 'warn',
@@ -37,4 +38,6 @@ export function buildServer(): Promise<unknown> {
       },
     },
   });
+  // Or a rebuild would break the command that `npm link` made.
+  chmodSync(packagePath('dist/server/cli/main.js'), 0o755);
 }

@@ -41,14 +41,10 @@ export class Unreachable extends Error {
   }
 }
 
-/** These last for hours. A message that waited for them would hold up all those after it. */
-const LASTING_REFUSALS = ['daily_limit', 'storage_full'];
-
-/** Whether the same request might succeed soon. */
+/** Whether the same request might succeed later. */
 export function isTemporary(error: unknown): boolean {
-  if (!(error instanceof Problem)) return error instanceof Unreachable;
-  const { status, code } = error;
-  return (status >= 500 || status === 429 || status === 401) && !LASTING_REFUSALS.includes(code);
+  if (error instanceof Problem) return error.status >= 500 || error.status === 429 || error.status === 401;
+  return error instanceof Unreachable;
 }
 
 export interface ClientOptions {

@@ -140,18 +140,22 @@ test('an assist request that nobody ends lapses after three days, and then expir
   const requests = await Promise.all(people.map((each) => requestHelp(each, { note: 'A rash', lat: POSITION.lat })));
   const read = () => Promise.all(people.map((each, index) => each.api(assistApi.get, { params: requests[index] })));
   await setStatus(operator, requests[1], 'accepted');
-  await world.advance(3 * DAY_MS - HOUR_MS + MINUTE_MS);
+  await world.advance(2 * DAY_MS);
+  await world.advance(DAY_MS - HOUR_MS + MINUTE_MS);
   expect(await read()).toMatchObject([{ status: 'open' }, { status: 'open' }, { status: 'open' }]);
 
   const next = await world.person('operator');
   for (const status of ['accepted', 'en_route']) await setStatus(next, requests[2], status);
   await world.advance(HOUR_MS);
   const lapsed = { status: 'cancelled', isLapsed: true, endedAt: expect.any(String) };
-  expect(await read()).toMatchObject([lapsed, lapsed, { status: 'en_route', isLapsed: false }]);
+  // The dropped one has its three days from when it came back to the queue.
+  expect(await read()).toMatchObject([lapsed, { status: 'open' }, { status: 'en_route', isLapsed: false }]);
   await expect(setStatus(next, requests[0], 'accepted')).rejects.toThrow('has lapsed');
   expect(await requestHelp(ignored)).toMatchObject({ status: 'open' });
 
-  for (const ms of [DAY_MS, 3 * DAY_MS, 91 * DAY_MS]) await world.advance(ms);
+  await world.advance(2 * DAY_MS);
+  expect(await read()).toMatchObject([lapsed, lapsed, { status: 'open' }]);
+  for (const ms of [3 * DAY_MS, 91 * DAY_MS]) await world.advance(ms);
   expect(await contentsOf(world.ctx)).toMatchObject({ assistRequests: [] });
   expect(JSON.stringify(await contentsOf(world.ctx, []))).not.toMatch(/A rash|41\.149731/);
 });

@@ -1,5 +1,8 @@
+import { DAY_MS } from '../../src/server/clock.ts';
+import { spendQuota } from '../../src/server/db/quotas.ts';
 import { seedAccounts } from '../../src/server/demo/accounts.ts';
 import { seedPosts } from '../../src/server/demo/posts.ts';
+import { DAILY_PHOTO_KB } from '../../src/server/features/media/allowance.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
@@ -122,6 +125,20 @@ test('acceptance 11: 501 characters disable the post button and show a length me
   await expect(box).toHaveValue('Words alone');
   await button(page, 'Post').click();
   await expect(cards(page)).toHaveText([/Words alone/]);
+});
+
+test('a photo past the day’s allowance stays on the device, and goes the next day', async ({ world, phone }) => {
+  const author = await world.person();
+  await world.ctx.db.write((tx) => spendQuota(tx, DAILY_PHOTO_KB, author.id, world.clock.now(), DAILY_PHOTO_KB.max));
+  const page = await phone(author);
+  await openTab(page, 'Feed');
+  await link(page, 'New post').click();
+  await choosePhoto(page, 'view.jpg', await sidewaysPhoto());
+  await expect(text(page, 'today’s limit for photos')).toBeVisible();
+  await expect(text(page, 'Your photo is saved on this device.')).toBeVisible();
+  await world.advance(DAY_MS);
+  await button(page, 'Try again').click();
+  await expect(page.locator('.compose-photo img')).toBeVisible();
 });
 
 test('the feed scrolls to its end, offers new posts, refreshes on a pull and is readable offline', async ({

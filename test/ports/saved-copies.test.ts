@@ -1,8 +1,10 @@
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { expireSavedRequests } from '../../src/app/features/assist/expiry.ts';
 import { expireSavedChats } from '../../src/app/features/chat/expiry.ts';
+import { createOutbox } from '../../src/app/features/chat/outbox.ts';
 import { createSessions } from '../../src/app/runtime/session.ts';
 import { createStore } from '../../src/app/runtime/store.ts';
+import { assistApi } from '../../src/contract/assist.ts';
 import { DAY_MS } from '../../src/server/clock.ts';
 
 const device = vi.hoisted(() => new Map());
@@ -11,6 +13,7 @@ const device = vi.hoisted(() => new Map());
 vi.mock('../../src/app/runtime/saved.ts', async (original) => {
   const under = (prefix) => [...device].filter(([key]) => key.startsWith(prefix));
   const saved = {
+    list: async (prefix) => under(prefix).map(([, value]) => value),
     async removeAll(prefix) {
       for (const [key] of under(prefix)) device.delete(key);
     },
@@ -23,7 +26,7 @@ vi.mock('../../src/app/runtime/saved.ts', async (original) => {
 
 afterEach(() => device.clear());
 
-function signIn() {
+function signIn(retentionDays = 90) {
   const storage = { getItem: () => null, setItem: vi.fn(), removeItem: vi.fn() };
   for (const name of ['localStorage', 'sessionStorage']) vi.stubGlobal(name, storage);
   for (const name of ['window', 'document']) vi.stubGlobal(name, new EventTarget());
@@ -31,7 +34,7 @@ function signIn() {
     identity: { resume: vi.fn() },
     realtime: { connect: () => ({}) },
     connection: { isOnline: createStore(false), now: Date.now },
-    settings: { retentionDays: 90 },
+    settings: { retentionDays },
   });
   sessions.begin({ id: 'traveller' });
   onTestFinished(sessions.expire);
@@ -49,7 +52,8 @@ test('the copy of a chat that was last seen open goes 90 days after its last mes
     const lastMessageAt = new Date(Date.now() - days * DAY_MS).toISOString();
     device.set(`chat ${days}`, { conversation: { category: 'medical', closedAt: null, lastMessageAt }, messages: [] });
   }
-  await expireSavedChats(signIn().current.get());
+  const session = signIn().current.get();
+  await expireSavedChats(session, createOutbox(session, vi.fn()));
   expect([...device.keys()]).toEqual(['chat 89']);
 });
 
@@ -59,4 +63,18 @@ test('the copy of an escalation goes after 90 days', async () => {
     device.set(keyOf(days), { escalation: { escalatedAt: new Date(Date.now() - days * DAY_MS).toISOString() } });
   await expireSavedRequests(signIn().current.get());
   expect([...device.keys()]).toEqual([keyOf(89)]);
+});
+
+test('the copy of a request that may still be waiting outlasts the shortest retention', async () => {
+  const ago = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+  const items = [
+    { createdAt: ago(2), endedAt: null },
+    { createdAt: ago(2), endedAt: ago(2) },
+    { createdAt: ago(4), endedAt: null },
+  ];
+  const session = signIn(1).current.get();
+  const revise = vi.spyOn(session.saved, 'revise');
+  await expireSavedRequests(session);
+  const [, , change] = revise.mock.calls.find(([, schema]) => schema === assistApi.list.reply);
+  expect(change({ items })).toEqual({ items: items.slice(0, 1) });
 });

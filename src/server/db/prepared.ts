@@ -1,14 +1,16 @@
+import { mapValues } from 'es-toolkit';
 import { type Compilable, CompiledQuery, PostgresAdapter, sql as raw } from 'kysely';
 import { batched } from './batched.ts';
 import type { Sql } from './db.ts';
 import { rowMaker } from './rows.ts';
 
-/** Text and whole numbers. */
+/** Text and whole numbers. Every call gives the same names, with the same types. */
 type Arguments = Record<string, string | number>;
 type Build<Args, Row> = (sql: Sql, args: Args) => Compilable<Row>;
 type Select<Args, Row> = (sql: Sql, args: Args) => Promise<Row[]>;
 
-type Packed<Row> = { text: string; toRow: (values: unknown[]) => Row };
+/** Compiles the select with a stand-in for each argument. */
+type Template<Row> = (standIn: (name: string) => unknown) => CompiledQuery<Row>;
 
 class Placeholder {
   readonly name: string;
@@ -18,15 +20,9 @@ class Placeholder {
   }
 }
 
-function standInsFor<Args extends Arguments>(sample: Args, make: (name: string) => unknown): Args {
-  return Object.fromEntries(Object.keys(sample).map((name) => [name, make(name)])) as Args;
-}
-
-function oneByOne<Args extends Arguments, Row>(build: Build<Args, Row>, on: Sql, sample: Args): Select<Args, Row> {
-  const query = build(
-    on,
-    standInsFor(sample, (name) => new Placeholder(name)),
-  ).compile();
+/** SQLite has no round trip to save, so each call fills in the parameters and runs. */
+function oneByOne<Row>(template: Template<Row>): Select<Arguments, Row> {
+  const query = template((name) => new Placeholder(name));
   return async (sql, args) => {
     const parameters = query.parameters.map((value) => (value instanceof Placeholder ? args[value.name] : value));
     return (await sql.executeQuery<Row>({ ...query, parameters })).rows;
@@ -34,52 +30,57 @@ function oneByOne<Args extends Arguments, Row>(build: Build<Args, Row>, on: Sql,
 }
 
 /**
- * Calls that arrive together share one round trip. Each one's rows come as one JSON value, which
- * PostgreSQL's driver reads much faster than the same rows field by field.
+ * On PostgreSQL, calls that arrive together share one round trip. Their arguments go as a table named `call`, and the
+ * select runs once for each of its rows. Each call's rows come back as one JSON array of arrays, which the driver
+ * reads much faster than the same rows field by field:
+ *
+ *     select (select json_agg(json_build_array(found.a, found.b)) from (SELECT) found) from CALLS order by ordinality
  */
-function together<Args extends Arguments, Row>(build: Build<Args, Row>, on: Sql, sample: Args): Select<Args, Row> {
-  const { sql: select, parameters } = build(
-    on,
-    standInsFor(sample, (name) => raw.id('call', name)),
-  ).compile();
-  const columns = Object.entries(sample).map(
+function together<Row>(template: Template<Row>, first: Arguments): Select<Arguments, Row> {
+  const { sql: select, parameters } = template((name) => raw.id('call', name));
+  const types = Object.entries(first).map(
     ([name, value]) => `"${name}" ${typeof value === 'string' ? 'text' : 'bigint'}`,
   );
-  const calls = `rows from (json_to_recordset($${parameters.length + 1}) as (${columns})) with ordinality call`;
-  const run = async <Result>(sql: Sql, text: string, args: readonly Args[]): Promise<Result[]> =>
-    (await sql.executeQuery<Result>(CompiledQuery.raw(text, [...parameters, JSON.stringify(args)]))).rows;
+  const calls = `rows from (json_to_recordset($${parameters.length + 1}) as (${types})) with ordinality call`;
 
-  async function describe(sql: Sql): Promise<Packed<Row>> {
-    const [blank] = await run<object>(
-      sql,
-      `select found.* from ${calls} left join lateral (${select}) found on false`,
-      [sample],
-    );
-    const names = Object.keys(blank ?? {});
-    const values = names.map((name) => `found."${name}"`);
-    const packed = `select json_agg(json_build_array(${values})) from (${select}) found`;
+  async function run<Result>(sql: Sql, text: string, batch: readonly Arguments[]): Promise<Result[]> {
+    return (await sql.executeQuery<Result>(CompiledQuery.raw(text, [...parameters, JSON.stringify(batch)]))).rows;
+  }
+
+  /** Only the database knows which columns a `*` stands for. A join that matches nothing gives a row of them, all null. */
+  async function complete(sql: Sql): Promise<{ text: string; toRow: (values: unknown[]) => Row }> {
+    const probe = `select found.* from ${calls} left join lateral (${select}) found on false`;
+    const [blank = {}] = await run<object>(sql, probe, [first]);
+    const names = Object.keys(blank);
+    const packed = `select json_agg(json_build_array(${names.map((name) => `found."${name}"`)})) from (${select}) found`;
     return { text: `select (${packed}) as found from ${calls} order by ordinality`, toRow: rowMaker(names) };
   }
 
-  let packed: Packed<Row> | undefined;
-  return batched(async (sql: Sql, args: readonly Args[]) => {
-    packed ??= await describe(sql);
-    const { text, toRow } = packed;
-    return (await run<{ found: unknown[][] | null }>(sql, text, args)).map(({ found }) => found?.map(toRow) ?? []);
+  let statement: Awaited<ReturnType<typeof complete>> | undefined;
+  return batched(async (sql: Sql, batch: readonly Arguments[]) => {
+    statement ??= await complete(sql);
+    const { text, toRow } = statement;
+    const answers = await run<{ found: unknown[][] | null }>(sql, text, batch);
+    return answers.map(({ found }) => found?.map(toRow) ?? []);
   });
 }
 
 /**
- * Builds a hot select once instead of on every call. `build` is given stand-ins for the arguments,
- * so it may pass them to the query but not look at them.
+ * Builds a hot select once for each database instead of on every call. `build` is given stand-ins for the arguments,
+ * so it may pass them to the query but not look at them. Check them first: one that the database refuses fails every
+ * call that came with it.
  */
 export function prepare<Args extends Arguments, Row>(build: Build<Args, Row>): Select<Args, Row> {
-  const byDatabase = new WeakMap<object, Select<Args, Row>>();
+  const byDatabase = new WeakMap<object, Select<Arguments, Row>>();
   return (sql, args) => {
     const { adapter } = sql.getExecutor();
-    const select =
-      byDatabase.get(adapter) ?? (adapter instanceof PostgresAdapter ? together : oneByOne)(build, sql, args);
-    byDatabase.set(adapter, select);
+    let select = byDatabase.get(adapter);
+    if (!select) {
+      const template: Template<Row> = (standIn) =>
+        build(sql, mapValues(args, (_, name) => standIn(String(name))) as Args).compile();
+      select = adapter instanceof PostgresAdapter ? together(template, args) : oneByOne(template);
+      byDatabase.set(adapter, select);
+    }
     return select(sql, args);
   };
 }

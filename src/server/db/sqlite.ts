@@ -12,6 +12,8 @@ import type { Tables } from './tables.ts';
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
 const CHECKPOINT_PAGES = 1000;
+/** The log grows for as long as a backup runs, and is then cut back to this. */
+const KEPT_LOG_BYTES = 16_000_000;
 
 interface QueuedWrite {
   work: (tx: Transaction) => Promise<unknown>;
@@ -32,13 +34,18 @@ interface Connection {
 function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
   const statement = database.prepare<[readonly unknown[]], unknown[]>(text);
   if (!statement.reader) return statement;
-  const toRow = rowMaker(
-    statement
-      .raw()
-      .columns()
-      .map(({ name }) => name),
-  );
-  const all = (parameters: readonly unknown[]): unknown[] => statement.all(parameters).map(toRow);
+  statement.raw();
+  let names: string[] = [];
+  let toRow = rowMaker(names);
+  function all(parameters: readonly unknown[]): unknown[] {
+    const rows = statement.all(parameters);
+    // Not only at first: a `*` widens when another process migrates the database.
+    if (rows[0] && rows[0].length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      toRow = rowMaker(names);
+    }
+    return rows.map(toRow);
+  }
   return {
     reader: true,
     all,
@@ -123,6 +130,7 @@ export async function openSqlite(file: string): Promise<Db> {
   writer.run('commit');
   writer.database.pragma('busy_timeout = 0');
   writer.database.pragma('wal_autocheckpoint = 0');
+  writer.database.pragma(`journal_size_limit = ${KEPT_LOG_BYTES}`);
   // In KiB. A write touches few pages, and the operating system caches the file too.
   writer.database.pragma('cache_size = -2000');
   const reader = connect(file, ['query_only = ON']);

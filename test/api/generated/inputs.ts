@@ -55,9 +55,10 @@ function numberOf({ type, exclusiveMinimum = -1e15, minimum = exclusiveMinimum, 
 }
 
 /** Values that fit a JSON schema. Parts of `known`, which holds ids that exist, are kept more often than not. */
-function fitting(schema, known, address) {
+export function fitting(schema, known, address) {
   const inner = (part, value) => fitting(part, value, address);
-  const choices = schema.anyOf ?? schema.oneOf ?? schema.allOf;
+  const byType = Array.isArray(schema.type) ? schema.type.map((type) => ({ ...schema, type })) : undefined;
+  const choices = schema.anyOf ?? schema.oneOf ?? schema.allOf ?? byType;
   if (schema.type === 'object') {
     const fields = mapValues(schema.properties ?? {}, (field, name) => inner(field, known?.[name]));
     const kept = Object.keys(fields).filter((name) => schema.required?.includes(name) || known?.[name] !== undefined);

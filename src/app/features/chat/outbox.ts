@@ -9,6 +9,8 @@ import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 
 const RETRY_MS = 5000;
+/** These last for hours. A message that waited for them would hold up all those after it. */
+const LASTING_REFUSALS = ['daily_limit', 'storage_full'];
 
 const Unsent = z.object({
   id: z.string(),
@@ -18,7 +20,7 @@ const Unsent = z.object({
   /** Missing while a photo is not uploaded yet. */
   content: MessageContent.optional(),
   photo: z.instanceof(Blob).optional(),
-  /** Set once the server has refused it for good. Until then it is pending. */
+  /** Set once the server has refused it, for good or for hours. Until then it is pending. */
   failure: z.object({ code: z.string(), message: z.string(), at: z.number().optional() }).optional(),
 });
 export type Unsent = z.infer<typeof Unsent>;
@@ -85,7 +87,7 @@ export function createOutbox(
       if (!content) return await upload(message);
       onSent(await api(chatApi.send, { params: { id: conversationId, messageId: id }, body: content }));
     } catch (error) {
-      if (!(error instanceof Problem) || isTemporary(error)) throw error;
+      if (!(error instanceof Problem) || (isTemporary(error) && !LASTING_REFUSALS.includes(error.code))) throw error;
       // Otherwise another window has sent this photo, from an upload of its own.
       if (error.code !== 'id_reused')
         return keep({ ...message, failure: { code: error.code, message: messageOf(error), at: Date.now() } });

@@ -13,4 +13,5 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .alterTable('assistRequests')
     .addColumn('isLapsed', 'integer', (column) => column.notNull().defaultTo(0))
     .execute();
+  await schema.alterTable('assistRequests').addColumn('returnedAt', 'bigint').execute();
 }

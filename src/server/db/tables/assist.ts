@@ -30,6 +30,8 @@ export interface AssistTables {
     acceptedAt: EpochMs | null;
     enRouteAt: EpochMs | null;
     arrivesAt: EpochMs | null;
+    /** When it last went back to the queue. */
+    returnedAt: EpochMs | null;
     /** Null while the request is live. */
     endedAt: EpochMs | null;
     /** The server cancelled it, since nobody took it. */

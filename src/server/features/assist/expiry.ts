@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { retentionCutoff } from '../../../contract/retention.ts';
-import { DAY_MS, HOUR_MS } from '../../clock.ts';
+import { LAPSES_AFTER_MS, retentionCutoff } from '../../../contract/retention.ts';
+import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import { defineJob } from '../../jobs/jobs.ts';
@@ -9,12 +9,11 @@ import { closeRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { changeRequest, lockRequest, screenOf } from './requests.ts';
 
-const LAPSES_AFTER_MS = 3 * DAY_MS;
-
 /** Retention counts from the end. One whose operator falls silent returns to the queue, so it comes here too. */
 async function lapse(ctx: Context, tx: Transaction, id: string): Promise<void> {
   const request = await lockRequest(tx, id);
   if (request?.status !== 'open') return;
+  if (ctx.clock.now() - (request.returnedAt ?? request.createdAt) < LAPSES_AFTER_MS) return;
   await closeRoadsideChat(ctx, tx, request);
   await changeRequest(ctx, tx, request, { status: 'cancelled', isLapsed: 1, endedAt: ctx.clock.now() });
   await notify(ctx, tx, [request.travellerId], {

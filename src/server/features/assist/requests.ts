@@ -37,7 +37,7 @@ export async function isAnyoneOnDuty(sql: Sql, regionId: string): Promise<boolea
   return (await onDuty(sql, regionId, 'operator')).length > 0;
 }
 
-export async function toRequest(sql: Sql, { isRoutine: _, ...row }: NamedRequest): Promise<AssistRequest> {
+export async function toRequest(sql: Sql, { isRoutine, returnedAt, ...row }: NamedRequest): Promise<AssistRequest> {
   const when = (at: number | null): string | null => (at === null ? null : toTimestamp(at));
   return {
     ...row,

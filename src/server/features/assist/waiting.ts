@@ -117,6 +117,7 @@ async function returnToQueue(ctx: Context, tx: Transaction, request: AssistReque
     acceptedAt: null,
     enRouteAt: null,
     arrivesAt: null,
+    returnedAt: ctx.clock.now(),
     // The last operator knows the old one.
     arrivalCode: newArrivalCode(),
   });

@@ -1,8 +1,9 @@
-import type { MessageContent } from '../../../contract/chat.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Quota } from '../../db/quotas.ts';
+import type { MessageRow } from '../../db/tables/chat.ts';
 
-const BULKY_FROM_BYTES = 2000;
+/** More than a message of full length takes in Arabic, Chinese or Russian. */
+const BULKY_FROM_BYTES = 8000;
 
 /** Length counts what a reader sees, so one message can weigh over 100 kB. Short ones are never refused. */
 export const BULKY_MESSAGES: Quota = {
@@ -13,6 +14,6 @@ export const BULKY_MESSAGES: Quota = {
   code: 'daily_limit',
 };
 
-export function isBulky(content: MessageContent): boolean {
-  return Buffer.byteLength(JSON.stringify(content)) > BULKY_FROM_BYTES;
+export function isBulky({ body, card }: MessageRow): boolean {
+  return Buffer.byteLength(body + (card ?? '')) > BULKY_FROM_BYTES;
 }

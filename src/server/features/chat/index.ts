@@ -1,10 +1,8 @@
 import { canRate, chatApi, isParticipant, typingStarted } from '../../../contract/chat.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
-import { spendQuota } from '../../db/quotas.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { notifyOfChat } from './alerts.ts';
-import { BULKY_MESSAGES, isBulky } from './bulky.ts';
 import {
   changeConversation,
   closeConversation,
@@ -92,10 +90,9 @@ export const chat: Feature = {
       if (status === 'active') realtime.signal([other], typingStarted, { conversationId: id });
     }),
 
-    route(chatApi.send, async (ctx, { user, params, body }) => {
-      if (isBulky(body)) await ctx.db.write((tx) => spendQuota(tx, BULKY_MESSAGES, user.id, ctx.clock.now()));
-      return sendMessage(ctx, { ...body, id: params.messageId, conversationId: params.id, senderId: user.id });
-    }),
+    route(chatApi.send, (ctx, { user, params, body }) =>
+      sendMessage(ctx, { ...body, id: params.messageId, conversationId: params.id, senderId: user.id }),
+    ),
 
     route(chatApi.messages, async ({ db }, { user, params, query }) => {
       await loadOwnConversation(db.sql, user, params.id);

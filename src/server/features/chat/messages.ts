@@ -11,8 +11,10 @@ import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
+import { spendQuota } from '../../db/quotas.ts';
 import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
 import { attachMedia } from '../media/index.ts';
+import { BULKY_MESSAGES, isBulky } from './bulky.ts';
 import { announceQueue, channelOf } from './conversations.ts';
 
 export const CHAT_MEDIA = 'conversation';
@@ -84,6 +86,7 @@ async function deliver(
   row: MessageRow,
 ): Promise<Message> {
   if (conversation.status === 'closed') throw conflict('closed', 'This chat was closed before the message was sent.');
+  if (isBulky(row)) await spendQuota(tx, BULKY_MESSAGES, row.senderId, row.sentAt);
   const channel = channelOf(conversation);
   if (row.kind === 'image') {
     await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });

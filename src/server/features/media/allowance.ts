@@ -8,15 +8,15 @@ import { storePhoto } from './files.ts';
 
 export const DAILY_PHOTO_KB: Quota = {
   name: 'photo-kb',
-  max: 200_000,
+  max: 1_000_000,
   windowMs: DAY_MS,
   refusal: 'You have reached today’s limit for photos, but can still send text',
   code: 'daily_limit',
 };
 /** Kept back so that a day of holiday pictures never stops the photo of an injury. */
 const URGENT_RESERVE_KB = 50_000;
-/** What a small or refused file counts as, which bounds their number too. */
-const LEAST_KB = 200;
+/** Twice what a camera's photo is stored in. A smaller or refused file counts as this, so a day has 1,000. */
+const LEAST_KB = 1000;
 
 async function isInUrgentChat(sql: Sql, userId: string): Promise<boolean> {
   const chat = await sql
