@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import writeExcel from 'write-excel-file/node';
 import { ListingFields } from '../../src/contract/explore.ts';
-import { CSV_HEAD, toCsvRows } from '../../src/server/features/editing/csv.ts';
+import { CSV_HEAD, toCsvRow } from '../../src/server/features/editing/csv.ts';
 import { planImport } from '../../src/server/features/editing/plan.ts';
 import { readListingFile } from '../../src/server/features/editing/read-file.ts';
 import { visibleText } from '../../src/server/features/editing/row-fields.ts';
@@ -26,6 +26,8 @@ const zip = (parts) => zipSync(Object.fromEntries(Object.entries(parts).map(([na
 const KML = `<kml><Folder><name>Restaurants</name><Placemark><name>Café Teste</name>
   <Point><coordinates> -8.6075, 41.1475,0 </coordinates></Point></Placemark></Folder></kml>`;
 const PLAIN = 'name,category,lat,lon\nCafé Teste,food,41.1475,-8.6075';
+
+const writeCsv = (listings) => CSV_HEAD + listings.map(toCsvRow).join('');
 
 test.for(
   Object.entries({
@@ -124,7 +126,7 @@ test('a row updates the listing of that name beside it, keeps what it leaves out
 
 test('an edited export changes and clears fields, but undoes nothing that an editor did since', async () => {
   const [one, two, three] = ['one', 'two', 'three'].map((id) => stored(id, { phone: '1' }));
-  const file = CSV_HEAD + toCsvRows([{ ...one, phone: '' }, two, three]);
+  const file = writeCsv([{ ...one, phone: '' }, two, three]);
   const result = await plan(file, {
     listings: [one, { ...two, phone: '2', version: 2 }],
     deletedIds: new Set(['three']),
@@ -149,7 +151,7 @@ test('any export holds no formula in any locale, imports back unchanged, and fil
   });
   const property = fc.asyncProperty(fc.array(fields, { minLength: 1, maxLength: 5 }), async (all) => {
     const listings = all.map((each, index) => stored(`id${index}`, each));
-    const file = CSV_HEAD + toCsvRows(listings);
+    const file = writeCsv(listings);
     const cells = [...Papa.parse(file, { delimiter: ',' }).data.flat(), ...file.split(/[;\t\n]/)];
     expect(cells.filter((cell) => /^["\s]*[=+\-@＝]/.test(cell) && cell !== String(CAFE.lon))).toEqual([]);
     const unchanged = { changes: [], problems: [], unchanged: listings.length };

@@ -26,6 +26,21 @@ async function readChats(sql: Sql, regionId: string, category: ChatCategory, day
   return rows.map(({ waits, ratings }) => ({ waits: JSON.parse(waits), ratings: JSON.parse(ratings) }));
 }
 
+async function readUncovered(
+  sql: Sql,
+  regionId: string,
+  category: ChatCategory,
+  period: Span,
+): Promise<Map<number, number>> {
+  const shifts = await sql
+    .selectFrom('shifts')
+    .select(['startedAt as from', 'endsAt as to'])
+    .where((row) => row.and({ regionId, role: ANSWERING_ROLE[category] }))
+    .where('endsAt', '>', period.from)
+    .execute();
+  return byQuarter(gapsIn(period, shifts));
+}
+
 function summarise({ waits, ratings }: Chats): Pick<ServiceReport, 'chats' | 'medianWaitMs'> {
   // A typed array sorts several times faster.
   const middle = new Float64Array(waits).sort().subarray((waits.length - 1) >> 1, (waits.length >> 1) + 1);
@@ -45,15 +60,12 @@ export async function reportOn(
   const quarters = localQuarters(timezone, now, days);
   const period = { ...spanOf(quarters), to: now };
   const quartersOn = groupBy(quarters, ({ day }) => day);
-  const chatsOn = await readChats(db.sql, regionId, category, Object.values(quartersOn).map(spanOf));
-  const shifts = await db.sql
-    .selectFrom('shifts')
-    .select(['startedAt as from', 'endsAt as to'])
-    .where((row) => row.and({ regionId, role: ANSWERING_ROLE[category] }))
-    .where('endsAt', '>', period.from)
-    .execute();
+  const [chatsOn, uncovered] = await Promise.all([
+    readChats(db.sql, regionId, category, Object.values(quartersOn).map(spanOf)),
+    readUncovered(db.sql, regionId, category, period),
+  ]);
 
-  const [elapsed, uncovered] = [byQuarter([period]), byQuarter(gapsIn(period, shifts))];
+  const elapsed = byQuarter([period]);
   const total = (ms: Map<number, number>, some: LocalQuarter[]): number =>
     sumBy(some, ({ index }) => ms.get(index) ?? 0);
   const whole = (list: keyof Chats): number[] => ([] as number[]).concat(...chatsOn.map((chats) => chats[list]));

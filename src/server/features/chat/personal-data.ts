@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
-import { sql as raw, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import { type ExpressionBuilder, sql as raw, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
 import type { Sql } from '../../db/db.ts';
@@ -19,6 +19,9 @@ import { CHAT_MEDIA, toMessage } from './messages.ts';
 const CHATS_PER_READ = 50;
 const MESSAGES_PER_WRITE = 250;
 
+const chatOf = (message: ExpressionBuilder<Tables, 'messages'>) =>
+  message.selectFrom('conversations').whereRef('conversations.id', '=', 'conversationId');
+
 /** Staff get what they wrote, and not what travellers told them. That can be years of work, so it is read in steps. */
 async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
   const chats = await sql
@@ -36,10 +39,9 @@ async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
     await nextTurn();
     const rows = await sql
       .selectFrom('messages')
-      .innerJoin('conversations', 'conversations.id', 'conversationId')
-      .selectAll('messages')
+      .selectAll()
       .where('conversationId', 'in', ids)
-      .where((row) => row.or({ senderId: userId, travellerId: userId }))
+      .where((row) => row('senderId', '=', userId).or(chatOf(row).select('travellerId'), '=', userId))
       .orderBy('conversationId')
       .orderBy('seq')
       .execute();
@@ -53,7 +55,7 @@ async function disown(sent: UpdateQueryBuilder<Tables, 'messages', 'messages', U
   await sent
     .set(REMOVED_CONTENT)
     .where((row) => {
-      const chat = row.selectFrom('conversations').whereRef('conversations.id', '=', 'conversationId');
+      const chat = chatOf(row);
       // An expert's card is advice, but a place that a traveller attached may be where they sleep.
       const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', DELETED_USER.id);
       return row('kind', 'in', ['image', 'location']).or(isTravellersCard).or(chat.select('category'), '=', 'medical');

@@ -15,6 +15,7 @@ const HEAD_LENGTH = 100_000;
  */
 const FORMULA_START = /(^|[;\t\r\n])(["\x20]*)('*[=+\-@＝＋－＠])/g;
 const GUARDED = /(^|[;\t\r\n])(["\x20]*)'('*[=+\-@＝＋－＠])/g;
+const NEEDS_QUOTES = /[",\r\n\uFEFF]|^ | $/;
 
 const EXPORTED = [
   'id',
@@ -34,8 +35,12 @@ const EXPORTED = [
   'version',
 ] as const;
 
-function guard(cell: string): string {
-  return cell.search(FORMULA_START) < 0 ? cell : cell.replace(FORMULA_START, "$1$2'$3");
+/** Quoted as Papa Parse would, in a fraction of its time. */
+function writeCell(value: Parameters<typeof cellOf>[0]): string {
+  const cell = cellOf(value);
+  if (typeof value === 'number' || cell === '') return cell;
+  const guarded = cell.replace(FORMULA_START, "$1$2'$3");
+  return NEEDS_QUOTES.test(guarded) ? `"${guarded.replaceAll('"', '""')}"` : guarded;
 }
 
 export function unguard(cell: string): string {
@@ -49,14 +54,8 @@ export function cellOf(value: string | number | string[] | null): string {
 /** With a byte-order mark, without which Excel misreads UTF-8. */
 export const CSV_HEAD = `\uFEFF${EXPORTED.join(',')}\r\n`;
 
-export function toCsvRows(listings: Business[]): string {
-  const rows = listings.map((listing) =>
-    EXPORTED.map((column) => {
-      const value = listing[column];
-      return typeof value === 'number' ? value : guard(cellOf(value));
-    }),
-  );
-  return `${Papa.unparse(rows)}\r\n`;
+export function toCsvRow(listing: Business): string {
+  return `${EXPORTED.map((column) => writeCell(listing[column])).join()}\r\n`;
 }
 
 function parse(text: string, delimiter: string, preview = 0): { rows: SheetRow[]; errors: Papa.ParseError[] } {

@@ -1,27 +1,31 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunk, groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { type Business, LISTING_CATEGORIES } from '../../../contract/explore.ts';
 import type { Sql } from '../../db/db.ts';
-import { listListings } from '../explore/index.ts';
+import { mapListings } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
-import { CSV_HEAD, toCsvRows } from './csv.ts';
+import { CSV_HEAD, toCsvRow } from './csv.ts';
 
-const ROWS_PER_STEP = 500;
+type Row = Pick<Business, 'id' | 'name' | 'category'> & { text: string };
 
-function byName(one: Business, other: Business): number {
+function toRow(listing: Business): Row {
+  const { id, name, category } = listing;
+  return { id, name, category, text: toCsvRow(listing) };
+}
+
+function byName(one: Row, other: Row): number {
   return (one.name === other.name ? one.id < other.id : one.name < other.name) ? -1 : 1;
 }
 
 /** By category and name. It pauses between small steps, since a server runs it among other requests. */
 export async function exportListings(sql: Sql, regionId: string): Promise<Buffer> {
   await loadRegion(sql, regionId);
-  const inCategory = groupBy(await listListings(sql, regionId), ({ category }) => category);
+  const inCategory = groupBy(await mapListings(sql, regionId, toRow), ({ category }) => category);
   const parts = [Buffer.from(CSV_HEAD)];
   for (const category of LISTING_CATEGORIES.toSorted()) {
-    for (const some of chunk(inCategory[category]?.sort(byName) ?? [], ROWS_PER_STEP)) {
-      await nextTurn();
-      parts.push(Buffer.from(toCsvRows(some)));
-    }
+    await nextTurn();
+    const rows = inCategory[category]?.sort(byName) ?? [];
+    parts.push(Buffer.from(rows.map(({ text }) => text).join('')));
   }
   return Buffer.concat(parts);
 }

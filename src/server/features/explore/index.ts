@@ -10,7 +10,15 @@ export type { Save } from './changes.ts';
 export { keptCurrent } from './derived.ts';
 export { favouritesOf } from './favourites.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
-export { deleteListing, findListings, listListings, loadListing, saveListing, saveListings } from './listings.ts';
+export {
+  deleteListing,
+  findListings,
+  listListings,
+  loadListing,
+  mapListings,
+  saveListing,
+  saveListings,
+} from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
 export { positionIn, readingHoursInSteps } from './search.ts';
 

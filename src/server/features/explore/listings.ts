@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { identity, union } from 'es-toolkit';
 import type { Business, ListingFields } from '../../../contract/explore.ts';
 import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
@@ -15,13 +15,22 @@ export async function loadListing(sql: Sql, id: string): Promise<Business> {
   return toBusiness(row);
 }
 
-export async function listListings(sql: Sql, regionId: string): Promise<Business[]> {
-  const listings = new Map<string, Business>();
+/** Only what `keep` makes of each listing is held, and it runs a page at a time. */
+export async function mapListings<Kept>(
+  sql: Sql,
+  regionId: string,
+  keep: (listing: Business) => Kept,
+): Promise<Kept[]> {
+  const kept = new Map<string, Kept>();
   for await (const row of allRows(sql, regionId)) {
-    if (row.removedBy) listings.delete(row.id);
-    else listings.set(row.id, toBusiness(row));
+    if (row.removedBy) kept.delete(row.id);
+    else kept.set(row.id, keep(toBusiness(row)));
   }
-  return [...listings.values()];
+  return [...kept.values()];
+}
+
+export function listListings(sql: Sql, regionId: string): Promise<Business[]> {
+  return mapListings(sql, regionId, identity);
 }
 
 /** Those of the ids that are still listed in the region. */

@@ -1,6 +1,6 @@
 import { subtle } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sumBy, uniq } from 'es-toolkit';
+import { chunk, sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabout-drafts.ts';
@@ -8,6 +8,8 @@ import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../cont
 import type { Context } from '../../context.ts';
 import { readMedia } from '../media/index.ts';
 import { routeThrough } from './routes.ts';
+
+const FILES_AT_ONCE = 4;
 
 export function urlsOf({ stops }: Draft): string[] {
   return uniq(stops.flatMap(({ audio, imageUrl }) => [audio?.url ?? [], imageUrl ?? []].flat()));
@@ -17,8 +19,19 @@ type WalkFile = Walkabout['files'][number];
 
 // A walk's audio may be 100 MB, which is too much to hash or to copy in one turn of the event loop.
 
-async function describeFile(url: string, bytes: Buffer): Promise<WalkFile> {
-  return { url, sizeBytes: bytes.length, sha256: Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex') };
+async function readFiles(ctx: Context, draft: Draft): Promise<{ files: WalkFile[]; recordings: Buffer[] }> {
+  const contents = new Map<string | undefined, Buffer>();
+  const recordings = (): Buffer[] => draft.stops.map(({ audio }) => contents.get(audio?.url) ?? Buffer.alloc(0));
+  async function read(url: string): Promise<WalkFile> {
+    const bytes = await readMedia(ctx, url, STOP_PICTURE_PX);
+    contents.set(url, bytes);
+    if (sumBy(recordings(), ({ length }) => length) > MAX_WALK_AUDIO_MIN * 60 * AUDIO_BYTES_PER_SEC)
+      throw invalid('stops', `A walkabout holds at most ${MAX_WALK_AUDIO_MIN / 60} hours of audio.`);
+    return { url, sizeBytes: bytes.length, sha256: Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex') };
+  }
+  const files: WalkFile[] = [];
+  for (const urls of chunk(urlsOf(draft), FILES_AT_ONCE)) files.push(...(await Promise.all(urls.map(read))));
+  return { files, recordings: recordings() };
 }
 
 export async function joinRecordings(recordings: Buffer[]): Promise<Buffer> {
@@ -39,27 +52,16 @@ export async function assemble(
 ): Promise<{ walkabout: Walkabout; recordings: Buffer[] }> {
   const [first] = draft.stops;
   if (!first) throw invalid('stops', 'Add a stop first.');
-  const contents = new Map<string | undefined, Buffer>();
-  const files: Promise<WalkFile>[] = [];
-  const recordings: Buffer[] = [];
-  for (const { audio, imageUrl } of draft.stops) {
-    for (const url of [audio?.url, imageUrl]) {
-      if (!url || contents.has(url)) continue;
-      const bytes = await readMedia(ctx, url, STOP_PICTURE_PX);
-      contents.set(url, bytes);
-      files.push(describeFile(url, bytes));
-    }
-    recordings.push(contents.get(audio?.url) ?? Buffer.alloc(0));
-    if (sumBy(recordings, ({ length }) => length) > MAX_WALK_AUDIO_MIN * 60 * AUDIO_BYTES_PER_SEC)
-      throw invalid('stops', `A walkabout holds at most ${MAX_WALK_AUDIO_MIN / 60} hours of audio.`);
-  }
+  const [{ files, recordings }, way] = await Promise.all([
+    readFiles(ctx, draft),
+    draft.line ? routeAlong(draft.line) : routeThrough(ctx, known.regionId, draft.stops),
+  ]);
   const stops = draft.stops.map(({ audio, ...stop }, index) => ({
     ...stop,
     order: index + 1,
     audioUrl: audio?.url ?? null,
     durationSec: (recordings[index]?.length ?? 0) / AUDIO_BYTES_PER_SEC,
   }));
-  const way = draft.line ? routeAlong(draft.line) : await routeThrough(ctx, known.regionId, stops);
   const walkabout = {
     ...known,
     ...way,
@@ -74,7 +76,7 @@ export async function assemble(
     start: { lat: first.lat, lon: first.lon },
     imageUrl: stops.find((stop) => stop.imageUrl)?.imageUrl ?? null,
     trackUrl: null,
-    files: await Promise.all(files),
+    files,
   };
   return { walkabout, recordings };
 }
