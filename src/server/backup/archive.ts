@@ -1,12 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, createWriteStream } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import tar from 'tar-stream';
-import { syncFolder } from '../ports/media/files.ts';
+import { syncFolder, writeDurably } from '../ports/media/files.ts';
 import { reasonOf, SetupError } from '../setup-error.ts';
 
 const CHECKSUM = 'checksum';
@@ -36,7 +36,7 @@ export async function writeArchive(file: string, entries: AsyncIterable<Entry>):
   }
   const filling = fill().catch((error: Error) => pack.destroy(error));
   try {
-    await pipeline(pack, createWriteStream(draft, { flags: 'wx', mode: 0o600, flush: true }));
+    await pipeline(pack, (parts) => writeDurably(draft, parts));
     await rename(draft, file);
     await syncFolder(dirname(file));
   } finally {
