@@ -18,7 +18,7 @@ import { expireSavedChats } from './expiry.ts';
 import { createOutbox, type Outbox } from './outbox.ts';
 import { createTimeline, SAVED_CHAT, SavedTimeline, type Timeline } from './timeline.ts';
 
-const LIST_REFRESH_MS = 400;
+export const LIST_REFRESH_MS = 400;
 
 export interface Chats {
   outbox: Outbox;
