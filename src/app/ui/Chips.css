@@ -16,6 +16,14 @@
   }
 }
 
+/* In a narrow or zoomed window, wrapped chips would leave the fixed header little room for the screen. */
+@media (max-width: 37em) and (pointer: fine) {
+  .screen-toolbar .chips {
+    flex-wrap: nowrap;
+    scrollbar-width: thin;
+  }
+}
+
 /* The button is taller than it looks, for a thumb. */
 .chip {
   flex: none;

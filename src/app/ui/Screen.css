@@ -8,6 +8,8 @@
   display: flex;
   align-items: center;
   min-height: 60px;
+  /* On a desktop the title stands over the column. */
+  margin-left: max(0px, (100% - var(--column)) / 2);
   padding: 0 12px 0 var(--gap);
 }
 
@@ -15,9 +17,12 @@
   padding-left: 0;
 }
 
-/* On a desktop the title stands over the column. */
-.screen-bar-column {
-  margin-left: max(0px, (100% - var(--column)) / 2);
+[data-column="narrow"] {
+  --column: 36rem;
+}
+
+[data-column="whole"] {
+  --column: 100%;
 }
 
 .screen-title {
@@ -77,10 +82,6 @@
 .screen-actions {
   gap: 8px;
   padding: 8px var(--gap);
-}
-
-.screen-toolbar-wide {
-  max-width: none;
 }
 
 .screen-fill {

@@ -19,8 +19,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The content fills the screen and does its own scrolling, as a map or a chat does. */
   fill?: boolean;
-  /** The content takes a desktop's whole width, so the title and the toolbar start at its edge. */
-  wide?: boolean;
+  /** On a desktop. Photos are too tall in the usual column, and a map or two panes take the whole width. */
+  column?: 'narrow' | 'usual' | 'whole';
   contentRef?: Ref<HTMLIonContentElement>;
   children: ReactNode;
 }
@@ -33,7 +33,7 @@ export function Screen({
   toolbar,
   footer,
   fill,
-  wide,
+  column = 'usual',
   contentRef,
   children,
 }: ScreenProps): ReactNode {
@@ -50,8 +50,8 @@ export function Screen({
 
   return (
     <>
-      <IonHeader className="screen-header ion-no-border">
-        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''} ${wide ? '' : 'screen-bar-column'}`}>
+      <IonHeader className="screen-header ion-no-border" data-column={column}>
+        <div className={`screen-bar ${back ? 'screen-bar-inner' : ''}`}>
           {back && <IconButton icon={chevronBack} label="Back" onClick={() => goBack(back)} />}
           <div className="screen-title">
             <h1 dir="auto">{title}</h1>
@@ -61,16 +61,24 @@ export function Screen({
           <Slot name="headerEnd" />
         </div>
         <Slot name="banner" isTab={!back} />
-        {toolbar && <div className={`screen-toolbar ${wide ? 'screen-toolbar-wide' : ''}`}>{toolbar}</div>}
+        {toolbar && <div className="screen-toolbar">{toolbar}</div>}
       </IonHeader>
       <IonContent ref={contentRef} scrollY={!fill}>
         {/* A keyboard must be able to scroll a screen that holds only text. */}
-        <div className={fill ? 'screen-fill' : 'screen-column'} tabIndex={fill ? undefined : 0}>
+        <div
+          data-column={fill ? undefined : column}
+          className={fill ? 'screen-fill' : 'screen-column'}
+          tabIndex={fill ? undefined : 0}
+        >
           {children}
         </div>
       </IonContent>
       <IonFooter className="screen-footer ion-no-border">
-        {footer && <div className="screen-actions">{footer}</div>}
+        {footer && (
+          <div className="screen-actions" data-column={column}>
+            {footer}
+          </div>
+        )}
         <Slot name="dock" />
       </IonFooter>
     </>

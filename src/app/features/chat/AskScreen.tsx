@@ -20,6 +20,18 @@ import './ask.css';
 
 const ConversationList = lazy(async () => ({ default: (await import('./ConversationList.tsx')).ConversationList }));
 
+/** Browsers break no line at a slash, so with large text "Roadside/Emergency" would break inside a word. */
+function Breakable({ text }: { text: string }): ReactNode {
+  const slash = text.indexOf('/') + 1;
+  return (
+    <>
+      {text.slice(0, slash)}
+      <wbr />
+      {text.slice(slash)}
+    </>
+  );
+}
+
 /** Part of the first screen's code. The chats themselves follow once it is painted. */
 export function AskScreen(): ReactNode {
   const router = useRouterRef();
@@ -49,7 +61,9 @@ export function AskScreen(): ReactNode {
             >
               <Icon icon={icon} />
               <span className="ask-text">
-                <strong>{label}</strong>
+                <strong>
+                  <Breakable text={label} />
+                </strong>
                 <span>{about}</span>
                 <Slot name="askButton" category={category} />
               </span>

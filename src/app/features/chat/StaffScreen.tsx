@@ -55,7 +55,7 @@ export default function StaffScreen(): ReactNode {
       title="Staff"
       subtitle={[ROLE_NAMES[role], region?.name].filter(Boolean).join(' · ')}
       fill={isSplit}
-      wide={isSplit}
+      column={isSplit ? 'whole' : 'usual'}
     >
       {isSplit ? (
         <div className="desk">

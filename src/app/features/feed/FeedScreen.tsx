@@ -77,6 +77,7 @@ export default function FeedScreen(): ReactNode {
   return (
     <Screen
       title="Feed"
+      column="narrow"
       subtitle={region?.name}
       contentRef={content}
       actions={<IconButton icon={refreshOutline} label="Refresh" busy={refresh.isBusy} onClick={refresh.run} />}

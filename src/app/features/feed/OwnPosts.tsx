@@ -71,7 +71,7 @@ function OwnCard({ post }: { post: Post }): ReactNode {
 export default function OwnPostsScreen(): ReactNode {
   const own = useOwnPosts();
   return (
-    <Screen title="Your posts" back="/profile">
+    <Screen title="Your posts" column="narrow" back="/profile">
       <div className="feed">
         <Loaded from={own}>
           {(posts) => (

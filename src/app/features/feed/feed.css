@@ -1,8 +1,3 @@
-/* Photos are too tall in the usual column. */
-.ion-page:has(> ion-content > .screen-column > .feed) {
-  --column: 36rem;
-}
-
 .feed {
   display: flex;
   flex: 1;

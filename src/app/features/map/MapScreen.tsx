@@ -68,7 +68,7 @@ function Places({ region }: { region: Region }): ReactNode {
   );
 
   return (
-    <Screen title="Map" subtitle={region.name} actions={toggle} toolbar={filters} fill wide>
+    <Screen title="Map" subtitle={region.name} actions={toggle} toolbar={filters} fill column="whole">
       {isList && list()}
       <div className="screen-fill" hidden={isList}>
         {!catalogue.data && !catalogue.error ? (
