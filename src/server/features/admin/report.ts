@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { groupBy, mean, range, sumBy, zipWith } from 'es-toolkit';
 import { type RawBuilder, sql as raw } from 'kysely';
 import type { ServiceReport } from '../../../contract/admin.ts';
@@ -64,6 +65,8 @@ export async function reportOn(
     readChats(db.sql, regionId, category, Object.values(quartersOn).map(spanOf)),
     readUncovered(db.sql, regionId, category, period),
   ]);
+  // On SQLite the reading has held the event loop for about as long as the rest will.
+  await nextTurn();
 
   const elapsed = byQuarter([period]);
   const total = (ms: Map<number, number>, some: LocalQuarter[]): number =>

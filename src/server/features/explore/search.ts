@@ -12,7 +12,7 @@ import { loadRegion } from '../regions/index.ts';
 import { keptCurrent } from './derived.ts';
 
 const PAGE_SIZE = 50;
-const HOURS_PER_STEP = 25;
+const HOURS_PER_STEP = 10;
 
 /** The region's listings as they are now, indexed. */
 const searchOf = keptCurrent(async (region, listings): Promise<ListingSearch> => {
