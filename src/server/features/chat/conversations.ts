@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import type { ExpressionBuilder, SelectQueryBuilder, Updateable } from 'kysely';
 import { DELETED_USER } from '../../../contract/account.ts';
 import {
@@ -12,6 +11,7 @@ import { toTimestamp } from '../../../contract/endpoint.ts';
 import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
+import { prepare } from '../../db/prepared.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -31,7 +31,18 @@ export function selectConversations(sql: Sql): SelectQueryBuilder<Tables, 'conve
 
 export function toConversation(row: NamedConversation): Conversation {
   return {
-    ...omit(row, ['acceptedAt', 'waitedMs', 'travellerToldSeq', 'expertToldSeq']),
+    id: row.id,
+    travellerId: row.travellerId,
+    expertId: row.expertId,
+    category: row.category,
+    regionId: row.regionId,
+    status: row.status,
+    returnReason: row.returnReason,
+    rating: row.rating,
+    lastSeq: row.lastSeq,
+    travellerReadSeq: row.travellerReadSeq,
+    expertReadSeq: row.expertReadSeq,
+    version: row.version,
     isMedicalOffered: row.isMedicalOffered === 1,
     isExpired: row.isExpired === 1,
     closedAt: row.closedAt === null ? null : toTimestamp(row.closedAt),
@@ -43,10 +54,18 @@ export function toConversation(row: NamedConversation): Conversation {
   };
 }
 
+const selectById = prepare((sql, { id }: { id: string }) => selectConversations(sql).where('id', '=', id));
+
+async function loadConversation(sql: Sql, id: string): Promise<NamedConversation> {
+  const [conversation] = await selectById(sql, { id });
+  if (!conversation) throw notFound('conversation');
+  return conversation;
+}
+
 /** Only its two participants can read a conversation: no administrator, no other expert. */
 export async function loadOwnConversation(sql: Sql, user: UserRow, id: string): Promise<NamedConversation> {
-  const conversation = await selectConversations(sql).where('id', '=', id).executeTakeFirst();
-  if (!conversation || !isParticipant(conversation, user.id)) throw notFound('conversation');
+  const conversation = await loadConversation(sql, id);
+  if (!isParticipant(conversation, user.id)) throw notFound('conversation');
   return conversation;
 }
 
@@ -94,7 +113,7 @@ export async function changeConversation(
     .set({ ...changes, version: version + 1 })
     .where('id', '=', id)
     .execute();
-  const after = await selectConversations(tx.sql).where('id', '=', id).executeTakeFirstOrThrow();
+  const after = await loadConversation(tx.sql, id);
   const conversation = toConversation(after);
   await ctx.realtime.publish(
     tx,
@@ -119,7 +138,7 @@ export async function closeConversation(
   const { id, status } = conversation;
   if (status !== 'closed')
     return changeConversation(ctx, tx, conversation, { status: 'closed', closedAt: ctx.clock.now() });
-  return toConversation(await selectConversations(tx.sql).where('id', '=', id).executeTakeFirstOrThrow());
+  return toConversation(await loadConversation(tx.sql, id));
 }
 
 /** For what only the expert of an active conversation may do. */

@@ -11,6 +11,7 @@ import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
+import { prepare } from '../../db/prepared.ts';
 import { spendQuota } from '../../db/quotas.ts';
 import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
 import { attachMedia } from '../media/index.ts';
@@ -126,15 +127,18 @@ export const sendMessage = batched(async (ctx: Context, messages: readonly NewMe
   );
 });
 
-export async function listMessages(sql: Sql, conversationId: string, afterSeq: number): Promise<Page<Message>> {
-  const rows = await sql
+const selectAfter = prepare((sql, args: { conversationId: string; afterSeq: number }) =>
+  sql
     .selectFrom('messages')
     .selectAll()
-    .where('conversationId', '=', conversationId)
-    .where('seq', '>', afterSeq)
+    .where('conversationId', '=', args.conversationId)
+    .where('seq', '>', args.afterSeq)
     .orderBy('seq')
-    .limit(MESSAGE_PAGE_SIZE + 1)
-    .execute();
+    .limit((row) => row.lit(MESSAGE_PAGE_SIZE + 1)),
+);
+
+export async function listMessages(sql: Sql, conversationId: string, afterSeq: number): Promise<Page<Message>> {
+  const rows = await selectAfter(sql, { conversationId, afterSeq });
   const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(toMessage);
   return { items, next: rows.length > items.length ? String(items.at(-1)?.seq) : null };
 }
