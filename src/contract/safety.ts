@@ -8,7 +8,7 @@ export const REPORTS_TO_HIDE = 3;
 /** How many of the other side's latest messages go with the report of a chat that is not medical. */
 export const QUOTED_MESSAGES = 10;
 
-export const Reason = requiredText(400, 'Say what is wrong.');
+const Reason = requiredText(400, 'Say what is wrong.');
 export const WithReason = z.object({ reason: Reason });
 export const Decision = z.enum(['kept', 'removed']);
 export type Decision = z.infer<typeof Decision>;

@@ -17,7 +17,7 @@ export const Cover = z.object({
 });
 export type Cover = z.infer<typeof Cover>;
 
-export const Shift = z.object({ endsAt: Timestamp.nullable() });
+const Shift = z.object({ endsAt: Timestamp.nullable() });
 
 export const SavedReplyText = z.object({ text: requiredText(MAX_SAVED_REPLY_LENGTH, 'Type the reply.') });
 export const SavedReply = z.object({ id: Id, text: z.string() });

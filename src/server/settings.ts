@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { DEFAULT_RETENTION_DAYS } from '../contract/retention.ts';
 import { SetupError } from './setup-error.ts';
 
-export const Port = z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be at most 65535');
+const Port = z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be at most 65535');
 const count = z.coerce.number('must be a number').int('must be a whole number');
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an address such as https://travel.example.org' });
 const origin = webAddress.transform((address) => new URL(address).origin);

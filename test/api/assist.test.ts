@@ -1,41 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
-import { adminApi } from '../../src/contract/admin.ts';
-import { escalationApi, escalationChanged } from '../../src/contract/assist/escalation.ts';
 import { assistApi, requestChanged } from '../../src/contract/assist.ts';
 import { chatApi } from '../../src/contract/chat.ts';
-import { emergencyApi, emergencyNumbersIn } from '../../src/contract/emergency.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
-import { regionsApi } from '../../src/contract/regions.ts';
+import { MINUTE_MS } from '../../src/server/clock.ts';
 import { changeUser } from '../../src/server/features/account/index.ts';
-import { expectProblem, openWorld, test } from '../support/api.ts';
-import { readRequest, requestHelp, setStatus } from '../support/assist.ts';
+import { expectProblem, test } from '../support/api.ts';
+import { acceptedRequest, chatOf, chatsOf, readRequest, requestHelp, setStatus } from '../support/assist.ts';
 import { PASSWORD } from '../support/people.ts';
-import { startPushService } from '../support/push-service.ts';
-import { MUNICH, PORTO } from '../support/world.ts';
+import { LISBON, MUNICH } from '../support/world.ts';
 
-const MINUTE = 60_000;
-const LISBON = { lat: 38.72, lon: -9.14 };
 const queueOf = async (operator) => (await operator.api(assistApi.queue)).items;
-const chatOf = (person, params) => person.api(assistApi.chat, { params });
-const chatsOf = async (person) => (await person.api(chatApi.list)).items;
 const winners = (results) => results.filter(({ status }) => status === 'fulfilled');
-const titles = (device) => device.received.map(({ title }) => title);
 const demote = (world, { id }) => world.ctx.db.write((tx) => changeUser(world.ctx, tx, id, { role: 'traveller' }));
-const actionsLogged = async (world) =>
-  (await world.ctx.db.sql.selectFrom('auditLog').select('action').execute()).map(({ action }) => action);
-
-async function acceptedRequest(world) {
-  const [traveller, operator] = [await world.person(), await world.person('operator')];
-  return { traveller, operator, request: await setStatus(operator, await requestHelp(traveller), 'accepted') };
-}
-
-async function worldWithPush() {
-  const push = await startPushService();
-  onTestFinished(push.close);
-  return { push, world: await openWorld({ environment: push.environment }) };
-}
 
 test('a request moves only forward, and the traveller hears of each step without what they wrote', async ({
   world,
@@ -55,7 +33,7 @@ test('a request moves only forward, and the traveller hears of each step without
   await setStatus(operator, request, 'en_route', { etaMinutes: 20, helperName: 'Sample tow' });
   const news = await socket.next(requestChanged, ({ status }) => status === 'en_route');
   expect(news).toMatchObject({ operatorName: 'Sample operator', helperName: 'Sample tow' });
-  expect(Date.parse(news.arrivesAt) - Date.parse(news.enRouteAt)).toBe(20 * MINUTE);
+  expect(Date.parse(news.arrivesAt) - Date.parse(news.enRouteAt)).toBe(20 * MINUTE_MS);
   expect(JSON.stringify(socket.events)).not.toMatch(/will not start|912345678|arrivalCode|breakdown|41\.14567/);
 
   const later = await setStatus(operator, request, 'en_route', { etaMinutes: 40 });
@@ -179,7 +157,7 @@ test('the roadside chat goes with the request: to whoever accepts, then to the c
 test.for([
   ['is demoted', demote],
   ['deletes their account', (_world, operator) => operator.api(privacyApi.deleteMe, { body: { password: PASSWORD } })],
-  ['forgets it for six hours', (world) => world.advance(360 * MINUTE)],
+  ['forgets it for six hours', (world) => world.advance(360 * MINUTE_MS)],
 ])('a request returns to the queue when its operator %s', async ([, leave], { world }) => {
   const { traveller, operator, request } = await acceptedRequest(world);
   await setStatus(operator, request, 'en_route', { etaMinutes: 5 });
@@ -211,37 +189,6 @@ test.for([
   expect(await chatsOf(traveller)).toMatchObject([{ status }]);
 });
 
-test('an operator who accepts and falls silent is warned, and loses the request 30 minutes after their last word', async () => {
-  const { push, world } = await worldWithPush();
-  const { traveller, operator, request } = await acceptedRequest(world);
-  const desk = await push.subscribe(operator);
-  await world.advance(15 * MINUTE);
-  expect(titles(desk)).toEqual(['A traveller is waiting for news']);
-  await operator.send(await chatOf(operator, request), 'Still looking for a truck');
-  await world.advance(28 * MINUTE);
-  expect((await readRequest(traveller, request)).status).toBe('accepted');
-  await world.advance(2 * MINUTE);
-  expect(await readRequest(traveller, request)).toMatchObject({ status: 'open', operatorId: null });
-  expect(await chatsOf(operator)).toEqual([]);
-});
-
-test('an open request keeps calling, and reaches the administrator once the last operator has left', async () => {
-  const { push, world } = await worldWithPush();
-  const [traveller, operator] = [await world.person(), await world.person('operator')];
-  const admin = await world.person('traveller', { admin: true });
-  const [phone, desk, office] = await Promise.all([traveller, operator, admin].map((each) => push.subscribe(each)));
-  const waiting = async () => (await admin.api(adminApi.duty)).items.filter((queue) => queue.waiting > 0);
-  await requestHelp(traveller);
-  await world.advance(2 * MINUTE);
-  await operator.api(accountApi.updateMe, { body: { available: false } });
-  await world.advance(10 * MINUTE);
-  expect(titles(desk).at(-1)).toBe('A request has waited 12 minutes');
-  expect([titles(phone).length, titles(office)]).toEqual([1, ['Nobody is on duty in Porto']]);
-  expect(await waiting()).toMatchObject([{ category: 'roadside', waiting: 1 }]);
-  await traveller.ask('roadside');
-  expect(await waiting()).toMatchObject([{ category: 'roadside', waiting: 1 }]);
-});
-
 test('deleting a traveller’s account removes their request, and tells its operator', async ({ world }) => {
   const { traveller, operator } = await acceptedRequest(world);
   const socket = await operator.listen();
@@ -251,105 +198,11 @@ test('deleting a traveller’s account removes their request, and tells its oper
   expect(await world.ctx.db.sql.selectFrom('assistRequests').selectAll().execute()).toEqual([]);
 });
 
-test('closed apps hear of a request, of two minutes’ wait after a restart, and of each step', async () => {
-  const { push, world } = await worldWithPush();
-  const [traveller, operator] = [await world.person(), await world.person('operator')];
-  const [phone, desk] = [await push.subscribe(traveller), await push.subscribe(operator)];
-  const request = await requestHelp(traveller, { type: 'medical', note: 'Chest pain' });
-  await world.advance(MINUTE);
-  expect([titles(phone), titles(desk)]).toEqual([[], ['New urgent request']]);
-  await world.restart();
-  await world.advance(MINUTE);
-  for (const status of ['accepted', 'en_route']) {
-    await setStatus(operator, request, status);
-    await world.advance(2 * MINUTE);
-  }
-  expect(titles(phone)).toEqual([
-    'Nobody has accepted your request yet',
-    'An operator has your request',
-    'Help is on the way',
-  ]);
-  expect(titles(desk)).toEqual(['New urgent request', 'A request has waited 2 minutes']);
-  expect(phone.received.at(-1).path).toBe(`/assist/${request.id}`);
-  expect(JSON.stringify([phone.received, desk.received])).not.toMatch(/chest|medical/i);
-});
-
-test('with nobody on duty a request is still taken, and the administrator is alerted', async () => {
-  const { push, world } = await worldWithPush();
-  const desk = await push.subscribe(await world.person('traveller', { admin: true }));
-  await requestHelp(await world.person());
-  await world.advance();
-  expect(titles(desk)).toEqual(['Nobody is on duty in Porto']);
-});
-
-test('an escalation reaches the traveller and the operators once, with a position and no symptoms', async () => {
-  const { push, world } = await worldWithPush();
-  const { traveller, expert, chat: params } = await world.activeChat('medical');
-  const [operator, colleague] = [await world.person('operator'), await world.person('operator')];
-  const [desk, socket] = [await push.subscribe(operator), await traveller.listen()];
-  await traveller.send(params, 'Chest pain');
-  expect(await traveller.api(escalationApi.get, { params })).toEqual({ escalation: null });
-
-  const [first, repeat] = await Promise.all([1, 2].map(() => expert.api(escalationApi.escalate, { params })));
-  expect([first.position, repeat]).toEqual([null, first]);
-  await socket.next(escalationChanged);
-  await traveller.send(params, { kind: 'location', ...PORTO });
-  await world.advance();
-  const { items } = await operator.api(escalationApi.list);
-  expect(items).toMatchObject([{ travellerName: traveller.displayName, position: PORTO }]);
-  expect(titles(desk)).toEqual(['A chat was escalated']);
-  expect(JSON.stringify([items, desk.received])).not.toMatch(/chest/i);
-  expect((await actionsLogged(world)).filter((action) => action === 'chat.escalated')).toHaveLength(1);
-  expect((await (await world.person('operator', { region: 'munich' })).api(escalationApi.list)).items).toEqual([]);
-
-  await operator.api(escalationApi.followUp, { params });
-  await expectProblem(colleague.api(escalationApi.followUp, { params }), 409, 'taken');
-  expect((await expert.api(escalationApi.get, { params })).escalation.operatorName).toBe(operator.displayName);
-  await expectProblem(operator.read(params), 404, 'not_found');
-});
-
-test('escalating counts as the expert’s answer, and a rough position is passed on as rough', async ({ world }) => {
-  const { traveller, expert, chat: params } = await world.activeChat('medical');
-  await traveller.send(params, { kind: 'location', ...PORTO });
-  expect((await expert.api(escalationApi.escalate, { params })).position.isExact).toBe(true);
-  await traveller.send(params, { kind: 'location', body: 'Rough location, to about 3 km', ...PORTO });
-  await world.advance(5 * MINUTE);
-  expect((await expert.api(escalationApi.get, { params })).escalation.position.isExact).toBe(false);
-  await world.advance(5 * MINUTE);
-  expect(await chatsOf(traveller)).toMatchObject([{ status: 'queued', returnReason: 'silent' }]);
-});
-
-test('an administrator’s correction replaces the table’s numbers, and the radius decides who is served', async ({
-  world,
-}) => {
-  const admin = await world.person('traveller', { admin: true });
-  const numberOfPorto = async () =>
-    (await admin.api(regionsApi.list)).items.find(({ id }) => id === 'porto').emergencyNumber;
-  const lines = { general: '', police: '110', ambulance: '019', fire: '019', serviceRadiusKm: 300 };
-  const confirm = (body, id = 'porto') =>
-    admin.api(emergencyApi.confirm, { params: { id }, body: { ...lines, ...body } });
-  expect(await numberOfPorto()).toBe('112');
-  await expectProblem(confirm({ fire: '' }), 400, 'invalid_input', 'general');
-  await expectProblem(confirm({ police: '*#06#' }), 400, 'invalid_input', 'police');
-  await expectProblem(confirm({}, 'atlantis'), 404, 'not_found');
-
-  await confirm({});
-  expect(await numberOfPorto()).toBe('019');
-  const { items } = await world.api(emergencyApi.areas);
-  expect(emergencyNumbersIn('PT', items)).toMatchObject({
-    standing: 'confirmed',
-    first: [{ number: '110' }, { number: '019' }],
-  });
-  expect(emergencyNumbersIn('DE', items, 'porto')).toMatchObject({ standing: 'listed', first: [{ number: '112' }] });
-  expect((await requestHelp(admin, LISBON)).regionId).toBe('porto');
-  expect(await actionsLogged(world)).toContain('region.numbers_confirmed');
-});
-
 test('the twenty-first request in a day is refused', async ({ world }) => {
   const traveller = await world.person();
   for (let made = 0; made < 20; made++) await setStatus(traveller, await requestHelp(traveller), 'cancelled');
   await expectProblem(requestHelp(traveller), 429, 'too_many_requests');
-  await world.advance(24 * 60 * MINUTE);
+  await world.advance(24 * 60 * MINUTE_MS);
   const newest = await requestHelp(traveller);
   const page = await traveller.api(assistApi.list);
   expect([page.items.length, page.items[0].id]).toEqual([20, newest.id]);

@@ -6,14 +6,12 @@ import { chatApi } from '../../src/contract/chat.ts';
 import { notificationsApi, notified } from '../../src/contract/notifications.ts';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/server/clock.ts';
 import { createWebPush } from '../../src/server/ports/push/web-push.ts';
-import { expectProblem, openWorld, test } from '../support/api.ts';
+import { expectProblem, test, worldWithPush } from '../support/api.ts';
 import { PASSWORD } from '../support/people.ts';
 import { startPushService } from '../support/push-service.ts';
 
 async function withPush() {
-  const push = await startPushService();
-  onTestFinished(push.close);
-  const world = await openWorld({ environment: push.environment });
+  const { push, world } = await worldWithPush();
   /** The titles that reach a device in the next few seconds. */
   async function news(device, ms = 6 * SECOND_MS) {
     // Twice, since the look for unread messages may be under way at the first.

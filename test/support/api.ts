@@ -1,5 +1,6 @@
 import { test as base, expect, inject, onTestFinished } from 'vitest';
 import { createDatabase } from './postgres.ts';
+import { startPushService } from './push-service.ts';
 import { startWorld } from './world.ts';
 
 /** The settings for an empty database of the kind that this run is on. */
@@ -18,6 +19,12 @@ export async function openWorld({ environment = {}, ...options } = {}) {
   return world;
 }
 
+export async function worldWithPush() {
+  const push = await startPushService();
+  onTestFinished(push.close);
+  return { push, world: await openWorld({ environment: push.environment }) };
+}
+
 export const test = base.extend({
   // biome-ignore lint/correctness/noEmptyPattern: Vitest reads a fixture's needs from this pattern
   world: async ({}, use) => use(await openWorld()),
@@ -26,3 +33,6 @@ export const test = base.extend({
 export function expectProblem(call, status, code, field = undefined) {
   return expect(call).rejects.toMatchObject({ status, code, ...(field && { errors: [{ field }] }) });
 }
+
+export const actionsLogged = async (world) =>
+  (await world.ctx.db.sql.selectFrom('auditLog').select('action').execute()).map(({ action }) => action);

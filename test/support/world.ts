@@ -8,6 +8,8 @@ import { populate } from './population.ts';
 
 export const PORTO = { lat: 41.14567, lon: -8.61093 };
 export const MUNICH = { lat: 48.13743, lon: 11.57549 };
+/** Too far from either to be served. */
+export const LISBON = { lat: 38.72, lon: -9.14 };
 
 /** A real server with a clock that can be moved, serving the regions `porto` and `munich`. */
 export async function startWorld({ environment = {}, overrides = {}, regions = ['Porto', 'Munich'] } = {}) {
