@@ -25,10 +25,14 @@ function createPool(connectionString: string, log: Log): pg.Pool {
     idle_in_transaction_session_timeout: ABANDONED_AFTER_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
+    async onConnect(client) {
+      // A connection that drops while in use fails its query, which is where it is reported.
+      client.on('error', () => undefined);
+      // The planner takes any batch of calls for a hundred, and could compile it for longer than it runs.
+      await client.query('set jit = off');
+    },
   });
   pool.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
-  // A connection that drops while in use fails its query, which is where it is reported.
-  pool.on('connect', (client) => client.on('error', () => undefined));
   return pool;
 }
 
