@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { User } from './account.ts';
 import { ChatCategory } from './chat.ts';
-import { ById, Cursor, endpoint, Id, pageOf, queryNumber, Role, Timestamp } from './endpoint.ts';
+import { ById, Cursor, endpoint, Id, Paged, pageOf, queryNumber, Role, Timestamp } from './endpoint.ts';
 import { City, CountryCode, Region } from './regions.ts';
 import { requiredText, textUpTo } from './text.ts';
 
@@ -99,7 +99,7 @@ export const adminApi = {
     path: '/admin/audit-log',
     summary: 'List what staff and administrators did, newest first',
     access: 'admin',
-    query: z.object({ cursor: Cursor }),
+    query: Paged,
     reply: pageOf(AuditEntry),
   }),
 };

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { Conversation } from './chat.ts';
 import type { ServiceArea } from './emergency.ts';
-import { ById, ClientId, Cursor, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { distanceM, Lat, Lon, type Position } from './geo.ts';
 import { eventKind } from './realtime.ts';
 import { centreOf, nearestRegion } from './regions.ts';
@@ -143,7 +143,7 @@ export const assistApi = {
     path: '/assist-requests',
     summary: 'List the requests that one made or handles: live ones first, then the latest',
     access: 'user',
-    query: z.object({ cursor: Cursor }),
+    query: Paged,
     reply: pageOf(AssistRequest),
   }),
   queue: endpoint({
@@ -151,7 +151,7 @@ export const assistApi = {
     path: '/assist-queue',
     summary: 'List the open requests of one’s duty region: accidents and medical emergencies, then the oldest',
     access: ['operator'],
-    query: z.object({ cursor: Cursor }),
+    query: Paged,
     reply: pageOf(WaitingRequest),
   }),
   get: endpoint({

@@ -1,16 +1,5 @@
 import * as z from 'zod';
-import {
-  ById,
-  ClientId,
-  Cursor,
-  endpoint,
-  Id,
-  NoReply,
-  pageOf,
-  queryNumber,
-  type Role,
-  Timestamp,
-} from './endpoint.ts';
+import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, queryNumber, type Role, Timestamp } from './endpoint.ts';
 import { Lat, Lon } from './geo.ts';
 import { MediaUrl } from './media.ts';
 import { eventKind } from './realtime.ts';
@@ -167,7 +156,7 @@ export const chatApi = {
     path: '/conversations',
     summary: 'List one’s conversations: open ones first, then the latest',
     access: 'user',
-    query: z.object({ cursor: Cursor }),
+    query: Paged,
     reply: pageOf(ConversationSummary),
   }),
   queue: endpoint({
@@ -175,7 +164,7 @@ export const chatApi = {
     path: '/queue',
     summary: 'List the conversations waiting for one’s role and duty region: returned ones, then oldest first',
     access: ANSWERING_ROLES,
-    query: z.object({ cursor: Cursor }),
+    query: Paged,
     reply: pageOf(QueueItem),
   }),
   get: endpoint({

@@ -38,6 +38,7 @@ export const ClientId = z.uuid('Use a UUID.').toLowerCase();
 export const ById = z.object({ id: Id });
 export const Timestamp = z.string().meta({ format: 'date-time' });
 export const Cursor = z.string().max(400).optional();
+export const Paged = z.object({ cursor: Cursor });
 
 export interface Page<Item> {
   items: Item[];

@@ -1,6 +1,6 @@
 import { round } from 'es-toolkit';
 import * as z from 'zod';
-import { ById, CallOrder, ClientId, Cursor, endpoint, FileReply, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { ById, CallOrder, ClientId, endpoint, FileReply, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
 import { MediaUrl, Photo } from './media.ts';
 import { eventKind } from './realtime.ts';
@@ -89,7 +89,6 @@ export function publicPageOf(postId: string): string {
   return PUBLIC_PAGE.replace(':id', encodeURIComponent(postId));
 }
 
-const Paged = z.object({ cursor: Cursor });
 const Smiles = z.object({ smileCount: z.number() });
 
 export const feedApi = {

@@ -6,6 +6,7 @@ const MAX_PHOTO_BYTES = 25_000_000;
 export const MAX_PHOTO_PIXELS = 120_000_000;
 /** The longest side of each stored copy of a photo, smallest first. */
 export const PHOTO_SIZES_PX = [480, 960, 1600] as const;
+export const LARGEST_PHOTO_PX = Math.max(...PHOTO_SIZES_PX);
 
 const MEDIA_PREFIX = '/api/media/';
 export const MediaUrl = z.string().regex(/^\/api\/media\/[\w-]{1,64}$/, 'Use the address that the upload returned.');

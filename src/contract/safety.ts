@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ById, Cursor, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { ById, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Post } from './feed.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './text.ts';
@@ -48,7 +48,6 @@ const Person = z.object({ id: Id, displayName: z.string() });
 /** Sent to a region's editors. */
 export const reportsChanged = eventKind('reports', z.null());
 
-const Paged = z.object({ cursor: Cursor });
 const EDITORS = ['editor'] as const;
 
 export const safetyApi = {

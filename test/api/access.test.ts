@@ -2,8 +2,8 @@ import { expect } from 'vitest';
 import { systemApi } from '../../src/contract/system.ts';
 import { openWorld, test } from '../support/api.ts';
 import { createCast, EVERYONE } from './access/cast.ts';
+import { matrix } from './access/matrix.ts';
 
-const matrix = Object.entries(import.meta.glob('./access/*.rows.ts', { eager: true }));
 const nameOf = ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`.toLowerCase();
 
 async function attempt(actor, endpoint, input) {

@@ -3,18 +3,16 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { feedApi } from '../../src/contract/feed.ts';
-import { mediaApi } from '../../src/contract/media.ts';
 import { readArchive, writeArchive } from '../../src/server/backup/archive.ts';
 import { backUp } from '../../src/server/backup/back-up.ts';
 import { restore } from '../../src/server/backup/restore.ts';
 import { MINUTE_MS } from '../../src/server/clock.ts';
 import { openWorld, test } from '../support/api.ts';
 import { commandOn, contentsOf } from '../support/backups.ts';
-import { photoBlob } from '../support/files.ts';
+import { uploadPhoto } from '../support/files.ts';
 import { actAs } from '../support/people.ts';
 import { post } from '../support/posts.ts';
 
-const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
 const fetchAs = async (person, address) =>
   fetch(address, { headers: { authorization: `Bearer ${await person.getToken()}` } });
 const filesOf = (world) => readdirSync(join(world.folder, 'media')).sort();
@@ -26,7 +24,7 @@ test('a SQLite deployment that is serving moves whole into another, where its pe
   const { traveller, expert, chat } = await source.activeChat();
   await traveller.send(chat, 'Olá 👋🏽 "\\ \u2028');
   await traveller.send(chat, { kind: 'location', body: '', lat: 41.123456789012, lon: -8.6 });
-  const { body: photo } = await traveller.send(chat, { kind: 'image', body: await upload(traveller) });
+  const { body: photo } = await traveller.send(chat, { kind: 'image', body: await uploadPhoto(traveller) });
   await expert.send(chat, 'Seen');
   // So that the notifications of these messages change no row after the backup.
   await source.advance(MINUTE_MS);
@@ -39,7 +37,7 @@ test('a SQLite deployment that is serving moves whole into another, where its pe
     stderr: expect.stringContaining('exists. Add --force'),
   });
 
-  await upload(await world.person());
+  await uploadPhoto(await world.person());
   const before = await contentsOf(world.ctx);
   const refused = await commandOn(world, 'restore', file);
   expect(refused).toMatchObject({ code: 1, stderr: expect.stringMatching(/^error: .* holds data. Add --force.*\n$/) });
@@ -57,7 +55,7 @@ test('a SQLite deployment that is serving moves whole into another, where its pe
 
 test('a backup holds one moment, whatever is written and deleted while it is made', async ({ world }) => {
   const { traveller, chat } = await world.activeChat();
-  const { id, photoUrl } = await post(traveller, { photoUrl: await upload(traveller) });
+  const { id, photoUrl } = await post(traveller, { photoUrl: await uploadPhoto(traveller) });
   const { db } = world.ctx;
   async function openSnapshot() {
     const snapshot = await db.openSnapshot();
@@ -82,10 +80,10 @@ test('a backup holds one moment, whatever is written and deleted while it is mad
 
 test('a backup that is damaged, newer or cannot be loaded changes nothing', async ({ world }) => {
   const source = await openWorld();
-  await upload(await source.person());
+  await uploadPhoto(await source.person());
   const [good, bad] = ['good', 'bad'].map((name) => join(source.folder, name));
   await backUp(source.ctx, good);
-  await upload(await world.person());
+  await uploadPhoto(await world.person());
   const state = async () => [await contentsOf(world.ctx), filesOf(world)];
   const before = await state();
 
@@ -117,7 +115,7 @@ test('a backup that is damaged, newer or cannot be loaded changes nothing', asyn
 
 test('a move to another database that fails leaves the files that both would share', async ({ world }) => {
   const source = await openWorld();
-  await upload(await source.person());
+  await uploadPhoto(await source.person());
   const file = join(source.folder, 'backup.tar');
   const { files } = await backUp(source.ctx, file);
   const before = filesOf(source);
@@ -132,7 +130,7 @@ test('a move to another database that fails leaves the files that both would sha
 
 test('a backup that fails leaves no file, and one that lacks media says so', async ({ world }) => {
   const traveller = await world.person();
-  await post(traveller, { photoUrl: await upload(traveller) });
+  await post(traveller, { photoUrl: await uploadPhoto(traveller) });
   const file = join(world.folder, 'backup.tar');
   const away = { ...world.ctx.media, read: () => Promise.reject(new Error('away')) };
   await expect(backUp({ ...world.ctx, media: away }, file)).rejects.toThrow('away');

@@ -5,10 +5,10 @@ import { FileReply } from '../../src/contract/endpoint.ts';
 import { openWorld, test } from '../support/api.ts';
 import { listenOnLoopback } from '../support/services/gate.ts';
 import { createCast } from './access/cast.ts';
+import { matrix } from './access/matrix.ts';
 import { damagedFiles, variationsOf } from './generated/inputs.ts';
 import { sendRaw } from './generated/send.ts';
 
-const matrix = Object.entries(import.meta.glob('./access/*.rows.ts', { eager: true }));
 const seed = Number(process.env.SEED ?? 2027);
 /** `THOROUGH=1` tries every hostile value in every field. */
 const EFFORT = process.env.THOROUGH ? { samples: 60, draws: 99 } : { samples: 8, draws: 3 };

@@ -4,19 +4,17 @@ import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { assistApi } from '../../src/contract/assist.ts';
 import { chatApi, conversationChanged, conversationLost } from '../../src/contract/chat.ts';
-import { mediaApi } from '../../src/contract/media.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { storeFile } from '../../src/server/features/media/index.ts';
 import { createLog } from '../../src/server/log.ts';
 import { expectProblem, openWorld, test } from '../support/api.ts';
 import { requestHelp, setStatus } from '../support/assist.ts';
 import { contentsOf } from '../support/backups.ts';
-import { photoBlob } from '../support/files.ts';
+import { uploadPhoto } from '../support/files.ts';
 import { crowd } from '../support/posts.ts';
 
 const METRICS_TOKEN = 'a-long-enough-secret';
 const POSITION = { kind: 'location', body: '', lat: 41.149731, lon: -8.610172 };
-const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
 const scrape = (world, token) =>
   fetch(`${world.url}/metrics`, { headers: token && { authorization: `Bearer ${token}` } });
 
@@ -76,7 +74,7 @@ test.for([
   const { traveller, expert, chat: medical } = await world.activeChat('medical');
   const [local, open] = [await traveller.ask(), await traveller.ask('roadside')];
   await traveller.send(medical, 'A rash');
-  await traveller.send(medical, { kind: 'image', body: await upload(traveller) });
+  await traveller.send(medical, { kind: 'image', body: await uploadPhoto(traveller) });
   await expert.send(medical, 'Keep the rash dry');
   await traveller.send(local, 'Where is a bakery?');
   for (const chat of [medical, local]) await traveller.send(chat, POSITION);
@@ -163,7 +161,7 @@ test('an assist request that nobody ends lapses after three days, and then expir
 test('an upload may wait four weeks to be used, and then goes, as do lapsed sessions and counts', async ({ world }) => {
   const traveller = await world.person();
   const chat = await traveller.ask();
-  const [late, never] = [await upload(traveller), await upload(traveller)];
+  const [late, never] = [await uploadPhoto(traveller), await uploadPhoto(traveller)];
   const recording = await storeFile(world.ctx, traveller.id, 'audio/mpeg', Buffer.from('sound'));
   const isStored = (url) =>
     readdirSync(join(world.folder, 'media')).some((name) => name.startsWith(url.split('/').at(-1)));

@@ -8,7 +8,7 @@ import { accountApi } from '../../src/contract/account.ts';
 import { escalationApi } from '../../src/contract/assist/escalation.ts';
 import { chatApi, isRemoved } from '../../src/contract/chat.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
-import { mediaApi, mediaIdOf } from '../../src/contract/media.ts';
+import { mediaIdOf } from '../../src/contract/media.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
 import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
@@ -18,14 +18,13 @@ import { MINUTE_MS } from '../../src/server/clock.ts';
 import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { BREAKDOWN, requestHelp, setStatus } from '../support/assist.ts';
-import { photoBlob } from '../support/files.ts';
+import { uploadPhoto } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
 import { crowd, post, postPhoto, readFeed, report, review, smile } from '../support/posts.ts';
 import { publishWalk, STOPS } from '../support/walks.ts';
 
 const deleteAccount = (person, password = PASSWORD) => person.api(privacyApi.deleteMe, { body: { password } });
-const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
 const about = ({ id }, reason) => ({ params: { id }, body: { reason } });
 
 /** Where each of `traces` is found: in any row of any table, or in the name or bytes of any file. */
@@ -62,7 +61,7 @@ async function busyTraveller(world) {
   await user.api(exploreApi.addFavourite, { params: await putListing(world) });
 
   const chat = await local.accept(await user.ask());
-  const [chatPhoto, unused] = [await upload(user), await upload(user)];
+  const [chatPhoto, unused] = [await uploadPhoto(user), await uploadPhoto(user)];
   await user.send(chat, 'Where can I eat?');
   await user.send(chat, { kind: 'image', body: chatPhoto });
   await user.send(chat, { kind: 'location', body: 'trace-hotel', lat: 41.123456, lon: -8.654321 });

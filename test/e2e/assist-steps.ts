@@ -1,5 +1,4 @@
-import { button, expect, text } from '../support/browser.ts';
-import { link } from './feed-steps.ts';
+import { button, expect, link, text } from '../support/browser.ts';
 
 /** Acceptance check 5. `onChat` runs on the way, in the roadside chat. */
 export async function askWithLocationDenied(page, onChat = async () => {}) {

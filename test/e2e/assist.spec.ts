@@ -1,11 +1,10 @@
 import { assistApi } from '../../src/contract/assist.ts';
 import { readRequest, requestHelp, setStatus } from '../support/assist.ts';
-import { button, checkScreen, expect, field, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, link, test, text } from '../support/browser.ts';
 import { PORTO } from '../support/world.ts';
 import { askWithLocationDenied } from './assist-steps.ts';
 import { attach } from './chat-steps.ts';
 
-const link = (page, name) => page.getByRole('link', { name, exact: typeof name === 'string' });
 const at = ({ lat, lon }, accuracy = 20) => ({
   permissions: ['geolocation'],
   geolocation: { latitude: lat, longitude: lon, accuracy },

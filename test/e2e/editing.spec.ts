@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { editingApi } from '../../src/contract/editing.ts';
 import { listGuides, listListings } from '../../src/server/features/explore/index.ts';
-import { button, checkScreen, expect, field, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, linkWith, test, text } from '../support/browser.ts';
 import { addListing, saveListing } from '../support/editing.ts';
 import { sidewaysPhoto } from '../support/files.ts';
 
-const link = (page, name) => page.getByRole('link', { name });
 const stored = (world) => listListings(world.ctx.db.sql, 'porto');
 
 async function choose(page, name, file) {
@@ -20,9 +19,9 @@ test('an editor adds a listing, and loses nothing to a restart, a lost connectio
 }) => {
   const colleague = await world.person('editor');
   const page = await phone(await world.person('editor'));
-  await link(page, /^Listings/).click();
+  await linkWith(page, /^Listings/).click();
   await expect(text(page, 'No listings yet')).toBeVisible();
-  await link(page, 'New listing').click();
+  await linkWith(page, 'New listing').click();
   await field(page, 'Name').fill('Test café');
   await button(page, 'Save').click();
   await expect(text(page, /^Choose food, stay/)).toBeVisible();
@@ -43,12 +42,12 @@ test('an editor adds a listing, and loses nothing to a restart, a lost connectio
   await button(page, 'Save').click();
   await expect(text(page, /^Can’t reach the server/)).toBeVisible();
   await button(page, 'Save').click();
-  await expect(link(page, /^Test café/)).toBeVisible();
+  await expect(linkWith(page, /^Test café/)).toBeVisible();
   await checkScreen(page, 'listings');
   const [added] = await stored(world);
   expect(added).toMatchObject({ category: 'food', lat: 41.14712, lon: -8.60658, website: 'https://example.org' });
 
-  await link(page, /^Test café/).click();
+  await linkWith(page, /^Test café/).click();
   await field(page, 'Phone').fill('+351 220 000 001');
   await field(page, 'Description').fill('Good coffee.');
   await saveListing(colleague, { ...added, address: 'Test street 1', description: 'Quiet upstairs.' });
@@ -64,12 +63,12 @@ test('an editor adds a listing, and loses nothing to a restart, a lost connectio
     description: 'Good coffee.\nQuiet upstairs.',
   });
 
-  await link(page, /^Test café/).click();
+  await linkWith(page, /^Test café/).click();
   await field(page, 'Name').fill('Test bar');
   await colleague.api(editingApi.deleteListing, { params: joined, query: { version: joined.version } });
   await button(page, 'Save').click();
   await button(page, 'Save as a new listing').click();
-  await link(page, /^Test bar/).click();
+  await linkWith(page, /^Test bar/).click();
   await button(page, 'Delete listing').click();
   await button(page, 'Delete').click();
   await expect(text(page, 'No listings yet')).toBeVisible();
@@ -80,8 +79,8 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   const editor = await world.person('editor');
   const cafe = await addListing(editor);
   const page = await phone(editor, { viewport: { width: 320, height: 640 } });
-  await link(page, /^Guides/).click();
-  await link(page, 'New guide').click();
+  await linkWith(page, /^Guides/).click();
+  await linkWith(page, 'New guide').click();
   await field(page, 'Title').fill('A slow morning');
   await button(page, 'Publish').click();
   await expect(field(page, 'Text')).toBeFocused();
@@ -108,9 +107,9 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   await expect(page.getByRole('img', { name: 'Blue wall' })).toBeVisible();
   await checkScreen(page, 'guide-preview');
   await button(page, 'Save draft').click();
-  await link(page, /A slow morning.*Draft/).click();
+  await linkWith(page, /A slow morning.*Draft/).click();
   await button(page, 'Publish').click();
-  await expect(link(page, /A slow morning.*Published/)).toBeVisible();
+  await expect(linkWith(page, /A slow morning.*Published/)).toBeVisible();
   await checkScreen(page, 'guides');
   expect(await listGuides(world.ctx.db.sql, 'porto')).toMatchObject([
     { status: 'published', businessIds: [cafe.id], imageUrls: [expect.any(String)] },
@@ -125,7 +124,7 @@ test('a spreadsheet is previewed with its bad rows named, imported, and exported
   test.slow();
   const patiently = expect.configure({ timeout: 60_000 });
   const page = await phone(await world.person('editor'));
-  await link(page, /^Import and export/).click();
+  await linkWith(page, /^Import and export/).click();
   await expect(button(page, 'Export as CSV')).toBeVisible();
   await checkScreen(page, 'import');
   const rows = [

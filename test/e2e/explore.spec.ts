@@ -2,12 +2,11 @@ import { devices } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { seedGuides, seedListings } from '../../src/server/demo/explore.ts';
-import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, linkWith, openTab, test, text } from '../support/browser.ts';
 import { importListings, putGuide, putListing } from '../support/listings.ts';
 import { PORTO } from '../support/world.ts';
 
 const DAY_MS = 86_400_000;
-const link = (page, name) => page.getByRole('link', { name });
 const places = (page) => page.locator('.listing-list .row-title').filter({ visible: true });
 const AT_THE_STATION = { permissions: ['geolocation'], geolocation: { latitude: PORTO.lat, longitude: PORTO.lon } };
 
@@ -36,7 +35,7 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
   const page = await phone(traveller, { ...AT_THE_STATION, timezoneId: 'Asia/Tokyo' });
   await openTab(page, 'Explore');
   await expect(text(page, '62 places')).toBeVisible();
-  await expect(link(page, /Your first day/).locator('img')).toBeVisible();
+  await expect(linkWith(page, /Your first day/).locator('img')).toBeVisible();
   await expect(text(page, /as of 19 Jul 2020/)).toBeAttached();
   await checkScreen(page, 'explore');
 
@@ -44,8 +43,8 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
   await button(page, 'Nearest').click();
   await expect(places(page).first()).toHaveText('Santini Porto');
   await button(page, 'Open now').click();
-  await expect(link(page, /Café Majestic.*Open until 23:30/)).toBeVisible();
-  await expect(link(page, /Manteigaria/)).toBeHidden();
+  await expect(linkWith(page, /Café Majestic.*Open until 23:30/)).toBeVisible();
+  await expect(linkWith(page, /Manteigaria/)).toBeHidden();
   await checkScreen(page, 'explore-open-now');
   await button(page, 'Health').click();
   await expect(text(page, 'No places found')).toBeVisible();
@@ -54,13 +53,13 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
 
   await field(page, 'Search').pressSequentially('majestci');
   await expect(places(page).first()).toHaveText('Café Majestic');
-  await link(page, /Café Majestic/).click();
+  await linkWith(page, /Café Majestic/).click();
   await expect(text(page, /Closes 23:30 · \d+ m away/)).toBeVisible();
   await expect(page.getByRole('row').first()).toHaveText('Tuesday09:00–23:30');
   await expect(page.getByRole('row', { name: 'Sunday Closed' })).toBeVisible();
   await expect(text(page, 'Porto time')).toBeVisible();
-  await expect(link(page, /^Call$/)).toHaveAttribute('href', 'tel:+351222003887');
-  await expect(link(page, 'Show on map')).toHaveAttribute('href', '/map?listing=porto-w223619895');
+  await expect(linkWith(page, /^Call$/)).toHaveAttribute('href', 'tel:+351222003887');
+  await expect(linkWith(page, 'Show on map')).toHaveAttribute('href', '/map?listing=porto-w223619895');
   expect(await directionsFrom(page)).toMatch(/^https:\/\/www.google.com\/maps\/dir\/.*destination=41.147/);
   await button(page, 'Save').click();
   await expect.poll(async () => (await traveller.api(exploreApi.favourites)).items).toEqual(['porto-w223619895']);
@@ -74,15 +73,15 @@ test('a traveller browses, filters, opens a place and reads a guide', async ({ w
 
   await page.setViewportSize({ width: 320, height: 640 });
   await button(page, 'Guides').click();
-  await link(page, /Eat like a local/).click();
+  await linkWith(page, /Eat like a local/).click();
   await expect(page.getByRole('heading', { name: 'Four sandwiches' })).toBeVisible();
   await expect(page.getByRole('img', { name: /Stacked casks/ })).toHaveJSProperty('naturalWidth', 960);
-  await expect(link(page, /Casa Guedes.*Café/)).toBeVisible();
+  await expect(linkWith(page, /Casa Guedes.*Café/)).toBeVisible();
   await checkScreen(page, 'guide');
-  await link(page, /^Gazela$/).click();
-  await expect(link(page, /Eat like a local/)).toBeVisible();
+  await linkWith(page, /^Gazela$/).click();
+  await expect(linkWith(page, /Eat like a local/)).toBeVisible();
   await checkScreen(page, 'listing-narrow');
-  await link(page, 'Show a driver').click();
+  await linkWith(page, 'Show a driver').click();
   await expect(text(page, 'Por favor, leve-me a este local')).toBeVisible();
   await expect(text(page, /Travessa de Cimo de Vila/)).toBeVisible();
   await checkScreen(page, 'driver');
@@ -119,7 +118,7 @@ test('an empty region fills up, a long list grows, and odd content stays text', 
   await expect(text(page, /^(Open|Closed)$/)).toBeHidden();
   await page.goto(`/explore/guides/${guide.id}`);
   await expect(text(page, '<b>Bold</b> trap far away')).toBeVisible();
-  await expect(link(page, 'trap')).toBeHidden();
+  await expect(linkWith(page, 'trap')).toBeHidden();
   await page.goto('/explore/listings/nowhere');
   await expect(text(page, 'Place not found')).toBeVisible();
 });
@@ -133,7 +132,7 @@ test('Directions hands over to each platform’s own maps app', async ({ world, 
   ]) {
     const page = await phone(traveller, { userAgent: devices[device].userAgent });
     await openTab(page, 'Explore');
-    await link(page, /Café/).click();
+    await linkWith(page, /Café/).click();
     expect(await directionsFrom(page)).toBe(address);
   }
 });

@@ -1,7 +1,6 @@
 import { button } from '../support/browser.ts';
 
 export const cards = (page) => page.getByRole('article', { name: /^Post by/ });
-export const link = (page, name) => page.getByRole('link', { name, exact: typeof name === 'string' });
 
 /** From the menu of the first post. */
 export async function chooseFromMenu(page, name) {

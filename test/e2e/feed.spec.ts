@@ -3,12 +3,12 @@ import { spendQuota } from '../../src/server/db/quotas.ts';
 import { seedAccounts } from '../../src/server/demo/accounts.ts';
 import { seedPosts } from '../../src/server/demo/posts.ts';
 import { DAILY_PHOTO_KB } from '../../src/server/features/media/allowance.ts';
-import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, link, openTab, test, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { post, postPhoto, readFeed } from '../support/posts.ts';
 import { PORTO } from '../support/world.ts';
-import { cards, chooseFromMenu, link } from './feed-steps.ts';
+import { cards, chooseFromMenu } from './feed-steps.ts';
 
 async function choosePhoto(page, name, buffer) {
   const chooser = page.waitForEvent('filechooser');

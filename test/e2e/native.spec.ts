@@ -2,7 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { SAMPLE_WALKS } from '../../src/server/demo/walk-scripts.ts';
-import { button, expect, field, openTab, text } from '../support/browser.ts';
+import { button, expect, field, link, openTab, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
 import { Rejection } from '../support/native/bridge.ts';
 import { test } from '../support/native/phone.ts';
@@ -11,7 +11,7 @@ import { startFcm } from '../support/services/fcm.ts';
 import { publishWalk, STOPS } from '../support/walks.ts';
 import { askWithLocationDenied } from './assist-steps.ts';
 import { bubbles } from './chat-steps.ts';
-import { cards, link } from './feed-steps.ts';
+import { cards } from './feed-steps.ts';
 import { downloadSampleWalk, expectSound, playSampleWalk, speaker, withoutMap } from './walk-steps.ts';
 
 const pressBack = (page) => page.native.emit('App', 'backButton', { canGoBack: true });

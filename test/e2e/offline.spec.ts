@@ -4,7 +4,17 @@ import { buffer } from 'node:stream/consumers';
 import { omit } from 'es-toolkit';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { mediaApi } from '../../src/contract/media.ts';
-import { test as base, button, checkScreen, expect, field, openTab, signIn, text } from '../support/browser.ts';
+import {
+  test as base,
+  button,
+  checkScreen,
+  expect,
+  field,
+  linkWith,
+  openTab,
+  signIn,
+  text,
+} from '../support/browser.ts';
 import { photoBlob } from '../support/files.ts';
 import { importListings, putGuide } from '../support/listings.ts';
 
@@ -45,7 +55,6 @@ const test = base.extend({
   },
 });
 
-const link = (page, name) => page.getByRole('link', { name });
 const entryOf = (page) => page.locator('script[type=module]').first().getAttribute('src');
 
 async function install(newPage, line, person) {
@@ -86,16 +95,16 @@ test('the app starts with no signal, and has the region that was never opened', 
   line.state = 'down';
   page = await startAgain(page, '/explore');
   await expect(text(page, /^Offline/)).toBeVisible();
-  await expect(link(page, /Café.*Open 24 hours/)).toBeVisible();
+  await expect(linkWith(page, /Café.*Open 24 hours/)).toBeVisible();
   await checkScreen(page, 'explore-offline');
-  await link(page, 'Rainy days').click();
+  await linkWith(page, 'Rainy days').click();
   await expect(page.getByRole('img', { name: 'A wall' })).toHaveJSProperty('naturalWidth', 200);
   await button(page, 'Back').click();
   for (const [q, name] of Object.entries({ cafe: 'Café', lodz: 'Łódź', strasse: 'Straße' })) {
     await field(page, 'Search').fill(q);
     await expect(page.locator('.listing-list .row-title')).toHaveText([name]);
   }
-  await link(page, 'Straße').click();
+  await linkWith(page, 'Straße').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Saved')).toBeVisible();
 
@@ -110,7 +119,7 @@ test('the app starts with no signal, and has the region that was never opened', 
   const fetched = page.context().waitForEvent('response', (response) => response.url().includes('/catalogue?since='));
   page = await startAgain(page, '/explore');
   expect((await (await fetched).json()).items.map(({ name }) => name)).toEqual(['Café', 'Neue Straße']);
-  await expect(link(page, 'Neue Straße')).toBeVisible();
+  await expect(linkWith(page, 'Neue Straße')).toBeVisible();
   await expect.poll(async () => (await traveller.api(exploreApi.favourites)).items).toEqual(['porto-n3']);
 });
 
@@ -126,7 +135,7 @@ test('a deployment breaks no open page, and the new version then works offline',
   await expect.poll(stateOfUpdate).toBe('installed');
 
   await openTab(older, 'Explore');
-  await link(older, 'Café').click();
+  await linkWith(older, 'Café').click();
   await expect(button(older, 'Directions')).toBeVisible();
   expect(await entryOf(older)).not.toContain('.second.');
 
@@ -137,7 +146,7 @@ test('a deployment breaks no open page, and the new version then works offline',
   }).toPass({ timeout: 20_000 });
   line.state = 'down';
   await openTab(newer, 'Explore');
-  await expect(link(newer, 'Café')).toBeVisible();
+  await expect(linkWith(newer, 'Café')).toBeVisible();
 
   line.state = 'up';
   await openTab(older, 'Ask');
@@ -155,7 +164,7 @@ test('a deployment breaks no open page, and the new version then works offline',
   await newer.goto('about:blank');
   await expect.poll(stateOfUpdate).toBe('activated');
   await newer.goto('/explore');
-  await expect(link(newer, 'Café')).toBeVisible();
+  await expect(linkWith(newer, 'Café')).toBeVisible();
   expect(await entryOf(newer)).toContain('.second.');
   const mapCode = await newer.evaluate(async () =>
     (await (await caches.open('map-code')).keys()).map(({ url }) => url),

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { accountApi } from '../../src/contract/account.ts';
-import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
+import { button, checkScreen, expect, field, link, openTab, test, text } from '../support/browser.ts';
 import { PASSWORD } from '../support/people.ts';
 import { crowd, post, postPhoto, report } from '../support/posts.ts';
 import { PORTO } from '../support/world.ts';
 import { bubbles } from './chat-steps.ts';
-import { cards, chooseFromMenu, link } from './feed-steps.ts';
+import { cards, chooseFromMenu } from './feed-steps.ts';
 
 test.use({
   worldOptions: { environment: { TERMS_URL: 'https://example.org/terms', SUPPORT_CONTACT: 'help@example.org' } },

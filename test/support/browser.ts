@@ -82,6 +82,9 @@ export const test = base.extend({
 
 /** Screens that were left stay in the page, hidden, so these look at what is shown. */
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const link = (page, name) => page.getByRole('link', { name, exact: typeof name === 'string' });
+/** By a part of its name, as for a row that also holds a distance or a badge. */
+export const linkWith = (page, name) => page.getByRole('link', { name });
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const text = (page, words) => page.getByText(words).filter({ visible: true });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();

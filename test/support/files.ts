@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
+import { mediaApi } from '../../src/contract/media.ts';
 
 /** Public photos, maps and exports that are not part of the project. Tests that need them skip without. */
 const REAL_DATA = process.env.REAL_DATA_DIR ?? join(import.meta.dirname, '../../../shared/data');
@@ -22,3 +23,5 @@ export async function sidewaysPhoto() {
 export async function photoBlob() {
   return new Blob([await sidewaysPhoto()], { type: 'image/jpeg' });
 }
+
+export const uploadPhoto = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;

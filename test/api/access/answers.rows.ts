@@ -5,9 +5,8 @@ import { plansApi } from '../../../src/contract/plans.ts';
 import { tipsApi } from '../../../src/contract/tips.ts';
 import { cardOf, offerOf, offerTip } from '../../support/answers.ts';
 import { putListing } from '../../support/listings.ts';
-import { SIGNED_IN, STAFF } from './cast.ts';
+import { inPorto, SIGNED_IN, STAFF } from './cast.ts';
 
-const inPorto = () => ({ params: { id: 'porto' } });
 const twoPlaces = (world) => Promise.all([putListing(world), putListing(world, { lat: 41.15 })]);
 const chatOf = async ({ owner, assigned }) => ({ expert: assigned, chat: await assigned.accept(await owner.ask()) });
 

@@ -19,3 +19,5 @@ export async function createCast(world, staffRole = 'local_expert') {
   ]);
   return { owner, stranger, admin, assigned, unassigned, otherRegion, otherRole, signedOut: { api: world.api } };
 }
+
+export const inPorto = () => ({ params: { id: 'porto' } });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chatApi } from '../../../src/contract/chat.ts';
 import { mediaApi, mediaIdOf } from '../../../src/contract/media.ts';
-import { photoBlob } from '../../support/files.ts';
+import { photoBlob, uploadPhoto } from '../../support/files.ts';
 import { SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
 
 const PARTICIPANTS = ['owner', 'assigned'];
@@ -12,8 +12,6 @@ function inActiveChat({ params = {}, body = undefined } = {}) {
     body,
   });
 }
-
-const upload = async (person) => (await person.api(mediaApi.upload, { file: await photoBlob() })).url;
 
 export const rows = [
   { endpoint: chatApi.start, allowed: TRAVELLERS, arrange: () => ({ body: { category: 'local' } }) },
@@ -50,7 +48,7 @@ export const rows = [
   {
     endpoint: mediaApi.read,
     allowed: ['owner'],
-    arrange: async ({ owner }) => ({ params: { id: mediaIdOf(await upload(owner)) } }),
+    arrange: async ({ owner }) => ({ params: { id: mediaIdOf(await uploadPhoto(owner)) } }),
   },
   {
     endpoint: mediaApi.read,
@@ -58,7 +56,7 @@ export const rows = [
     async arrange({ owner, assigned }) {
       const { body } = await owner.send(await assigned.accept(await owner.ask()), {
         kind: 'image',
-        body: await upload(owner),
+        body: await uploadPhoto(owner),
       });
       return { params: { id: mediaIdOf(body) } };
     },

@@ -1,5 +1,6 @@
 import { editingApi } from '../../../src/contract/editing.ts';
 import { addGuide, addListing, csvFile } from '../../support/editing.ts';
+import { inPorto } from './cast.ts';
 
 const EDITORS_HERE = ['assigned', 'unassigned'];
 
@@ -12,7 +13,6 @@ const deleting = (add) => async (cast) => {
   const { id, version } = await add(cast.assigned);
   return { params: { id }, query: { version } };
 };
-const inPorto = () => ({ params: { id: 'porto' } });
 
 export const rows = [
   { endpoint: editingApi.readListing, arrange: reading(addListing) },

@@ -2,9 +2,8 @@ import { exploreApi } from '../../../src/contract/explore/api.ts';
 import { mediaApi, mediaIdOf } from '../../../src/contract/media.ts';
 import { photoBlob } from '../../support/files.ts';
 import { putGuide, putListing } from '../../support/listings.ts';
-import { EVERYONE, SIGNED_IN, STAFF } from './cast.ts';
+import { EVERYONE, inPorto, SIGNED_IN, STAFF } from './cast.ts';
 
-const inPorto = () => ({ params: { id: 'porto' } });
 const aListing = async (_cast, world) => ({ params: { id: (await putListing(world)).id } });
 
 function pictureOfGuide(status) {

@@ -1,15 +1,14 @@
 import { faultOfFix } from '../../../contract/assist.ts';
 import type { MessageContent } from '../../../contract/chat.ts';
 import { formatDistance } from '../../../contract/geo.ts';
-import { checkPhotoSize, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { checkPhotoSize, LARGEST_PHOTO_PX } from '../../../contract/media.ts';
 import type { Fix } from '../../ports/device/port.ts';
 
 const SHRINK_FROM_BYTES = 500_000;
-const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
 
 async function shrink(photo: Blob): Promise<Blob> {
   const image = await createImageBitmap(photo);
-  const scale = Math.min(1, LARGEST_PX / Math.max(image.width, image.height));
+  const scale = Math.min(1, LARGEST_PHOTO_PX / Math.max(image.width, image.height));
   const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale));
   const context = canvas.getContext('2d');
   if (!context) throw new Error('There is no canvas to draw on');

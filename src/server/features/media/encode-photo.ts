@@ -1,11 +1,10 @@
 import { limitAsync } from 'es-toolkit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
-import { MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { LARGEST_PHOTO_PX, MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 
 const FORMATS = new Set(['jpeg', 'png', 'webp', 'heif', 'gif']);
-const LARGEST_PX = Math.max(...PHOTO_SIZES_PX);
 /** All that a JPEG can have. A decoder's memory grows with the length of a row. */
 const MAX_SIDE_PX = 65_535;
 const LIGHT_SIDE_PX = 16_384;
@@ -40,7 +39,10 @@ function fitWithin(image: Sharp, px: number): Sharp {
 }
 
 export function shrink(image: Sharp): Promise<Pixels> {
-  return fitWithin(image, LARGEST_PX).flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true });
+  return fitWithin(image, LARGEST_PHOTO_PX)
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
 }
 
 export function decodeWithSharp(bytes: Buffer): Promise<Pixels> {

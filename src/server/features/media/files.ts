@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
-import { mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
+import { LARGEST_PHOTO_PX, mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
 import { invalid, notFound } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -18,7 +18,7 @@ type Details = Pick<MediaRow, 'ownerId' | 'contentType'> & Partial<Pick<MediaRow
 
 export function keyOf({ id, width }: Pick<MediaRow, 'id' | 'width'>, wantedPx = Number.POSITIVE_INFINITY): string {
   if (width === null) return id;
-  return `${id}-${PHOTO_SIZES_PX.find((size) => size >= wantedPx) ?? PHOTO_SIZES_PX.at(-1)}`;
+  return `${id}-${PHOTO_SIZES_PX.find((size) => size >= wantedPx) ?? LARGEST_PHOTO_PX}`;
 }
 
 function keysOf(media: Pick<MediaRow, 'id' | 'width'>): string[] {

@@ -1,0 +1,1 @@
+export const matrix = Object.entries(import.meta.glob('./*.rows.ts', { eager: true }));
