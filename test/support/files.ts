@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { mediaApi } from '../../src/contract/media.ts';
 
 /** Public photos, maps and exports that are not part of the project. Tests that need them skip without. */
-const REAL_DATA = process.env.REAL_DATA_DIR ?? join(import.meta.dirname, '../../../shared/data');
+const REAL_DATA = process.env.REAL_DATA_DIR ?? '';
 
 export const hasRealData = existsSync(REAL_DATA);
 export const realFile = (name) => join(REAL_DATA, name);
