@@ -3,8 +3,8 @@ import { basename } from 'node:path';
 import { build, type Plugin } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
 
-/** Hundreds of small files, mostly unused, each of which Node would load and keep. Other libraries stay outside. */
-const BUNDLED = ['es-toolkit', 'kysely', 'zod'];
+/** The server uses a small part of these, and would otherwise install or load all of each. Other libraries stay outside. */
+const BUNDLED = ['d3-dsv', 'es-toolkit', 'kysely', 'zod'];
 const SUBPROCESS_MODULE = /new URL\('(\.[^']+)', import\.meta\.url\)/g;
 
 /** A module that is started by its address keeps its name, beside the code that starts it. */

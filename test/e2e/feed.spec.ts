@@ -136,6 +136,7 @@ test('a photo past the day’s allowance stays on the device, and goes the next 
   await choosePhoto(page, 'view.jpg', await sidewaysPhoto());
   await expect(text(page, 'today’s limit for photos')).toBeVisible();
   await expect(text(page, 'Your photo is saved on this device.')).toBeVisible();
+  await checkScreen(page, 'compose-daily-limit');
   await world.advance(DAY_MS);
   await button(page, 'Try again').click();
   await expect(page.locator('.compose-photo img')).toBeVisible();

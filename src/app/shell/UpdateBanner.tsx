@@ -1,5 +1,6 @@
 import { sparklesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { SERVER_TIME_HEADER } from '../../contract/client.ts';
 import { useOptionalSession, useStore } from '../runtime/context.ts';
 import type { Session } from '../runtime/session.ts';
 import { createStore, type Store } from '../runtime/store.ts';
@@ -11,7 +12,7 @@ async function findIfOutdated(): Promise<boolean> {
   // The query takes it past the service worker's copy.
   const page = await fetch('/index.html?latest', { cache: 'no-cache' });
   // A Wi-Fi login page or a proxy's error page lacks this header.
-  if (!page.ok || !page.headers.has('x-server-time')) return false;
+  if (!page.ok || !page.headers.has(SERVER_TIME_HEADER)) return false;
   const html = await page.text();
   const scripts = document.querySelectorAll<HTMLScriptElement>('script[src*="/assets/"]');
   return [...scripts].some(({ src }) => !html.includes(new URL(src).pathname));

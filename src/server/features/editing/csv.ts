@@ -1,3 +1,4 @@
+import { csvFormatRow } from 'd3-dsv';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import type { Business } from '../../../contract/explore.ts';
@@ -15,7 +16,6 @@ const HEAD_LENGTH = 100_000;
  */
 const FORMULA_START = /(^|[;\t\r\n])(["\x20]*)('*[=+\-@＝＋－＠])/g;
 const GUARDED = /(^|[;\t\r\n])(["\x20]*)'('*[=+\-@＝＋－＠])/g;
-const NEEDS_QUOTES = /[",\r\n\uFEFF]|^ | $/;
 
 const EXPORTED = [
   'id',
@@ -35,12 +35,9 @@ const EXPORTED = [
   'version',
 ] as const;
 
-/** Quoted as Papa Parse would, in a fraction of its time. */
-function writeCell(value: Parameters<typeof cellOf>[0]): string {
+function guard(value: Parameters<typeof cellOf>[0]): string {
   const cell = cellOf(value);
-  if (typeof value === 'number' || cell === '') return cell;
-  const guarded = cell.replace(FORMULA_START, "$1$2'$3");
-  return NEEDS_QUOTES.test(guarded) ? `"${guarded.replaceAll('"', '""')}"` : guarded;
+  return typeof value === 'number' || cell === '' ? cell : cell.replace(FORMULA_START, "$1$2'$3");
 }
 
 export function unguard(cell: string): string {
@@ -54,8 +51,9 @@ export function cellOf(value: string | number | string[] | null): string {
 /** With a byte-order mark, without which Excel misreads UTF-8. */
 export const CSV_HEAD = `\uFEFF${EXPORTED.join(',')}\r\n`;
 
+/** Not by Papa Parse, with which an export takes half as long again. */
 export function toCsvRow(listing: Business): string {
-  return `${EXPORTED.map((column) => writeCell(listing[column])).join()}\r\n`;
+  return `${csvFormatRow(EXPORTED.map((column) => guard(listing[column])))}\r\n`;
 }
 
 function parse(text: string, delimiter: string, preview = 0): { rows: SheetRow[]; errors: Papa.ParseError[] } {
