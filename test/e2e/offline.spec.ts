@@ -151,12 +151,19 @@ test('a deployment breaks no open page, and the new version then works offline',
   line.state = 'up';
   await openTab(older, 'Ask');
   await field(older, 'Your question').fill('half typed');
-  await older.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const awaitOffer = () =>
+    expect(async () => {
+      await older.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+      await expect(button(older, 'Update')).toBeVisible({ timeout: 1000 });
+    }).toPass({ timeout: 20_000 });
+  await awaitOffer();
   await checkScreen(older, 'update-offer');
-  await expect(async () => {
-    await button(older, 'Update').click({ timeout: 2000 });
-    await expect(older.locator('script[type=module]').first()).toHaveAttribute('src', /\.second\./, { timeout: 2000 });
-  }).toPass({ timeout: 20_000 });
+  // A slow reply makes a start use the saved version, which then makes its offer again.
+  for (let tries = 0; tries < 5 && !(await entryOf(older)).includes('.second.'); tries++) {
+    await awaitOffer();
+    await Promise.all([older.waitForEvent('load'), button(older, 'Update').click()]);
+  }
+  expect(await entryOf(older)).toContain('.second.');
   await expect(field(older, 'Your question')).toHaveValue('half typed');
 
   line.state = 'down';
