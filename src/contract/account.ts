@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint, Id, NoReply, Role, Timestamp } from './endpoint.ts';
 import { fieldProblem, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
-import { fitsLength, requiredText, textUpTo } from './text.ts';
+import { fitsLength, fold, requiredText, textUpTo, withoutInvisibles } from './text.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -31,7 +31,21 @@ export const NewPassword = z
   .max(256, 'Use at most 256 characters.')
   .refine((text) => !fitsLength(text, MIN_PASSWORD_LENGTH - 1), `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
 const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
-export const DisplayName = requiredText(60, 'Enter the name that others will see.');
+
+/** Ignores case, accents, punctuation and spacing, and knows the Cyrillic letters and the digits that pass for these. */
+const LIKE_DELETED_USER = /^[dԁ][eе][l1iӏ][eе][tт][eе][dԁ]u[sѕ][eе]r$/;
+const looksDeleted = (name: string): boolean =>
+  LIKE_DELETED_USER.test(fold(withoutInvisibles(name)).replace(/[ \p{M}]/gu, ''));
+
+/** One line, without the controls that would turn the text around it backwards. */
+export const DisplayName = requiredText(60, 'Enter the name that others will see.')
+  .overwrite((name) =>
+    name
+      .replace(/[\u202A-\u202E\u2066-\u2069]/g, '')
+      .replace(/\s+/g, ' ')
+      .trim(),
+  )
+  .refine((name) => !looksDeleted(name), 'That name stands for deleted accounts. Choose another.');
 
 /** Shows that the caller owns the account. With Firebase it is empty, and the token must come from a fresh sign-in. */
 export const Proof = z.object({ password: CurrentPassword.optional() });

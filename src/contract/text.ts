@@ -5,6 +5,8 @@ import * as z from 'zod';
 const MAX_UNITS_PER_CHARACTER = 32;
 /** Node copies the whole text for each character that it finds, so a long text is counted a piece at a time. */
 const PIECE_UNITS = 256;
+/** The last three are the blanks of Braille and music, and the mark left where a picture was pasted. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\u{1D159}\uFFFC]/gu;
 /** Slow to make, and seldom needed. */
 const segmenter = once(() => new Intl.Segmenter());
 
@@ -42,8 +44,20 @@ export function textUpTo(max: number): z.ZodString {
     .meta({ description: `At most ${max} characters, counted as graphemes` });
 }
 
+/** Without the characters that draw nothing, not even a gap. For comparing: emoji and some scripts need them. */
+export function withoutInvisibles(text: string): string {
+  return text.replace(INVISIBLE, '');
+}
+
+/** False for text that would look empty: spaces, zero-width characters, fillers, and accents with no letter. */
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{Cc}\p{M}]/u.test(withoutInvisibles(text));
+}
+
 export function requiredText(max: number, whenEmpty: string): z.ZodString {
-  return textUpTo(max).min(1, whenEmpty);
+  return textUpTo(max)
+    .min(1, whenEmpty)
+    .refine((text) => text === '' || hasVisibleText(text), whenEmpty);
 }
 
 /** Lower case with no accents or punctuation, so that Łódź, lodz and LODZ compare equal. */
