@@ -1,6 +1,7 @@
 import type { Context } from './context.ts';
-import type { Transaction } from './db/db.ts';
+import type { Sql, Transaction } from './db/db.ts';
 import type { UserRow } from './db/tables/account.ts';
+import type { ConversationRow } from './db/tables/chat.ts';
 import type { Route } from './http/route.ts';
 import type { Job } from './jobs/jobs.ts';
 
@@ -44,6 +45,10 @@ export interface Feature {
   userChanged?(ctx: Context, tx: Transaction, before: UserRow, after: UserRow): Promise<void>;
   /** A member of staff has lost their role, duty region or account, so what they were handling returns to its queue. */
   releaseWork?(ctx: Context, tx: Transaction, staffId: string): Promise<void>;
+  /** Whether the chat goes with work under way here. No timer of its own then closes it or takes it from its expert. */
+  holdsChat?(sql: Sql, chat: ConversationRow): Promise<boolean>;
+  /** Runs in the transaction that erases a chat's content, for what else was recorded about that chat. */
+  chatErased?(tx: Transaction, conversationId: string): Promise<void>;
   /** By the kind of record, as given to `attachMedia`. */
   mediaReaders?: Record<string, MediaReaders>;
 }

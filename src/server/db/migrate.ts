@@ -13,6 +13,7 @@ import * as answers from './migrations/010-answers.ts';
 import * as operations from './migrations/011-operations.ts';
 import * as reliability from './migrations/012-reliability.ts';
 import * as indexes from './migrations/013-indexes.ts';
+import * as attention from './migrations/015-attention.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -30,6 +31,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-operations': operations,
   '012-reliability': reliability,
   '013-indexes': indexes,
+  '015-attention': attention,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

@@ -28,6 +28,10 @@ export interface ChatTables {
     /** A side that was notified of a message is not notified again until it has read up to here. */
     travellerToldSeq: number;
     expertToldSeq: number;
+    /** When the expert last attended to the chat other than by writing. */
+    expertActedAt: EpochMs | null;
+    /** The expert has said that the messages up to here need no reply. */
+    settledSeq: Generated<number>;
     version: number;
   };
   messages: {

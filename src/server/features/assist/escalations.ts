@@ -8,7 +8,7 @@ import type { ConversationRow } from '../../db/tables/chat.ts';
 import { type Route, route } from '../../http/route.ts';
 import { staffOf } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
-import { loadOwnConversation, lockAnsweredConversation, lockConversation } from '../chat/index.ts';
+import { loadOwnConversation, lockAnsweredConversation, lockConversation, noteExpertActed } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { isAnyoneOnDuty } from './requests.ts';
 import { alertOperators } from './waiting.ts';
@@ -75,6 +75,8 @@ async function escalate(ctx: Context, tx: Transaction, conversation: Conversatio
     .onConflict((clash) => clash.doNothing())
     .executeTakeFirstOrThrow();
   if (numInsertedOrUpdatedRows === 0n) return;
+  // The expert may be on the phone to the ambulance, reading out the position.
+  await noteExpertActed(ctx, tx, id);
   await announce(ctx, tx, conversation);
   await ctx.realtime.publish(tx, [travellerId], callAdvised, { conversationId: id });
   await notify(ctx, tx, [travellerId], {
@@ -86,6 +88,10 @@ async function escalate(ctx: Context, tx: Transaction, conversation: Conversatio
   });
   await alertOperators(ctx, tx, regionId, 'A chat was escalated', id);
   await audit(ctx, tx, { actorId: expertId, action: 'chat.escalated', summary: 'Escalated a medical chat', regionId });
+}
+
+export async function eraseEscalation({ sql }: Transaction, conversationId: string): Promise<void> {
+  await sql.deleteFrom('escalations').where('conversationId', '=', conversationId).execute();
 }
 
 export const escalationRoutes: Route[] = [

@@ -2,12 +2,12 @@ import { assistApi } from '../../../contract/assist.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { loadUser, onDuty } from '../account/index.ts';
-import { escalationRoutes } from './escalations.ts';
+import { eraseEscalation, escalationRoutes } from './escalations.ts';
 import { expireRequests } from './expiry.ts';
 import { handOver, openChat, setStatus } from './handling.ts';
 import { listOwnRequests, listQueue } from './lists.ts';
 import { personalData } from './personal-data.ts';
-import { loadOwnRequest } from './requests.ts';
+import { goesWithRequest, loadOwnRequest } from './requests.ts';
 import { submitRequest } from './submit.ts';
 import { releaseRequests, watchRequest } from './waiting.ts';
 
@@ -41,5 +41,7 @@ export const assist: Feature = {
   ],
   jobs: [watchRequest, expireRequests],
   releaseWork: releaseRequests,
+  holdsChat: goesWithRequest,
+  chatErased: eraseEscalation,
   personalData,
 };

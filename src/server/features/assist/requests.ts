@@ -12,6 +12,7 @@ import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
 import { onDuty, staffOf } from '../account/index.ts';
 
@@ -55,6 +56,16 @@ export async function toRequest(sql: Sql, { isRoutine, returnedAt, ...row }: Nam
 
 export function isPartyTo(request: AssistRequestRow, userId: string): boolean {
   return request.travellerId === userId || request.operatorId === userId;
+}
+
+/** An operator who is handling the traveller's request may be on the phone to them, and keeps the chat with it. */
+export async function goesWithRequest(
+  sql: Sql,
+  { category, travellerId, expertId }: ConversationRow,
+): Promise<boolean> {
+  if (category !== 'roadside') return false;
+  const live = sql.selectFrom('assistRequests').select('operatorId').where('endedAt', 'is', null);
+  return (await live.where('travellerId', '=', travellerId).executeTakeFirst())?.operatorId === expertId;
 }
 
 /** Only the traveller and the operator who has it can read a request. */

@@ -9,6 +9,7 @@ import type { ConversationRow } from '../../db/tables/chat.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { removeMedia } from '../media/index.ts';
 import { changeConversation, closeConversation, lockConversation } from './conversations.ts';
+import { isHeld } from './held.ts';
 import { CHAT_MEDIA } from './messages.ts';
 
 const CHATS_PER_WRITE = 20;
@@ -17,20 +18,19 @@ const ABANDONED_AFTER_MS = 30 * DAY_MS;
 /** Retention counts from closing, so a chat that nobody closes would be kept for good. */
 async function closeAbandoned(ctx: Context, stopping: AbortSignal): Promise<void> {
   const since = ctx.clock.now() - ABANDONED_AFTER_MS;
-  const seekingHelp = ctx.db.sql.selectFrom('assistRequests').select('travellerId').where('endedAt', 'is', null);
   const abandoned = await ctx.db.sql
     .selectFrom('conversations')
     .select(['id', 'version', 'lastSeq'])
     .where('status', 'in', ['queued', 'active'])
     .where('lastMessageAt', '<=', since)
     .where((row) => row.or([row('acceptedAt', 'is', null), row('acceptedAt', '<=', since)]))
-    .where((row) => row.or([row('category', '<>', 'roadside'), row('travellerId', 'not in', seekingHelp)]))
     .execute();
   for (const { id, version, lastSeq } of abandoned) {
     stopping.throwIfAborted();
     await ctx.db.write(async (tx) => {
       const chat = await lockConversation(tx, id);
-      if (chat.version === version && chat.lastSeq === lastSeq) await closeConversation(ctx, tx, chat);
+      const isUntouched = chat.version === version && chat.lastSeq === lastSeq;
+      if (isUntouched && !(await isHeld(ctx, tx.sql, chat))) await closeConversation(ctx, tx, chat);
     });
   }
 }
@@ -39,7 +39,7 @@ async function closeAbandoned(ctx: Context, stopping: AbortSignal): Promise<void
 async function eraseMedicalChat(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
   const { id, travellerId, expertId } = chat;
   await tx.sql.deleteFrom('messages').where('conversationId', '=', id).execute();
-  await tx.sql.deleteFrom('escalations').where('conversationId', '=', id).execute();
+  for (const feature of ctx.features) await feature.chatErased?.(tx, id);
   await removeMedia(ctx, tx, { subjectKind: CHAT_MEDIA, subjectId: id });
   await tx.sql
     .updateTable('conversations')

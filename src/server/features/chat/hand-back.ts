@@ -7,6 +7,7 @@ import type { ConversationRow } from '../../db/tables/chat.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { callForExpert, notifyOfChat } from './alerts.ts';
 import { changeConversation, lockConversation } from './conversations.ts';
+import { isHeld } from './held.ts';
 
 /** Puts a locked, active conversation at the head of its queue. Its expert loses access. */
 export async function returnToQueue(
@@ -30,19 +31,8 @@ export async function returnToQueue(
   await callForExpert(ctx, tx, conversation);
 }
 
-/** An operator who is handling the traveller's assist request may be on the phone to them, and keeps the chat with it. */
-async function goesWithRequest(sql: Sql, { category, travellerId, expertId }: ConversationRow): Promise<boolean> {
-  if (category !== 'roadside') return false;
-  const request = sql
-    .selectFrom('assistRequests')
-    .select('id')
-    .where((row) => row.and({ travellerId, operatorId: expertId }))
-    .where('endedAt', 'is', null);
-  return (await request.executeTakeFirst()) !== undefined;
-}
-
 export async function handBack(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<void> {
-  if (await goesWithRequest(tx.sql, conversation)) {
+  if (await isHeld(ctx, tx.sql, conversation)) {
     throw conflict('has_request', 'This chat goes with the traveller’s request. Hand over the request instead.');
   }
   await returnToQueue(ctx, tx, conversation, 'handed_back');
@@ -63,7 +53,7 @@ export async function returnChatsOf(
   for (const { id } of theirs) {
     const conversation = await lockConversation(tx, id);
     if (conversation.status !== 'active' || conversation.expertId !== expertId) continue;
-    if (keepsRequests && (await goesWithRequest(tx.sql, conversation))) continue;
+    if (keepsRequests && (await isHeld(ctx, tx.sql, conversation))) continue;
     await returnToQueue(ctx, tx, conversation, 'left');
   }
 }
@@ -83,15 +73,18 @@ export async function lastWroteAt(
   return sentAt ?? 0;
 }
 
+/** For what counts as the expert's first answer though it is no message. */
+export async function noteExpertActed({ clock }: Context, { sql }: Transaction, id: string): Promise<void> {
+  await sql.updateTable('conversations').set({ expertActedAt: clock.now() }).where('id', '=', id).execute();
+}
+
 /** The earliest time at which the expert could count as gone. */
 async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number): Promise<number> {
   const { id, expertId, travellerId, expertReadSeq } = conversation;
   const acceptedAt = conversation.acceptedAt ?? now;
   const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
   const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();
-  // An expert who has escalated may be on the phone to the ambulance, reading out the position.
-  const escalation = sql.selectFrom('escalations').select('escalatedAt').where('conversationId', '=', id);
-  const actedAt = Math.max(answer?.sentAt ?? 0, (await escalation.executeTakeFirst())?.escalatedAt ?? 0);
+  const actedAt = Math.max(answer?.sentAt ?? 0, conversation.expertActedAt ?? 0);
   if (actedAt < acceptedAt) return acceptedAt + FIRST_ANSWER_MS;
   // Reading is enough from then on, since a "thank you" needs no reply.
   const unread = await messages
@@ -110,7 +103,7 @@ export const watchExpert = defineJob({
     ctx.db.write(async (tx) => {
       if (!(await tx.sql.selectFrom('conversations').select('id').where('id', '=', id).executeTakeFirst())) return;
       const conversation = await lockConversation(tx, id);
-      if (conversation.status !== 'active' || (await goesWithRequest(tx.sql, conversation))) return;
+      if (conversation.status !== 'active' || (await isHeld(ctx, tx.sql, conversation))) return;
       const now = ctx.clock.now();
       const runAt = await deadlineOf(tx.sql, conversation, now);
       if (runAt <= now) await returnToQueue(ctx, tx, conversation, 'silent');

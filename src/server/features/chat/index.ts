@@ -23,7 +23,7 @@ export { alertUncovered } from './alerts.ts';
 export { assignRoadsideChat, closeRoadsideChat, returnRoadsideChat } from './assign.ts';
 export { closeLocalChats } from './barriers.ts';
 export { loadOwnConversation, lockAnsweredConversation, lockConversation } from './conversations.ts';
-export { lastWroteAt, returnChatsOf } from './hand-back.ts';
+export { lastWroteAt, noteExpertActed, returnChatsOf } from './hand-back.ts';
 export { listCards } from './messages.ts';
 
 export const chat: Feature = {
