@@ -1,7 +1,9 @@
 import { IonPage } from '@ionic/react';
 import { refreshOutline } from 'ionicons/icons';
-import { type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, Suspense, useCallback, useEffect, useRef, useState } from 'react';
+import { matchPath, useParams } from 'react-router-dom';
 import { Boundary } from '../runtime/Boundary.tsx';
+import { MayMoveContext } from '../runtime/navigation.tsx';
 import { IsOnTopContext } from '../runtime/shown.ts';
 import { hasStarted, startOncePainted } from '../runtime/started.ts';
 import { Button } from '../ui/Button.tsx';
@@ -30,10 +32,25 @@ function takeFocus(page: HTMLElement): void {
   if (isLeftBehind && hasStarted.get()) page.focus({ preventScroll: true });
 }
 
+/** Asks the address too, since a page that is being left is hidden only when the animation ends. */
+function useIsCurrent(path: string, page: RefObject<HTMLElement | null>): () => boolean {
+  const params = useParams();
+  const own = useRef(params);
+  useEffect(() => {
+    own.current = params;
+  });
+  return useCallback(() => {
+    const match = matchPath(path, location.pathname);
+    if (!match || !page.current?.matches(':not(.ion-page-hidden)')) return false;
+    return Object.entries(match.params).every(([name, value]) => own.current[name] === value);
+  }, [path, page]);
+}
+
 /** Ionic needs the page at once, even while its screen's code is still loading. */
-export function Page({ children }: { children: ReactNode }): ReactNode {
+export function Page({ path, children }: { path: string; children: ReactNode }): ReactNode {
   const [isOnTop, setIsOnTop] = useState(true);
   const page = useRef<HTMLElement>(null);
+  const isCurrent = useIsCurrent(path, page);
   // Ionic sends no enter or leave event on a change of tab, but it always sets this class.
   useEffect(() => {
     const element = page.current;
@@ -52,17 +69,19 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   return (
     <IonPage ref={page} tabIndex={-1}>
       <IsOnTopContext value={isOnTop}>
-        <Boundary instead={<Broken />}>
-          <Suspense
-            fallback={
-              <Screen title=" ">
-                <Loading />
-              </Screen>
-            }
-          >
-            {children}
-          </Suspense>
-        </Boundary>
+        <MayMoveContext value={isCurrent}>
+          <Boundary instead={<Broken />}>
+            <Suspense
+              fallback={
+                <Screen title=" ">
+                  <Loading />
+                </Screen>
+              }
+            >
+              {children}
+            </Suspense>
+          </Boundary>
+        </MayMoveContext>
       </IsOnTopContext>
     </IonPage>
   );

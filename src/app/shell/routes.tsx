@@ -17,7 +17,7 @@ export const newcomerScreens = screensFor('newcomer');
 /** The same element each time, or every open screen would be drawn again at each move. */
 export const toRoute = memoize(({ path, Screen }: (typeof screens)[number]): ReactNode => {
   const page = (
-    <Page>
+    <Page path={path}>
       <Screen />
     </Page>
   );

@@ -1,5 +1,5 @@
 import type { AriaAttributes, MouseEvent, ReactNode } from 'react';
-import { useRouterRef } from '../runtime/navigation.tsx';
+import { useFollowLink } from '../runtime/navigation.tsx';
 
 export interface PressableProps extends AriaAttributes {
   /** A screen of the app. */
@@ -16,12 +16,12 @@ export interface PressableProps extends AriaAttributes {
 
 /** A real link or a real button, whichever the action is. */
 export function Pressable({ to, href, onClick, type = 'button', form, disabled, ...rest }: PressableProps): ReactNode {
-  const router = useRouterRef();
+  const followLink = useFollowLink();
   function follow(event: MouseEvent): void {
     onClick?.();
     if (to === undefined || event.metaKey || event.ctrlKey) return;
     event.preventDefault();
-    router.current.push(to);
+    followLink(to);
   }
   const address = disabled ? undefined : (to ?? href);
   if (!address) return <button type={type} form={form} disabled={disabled} onClick={() => onClick?.()} {...rest} />;

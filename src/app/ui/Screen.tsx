@@ -1,7 +1,7 @@
 import { IonContent, IonFooter, IonHeader } from '@ionic/react';
 import { chevronBack } from 'ionicons/icons';
 import { type ReactNode, type Ref, useEffect } from 'react';
-import { useRouterRef } from '../runtime/navigation.tsx';
+import { useNavigation } from '../runtime/navigation.tsx';
 import { useIsShown } from '../runtime/shown.ts';
 import { Slot } from '../runtime/slots.tsx';
 import { IconButton } from './Button.tsx';
@@ -37,22 +37,17 @@ export function Screen({
   contentRef,
   children,
 }: ScreenProps): ReactNode {
-  const router = useRouterRef();
+  const navigation = useNavigation();
   const isShown = useIsShown();
   useEffect(() => {
     if (isShown) document.title = `${title} · Travel Assistant`;
   }, [isShown, title]);
 
-  function goBack(to: string): void {
-    if (router.current.canGoBack()) router.current.goBack();
-    else router.current.push(to, 'back', 'replace');
-  }
-
   return (
     <>
       <IonHeader className="screen-header ion-no-border" data-column={column}>
         <div className={`screen-bar ${back ? 'screen-bar-inner' : ''}`}>
-          {back && <IconButton icon={chevronBack} label="Back" onClick={() => goBack(back)} />}
+          {back && <IconButton icon={chevronBack} label="Back" onClick={() => navigation.back(back)} />}
           <div className="screen-title">
             <h1 dir="auto">{title}</h1>
             {subtitle && <p className="soft">{subtitle}</p>}

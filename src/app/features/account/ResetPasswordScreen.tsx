@@ -1,8 +1,8 @@
-import { useIonRouter } from '@ionic/react';
 import type { ReactNode } from 'react';
 import { useLocation } from 'react-router-dom';
 import { accountApi } from '../../../contract/account.ts';
 import { useServices } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -12,13 +12,13 @@ const NewPasswordOnly = accountApi.resetPassword.body.omit({ token: true });
 
 export default function ResetPasswordScreen(): ReactNode {
   const { identity, sessions } = useServices();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const { hash, search } = useLocation();
   // Firebase's mails put it in the query.
   const token = new URLSearchParams(search).get('oobCode') ?? hash.slice(1);
   const form = useCheckedForm(NewPasswordOnly, { password: '' }, async ({ password }) => {
     const user = await identity.resetPassword(token, password);
-    router.push('/', 'root', 'replace');
+    navigation.home();
     sessions.begin(user);
   });
   return (

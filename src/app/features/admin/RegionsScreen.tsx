@@ -1,8 +1,8 @@
-import { useIonRouter } from '@ionic/react';
 import { add, locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { emergencyApi } from '../../../contract/emergency.ts';
 import { countryName, type Region } from '../../../contract/regions.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
@@ -13,12 +13,12 @@ import { AddRegion } from './AddRegion.tsx';
 import { AdminScreen } from './AdminScreen.tsx';
 
 export default function RegionsScreen(): ReactNode {
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const areas = useApi(emergencyApi.areas, {});
   const [isAdding, setIsAdding] = useState(false);
   function open({ id }: Region): void {
     setIsAdding(false);
-    router.push(`/admin/regions/${id}`);
+    navigation.open(`/admin/regions/${id}`);
   }
   const footer = (
     <Button icon={add} onClick={() => setIsAdding(true)}>

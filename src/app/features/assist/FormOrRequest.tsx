@@ -1,16 +1,14 @@
-import { useIonRouter } from '@ionic/react';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useUser } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
-import { useIsOnTop } from '../../runtime/shown.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { DRAFT_KEY, Draft, NO_DRAFT, withoutIncident } from './draft.ts';
 import LiveRequest from './LiveRequest.tsx';
 import { useLiveRequestOf, useOwnRequests } from './queries.ts';
 import { RequestForm } from './RequestForm.tsx';
 
 export default function FormOrRequest(): ReactNode {
-  const router = useIonRouter();
-  const isOnTop = useIsOnTop();
+  const navigation = useNavigation();
   const [draft, setDraft] = useDraft(DRAFT_KEY, Draft, NO_DRAFT);
   const requests = useOwnRequests().data;
   const live = useLiveRequestOf(useUser().id);
@@ -20,7 +18,7 @@ export default function FormOrRequest(): ReactNode {
     if (!draft || confirmedId.current === id) return;
     confirmedId.current = id;
     setDraft(withoutIncident(draft));
-    if (isOnTop) router.push(`/assist/${id}`, 'forward', 'replace');
+    navigation.replace(`/assist/${id}`);
   }
 
   // A request whose reply was lost turns up in the list.

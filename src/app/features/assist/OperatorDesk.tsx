@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { mapOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { assistApi, isLive, type WaitingRequest } from '../../../contract/assist.ts';
@@ -6,6 +5,7 @@ import { distanceM, formatDistance } from '../../../contract/geo.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { usePages } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { List, Section } from '../../ui/List.tsx';
@@ -48,13 +48,13 @@ function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest
 }
 
 function Waiting({ region }: { region: Region }): ReactNode {
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const requests = useEngine(createRequests);
   const queue = usePages(assistApi.queue, {}, { live: true });
   const [hasMap, setHasMap] = useState(false);
   const accept = useAction(async (id: string) => {
     await requests.setStatus(id, { status: 'accepted' }).finally(queue.retry);
-    router.push(`/assist/${id}`);
+    navigation.open(`/assist/${id}`);
   });
   const toggle = (
     <Button look="quiet" small icon={mapOutline} aria-expanded={hasMap} onClick={() => setHasMap(!hasMap)}>

@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import { type ReactNode, useState } from 'react';
 import * as z from 'zod';
 import { type AssistRequest, assistApi, Outcome, StatusChange } from '../../../contract/assist.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
@@ -73,14 +73,14 @@ export function Resolve({ request, onDone }: SheetProps): ReactNode {
 
 export function HandOver({ request, onDone }: SheetProps): ReactNode {
   const { api } = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const colleagues = useApi(assistApi.colleagues, {}, { live: true });
   const [operatorId, setOperatorId] = useState('');
   const handOver = useAction(async () => {
     await api(assistApi.handOver, { params: { id: request.id }, body: { operatorId } });
     onDone();
     showToast('The request was handed over');
-    router.push('/staff', 'back', 'replace');
+    navigation.backTo('/staff');
   });
   return (
     <Loaded from={colleagues}>

@@ -4,7 +4,7 @@ import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useStore } from '../../runtime/context.ts';
-import { useRouterRef } from '../../runtime/navigation.tsx';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { hasStarted } from '../../runtime/started.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -34,16 +34,16 @@ function Breakable({ text }: { text: string }): ReactNode {
 
 /** Part of the first screen's code. The chats themselves follow once it is painted. */
 export function AskScreen(): ReactNode {
-  const router = useRouterRef();
+  const navigation = useNavigation();
   const session = useSession();
   const isStarted = useStore(hasStarted);
-  const open = (id: string): void => router.current.push(`/chat/${id}`);
+  const open = (id: string): void => navigation.open(`/chat/${id}`);
   const ask = useAction((category: ChatCategory) =>
     openChat(session, category).then(open, (error: unknown) => {
       if (category === 'local' || !isTemporary(error)) throw error;
       // The number and the coordinates need no server.
       showToast('The chat can’t be reached. In an emergency, call.');
-      router.current.push('/emergency');
+      navigation.open('/emergency');
     }),
   );
   return (

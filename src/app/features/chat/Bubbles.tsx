@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { checkmark, checkmarkDone, location, timeOutline } from 'ionicons/icons';
 import { memo, type ReactNode } from 'react';
 import type { Conversation, Message } from '../../../contract/chat.ts';
@@ -6,6 +5,7 @@ import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
 import { formatPosition } from '../../../contract/geo.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useServices, useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -79,7 +79,7 @@ export const SentBubble = memo(function SentBubble({
 
 function Refused({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
   const chats = useEngine(createChats);
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const isClosed = conversation.status === 'closed';
   const isTraveller = conversation.travellerId === useUser().id;
   const resend = useAction(async () => {
@@ -87,7 +87,7 @@ function Refused({ message, conversation }: { message: Unsent; conversation: Con
     // The others would be left behind in the closed chat, unsent and out of sight.
     const refused = chats.outbox.unsent.get().filter((each) => each.conversationId === conversation.id && each.failure);
     for (const each of isClosed ? refused : [message]) await chats.outbox.resend(each, id);
-    if (isClosed) router.push(`/chat/${id}`, 'forward', 'replace');
+    if (isClosed) navigation.replace(`/chat/${id}`);
   });
   return (
     <div className="bubble-refusal">

@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import { arrowUndoOutline, flashOutline, medkitOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type Conversation, chatApi } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
@@ -20,7 +20,7 @@ interface ExpertToolsProps {
 export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNode {
   const { api } = useSession();
   const chats = useEngine(createChats);
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<'tools' | 'handBack'>();
   const onClose = (): void => setSheet(undefined);
   const params = { id: conversation.id };
@@ -33,7 +33,7 @@ export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNo
     await api(chatApi.handBack, { params });
     chats.lose(conversation.id);
     showToast('Handed back to the queue');
-    if (router.routeInfo.pathname !== '/staff') router.push('/staff', 'back', 'replace');
+    navigation.backTo('/staff');
   }
   function pick(text: string): void {
     insert(text);

@@ -1,18 +1,18 @@
-import { useIonRouter } from '@ionic/react';
 import { medkitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { openChat } from './open-chat.ts';
 
 export function MedicalOffer({ conversation }: { conversation: Conversation }): ReactNode {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const isTraveller = conversation.travellerId === useUser().id;
-  const start = useAction(async () => router.push(`/chat/${await openChat(session, 'medical')}`));
+  const start = useAction(async () => navigation.open(`/chat/${await openChat(session, 'medical')}`));
   const action = isTraveller && (
     <Button small look="quiet" busy={start.isBusy} onClick={start.run}>
       Open a medical chat

@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import { chatbubblesOutline, locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { ROLE_NAMES } from '../../../contract/account.ts';
 import { categoryAnsweredBy } from '../../../contract/chat.ts';
 import { useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { List, Section } from '../../ui/List.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -18,12 +18,12 @@ import './staff.css';
 
 export default function StaffScreen(): ReactNode {
   const { role, dutyRegionId } = useUser();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const region = useRegion(dutyRegionId ?? '');
   const answersChats = categoryAnsweredBy(role) !== undefined;
   const isSplit = useIsWide() && answersChats;
   const [openId, setOpenId] = useState<string>();
-  const open = isSplit ? setOpenId : (id: string): void => router.push(`/chat/${id}`);
+  const open = isSplit ? setOpenId : (id: string): void => navigation.open(`/chat/${id}`);
 
   const work = (
     <>

@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import * as z from 'zod';
 import type { ChatCard } from '../../../contract/chat.ts';
 import { Position } from '../../../contract/geo.ts';
 import { type Action, useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { createStore, type WritableStore } from '../../runtime/store.ts';
 
 export const NamedPlace = Position.extend({ name: z.string() });
@@ -22,11 +22,11 @@ export function createHandOver(): WritableStore<(Question & { conversationId: st
 /** Opens the traveller's local-advice chat with a question ready to send. Nothing is sent for them. */
 export function useAskLocal(): Action<[Question]> {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   return useAction(async (question: Question) => {
     const { openChat } = await import('./open-chat.ts');
     const conversationId = await openChat(session, 'local');
     session.engine(createHandOver).set({ ...question, conversationId });
-    router.push(`/chat/${conversationId}`);
+    navigation.open(`/chat/${conversationId}`);
   });
 }

@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { useQuery } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useMemo, useRef, useState } from 'react';
@@ -8,6 +7,7 @@ import { editingApi } from '../../../contract/editing.ts';
 import { type FieldError, Problem } from '../../../contract/problem.ts';
 import { useSession } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { type Fetched, refetch } from '../../runtime/queries.ts';
 import { showToast } from '../../ui/toast.ts';
 import { refreshCatalogue } from '../explore/index.ts';
@@ -58,7 +58,7 @@ const isCode = (error: unknown, code: string): boolean => error instanceof Probl
 /** Keeps what is typed on the device until it is saved, and joins it with what others saved meanwhile. */
 export function useEditor<Values extends object>(kind: Kind<Values>, regionId: string, id: string): Editor<Values> {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const schema = useMemo(
     () => z.object({ id: z.string(), version: z.number().nullable(), base: kind.schema, values: kind.schema }),
     [kind],
@@ -89,8 +89,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     setNewId(uuid());
     setState({});
     showToast(message);
-    if (router.canGoBack()) router.goBack();
-    else router.push(kind.listPath, 'back', 'replace');
+    navigation.back(kind.listPath);
   }
 
   async function joinWith(theirs: Stored<Values>, mine: Draft<Values>, extra: Partial<Values>): Promise<void> {

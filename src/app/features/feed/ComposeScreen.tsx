@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { isEqual } from 'es-toolkit';
 import { cloudOfflineOutline, earthOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -9,6 +8,7 @@ import { countCharacters, fitsLength } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useIsOnline, useUser } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
@@ -59,7 +59,7 @@ function TextBox({ text, onChange }: { text: string; onChange(text: string): voi
 
 function Composer({ post }: { post?: Post }): ReactNode {
   const feeds = useEngine(createFeeds);
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isSuspended = useUser().suspensionReason !== null;
   const region = useRegion(post?.regionId);
@@ -73,8 +73,7 @@ function Composer({ post }: { post?: Post }): ReactNode {
   function leave(): void {
     setDraft(untouched);
     setWaiting(null);
-    if (router.canGoBack()) router.goBack();
-    else router.push('/feed', 'back', 'replace');
+    navigation.back('/feed');
   }
 
   const save = useAction(async ({ id, ...body }: Draft) => {

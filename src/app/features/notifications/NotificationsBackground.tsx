@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useLocation } from 'react-router-dom';
 import { isStaff } from '../../../contract/account.ts';
 import { notified } from '../../../contract/notifications.ts';
 import { useEngine, useEvent, useSession, useUser } from '../../runtime/context.ts';
+import { useFollowLink } from '../../runtime/navigation.tsx';
 import { useIsShown } from '../../runtime/shown.ts';
 import { announce } from '../../ui/toast.ts';
 import { createSubscription } from './subscription.ts';
@@ -11,12 +11,12 @@ import { createSubscription } from './subscription.ts';
 export default function NotificationsBackground(): ReactNode {
   const { device } = useSession();
   const user = useUser();
-  const router = useIonRouter();
+  const followLink = useFollowLink();
   const { pathname } = useLocation();
   const isShown = useIsShown();
   useEngine(createSubscription);
 
-  const open = useEffectEvent((path: string) => path !== pathname && router.push(path));
+  const open = useEffectEvent((path: string) => path !== pathname && followLink(path));
   useEffect(() => {
     const listening = device.notifier().then((notifier) => notifier.onOpen((path) => open(path)));
     return () => void listening.then((stop) => stop());

@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { MIN_PLAN_STOPS, type plansApi } from '../../../contract/plans.ts';
@@ -6,6 +5,7 @@ import { MINUTE_MS } from '../../../contract/time.ts';
 import { walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useIsOnline, useSession } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { usePosition } from '../../runtime/position.ts';
 import { queryKeyOf } from '../../runtime/queries.ts';
 import { useIsShown } from '../../runtime/shown.ts';
@@ -23,7 +23,7 @@ interface MakeWalkProps {
 
 export function MakeWalk({ endpoint, id, placeCount }: MakeWalkProps): ReactNode {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { fix } = usePosition(RENEW_POSITION_MS, useIsShown());
   const make = useAction(async () => {
@@ -33,7 +33,7 @@ export function MakeWalk({ endpoint, id, placeCount }: MakeWalkProps): ReactNode
     });
     session.queries.setQueryData(queryKeyOf(walkaboutsApi.get, { params: { id: walk.id } }), walk);
     await downloadWalk(session, walk);
-    router.push(walkaboutPath(walk.id));
+    navigation.open(walkaboutPath(walk.id));
   });
   if (placeCount < MIN_PLAN_STOPS) return null;
   return (

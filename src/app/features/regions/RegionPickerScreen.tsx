@@ -1,9 +1,9 @@
-import { useIonRouter } from '@ionic/react';
 import { earthOutline, locateOutline, locationOutline, search } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { countryName, type Region, regionsApi } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useServices, useSession, useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
@@ -20,7 +20,7 @@ export default function RegionPickerScreen(): ReactNode {
   const session = useSession();
   const { sessions, device, api } = useServices();
   const { regionId } = useUser();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const regions = useRegions();
   const [searched, setSearched] = useState<Found>();
   const [here, setHere] = useState<Found>();
@@ -39,7 +39,7 @@ export default function RegionPickerScreen(): ReactNode {
   const pick = useAction(async ({ id }: Region) => {
     session.engine(createKeptRegion).set(id);
     await switchRegion(session, id);
-    if (regionId) router.push('/', 'root', 'replace');
+    if (regionId) navigation.home();
   });
   const locateUnasked = useEffectEvent((isAllowed: boolean) => isAllowed && locate.run());
   useEffect(() => void device.location.isAllowed().then((isAllowed) => locateUnasked(isAllowed)), [device]);

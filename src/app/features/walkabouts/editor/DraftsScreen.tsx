@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { add, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
@@ -6,6 +5,7 @@ import * as z from 'zod';
 import { countOf, requiredText } from '../../../../contract/text.ts';
 import { draftsApi, MAX_TITLE_LENGTH } from '../../../../contract/walkabout-drafts.ts';
 import { useSession } from '../../../runtime/context.ts';
+import { useNavigation } from '../../../runtime/navigation.tsx';
 import { useApi } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../../ui/Form.tsx';
@@ -20,12 +20,12 @@ const NewWalk = z.object({ title: requiredText(MAX_TITLE_LENGTH, 'Give the walka
 
 function NewWalkForm({ onDone }: { onDone(): void }): ReactNode {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const [id] = useState(() => newId());
   const form = useCheckedForm(NewWalk, { title: '' }, async ({ title }) => {
     receive(session, await session.api(draftsApi.save, { params: { id }, body: { title, stops: [], revision: 0 } }));
     onDone();
-    router.push(`${EDITOR_PATH}/${id}`);
+    navigation.open(`${EDITOR_PATH}/${id}`);
   });
   return (
     <Form form={form}>

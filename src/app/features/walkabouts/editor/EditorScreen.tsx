@@ -1,4 +1,3 @@
-import { useIonRouter } from '@ionic/react';
 import { eyeOffOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
@@ -14,6 +13,7 @@ import {
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession, useUser } from '../../../runtime/context.ts';
+import { useNavigation } from '../../../runtime/navigation.tsx';
 import { refetch, useApi } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Field } from '../../../ui/Form.tsx';
@@ -31,7 +31,7 @@ import './editor.css';
 
 function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const params = { id };
   const act = useAction(async (what: 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs') => {
     if (what === 'keepMine' || what === 'takeTheirs') {
@@ -40,7 +40,7 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
     }
     const { revision, draft } = await editing.save();
     if (what === 'save') return showToast('Draft saved.');
-    if (what === 'preview') return router.push(`${EDITOR_PATH}/${id}/preview`);
+    if (what === 'preview') return navigation.open(`${EDITOR_PATH}/${id}/preview`);
     const missing = whatIsMissing(draft);
     if (missing) throw invalid('stops', `${missing} The draft is saved.`);
     receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
@@ -76,14 +76,14 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
 
 function Withdraw({ saved: { id, status }, editing }: { saved: SavedDraft; editing: Editing }): ReactNode {
   const session = useSession();
-  const router = useIonRouter();
+  const navigation = useNavigation();
   const [asking, setAsking] = useState<'unpublish' | 'delete'>();
   const onClose = (): void => setAsking(undefined);
   async function remove(): Promise<void> {
     await session.api(walkaboutsApi.remove, { params: { id } });
     editing.discard();
     await refetch(session, draftsApi.list, walkaboutsApi.list);
-    router.push(EDITOR_PATH, 'back', 'replace');
+    navigation.backTo(EDITOR_PATH);
   }
   const unpublish = async (): Promise<unknown> =>
     receive(session, await session.api(draftsApi.unpublish, { params: { id } }));
