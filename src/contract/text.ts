@@ -79,3 +79,8 @@ export function shorten(text: string, max: number): string {
 export function countOf(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** The start of what someone wrote, for a message about it. */
+export function quote(text: string): string {
+  return `“${shorten(text, 60)}”`;
+}

@@ -21,6 +21,16 @@ export interface CheckedForm<Input extends FieldValues, Output> {
   submit(event?: FormEvent): void;
 }
 
+/**
+ * A control whose text cannot be read as a value says so with `setCustomValidity`. This goes to the first such one,
+ * and nothing may be sent while there is one: it would not be what the person sees.
+ */
+export function pointOutUnreadable(within: Element | null): boolean {
+  const unreadable = [...(within?.querySelectorAll('input') ?? [])].find(({ validity }) => validity.customError);
+  unreadable?.focus();
+  return unreadable?.checkValidity() === false;
+}
+
 /** Checks with the contract's own schema, and puts the server's refusal beside the field that it names. */
 export function useCheckedForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
@@ -28,7 +38,7 @@ export function useCheckedForm<Input extends FieldValues, Output extends FieldVa
   save: (values: Output) => Promise<unknown>,
 ): CheckedForm<Input, Output> {
   const fields = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues: initial });
-  const submit = fields.handleSubmit(async (values) => {
+  const checkAndSave = fields.handleSubmit(async (values) => {
     try {
       await save(values);
     } catch (error) {
@@ -37,7 +47,12 @@ export function useCheckedForm<Input extends FieldValues, Output extends FieldVa
       if (named.length === 0) fields.setError('root', { message: messageOf(error) });
     }
   });
-  return { id: useId(), fields, isBusy: fields.formState.isSubmitting, submit: (event) => void submit(event) };
+  const id = useId();
+  function submit(event?: FormEvent): void {
+    if (pointOutUnreadable(document.getElementById(id))) event?.preventDefault();
+    else void checkAndSave(event);
+  }
+  return { id, fields, isBusy: fields.formState.isSubmitting, submit };
 }
 
 /** A button outside it, as in a screen's footer, submits it with `form={form.id}`. */

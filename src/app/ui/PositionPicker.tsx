@@ -1,24 +1,14 @@
 import { addOutline, arrowBack, arrowDown, arrowForward, arrowUp, location, pinOutline } from 'ionicons/icons';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { distanceM, formatDistance, formatPosition, Position } from '../../contract/geo.ts';
+import { type ReactNode, useMemo, useRef } from 'react';
+import { distanceM, formatDistance, formatPosition, type Position } from '../../contract/geo.ts';
 import { boundsAround, contains } from '../../contract/map.ts';
 import { Button, IconButton } from './Button.tsx';
-import { Field } from './Form.tsx';
+import { CoordinatesField } from './CoordinatesField.tsx';
 import { Icon } from './Icon.tsx';
 import { Card } from './List.tsx';
 import { type MapCamera, MapView } from './MapView.tsx';
 
 const STEP_M = 100;
-const NUMBER = String.raw`([-+]?\d+(?:[.,]\d+)?)°?\s*`;
-const COORDINATES = new RegExp(`^\\(?${NUMBER}([NS])?\\s*[,; ]\\s*${NUMBER}([EW])?\\)?$`, 'i');
-
-/** Reads "41.1456, -8.6109" and "41.1456° N, 8.6109° W", as maps apps copy them. */
-function readCoordinates(text: string): Position | undefined {
-  const [, lat, northOrSouth, lon, eastOrWest] = COORDINATES.exec(text.trim().replaceAll('−', '-')) ?? [];
-  const degrees = (number?: string, side = ''): number =>
-    Number(number?.replace(',', '.')) * (/[SW]/i.test(side) ? -1 : 1);
-  return Position.safeParse({ lat: degrees(lat, northOrSouth), lon: degrees(lon, eastOrWest) }).data;
-}
 
 interface PositionPickerProps {
   regionId: string | undefined;
@@ -26,7 +16,8 @@ interface PositionPickerProps {
   centre: Position;
   /** Undefined until the person has placed it. The centre is never passed off as their choice. */
   value: Position | undefined;
-  onChange(position: Position): void;
+  /** Given undefined while the typed coordinates cannot be read, so that an earlier pin never stands in for them. */
+  onChange(position: Position | undefined): void;
   error?: string;
 }
 
@@ -65,29 +56,18 @@ function Steps({ centre, value, onChange }: PositionPickerProps): ReactNode {
 export function PositionPicker(props: PositionPickerProps): ReactNode {
   const { regionId, centre, value, onChange, error } = props;
   const map = useRef<MapCamera>(undefined);
-  const [typed, setTyped] = useState<string>();
-  const [isTyping, setIsTyping] = useState(false);
   const pins = useMemo(
     () => (value ? [{ ...value, id: 'pin', label: 'Your pin', category: 'pin', icon: location }] : []),
     [value],
   );
   // The map follows the pin only when it is out of sight, so that it holds still under a finger.
   const aim = useRef(value ?? centre);
+  const wasPlaced = useRef(false);
+  wasPlaced.current ||= value !== undefined;
   const view = map.current?.camera().bounds;
-  if (!value || !view || !contains(view, value)) aim.current = value ?? centre;
+  if (!wasPlaced.current) aim.current = centre;
+  else if (value && !(view && contains(view, value))) aim.current = value;
 
-  function place(position: Position): void {
-    setTyped(undefined);
-    onChange(position);
-  }
-
-  function type(text: string): void {
-    setTyped(text);
-    const position = readCoordinates(text);
-    if (position) onChange(position);
-  }
-
-  const isUnreadable = !isTyping && typed && !readCoordinates(typed);
   return (
     <div className="stack">
       <MapView
@@ -98,8 +78,8 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
         zoom={15}
         pins={pins}
         selectedPinId="pin"
-        onTap={place}
-        fallback={<Steps {...props} onChange={place} />}
+        onTap={onChange}
+        fallback={<Steps {...props} />}
       >
         <span className="map-cross">
           <Icon icon={addOutline} />
@@ -108,27 +88,12 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
           small
           className="map-place"
           icon={pinOutline}
-          onClick={() => map.current && place(map.current.camera().centre)}
+          onClick={() => map.current && onChange(map.current.camera().centre)}
         >
           Put the pin here
         </Button>
       </MapView>
-      <Field
-        label="Coordinates"
-        hint="Tap the map, or type the latitude and longitude."
-        error={isUnreadable ? `Type them like ${formatPosition(centre)}.` : error}
-      >
-        {(control) => (
-          <input
-            {...control}
-            autoComplete="off"
-            value={typed ?? (value ? formatPosition(value) : '')}
-            onChange={(event) => type(event.target.value)}
-            onFocus={() => setIsTyping(true)}
-            onBlur={() => setIsTyping(false)}
-          />
-        )}
-      </Field>
+      <CoordinatesField example={centre} value={value} onChange={onChange} error={error} />
     </div>
   );
 }

@@ -86,7 +86,7 @@ function Where({ editor, values: { position }, region }: PartProps): ReactNode {
         regionId={region.id}
         centre={centreOf(region)}
         value={position ?? undefined}
-        onChange={({ lat, lon }) => editor.change({ position: { lat, lon } })}
+        onChange={(at) => editor.change({ position: at ? { lat: at.lat, lon: at.lon } : null })}
         error={editor.errorOf('lat') && 'Place the pin on the map.'}
       />
       {position && !isWithinReach(region, position) && (

@@ -1,9 +1,11 @@
 import type { ListingFields } from '../../../contract/explore.ts';
+import { quote } from '../../../contract/text.ts';
 import { withoutHtml } from '../../formats/html.ts';
+import { BadRow } from './bad-row.ts';
 import { categoryIn } from './categories.ts';
 import type { Cells } from './columns.ts';
-import { BadRow, looksLikePosition, quote, readPosition } from './coordinates.ts';
 import { unguard } from './csv.ts';
+import { looksLikePosition, readPosition } from './row-position.ts';
 
 const TEXT_FIELDS = ['name', 'nameEn', 'type', 'description', 'address', 'phone', 'website', 'hours'] as const;
 /** Excel's own limit, and far above any field's. */

@@ -1,0 +1,2 @@
+/** Says why one row cannot be imported. */
+export class BadRow extends Error {}
