@@ -8,10 +8,15 @@ import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
 import { Failure } from '../../ui/Notice.tsx';
-import { countryAt, setCountry } from './country.ts';
+import { chooseCountry, trustPosition } from './country.ts';
 
-export function CountryChoice({ current = '', onDone }: { current?: string; onDone(): void }): ReactNode {
-  const { location } = useServices().device;
+export function CountrySelect({
+  current = '',
+  onChoose,
+}: {
+  current?: string;
+  onChoose(countryCode: string): void;
+}): ReactNode {
   const countries = useMemo(
     () =>
       COUNTRIES_WITH_NUMBERS.map((code) => ({ code, name: countryName(code) })).sort((a, b) =>
@@ -19,28 +24,33 @@ export function CountryChoice({ current = '', onDone }: { current?: string; onDo
       ),
     [],
   );
+  return (
+    <Field label="Country">
+      {(control) => (
+        <select {...control} value={current} onChange={({ target }) => onChoose(target.value)}>
+          <option value="" disabled>
+            Choose a country
+          </option>
+          {countries.map(({ code, name }) => (
+            <option key={code} value={code}>
+              {name}
+            </option>
+          ))}
+        </select>
+      )}
+    </Field>
+  );
+}
+
+export function CountryChoice({ current, onDone }: { current?: string; onDone(): void }): ReactNode {
+  const { location } = useServices().device;
   const locate = useAction(async () => {
-    const found = await countryAt(await location.getFix());
-    if (!found) throw new DeviceError('unavailable', 'Your position is not in any country. Choose the nearest.');
-    setCountry(found, 'position');
-    onDone();
+    if (await trustPosition(await location.getFix())) return onDone();
+    throw new DeviceError('unavailable', 'Your position is not in any country. Choose the nearest.');
   });
   return (
     <>
-      <Field label="Country">
-        {(control) => (
-          <select {...control} value={current} onChange={({ target }) => setCountry(target.value, 'choice')}>
-            <option value="" disabled>
-              Choose a country
-            </option>
-            {countries.map(({ code, name }) => (
-              <option key={code} value={code}>
-                {name}
-              </option>
-            ))}
-          </select>
-        )}
-      </Field>
+      <CountrySelect current={current} onChoose={chooseCountry} />
       <Failure error={locate.error} />
       <Button look="outline" icon={locateOutline} busy={locate.isBusy} onClick={locate.run}>
         Use my position

@@ -1,10 +1,12 @@
 import { call } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import type { EmergencyNumber } from '../../../contract/emergency.ts';
-import { countryName } from '../../../contract/regions.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Badge } from '../../ui/Notice.tsx';
-import { type Elsewhere, type LocalNumbers, useEmergencyNumbers } from './numbers.ts';
+import { CountrySelect } from './CountryChoice.tsx';
+import { chooseCountry } from './country.ts';
+import { groupsOf } from './groups.ts';
+import { type CountryNumbers, type Elsewhere, useEmergencyNumbers } from './numbers.ts';
 import './emergency.css';
 
 export function CallButtons({ lines, minor }: { lines: EmergencyNumber[]; minor?: boolean }): ReactNode {
@@ -30,42 +32,74 @@ export function CallButtons({ lines, minor }: { lines: EmergencyNumber[]; minor?
   );
 }
 
-export function NumbersHeading({ of: { countryCode, numbers } }: { of: LocalNumbers }): ReactNode {
-  if (!countryCode) return <p className="call-country">Choose your country to see its emergency numbers</p>;
-  if (!numbers) return <p className="call-country">No emergency number is known for {countryName(countryCode)}</p>;
-  return (
-    <p className="call-country">
-      Emergency services in {countryName(countryCode)}{' '}
-      {numbers.standing === 'unconfirmed' && <Badge tone="caution">Unconfirmed</Badge>}
-    </p>
-  );
+/** Each country's name and main numbers. `action` stands beside the first name. */
+export function MainNumbers({ of, action }: { of: CountryNumbers[]; action?: ReactNode }): ReactNode {
+  return groupsOf(of).map(({ heading, lines, isUnconfirmed }, index) => (
+    <Fragment key={heading}>
+      <div className="call-head">
+        <p className="call-country">
+          {heading} {isUnconfirmed && <Badge tone="caution">Unconfirmed</Badge>}
+        </p>
+        {index === 0 && action}
+      </div>
+      <CallButtons lines={lines} />
+    </Fragment>
+  ));
 }
 
-/** The country's name and a call button for each of its numbers. By default, where this device is. */
+export function OffTheMap(): ReactNode {
+  return <p className="call-note">Your position is in no country that we have numbers for, so these may not work.</p>;
+}
+
+/** Each likely country by name, with its call buttons and a way to change it. By default, where this device is. */
 export function EmergencyNumbers({ of }: { of?: Elsewhere }): ReactNode {
-  const local = useEmergencyNumbers(of);
+  // Somebody else's country is changed for this card alone.
+  const [theirs, setTheirs] = useState<string>();
+  const { countries, isOffTheMap } = useEmergencyNumbers(of && { ...of, countryCode: theirs ?? of.countryCode });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [first, second] = countries;
+  if (!first) {
+    return (
+      <Button look="emergency" to="/emergency">
+        Find the emergency number
+      </Button>
+    );
+  }
+  const change = (
+    <Button
+      look="quiet"
+      small
+      aria-label="Change country"
+      aria-expanded={isChoosing}
+      onClick={() => setIsChoosing(!isChoosing)}
+    >
+      Change
+    </Button>
+  );
+  function choose(countryCode: string): void {
+    (of ? setTheirs : chooseCountry)(countryCode);
+    setIsChoosing(false);
+  }
   return (
     <div className="call-numbers">
-      {local.countryCode ? (
-        <NumbersHeading of={local} />
-      ) : (
-        <Button look="emergency" to="/emergency">
-          Find the emergency number
-        </Button>
-      )}
-      <CallButtons lines={local.numbers?.first ?? []} />
-      <CallButtons lines={local.numbers?.others ?? []} minor />
+      <MainNumbers of={countries} action={change} />
+      {!second && <CallButtons lines={first.numbers?.others ?? []} minor />}
+      {isOffTheMap && <OffTheMap />}
+      {isChoosing && <CountrySelect current={second ? undefined : first.countryCode} onChoose={choose} />}
     </div>
   );
 }
 
-/** For a tight spot. Where there is no single number, it leads to all of them. */
+/** For a tight spot. Unless one number is sure to be right, it leads to all of them, each with its country. */
 export function CallButton(): ReactNode {
-  const [only, ...more] = useEmergencyNumbers().numbers?.first ?? [];
-  const target = only && more.length === 0 ? { href: `tel:${only.number}` } : { to: '/emergency' };
+  const { countries, isOffTheMap } = useEmergencyNumbers();
+  const [only, ...more] = new Set(
+    countries.flatMap(({ numbers }) => numbers?.first.map(({ number }) => number) ?? ['']),
+  );
+  const target = only && more.length === 0 && !isOffTheMap ? { href: `tel:${only}` } : { to: '/emergency' };
   return (
     <Button look="emergency" small icon={call} {...target}>
-      {target.href ? `Call ${only?.number}` : 'Emergency call'}
+      {target.href ? `Call ${only}` : 'Emergency call'}
     </Button>
   );
 }

@@ -1,9 +1,10 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { countryName } from '../../../contract/regions.ts';
 import { useServices, useStore } from '../../runtime/context.ts';
 import { hasStarted } from '../../runtime/started.ts';
 import { Button } from '../../ui/Button.tsx';
-import { followDevice, isCurrent, whereabouts } from './country.ts';
+import { followDevice, thisMoment, whereabouts } from './country.ts';
+import { ifCurrent } from './evidence.ts';
+import { groupsOf } from './groups.ts';
 import { endLaunch, rememberForLaunch } from './launch.ts';
 import { useKnownNumbers } from './numbers.ts';
 
@@ -15,18 +16,21 @@ export const IsEmergencyScreen = createContext(false);
 /** Gets the numbers ready, so that they are right at once when they are needed. */
 function Preparation(): ReactNode {
   const { location } = useServices().device;
-  const { countryCode, from, numbers } = useKnownNumbers();
+  const { countries } = useKnownNumbers();
 
   useEffect(() => {
-    const timer = setTimeout(() => isCurrent(whereabouts.get()) || followDevice(location), FIND_AFTER_MS);
+    const timer = setTimeout(() => ifCurrent(whereabouts.get(), thisMoment()) || followDevice(location), FIND_AFTER_MS);
     return () => clearTimeout(timer);
   }, [location]);
 
   useEffect(() => {
-    if (!countryCode || from === 'choice') return;
-    const standing = numbers?.standing === 'unconfirmed' ? ' (unconfirmed)' : '';
-    rememberForLaunch(`Emergency services in ${countryName(countryCode)}${standing}`, numbers?.first ?? []);
-  }, [countryCode, from, numbers]);
+    rememberForLaunch(
+      groupsOf(countries).map(({ heading, lines, isUnconfirmed }) => ({
+        heading: isUnconfirmed ? `${heading} (unconfirmed)` : heading,
+        lines,
+      })),
+    );
+  }, [countries]);
 
   return null;
 }

@@ -1,50 +1,44 @@
 import { memoize } from 'es-toolkit';
-import * as z from 'zod';
 import { COUNTRIES_WITH_NUMBERS } from '../../../contract/emergency.ts';
 import type { Position } from '../../../contract/geo.ts';
-import { HOUR_MS } from '../../../contract/time.ts';
-import type { Locator } from '../../ports/device/port.ts';
+import type { Fix, Locator } from '../../ports/device/port.ts';
 import { readJson } from '../../runtime/local.ts';
 import { createStore } from '../../runtime/store.ts';
+import { afterChoice, afterFix, Evidence, type Moment } from './evidence.ts';
 import { deviceTimeZone } from './launch.ts';
 
 const KEY = 'country';
-const TRUSTED_MS = 12 * HOUR_MS;
 
-const Whereabouts = z.object({
-  countryCode: z.string(),
-  from: z.enum(['position', 'choice']),
-  at: z.number(),
-  timeZone: z.string(),
-});
-type Whereabouts = z.infer<typeof Whereabouts>;
+export const whereabouts = createStore(readJson(localStorage.getItem(KEY), Evidence));
 
-export const whereabouts = createStore(readJson(localStorage.getItem(KEY), Whereabouts));
+export const thisMoment = (): Moment => ({ at: Date.now(), timeZone: deviceTimeZone() });
 
-/** Yesterday's country, or one from before a flight, is worse than none. */
-export function isCurrent(known: Whereabouts | undefined): known is Whereabouts {
-  return known !== undefined && Date.now() - known.at < TRUSTED_MS && known.timeZone === deviceTimeZone();
+function remember(known: Evidence | undefined): void {
+  whereabouts.set(known);
+  localStorage.setItem(KEY, JSON.stringify(known ?? null));
 }
 
-export function setCountry(countryCode: string, from: Whereabouts['from']): void {
-  const known = { countryCode, from, at: Date.now(), timeZone: deviceTimeZone() };
-  whereabouts.set(known);
-  localStorage.setItem(KEY, JSON.stringify(known));
+export function chooseCountry(countryCode: string): void {
+  remember(afterChoice(whereabouts.get(), countryCode, thisMoment()));
 }
 
 /** The borders are large, so they load only once there is a position to look up. */
-export async function countryAt({ lat, lon }: Position): Promise<string | undefined> {
-  const { iso1A2Code } = await import('@rapideditor/country-coder');
-  // Hong Kong has numbers of its own. The Canary Islands have a code of their own, and Spain's numbers.
-  const territory = iso1A2Code([lon, lat], { level: 'territory' }) ?? '';
-  return COUNTRIES_WITH_NUMBERS.includes(territory) ? territory : (iso1A2Code([lon, lat]) ?? undefined);
+const loadBorders = (): Promise<typeof import('./borders.ts')> => import('./borders.ts');
+
+export async function countryAt(position: Position): Promise<string | null> {
+  return (await loadBorders()).countryAt(position);
 }
 
-/** A country chosen by hand stays. */
-export async function followPosition(position: Position): Promise<void> {
-  const countryCode = await countryAt(position);
-  const known = whereabouts.get();
-  if (countryCode && !(isCurrent(known) && known.from === 'choice')) setCountry(countryCode, 'position');
+export async function followPosition(fix: Fix): Promise<void> {
+  const sighting = (await loadBorders()).sightingOf(fix);
+  remember(afterFix(whereabouts.get(), sighting, thisMoment()));
+}
+
+/** For someone who asks for it, so it also undoes a choice. False, with nothing changed, in no known country. */
+export async function trustPosition(fix: Fix): Promise<boolean> {
+  const countryCode = await countryAt(fix);
+  if (countryCode) remember({ countryCode, from: 'position', ...thisMoment() });
+  return countryCode !== null;
 }
 
 /** Does nothing where it would have to ask for the permission. */
@@ -55,10 +49,15 @@ export function followDevice(location: Locator): void {
     .catch(() => undefined);
 }
 
-/** A phone sets its zone from the network that it is on. Not every browser lists a country's zones. */
-export const countryOfTimeZone = memoize((timeZone: string): string | undefined =>
-  COUNTRIES_WITH_NUMBERS.find((country) => {
-    const locale: Intl.Locale & { getTimeZones?(): string[] | undefined } = new Intl.Locale(`und-${country}`);
-    return locale.getTimeZones?.()?.includes(timeZone);
-  }),
-);
+/** Older browsers have the property, newer ones the method. */
+type ZonedLocale = Intl.Locale & { timeZones?: string[]; getTimeZones?(): string[] | undefined };
+
+const timeZonesOf = memoize((countryCode: string): string[] => {
+  const locale: ZonedLocale = new Intl.Locale(`und-${countryCode}`);
+  return locale.getTimeZones?.() ?? locale.timeZones ?? [];
+});
+
+/** A phone sets its zone from the network that it is on. Trying the `likely` country first saves listing them all. */
+export function countryOfTimeZone(timeZone: string, likely: string | undefined): string | undefined {
+  return [...(likely ? [likely] : []), ...COUNTRIES_WITH_NUMBERS].find((each) => timeZonesOf(each).includes(timeZone));
+}

@@ -12,6 +12,24 @@
   gap: 8px;
 }
 
+.call-head {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+}
+
+/* A full-size target that takes no more room than the line beside it. */
+.call-head .btn {
+  flex: none;
+  margin: -10px -12px -10px 0;
+}
+
+.call-note {
+  color: var(--caution);
+  font-size: var(--text-s);
+}
+
 .call-country {
   font-size: var(--text-s);
   font-weight: 650;

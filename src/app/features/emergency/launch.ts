@@ -6,16 +6,23 @@ const KEY = 'launch numbers';
 const ID = 'launch';
 const PAINT_WAIT_MS = 1000;
 
-interface Remembered {
+interface Country {
   heading: string;
   lines: EmergencyNumber[];
+}
+
+/** The likelier country, and the other where there are two. */
+interface Remembered extends Country {
+  other?: Country;
   timeZone: string;
 }
 
 export const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-export function rememberForLaunch(heading: string, lines: EmergencyNumber[]): void {
-  localStorage.setItem(KEY, JSON.stringify({ heading, lines, timeZone: deviceTimeZone() } satisfies Remembered));
+export function rememberForLaunch([first, other]: Country[]): void {
+  if (first)
+    localStorage.setItem(KEY, JSON.stringify({ ...first, other, timeZone: deviceTimeZone() } satisfies Remembered));
+  else localStorage.removeItem(KEY);
 }
 
 /** Called once the SOS button is there to take over. */
@@ -29,9 +36,7 @@ function element(tag: string, properties: object, ...children: (Node | string)[]
   return made;
 }
 
-function draw({ heading, lines, timeZone }: Remembered): void {
-  // After a flight they are another country's.
-  if (timeZone !== deviceTimeZone() || lines.length === 0) return;
+function numbersOf({ heading, lines }: Country): HTMLElement[] {
   const buttons = lines.map(({ number, label }) =>
     element(
       'a',
@@ -40,15 +45,17 @@ function draw({ heading, lines, timeZone }: Remembered): void {
       element('small', {}, label),
     ),
   );
-  document.body.append(
-    element(
-      'div',
-      { id: ID },
-      element('p', { className: 'launch-name' }, 'Travel Assistant'),
-      element('p', { className: 'call-country' }, heading),
-      element('div', { className: 'call-buttons call-minor' }, ...buttons),
-    ),
-  );
+  return [
+    element('p', { className: 'call-country' }, heading),
+    element('div', { className: 'call-buttons call-minor' }, ...buttons),
+  ];
+}
+
+function draw({ timeZone, other, ...first }: Remembered): void {
+  // After a flight they are another country's.
+  if (timeZone !== deviceTimeZone() || first.lines.length === 0) return;
+  const name = element('p', { className: 'launch-name' }, 'Travel Assistant');
+  document.body.append(element('div', { id: ID }, name, ...numbersOf(first), ...(other ? numbersOf(other) : [])));
 }
 
 /** The build leaves the app's code preloaded but not run, since running it holds up the first paint. */

@@ -5,8 +5,8 @@ import { useOptionalSession, useServices, useStore } from '../../runtime/context
 import { useIsShown } from '../../runtime/shown.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 import { useServiceAreas } from './areas.ts';
-import { countryAt, countryOfTimeZone, followDevice, isCurrent, whereabouts } from './country.ts';
-import { deviceTimeZone } from './launch.ts';
+import { countryAt, countryOfTimeZone, followDevice, thisMoment, whereabouts } from './country.ts';
+import { type Candidate, countriesToShow, ifCurrent } from './evidence.ts';
 
 const NOBODY: Store<undefined> = createStore(undefined);
 
@@ -17,10 +17,15 @@ export interface Elsewhere {
   regionId?: string;
 }
 
-export interface LocalNumbers {
-  countryCode: string | undefined;
-  from: 'given' | 'position' | 'choice' | 'region' | 'time zone';
+export interface CountryNumbers extends Candidate {
   numbers: EmergencyNumbers | undefined;
+}
+
+export interface LocalNumbers {
+  /** None, one, or two where what is known points to two. */
+  countries: CountryNumbers[];
+  /** The last fix was at sea, or in a territory that the table does not name. */
+  isOffTheMap: boolean;
 }
 
 function useBrowsedRegionId(): string | undefined {
@@ -29,11 +34,15 @@ function useBrowsedRegionId(): string | undefined {
 }
 
 function useCountryAt({ lat, lon }: Partial<Position> = {}): string | undefined {
-  const [countryCode, setCountryCode] = useState<string>();
+  const [found, setFound] = useState<Position & { countryCode: string | null }>();
   useEffect(() => {
-    if (lat !== undefined && lon !== undefined) countryAt({ lat, lon }).then(setCountryCode, () => undefined);
+    if (lat === undefined || lon === undefined) return;
+    countryAt({ lat, lon }).then(
+      (countryCode) => setFound({ lat, lon, countryCode }),
+      () => undefined,
+    );
   }, [lat, lon]);
-  return lat === undefined ? undefined : countryCode;
+  return (found?.lat === lat && found?.lon === lon && found?.countryCode) || undefined;
 }
 
 /** Answers at once, from what is on the device. */
@@ -41,24 +50,26 @@ export function useKnownNumbers(elsewhere?: Elsewhere): LocalNumbers {
   const browsedId = useBrowsedRegionId();
   const regionId = elsewhere?.regionId ?? browsedId;
   const areas = useServiceAreas(regionId);
-  const known = useStore(whereabouts);
+  const now = thisMoment();
+  const known = ifCurrent(useStore(whereabouts), now);
 
   const regionCountry = areas?.find(({ id }) => id === regionId)?.countryCode;
   const foundThere = useCountryAt(elsewhere?.position);
   const given = elsewhere && (elsewhere.countryCode ?? foundThere ?? regionCountry ?? '');
   return useMemo(() => {
-    function locate(): Omit<LocalNumbers, 'numbers'> {
-      if (given !== undefined) return { countryCode: given || undefined, from: 'given' };
-      if (isCurrent(known)) return known;
-      if (regionCountry) return { countryCode: regionCountry, from: 'region' };
-      return { countryCode: countryOfTimeZone(deviceTimeZone()), from: 'time zone' };
+    function locate(): Candidate[] {
+      if (given !== undefined) return given ? [{ countryCode: given, from: 'given' }] : [];
+      const zoneCountry = known?.countryCode ? undefined : countryOfTimeZone(now.timeZone, regionCountry);
+      return countriesToShow(known, regionCountry, zoneCountry);
     }
-    const { countryCode, from } = locate();
-    return { countryCode, from, numbers: countryCode ? emergencyNumbersIn(countryCode, areas, regionId) : undefined };
-  }, [given, known, regionCountry, areas, regionId]);
+    return {
+      countries: locate().map((each) => ({ ...each, numbers: emergencyNumbersIn(each.countryCode, areas, regionId) })),
+      isOffTheMap: given === undefined && known?.countryCode === null,
+    };
+  }, [given, known, now.timeZone, regionCountry, areas, regionId]);
 }
 
-/** Also looks again where the device is, whenever the screen comes into view. */
+/** Also looks again where the device is, whenever the screen or the app comes into view. */
 export function useEmergencyNumbers(elsewhere?: Elsewhere): LocalNumbers {
   const { location } = useServices().device;
   const isFollowing = useIsShown() && !elsewhere;
