@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Id } from './endpoint.ts';
+import { Facilities } from './explore/facilities.ts';
 import { Lat, Lon } from './geo.ts';
 import { MediaUrl } from './media.ts';
 import { requiredText, textUpTo } from './text.ts';
@@ -45,6 +46,7 @@ export const ListingFields = z.object({
   cuisine: Tags.default([]),
   /** The diets catered for, such as `vegan` or `gluten_free`. */
   diet: Tags.default([]),
+  ...Facilities.shape,
   audioUrl: MediaUrl.nullable().default(null),
   lat: Lat,
   lon: Lon,
@@ -69,6 +71,7 @@ export const Business = z.object({
   hours: z.string(),
   cuisine: z.array(z.string()),
   diet: z.array(z.string()),
+  ...Facilities.shape,
   audioUrl: z.string().nullable(),
   lat: z.number(),
   lon: z.number(),

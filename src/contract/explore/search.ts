@@ -26,10 +26,16 @@ export interface ListingSearch extends Revisable {
 
 export const MAX_INTEREST = 5;
 
+/** A place is never found by what it is known to lack. */
+function facilityWords({ type, emergency, wheelchair }: Business): string[] {
+  const takesEmergencies = emergency === 'yes' || (emergency === '' && type === 'hospital');
+  return [takesEmergencies ? 'emergency' : [], wheelchair === 'yes' ? 'wheelchair accessible' : []].flat();
+}
+
 function textsOf(listing: Business): Texts {
   return {
     names: [listing.name, listing.nameEn],
-    kinds: [typeWords(listing), ...listing.cuisine, ...listing.diet].join(' '),
+    kinds: [typeWords(listing), ...listing.cuisine, ...listing.diet, ...facilityWords(listing)].join(' '),
     rest: `${listing.category} ${listing.address} ${listing.description}`,
   };
 }

@@ -59,7 +59,6 @@ const ALSO_CALLED = new Map(
     fuel: 'gas diesel',
     gift: 'souvenir',
     guest_house: 'guesthouse',
-    hospital: 'emergency',
     ice_cream: 'gelato',
     laundry: 'launderette laundromat',
     left_luggage: 'storage locker',

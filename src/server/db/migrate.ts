@@ -14,6 +14,7 @@ import * as operations from './migrations/011-operations.ts';
 import * as reliability from './migrations/012-reliability.ts';
 import * as indexes from './migrations/013-indexes.ts';
 import * as attention from './migrations/015-attention.ts';
+import * as facilities from './migrations/017-facilities.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -32,6 +33,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-reliability': reliability,
   '013-indexes': indexes,
   '015-attention': attention,
+  '017-facilities': facilities,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

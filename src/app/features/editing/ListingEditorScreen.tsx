@@ -10,6 +10,7 @@ import { PositionPicker } from '../../ui/PositionPicker.tsx';
 import { CategoryChips, useCatalogue, useHours, WeekHours } from '../explore/index.ts';
 import { AudioSection, EditorScreen, Text } from './EditorScreen.tsx';
 import { type Editor, NEW, useEditor } from './editor.ts';
+import { FacilityFields } from './FacilityFields.tsx';
 import { ForEditors } from './ForEditors.tsx';
 import { LISTING, type ListingValues } from './kinds.ts';
 
@@ -126,6 +127,7 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
                 <Text editor={editor} name="diet" hint="Such as vegan, gluten free." />
               </>
             )}
+            <FacilityFields editor={editor} values={values} />
           </Section>
           <AudioSection editor={editor} />
         </>

@@ -56,6 +56,7 @@ export const LISTING: Kind<ListingValues> = {
   schema: ListingValues,
   empty: {
     ...{ name: '', nameEn: '', type: '', description: '', address: '', phone: '', website: '', hours: '' },
+    ...{ wheelchair: '', emergency: '', access: '' },
     ...{ cuisine: '', diet: '', category: null, audioUrl: null, position: null },
   },
   labels: {
@@ -70,6 +71,9 @@ export const LISTING: Kind<ListingValues> = {
     hours: 'Opening hours',
     cuisine: 'Cuisines',
     diet: 'Diets',
+    wheelchair: 'Wheelchairs',
+    emergency: 'Emergencies',
+    access: 'Who may go in',
     audioUrl: 'Audio',
     position: 'Position',
   },

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { mainFacilitiesOf } from '../../../contract/explore/facilities.ts';
 import { listingTitle, tagLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { type Business, listingPath } from '../../../contract/explore.ts';
 import { distanceM, formatDistance, type Position } from '../../../contract/geo.ts';
 import { Row } from '../../ui/List.tsx';
+import { FacilityLines } from './FacilityLines.tsx';
 import type { Hours } from './hours.ts';
 import { iconOf } from './icons.ts';
 import './listing-row.css';
@@ -37,6 +39,7 @@ export function ListingRow({ listing, from, hours, to, onClick, action }: Listin
       detail={
         <>
           <span className="listing-about">{aboutOf(listing)}</span>
+          <FacilityLines notes={mainFacilitiesOf(listing)} />
           {state && <span className={state.isOpen ? 'listing-open' : 'listing-closed'}>{state.summary}</span>}
         </>
       }

@@ -1,6 +1,7 @@
 import { callOutline, carOutline, heart, heartOutline, mapOutline, navigateOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { facilitiesOf } from '../../../contract/explore/facilities.ts';
 import { phonesIn } from '../../../contract/explore/phones.ts';
 import { listingTitle, tagLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { type Business, LISTING_CATEGORY_LABELS, listingPath } from '../../../contract/explore.ts';
@@ -101,6 +102,7 @@ export default function ListingScreen(): ReactNode {
 
   const title = listingTitle(listing);
   const tags = [...new Set([...listing.cuisine, ...listing.diet])];
+  const facilities = facilitiesOf(listing);
   const guides = catalogue.guides.filter((guide) => guide.businessIds.includes(id));
   const directions = (
     <Button icon={navigateOutline} onClick={() => device.openDirections(listing, title)}>
@@ -116,10 +118,15 @@ export default function ListingScreen(): ReactNode {
           <Slot name="audioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />
         )}
       </div>
-      {(listing.description !== '' || tags.length > 0) && (
+      {(listing.description !== '' || tags.length + facilities.length > 0) && (
         <div className="stack listing-story">
           <p dir="auto">{listing.description}</p>
           <p className="cluster">
+            {facilities.map(({ label, isGood }) => (
+              <Badge key={label} tone={isGood ? 'good' : 'caution'}>
+                {label}
+              </Badge>
+            ))}
             {tags.map((tag) => (
               <Badge key={tag}>{tagLabel(tag)}</Badge>
             ))}

@@ -4,6 +4,7 @@ import type { AppFeature } from '../../runtime/slots.tsx';
 export { CategoryChips } from './CategoryChips.tsx';
 export { type Catalogue, refreshCatalogue } from './catalogues.ts';
 export { DataCredit } from './DataCredit.tsx';
+export { FacilityLines } from './FacilityLines.tsx';
 export { GuidePicture } from './GuidePicture.tsx';
 export { type Hours, useHours } from './hours.ts';
 export { CATEGORY_ICONS, iconOf } from './icons.ts';

@@ -5,6 +5,10 @@
   white-space: nowrap;
 }
 
+.listing-facility {
+  display: block;
+}
+
 .listing-open {
   color: var(--good);
   font-weight: 600;

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import type { Facilities } from '../../../contract/explore/facilities.ts';
 import type { GuideStatus, ListingCategory } from '../../../contract/explore.ts';
 
 /** A JSON array of strings. */
@@ -14,7 +15,7 @@ export interface ExploreTables {
     /** The date of the region's OpenStreetMap data, as YYYY-MM-DD. */
     osmDate: string | null;
   };
-  listings: {
+  listings: Facilities & {
     id: string;
     regionId: string;
     sourceId: string | null;

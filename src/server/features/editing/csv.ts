@@ -1,6 +1,7 @@
 import { csvFormatRow } from 'd3-dsv';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
+import { FACILITIES } from '../../../contract/explore/facilities.ts';
 import type { Business } from '../../../contract/explore.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import type { SheetRow } from '../../formats/xlsx.ts';
@@ -33,6 +34,7 @@ const EXPORTED = [
   'diet',
   'description',
   'version',
+  ...FACILITIES,
 ] as const;
 
 function guard(value: Parameters<typeof cellOf>[0]): string {

@@ -1,3 +1,4 @@
+import { FACILITIES, readFacility } from '../../../contract/explore/facilities.ts';
 import type { ListingFields } from '../../../contract/explore.ts';
 import { quote } from '../../../contract/text.ts';
 import { withoutHtml } from '../../formats/html.ts';
@@ -66,6 +67,13 @@ export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<
     const tags = visibleText(unguard(cells[field] ?? '')).split(isExported ? ';' : /[;,]/);
     const value = tags.map((tag) => (isExported ? tag.trim() : tidy('type', tag.trim()))).filter(Boolean);
     if (value.length > 0 || (isExported && field in cells)) fields[field] = value;
+  }
+  for (const field of FACILITIES) {
+    const value = readFacility(field, cells[field]);
+    // In other people's sheets, a column called Access may hold directions.
+    if (value === undefined && isExported)
+      throw new BadRow(`${quote(cells[field] ?? '')} is not a value for ${field}.`);
+    if (value || (isExported && field in cells)) Object.assign(fields, { [field]: value });
   }
   if (!fields.name && fields.nameEn && !('name' in cells)) fields.name = fields.nameEn;
 

@@ -1,3 +1,4 @@
+import { readFacility } from '../../../../contract/explore/facilities.ts';
 import type { ListingCategory } from '../../../../contract/explore.ts';
 import type { Tags } from './items.ts';
 
@@ -56,6 +57,7 @@ const USEFUL_UNNAMED = new Set(
   ),
 );
 const SAME_AS = new Map(Object.entries({ doctor: 'doctors', diplomatic: 'embassy', aerodrome: 'airport' }));
+const WATER = new Set(['drinking_water', 'water_point']);
 const NOT_IN_USE = new Set(['no', 'vacant', 'disused', 'closed']);
 
 const CATEGORIES = Object.entries(KINDS).map(([key, groups]) => {
@@ -80,12 +82,19 @@ function kindOf(tags: Tags): ListingKind | undefined {
   return tags.tourism === 'attraction' ? { category: 'sight', type: 'attraction' } : undefined;
 }
 
+/** On a square or in a park, `access` is about vehicles wherever `foot` is given too. */
+export function accessOf(tags: Tags, { category, type }: ListingKind): string | undefined {
+  if (category === 'sight') return tags.foot ?? tags.access;
+  return tags.access ?? (type === 'toilets' ? tags['toilets:access'] : undefined);
+}
+
 export function listingKindOf(tags: Tags): ListingKind | undefined {
   const kind = kindOf(tags);
   if (!kind || tags.disused === 'yes') return undefined;
   if (kind.type === 'information' && !['office', 'visitor_centre', undefined].includes(tags.information))
     return undefined;
   // A palace that is not open is still a sight. A private car park or toilet is nothing to a traveller.
-  if (kind.category !== 'sight' && (tags.access === 'private' || tags.access === 'no')) return undefined;
+  if (kind.category !== 'sight' && readFacility('access', accessOf(tags, kind)) === 'private') return undefined;
+  if (WATER.has(kind.type) && (tags.drinking_water === 'no' || tags['drinking_water:legal'] === 'no')) return undefined;
   return nameOf(tags) || USEFUL_UNNAMED.has(kind.type) ? kind : undefined;
 }

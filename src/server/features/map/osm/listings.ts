@@ -1,4 +1,5 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, pick } from 'es-toolkit';
+import { FACILITIES, readFacility } from '../../../../contract/explore/facilities.ts';
 import { ListingFields } from '../../../../contract/explore.ts';
 import { distanceM } from '../../../../contract/geo.ts';
 import type { OsmListing } from '../../explore/index.ts';
@@ -6,9 +7,11 @@ import { middleOf, type Point, signedArea } from '../geometry.ts';
 import { isClosed, polygonsOf } from './areas.ts';
 import type { Extract } from './extract.ts';
 import type { Tags } from './items.ts';
-import { listingKindOf, nameOf } from './listing-kinds.ts';
+import { accessOf, listingKindOf, nameOf } from './listing-kinds.ts';
 
 const SAME_PLACE_M = 60;
+const TREATING = new Set(['hospital', 'clinic', 'doctors']);
+const TWINS_SHARE = ['nameEn', 'description', 'address', 'phone', 'website', 'hours', ...FACILITIES] as const;
 const NUMBER_FIRST = new Set('US CA GB IE AU NZ FR LU ZA IN SG MY PH TH VN HK MA TN'.split(' '));
 
 function listOf(value = ''): string[] {
@@ -65,6 +68,14 @@ function toListing(sourceId: string, tags: Tags, locate: () => Point | undefined
     diet: Object.keys(tags)
       .filter((key) => key.startsWith('diet:') && /^(yes|only)$/.test(tags[key] ?? ''))
       .map((key) => key.slice(5)),
+    // A toilet has the tag that a café would have for its toilets.
+    wheelchair: readFacility(
+      'wheelchair',
+      tags.wheelchair ?? (kind.type === 'toilets' ? tags['toilets:wheelchair'] : ''),
+    ),
+    // On anything else, the tag says whether emergency vehicles may pass.
+    emergency: TREATING.has(kind.type) ? readFacility('emergency', tags.emergency) : '',
+    access: readFacility('access', accessOf(tags, kind)),
     lon: Number(point[0].toFixed(6)),
     lat: Number(point[1].toFixed(6)),
   };
@@ -87,8 +98,13 @@ function withoutTwins(listings: OsmListing[]): OsmListing[] {
     const namesakes = seen.get(key) ?? [];
     const twin = listing.sourceId[0] !== 'n' && namesakes.find((other) => distanceM(other, listing) < SAME_PLACE_M);
     if (twin)
-      for (const field of ['nameEn', 'description', 'address', 'phone', 'website', 'hours'] as const)
-        twin[field] ||= listing[field];
+      Object.assign(
+        twin,
+        pick(
+          listing,
+          TWINS_SHARE.filter((field) => !twin[field]),
+        ),
+      );
     else namesakes.push(listing);
     seen.set(key, namesakes);
     return !twin;
