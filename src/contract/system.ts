@@ -35,9 +35,10 @@ export const systemApi = {
   ready: endpoint({
     method: 'GET',
     path: '/ready',
-    summary: 'Whether the server can reach its database. It answers 503 if not',
+    summary: 'Whether the server can reach its database. It answers 503 if not, and with `strict` also when degraded',
     access: 'public',
-    reply: z.object({ status: z.literal('ready') }),
+    query: z.object({ strict: z.union([z.boolean(), z.stringbool()]).optional() }),
+    reply: z.object({ status: z.enum(['ready', 'degraded']), overdueUrgentJobs: z.number().optional() }),
   }),
   settings: endpoint({
     method: 'GET',

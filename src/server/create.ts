@@ -18,6 +18,7 @@ import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
 import { openEsri, openFcm, openFirebase, openNominatim, openTwilio } from './providers.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
+import { createSteadyClock } from './steady-clock.ts';
 
 export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>> & {
   /** Runs before the server listens. */
@@ -59,7 +60,7 @@ async function openMediaStore(settings: Settings): Promise<MediaStore> {
 
 /** The only place that chooses adapters. Commands stop here; a server goes on to listen. */
 export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<Context> {
-  const { clock = Date, log = createLog(settings.LOG_LEVEL), demo } = overrides;
+  const { log = createLog(settings.LOG_LEVEL), clock = createSteadyClock(log), demo } = overrides;
   const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   await prepareDataFolder(DATA_DIR);
   const [db, { features }] = await Promise.all([openDatabase(settings, log), import('./features/all.ts')]);
@@ -70,18 +71,19 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     openNominatim(settings, parts),
   ]);
   const fcm = openFcm(settings, parts);
+  const mail = SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined;
   return {
     ...parts,
     settings,
     demo,
     features,
     push: { web: createWebPush(db, settings), fcm },
-    providers: compact([firebase, twilio, nominatim, openEsri(settings), fcm]),
+    providers: compact([firebase, twilio, nominatim, openEsri(settings), fcm, mail]),
     identity: firebase ?? (await createBuiltInIdentity(db, clock)),
     realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
     geocoder: nominatim ?? gazetteer,
     media: await openMediaStore(settings),
-    mail: SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined,
+    mail,
   };
 }
 

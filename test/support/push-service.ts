@@ -12,6 +12,7 @@ export async function startPushService() {
     const device = devices.get(request.url);
     const body = await buffer(request);
     device.requests.push({ headers: request.headers, body });
+    await device.beforeAnswering?.();
     const status = device.answers.shift() ?? 201;
     if (status === 201) device.received.push(JSON.parse(String(ece.decrypt(body, device.secrets))));
     response.writeHead(status).end();
@@ -19,7 +20,10 @@ export async function startPushService() {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
 
-  /** `received` holds what was decrypted. Statuses put in `answers` are given before any 201. */
+  /**
+   * `received` holds what was decrypted. Statuses put in `answers` are given before any 201. Give it a
+   * `beforeAnswering` to make it slow.
+   */
   function newDevice() {
     const path = `/${randomUUID()}`;
     const privateKey = createECDH('prime256v1');

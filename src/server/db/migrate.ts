@@ -15,6 +15,7 @@ import * as reliability from './migrations/012-reliability.ts';
 import * as indexes from './migrations/013-indexes.ts';
 import * as attention from './migrations/015-attention.ts';
 import * as facilities from './migrations/017-facilities.ts';
+import * as jobs from './migrations/021-jobs.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -34,6 +35,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '013-indexes': indexes,
   '015-attention': attention,
   '017-facilities': facilities,
+  '021-jobs': jobs,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

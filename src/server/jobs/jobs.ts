@@ -1,18 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import { sumBy } from 'es-toolkit';
 import type * as z from 'zod';
-import { type Clock, HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock.ts';
+import { type Clock, MINUTE_MS, SECOND_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { Db, Transaction } from '../db/db.ts';
-import type { Tables } from '../db/tables.ts';
+import { addRecurring, bringBackMisdated, LEASE_MS, listDueKinds, renewLeases } from './job-table.ts';
+import { type Lane, openLane, reportUnreachable } from './lane.ts';
+import { type Priority, priorityOf, RANKS } from './priority.ts';
 
 const POLL_MS = SECOND_MS;
-const LEASE_MS = MINUTE_MS;
-const MAX_RUNNING = 8;
+/** A longer gap since jobs last ran is either a long stop or a wrong date, and only waiting tells which. */
+const LONGEST_RESTART_MS = 10 * MINUTE_MS;
 
-/** Work that outlives a request. It runs at least once, so running it twice must do no harm. */
+/**
+ * Work that outlives a request. It runs at least once, so running it twice must do no harm. Each kind has a lane of
+ * its own, in which the higher priority goes first.
+ */
 export interface Job<Payload = unknown> {
   kind: string;
   payload: z.ZodType<Payload>;
+  /** Unless it is added through `atPriority`. Above routine, readiness shows when it is overdue. */
+  priority?: Priority;
+  /** How many run side by side on one server, in place of eight. */
+  atOnce?: number;
   /** Without it the job is retried until it succeeds, at most an hour apart. */
   maxAttempts?: number;
   /** In place of that hour, for work that someone is waiting for. */
@@ -42,138 +52,78 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-type JobRow = Tables['jobs'];
-
 export function createJobs(db: Db, clock: Clock): Jobs {
-  const running = new Map<string, Promise<void>>();
-  let worker: { ctx: Context; jobs: Map<string, Job>; timers: NodeJS.Timeout[] } | undefined;
+  const lanes = new Map<string, Lane>();
   const stopping = new AbortController();
-  let claiming: Promise<void> = Promise.resolve();
-  let isWakeWaiting = false;
+  const timers: NodeJS.Timeout[] = [];
+  const chores = new Set<Promise<void>>();
+  let poll = (): Promise<void> => Promise.resolve();
 
-  async function finish(row: JobRow, next: Pick<JobRow, 'runAt' | 'attempts'> | undefined): Promise<void> {
-    // The lease is gone if the job was replaced meanwhile, and then the new one must stay.
-    await db.write(async ({ sql }) => {
-      const mine = { id: row.id, lease: row.lease };
-      if (!next)
-        return void (await sql
-          .deleteFrom('jobs')
-          .where((job) => job.and(mine))
-          .execute());
-      await sql
-        .updateTable('jobs')
-        .set({ ...next, lease: null })
-        .where((job) => job.and(mine))
-        .execute();
-    });
-  }
-
-  async function run(ctx: Context, job: Job, row: JobRow): Promise<void> {
-    try {
-      await job.run(ctx, job.payload.parse(JSON.parse(row.payload)), stopping.signal);
-    } catch (error) {
-      ctx.log.warn({ err: error, job: job.kind, attempts: row.attempts }, 'job failed');
-      const runAt = clock.now() + Math.min(job.longestWaitMs ?? HOUR_MS, SECOND_MS * 2 ** row.attempts);
-      if (row.attempts < (job.maxAttempts ?? Number.POSITIVE_INFINITY))
-        return finish(row, { runAt, attempts: row.attempts });
-    }
-    await finish(row, job.everyMs ? { runAt: clock.now() + job.everyMs, attempts: 0 } : undefined);
-  }
-
-  async function claim(): Promise<void> {
-    if (!worker || running.size >= MAX_RUNNING) return;
-    const { ctx, jobs } = worker;
-    const now = clock.now();
-    const due = await db.sql
-      .selectFrom('jobs')
-      .select(['id', 'kind', 'lease'])
-      .where('runAt', '<=', now)
-      .where('kind', 'in', [...jobs.keys()])
-      .orderBy('runAt')
-      .limit(MAX_RUNNING - running.size)
-      .execute();
-    for (const { id, kind, lease: lastLease } of due) {
-      const job = jobs.get(kind);
-      if (!job || running.has(lastLease ?? '')) continue;
-      const lease = randomUUID();
-      const row = await db.write(({ sql }) =>
-        sql
-          .updateTable('jobs')
-          .set((old) => ({ lease, runAt: now + LEASE_MS, attempts: old('attempts', '+', 1) }))
-          .where('id', '=', id)
-          .where('runAt', '<=', now)
-          .returningAll()
-          .executeTakeFirst(),
-      );
-      if (!row) continue;
-      const done = run(ctx, job, row)
-        .catch(report)
-        .finally(() => {
-          running.delete(lease);
-          wake();
-        });
-      running.set(lease, done);
-    }
-  }
-
-  async function renewLeases(): Promise<void> {
-    if (running.size === 0) return;
-    const runAt = clock.now() + LEASE_MS;
-    const leases = [...running.keys()];
-    await db.write(({ sql }) => sql.updateTable('jobs').set({ runAt }).where('lease', 'in', leases).execute());
-  }
-
-  function report(error: unknown): void {
-    worker?.ctx.log.error({ err: error }, 'could not reach the job table');
-  }
-
-  function wake(): void {
-    if (isWakeWaiting) return;
-    isWakeWaiting = true;
-    claiming = claiming.then(() => {
-      isWakeWaiting = false;
-      return claim().catch(report);
-    });
+  async function idle(): Promise<void> {
+    const pending = (): Promise<void>[] => [...chores, ...[...lanes.values()].flatMap((lane) => lane.pending())];
+    while (pending().length > 0) await Promise.all(pending());
   }
 
   return {
-    async add({ sql, afterCommit }, job, payload, { runAt = clock.now(), key = randomUUID() } = {}) {
-      const fresh = { payload: JSON.stringify(payload), runAt, attempts: 0, lease: null };
-      await sql
+    async add(tx, job, payload, { runAt = clock.now(), key = randomUUID() } = {}) {
+      const priority = RANKS[priorityOf(tx) ?? job.priority ?? 'routine'];
+      const fresh = { payload: JSON.stringify(payload), runAt, dueAt: runAt, priority, attempts: 0, lease: null };
+      await tx.sql
         .insertInto('jobs')
         .values({ id: `${job.kind}:${key}`, kind: job.kind, ...fresh })
         .onConflict((clash) => clash.column('id').doUpdateSet(fresh))
         .execute();
-      if (runAt <= clock.now()) afterCommit(wake);
+      if (runAt <= clock.now()) tx.afterCommit(() => lanes.get(job.kind)?.wake());
     },
+
     async start(ctx, jobs) {
-      await db.write(async ({ sql }) => {
-        for (const { kind } of jobs.filter((job) => job.everyMs)) {
-          const row = { id: kind, kind, payload: 'null', runAt: clock.now(), attempts: 0 };
-          await sql
-            .insertInto('jobs')
-            .values(row)
-            .onConflict((clash) => clash.doNothing())
-            .execute();
-        }
-      });
-      const timers = [setInterval(wake, POLL_MS), setInterval(() => void renewLeases().catch(report), LEASE_MS / 3)];
-      worker = { ctx, jobs: new Map(jobs.map((job) => [job.kind, job])), timers };
-      wake();
+      const recurring = jobs.filter((job) => job.everyMs);
+      const lastRanAt = await addRecurring(db, recurring, clock.now());
+      if (Math.abs(clock.now() - lastRanAt) > LONGEST_RESTART_MS) clock.doubt?.();
+      for (const job of jobs) lanes.set(job.kind, openLane(ctx, job, stopping.signal));
+
+      function chore(work: () => Promise<void>): Promise<void> {
+        if (stopping.signal.aborted) return Promise.resolve();
+        const done = work()
+          .catch((error: unknown) => reportUnreachable(ctx, error))
+          .finally(() => chores.delete(done));
+        chores.add(done);
+        return done;
+      }
+      let polledAt = Number.POSITIVE_INFINITY;
+      poll = () =>
+        chore(async () => {
+          const [before, now] = [polledAt, clock.now()];
+          polledAt = now;
+          if (now < before) await bringBackMisdated(db, jobs, now);
+          for (const kind of await listDueKinds(db.sql, now)) lanes.get(kind)?.wake();
+        });
+      const keepUp = (): Promise<void> =>
+        chore(async () => {
+          const running = [...lanes.values()].flatMap((lane) => lane.running());
+          await renewLeases(db, running, clock.now());
+          // The clock that was ahead may have been another server's.
+          await bringBackMisdated(db, jobs, clock.now());
+        });
+      timers.push(setInterval(poll, POLL_MS), setInterval(keepUp, LEASE_MS / 3));
+      void poll();
     },
+
     async settle() {
+      const countStarted = (): number => sumBy([...lanes.values()], (lane) => lane.started());
+      let started: number;
       do {
-        await Promise.all(running.values());
-        wake();
-        await claiming;
-      } while (running.size > 0 || isWakeWaiting);
+        await idle();
+        started = countStarted();
+        await poll();
+        await idle();
+      } while (countStarted() > started);
     },
+
     async stop() {
-      for (const timer of worker?.timers ?? []) clearInterval(timer);
-      worker = undefined;
+      for (const timer of timers) clearInterval(timer);
       stopping.abort();
-      await claiming;
-      await Promise.all(running.values());
+      await idle();
     },
   };
 }

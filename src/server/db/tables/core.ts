@@ -10,7 +10,18 @@ export function toFlag(value: boolean): Flag {
 export interface CoreTables {
   /** Values that every server of a deployment must agree on, such as signing keys. */
   constants: { name: string; value: string };
-  jobs: { id: string; kind: string; payload: string; runAt: EpochMs; attempts: number; lease: string | null };
+  jobs: {
+    id: string;
+    kind: string;
+    payload: string;
+    /** Routine, urgent or emergency. */
+    priority: 0 | 1 | 2;
+    /** Leases and retries move `runAt` on, and leave this. */
+    dueAt: EpochMs;
+    runAt: EpochMs;
+    attempts: number;
+    lease: string | null;
+  };
   latestCalls: { key: string; seq: number; expiresAt: EpochMs };
   quotas: { key: string; used: number; resetsAt: EpochMs };
 }

@@ -6,7 +6,7 @@ import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { channelFor, deliverNotification } from './notify.ts';
 
-export { notify } from './notify.ts';
+export { type Alert, notify } from './notify.ts';
 
 /** One more replaces the one that was opened least recently. */
 const MAX_DEVICES = 10;

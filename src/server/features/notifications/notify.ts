@@ -1,14 +1,28 @@
+import { omit } from 'es-toolkit';
 import * as z from 'zod';
 import { Notification, notified, PushTarget } from '../../../contract/notifications.ts';
-import { HOUR_MS } from '../../clock.ts';
+import { HOUR_MS, SECOND_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
+import { withDeadline } from '../../deadline.ts';
 import { defineJob } from '../../jobs/jobs.ts';
+import { atPriority, type Priority } from '../../jobs/priority.ts';
 import type { PushChannel } from '../../ports/push/port.ts';
 import type { Recipients } from '../../ports/realtime/port.ts';
 
 /** News of a queue or a tow truck misleads when it is older. */
 const LIFETIME_MS = HOUR_MS;
+const SEND_DEADLINE_MS = 10 * SECOND_MS;
+
+export interface Alert extends Notification {
+  /** It calls someone to an emergency, so it is sent ahead of everything else. Devices are not told this. */
+  emergency?: boolean;
+}
+
+function priorityFor({ emergency, urgent }: Alert): Priority {
+  if (emergency) return 'emergency';
+  return urgent ? 'urgent' : 'routine';
+}
 
 export function channelFor({ push }: Context, target: PushTarget): PushChannel<PushTarget> | undefined {
   return push[target.channel];
@@ -17,6 +31,7 @@ export function channelFor({ push }: Context, target: PushTarget): PushChannel<P
 export const deliverNotification = defineJob({
   kind: 'deliver-notification',
   payload: z.object({ deviceId: z.string(), userId: z.string(), notification: Notification, expiresAt: z.number() }),
+  atOnce: 32,
   async run(ctx, { deviceId, userId, notification, expiresAt }) {
     // The device may have been signed out, or passed to someone else, since.
     const device = await ctx.db.sql
@@ -28,16 +43,21 @@ export const deliverNotification = defineJob({
     if (!device || lifetimeMs <= 0) return;
     const target = PushTarget.parse(JSON.parse(device.target));
     const channel = channelFor(ctx, target);
-    if (channel?.accepts(target) && (await channel.send(target, notification, lifetimeMs)) === 'sent') return;
+    const outcome =
+      channel?.accepts(target) &&
+      (await withDeadline(SEND_DEADLINE_MS, (signal) => channel.send(target, notification, lifetimeMs, signal)));
+    if (outcome === 'sent') return;
     await ctx.db.write(({ sql }) => sql.deleteFrom('pushDevices').where('id', '=', deviceId).execute());
   },
 });
 
 /** Reaches the users' devices once the transaction has committed, even where the app is closed. */
-export async function notify(ctx: Context, tx: Transaction, to: Recipients, notification: Notification): Promise<void> {
+export async function notify(ctx: Context, tx: Transaction, to: Recipients, alert: Alert): Promise<void> {
   const userIds = to.filter((id) => id !== null);
   if (userIds.length === 0) return;
-  await ctx.realtime.publish(tx, userIds, notified, notification);
+  const notification = omit(alert, ['emergency']);
+  const hurried = atPriority(tx, priorityFor(alert));
+  await ctx.realtime.publish(hurried, userIds, notified, notification);
   const devices = await tx.sql
     .selectFrom('pushDevices')
     .innerJoin('users', 'users.id', 'userId')
@@ -50,6 +70,6 @@ export async function notify(ctx: Context, tx: Transaction, to: Recipients, noti
   for (const device of devices) {
     // A retry of older news must not land on top of newer.
     const key = `${device.deviceId}:${notification.tag ?? notification.path}`;
-    await ctx.jobs.add(tx, deliverNotification, { ...device, notification, expiresAt }, { key });
+    await ctx.jobs.add(hurried, deliverNotification, { ...device, notification, expiresAt }, { key });
   }
 }

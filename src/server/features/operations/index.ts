@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 import { Problem } from '../../../contract/problem.ts';
 import { systemApi } from '../../../contract/system.ts';
@@ -5,6 +6,7 @@ import { HOUR_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { defineJob } from '../../jobs/jobs.ts';
+import { countOverdue } from '../../jobs/overdue.ts';
 import { isDatabaseUp, measures } from './measures.ts';
 
 const sweepLapsed = defineJob({
@@ -23,9 +25,13 @@ const sweepLapsed = defineJob({
 export const operations: Feature = {
   routes: [
     // The media store is left out: when it is away, chat and emergencies must still be served.
-    route(systemApi.ready, async (ctx) => {
+    route(systemApi.ready, async (ctx, { query }) => {
       if (!(await isDatabaseUp(ctx))) throw new Problem(503, 'not_ready', 'The database does not answer.');
-      return { status: 'ready' as const };
+      const overdue = (await countOverdue(ctx)).filter(({ priority }) => priority !== 'routine');
+      if (overdue.length === 0) return { status: 'ready' as const };
+      // All servers share the jobs, so a plain 503 would make a load balancer drop every one of them at once.
+      if (query.strict) throw new Problem(503, 'jobs_overdue', 'Urgent notifications or timers are overdue.');
+      return { status: 'degraded' as const, overdueUrgentJobs: sumBy(overdue, ({ count }) => count) };
     }),
   ],
   jobs: [sweepLapsed],

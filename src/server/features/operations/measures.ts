@@ -3,6 +3,7 @@ import { ANSWERING_ROLE, CHAT_CATEGORIES } from '../../../contract/chat.ts';
 import { HOUR_MS, SECOND_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Measure, Sample } from '../../feature.ts';
+import { countOverdue } from '../../jobs/overdue.ts';
 import { listRegions } from '../regions/index.ts';
 
 const PROBE_WAIT_MS = 2 * SECOND_MS;
@@ -116,6 +117,12 @@ export const measures: Measure[] = [
         .where('lease', 'is', null)
         .groupBy('kind')
         .execute(),
+  },
+  {
+    name: 'overdue_jobs',
+    help: 'Jobs that should have been done by now',
+    labelNames: ['kind', 'priority'],
+    read: async (ctx) => (await countOverdue(ctx)).map(({ count, ...labels }) => ({ ...labels, value: count })),
   },
   {
     name: 'dependency_up',

@@ -4,7 +4,7 @@ export interface PushChannel<Target> {
   /** Whether the server is willing and able to send there. */
   accepts(target: Target): boolean;
   /** `gone` means that the device will never be reached there again. It throws when a retry might help. */
-  send(target: Target, notification: Notification, lifetimeMs: number): Promise<'sent' | 'gone'>;
+  send(target: Target, notification: Notification, lifetimeMs: number, signal?: AbortSignal): Promise<'sent' | 'gone'>;
 }
 
 export type TargetOn<Channel> = Extract<PushTarget, { channel: Channel }>;

@@ -6,7 +6,6 @@ import type { Db } from '../../db/db.ts';
 import type { Settings } from '../../settings.ts';
 import type { WebPush } from './port.ts';
 
-const TIMEOUT_MS = 10 * SECOND_MS;
 /** Those of Chrome and its relatives, Firefox, Edge and Safari. */
 const PUSH_SERVICE =
   /^https:\/\/(fcm\.googleapis\.com|jmt17\.google\.com|([\w-]+\.)+(push\.services\.mozilla\.com|notify\.windows\.com|push\.apple\.com))$/;
@@ -41,7 +40,7 @@ export function createWebPush(db: Db, { PUBLIC_URL, PUSH_SERVICE_URL }: Settings
       return !username && !password && (PUSH_SERVICE.test(origin) || origin === PUSH_SERVICE_URL);
     },
 
-    async send({ address, keys }, notification, lifetimeMs) {
+    async send({ address, keys }, notification, lifetimeMs, signal) {
       const { headers, body } = (await loadLibrary()).generateRequestDetails(
         { endpoint: address, keys },
         JSON.stringify(notification),
@@ -52,7 +51,7 @@ export function createWebPush(db: Db, { PUBLIC_URL, PUSH_SERVICE_URL }: Settings
         headers,
         body: new Uint8Array(body),
         redirect: 'error',
-        signal: AbortSignal.timeout(TIMEOUT_MS),
+        signal,
       });
       await response.body?.cancel();
       if (response.status === 404 || response.status === 410) return 'gone';
