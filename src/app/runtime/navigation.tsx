@@ -1,7 +1,18 @@
-import { type UseIonRouterResult, useIonRouter } from '@ionic/react';
-import { createContext, type ReactNode, type RefObject, use, useLayoutEffect, useMemo, useRef } from 'react';
+import { NavContext } from '@ionic/react';
+import {
+  type ContextType,
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
 
-const RouterContext = createContext<RefObject<UseIonRouterResult> | undefined>(undefined);
+type Router = ContextType<typeof NavContext>;
+
+const RouterContext = createContext<RefObject<Router> | undefined>(undefined);
 
 /**
  * Whether a part may move the person now. Each page answers for its own parts. One that belongs to no page may
@@ -9,9 +20,9 @@ const RouterContext = createContext<RefObject<UseIonRouterResult> | undefined>(u
  */
 export const MayMoveContext = createContext((): boolean => location.pathname !== '/emergency');
 
-/** `useIonRouter` draws its user again at every move, which is too much for each button and screen. */
+/** Ionic's own context draws its user again at every move, which is too much for each button and screen. */
 export function Navigation({ children }: { children: ReactNode }): ReactNode {
-  const router = useIonRouter();
+  const router = use(NavContext);
   const latest = useRef(router);
   useLayoutEffect(() => {
     latest.current = router;
@@ -32,17 +43,28 @@ export interface Moves {
 
 const isAt = (to: string): boolean => to === location.pathname + location.search;
 
-function createMoves(router: RefObject<UseIonRouterResult> | undefined, mayMove: () => boolean): Moves {
+function tabAt(to: string): string | undefined {
+  const name = new URL(to, location.href).pathname.slice(1);
+  return [...document.querySelectorAll('ion-tab-button')].find(({ tab }) => tab === name)?.tab;
+}
+
+function createMoves(router: RefObject<Router> | undefined, mayMove: () => boolean): Moves {
   if (!router) throw new Error('Used outside the router');
-  const go: UseIonRouterResult['push'] = (to, ...how) => {
-    if (mayMove() && !isAt(to)) router.current.push(to, ...how);
+  const go: Router['navigate'] = (to, ...how) => {
+    if (mayMove() && !isAt(to)) router.current.navigate(to, ...how);
   };
   return {
-    open: (to) => go(to),
+    open(to) {
+      const tab = tabAt(to);
+      // Pushed, a tab's first screen would join this tab's history, where Back can no longer find its way.
+      if (!tab) go(to);
+      else if (mayMove() && !isAt(to)) router.current.changeTab(tab, to);
+    },
     replace: (to) => go(to, 'forward', 'replace'),
     back(otherwise) {
-      if (!router.current.canGoBack()) go(otherwise, 'back', 'replace');
-      else if (mayMove()) router.current.goBack();
+      const from = router.current.routeInfo?.pushedByRoute;
+      if (!from || from === location.pathname) go(otherwise, 'back', 'replace');
+      else if (mayMove()) router.current.goBack(otherwise);
     },
     backTo: (to) => go(to, 'back', 'replace'),
     home: () => go('/', 'root', 'replace'),

@@ -1,6 +1,6 @@
 import { footstepsOutline, listOutline, mapOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useLocation } from 'react-router-dom';
+import { useLocation, useNavigate } from 'react-router-dom';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { useLivePosition } from '../../runtime/position.ts';
 import { IconButton } from '../../ui/Button.tsx';
@@ -26,17 +26,20 @@ function Places({ region }: { region: Region }): ReactNode {
   const near = own.fix && isWithinReach(region, own.fix) ? own.fix : undefined;
   const from = useMemo(() => near ?? centreOf(region), [near, region]);
 
-  // Each visit by "Show on map" is a new location, even for the same listing.
+  const [focus, setFocus] = useState<{ id: string; key: string }>();
+  const asked = focus && catalogue.data?.listing(focus.id);
   const visit = useLocation();
+  const navigate = useNavigate();
   const askedId = visit.pathname === '/map' ? new URLSearchParams(visit.search).get('listing') : null;
-  const asked = askedId ? catalogue.data?.listing(askedId) : undefined;
-  // biome-ignore lint/correctness/useExhaustiveDependencies: as above
   useEffect(() => {
     if (!askedId) return;
     setFilter(undefined);
     setIsList(false);
     setChosenIds([askedId]);
-  }, [askedId, visit.key]);
+    setFocus({ id: askedId, key: visit.key });
+    // The tab returns to its last address, and would ask for the listing again.
+    navigate('/map', { replace: true });
+  }, [askedId, visit.key, navigate]);
 
   const list = (note?: ReactNode): ReactNode => (
     <div className="map-list">
@@ -79,7 +82,7 @@ function Places({ region }: { region: Region }): ReactNode {
             places={places}
             chosenIds={chosenIds}
             onChoose={setChosenIds}
-            focus={asked && { position: asked, key: visit.key }}
+            focus={asked && { position: asked, key: focus.key }}
             own={own}
             near={near}
             fallback={list(<Notice>The map can’t be shown, so here are the places by distance.</Notice>)}
