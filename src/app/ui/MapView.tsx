@@ -11,7 +11,10 @@ import { Loading } from './States.tsx';
 import './MapView.css';
 
 export type { Pin } from './map/clusters.ts';
-export type MapCamera = Pick<LiveMap, 'camera' | 'moveTo' | 'fit'>;
+export type MapCamera = Pick<LiveMap, 'camera' | 'moveTo'>;
+
+/** What the buttons take beyond the margin that a fitted map has anyway. */
+const CONTROLS_PX = 36;
 
 interface MapViewProps extends MarkersProps {
   /** Names the map for a screen reader. */
@@ -58,7 +61,7 @@ export function MapView({
   useImperativeHandle(ref, () => map, [map]);
 
   const extent = fit?.length ? boundsOf(fit) : undefined;
-  const aim = useEffectEvent(() => (extent ? map?.fit(extent) : map?.moveTo({ centre })));
+  const aim = useEffectEvent(() => (extent ? map?.fit(extent, CONTROLS_PX) : map?.moveTo({ centre })));
   const target = String(extent ?? [centre.lat, centre.lon]);
   // biome-ignore lint/correctness/useExhaustiveDependencies: only a new target moves the map, not a new object
   useEffect(() => aim(), [map, target]);

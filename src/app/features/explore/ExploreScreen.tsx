@@ -71,8 +71,10 @@ function Matches({ store, onChange, sources, walkabouts }: MatchesProps): ReactN
   if (only === 'walkabouts') return <Walkabouts walkabouts={walkabouts} q={q} isAlone />;
   return (
     <>
-      {only === undefined && <Guides guides={guides} q={q} />}
-      {only === undefined && <Walkabouts walkabouts={walkabouts} q={q} />}
+      {only === undefined && <Guides guides={guides} q={q} onSeeAll={() => onChange({ only: 'guides' })} />}
+      {only === undefined && (
+        <Walkabouts walkabouts={walkabouts} q={q} onSeeAll={() => onChange({ only: 'walkabouts' })} />
+      )}
       <Places sources={sources} filters={{ ...filters, only }} onChange={onChange} />
     </>
   );

@@ -7,6 +7,7 @@ import { formatDistance } from '../../../contract/geo.ts';
 import type { WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
 import type { Fetched } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
 import { List, Row, Section } from '../../ui/List.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
@@ -22,6 +23,15 @@ interface ReadingsProps {
   q: string;
   /** Its chip is on, so nothing else is on the screen. */
   isAlone?: boolean;
+  onSeeAll?(): void;
+}
+
+function SeeAll({ label, onSeeAll }: Pick<ReadingsProps, 'onSeeAll'> & { label: string }): ReactNode {
+  return (
+    <Button small look="quiet" aria-label={label} onClick={onSeeAll}>
+      See all
+    </Button>
+  );
 }
 
 function useMatching<Item>(
@@ -83,13 +93,10 @@ export function Guides({ guides, ...search }: ReadingsProps & { guides: readonly
   const found = useMatching(guides, isAlone ? wholeGuideTexts : guideTexts, search);
   if (found.length === 0) return isAlone && <NoneFound icon={bookOutline} what="guides" q={q} />;
   if (isAlone) return <GuideCards className="guide-grid" guides={found} />;
+  const shown = found.slice(0, q === '' ? CARDS_ABOVE_PLACES : ROWS_ABOVE_PLACES);
   return (
-    <Section title="Guides">
-      {q === '' ? (
-        <GuideCards className="guide-shelf" guides={found.slice(0, CARDS_ABOVE_PLACES)} />
-      ) : (
-        <GuideRows guides={found.slice(0, ROWS_ABOVE_PLACES)} />
-      )}
+    <Section title="Guides" action={shown.length < found.length && <SeeAll label="See all guides" {...search} />}>
+      {q === '' ? <GuideCards className="guide-shelf" guides={shown} /> : <GuideRows guides={shown} />}
     </Section>
   );
 }
@@ -116,7 +123,15 @@ export function Walkabouts({
         ))}
     </List>
   );
-  if (!isAlone) return found.length > 0 && <Section title="Walkabouts">{rows}</Section>;
+  const seeAll = found.length > ROWS_ABOVE_PLACES && <SeeAll label="See all walkabouts" {...search} />;
+  if (!isAlone)
+    return (
+      found.length > 0 && (
+        <Section title="Walkabouts" action={seeAll}>
+          {rows}
+        </Section>
+      )
+    );
   return (
     <Loaded from={walkabouts}>
       {() => (found.length > 0 ? rows : <NoneFound icon={footstepsOutline} what="walkabouts" q={q} />)}

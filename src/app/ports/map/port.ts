@@ -38,7 +38,8 @@ export interface LiveMap {
   camera(): Camera & { bounds: Bounds };
   toScreen(position: Position): { x: number; y: number };
   moveTo(camera: Partial<Camera>): void;
-  fit(bounds: Bounds): void;
+  /** Keeps clear of a strip at the right, where the buttons are. */
+  fit(bounds: Bounds, coveredPx: number): void;
   setBackdrop(backdrop: Backdrop): void;
   setRoute(line: readonly Position[]): void;
   close(): void;

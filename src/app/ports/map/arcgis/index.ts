@@ -90,12 +90,16 @@ export const openArcGisMap: OpenMap = async (container, label, start, events) =>
     },
     toScreen: (position) => view.toScreen(pointAt(position)) ?? { x: -1000, y: -1000 },
     moveTo,
-    fit([west, south, east, north]) {
+    fit([west, south, east, north], coveredPx) {
       const [low, high] = [pointAt({ lat: south, lon: west }), pointAt({ lat: north, lon: east })];
       const room = (pixels: number): number => Math.max(64, pixels - 2 * FIT_MARGIN_PIXELS);
-      const resolution = Math.max((high.x - low.x) / room(view.width), (high.y - low.y) / room(view.height));
+      const resolution = Math.max(
+        (high.x - low.x) / room(view.width - coveredPx),
+        (high.y - low.y) / room(view.height),
+      );
       const zoom = Math.min(FIT_MAX_ZOOM, Math.log2((lods[0]?.resolution ?? 1) / resolution));
-      moveTo({ centre: { lat: (south + north) / 2, lon: (west + east) / 2 }, zoom }, false);
+      const shift = (coveredPx / 2) * (360 / (TILE_PIXELS * 2 ** zoom));
+      moveTo({ centre: { lat: (south + north) / 2, lon: (west + east) / 2 + shift }, zoom }, false);
     },
     setBackdrop(backdrop) {
       showBackdrop(sdk, map, backdrop);
