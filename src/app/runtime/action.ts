@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { supersedeFailures, useUndismissed } from './failures.ts';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
@@ -11,10 +12,14 @@ export function useAction<Args extends unknown[] = []>(work: (...args: Args) => 
   const [state, setState] = useState<{ isBusy: boolean; error: unknown }>({ isBusy: false, error: undefined });
   function run(...args: Args): void {
     setState({ isBusy: true, error: undefined });
+    const dismissEarlier = supersedeFailures();
     work(...args).then(
-      () => setState({ isBusy: false, error: undefined }),
+      () => {
+        setState({ isBusy: false, error: undefined });
+        dismissEarlier();
+      },
       (error: unknown) => setState({ isBusy: false, error }),
     );
   }
-  return { ...state, run };
+  return { isBusy: state.isBusy, error: useUndismissed(state.error), run };
 }

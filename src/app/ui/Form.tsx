@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type FormEvent, type InputHTMLAttributes, type ReactNode, useId } from 'react';
+import { type FormEvent, type InputHTMLAttributes, type ReactNode, useId, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -10,7 +10,6 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { Problem } from '../../contract/problem.ts';
-import { messageOf } from '../runtime/errors.ts';
 import { Failure } from './Notice.tsx';
 import './Form.css';
 
@@ -18,6 +17,8 @@ export interface CheckedForm<Input extends FieldValues, Output> {
   id: string;
   fields: UseFormReturn<Input, unknown, Output>;
   isBusy: boolean;
+  /** Why it was not saved, where that concerns no one field. */
+  failure: unknown;
   submit(event?: FormEvent): void;
 }
 
@@ -38,21 +39,23 @@ export function useCheckedForm<Input extends FieldValues, Output extends FieldVa
   save: (values: Output) => Promise<unknown>,
 ): CheckedForm<Input, Output> {
   const fields = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues: initial });
+  const [failure, setFailure] = useState<unknown>();
   const checkAndSave = fields.handleSubmit(async (values) => {
     try {
       await save(values);
     } catch (error) {
       const named = error instanceof Problem ? error.errors.filter(({ field }) => field in initial) : [];
       for (const { field, message } of named) fields.setError(field as Path<Input>, { message }, { shouldFocus: true });
-      if (named.length === 0) fields.setError('root', { message: messageOf(error) });
+      if (named.length === 0) setFailure(error);
     }
   });
   const id = useId();
   function submit(event?: FormEvent): void {
+    setFailure(undefined);
     if (pointOutUnreadable(document.getElementById(id))) event?.preventDefault();
     else void checkAndSave(event);
   }
-  return { id, fields, isBusy: fields.formState.isSubmitting, submit };
+  return { id, fields, isBusy: fields.formState.isSubmitting, failure, submit };
 }
 
 /** A button outside it, as in a screen's footer, submits it with `form={form.id}`. */
@@ -65,7 +68,7 @@ export function Form<Input extends FieldValues, Output>({
 }): ReactNode {
   return (
     <form id={form.id} className="form" noValidate onSubmit={form.submit}>
-      <Failure error={form.fields.formState.errors.root?.message} />
+      <Failure error={form.failure} />
       {children}
     </form>
   );

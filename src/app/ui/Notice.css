@@ -19,6 +19,10 @@
   padding-block: 12px;
 }
 
+.notice:not(.notice-banner) > .btn-icon {
+  margin-inline: auto -12px;
+}
+
 .notice-banner {
   flex-wrap: nowrap;
   font-size: min(var(--text-s), 20px);

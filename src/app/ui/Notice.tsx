@@ -1,7 +1,12 @@
-import { alertCircleOutline } from 'ionicons/icons';
-import type { ReactNode } from 'react';
+import { alertCircleOutline, close } from 'ionicons/icons';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Unreachable } from '../../contract/client.ts';
 import { DeviceError } from '../ports/device/port.ts';
+import { useIsOnline } from '../runtime/context.ts';
 import { messageOf } from '../runtime/errors.ts';
+import { dismissFailure, usePassingFailure, useUndismissed } from '../runtime/failures.ts';
+import { useIsOnTop } from '../runtime/shown.ts';
+import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import { OpenSettings } from './OpenSettings.tsx';
 import type { Tone } from './tone.ts';
@@ -29,15 +34,50 @@ export function Notice({ tone = 'info', icon, action, banner, role = 'status', c
   );
 }
 
-/** Shows nothing while there is no error. */
-export function Failure({ error, action }: { error: unknown; action?: ReactNode }): ReactNode {
-  if (!error) return null;
+/** Long enough to read why something failed, where the connection was gone for only a moment. */
+const READING_MS = 4000;
+
+function useHasReconnected(error: unknown): boolean {
+  const isOnline = useIsOnline();
+  const [outlived, setOutlived] = useState<Unreachable>();
+  useEffect(() => {
+    if (!isOnline || !(error instanceof Unreachable)) return;
+    const timer = setTimeout(() => setOutlived(error), READING_MS);
+    return () => clearTimeout(timer);
+  }, [error, isOnline]);
+  return isOnline && outlived === error;
+}
+
+interface FailureProps {
+  /** A text describes a state, such as a message that is too long, and stays for as long as it is given. */
+  error: unknown;
+  action?: ReactNode;
+}
+
+function ShownFailure({ error, action }: FailureProps): ReactNode {
+  const passing = error instanceof Error && !action ? error : undefined;
+  usePassingFailure(passing, useIsOnTop());
+  const hasReconnected = useHasReconnected(error);
   const isDenied = error instanceof DeviceError && error.reason === 'denied';
+  const actions = (
+    <>
+      {action ?? (isDenied && <OpenSettings />)}
+      {passing && <IconButton icon={close} label="Hide this message" onClick={() => dismissFailure(passing)} />}
+    </>
+  );
   return (
-    <Notice tone="caution" icon={alertCircleOutline} role="alert" action={action ?? (isDenied && <OpenSettings />)}>
-      {messageOf(error)}
+    <Notice tone={hasReconnected ? 'info' : 'caution'} icon={alertCircleOutline} role="alert" action={actions}>
+      {hasReconnected ? 'The connection was lost, and is back now. Try again.' : messageOf(error)}
     </Notice>
   );
+}
+
+/**
+ * Shows nothing while there is no error. One with no `action` goes when it is dismissed, when its screen is left, or
+ * when the next thing that the person does there works.
+ */
+export function Failure({ error, action }: FailureProps): ReactNode {
+  return useUndismissed(error) ? <ShownFailure error={error} action={action} /> : null;
 }
 
 export function Badge({ tone = 'plain', children }: { tone?: Tone; children: ReactNode }): ReactNode {

@@ -28,7 +28,7 @@
 .screen-title {
   flex: 1;
   min-width: 0;
-  padding: 7px 4px 6px 0;
+  padding: 3px 4px 4px 0;
   container-type: inline-size;
 }
 
@@ -43,7 +43,8 @@
 /* The bar never scrolls away, so its text grows only as far as there is room. */
 .screen-title h1 {
   font-size: min(var(--text-xl), 18cqi);
-  line-height: 1.15;
+  /* The box hides what overflows, so it holds the whole of each letter. */
+  line-height: 1.3;
 }
 
 .screen-bar-inner h1 {
@@ -52,7 +53,7 @@
 
 .screen-title p {
   font-size: clamp(13px, 9cqi, var(--text-s));
-  line-height: 1.25;
+  line-height: 1.3;
   -webkit-line-clamp: 1;
 }
 
@@ -89,6 +90,10 @@
   display: flex;
   flex-direction: column;
   height: 100%;
+}
+
+[data-rows-moved] :is(li, article, .card) .btn:not(.btn-emergency) {
+  pointer-events: none;
 }
 
 .screen-footer {

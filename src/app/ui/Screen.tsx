@@ -1,10 +1,11 @@
 import { IonContent, IonFooter, IonHeader } from '@ionic/react';
 import { chevronBack } from 'ionicons/icons';
-import { type ReactNode, type Ref, useEffect } from 'react';
+import { type ReactNode, type Ref, useEffect, useRef } from 'react';
 import { useNavigation } from '../runtime/navigation.tsx';
 import { useIsShown } from '../runtime/shown.ts';
 import { Slot } from '../runtime/slots.tsx';
 import { IconButton } from './Button.tsx';
+import { useSteadyRows } from './steady-rows.ts';
 import './Screen.css';
 
 interface ScreenProps {
@@ -39,6 +40,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const navigation = useNavigation();
   const isShown = useIsShown();
+  const body = useRef<HTMLDivElement>(null);
+  useSteadyRows(body);
   useEffect(() => {
     if (isShown) document.title = `${title} · Travel Assistant`;
   }, [isShown, title]);
@@ -61,6 +64,7 @@ export function Screen({
       <IonContent ref={contentRef} scrollY={!fill}>
         {/* A keyboard must be able to scroll a screen that holds only text. */}
         <div
+          ref={body}
           data-column={fill ? undefined : column}
           className={fill ? 'screen-fill' : 'screen-column'}
           tabIndex={fill ? undefined : 0}

@@ -1,12 +1,13 @@
 import { close } from 'ionicons/icons';
 import { type ReactNode, useEffect, useId, useRef } from 'react';
 import { createPortal } from 'react-dom';
+import { useAction } from '../runtime/action.ts';
+import { dismissFailure } from '../runtime/failures.ts';
 import { useIsOnTop } from '../runtime/shown.ts';
 import { Slot } from '../runtime/slots.tsx';
 import { Button, IconButton } from './Button.tsx';
 import { Failure } from './Notice.tsx';
 import './Sheet.css';
-import { useAction } from '../runtime/action.ts';
 
 interface SheetProps {
   title: string;
@@ -62,14 +63,18 @@ interface ConfirmProps extends SheetProps {
 /** Asks before something that cannot be undone, and stays open to show a failure. */
 export function Confirm({ action, onConfirm, children, ...sheet }: ConfirmProps): ReactNode {
   const confirm = useAction(() => onConfirm().then(sheet.onClose));
+  function cancel(): void {
+    if (confirm.error instanceof Error) dismissFailure(confirm.error);
+    sheet.onClose();
+  }
   return (
-    <Sheet {...sheet}>
+    <Sheet {...sheet} onClose={cancel}>
       <p>{children}</p>
       <Failure error={confirm.error} />
       <Button busy={confirm.isBusy} onClick={confirm.run}>
         {action}
       </Button>
-      <Button look="quiet" onClick={sheet.onClose}>
+      <Button look="quiet" onClick={cancel}>
         Cancel
       </Button>
     </Sheet>
