@@ -1,5 +1,6 @@
 import { chunk, delay, isEqual, memoize } from 'es-toolkit';
 import * as z from 'zod';
+import type { CatalogueChanges } from '../../../contract/explore/api.ts';
 import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
 import type { Business, Guide } from '../../../contract/explore.ts';
 import type { Session } from '../../runtime/session.ts';
@@ -54,7 +55,8 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
   const key = KEY_START + regionId;
   const state = createStore<ReturnType<RegionCatalogue['state']['get']>>({ data: undefined, error: undefined });
   let copy: CatalogueCopy | undefined;
-  let savedMark: string | undefined;
+  let savedCopy: CatalogueCopy | undefined;
+  const pages: CatalogueChanges[] = [];
   let picturesSaved: string[] | undefined;
   let waiting: Promise<void> | undefined;
 
@@ -66,8 +68,8 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
 
   /** A failure, such as a full disk, is tried again at the next refresh. */
   async function save(fresh: CatalogueCopy): Promise<void> {
-    if (fresh.mark !== savedMark) await session.savedShared.set(key, fresh);
-    savedMark = fresh.mark;
+    if (fresh !== savedCopy) await session.savedShared.set(key, fresh);
+    savedCopy = fresh;
     const pictures = fresh.guides.flatMap((guide) => guide.imageUrls);
     if (isEqual(pictures, picturesSaved)) return;
     picturesSaved = pictures;
@@ -77,7 +79,8 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
   async function fetchChanges(): Promise<void> {
     waiting = undefined;
     try {
-      const fresh = await updateCopy(session.api, regionId, copy, copy && !state.get().error ? QUICK_MS : PATIENT_MS);
+      const timeoutMs = copy && !state.get().error ? QUICK_MS : PATIENT_MS;
+      const fresh = await updateCopy(session.api, regionId, copy, { timeoutMs, pages });
       show(fresh);
       save(fresh).catch(() => {
         picturesSaved = undefined;
@@ -89,7 +92,7 @@ function openCatalogue(session: Session, regionId: string): RegionCatalogue {
 
   let last: Promise<void> = readSaved(session, key).then(
     (saved) => {
-      savedMark = saved?.mark;
+      savedCopy = saved;
       show(saved);
     },
     () => undefined,
