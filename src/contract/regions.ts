@@ -20,6 +20,8 @@ export const Region = z.object({
   centreLon: Lon,
   emergencyNumber: z.string(),
   timezone: z.string(),
+  /** The state or province, by its local name, where it has public holidays of its own. */
+  subdivision: z.string().optional(),
 });
 export type Region = z.infer<typeof Region>;
 

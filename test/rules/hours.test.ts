@@ -72,6 +72,32 @@ test.for([
   expect(summary(text, PORTO, at)).toBe(expected);
 });
 
+test.for([
+  ['Fr 20:00-04:00; Sa 20:00-04:00', 'Sat 01:30', 'Open until 04:00'],
+  ['Fr 20:00-04:00; Sa 20:00-04:00', 'Fri 01:30', 'Closed, opens 20:00'],
+  ['Mo-Sa 10:00-01:00; Su off', 'Sun 00:30', 'Open until 01:00'],
+  ['Mo-Su 10:00-02:00; Fr off', 'Sat 01:00', 'Closed, opens 10:00'],
+  ['Mo-Su 10:00-02:00; Fr 10:00-18:00', 'Sat 01:00', 'Closed, opens 10:00'],
+  ['Su-Th 11am-1am; Fr-Sa 11am-2am', 'Sun 01:30', 'Open until 02:00'],
+  ['Fr 12:00-15:00,19:00-26:00; Sa 12:00-15:00', 'Sat 01:00', 'Open until 02:00'],
+  ['24/7; Fr 10:00-02:00', 'Fri 03:00', 'Closed, opens 10:00'],
+  ['10:00-18:00 closed Mondays', 'Tue 12:00', 'Open until 18:00'],
+  ['10:00-18:00 closed Mondays', 'Mon 12:00', 'Closed, opens Tue 10:00'],
+  ['daily 9am-5pm (except Sundays and Mondays)', 'Mon 12:00', 'Closed, opens Tue 09:00'],
+  ['Tu-Su 10:00-18:00, closed Mo', 'Tue 12:00', 'Open until 18:00'],
+  ['11:00-11:05', 'Tue 11:01', 'Open until 11:05'],
+  ['9-5pm', 'Tue 09:20', 'Open until 17:00'],
+  ['Mo-Fr 6-12,14-18', 'Tue 09:20', 'Open until 12:00'],
+  ['Mo-Su 09:00-18:00; Dec 1-5 off', 'Tue 09:20', 'Open until 18:00'],
+  ...[
+    ...['7-11pm', '5:30-10:30 pm', '6-2am', '9am-5', '11-11', 'Mo-Fr 1-5', '09:00-12:00, 1:00-5:00', 'Su off', 'open'],
+    ...['11:00-13:00;14:00-18:00', 'Mo-Fr 10-18 Sa 10-14', '10:00-18:00 closed Aug', 'Mo-Fr 09:00-17:00 Sa closed'],
+  ].map((text) => [text, 'Tue 09:20', undefined]),
+])('%s on %s is as its writer meant it, or has no badge', ([text, when, expected]) => {
+  const day = 11 + ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].indexOf(when.slice(0, 3));
+  expect(summary(text, PORTO, `2027-01-${day}T${when.slice(4)}Z`)).toBe(expected);
+});
+
 test('the week shows whole days, open ends and remarks', () => {
   const week = weekFrom(
     'Tu 00:00-24:00; We 18:00+; Fr 09:00-12:00 "by appointment"',

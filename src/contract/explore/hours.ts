@@ -1,13 +1,13 @@
 import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
 import type { Region } from '../regions.ts';
-import { DAY_MS, MINUTE_MS } from '../time.ts';
+import { DAY_MS } from '../time.ts';
 import { type WallMs, wallTime } from '../wall-time.ts';
+import { type HolidayRegion, readSpans, type Span } from './hours-spans.ts';
 
 // The library is large, so both the app and the server load this file on demand.
 
-export type HoursRegion = Pick<Region, 'timezone' | 'countryCode'>;
+export type HoursRegion = HolidayRegion & Pick<Region, 'timezone'>;
 
 export interface OpenState {
   isOpen: boolean;
@@ -24,49 +24,12 @@ export interface DayHours {
   times: string[];
 }
 
-interface Span {
-  from: WallMs;
-  to: WallMs;
-  /** Set where the hours say only "maybe", such as "by appointment". */
-  doubt: string | undefined;
-}
-
 const DAYS_AHEAD = 8;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
-/** The library would work these out for the device's zone, or fall back on 06:00 and 18:00. */
-const SUN = /sunrise|sunset|dawn|dusk/i;
-/** "9-5" or "10:00-6:00", which the library reads as open all night. */
-const TWELVE_HOUR_RANGE =
-  /(?<![\d:.])(0?\d|1[0-2])(?:[:.]\d\d)?\s*(?:[-–]|to)\s*([1-9])(?:[:.]\d\d)?(?![\d:.]|\s*[ap]\.?m)/gi;
-const GUESSES: opening_hours_warning_type[] = ['ambiguous_word', 'interpreted_as_year', 'nothing_useful', 'vague'];
 
 const dayOf = (wall: WallMs): WallMs => Math.floor(wall / DAY_MS) * DAY_MS;
 const clockText = (wall: WallMs): string => new Date(wall).toISOString().slice(11, 16);
 const weekday = (wall: WallMs): string => WEEKDAYS[new Date(wall).getUTCDay()] ?? '';
-/** The library reads and writes a date's local fields, whatever the zone of the process. */
-const toLocalDate = (wall: WallMs): Date => new Date(new Date(wall).toISOString().slice(0, 16));
-const toWall = (date: Date): WallMs => date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
-
-function readSpans(text: string, countryCode: string, today: WallMs): Span[] | false {
-  const isAmbiguous = [...text.matchAll(TWELVE_HOUR_RANGE)].some(([, from, to]) => Number(to) <= Number(from));
-  if (isAmbiguous || SUN.test(text) || /^"[^"]*"$/.test(text)) return false;
-  try {
-    const place = { address: { country_code: countryCode.toLowerCase(), state: '' } } as nominatim_object;
-    const hours = new OpeningHours(text, place);
-    if (hours.getStructuredWarnings().some(({ type }) => GUESSES.includes(type))) return false;
-    const spans: Span[] = [];
-    const intervals = hours.getOpenIntervals(toLocalDate(today - DAY_MS), toLocalDate(today + DAYS_AHEAD * DAY_MS));
-    for (const [from, to, isUnknown, comment = ''] of intervals) {
-      const span = { from: toWall(from), to: toWall(to), doubt: isUnknown ? comment : undefined };
-      const last = spans.at(-1);
-      if (last?.to === span.from && last.doubt === span.doubt) last.to = span.to;
-      else spans.push(span);
-    }
-    return spans;
-  } catch {
-    return false;
-  }
-}
 
 const known = new LRUCache<string, Span[] | false>({ max: 30_000 });
 
@@ -86,10 +49,12 @@ export function withFewReadings<Result>(max: number, work: () => Result): Result
   }
 }
 
-function spansAround(text: string, { countryCode }: HoursRegion, now: WallMs): Span[] | false {
+function spansAround(text: string, region: HoursRegion, now: WallMs): Span[] | false {
   if (text.trim() === '') return false;
-  const key = `${countryCode} ${dayOf(now)} ${text}`;
-  if (!known.has(key) && --readingsLeft >= 0) known.set(key, readSpans(text.trim(), countryCode, dayOf(now)));
+  const today = dayOf(now);
+  const key = `${region.countryCode} ${region.subdivision} ${today} ${text}`;
+  if (!known.has(key) && --readingsLeft >= 0)
+    known.set(key, readSpans(text.trim(), region, today - DAY_MS, today + DAYS_AHEAD * DAY_MS) ?? false);
   return known.get(key) ?? false;
 }
 

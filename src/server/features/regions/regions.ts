@@ -2,20 +2,21 @@ import { minBy } from 'es-toolkit';
 import { mainNumberIn } from '../../../contract/emergency.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import { conflict, invalid, notFound } from '../../../contract/problem.ts';
-import { centreOf } from '../../../contract/regions.ts';
+import { centreOf, type Region } from '../../../contract/regions.ts';
 import { fold } from '../../../contract/text.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import { findCities } from '../../ports/geocoder/gazetteer.ts';
+import { withSubdivision } from './subdivisions.ts';
 
-export function listRegions(sql: Sql): Promise<RegionRow[]> {
-  return sql.selectFrom('regions').selectAll().orderBy('id').execute();
+export async function listRegions(sql: Sql): Promise<Region[]> {
+  return (await sql.selectFrom('regions').selectAll().orderBy('id').execute()).map(withSubdivision);
 }
 
-export async function loadRegion(sql: Sql, id: string): Promise<RegionRow> {
+export async function loadRegion(sql: Sql, id: string): Promise<Region> {
   const region = await sql.selectFrom('regions').selectAll().where('id', '=', id).executeTakeFirst();
   if (!region) throw notFound('region');
-  return region;
+  return withSubdivision(region);
 }
 
 /** The region that a city's name would make. `near` tells namesakes apart. Nothing is stored yet. */
@@ -41,7 +42,7 @@ export async function planRegion(sql: Sql, name: string, countryCode?: string, n
   };
 }
 
-export async function addRegion({ sql }: Transaction, region: RegionRow): Promise<RegionRow> {
+export async function addRegion({ sql }: Transaction, region: RegionRow): Promise<Region> {
   const added = await sql
     .insertInto('regions')
     .values(region)
@@ -49,5 +50,5 @@ export async function addRegion({ sql }: Transaction, region: RegionRow): Promis
     .returningAll()
     .executeTakeFirst();
   if (!added) throw conflict('region_exists', `The region “${region.id}” was added a moment ago.`);
-  return added;
+  return withSubdivision(added);
 }

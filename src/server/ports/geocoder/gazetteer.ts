@@ -54,6 +54,16 @@ function cityAt(position: Position): GazetteerCity | undefined {
   return maxBy(nearby, (city) => (city.population + 500) / (distanceM(city, position) + 1500) ** 2);
 }
 
+/** GeoNames' code for the state or province of that country's nearest town. */
+export function areaCodeAt(countryCode: string, { lat, lon }: Position): string | undefined {
+  return open()
+    .prepare<object, { areaCode: string }>(
+      `select * from cities where lat between :lat - :span and :lat + :span and countryCode = :countryCode
+       order by abs(lat - :lat) + abs(lon - :lon) limit 1`,
+    )
+    .get({ countryCode, lat, lon, span: NEARBY_DEGREES })?.areaCode;
+}
+
 export const gazetteer: Geocoder = {
   attribution: 'Place names from GeoNames (CC BY 4.0)',
   searchCities: async (query) => findCities(query, { orStartingWith: true }).slice(0, MAX_RESULTS),
