@@ -3,11 +3,12 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { compact } from 'es-toolkit';
 import type { Context } from './context.ts';
-import type { Db } from './db/db.ts';
+import { openDatabase } from './db/open.ts';
+import type { IfOlder } from './db/versions.ts';
 import { drainable } from './http/drain.ts';
 import { createJobs } from './jobs/jobs.ts';
 import { relayEvent } from './jobs/relay.ts';
-import { createLog, type Log } from './log.ts';
+import { createLog } from './log.ts';
 import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import { createBuiltInIdentity } from './ports/identity/built-in.ts';
 import { createSmtpMail } from './ports/mail/smtp.ts';
@@ -21,6 +22,8 @@ import { reasonOf, SetupError } from './setup-error.ts';
 import { createSteadyClock } from './steady-clock.ts';
 
 export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>> & {
+  /** A server migrates an older version's database. Anything else refuses it, unless told otherwise here. */
+  ifOlder?: IfOlder;
   /** Runs before the server listens. */
   prepare?(ctx: Context): Promise<void>;
 };
@@ -41,16 +44,6 @@ async function prepareDataFolder(path: string): Promise<void> {
   }
 }
 
-export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Log): Promise<Db> {
-  const file = join(DATA_DIR, 'travel-assistant.sqlite');
-  try {
-    if (DATABASE_URL) return await (await import('./db/postgres.ts')).openPostgres(DATABASE_URL, log);
-    return await (await import('./db/sqlite.ts')).openSqlite(file);
-  } catch (error) {
-    throw new SetupError(`Cannot open the database at ${DATABASE_URL ? 'DATABASE_URL' : file}: ${reasonOf(error)}.`);
-  }
-}
-
 async function openMediaStore(settings: Settings): Promise<MediaStore> {
   const { S3_URL: url, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = settings;
   if (!url || !accessKeyId || !secretAccessKey) return createFileStore(join(settings.DATA_DIR, 'media'));
@@ -63,7 +56,10 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
   const { log = createLog(settings.LOG_LEVEL), clock = createSteadyClock(log), demo } = overrides;
   const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   await prepareDataFolder(DATA_DIR);
-  const [db, { features }] = await Promise.all([openDatabase(settings, log), import('./features/all.ts')]);
+  const [db, { features }] = await Promise.all([
+    openDatabase(settings, log, overrides.ifOlder),
+    import('./features/all.ts'),
+  ]);
   const parts = { clock, log, db, jobs: createJobs(db, clock) };
   const [firebase, twilio, nominatim] = await Promise.all([
     openFirebase(settings, parts),
@@ -99,7 +95,10 @@ function cannotListen({ HOST, PORT }: Settings, error: NodeJS.ErrnoException): S
 }
 
 export async function createServer(settings: Settings, overrides: Overrides = {}): Promise<Server> {
-  const [ctx, { createHttpApp }] = await Promise.all([openContext(settings, overrides), import('./http/app.ts')]);
+  const [ctx, { createHttpApp }] = await Promise.all([
+    openContext(settings, { ...overrides, ifOlder: 'migrate' }),
+    import('./http/app.ts'),
+  ]);
   const app = await createHttpApp(
     ctx,
     ctx.features.flatMap((feature) => feature.routes),

@@ -9,15 +9,12 @@ import { chatApi } from '../../src/contract/chat.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
 import { mapApi } from '../../src/contract/map.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
-import { readArchive } from '../../src/server/backup/archive.ts';
 import { restore } from '../../src/server/backup/restore.ts';
 import { closeContext, openContext } from '../../src/server/create.ts';
-import { MIGRATION_NAMES, runMigrations } from '../../src/server/db/migrate.ts';
-import { describeTables } from '../../src/server/db/schema.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { VERSION } from '../../src/server/version.ts';
 import { openWorld, test } from '../support/api.ts';
-import { contentsOf } from '../support/backups.ts';
+import { contentsOf, layDown, readSet } from '../support/backups.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
 import { readFeed } from '../support/posts.ts';
 import { PORTO } from '../support/world.ts';
@@ -25,36 +22,6 @@ import { PORTO } from '../support/world.ts';
 const SETS = readdirSync(packagePath('test/stored')).filter((name) => name.endsWith('.tar'));
 
 test('this version has a stored data set, from test/stored/make.ts', () => expect(SETS).toContain(`${VERSION}.tar`));
-
-async function readSet(file) {
-  const set = { file, rows: {}, files: {} };
-  for await (const { name, bytes } of readArchive(file)) {
-    const [kind, key] = name.split('/');
-    if (kind === 'manifest.json') Object.assign(set, JSON.parse(bytes));
-    if (kind === 'tables') set.rows[key] = [...(set.rows[key] ?? []), ...JSON.parse(gunzipSync(bytes))];
-    if (kind === 'media') set.files[key] = bytes;
-  }
-  return set;
-}
-
-/** Leaves the deployment as that version's own server left it, so that the next start has to migrate it. */
-async function layDown({ db, media }, { migrations, rows, files }) {
-  for (const [key, bytes] of Object.entries(files)) await media.put(key, bytes);
-  await db.write(async ({ sql }) => {
-    for (const { name } of (await describeTables(MIGRATION_NAMES)).reverse())
-      await sql.schema.dropTable(name).execute();
-    await sql.deleteFrom('kysely_migration').where('name', 'not in', migrations).execute();
-    await runMigrations(sql, migrations);
-    for (const { name, binaryColumns } of await describeTables(migrations)) {
-      const decode = (value, column) =>
-        value && binaryColumns.includes(column) ? Buffer.from(value, 'base64') : value;
-      await sql
-        .insertInto(name)
-        .values(rows[name].map((row) => mapValues(row, decode)))
-        .execute();
-    }
-  });
-}
 
 /** Every value and file is still there, and the tables are those of a new deployment. */
 async function expectWhole(ctx, { rows, files }, columns) {
@@ -87,7 +54,7 @@ test.for(CASES)('the data of %s, %s, opens whole and its traveller carries on', 
   await world.stop();
   // With no server, whose jobs would change rows.
   for (const step of [WAYS[way], expectWhole]) {
-    const ctx = await openContext(settings, { clock: world.clock });
+    const ctx = await openContext(settings, { clock: world.clock, ifOlder: 'migrate' });
     await step(ctx, set, columns).finally(() => closeContext(ctx));
   }
 

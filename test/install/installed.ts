@@ -58,7 +58,7 @@ export async function pack(folder) {
 /** Finds a library that is missing from `dependencies`, even one that only a rare job would load. */
 export async function expectEveryModuleToLoad(folder, root) {
   const modules = readdirSync(join(root, 'dist/server'), { recursive: true })
-    .filter((name) => name.endsWith('.js') && !/^(cli\/main|program-.*|child)\.js$/.test(name))
+    .filter((name) => name.endsWith('.js') && !/^(cli\/main|child)\.js$/.test(name))
     .map((name) => join(root, 'dist/server', name));
   const script = 'for (const file of process.argv.slice(1)) await import(file); console.log("loaded")';
   expect(await folder.run('node', '--input-type=module', '--eval', script, ...modules)).toBe('loaded\n');

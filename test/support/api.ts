@@ -7,7 +7,7 @@ import { startWorld } from './world.ts';
 async function databaseEnvironment() {
   const postgresUrl = inject('postgresUrl');
   if (!postgresUrl) return {};
-  const database = await createDatabase(postgresUrl);
+  const database = await createDatabase(postgresUrl, inject('postgresTemplate'));
   onTestFinished(database.drop);
   return { DATABASE_URL: database.url };
 }

@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { packagePath } from '../../src/server/paths.ts';
 
-const COMMAND = packagePath('dist/server/cli/main.js');
+export const COMMAND = packagePath('dist/server/cli/main.js');
 
 /** Runs the built command to its end. */
 export function runCommand(args, environment = {}) {

@@ -44,8 +44,12 @@ async function runOn(serverUrl, statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function createDatabase(serverUrl) {
+export async function createDatabase(serverUrl, template = 'template1') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await runOn(serverUrl, `create database ${name}`);
-  return { url: new URL(name, serverUrl).href, drop: () => runOn(serverUrl, `drop database ${name} with (force)`) };
+  await runOn(serverUrl, `create database ${name} template ${template}`);
+  return {
+    name,
+    url: new URL(name, serverUrl).href,
+    drop: () => runOn(serverUrl, `drop database ${name} with (force)`),
+  };
 }

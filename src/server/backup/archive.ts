@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
@@ -8,6 +8,7 @@ import { promisify } from 'node:util';
 import tar from 'tar-stream';
 import { syncFolder, writeDurably } from '../ports/media/files.ts';
 import { reasonOf, SetupError } from '../setup-error.ts';
+import { draftOf, removeAbandonedDrafts } from './drafts.ts';
 
 const CHECKSUM = 'checksum';
 /** Above the largest file that the server stores. A damaged header must not fill the memory. */
@@ -19,8 +20,9 @@ export interface Entry {
 }
 
 /** A tar file whose last entry is a SHA-256 of all the others. It gets its name only once it is whole and on disk. */
-export async function writeArchive(file: string, entries: AsyncIterable<Entry>): Promise<void> {
-  const draft = `${file}.${randomUUID()}.part`;
+export async function writeArchive(file: string, entries: AsyncIterable<Entry>, signal?: AbortSignal): Promise<void> {
+  await removeAbandonedDrafts(file);
+  const draft = draftOf(file);
   const pack = tar.pack();
   const add = promisify(({ name, bytes }: Entry, done: (error?: Error | null) => void) =>
     pack.entry({ name, mode: 0o600 }, bytes, done).on('error', done),
@@ -36,12 +38,12 @@ export async function writeArchive(file: string, entries: AsyncIterable<Entry>):
   }
   const filling = fill().catch((error: Error) => pack.destroy(error));
   try {
-    await pipeline(pack, (parts) => writeDurably(draft, parts));
+    await pipeline(pack, (parts) => writeDurably(draft, parts), { signal });
     await rename(draft, file);
     await syncFolder(dirname(file));
   } finally {
-    await filling;
     await rm(draft, { force: true });
+    await filling;
   }
 }
 

@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { toTimestamp } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { Db, Sql } from '../db/db.ts';
-import { MIGRATION_NAMES } from '../db/migrate.ts';
 import { describeTables, type Table } from '../db/schema.ts';
 import { holdingFiles, listStoredFiles } from '../features/media/index.ts';
 import { VERSION } from '../version.ts';
@@ -32,14 +31,18 @@ async function* readParts(dialect: Db['dialect'], snapshot: Sql, table: Table): 
   if (dialect === 'postgres') await sql`close parts`.execute(snapshot);
 }
 
-/** Every table as it was at one moment, and the files that its rows name. */
-export async function backUp(ctx: Context, file: string): Promise<Summary & { missingFiles: string[] }> {
+/** Every table as it was at one moment, and the files that its rows name. The database may be an older version's. */
+export async function backUp(
+  ctx: Context,
+  file: string,
+  signal?: AbortSignal,
+): Promise<Summary & { missingFiles: string[] }> {
   const { db, media } = ctx;
   const about = { version: VERSION, createdAt: toTimestamp(ctx.clock.now()) };
   const summary = { file, ...about, rows: 0, files: 0, missingFiles: [] as string[] };
 
   async function* tables(snapshot: Sql): AsyncGenerator<Entry> {
-    for (const table of await describeTables(MIGRATION_NAMES)) {
+    for (const table of await describeTables(db.migrations)) {
       let part = 0;
       for await (const rows of readParts(db.dialect, snapshot, table)) {
         summary.rows += rows.length;
@@ -59,7 +62,7 @@ export async function backUp(ctx: Context, file: string): Promise<Summary & { mi
   }
 
   async function* entries(): AsyncGenerator<Entry> {
-    const manifest: Manifest = { ...about, migrations: MIGRATION_NAMES };
+    const manifest: Manifest = { ...about, migrations: db.migrations };
     yield { name: MANIFEST, bytes: Buffer.from(JSON.stringify(manifest)) };
     // Closed before the files are copied, since the database keeps old rows for as long as it is open.
     const snapshot = await db.openSnapshot();
@@ -73,6 +76,6 @@ export async function backUp(ctx: Context, file: string): Promise<Summary & { mi
     for (const some of chunk(files, FILES_AT_ONCE)) yield* (await Promise.all(some.map(copy))).flat();
   }
 
-  await holdingFiles(ctx, () => writeArchive(file, entries()));
+  await holdingFiles(ctx, () => writeArchive(file, entries(), signal));
   return summary;
 }

@@ -25,7 +25,7 @@ async function readManifest(file: string): Promise<Manifest> {
 }
 
 /** `added` gets the keys that are new to the store. The others may be in use by the deployment that was backed up. */
-async function loadFiles({ media }: Context, file: string, added: string[]): Promise<number> {
+async function loadFiles({ media }: Context, file: string, added: string[], signal?: AbortSignal): Promise<number> {
   const puts: Promise<void>[] = [];
   let count = 0;
   async function load(key: string, bytes: Buffer): Promise<void> {
@@ -34,6 +34,7 @@ async function loadFiles({ media }: Context, file: string, added: string[]): Pro
   }
   try {
     for await (const entry of readArchive(file)) {
+      signal?.throwIfAborted();
       const key = keyIn(entry);
       if (!key) continue;
       count++;
@@ -50,12 +51,18 @@ async function loadFiles({ media }: Context, file: string, added: string[]): Pro
 }
 
 /** Goes back to the backup's own schema, so that the migrations since then carry its rows forward. */
-async function loadTables(sql: Kysely<AnyTables>, file: string, { migrations }: Manifest): Promise<number> {
+async function loadTables(
+  sql: Kysely<AnyTables>,
+  file: string,
+  { migrations }: Manifest,
+  signal?: AbortSignal,
+): Promise<number> {
   for (const { name } of (await describeTables(MIGRATION_NAMES)).reverse()) await sql.schema.dropTable(name).execute();
   await runMigrations(sql, migrations);
   const tables = await describeTables(migrations);
   let count = 0;
   for await (const entry of readArchive(file)) {
+    signal?.throwIfAborted();
     if (keyIn(entry)) break;
     const name = tableIn(entry);
     if (!name) continue;
@@ -71,15 +78,17 @@ async function loadTables(sql: Kysely<AnyTables>, file: string, { migrations }: 
 }
 
 /** Files come first and the tables in one transaction, so a failure leaves the deployment as it was. */
-export async function restore(ctx: Context, file: string): Promise<Summary> {
+export async function restore(ctx: Context, file: string, signal?: AbortSignal): Promise<Summary> {
   const manifest = await readManifest(file);
   const storedKeys = async (): Promise<string[]> => (await listStoredFiles(ctx.db.sql)).map(({ key }) => key);
   const before = await storedKeys();
   const added: string[] = [];
   try {
     return await holdingFiles(ctx, async () => {
-      const files = await loadFiles(ctx, file, added);
-      const rows = await ctx.db.write(({ sql }) => loadTables(sql as unknown as Kysely<AnyTables>, file, manifest));
+      const files = await loadFiles(ctx, file, added, signal);
+      const rows = await ctx.db.write(({ sql }) =>
+        loadTables(sql as unknown as Kysely<AnyTables>, file, manifest, signal),
+      );
       return { file, version: manifest.version, createdAt: manifest.createdAt, rows, files };
     });
   } finally {

@@ -2,6 +2,8 @@ import type { Command } from 'commander';
 import { SECOND_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import { closeContext, openContext, type Server } from '../create.ts';
+import { placeOfDatabase } from '../db/open.ts';
+import type { IfOlder } from '../db/versions.ts';
 import { withRelayedEvents } from '../jobs/relay.ts';
 import { readSettings, type Settings } from '../settings.ts';
 
@@ -36,8 +38,18 @@ export function settingsFrom(
   return readSettings({ ...environment, DATA_DIR: data ?? DATA_DIR, PORT: port ?? PORT, HOST: host ?? HOST });
 }
 
-export async function withContext(options: DataOptions, work: (ctx: Context) => Promise<void>): Promise<void> {
-  const ctx = await openContext(settingsFrom(options));
+/** A mistyped folder or a missing setting would otherwise pass for an empty deployment. */
+export function sayIfNew({ db, settings }: Context): void {
+  if (db.isNew) console.error(`Created a new database at ${placeOfDatabase(settings)}.`);
+}
+
+export async function withContext(
+  options: DataOptions,
+  work: (ctx: Context) => Promise<void>,
+  ifOlder: IfOlder = 'refuse',
+): Promise<void> {
+  const ctx = await openContext(settingsFrom(options), { ifOlder });
+  sayIfNew(ctx);
   await work(withRelayedEvents(ctx)).finally(() => closeContext(ctx));
 }
 

@@ -1,6 +1,34 @@
 #!/usr/bin/env node
-import { keepHeapSmall } from './heap.ts';
+import { Command } from 'commander';
+import { Problem } from '../../contract/problem.ts';
+import { DAMAGE_ADVICE, isDamage } from '../db/damage.ts';
+import { reasonOf, SetupError } from '../setup-error.ts';
+import { VERSION } from '../version.ts';
+import { addBackupCommands } from './backup.ts';
+import { addDemoCommand } from './demo.ts';
+import { addDoctorCommand } from './doctor.ts';
+import { addListingsCommands } from './listings.ts';
+import { addRegionCommands } from './region.ts';
+import { addServeCommand } from './serve.ts';
+import { addTwilioCommands } from './twilio.ts';
+import { addUserCommands } from './user.ts';
 
-// Ahead of the other modules, whose loading already grows the heap. A command that ends soon had better be fast.
-if (process.argv[2] === 'serve') keepHeapSmall();
-await import('./program.ts');
+const program = new Command('travel-assistant')
+  .description('Runs and manages a Travel Assistant service')
+  .version(VERSION);
+addDemoCommand(program);
+addServeCommand(program);
+addUserCommands(program);
+addRegionCommands(program);
+addListingsCommands(program);
+addTwilioCommands(program);
+addBackupCommands(program);
+addDoctorCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (isDamage(error)) program.error(`error: The database is damaged (${reasonOf(error)}). ${DAMAGE_ADVICE}`);
+  if (!(error instanceof SetupError || error instanceof Problem)) throw error;
+  program.error(`error: ${error.message}`);
+}

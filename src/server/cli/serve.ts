@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
 import { createServer } from '../create.ts';
 import { SetupError } from '../setup-error.ts';
-import { addCommand, closeOnSignal, settingsFrom } from './command.ts';
+import { addCommand, closeOnSignal, sayIfNew, settingsFrom } from './command.ts';
 
 export function addServeCommand(program: Command): void {
   addCommand(program, 'serve', 'Serve the app and its API')
@@ -13,6 +13,7 @@ export function addServeCommand(program: Command): void {
         throw new SetupError('Unset FIREBASE_AUTH_EMULATOR_HOST. While it is set, anyone can forge a token.');
       }
       const server = await createServer(settings);
+      sayIfNew(server.ctx);
       closeOnSignal(server);
       console.log(`Travel Assistant is ready at ${server.url}`);
     });

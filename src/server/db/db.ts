@@ -21,6 +21,10 @@ export const BUS_GAP = 'gap';
 
 export interface Db {
   dialect: 'sqlite' | 'postgres';
+  /** Whether this process made the database as it opened it. */
+  isNew: boolean;
+  /** Those that it had been through once it was open. */
+  migrations: string[];
   sql: Sql;
   /**
    * Resolves once the work is on disk. Writers take turns on SQLite, so `work` awaits nothing but

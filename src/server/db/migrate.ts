@@ -1,5 +1,4 @@
 import { type Kysely, type Migration, Migrator } from 'kysely';
-import { VERSION } from '../version.ts';
 import * as core from './migrations/001-core.ts';
 import * as chat from './migrations/002-chat.ts';
 import * as explore from './migrations/003-explore.ts';
@@ -47,9 +46,5 @@ export async function runMigrations<Schema>(db: Kysely<Schema>, names: string[])
 
 export async function migrate(db: Kysely<Tables>): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
-  if (!error) return;
-  if (!/previously executed migration .* is missing/.test(String(error))) throw error;
-  throw new Error(
-    `a version newer than this ${VERSION} has changed it. Upgrade, or restore a backup into an empty one`,
-  );
+  if (error) throw error;
 }

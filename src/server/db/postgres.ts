@@ -2,9 +2,9 @@ import { CompiledQuery, Kysely, PostgresDialect, type PostgresPoolClient } from 
 import pg from 'pg';
 import type { Log } from '../log.ts';
 import type { Db, Transaction } from './db.ts';
-import { migrate } from './migrate.ts';
 import { openPostgresBus } from './postgres-bus.ts';
 import type { Tables } from './tables.ts';
+import { type IfOlder, settleSchema } from './versions.ts';
 
 const DEADLOCK = '40P01';
 /** Otherwise a server that vanishes in mid-write keeps its locks for hours, and the others queue up behind them. */
@@ -68,19 +68,18 @@ async function transact<Result>(db: Kysely<Tables>, work: (tx: Transaction) => P
   }
 }
 
-export async function openPostgres(connectionString: string, log: Log): Promise<Db> {
+export async function openPostgres(connectionString: string, log: Log, ifOlder: IfOlder): Promise<Db> {
   const pool = createPool(connectionString, log);
   const sql = new Kysely<Tables>({ dialect: preparing(pool) });
-  try {
-    await migrate(sql);
-  } catch (error) {
+  const schema = await settleSchema(sql, 'postgres', ifOlder).catch(async (error: unknown) => {
     await sql.destroy();
     throw error;
-  }
+  });
   const bus = await openPostgresBus(connectionString, pool, log);
 
   return {
     dialect: 'postgres',
+    ...schema,
     sql,
     bus,
     write: (work) => transact(sql, work),

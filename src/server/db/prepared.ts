@@ -2,7 +2,6 @@ import { mapValues } from 'es-toolkit';
 import { type Compilable, CompiledQuery, PostgresAdapter, sql as raw } from 'kysely';
 import { batched } from './batched.ts';
 import type { Sql } from './db.ts';
-import { rowMaker } from './rows.ts';
 
 /** Text and whole numbers. Every call gives the same names, with the same types. */
 type Arguments = Record<string, string | number>;
@@ -31,10 +30,8 @@ function oneByOne<Row>(template: Template<Row>): Select<Arguments, Row> {
 
 /**
  * On PostgreSQL, calls that arrive together share one round trip. Their arguments go as a table named `call`, and the
- * select runs once for each of its rows. Each call's rows come back as one JSON array of arrays, which the driver
- * reads much faster than the same rows field by field:
- *
- *     select (select json_agg(json_build_array(found.a, found.b)) from (SELECT) found) from CALLS order by ordinality
+ * select runs once for each of its rows. Each call's rows come back as one JSON array, which the driver reads much
+ * faster than the same rows field by field.
  */
 function together<Row>(template: Template<Row>, first: Arguments): Select<Arguments, Row> {
   const { sql: select, parameters } = template((name) => raw.id('call', name));
@@ -43,32 +40,17 @@ function together<Row>(template: Template<Row>, first: Arguments): Select<Argume
   );
   const calls = `rows from (json_to_recordset($${parameters.length + 1}) as (${types})) with ordinality call`;
 
-  async function run<Result>(sql: Sql, text: string, batch: readonly Arguments[]): Promise<Result[]> {
-    return (await sql.executeQuery<Result>(CompiledQuery.raw(text, [...parameters, JSON.stringify(batch)]))).rows;
-  }
+  const text = `select (select json_agg(found) from (${select}) found) as found from ${calls} order by ordinality`;
 
-  /** Only the database knows which columns a `*` stands for. A join that matches nothing gives a row of them, all null. */
-  async function complete(sql: Sql): Promise<{ text: string; toRow: (values: unknown[]) => Row }> {
-    const probe = `select found.* from ${calls} left join lateral (${select}) found on false`;
-    const [blank = {}] = await run<object>(sql, probe, [first]);
-    const names = Object.keys(blank);
-    const packed = `select json_agg(json_build_array(${names.map((name) => `found."${name}"`)})) from (${select}) found`;
-    return { text: `select (${packed}) as found from ${calls} order by ordinality`, toRow: rowMaker(names) };
-  }
-
-  let statement: Awaited<ReturnType<typeof complete>> | undefined;
   return batched(async (sql: Sql, batch: readonly Arguments[]) => {
-    statement ??= await complete(sql);
-    const { text, toRow } = statement;
-    const answers = await run<{ found: unknown[][] | null }>(sql, text, batch);
-    return answers.map(({ found }) => found?.map(toRow) ?? []);
+    const query = CompiledQuery.raw(text, [...parameters, JSON.stringify(batch)]);
+    return (await sql.executeQuery<{ found: Row[] | null }>(query)).rows.map(({ found }) => found ?? []);
   });
 }
 
 /**
  * Builds a hot select once for each database instead of on every call. `build` is given stand-ins for the arguments,
- * so it may pass them to the query but not look at them. Check them first: one that the database refuses fails every
- * call that came with it.
+ * so it may pass them to the query but not look at them.
  */
 export function prepare<Args extends Arguments, Row>(build: Build<Args, Row>): Select<Args, Row> {
   const byDatabase = new WeakMap<object, Select<Arguments, Row>>();

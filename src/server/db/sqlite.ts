@@ -5,9 +5,8 @@ import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Transaction } from './db.ts';
-import { migrate } from './migrate.ts';
-import { rowMaker } from './rows.ts';
 import type { Tables } from './tables.ts';
+import { type IfOlder, settleSchema } from './versions.ts';
 
 const LOCK_WAIT_MS = 30_000;
 const LOCK_RETRY_MS = 5;
@@ -31,35 +30,12 @@ interface Connection {
   checkpoint(mode: 'noop' | 'passive' | 'truncate'): Checkpoint;
 }
 
-function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
-  const statement = database.prepare<[readonly unknown[]], unknown[]>(text);
-  if (!statement.reader) return statement;
-  statement.raw();
-  let names: string[] = [];
-  let toRow = rowMaker(names);
-  function all(parameters: readonly unknown[]): unknown[] {
-    const rows = statement.all(parameters);
-    // Not only at first: a `*` widens when another process migrates the database.
-    if (rows[0] && rows[0].length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      toRow = rowMaker(names);
-    }
-    return rows.map(toRow);
-  }
-  return {
-    reader: true,
-    all,
-    iterate: (parameters) => all(parameters).values(),
-    run: (parameters) => statement.run(parameters),
-  };
-}
-
 function connect(file: string, pragmas: string[]): Connection {
   const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of pragmas) database.pragma(pragma);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => prepareOn(database, text),
+    memoMethod: (text) => database.prepare(text),
   });
   const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
@@ -121,12 +97,15 @@ function checkpointIfDue({ checkpoint }: Connection): void {
   }
 }
 
-export async function openSqlite(file: string): Promise<Db> {
+export async function openSqlite(file: string, ifOlder: IfOlder): Promise<Db> {
   closeSync(openSync(file, 'a', 0o600));
   const writer = connect(file, ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']);
   // Kysely runs SQLite migrations bare. The transaction makes them whole, and one process's alone.
   writer.run('begin immediate');
-  await migrate(writer.sql);
+  const schema = await settleSchema(writer.sql, 'sqlite', ifOlder).catch((error: unknown) => {
+    writer.database.close();
+    throw error;
+  });
   writer.run('commit');
   writer.database.pragma('busy_timeout = 0');
   writer.database.pragma('wal_autocheckpoint = 0');
@@ -151,6 +130,7 @@ export async function openSqlite(file: string): Promise<Db> {
 
   return {
     dialect: 'sqlite',
+    ...schema,
     sql: reader.sql,
     write: <Result>(work: (tx: Transaction) => Promise<Result>) =>
       new Promise<Result>((resolve, reject) => {

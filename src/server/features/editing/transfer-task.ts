@@ -1,5 +1,5 @@
 import type { ImportOptions, ImportReport, RowsSaved } from '../../../contract/editing.ts';
-import { openDatabase } from '../../create.ts';
+import { openDatabase } from '../../db/open.ts';
 import { createLog } from '../../log.ts';
 import type { Settings } from '../../settings.ts';
 import type { Task } from '../../subprocess/run.ts';
