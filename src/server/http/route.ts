@@ -9,6 +9,8 @@ type Parsed<E, Name extends string> = E extends Record<Name, infer Schema> ? z.o
 export interface Upload {
   bytes: Buffer;
   filename: string;
+  /** Empties `bytes` and gives the next upload its turn, for a handler that goes on to wait for something else. */
+  release(): void;
 }
 
 export interface Call<E extends Endpoint> {

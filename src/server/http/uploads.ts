@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { type FileHandle, open, rm, statfs } from 'node:fs/promises';
+import { type FileHandle, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Semaphore } from 'es-toolkit';
+import { Mutex, once, Semaphore } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { fieldProblem, invalid, Problem } from '../../contract/problem.ts';
+import { hasRoom, whileThereIsRoom } from '../disk.ts';
 import { callerOf } from './network.ts';
 import type { Upload } from './route.ts';
 
@@ -11,8 +12,6 @@ const MULTIPART_OVERHEAD_BYTES = 16_384;
 const MAX_UPLOADS_PER_CALLER = 16;
 /** For each endpoint, so that long recordings hold up no photo. */
 const MAX_IN_MEMORY = 4;
-const RESERVED_SHARE = 1 / 20;
-const MAX_RESERVED_BYTES = 2e9;
 
 export type TakeUpload = <Answer>(request: FastifyRequest, use: (file: Upload) => Promise<Answer>) => Promise<Answer>;
 
@@ -24,11 +23,8 @@ function incomplete(): Problem {
   return invalid('file', 'Send the whole file as multipart form data, in the field `file`.');
 }
 
-/** The end of the disk is kept for the database, so that however many accounts upload, help can still be called. */
-async function refuseWhenNearlyFull(folder: string): Promise<void> {
-  const { bavail, blocks, bsize } = await statfs(folder);
-  if (bavail * bsize >= Math.min(blocks * bsize * RESERVED_SHARE, MAX_RESERVED_BYTES)) return;
-  throw new Problem(507, 'storage_full', 'The server has no room for more files. Text can still be sent.');
+function full(): Problem {
+  return new Problem(507, 'storage_full', 'The server has no room for more files. Text can still be sent.');
 }
 
 /** It has no name once it is open, so not even a crash leaves it behind. */
@@ -43,6 +39,7 @@ async function receive(
   request: FastifyRequest,
   maxBytes: number,
   scratch: FileHandle,
+  folder: string,
 ): Promise<{ filename: string; sizeBytes: number }> {
   // The parser would wait for ever for a caller who has left already.
   if (request.raw.destroyed) throw incomplete();
@@ -52,51 +49,67 @@ async function receive(
   const { file, filename } = part;
   let sizeBytes = 0;
   try {
-    for await (const piece of file) {
+    for await (const piece of whileThereIsRoom(folder, file, full)) {
       await scratch.appendFile(piece);
       sizeBytes += piece.length;
       if (file.truncated) break;
     }
   } catch (error) {
-    const isOurDisk = (error as NodeJS.ErrnoException).syscall === 'write';
+    const isOurDisk = error instanceof Problem || (error as NodeJS.ErrnoException).syscall === 'write';
     throw isOurDisk ? error : incomplete();
   }
   if (file.truncated) throw tooLarge(maxBytes);
   return { filename, sizeBytes };
 }
 
-/** A file waits on disk until it is whole and has its turn, so slow or many uploads take no memory. */
+/**
+ * A file waits on disk until it is whole and has its turn, so slow or many uploads take no memory. A caller has one
+ * turn at a time, so nobody waits behind more than one file of anybody else.
+ */
 export function createUploads(folder: string, maxBytes: number): TakeUpload {
   const turns = new Semaphore(MAX_IN_MEMORY);
-  const underWay = new Map<string, number>();
+  const callers = new Map<string, { underWay: number; line: Mutex }>();
 
-  function count(caller: string, change: number): number {
-    const total = (underWay.get(caller) ?? 0) + change;
-    if (total > 0) underWay.set(caller, total);
-    else underWay.delete(caller);
-    return total;
+  /** Resolves with the function that ends the turn. */
+  async function waitForTurn(line: Mutex): Promise<() => void> {
+    await line.acquire();
+    await turns.acquire();
+    return once(() => {
+      turns.release();
+      line.release();
+    });
   }
 
   return async (request, use) => {
     if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) throw tooLarge(maxBytes);
-    const caller = callerOf(request);
+    const name = callerOf(request);
+    const caller = callers.get(name) ?? { underWay: 0, line: new Mutex() };
+    callers.set(name, caller);
     let scratch: FileHandle | undefined;
+    let endTurn: (() => void) | undefined;
     try {
-      if (count(caller, 1) > MAX_UPLOADS_PER_CALLER) {
+      if (++caller.underWay > MAX_UPLOADS_PER_CALLER) {
         throw new Problem(429, 'too_many_requests', 'Too many uploads at once. Wait for the others to finish.');
       }
-      await refuseWhenNearlyFull(folder);
+      if (!(await hasRoom({ path: folder, bytes: 0 }))) throw full();
       scratch = await openScratchFile(folder);
-      const { filename, sizeBytes } = await receive(request, maxBytes, scratch);
-      await turns.acquire();
-      try {
-        const { buffer } = await scratch.read(Buffer.alloc(sizeBytes), 0, sizeBytes, 0);
-        return await use({ bytes: buffer, filename });
-      } finally {
-        turns.release();
-      }
+      const { filename, sizeBytes } = await receive(request, maxBytes, scratch, folder);
+      endTurn = await waitForTurn(caller.line);
+      const upload: Upload = {
+        filename,
+        bytes: Buffer.alloc(sizeBytes),
+        release() {
+          upload.bytes = Buffer.alloc(0);
+          endTurn?.();
+        },
+      };
+      await scratch.read(upload.bytes, 0, sizeBytes, 0);
+      // Which makes room for the copy that is stored.
+      await scratch.close();
+      return await use(upload);
     } finally {
-      count(caller, -1);
+      endTurn?.();
+      if (--caller.underWay === 0) callers.delete(name);
       await scratch?.close();
     }
   };

@@ -6,8 +6,6 @@ import { audit } from '../audit/index.ts';
 import { addRegion, loadRegion, planRegion } from '../regions/index.ts';
 import { listAuditLog } from './audit-log.ts';
 import { listDuty } from './duty.ts';
-import { finishImport } from './import-job.ts';
-import { importRoutes } from './import-routes.ts';
 import { reportOn } from './report.ts';
 import { changeStaff, listStaff } from './staff.ts';
 
@@ -41,8 +39,5 @@ export const admin: Feature = {
     ),
 
     route(adminApi.auditLog, ({ db }, { query }) => listAuditLog(db.sql, query.cursor)),
-
-    ...importRoutes,
   ],
-  jobs: [finishImport],
 };

@@ -21,6 +21,7 @@ export {
 } from './listings.ts';
 export { type OsmCounts, type OsmListing, osmListingId, replaceOsmListings } from './osm-listings.ts';
 export { positionIn, readingHoursInSteps } from './search.ts';
+export { clearAbandonedStages } from './staging.ts';
 
 export const explore: Feature = {
   routes: [

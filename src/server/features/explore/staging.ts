@@ -53,9 +53,13 @@ async function clearStage(db: Db, stageId: string): Promise<void> {
   while (await db.write(removeSome));
 }
 
-/** Also what an import that was killed left behind. */
 export async function clearStaged(db: Db, stageId: string, now: number): Promise<void> {
   await clearStage(db, stageId);
+  await clearAbandonedStages(db, now);
+}
+
+/** What an import that was killed left behind. */
+export async function clearAbandonedStages(db: Db, now: number): Promise<void> {
   const left = db.sql.selectFrom('stagedListings').select('stageId').distinct().where('keepUntil', '<', now);
   for (const each of await left.execute()) await clearStage(db, each.stageId);
 }

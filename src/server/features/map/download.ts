@@ -3,15 +3,21 @@ import { pipeline } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
 import { type Bounds, MAX_OSM_BYTES } from '../../../contract/map.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
+import { SECOND_MS } from '../../clock.ts';
+import { withDeadline, withoutStalls } from '../../deadline.ts';
+import { whileThereIsRoom } from '../../disk.ts';
 import { reasonOf } from '../../setup-error.ts';
 import { VERSION } from '../../version.ts';
 import { LISTING_KEYS } from './osm/listing-kinds.ts';
 import { tooLarge } from './osm/read.ts';
 import { SHAPE_KEYS } from './osm/shape-kinds.ts';
+import { expectRoom, noRoom } from './room.ts';
 
 const BUSY = [429, 503, 504];
 const RETRY_AFTER_SECONDS = [15, 30, 60];
 const MAX_WAIT_SECONDS = 120;
+/** How long a server may be silent, before its answer or within it. Overpass is, while it works on the query. */
+const patienceMs = (query: string | undefined): number => (query ? 290 : 60) * SECOND_MS;
 
 /** One query for all that the import uses, with the ways and nodes that give it shape. */
 export function overpassQuery([west, south, east, north]: Bounds): string {
@@ -27,14 +33,15 @@ async function request(url: string, query: string | undefined): Promise<Response
     headers: { 'user-agent': `travel-assistant-chat/${VERSION}` },
     ...(query && { method: 'POST', body: new URLSearchParams({ data: query }) }),
   };
+  const ask = (): Promise<Response> => withDeadline(patienceMs(query), (signal) => fetch(url, { ...init, signal }));
   for (const seconds of RETRY_AFTER_SECONDS) {
-    const response = await fetch(url, init);
+    const response = await ask();
     if (!BUSY.includes(response.status)) return response;
     await response.body?.cancel();
     const asked = Number.parseInt(response.headers.get('retry-after') ?? '', 10);
     await delay(1000 * Math.min(Number.isNaN(asked) ? seconds : asked, MAX_WAIT_SECONDS));
   }
-  return fetch(url, init);
+  return ask();
 }
 
 /** With a `query`, the address is an Overpass server's. `onBytes` is told the share too, where the size is known. */
@@ -51,17 +58,19 @@ export async function download(
     if (!ok || !body) throw invalid('osm', `${host} refused the download (HTTP ${status}).`);
     const size = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
     if (size > MAX_OSM_BYTES) throw tooLarge();
+    await expectRoom({ path: to, bytes: size });
+    const parts = withoutStalls(body, patienceMs(query));
 
     async function* count(): AsyncGenerator<Uint8Array> {
       let bytes = 0;
-      for await (const part of body as unknown as AsyncIterable<Uint8Array>) {
+      for await (const part of parts) {
         bytes += part.length;
         if (bytes > MAX_OSM_BYTES) throw tooLarge();
         onBytes(bytes, size > 0 ? bytes / size : null);
         yield part;
       }
     }
-    await pipeline(count, createWriteStream(to));
+    await pipeline(whileThereIsRoom(to, count(), noRoom), createWriteStream(to));
   } catch (error) {
     if (error instanceof Problem) throw error;
     throw invalid('osm', `The download from ${host} failed (${reasonOf((error as Error).cause ?? error)}).`);

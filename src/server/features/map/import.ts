@@ -1,20 +1,21 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { type Bounds, boundsAround, type ImportProgress, StreetMap } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
+import { withScratchFile } from '../../disk.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 import { type OsmCounts, type OsmListing, replaceOsmListings } from '../explore/index.ts';
 import type { Converted, Order, Report } from './convert.ts';
-import { draftMap, findMap } from './store.ts';
+import { expectRoomInDatabase } from './room.ts';
+import { draftMap, findMap, type MapDraft } from './store.ts';
 
 const FILE_RADIUS_M = 25_000;
 /** Within what a public Overpass server gives in one query, even for a dense city. */
 const OVERPASS_RADIUS_M = 5000;
+/** Ample for a listing's row and its staged copy, with their indexes. */
+const BYTES_PER_LISTING = 1500;
 
 export type OsmSource = { file: string } | { url: string } | 'overpass';
 
@@ -69,10 +70,8 @@ export async function importOsm(
   const { onProgress, signal, prepare } = options;
   const from = downloadOf(ctx, source);
   const { within, radiusM } = await areaOf(ctx, region, source, options.radiusM);
-  const folder = await mkdtemp(join(tmpdir(), 'travel-assistant-osm-'));
-  const path = source !== 'overpass' && 'file' in source ? source.file : join(folder, 'download');
 
-  return draftMap(ctx, async (draft) => {
+  async function importInto(draft: MapDraft, path: string): Promise<Imported> {
     const listings: OsmListing[] = [];
     const failed = new AbortController();
     let writing = Promise.resolve();
@@ -94,6 +93,7 @@ export async function importOsm(
       },
     ).finally(() => writing);
     onProgress?.({ stage: 'saving', share: null });
+    await expectRoomInDatabase(ctx.settings, listings.length * BYTES_PER_LISTING);
     const counts = await replaceOsmListings(ctx, {
       regionId: region.id,
       listings,
@@ -105,5 +105,8 @@ export async function importOsm(
       },
     });
     return { listings: counts, map: StreetMap.parse(await findMap(ctx.db.sql, region.id)) };
-  }).finally(() => rm(folder, { recursive: true, force: true }));
+  }
+
+  const importFile = (path: string): Promise<Imported> => draftMap(ctx, (draft) => importInto(draft, path));
+  return source !== 'overpass' && 'file' in source ? importFile(source.file) : withScratchFile(importFile);
 }

@@ -4,7 +4,10 @@ import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
+import { finishImport } from './import-job.ts';
+import { importRoutes } from './import-routes.ts';
 import { findMap, readFile, readUnpacked } from './store.ts';
+import { sweepKilledImports } from './sweep.ts';
 
 export { type Imported, type ImportOptions, importOsm, type OsmSource } from './import.ts';
 export { locateOsm } from './locate.ts';
@@ -54,5 +57,8 @@ export const map: Feature = {
         content: content ?? '',
       };
     }),
+
+    ...importRoutes,
   ],
+  jobs: [finishImport, sweepKilledImports],
 };

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
-import { chunk } from 'es-toolkit';
+import { chunk, sumBy } from 'es-toolkit';
 import type { StreetMap } from '../../../contract/map.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db, Sql, Transaction } from '../../db/db.ts';
+import { expectRoomInDatabase } from './room.ts';
 
 export interface MapFile {
   name: string;
@@ -47,6 +48,11 @@ async function removeMap(db: Db, id: string): Promise<void> {
   await db.write(({ sql }) => sql.deleteFrom('maps').where('id', '=', id).execute());
 }
 
+export async function removeUnusedMaps(db: Db, now: number, endedDraftId?: string): Promise<void> {
+  const unused = await db.sql.selectFrom('maps').select(['id', 'keepUntil']).where('regionId', 'is', null).execute();
+  for (const { id, keepUntil } of unused) if (id === endedDraftId || keepUntil < now) await removeMap(db, id);
+}
+
 export interface MapDraft {
   add(files: MapFile[]): Promise<void>;
   /** Makes it the region's map, once `tx` commits. */
@@ -59,7 +65,7 @@ export interface MapDraft {
  * left by an import that was killed.
  */
 export async function draftMap<Result>(
-  { db, clock }: Context,
+  { db, clock, settings }: Context,
   work: (draft: MapDraft) => Promise<Result>,
 ): Promise<Result> {
   const id = randomUUID();
@@ -78,6 +84,10 @@ export async function draftMap<Result>(
           bytes: Buffer.from(bytes),
           sizeBytes: bytes.length,
         }));
+        await expectRoomInDatabase(
+          settings,
+          sumBy(rows, (row) => row.sizeBytes),
+        );
         await db.write(({ sql }) => sql.insertInto('mapFiles').values(rows).execute());
       },
       async publish({ sql }, regionId, facts) {
@@ -90,7 +100,6 @@ export async function draftMap<Result>(
       },
     });
   } finally {
-    const unused = await db.sql.selectFrom('maps').select(['id', 'keepUntil']).where('regionId', 'is', null).execute();
-    for (const map of unused) if (map.id === id || map.keepUntil < clock.now()) await removeMap(db, map.id);
+    await removeUnusedMaps(db, clock.now(), id);
   }
 }

@@ -4,7 +4,8 @@ import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
-import { storePhoto } from './files.ts';
+import type { Upload } from '../../http/route.ts';
+import { encode, storeEncoded } from './files.ts';
 
 export const DAILY_PHOTO_KB: Quota = {
   name: 'photo-kb',
@@ -31,13 +32,15 @@ async function isInUrgentChat(sql: Sql, userId: string): Promise<boolean> {
 }
 
 /** Counts the size of the stored copies, so that one account cannot fill the disk. */
-export async function storeWithinAllowance(ctx: Context, userId: string, bytes: Buffer): Promise<Photo> {
+export async function storeWithinAllowance(ctx: Context, userId: string, file: Upload): Promise<Photo> {
   const max = DAILY_PHOTO_KB.max + ((await isInUrgentChat(ctx.db.sql, userId)) ? URGENT_RESERVE_KB : 0);
   const spend = (kb: number): Promise<void> =>
     ctx.db.write((tx) => spendQuota(tx, { ...DAILY_PHOTO_KB, max }, userId, ctx.clock.now(), kb));
   await spend(LEAST_KB);
-  return storePhoto(ctx, userId, bytes, async (copies) => {
-    const kb = Math.ceil(sumBy(copies, ({ length }) => length) / 1000);
-    if (kb > LEAST_KB) await spend(kb - LEAST_KB);
-  });
+  const photo = await encode(file.bytes);
+  // So that a store that hangs fails each upload at its deadline, and not one after another.
+  file.release();
+  const kb = Math.ceil(sumBy(photo.copies, ({ length }) => length) / 1000);
+  if (kb > LEAST_KB) await spend(kb - LEAST_KB);
+  return storeEncoded(ctx, userId, photo);
 }

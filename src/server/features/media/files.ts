@@ -7,6 +7,7 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { MediaRow } from '../../db/tables/media.ts';
 import { defineJob, type Job } from '../../jobs/jobs.ts';
+import type { EncodedPhoto } from './encode-photo.ts';
 import { areFilesHeld } from './holds.ts';
 
 export interface MediaSubject {
@@ -40,17 +41,18 @@ async function store(ctx: Context, details: Details, copies: Uint8Array[]): Prom
   return row;
 }
 
-/** `admit` may refuse the copies, before anything is stored. */
-export async function storePhoto(
-  ctx: Context,
-  ownerId: string | null,
-  bytes: Buffer,
-  admit?: (copies: Buffer[]) => Promise<void>,
-): Promise<Photo> {
-  const { encodePhoto } = await import('./encode-photo.ts');
-  const { copies, ...details } = await encodePhoto(bytes);
-  await admit?.(copies);
+/** The image library is loaded for the first photo, so that the server is ready sooner. */
+export async function encode(bytes: Buffer): Promise<EncodedPhoto> {
+  return (await import('./encode-photo.ts')).encodePhoto(bytes);
+}
+
+export async function storeEncoded(ctx: Context, ownerId: string | null, photo: EncodedPhoto): Promise<Photo> {
+  const { copies, ...details } = photo;
   return toPhoto(await store(ctx, { ownerId, contentType: 'image/jpeg', ...details }, copies));
+}
+
+export async function storePhoto(ctx: Context, ownerId: string | null, bytes: Buffer): Promise<Photo> {
+  return storeEncoded(ctx, ownerId, await encode(bytes));
 }
 
 /** Stores bytes that the server has made or checked, and returns their address. */

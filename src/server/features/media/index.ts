@@ -27,7 +27,7 @@ export function createMediaFeature(others: Feature[]): Feature {
 
   return {
     routes: [
-      route(mediaApi.upload, (ctx, { user, file }) => storeWithinAllowance(ctx, user.id, file.bytes)),
+      route(mediaApi.upload, (ctx, { user, file }) => storeWithinAllowance(ctx, user.id, file)),
 
       route(mediaApi.read, async (ctx, { user, params, query, headers }) => {
         const media = await ctx.db.sql.selectFrom('media').selectAll().where('id', '=', params.id).executeTakeFirst();

@@ -1,6 +1,7 @@
 import { delay, Mutex } from 'es-toolkit';
 import { type Clock, SECOND_MS } from '../../clock.ts';
 import type { Db } from '../../db/db.ts';
+import { withDeadline } from '../../deadline.ts';
 
 const GAP_MS = SECOND_MS;
 const CALL_TIMEOUT_MS = 4 * SECOND_MS;
@@ -53,7 +54,7 @@ export function createTurns(db: Db, clock: Clock, name: string): InTurn {
       restMs = ms;
     };
     try {
-      return await call({ signal: AbortSignal.timeout(CALL_TIMEOUT_MS), restFor });
+      return await withDeadline(CALL_TIMEOUT_MS, (signal) => call({ signal, restFor }));
     } finally {
       await reserve(clock.now() + restMs, lapsesAt);
     }

@@ -5,6 +5,7 @@ import type Response from 'twilio/lib/http/response.js';
 import type { ServiceContext } from 'twilio/lib/rest/conversations/v1/service.js';
 import { TWILIO_AUTHOR, type TwilioAttributes } from '../../../contract/providers.ts';
 import { SECOND_MS } from '../../clock.ts';
+import { DeadlineError, withDeadline } from '../../deadline.ts';
 
 const TIMEOUT_MS = 5 * SECOND_MS;
 /** Twilio advises 20 minutes or more. No longer, since a token outlives signing out. */
@@ -48,14 +49,15 @@ function unlessDone(error: RestError): undefined {
   if (error.code !== UNIQUE_NAME_TAKEN && error.code !== ALREADY_A_PARTICIPANT) throw error;
 }
 
-/** After a timeout it fails at once for a while, so that a silent Twilio cannot fill every place for jobs. */
+/** After a timeout it fails at once for a while, so that jobs do not pile up behind a silent Twilio. */
 class WaryClient extends twilio.RequestClient {
   private restUntil = 0;
 
   override async request<Data>(options: RequestClient.RequestOptions<Data>): Promise<Response<Data>> {
     if (performance.now() < this.restUntil) throw new Error('it did not answer a moment ago');
-    return super.request(options).catch((error: NodeJS.ErrnoException) => {
-      if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT')
+    // The SDK's own timeout starts afresh with every byte of the reply.
+    return withDeadline(TIMEOUT_MS, () => super.request(options)).catch((error: NodeJS.ErrnoException) => {
+      if (error instanceof DeadlineError || error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT')
         this.restUntil = performance.now() + 2 * TIMEOUT_MS;
       throw error;
     });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
 import {
   isUnderWay,
   OSM_PART_BYTES,
@@ -12,10 +13,12 @@ import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { OsmImportRow } from '../../db/tables/staffing.ts';
+import { hasRoom } from '../../disk.ts';
 import { type Route, route } from '../../http/route.ts';
 import { audit } from '../audit/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { finishImport, partKey } from './import-job.ts';
+import { noRoom } from './room.ts';
 
 const UPLOAD_WAIT_MS = DAY_MS;
 const FIRST_STAGES = { file: 'uploading', address: 'downloading', overpass: 'downloading' } as const;
@@ -32,6 +35,28 @@ async function loadImport(sql: Sql, id: string): Promise<OsmImportRow> {
   const row = await sql.selectFrom('osmImports').selectAll().where('id', '=', id).executeTakeFirst();
   if (!row) throw notFound('import');
   return row;
+}
+
+/** For the parts still to come, and for the one file that they are then joined into. */
+function hasRoomForUpload({ settings }: Context, sizeBytes: number, receivedBytes: number): Promise<boolean> {
+  const partBytes = settings.S3_URL ? 0 : sizeBytes - receivedBytes;
+  return hasRoom({ path: settings.DATA_DIR, bytes: partBytes }, { path: tmpdir(), bytes: sizeBytes });
+}
+
+/** Its job then removes the parts. */
+async function endEarly(
+  ctx: Context,
+  tx: Transaction,
+  id: string,
+  ending: Pick<OsmImportRow, 'status' | 'outcome'>,
+): Promise<void> {
+  await tx.sql
+    .updateTable('osmImports')
+    .set(ending)
+    .where('id', '=', id)
+    .where('status', 'in', ['uploading', 'running'])
+    .execute();
+  await ctx.jobs.add(tx, finishImport, id, { key: id });
 }
 
 async function startImport(ctx: Context, tx: Transaction, regionId: string, order: OsmOrder): Promise<OsmImportRow> {
@@ -65,6 +90,10 @@ async function receivePart(ctx: Context, id: string, index: number, bytes: Buffe
   if (index > row.partsReceived) throw invalid('index', `Send part ${row.partsReceived} next.`);
   const expected = Math.min(OSM_PART_BYTES, order.sizeBytes - index * OSM_PART_BYTES);
   if (bytes.length !== expected) throw invalid('file', `Part ${index} must hold ${expected} bytes.`);
+  if (!(await hasRoomForUpload(ctx, order.sizeBytes, index * OSM_PART_BYTES))) {
+    await ctx.db.write((tx) => endEarly(ctx, tx, id, { status: 'failed', outcome: noRoom().message }));
+    throw noRoom();
+  }
 
   await ctx.media.put(partKey(id, index), bytes);
   const share = (index + 1) / partsIn(order.sizeBytes);
@@ -87,14 +116,15 @@ async function receivePart(ctx: Context, id: string, index: number, bytes: Buffe
 }
 
 export const importRoutes: Route[] = [
-  route(osmImportApi.start, (ctx, { user, params, body }) =>
-    ctx.db.write(async (tx) => {
+  route(osmImportApi.start, async (ctx, { user, params, body }) => {
+    if (body.from === 'file' && !(await hasRoomForUpload(ctx, body.sizeBytes, 0))) throw noRoom();
+    return ctx.db.write(async (tx) => {
       const { id: regionId } = await loadRegion(tx.sql, params.id);
       const summary = 'Started an OpenStreetMap import';
       await audit(ctx, tx, { actorId: user.id, action: 'region.import', summary, regionId });
       return toImport(await startImport(ctx, tx, regionId, body));
-    }),
-  ),
+    });
+  }),
 
   route(osmImportApi.latest, async ({ db }, { params }) => {
     const row = await db.sql
@@ -112,13 +142,7 @@ export const importRoutes: Route[] = [
   route(osmImportApi.cancel, (ctx, { params }) =>
     ctx.db.write(async (tx) => {
       const { id } = await loadImport(tx.sql, params.id);
-      await tx.sql
-        .updateTable('osmImports')
-        .set({ status: 'cancelled' })
-        .where('id', '=', id)
-        .where('status', 'in', ['uploading', 'running'])
-        .execute();
-      await ctx.jobs.add(tx, finishImport, id, { key: id });
+      await endEarly(ctx, tx, id, { status: 'cancelled', outcome: '' });
     }),
   ),
 ];

@@ -1,8 +1,3 @@
-import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { range } from 'es-toolkit';
 import type { Updateable } from 'kysely';
 import * as z from 'zod';
@@ -11,9 +6,12 @@ import { Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { OsmImportRow } from '../../db/tables/staffing.ts';
+import { whileThereIsRoom, withScratchFile } from '../../disk.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { type ImportOptions, importOsm, type OsmSource } from '../map/index.ts';
+import { writeDurably } from '../../ports/media/files.ts';
 import { loadRegion } from '../regions/index.ts';
+import { type Imported, type ImportOptions, importOsm } from './import.ts';
+import { noRoom } from './room.ts';
 
 const REPORT_EVERY_MS = 500;
 
@@ -28,38 +26,33 @@ async function updateRunning(sql: Sql, id: string, changes: Updateable<OsmImport
   return (await running.set(changes).returning('id').executeTakeFirst()) !== undefined;
 }
 
-async function sourceOf(
-  { media }: Context,
-  row: OsmImportRow,
-  folder: string,
-  signal: AbortSignal,
-): Promise<OsmSource> {
-  const order = OsmOrder.parse(JSON.parse(row.order));
-  if (order.from !== 'file') return order.from === 'overpass' ? 'overpass' : { url: order.url };
-  async function* readParts(): AsyncGenerator<Buffer> {
-    for (const index of range(row.partsReceived)) yield* await media.read(partKey(row.id, index));
+async function* readParts({ media }: Context, row: OsmImportRow, signal: AbortSignal): AsyncGenerator<Buffer> {
+  for (const index of range(row.partsReceived)) {
+    signal.throwIfAborted();
+    yield* await media.read(partKey(row.id, index));
   }
-  const file = join(folder, 'upload');
-  await pipeline(readParts, createWriteStream(file), { signal });
-  return { file };
 }
 
-async function work(
+async function importOrdered(
   ctx: Context,
   row: OsmImportRow,
   options: ImportOptions & { signal: AbortSignal },
-): Promise<string> {
-  const folder = await mkdtemp(join(tmpdir(), 'travel-assistant-upload-'));
-  try {
-    const source = await sourceOf(ctx, row, folder, options.signal);
-    const { listings } = await importOsm(ctx, await loadRegion(ctx.db.sql, row.regionId), source, options);
-    const [added, updated, removed] = [listings.added, listings.updated, listings.removed].map((count) =>
-      count.toLocaleString('en'),
-    );
-    return `Imported. Listings: ${added} added, ${updated} updated, ${removed} removed.`;
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+): Promise<Imported> {
+  const region = await loadRegion(ctx.db.sql, row.regionId);
+  const order = OsmOrder.parse(JSON.parse(row.order));
+  if (order.from === 'overpass') return importOsm(ctx, region, 'overpass', options);
+  if (order.from === 'address') return importOsm(ctx, region, { url: order.url }, options);
+  return withScratchFile(async (file) => {
+    await writeDurably(file, whileThereIsRoom(file, readParts(ctx, row, options.signal), noRoom));
+    return importOsm(ctx, region, { file }, options);
+  });
+}
+
+function describe({ listings }: Imported): string {
+  const [added, updated, removed] = [listings.added, listings.updated, listings.removed].map((count) =>
+    count.toLocaleString('en'),
+  );
+  return `Imported. Listings: ${added} added, ${updated} updated, ${removed} removed.`;
 }
 
 /** Progress goes out, and a cancellation comes in, through the row, which every server can reach. */
@@ -75,7 +68,7 @@ async function carryOut(ctx: Context, row: OsmImportRow, stopping: AbortSignal):
     );
   }, REPORT_EVERY_MS);
   try {
-    const outcome = await work(ctx, row, {
+    const imported = await importOrdered(ctx, row, {
       signal: AbortSignal.any([cancelled.signal, stopping]),
       isBackground: true,
       onProgress(latest) {
@@ -88,7 +81,11 @@ async function carryOut(ctx: Context, row: OsmImportRow, stopping: AbortSignal):
     });
     // A cancellation that waited for the publishing transaction came too late.
     await ctx.db.write(({ sql }) =>
-      sql.updateTable('osmImports').set({ status: 'done', outcome }).where('id', '=', row.id).execute(),
+      sql
+        .updateTable('osmImports')
+        .set({ status: 'done', outcome: describe(imported) })
+        .where('id', '=', row.id)
+        .execute(),
     );
   } catch (error) {
     // The job starts again with the server.

@@ -1,0 +1,17 @@
+import { Problem } from '../../../contract/problem.ts';
+import { hasRoom, type Need } from '../../disk.ts';
+import type { Settings } from '../../settings.ts';
+
+export function noRoom(): Problem {
+  const advice = 'Free some space, or use an extract of a smaller area.';
+  return new Problem(507, 'storage_full', `The server’s disk has no room for this import. ${advice}`);
+}
+
+export async function expectRoom(...needs: Need[]): Promise<void> {
+  if (!(await hasRoom(...needs))) throw noRoom();
+}
+
+/** PostgreSQL's disk cannot be seen from here. SQLite writes everything twice, first to its log. */
+export async function expectRoomInDatabase({ DATABASE_URL, DATA_DIR }: Settings, bytes: number): Promise<void> {
+  if (!DATABASE_URL) await expectRoom({ path: DATA_DIR, bytes: 2 * bytes });
+}
