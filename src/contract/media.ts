@@ -4,9 +4,24 @@ import { invalid } from './problem.ts';
 
 const MAX_PHOTO_BYTES = 25_000_000;
 export const MAX_PHOTO_PIXELS = 120_000_000;
-/** The longest side of each stored copy of a photo, smallest first. */
+/** The longest side of each stored copy of a photo of the usual shape, smallest first. */
 export const PHOTO_SIZES_PX = [480, 960, 1600] as const;
 export const LARGEST_PHOTO_PX = Math.max(...PHOTO_SIZES_PX);
+
+/** Of a copy's size. It keeps the largest within what every browser's canvas can hold. */
+const LONGEST_MULTIPLE = 10;
+
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+/** The copy for a size. A long picture, such as a screenshot of a whole page, keeps half of `px` across, to stay readable. */
+export function fitPhoto({ width, height }: PhotoSize, px: number): PhotoSize {
+  const [short, long] = [Math.min(width, height), Math.max(width, height)];
+  const scale = Math.min(1, Math.max(px / long, px / 2 / short), (LONGEST_MULTIPLE * px) / long);
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
 
 const MEDIA_PREFIX = '/api/media/';
 export const MediaUrl = z.string().regex(/^\/api\/media\/[\w-]{1,64}$/, 'Use the address that the upload returned.');

@@ -37,6 +37,23 @@ test('a sideways photo with a position reaches the expert upright, with no metad
   expect(await metadataInStoredCopies(world)).toEqual([]);
 });
 
+test.for([
+  [1080, 9000, 1, [800, 6667]],
+  [9000, 1080, 6, [800, 6667]],
+  [6000, 1000, 1, [4800, 800]],
+  [600, 32_000, 1, [300, 16_000]],
+  [3200, 1800, 1, [1600, 900]],
+])('a picture of %i×%i in orientation %i is stored as %j', async ([width, height, orientation, stored], { world }) => {
+  const person = await world.person();
+  const original = sharp({ create: { width, height, channels: 3, background: 'white' } }).withMetadata({ orientation });
+  const photo = await upload(person, await original.jpeg().toBuffer());
+  const [largest, middle] = await Promise.all(
+    [undefined, 960].map(async (size) => sharp(await download(person, photo.url, size)).metadata()),
+  );
+  for (const each of [photo, largest]) expect([each.width, each.height]).toEqual(stored);
+  expect(middle.width).toBe(stored[0] * 0.6);
+});
+
 test('what is not a whole photo of an allowed size is refused with the cause', async ({ world }) => {
   const person = await world.person();
   const noise = { width: 400, height: 400, channels: 3, background: 'grey', noise: { type: 'gaussian' } };

@@ -1,15 +1,15 @@
 import { faultOfFix } from '../../../contract/assist.ts';
 import type { MessageContent } from '../../../contract/chat.ts';
 import { formatDistance } from '../../../contract/geo.ts';
-import { checkPhotoSize, LARGEST_PHOTO_PX } from '../../../contract/media.ts';
+import { checkPhotoSize, fitPhoto, LARGEST_PHOTO_PX } from '../../../contract/media.ts';
 import type { Fix } from '../../ports/device/port.ts';
 
 const SHRINK_FROM_BYTES = 500_000;
 
 async function shrink(photo: Blob): Promise<Blob> {
   const image = await createImageBitmap(photo);
-  const scale = Math.min(1, LARGEST_PHOTO_PX / Math.max(image.width, image.height));
-  const canvas = new OffscreenCanvas(Math.round(image.width * scale), Math.round(image.height * scale));
+  const { width, height } = fitPhoto(image, LARGEST_PHOTO_PX);
+  const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('There is no canvas to draw on');
   context.imageSmoothingQuality = 'high';

@@ -1,7 +1,7 @@
 import { imageOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import type { Post } from '../../../contract/feed.ts';
-import { PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { fitPhoto, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { useIsOnline, useServices, useUser } from '../../runtime/context.ts';
 import { useObjectUrl } from '../../runtime/object-url.ts';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
@@ -33,7 +33,7 @@ function PublicImage({ post, fit, alt }: PostPhotoProps & { alt: string }): Reac
 
   const { width = 1, height = 1 } = post.photo ?? {};
   const addressOf = (size: number): string => `${serverUrl}${post.photoUrl}?size=${size}`;
-  const widthAt = (size: number): number => Math.ceil((size * width) / Math.max(width, height));
+  const widthAt = (size: number): number => fitPhoto({ width, height }, size).width;
   return (
     <img
       loading="lazy"

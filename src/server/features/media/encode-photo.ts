@@ -1,6 +1,12 @@
 import { limitAsync } from 'es-toolkit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
-import { LARGEST_PHOTO_PX, MAX_PHOTO_PIXELS, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import {
+  fitPhoto,
+  LARGEST_PHOTO_PX,
+  MAX_PHOTO_PIXELS,
+  PHOTO_SIZES_PX,
+  type PhotoSize,
+} from '../../../contract/media.ts';
 import { fieldProblem, type Problem } from '../../../contract/problem.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 
@@ -34,12 +40,12 @@ function refuse(message: string, status = 400): Problem {
   return fieldProblem(status, status === 413 ? 'too_large' : 'bad_photo', 'file', message);
 }
 
-function fitWithin(image: Sharp, px: number): Sharp {
-  return image.resize(px, px, { fit: 'inside', withoutEnlargement: true });
+function fitWithin(image: Sharp, size: PhotoSize, px: number): Sharp {
+  return image.resize({ ...fitPhoto(size, px), fit: 'fill' });
 }
 
-export function shrink(image: Sharp): Promise<Pixels> {
-  return fitWithin(image, LARGEST_PHOTO_PX)
+export async function shrink(image: Sharp): Promise<Pixels> {
+  return fitWithin(image, (await image.metadata()).autoOrient, LARGEST_PHOTO_PX)
     .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -88,7 +94,7 @@ export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   const image = (): Sharp => sharp(data, { raw: { width, height, channels } });
   const [dot, ...copies] = await Promise.all([
     inTurn(() => image().resize(1, 1, { fit: 'fill' }).toColourspace('srgb').raw().toBuffer()),
-    ...PHOTO_SIZES_PX.map((px) => inTurn(() => fitWithin(image(), px).jpeg({ quality: 80 }).toBuffer())),
+    ...PHOTO_SIZES_PX.map((px) => inTurn(() => fitWithin(image(), info, px).jpeg({ quality: 80 }).toBuffer())),
   ]);
   return { copies, width, height, colour: `#${dot.toString('hex', 0, 3)}` };
 }
