@@ -36,7 +36,7 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Searc
         value={value}
         onChange={(event) => onChange(event.target.value)}
         onKeyDown={(event) => {
-          if (event.key !== 'Enter' || event.nativeEvent.isComposing) return;
+          if (event.key !== 'Enter') return;
           event.preventDefault();
           event.currentTarget.blur();
         }}
