@@ -7,6 +7,7 @@ import { requiredText, textUpTo } from './text.ts';
 
 export const MAX_MESSAGE_LENGTH = 1600;
 export const MESSAGE_PAGE_SIZE = 100;
+export const CHAT_LIST_PAGE_SIZE = 30;
 export const WAITING_NOTICE_MS = 120_000;
 /** A chat returns to the queue when its expert has not written this long after accepting, */
 export const FIRST_ANSWER_MS = 180_000;
@@ -56,6 +57,10 @@ export const Conversation = z.object({
   closedAt: Timestamp.nullable(),
   /** Its shared positions have been erased, some time after it closed. */
   isExpired: z.boolean(),
+  /** When the time until all of it is erased began to count. Null while it is kept. */
+  erasureFrom: Timestamp.nullable().default(null),
+  /** Grows whenever messages are replaced by "removed", which is all that ever changes one. */
+  removals: z.number().default(0),
   /** Messages are numbered 1 to `lastSeq` with no gaps. */
   lastSeq: Seq,
   travellerReadSeq: Seq,

@@ -7,9 +7,14 @@ import { expect } from 'vitest';
 import { createOutbox } from '../../src/app/features/chat/outbox.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { mediaApi } from '../../src/contract/media.ts';
-import { DAY_MS } from '../../src/server/clock.ts';
+import { DAY_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { spendQuota } from '../../src/server/db/quotas.ts';
-import { BULKY_MESSAGES } from '../../src/server/features/chat/bulky.ts';
+import {
+  BULKY_MESSAGES,
+  LOCAL_MESSAGES,
+  URGENT_MESSAGES,
+  URGENT_TRICKLE,
+} from '../../src/server/features/chat/caps.ts';
 import { DAILY_PHOTO_KB } from '../../src/server/features/media/allowance.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { requestHelp } from '../support/assist.ts';
@@ -69,4 +74,39 @@ test('long messages have a daily cap, and short ones go on', async ({ world }) =
   expect(await send()).toEqual(stored);
   await expectProblem(traveller.send(chat, long), 429, 'daily_limit');
   expect(await traveller.send(chat, '痛'.repeat(1600))).toMatchObject({ seq: 2 });
+});
+
+test('a traveller’s short messages have a daily cap, which spares experts and only slows an emergency', async ({
+  world,
+}) => {
+  const { traveller, expert, chat } = await world.activeChat();
+  const other = await world.activeChat();
+  await useAllBut(world, LOCAL_MESSAGES, traveller, 1);
+  await useAllBut(world, LOCAL_MESSAGES, expert, 0);
+  const id = randomUUID();
+  const last = await traveller.send(chat, 'The last', id);
+  expect(await traveller.send(chat, 'The last', id)).toEqual(last);
+  await Promise.all([
+    other.traveller.send(other.chat, 'Sent at the same moment'),
+    expectProblem(traveller.send(chat, 'One more'), 429, 'daily_limit'),
+    expert.send(chat, 'An answer'),
+  ]);
+  await traveller.close(chat);
+  const next = await traveller.ask();
+  await expectProblem(traveller.send(next, 'In a new chat'), 429, 'daily_limit');
+
+  const medical = await traveller.ask('medical');
+  await useAllBut(world, URGENT_MESSAGES, traveller, 1);
+  for (let n = 0; n <= URGENT_TRICKLE.max; n++) await traveller.send(medical, 'Help');
+  const session = { api: traveller.api, saved: createMemorySaved(), ended: AbortSignal.abort() };
+  const outbox = createOutbox(session, () => undefined);
+  await outbox.add(medical.id, { content: { kind: 'text', body: 'My chest hurts' } });
+  await outbox.flush();
+  expect(outbox.unsent.get().map(({ failure }) => failure)).toEqual([undefined]);
+  await world.advance(MINUTE_MS);
+  await outbox.flush();
+  expect((await traveller.read(medical)).at(-1).body).toBe('My chest hurts');
+
+  await world.advance(DAY_MS);
+  expect(await traveller.send(next, 'Good morning')).toMatchObject({ seq: 1 });
 });

@@ -13,6 +13,7 @@ import * as operations from './migrations/011-operations.ts';
 import * as reliability from './migrations/012-reliability.ts';
 import * as indexes from './migrations/013-indexes.ts';
 import * as attention from './migrations/015-attention.ts';
+import * as erasure from './migrations/016-erasure.ts';
 import * as facilities from './migrations/017-facilities.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import type { Tables } from './tables.ts';
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '012-reliability': reliability,
   '013-indexes': indexes,
   '015-attention': attention,
+  '016-erasure': erasure,
   '017-facilities': facilities,
   '021-jobs': jobs,
 };

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto';
+import { countBy } from 'es-toolkit';
+import { sql as raw } from 'kysely';
 import { Problem } from '../../contract/problem.ts';
 import { HOUR_MS, MINUTE_MS } from '../clock.ts';
 import type { Transaction } from './db.ts';
@@ -26,26 +28,44 @@ function describeWait(waitMs: number): string {
   return new Intl.RelativeTimeFormat('en').format(Math.ceil(waitMs / size), unit);
 }
 
-async function countUse(
+/** One statement, however many subjects there are. One that is listed twice is counted twice. */
+function countUses(
   { sql }: Transaction,
   quota: Allowance,
-  subject: string,
+  subjects: string[],
   now: number,
   amount = 1,
-): Promise<{ used: number; resetsAt: number }> {
-  const key = keyOf(quota, subject);
-  await sql.deleteFrom('quotas').where('key', '=', key).where('resetsAt', '<=', now).execute();
+): Promise<{ key: string; used: number; resetsAt: number }[]> {
+  // Sorted, so that two transactions lock their rows in the same order.
+  const counts = Object.entries(countBy(subjects.map((subject) => keyOf(quota, subject)).sort(), (key) => key));
   return sql
     .insertInto('quotas')
-    .values({ key, used: amount, resetsAt: now + quota.windowMs })
-    .onConflict((clash) => clash.column('key').doUpdateSet((row) => ({ used: row('quotas.used', '+', amount) })))
-    .returning(['used', 'resetsAt'])
-    .executeTakeFirstOrThrow();
+    .values(counts.map(([key, times]) => ({ key, used: times * amount, resetsAt: now + quota.windowMs })))
+    .onConflict((clash) =>
+      clash.column('key').doUpdateSet({
+        used: raw`excluded.used + case when quotas."resetsAt" > ${now} then quotas.used else 0 end`,
+        resetsAt: raw`case when quotas."resetsAt" > ${now} then quotas."resetsAt" else excluded."resetsAt" end`,
+      }),
+    )
+    .returning(['key', 'used', 'resetsAt'])
+    .execute();
+}
+
+/** Counts one use for each subject, and returns those that are now past the cap. */
+export async function findPastQuota(
+  tx: Transaction,
+  quota: Allowance,
+  subjects: string[],
+  now: number,
+): Promise<string[]> {
+  if (subjects.length === 0) return [];
+  const past = (await countUses(tx, quota, subjects, now)).filter(({ used }) => used > quota.max);
+  return subjects.filter((subject) => past.some(({ key }) => key === keyOf(quota, subject)));
 }
 
 /** Counts one use, for work that is skipped rather than refused past the cap. */
 export async function fitsQuota(tx: Transaction, quota: Allowance, subject: string, now: number): Promise<boolean> {
-  return (await countUse(tx, quota, subject, now)).used <= quota.max;
+  return (await findPastQuota(tx, quota, [subject], now)).length === 0;
 }
 
 export async function spendQuota(
@@ -55,12 +75,12 @@ export async function spendQuota(
   now: number,
   amount = 1,
 ): Promise<void> {
-  const { used, resetsAt } = await countUse(tx, quota, subject, now, amount);
-  if (used > quota.max) {
+  const [count] = await countUses(tx, quota, [subject], now, amount);
+  if (count && count.used > quota.max) {
     throw new Problem(
       429,
       quota.code ?? 'too_many_requests',
-      `${quota.refusal}. Try again ${describeWait(resetsAt - now)}.`,
+      `${quota.refusal}. Try again ${describeWait(count.resetsAt - now)}.`,
     );
   }
 }

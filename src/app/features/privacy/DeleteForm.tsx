@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
 import { privacyApi } from '../../../contract/privacy.ts';
+import { ORPHANED_CHAT_DAYS } from '../../../contract/retention.ts';
 import { useOptionalSession, useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
@@ -27,8 +28,8 @@ export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {
     <Form form={form}>
       <p>
         <strong>This cannot be undone.</strong> Your posts, smiles, photos, shared positions and what you wrote in
-        medical chats are erased. Your other messages stay, from “Deleted user”. Open chats and requests for help are
-        closed.
+        medical and roadside chats are erased. Your questions for local advice are shown as from “Deleted user”, and are
+        erased after {ORPHANED_CHAT_DAYS} days. Open chats and requests for help are closed.
       </p>
       {email ? (
         <p className="soft">Signed in as {email}</p>

@@ -19,8 +19,11 @@ export interface ChatTables {
     queuedAt: EpochMs;
     acceptedAt: EpochMs | null;
     closedAt: EpochMs | null;
-    /** Its retention has run out, and its medical content or positions are erased. */
+    /** It closed a retention period ago, and its positions are erased. */
     isExpired: Generated<Flag>;
+    /** Set while its erasure counts from something other than closing: a deletion, or the upgrade that brought the rule. */
+    erasureFrom: EpochMs | null;
+    removals: Generated<number>;
     lastMessageAt: EpochMs;
     lastSeq: number;
     travellerReadSeq: number;

@@ -29,7 +29,13 @@ export function selectConversations(sql: Sql): SelectQueryBuilder<Tables, 'conve
     .select((row) => [nameOf(row, 'travellerId').as('travellerName'), nameOf(row, 'expertId').as('expertName')]);
 }
 
+/** A medical or roadside chat counts from its closing. Local advice is kept while its traveller has an account. */
+export function erasureStartOf({ erasureFrom, category, closedAt }: ConversationRow): number | null {
+  return erasureFrom ?? (category === 'local' ? null : closedAt);
+}
+
 export function toConversation(row: NamedConversation): Conversation {
+  const erasureFrom = erasureStartOf(row);
   return {
     id: row.id,
     travellerId: row.travellerId,
@@ -45,6 +51,8 @@ export function toConversation(row: NamedConversation): Conversation {
     version: row.version,
     isMedicalOffered: row.isMedicalOffered === 1,
     isExpired: row.isExpired === 1,
+    erasureFrom: erasureFrom === null ? null : toTimestamp(erasureFrom),
+    removals: row.removals,
     closedAt: row.closedAt === null ? null : toTimestamp(row.closedAt),
     travellerName: row.travellerName ?? DELETED_USER.displayName,
     expertName: row.expertId && (row.expertName ?? DELETED_USER.displayName),

@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
-import { conversationLost, REMOVED_CONTENT } from '../../../contract/chat.ts';
-import { retentionCutoff } from '../../../contract/retention.ts';
+import { CHAT_CATEGORIES, conversationLost, REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { erasureCutoff, retentionCutoff } from '../../../contract/retention.ts';
 import { DAY_MS, HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { removeMedia } from '../media/index.ts';
-import { changeConversation, closeConversation, lockConversation } from './conversations.ts';
+import { changeConversation, closeConversation, erasureStartOf, lockConversation } from './conversations.ts';
 import { isHeld } from './held.ts';
 import { CHAT_MEDIA } from './messages.ts';
 
@@ -36,14 +36,14 @@ async function closeAbandoned(ctx: Context, stopping: AbortSignal): Promise<void
 }
 
 /** Its times and rating stay for the service report, with no link to either person. */
-async function eraseMedicalChat(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
+async function eraseChat(ctx: Context, tx: Transaction, chat: ConversationRow): Promise<void> {
   const { id, travellerId, expertId } = chat;
   await tx.sql.deleteFrom('messages').where('conversationId', '=', id).execute();
   for (const feature of ctx.features) await feature.chatErased?.(tx, id);
   await removeMedia(ctx, tx, { subjectKind: CHAT_MEDIA, subjectId: id });
   await tx.sql
     .updateTable('conversations')
-    .set({ isExpired: 1, travellerId: DELETED_USER.id, expertId: expertId && DELETED_USER.id })
+    .set({ isExpired: 1, erasureFrom: null, travellerId: DELETED_USER.id, expertId: expertId && DELETED_USER.id })
     .where('id', '=', id)
     .execute();
   const readers = [travellerId, expertId].filter((userId) => userId !== DELETED_USER.id);
@@ -57,7 +57,7 @@ async function erasePositions(ctx: Context, tx: Transaction, chat: ConversationR
     .set(REMOVED_CONTENT)
     .where((row) => row.and({ conversationId: chat.id, kind: 'location' }))
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows > 0) await changeConversation(ctx, tx, chat, { isExpired: 1 });
+  if (numUpdatedRows > 0) await changeConversation(ctx, tx, chat, { isExpired: 1, removals: chat.removals + 1 });
   else await tx.sql.updateTable('conversations').set({ isExpired: 1 }).where('id', '=', chat.id).execute();
 }
 
@@ -67,20 +67,24 @@ export const expireChats = defineJob({
   everyMs: HOUR_MS,
   async run(ctx, _payload, stopping) {
     await closeAbandoned(ctx, stopping);
-    const due = ctx.db.sql
-      .selectFrom('conversations')
-      .select('id')
-      .where('isExpired', '=', 0)
-      .where('closedAt', '<=', retentionCutoff(ctx.settings.RETENTION_DAYS, ctx.clock.now()))
-      .limit(CHATS_PER_WRITE);
-    for (let chats = await due.execute(); chats.length > 0; chats = await due.execute()) {
-      stopping.throwIfAborted();
-      await ctx.db.write(async (tx) => {
-        for (const { id } of chats) {
-          const chat = await lockConversation(tx, id);
-          await (chat.category === 'medical' ? eraseMedicalChat : erasePositions)(ctx, tx, chat);
-        }
-      });
+    const [days, now] = [ctx.settings.RETENTION_DAYS, ctx.clock.now()];
+    const some = ctx.db.sql.selectFrom('conversations').select('id').limit(CHATS_PER_WRITE);
+    const dueByClosing = some.where('isExpired', '=', 0).where('closedAt', '<=', retentionCutoff(days, now));
+    const dueOtherwise = CHAT_CATEGORIES.map((category) =>
+      some.where('category', '=', category).where('erasureFrom', '<=', erasureCutoff(category, days, now)),
+    );
+    for (const due of [dueByClosing, ...dueOtherwise]) {
+      for (let chats = await due.execute(); chats.length > 0; chats = await due.execute()) {
+        stopping.throwIfAborted();
+        await ctx.db.write(async (tx) => {
+          for (const { id } of chats) {
+            const chat = await lockConversation(tx, id);
+            const from = erasureStartOf(chat);
+            const isWhole = from !== null && from <= erasureCutoff(chat.category, days, now);
+            await (isWhole ? eraseChat : erasePositions)(ctx, tx, chat);
+          }
+        });
+      }
     }
   },
 });

@@ -1,6 +1,6 @@
 import type { Expression, ExpressionBuilder } from 'kysely';
 import * as z from 'zod';
-import type { ConversationSummary } from '../../../contract/chat.ts';
+import { CHAT_LIST_PAGE_SIZE, type ConversationSummary } from '../../../contract/chat.ts';
 import type { Page } from '../../../contract/endpoint.ts';
 import type { Sql } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
@@ -9,7 +9,6 @@ import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
 import { selectConversations, toConversation } from './conversations.ts';
 
-const PAGE_SIZE = 30;
 const InboxKey = z.tuple([z.int32(), z.int(), z.string()]);
 const AHEAD_OF_ALL: z.infer<typeof InboxKey> = [2, 0, ''];
 
@@ -46,7 +45,7 @@ const readPage = prepare((sql, { userId, isOpen, lastMessageAt, id }: Paged) => 
     .orderBy('isOpen', 'desc')
     .orderBy('lastMessageAt', 'desc')
     .orderBy('id', 'desc')
-    .limit((row) => row.lit(PAGE_SIZE + 1));
+    .limit((row) => row.lit(CHAT_LIST_PAGE_SIZE + 1));
   return sql
     .selectFrom(page.as('page'))
     .leftJoin('messages as last', (join) =>
@@ -67,7 +66,7 @@ export async function listConversations(
   const [isOpen, lastMessageAt, id] = readCursor(cursor, InboxKey) ?? AHEAD_OF_ALL;
   return toPage(
     await readPage(sql, { userId, isOpen, lastMessageAt, id }),
-    PAGE_SIZE,
+    CHAT_LIST_PAGE_SIZE,
     (row) => [row.isOpen, row.lastMessageAt, row.id],
     (row) => {
       const { unread, kind, body, senderId } = row;

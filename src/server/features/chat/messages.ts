@@ -7,15 +7,14 @@ import {
   messageAdded,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, notFound } from '../../../contract/problem.ts';
+import { conflict, notFound, Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { prepare } from '../../db/prepared.ts';
-import { spendQuota } from '../../db/quotas.ts';
 import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
 import { attachMedia } from '../media/index.ts';
-import { BULKY_MESSAGES, isBulky } from './bulky.ts';
+import { spendCaps } from './caps.ts';
 import { announceQueue, channelOf } from './conversations.ts';
 
 export const CHAT_MEDIA = 'conversation';
@@ -77,6 +76,7 @@ async function appendMessages(ctx: Context, tx: Transaction, messages: readonly 
 
   const stored: Message[] = [];
   for (const { conversation, row } of numbered) stored.push(await deliver(ctx, tx, conversation, row));
+  await spendCaps(tx, numbered, sentAt);
   return stored;
 }
 
@@ -87,7 +87,6 @@ async function deliver(
   row: MessageRow,
 ): Promise<Message> {
   if (conversation.status === 'closed') throw conflict('closed', 'This chat was closed before the message was sent.');
-  if (isBulky(row)) await spendQuota(tx, BULKY_MESSAGES, row.senderId, row.sentAt);
   const channel = channelOf(conversation);
   if (row.kind === 'image') {
     await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });
@@ -100,11 +99,14 @@ async function deliver(
 }
 
 async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
+  let refusal = conflict('id_reused', 'A different message already has this id.');
   try {
     const [sent] = await ctx.db.write((tx) => appendMessages(ctx, tx, [message]));
     if (sent) return sent;
   } catch (error) {
-    if (!(error instanceof AlreadyStored)) throw error;
+    // An expert who has lost the chat since must still learn that their message was sent.
+    if (error instanceof Problem && error.status === 404) refusal = error;
+    else if (!(error instanceof AlreadyStored)) throw error;
   }
   const { conversationId, id, senderId, kind, body, lat = null, lon = null } = message;
   const stored = await ctx.db.sql
@@ -113,7 +115,7 @@ async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
     .where((row) => row.and({ conversationId, id, senderId, kind, body }))
     .executeTakeFirst();
   if (stored?.lat === lat && stored.lon === lon && stored.card === cardOf(message)) return toMessage(stored);
-  throw conflict('id_reused', 'A different message already has this id.');
+  throw refusal;
 }
 
 /** Messages that arrive together share one transaction. If any is refused, each is tried alone for its own answer. */

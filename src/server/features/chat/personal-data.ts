@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
-import { type ExpressionBuilder, sql as raw, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import { type Expression, type ExpressionBuilder, sql as raw, type SqlBool } from 'kysely';
 import { DELETED_USER } from '../../../contract/account.ts';
-import { type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
+import { isParticipant, type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { PersonalData } from '../../feature.ts';
@@ -50,15 +50,22 @@ async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
   return messages;
 }
 
-async function disown(sent: UpdateQueryBuilder<Tables, 'messages', 'messages', UpdateResult>): Promise<void> {
+async function disown(sql: Sql, isSent: Expression<SqlBool>): Promise<void> {
+  // So that devices fetch these chats again, those that an expert had passed on included.
+  await sql
+    .updateTable('conversations')
+    .set((row) => ({ removals: row('removals', '+', 1), version: row('version', '+', 1) }))
+    .where('id', 'in', sql.selectFrom('messages').select('conversationId').where(isSent))
+    .execute();
+  const sent = sql.updateTable('messages').where(isSent);
   // Blanked, not deleted: devices rely on sequence numbers having no gaps.
   await sent
     .set(REMOVED_CONTENT)
     .where((row) => {
       const chat = chatOf(row);
       // An expert's card is advice, but a place that a traveller attached may be where they sleep.
-      const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', DELETED_USER.id);
-      return row('kind', 'in', ['image', 'location']).or(isTravellersCard).or(chat.select('category'), '=', 'medical');
+      const isTravellersCard = row('kind', '=', 'card').and(chat.select('travellerId'), '=', row.ref('senderId'));
+      return row('kind', 'in', ['image', 'location']).or(isTravellersCard).or(chat.select('category'), '<>', 'local');
     })
     .execute();
   await sent.set({ senderId: DELETED_USER.id }).execute();
@@ -85,24 +92,32 @@ export const personalData: PersonalData = {
     for (let keys = await some.execute(); keys.length > 0; keys = await some.execute()) {
       const list = raw.join(keys.map(({ conversationId, seq }) => raw`(${conversationId}, cast(${seq} as integer))`));
       const isListed = raw<boolean>`("conversationId", seq) in (select * from (values ${list}) as listed)`;
-      await db.write(({ sql }) => disown(sql.updateTable('messages').where(isListed)));
+      await db.write(({ sql }) => disown(sql, isListed));
     }
   },
 
   async erase(ctx, tx, userId) {
-    const own = tx.sql
+    const own = await tx.sql
       .selectFrom('conversations')
       .select('id')
-      .where((row) => row.or({ travellerId: userId, expertId: userId }));
-    for (const { id } of await own.execute()) {
+      .where((row) => row.or({ travellerId: userId, expertId: userId }))
+      .execute();
+    // Closed first, so that no message can follow those that are removed.
+    for (const { id } of own) {
       const conversation = await lockConversation(tx, id);
-      const side = conversation.travellerId === userId ? 'travellerId' : 'expertId';
-      if (conversation[side] !== userId) continue;
-      if (conversation.status !== 'closed') await closeConversation(ctx, tx, conversation);
-      await changeConversation(ctx, tx, await lockConversation(tx, id), { [side]: DELETED_USER.id });
+      if (isParticipant(conversation, userId)) await closeConversation(ctx, tx, conversation);
     }
-
-    await disown(tx.sql.updateTable('messages').where('senderId', '=', userId));
+    await disown(tx.sql, raw`"senderId" = ${userId}`);
+    for (const { id } of own) {
+      const conversation = await lockConversation(tx, id);
+      if (!isParticipant(conversation, userId)) continue;
+      const side = conversation.travellerId === userId ? 'travellerId' : 'expertId';
+      const isOrphaned = side === 'travellerId' && conversation.category === 'local';
+      await changeConversation(ctx, tx, conversation, {
+        [side]: DELETED_USER.id,
+        ...(isOrphaned && { erasureFrom: ctx.clock.now() }),
+      });
+    }
     await removeMedia(ctx, tx, { ownerId: userId, subjectKind: CHAT_MEDIA });
   },
 };

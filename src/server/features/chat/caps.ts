@@ -1,0 +1,56 @@
+import { DAY_MS, MINUTE_MS } from '../../clock.ts';
+import type { Transaction } from '../../db/db.ts';
+import { findPastQuota, type Quota, spendQuota } from '../../db/quotas.ts';
+import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
+
+/** More than a message of full length takes in Arabic, Chinese or Russian. */
+const BULKY_FROM_BYTES = 8000;
+
+/** Length counts what a reader sees, so one message can weigh over 100 kB. */
+export const BULKY_MESSAGES: Quota = {
+  name: 'bulky-message',
+  max: 1000,
+  windowMs: DAY_MS,
+  refusal: 'You have reached today’s limit for long messages, but can still send short ones',
+  code: 'daily_limit',
+};
+
+/** One every 17 seconds, day and night. */
+export const LOCAL_MESSAGES: Quota = {
+  name: 'local-message',
+  max: 5000,
+  windowMs: DAY_MS,
+  refusal: 'You have reached today’s limit for local advice, but Medical and Roadside/Emergency still work',
+  code: 'daily_limit',
+};
+
+/** Counted apart, so that nothing written elsewhere uses it up. */
+export const URGENT_MESSAGES: Quota = { ...LOCAL_MESSAGES, name: 'urgent-message' };
+
+/** Past its day's count an urgent chat is slowed and never silenced: the outbox waits this refusal out. */
+export const URGENT_TRICKLE: Quota = {
+  name: 'urgent-trickle',
+  max: 10,
+  windowMs: MINUTE_MS,
+  refusal: 'You are sending messages very fast',
+};
+
+/** Refuses what would let one account fill the disk. Staff may answer all day, so only their bulk is counted. */
+export async function spendCaps(
+  tx: Transaction,
+  messages: readonly { conversation: ConversationRow; row: MessageRow }[],
+  now: number,
+): Promise<void> {
+  for (const { row } of messages) {
+    const isBulky = Buffer.byteLength(row.body + (row.card ?? '')) > BULKY_FROM_BYTES;
+    if (isBulky) await spendQuota(tx, BULKY_MESSAGES, row.senderId, now);
+  }
+  const travellersIn = (isLocal: boolean): string[] =>
+    messages.flatMap(({ conversation: { category, travellerId }, row }) =>
+      row.senderId === travellerId && isLocal === (category === 'local') ? travellerId : [],
+    );
+  for (const id of await findPastQuota(tx, LOCAL_MESSAGES, travellersIn(true), now))
+    await spendQuota(tx, LOCAL_MESSAGES, id, now);
+  for (const id of await findPastQuota(tx, URGENT_MESSAGES, travellersIn(false), now))
+    await spendQuota(tx, URGENT_TRICKLE, id, now);
+}
