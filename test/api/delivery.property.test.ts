@@ -119,3 +119,53 @@ test('whatever is lost and however often the app restarts, the outbox stores eac
     { seed: 2027, numRuns: 25 },
   );
 });
+
+test('whenever an expert loses the chat, each reply is either stored or shown as not sent, and can go later', async () => {
+  const world = await openWorld();
+  const photo = await photoBlob();
+  const step = fc.constantFrom('text', 'text', 'photo', 'retry', 'hand back', 'accept');
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { maxLength: 10, size: 'max' }), fates, async (steps, drawn) => {
+      const { traveller, expert, chat } = await world.activeChat();
+      const faults = [...drawn];
+      const session = {
+        api: overBadNetwork(expert.api, faults),
+        saved: createMemorySaved(),
+        ended: AbortSignal.abort(),
+      };
+      const outbox = createOutbox(session, () => {});
+      const typed = new Set();
+      outbox.unsent.subscribe(() => {
+        for (const { id } of outbox.unsent.get()) typed.add(id);
+      });
+      for (const each of steps) {
+        if (each === 'retry') await outbox.flush();
+        else if (each === 'accept') await expert.accept(chat);
+        else if (each === 'hand back')
+          await expert.accept(chat).then(() => expert.api(chatApi.handBack, { params: chat }));
+        else await outbox.add(chat.id, each === 'photo' ? { photo } : { content: { kind: 'text', body: 'A reply' } });
+      }
+      for (let tries = 0; tries <= drawn.length; tries++) await outbox.flush();
+      faults.length = 0;
+      const idsOf = (messages) => messages.map(({ id }) => id).sort();
+      const refused = outbox.unsent.get().filter(({ failure }) => failure);
+      expect(idsOf([...(await traveller.read(chat)), ...refused])).toEqual([...typed].sort());
+
+      await expert.accept(chat);
+      for (const message of refused) await outbox.resend(message, chat.id);
+      await outbox.flush();
+      expect(idsOf(await traveller.read(chat))).toEqual([...typed].sort());
+      expect(outbox.unsent.get()).toEqual([]);
+    }),
+    {
+      seed: 2027,
+      numRuns: 25,
+      examples: [
+        [
+          ['text', 'retry', 'hand back'],
+          ['reply lost', 'request lost'],
+        ],
+      ],
+    },
+  );
+});

@@ -2,42 +2,7 @@ import sharp from 'sharp';
 import { HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { button, checkScreen, expect, field, openTab, signIn, test, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
-import { attach, attachPhoto, bubbles, write } from './chat-steps.ts';
-
-/** Stands between the page and its server. While it is cut no call or socket gets through, but the app still loads. */
-function createSignal() {
-  const sockets = new Set();
-  const signal = {
-    isCut: false,
-    blocksSockets: false,
-    onEvent: (frame, deliver) => deliver(frame),
-    async prepare(page) {
-      await page.route('**/api/**', (route) => (signal.isCut ? route.abort() : route.fallback()));
-      await page.routeWebSocket('**/api/realtime', (socket) => {
-        if (signal.isCut || signal.blocksSockets) return socket.close();
-        sockets.add(socket);
-        socket.connectToServer().onMessage((frame) => signal.onEvent(frame, (each) => socket.send(each)));
-      });
-    },
-    async cut() {
-      signal.isCut = true;
-      await Promise.all([...sockets].map((socket) => socket.close()));
-    },
-  };
-  return signal;
-}
-
-async function openChat(world, phone, { category = 'local', prepare = async (_page) => {}, ...options } = {}) {
-  const people = await world.activeChat(category);
-  const signal = createSignal();
-  const page = await phone(people.traveller, {
-    ...options,
-    prepare: (each) => signal.prepare(each).then(() => prepare(each)),
-  });
-  await button(page, new RegExp(people.expert.displayName)).click();
-  await expect(field(page, 'Message')).toBeVisible();
-  return { ...people, signal, page };
-}
+import { attach, attachPhoto, bubbles, openChat, write } from './chat-steps.ts';
 
 test('a lost reply doubles nothing, and what is written offline survives a restart and goes once, in order', async ({
   world,

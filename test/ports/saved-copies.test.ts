@@ -18,7 +18,11 @@ vi.mock('../../src/app/runtime/saved.ts', async (original) => {
       for (const [key] of under(prefix)) device.delete(key);
     },
     async revise(prefix, _schema, change) {
-      for (const [key, value] of under(prefix)) if (!change(value)) device.delete(key);
+      for (const [key, value] of under(prefix)) {
+        const changed = change(value);
+        if (changed) device.set(key, changed);
+        else device.delete(key);
+      }
     },
   };
   return { ...(await original<object>()), openSaved: () => saved };
@@ -55,6 +59,41 @@ test('the copy of a chat that was last seen open goes 90 days after its last mes
   const session = signIn().current.get();
   await expireSavedChats(session, createOutbox(session, vi.fn()));
   expect([...device.keys()]).toEqual(['chat 89']);
+});
+
+test('copies of roadside chats and of a deleted traveller’s local ones go on time, with their photos', async () => {
+  const ago = (days) => new Date(Date.now() - days * DAY_MS).toISOString();
+  const chats = {
+    'roadside 89': { category: 'roadside', erasureFrom: ago(89) },
+    'roadside 91': { category: 'roadside', erasureFrom: ago(91) },
+    'orphaned 29': { category: 'local', erasureFrom: ago(29) },
+    'orphaned 31': { category: 'local', erasureFrom: ago(31) },
+    'local of 0.2.0': { category: 'local' },
+    'medical of 0.2.0': { category: 'medical' },
+    'orphaned of 0.2.0': { category: 'local', travellerId: 'deleted' },
+    'roadside of 0.2.0': { category: 'roadside' },
+  };
+  for (const [id, chat] of Object.entries(chats)) {
+    device.set(`chat ${id}`, { conversation: { id, closedAt: ago(400), erasureFrom: null, ...chat }, messages: [] });
+    device.set(`photo of chat ${id} 1`, { conversationId: id });
+  }
+  const session = signIn().current.get();
+  async function keptAfter(days) {
+    session.connection.now = () => Date.now() + days * DAY_MS;
+    await expireSavedChats(session, createOutbox(session, vi.fn()));
+    const kept = Object.keys(chats).filter((id) => device.has(`chat ${id}`));
+    expect([...device.values()].flatMap(({ conversationId }) => conversationId ?? [])).toEqual(kept);
+    return kept;
+  }
+  expect(await keptAfter(0)).toEqual([
+    'roadside 89',
+    'orphaned 29',
+    'local of 0.2.0',
+    'orphaned of 0.2.0',
+    'roadside of 0.2.0',
+  ]);
+  expect(await keptAfter(31)).toEqual(['local of 0.2.0', 'roadside of 0.2.0']);
+  expect(await keptAfter(91)).toEqual(['local of 0.2.0']);
 });
 
 test('the copy of an escalation goes after 90 days', async () => {

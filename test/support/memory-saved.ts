@@ -7,5 +7,8 @@ export function createMemorySaved() {
     list: async (prefix, schema) => under(prefix).flatMap((key) => schema.safeParse(values.get(key)).data ?? []),
     set: async (key, value) => void values.set(key, structuredClone(value)),
     remove: async (key) => void values.delete(key),
+    async removeAll(prefix = '') {
+      for (const key of under(prefix)) values.delete(key);
+    },
   };
 }

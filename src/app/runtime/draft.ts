@@ -10,13 +10,26 @@ export const draftKeyOf = (key: string): string => `draft ${key}`;
 const DraftStamp = z.object({ key: z.string(), at: z.number() });
 const stampKeyOf = (key: string): string => `changed ${key}`;
 
+/** With no value, the draft is removed. */
+export function saveDraft(
+  { saved, connection }: Pick<Session, 'saved' | 'connection'>,
+  key: string,
+  value: unknown,
+): void {
+  const keep = (under: string, what: unknown): void =>
+    void (value === undefined ? saved.remove(under) : saved.set(under, what)).catch(() => undefined);
+  keep(draftKeyOf(key), value);
+  keep(stampKeyOf(key), { key, at: connection.now() });
+}
+
 /** State that survives Back and a restart. It is undefined while the saved value is being read. */
 export function useDraft<Value>(
   key: string,
   schema: z.ZodType<Value>,
   empty: Value,
 ): [Value | undefined, (value: Value) => void] {
-  const { saved, connection } = useSession();
+  const session = useSession();
+  const { saved } = session;
   const [draft, setDraft] = useState<{ key: string; value: Value | undefined }>();
 
   useEffect(() => {
@@ -26,10 +39,7 @@ export function useDraft<Value>(
 
   function update(value: Value): void {
     setDraft({ key, value });
-    const keep = (under: string, what: unknown): void =>
-      void (value === empty ? saved.remove(under) : saved.set(under, what)).catch(() => undefined);
-    keep(draftKeyOf(key), value);
-    keep(stampKeyOf(key), { key, at: connection.now() });
+    saveDraft(session, key, value === empty ? undefined : value);
   }
 
   return [draft?.key === key ? (draft.value ?? empty) : undefined, update];

@@ -2,7 +2,7 @@ import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 import type * as z from 'zod';
 
 /** How the keys begin of what the server has too, and can be fetched again. */
-export const COPIES = { chat: 'chat ', reply: 'reply ' } as const;
+export const COPIES = { chat: 'chat ', chatPhoto: 'photo of chat ', reply: 'reply ' } as const;
 
 /** Data on the device. An older build may have written it, so it is read through a schema. */
 export interface Saved {

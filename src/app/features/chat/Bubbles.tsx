@@ -1,36 +1,37 @@
-import { checkmark, checkmarkDone, location, timeOutline } from 'ionicons/icons';
-import { memo, type ReactNode } from 'react';
-import type { Conversation, Message } from '../../../contract/chat.ts';
-import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
+import { checkmark, checkmarkDone, location } from 'ionicons/icons';
+import { lazy, memo, type ReactNode, Suspense } from 'react';
+import { isRemoved, type Message, REMOVED_NOTE } from '../../../contract/chat.ts';
 import { formatPosition } from '../../../contract/geo.ts';
-import { useAction } from '../../runtime/action.ts';
-import { useEngine, useServices, useUser } from '../../runtime/context.ts';
-import { useNavigation } from '../../runtime/navigation.tsx';
+import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
-import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
-import { Failure } from '../../ui/Notice.tsx';
 import type { Times } from '../regions/index.ts';
-import { ChatPhoto, LocalPhoto } from './ChatPhoto.tsx';
-import { createChats } from './chats.ts';
-import type { Unsent } from './outbox.ts';
+import { ChatPhoto } from './ChatPhoto.tsx';
 
-function Content({
-  kind,
-  body,
-  lat,
-  lon,
-  card,
-  regionId,
-}: Pick<Message, 'kind' | 'body' | 'card'> & Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string }): ReactNode {
+const MAY_HOLD_LINK = /\p{Nd}{2}|\.\p{L}{2}/u;
+// The tables of phone numbers and domains are large, and the words must never wait for them.
+const LinkedText = lazy(() =>
+  import('./LinkedText.tsx').catch(() => ({ default: ({ text }: { text: string }): ReactNode => text })),
+);
+
+type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card'> &
+  Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string };
+
+export function Content({ conversationId, kind, body, lat, lon, card, regionId }: ContentProps): ReactNode {
   const { device } = useServices();
   if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE}</em>;
-  if (kind === 'image') return <ChatPhoto url={body} />;
+  if (kind === 'image') return <ChatPhoto conversationId={conversationId} url={body} />;
   if (lat == null || lon == null)
     return (
       <>
         {card && <Slot name="chatCard" card={card} regionId={regionId} />}
-        {body && <p dir="auto">{body}</p>}
+        {body && (
+          <p dir="auto">
+            <Suspense fallback={body}>
+              {MAY_HOLD_LINK.test(body) ? <LinkedText text={body} regionId={regionId} /> : body}
+            </Suspense>
+          </p>
+        )}
       </>
     );
   return (
@@ -76,61 +77,3 @@ export const SentBubble = memo(function SentBubble({
     </article>
   );
 });
-
-function Refused({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
-  const chats = useEngine(createChats);
-  const navigation = useNavigation();
-  const isClosed = conversation.status === 'closed';
-  const isTraveller = conversation.travellerId === useUser().id;
-  const resend = useAction(async () => {
-    const { id } = isClosed ? await chats.start(conversation.category) : conversation;
-    // The others would be left behind in the closed chat, unsent and out of sight.
-    const refused = chats.outbox.unsent.get().filter((each) => each.conversationId === conversation.id && each.failure);
-    for (const each of isClosed ? refused : [message]) await chats.outbox.resend(each, id);
-    if (isClosed) navigation.replace(`/chat/${id}`);
-  });
-  return (
-    <div className="bubble-refusal">
-      <p role="alert">
-        <strong>Not sent.</strong> {message.failure?.message}
-      </p>
-      <div className="cluster">
-        <Button small look="quiet" onClick={() => void chats.outbox.discard(message.id)}>
-          Remove
-        </Button>
-        {(isTraveller || !isClosed) && (
-          <Button small look="outline" busy={resend.isBusy} onClick={resend.run}>
-            {isClosed ? 'Send in a new chat' : 'Try again'}
-          </Button>
-        )}
-      </div>
-      <Failure error={resend.error} />
-    </div>
-  );
-}
-
-export function UnsentBubble({ message, conversation }: { message: Unsent; conversation: Conversation }): ReactNode {
-  const { outbox } = useEngine(createChats);
-  const { id, photo, content, failure } = message;
-  return (
-    <>
-      <article className="bubble bubble-mine bubble-unsent">
-        {photo ? <LocalPhoto photo={photo} /> : content && <Content {...content} regionId={conversation.regionId} />}
-        {!failure && (
-          <footer>
-            <Icon icon={timeOutline} />
-            Pending
-          </footer>
-        )}
-      </article>
-      {failure && <Refused message={message} conversation={conversation} />}
-      {!failure && !content && (
-        <div className="bubble-refusal">
-          <Button small look="quiet" onClick={() => void outbox.discard(id)}>
-            Don’t send this photo
-          </Button>
-        </div>
-      )}
-    </>
-  );
-}

@@ -5,6 +5,7 @@ import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
 import { createChats } from './chats.ts';
+import { UnsentInChat } from './UnsentWarning.tsx';
 
 export function ChatActions({ conversation }: { conversation: Conversation }): ReactNode {
   const { api } = useSession();
@@ -27,6 +28,7 @@ export function ChatActions({ conversation }: { conversation: Conversation }): R
         onClose={() => setIsAsking(false)}
         onConfirm={close}
       >
+        <UnsentInChat id={conversation.id} />
         Neither of you can write in it afterwards. Its messages stay readable.
       </Confirm>
     </div>

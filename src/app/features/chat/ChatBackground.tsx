@@ -12,8 +12,8 @@ export default function ChatBackground(): ReactNode {
 
   const listed = useConversations().data;
   useEffect(() => {
-    if (listed) void chats.checkUnlisted(listed, user.role);
-  }, [chats, listed, user.role]);
+    if (listed) void chats.followList(listed);
+  }, [chats, listed]);
 
   const count = useWaitingCount();
   const wantsSound = isStaff(user) && user.available;

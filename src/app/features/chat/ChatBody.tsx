@@ -1,19 +1,16 @@
 import { cloudOfflineOutline, medkitOutline, syncOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
-import { isStaff } from '../../../contract/account.ts';
-import { type Conversation, chatApi } from '../../../contract/chat.ts';
 import { Problem } from '../../../contract/problem.ts';
-import { useEngine, useIsOnline, useSession, useStore, useUser } from '../../runtime/context.ts';
-import { useIsShown } from '../../runtime/shown.ts';
+import { useIsOnline, useSession, useStore } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Loaded } from '../../ui/States.tsx';
 import { Closed } from './Closed.tsx';
 import { Composer } from './Composer.tsx';
-import { createChats } from './chats.ts';
 import { MedicalOffer } from './MedicalOffer.tsx';
 import { Messages } from './Messages.tsx';
 import { NotYours } from './NotYours.tsx';
+import { OtherRegion } from './OtherRegion.tsx';
 import type { Timeline, TimelineState } from './timeline.ts';
 import './chat.css';
 
@@ -38,27 +35,9 @@ function Reconnecting(): ReactNode {
   );
 }
 
-function useReadMark(conversation: Conversation | undefined, seq: number): void {
-  const { api } = useSession();
-  const chats = useEngine(createChats);
-  const me = useUser().id;
-  const isOnline = useIsOnline();
-  const readSeq = conversation?.travellerId === me ? conversation.travellerReadSeq : conversation?.expertReadSeq;
-  const id = useIsShown() && isOnline && seq > (readSeq ?? seq) ? conversation?.id : undefined;
-  useEffect(() => {
-    if (id) api(chatApi.markRead, { params: { id }, body: { seq } }).then(chats.receive, () => undefined);
-  }, [api, chats, id, seq]);
-}
-
 export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Timeline }): ReactNode {
-  const user = useUser();
-  const me = user.id;
-  useReadMark(
-    state.conversation,
-    state.messages.findLast(({ seq, senderId }) => seq <= state.completeTo && senderId !== me)?.seq ?? 0,
-  );
-  const isRefused = state.error instanceof Problem && state.error.status === 404;
-  if (isRefused && isStaff(user)) return <NotYours id={timeline.id} wasTheirs={state.isLost} />;
+  if (state.error instanceof Problem && state.error.status === 404)
+    return <NotYours id={timeline.id} wasTheirs={state.isLost} error={state.error} />;
   return (
     <Loaded from={{ data: state.conversation, error: state.error, retry: () => void timeline.catchUp() }}>
       {(conversation) => (
@@ -70,12 +49,18 @@ export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Tim
                 Experts advise only and do not diagnose. When life is at risk, call the emergency number.
               </Notice>
             )}
+            <OtherRegion conversation={conversation} />
             {conversation.isMedicalOffered && <MedicalOffer conversation={conversation} />}
             <Slot name="chatTop" conversation={conversation} />
           </div>
           <Messages {...state} conversation={conversation} loadEarlier={timeline.loadEarlier} />
           {conversation.status === 'closed' ? (
-            <Closed conversation={conversation} />
+            <Closed
+              conversation={conversation}
+              isAnswered={
+                state.hasEarlier || state.messages.some(({ senderId }) => senderId !== conversation.travellerId)
+              }
+            />
           ) : (
             <Composer conversation={conversation} />
           )}

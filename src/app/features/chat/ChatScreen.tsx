@@ -6,14 +6,18 @@ import { Screen } from '../../ui/Screen.tsx';
 import { ChatActions } from './ChatActions.tsx';
 import { ChatBody } from './ChatBody.tsx';
 import { CATEGORIES } from './categories.ts';
+import { useOtherRegion } from './OtherRegion.tsx';
 import { useTimeline } from './queries.ts';
 
 function useHeading(conversation: Conversation | undefined): { title: string; subtitle?: string } {
   const me = useUser().id;
+  const region = useOtherRegion(conversation);
   if (!conversation) return { title: 'Chat' };
   const { label } = CATEGORIES[conversation.category];
   const other = conversation.travellerId === me ? conversation.expertName : conversation.travellerName;
-  return other ? { title: other, subtitle: label } : { title: label };
+  return other
+    ? { title: other, subtitle: region ? `${label} · ${region.name}` : label }
+    : { title: label, subtitle: region?.name };
 }
 
 /** The chat beside the queue, on a wide screen. */

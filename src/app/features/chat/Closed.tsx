@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { createChats } from './chats.ts';
 
-export function Closed({ conversation }: { conversation: Conversation }): ReactNode {
+export function Closed({ conversation, isAnswered }: { conversation: Conversation; isAnswered: boolean }): ReactNode {
   const { api } = useSession();
   const chats = useEngine(createChats);
   const { id, rating } = conversation;
@@ -19,7 +19,7 @@ export function Closed({ conversation }: { conversation: Conversation }): ReactN
       <p role="status">
         <strong>This chat is closed.</strong>
       </p>
-      {canRate(conversation, useUser().id) && (
+      {canRate(conversation, useUser().id) && (isAnswered || rating !== null) && (
         <fieldset>
           <legend className="soft">{rating ? `Thank you. You rated it ${rating} of 5.` : 'How was it?'}</legend>
           {[1, 2, 3, 4, 5].map((stars) => (

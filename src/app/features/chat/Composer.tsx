@@ -8,7 +8,7 @@ import {
   type MessageContent,
   TYPING_INTERVAL_MS,
 } from '../../../contract/chat.ts';
-import { fitsLength } from '../../../contract/text.ts';
+import { fitsLength, hasVisibleText } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -18,8 +18,9 @@ import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { locationToSend, photoToSend } from './attachments.ts';
 import { createChats } from './chats.ts';
+import { createDrafts, type Question } from './drafts.ts';
 import { ExpertTools } from './ExpertTools.tsx';
-import { useUnsentDraft } from './unsent-draft.ts';
+import { useChatDraft } from './queries.ts';
 
 const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
 
@@ -29,11 +30,13 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const pickerTitle = isExpert ? 'Recommend a place, guide or walk' : 'Attach a place';
   const { live, device } = useSession();
   const { outbox } = useEngine(createChats);
-  const { text, setText, place, setPlace, card, setCard } = useUnsentDraft(conversationId);
+  const drafts = useEngine(createDrafts);
+  const { text, place, card } = useChatDraft(conversationId);
+  const change = (changes: Partial<Question>): void => drafts.change(conversationId, changes);
   const [isChoosing, setIsChoosing] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
   const box = useRef<HTMLTextAreaElement>(null);
-  const body = text.trim().toWellFormed();
+  const body = hasVisibleText(text) ? text.trim().toWellFormed() : '';
   const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
   const canSend = (body !== '' || card !== undefined) && !isTooLong;
 
@@ -43,8 +46,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   );
 
   const send = useAction(async () => {
-    setText('');
-    setCard(undefined);
+    change({ text: '', card: undefined });
     // An expert's words are the card's note. A traveller's stay a text, which the queue shows as their question.
     const contents: MessageContent[] = [];
     if (body && !(card && isExpert)) contents.push({ kind: 'text', body });
@@ -52,15 +54,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     try {
       for (const content of contents) await outbox.add(conversationId, { content });
     } catch (error) {
-      setText(text);
-      setCard(card);
+      change({ text, card });
       throw error;
     }
     if (!place) return;
     await outbox.add(conversationId, {
       content: { kind: 'location', body: place.name, lat: place.lat, lon: place.lon },
     });
-    setPlace(undefined);
+    change({ place: undefined });
   });
   const attach = useAction(async (what: 'camera' | 'gallery' | 'location') => {
     setIsChoosing(false);
@@ -76,7 +77,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   }
 
   function pick(picked: ChatCard): void {
-    setCard(picked);
+    change({ card: picked });
     setIsPicking(false);
   }
 
@@ -88,7 +89,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   function sendOnEnter(event: KeyboardEvent): void {
     const hasKeyboard = matchMedia('(pointer: fine)').matches;
-    if (hasKeyboard && event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing) submit(event);
+    if (hasKeyboard && event.key === 'Enter' && !event.shiftKey) submit(event);
   }
 
   return (
@@ -97,7 +98,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       {place && (
         <Notice
           icon={locationOutline}
-          action={<IconButton icon={close} label="Leave out the place" onClick={() => setPlace(undefined)} />}
+          action={<IconButton icon={close} label="Leave out the place" onClick={() => change({ place: undefined })} />}
         >
           With the place: {place.name}
         </Notice>
@@ -105,14 +106,16 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       {card && (
         <Notice
           icon={storefrontOutline}
-          action={<IconButton icon={close} label="Leave out the card" onClick={() => setCard(undefined)} />}
+          action={<IconButton icon={close} label="Leave out the card" onClick={() => change({ card: undefined })} />}
         >
           Attached: <bdi>{card.title}</bdi>
         </Notice>
       )}
       <form className="composer" onSubmit={submit}>
         <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
-        {isExpert && <ExpertTools conversation={conversation} insert={(reply) => setText(`${body} ${reply}`.trim())} />}
+        {isExpert && (
+          <ExpertTools conversation={conversation} insert={(reply) => change({ text: `${body} ${reply}`.trim() })} />
+        )}
         <textarea
           ref={box}
           className="input"
@@ -124,7 +127,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           value={text}
           onKeyDown={sendOnEnter}
           onChange={(event) => {
-            setText(event.target.value);
+            change({ text: event.target.value });
             signalTyping();
           }}
         />

@@ -1,13 +1,19 @@
+import { groupBy, partition } from 'es-toolkit';
+import { chatbubbleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { ConversationSummary, Message } from '../../../contract/chat.ts';
 import { isRemoved, REMOVED_NOTE } from '../../../contract/chat.ts';
-import { useUser } from '../../runtime/context.ts';
+import { useEngine, useStore, useUser } from '../../runtime/context.ts';
 import { List, Row, ShowMore } from '../../ui/List.tsx';
 import { Badge, Count } from '../../ui/Notice.tsx';
 import { Loaded } from '../../ui/States.tsx';
 import { useTimes } from '../regions/index.ts';
 import { CATEGORIES } from './categories.ts';
-import { useConversations } from './queries.ts';
+import { createChats } from './chats.ts';
+import { isWorthKeeping } from './drafts.ts';
+import { useOtherRegion } from './OtherRegion.tsx';
+import type { Unsent } from './outbox.ts';
+import { useChatDraft, useConversations, useUnsent } from './queries.ts';
 
 const STATUS_BADGES = {
   queued: <Badge tone="caution">Waiting</Badge>,
@@ -20,26 +26,48 @@ function previewOf({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
   return { text: body, image: 'Photo', location: 'Location', card: body || 'A recommendation' }[kind];
 }
 
+function Flagged({ flag, children }: { flag: string; children: string | undefined }): ReactNode {
+  return (
+    <>
+      <strong className="chat-flag">{flag}</strong> <bdi>{children}</bdi>
+    </>
+  );
+}
+
+/** One that was refused comes first, since it needs the person. */
+function UnsentPreview({ unsent }: { unsent: Unsent[] }): ReactNode {
+  const { content, failure } = unsent.findLast((each) => each.failure) ?? unsent.at(-1) ?? {};
+  return (
+    <Flagged flag={failure ? 'Not sent:' : 'Pending:'}>{previewOf(content ?? { kind: 'image', body: '' })}</Flagged>
+  );
+}
+
+function Preview({ conversation: { id, lastMessage, unread } }: { conversation: ConversationSummary }): ReactNode {
+  const me = useUser().id;
+  const [unsent, draft] = [useUnsent(id), useChatDraft(id)];
+  if (unsent.length > 0) return <UnsentPreview unsent={unsent} />;
+  if (unread === 0 && isWorthKeeping(draft)) return <Flagged flag="Draft:">{draft.text || draft.card?.title}</Flagged>;
+  if (!lastMessage) return 'No messages yet';
+  return <bdi>{(lastMessage.senderId === me ? 'You: ' : '') + previewOf(lastMessage)}</bdi>;
+}
+
 interface Opening {
   openId?: string;
   onOpen(id: string): void;
 }
 
 function ConversationRow({ conversation, openId, onOpen }: Opening & { conversation: ConversationSummary }): ReactNode {
-  const { id, category, travellerId, travellerName, expertName, lastMessage, lastMessageAt, status, unread } =
-    conversation;
-  const me = useUser().id;
+  const { id, category, travellerId, travellerName, expertName, lastMessageAt, status, unread } = conversation;
   const times = useTimes(conversation.regionId);
   const { label, icon, tone } = CATEGORIES[category];
-  const preview = lastMessage
-    ? (lastMessage.senderId === me ? 'You: ' : '') + previewOf(lastMessage)
-    : 'No messages yet';
+  const name = travellerId === useUser().id ? (expertName ?? label) : travellerName;
+  const region = useOtherRegion(conversation);
   return (
     <Row
       icon={icon}
       tone={tone}
-      title={travellerId === me ? (expertName ?? label) : travellerName}
-      detail={<bdi>{preview}</bdi>}
+      title={region ? `${name} · ${region.name}` : name}
+      detail={<Preview conversation={conversation} />}
       aria-current={id === openId}
       onClick={() => onOpen(id)}
       end={
@@ -57,19 +85,35 @@ function ConversationRow({ conversation, openId, onOpen }: Opening & { conversat
 
 export function ConversationList({ whenEmpty, ...opening }: Opening & { whenEmpty: ReactNode }): ReactNode {
   const conversations = useConversations();
+  const unsent = groupBy(useStore(useEngine(createChats).outbox.unsent), (each) => each.conversationId);
   return (
     <Loaded from={conversations}>
-      {(items) => (
-        <>
-          {items.length === 0 && whenEmpty}
-          <List>
-            {items.map((conversation) => (
-              <ConversationRow key={conversation.id} conversation={conversation} {...opening} />
-            ))}
-          </List>
-          <ShowMore of={conversations} />
-        </>
-      )}
+      {(items) => {
+        const unlisted = Object.entries(unsent).filter(([id]) => !items.some((chat) => chat.id === id));
+        const refusedFirst = partition(items, ({ id }) => unsent[id]?.some(({ failure }) => failure) ?? false).flat();
+        return (
+          <>
+            {items.length + unlisted.length === 0 && whenEmpty}
+            <List>
+              {unlisted.map(([id, messages]) => (
+                <Row
+                  key={id}
+                  icon={chatbubbleOutline}
+                  tone="caution"
+                  title="An earlier chat"
+                  detail={<UnsentPreview unsent={messages} />}
+                  aria-current={id === opening.openId}
+                  onClick={() => opening.onOpen(id)}
+                />
+              ))}
+              {refusedFirst.map((conversation) => (
+                <ConversationRow key={conversation.id} conversation={conversation} {...opening} />
+              ))}
+            </List>
+            <ShowMore of={conversations} />
+          </>
+        );
+      }}
     </Loaded>
   );
 }

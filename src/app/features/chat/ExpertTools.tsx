@@ -11,6 +11,7 @@ import { Failure } from '../../ui/Notice.tsx';
 import { Confirm, Sheet } from '../../ui/Sheet.tsx';
 import { showToast } from '../../ui/toast.ts';
 import { createChats } from './chats.ts';
+import { UnsentInChat } from './UnsentWarning.tsx';
 
 interface ExpertToolsProps {
   conversation: Conversation;
@@ -71,6 +72,7 @@ export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNo
         onClose={onClose}
         onConfirm={handBack}
       >
+        <UnsentInChat id={conversation.id} />
         It goes to the head of the queue, and you can no longer read it.
       </Confirm>
     </>

@@ -1,28 +1,39 @@
+import { arrowDown } from 'ionicons/icons';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
-import { type Conversation, isParticipant, type Message } from '../../../contract/chat.ts';
+import { type Conversation, isParticipant } from '../../../contract/chat.ts';
+import { countOf } from '../../../contract/text.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useEngine, useStore, useUser } from '../../runtime/context.ts';
+import { useUser } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { LongList } from '../../ui/LongList.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { useNearness } from '../../ui/near.ts';
 import { useTimes } from '../regions/index.ts';
-import { SentBubble, UnsentBubble } from './Bubbles.tsx';
-import { createChats } from './chats.ts';
+import { SentBubble } from './Bubbles.tsx';
+import { countMissing } from './copies.ts';
 import { Typing, Waiting } from './Presence.tsx';
+import { useUnsent } from './queries.ts';
+import { useReadMark } from './read-mark.ts';
+import type { TimelineState } from './timeline.ts';
+import { LeftDraft, UnsentBubble } from './Unsent.tsx';
 
 const BLOCK_MESSAGES = 20;
 const USUAL_BUBBLE_PX = 80;
 
-interface MessagesProps {
+interface MessagesProps extends TimelineState {
   conversation: Conversation;
-  messages: Message[];
-  hasEarlier: boolean;
   loadEarlier(): Promise<void>;
 }
 
-export function Messages({ conversation, messages, hasEarlier, loadEarlier }: MessagesProps): ReactNode {
+export function Messages({
+  conversation,
+  messages,
+  completeTo,
+  hasEarlier,
+  error,
+  loadEarlier,
+}: MessagesProps): ReactNode {
   const me = useUser().id;
   const times = useTimes(conversation.regionId);
   const earlier = useAction(loadEarlier);
@@ -30,9 +41,8 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
   const readByOther = isTraveller ? conversation.expertReadSeq : conversation.travellerReadSeq;
   const otherName = (isTraveller ? conversation.expertName : conversation.travellerName) ?? 'Expert';
   // The echo can arrive before the reply, while the message is still in the outbox.
-  const unsent = useStore(useEngine(createChats).outbox.unsent).filter(
-    ({ id, conversationId }) => conversationId === conversation.id && !messages.some((message) => message.id === id),
-  );
+  const unsent = useUnsent(conversation.id).filter(({ id }) => !messages.some((message) => message.id === id));
+  const missingCount = error ? countMissing(conversation, messages) : 0;
 
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const top = useRef<HTMLDivElement>(null);
@@ -42,6 +52,7 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
     (isNear) => isNear && hasEarlier && !earlier.isBusy && !earlier.error && earlier.run(),
     `${messages[0]?.seq} ${hasEarlier} ${earlier.isBusy}`,
   );
+  const { end, unseenCount } = useReadMark(conversation, messages, completeTo, scroller);
   const newestUnsentId = unsent.at(-1)?.id;
   useEffect(() => {
     if (newestUnsentId) scroller?.scrollTo({ top: 0 });
@@ -53,55 +64,69 @@ export function Messages({ conversation, messages, hasEarlier, loadEarlier }: Me
   const ownTexts = own.flatMap((each) => (each?.kind === 'text' ? each.body : []));
 
   return (
-    // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it
-    <section ref={setScroller} className="chat-scroller" aria-label="Messages" tabIndex={0}>
-      <div className="chat-column">
-        <div ref={top} className="stack">
-          {hasEarlier && (
-            <Button small look="quiet" busy={earlier.isBusy} onClick={earlier.run}>
-              Show earlier messages
-            </Button>
-          )}
+    <>
+      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it */}
+      <section ref={setScroller} className="chat-scroller" aria-label="Messages" tabIndex={0}>
+        <div className="chat-column">
+          <div ref={top} className="stack">
+            {hasEarlier && (
+              <Button small look="quiet" busy={earlier.isBusy} onClick={earlier.run}>
+                Show earlier messages
+              </Button>
+            )}
+          </div>
+          <Failure error={earlier.error} />
+          <div className="chat-log" role="log">
+            <LongList
+              fromEnd
+              items={messages}
+              blockOf={({ seq }) => Math.floor(seq / BLOCK_MESSAGES)}
+              usualItemPx={USUAL_BUBBLE_PX}
+              scroller={scroller}
+            >
+              {(message, index) => {
+                const day = times.day(message.sentAt);
+                const before = messages[index - 1];
+                const startsDay = !before || times.day(before.sentAt) !== day;
+                const isMine = message.senderId === me;
+                const isEarlierExpert = !isMine && !isParticipant(conversation, message.senderId);
+                return (
+                  <Fragment key={message.id}>
+                    {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
+                    <SentBubble
+                      message={message}
+                      regionId={conversation.regionId}
+                      times={times}
+                      sender={isMine ? 'You' : otherName}
+                      isEarlierExpert={isEarlierExpert}
+                      mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
+                    />
+                    {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
+                  </Fragment>
+                );
+              }}
+            </LongList>
+            <div ref={end} className="chat-end" />
+            {missingCount > 0 && (
+              <p className="chat-day">{countOf(missingCount, 'message')} will load when there is a connection.</p>
+            )}
+            {unsent.map((message) => (
+              <UnsentBubble key={message.id} message={message} conversation={conversation} />
+            ))}
+            {conversation.status === 'closed' && <LeftDraft id={conversation.id} conversation={conversation} />}
+          </div>
+          {isTraveller && cards.length > 0 && <Slot name="afterCards" conversation={conversation} cards={cards} />}
+          {conversation.status === 'queued' && <Waiting conversation={conversation} texts={ownTexts} />}
+          {conversation.status === 'active' && <Typing conversationId={conversation.id} name={otherName} />}
         </div>
-        <Failure error={earlier.error} />
-        <div className="chat-log" role="log">
-          <LongList
-            fromEnd
-            items={messages}
-            blockOf={({ seq }) => Math.floor(seq / BLOCK_MESSAGES)}
-            usualItemPx={USUAL_BUBBLE_PX}
-            scroller={scroller}
-          >
-            {(message, index) => {
-              const day = times.day(message.sentAt);
-              const before = messages[index - 1];
-              const startsDay = !before || times.day(before.sentAt) !== day;
-              const isMine = message.senderId === me;
-              const isEarlierExpert = !isMine && !isParticipant(conversation, message.senderId);
-              return (
-                <Fragment key={message.id}>
-                  {startsDay && <p className="chat-day">{[day, times.zoneNote].filter(Boolean).join(' · ')}</p>}
-                  <SentBubble
-                    message={message}
-                    regionId={conversation.regionId}
-                    times={times}
-                    sender={isMine ? 'You' : otherName}
-                    isEarlierExpert={isEarlierExpert}
-                    mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
-                  />
-                  {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
-                </Fragment>
-              );
-            }}
-          </LongList>
-          {unsent.map((message) => (
-            <UnsentBubble key={message.id} message={message} conversation={conversation} />
-          ))}
-        </div>
-        {isTraveller && cards.length > 0 && <Slot name="afterCards" conversation={conversation} cards={cards} />}
-        {conversation.status === 'queued' && <Waiting conversation={conversation} texts={ownTexts} />}
-        {conversation.status === 'active' && <Typing conversationId={conversation.id} name={otherName} />}
+      </section>
+      <div className="chat-news">
+        {unseenCount > 0 && (
+          <Button small icon={arrowDown} onClick={() => end.current?.scrollIntoView({ block: 'nearest' })}>
+            {countOf(unseenCount, 'new message')}
+          </Button>
+        )}
       </div>
-    </section>
+    </>
   );
 }

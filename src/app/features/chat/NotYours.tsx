@@ -1,13 +1,15 @@
 import { lockClosedOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { isStaff } from '../../../contract/account.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Empty } from '../../ui/States.tsx';
-import { useAccept, useQueue } from './queries.ts';
+import { useAccept, useQueue, useUnsent } from './queries.ts';
+import { LeftDraft, UnsentBubble } from './Unsent.tsx';
 
 /** Where staff land from a notification of a queued chat, or when one that they had open is taken from them. */
-export function NotYours({ id, wasTheirs }: { id: string; wasTheirs: boolean }): ReactNode {
+function ForStaff({ id, wasTheirs }: { id: string; wasTheirs: boolean }): ReactNode {
   const { available } = useUser();
   const item = useQueue().data?.find((each) => each.id === id);
   const accept = useAccept();
@@ -38,5 +40,27 @@ export function NotYours({ id, wasTheirs }: { id: string; wasTheirs: boolean }):
     <Empty icon={timeOutline} title="A traveller is waiting" action={action}>
       {item.question}
     </Empty>
+  );
+}
+
+/** In place of a chat that cannot be read. What was written for it and never sent is still the writer's. */
+export function NotYours({ id, wasTheirs, error }: { id: string; wasTheirs: boolean; error: Error }): ReactNode {
+  const unsent = useUnsent(id);
+  return (
+    <div className="chat-lost">
+      {isStaff(useUser()) ? (
+        <ForStaff id={id} wasTheirs={wasTheirs || unsent.length > 0} />
+      ) : (
+        <Empty icon={lockClosedOutline} title="This chat can’t be opened">
+          {error.message}
+        </Empty>
+      )}
+      <div className="chat-column">
+        {unsent.map((message) => (
+          <UnsentBubble key={message.id} message={message} />
+        ))}
+        <LeftDraft id={id} />
+      </div>
+    </div>
   );
 }

@@ -53,3 +53,7 @@
 .ask-local .ask-text > strong {
   font-size: var(--text-xl);
 }
+
+.chat-flag {
+  color: var(--caution);
+}

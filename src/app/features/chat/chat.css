@@ -39,6 +39,28 @@
   padding: 12px 12px 4px;
 }
 
+.chat-end {
+  margin-top: -6px;
+  scroll-margin-bottom: 4rem;
+}
+
+.chat-news {
+  position: relative;
+}
+
+.chat-news > .btn {
+  position: absolute;
+  bottom: 8px;
+  left: 50%;
+  width: max-content;
+  translate: -50%;
+}
+
+.chat-lost {
+  flex: 1;
+  overflow-y: auto;
+}
+
 .chat-day {
   margin: 8px auto;
   color: var(--ink-soft);
@@ -80,6 +102,11 @@
   user-select: text;
 }
 
+.bubble p a {
+  color: inherit;
+  font-weight: 650;
+}
+
 .bubble footer {
   display: flex;
   align-items: center;
@@ -114,6 +141,10 @@
   text-align: end;
 }
 
+.bubble-refusal > .cluster {
+  justify-content: flex-end;
+}
+
 .bubble-photo-button {
   display: block;
   padding: 0;
@@ -139,9 +170,25 @@
   object-fit: cover;
 }
 
-.chat-photo-large {
+.chat-photo-whole {
   max-height: 72dvh;
+  overflow: auto;
+}
+
+.chat-photo-whole img {
+  display: block;
+  width: 100%;
+}
+
+.chat-photo-whole[data-shape="usual"] img {
+  max-height: inherit;
   object-fit: contain;
+}
+
+.chat-photo-whole[data-shape="wide"] img {
+  width: auto;
+  max-width: none;
+  height: min(50dvh, 400px);
 }
 
 .bubble-place {

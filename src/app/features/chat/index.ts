@@ -2,7 +2,8 @@ import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
 import { AskScreen } from './AskScreen.tsx';
 
-export { type Question, useAskLocal } from './ask-local.ts';
+export { useAskLocal } from './ask-local.ts';
+export type { Question } from './drafts.ts';
 export { WaitingList } from './WaitingList.tsx';
 
 export const chat: AppFeature = {

@@ -6,6 +6,8 @@ import { type Action, useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useStore, useUser } from '../../runtime/context.ts';
 import { type FetchedPages, refetch, usePages } from '../../runtime/queries.ts';
 import { createChats } from './chats.ts';
+import { createDrafts, type Question } from './drafts.ts';
+import type { Unsent } from './outbox.ts';
 import type { Timeline, TimelineState } from './timeline.ts';
 
 export function useConversations(): FetchedPages<ConversationSummary> {
@@ -16,11 +18,20 @@ export function useQueue(): FetchedPages<QueueItem> {
   return usePages(chatApi.queue, {}, { live: true, enabled: categoryAnsweredBy(useUser().role) !== undefined });
 }
 
-/** Unread messages, queued chats and open requests. */
+export function useUnsent(conversationId: string): Unsent[] {
+  return useStore(useEngine(createChats).outbox.unsent).filter((each) => each.conversationId === conversationId);
+}
+
+export function useChatDraft(conversationId: string): Question {
+  return useStore(useEngine(createDrafts).of(conversationId));
+}
+
+/** Unread and refused messages, queued chats and open requests. */
 export function useWaitingCount(): number {
   const requests = usePages(assistApi.queue, {}, { live: true, enabled: useUser().role === 'operator' });
   const waiting = (useQueue().data?.length ?? 0) + (requests.data?.length ?? 0);
-  return sumBy(useConversations().data ?? [], ({ unread }) => unread) + waiting;
+  const refused = useStore(useEngine(createChats).outbox.unsent).filter(({ failure }) => failure);
+  return sumBy(useConversations().data ?? [], ({ unread }) => unread) + refused.length + waiting;
 }
 
 export function useAccept(onAccepted?: (id: string) => void): Action<[id: string]> {

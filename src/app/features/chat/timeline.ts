@@ -1,14 +1,9 @@
-import * as z from 'zod';
-import { DELETED_USER } from '../../../contract/account.ts';
-import { Conversation, chatApi, isParticipant, MESSAGE_PAGE_SIZE, Message } from '../../../contract/chat.ts';
+import { type Conversation, chatApi, MESSAGE_PAGE_SIZE, type Message } from '../../../contract/chat.ts';
 import { isTemporary } from '../../../contract/client.ts';
 import { notFound } from '../../../contract/problem.ts';
-import { COPIES } from '../../runtime/saved.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
-
-export const SAVED_CHAT = COPIES.chat;
-export const SavedTimeline = z.object({ conversation: Conversation, messages: z.array(Message) });
+import { chatKeyOf, removeCopy, SavedTimeline } from './copies.ts';
 
 export interface TimelineState {
   conversation: Conversation | undefined;
@@ -34,14 +29,8 @@ export interface Timeline {
   loadEarlier(): Promise<void>;
 }
 
-/** The deletion of an account, and expiry, are the only things that change messages which were already fetched. */
-function countErasures(conversation: Conversation): number {
-  return Number(isParticipant(conversation, DELETED_USER.id)) + Number(conversation.isExpired);
-}
-
 export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, id: string): Timeline {
   const params = { id };
-  const savedKey = SAVED_CHAT + id;
   const state = createStore<TimelineState>({
     conversation: undefined,
     messages: [],
@@ -57,6 +46,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   let fetching: Promise<void> | undefined;
   let isStale = false;
   let isLost = false;
+  let isCopyRead = false;
 
   function show(error?: unknown): void {
     while (range && known.has(range.to + 1)) range.to++;
@@ -70,16 +60,19 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
       isLost: isLost && !conversation,
       error,
     });
-    if (!conversation || !range) return;
-    saved.set(savedKey, { conversation, messages: messages.slice(-MESSAGE_PAGE_SIZE) }).catch(() => undefined);
+    if (!conversation || !isCopyRead) return;
+    saved.set(chatKeyOf(id), { conversation, messages: messages.slice(-MESSAGE_PAGE_SIZE) }).catch(() => undefined);
+  }
+
+  function dropMessages(): void {
+    range = undefined;
+    known.clear();
+    removeCopy(saved, id);
   }
 
   function keepNewer(candidate: Conversation): void {
     if (conversation && candidate.version < conversation.version) return;
-    if (conversation && countErasures(candidate) > countErasures(conversation)) {
-      range = undefined;
-      known.clear();
-    }
+    if (conversation && candidate.removals > conversation.removals) dropMessages();
     conversation = candidate;
   }
 
@@ -95,8 +88,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
     // Only a server that was restored from a backup can be behind what it had already sent.
     if (fresh.version < (held.conversation?.version ?? 0) || fresh.lastSeq < (held.messages.at(-1)?.seq ?? 0)) {
       conversation = undefined;
-      range = undefined;
-      known.clear();
+      dropMessages();
     }
     keepNewer(fresh);
     const from = Math.max(0, fresh.lastSeq - MESSAGE_PAGE_SIZE);
@@ -106,7 +98,8 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
       reached.to = Math.max(reached.to, lastSeq);
       isBehind = hasMore;
     }
-    range = reached;
+    // What was fetched may be from before a removal, which has asked for another fetch.
+    if (conversation?.removals === fresh.removals) range = reached;
   }
 
   async function fetchUntilFresh(): Promise<void> {
@@ -128,9 +121,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
   function forget(): void {
     isLost ||= conversation !== undefined;
     conversation = undefined;
-    range = undefined;
-    known.clear();
-    saved.remove(savedKey).catch(() => undefined);
+    dropMessages();
   }
 
   function catchUp(): Promise<void> {
@@ -144,16 +135,19 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
     if (!range || range.to < lastSeq) void catchUp();
   }
 
-  saved.get(savedKey, SavedTimeline).then(
-    (copy) => {
-      const { error } = state.get();
-      if (!copy || range || (error && !isTemporary(error))) return;
-      keepNewer(copy.conversation);
+  function takeInCopy(copy?: SavedTimeline): void {
+    isCopyRead = true;
+    const { error } = state.get();
+    if (error && !isTemporary(error)) return;
+    if (copy && conversation && copy.conversation.removals < conversation.removals) removeCopy(saved, id);
+    else if (copy && !range) {
+      if (!conversation || conversation.version < copy.conversation.version) conversation = copy.conversation;
       for (const message of copy.messages) if (!known.has(message.seq)) known.set(message.seq, message);
-      show(error);
-    },
-    () => undefined,
-  );
+    }
+    show(error);
+  }
+
+  saved.get(chatKeyOf(id), SavedTimeline).then(takeInCopy, () => takeInCopy());
 
   return {
     id,

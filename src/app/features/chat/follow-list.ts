@@ -1,0 +1,49 @@
+import { CHAT_LIST_PAGE_SIZE, Conversation, type ConversationSummary } from '../../../contract/chat.ts';
+import { COPIES, type Saved } from '../../runtime/saved.ts';
+import { countMissing, removeCopy, SavedTimeline } from './copies.ts';
+import type { Timeline } from './timeline.ts';
+
+function isBehind(held: Partial<SavedTimeline> | undefined, listed: ConversationSummary): boolean {
+  const { conversation, messages = [] } = held ?? {};
+  if (!conversation) return listed.unread > 0 || listed.status !== 'closed';
+  return (
+    conversation.version < listed.version ||
+    conversation.erasureFrom !== listed.erasureFrom ||
+    countMissing(listed, messages) > 0
+  );
+}
+
+/**
+ * Makes the device's copies agree with the list, in chats that nobody opens too. What is shown as unread can then be
+ * read offline, and what the server has removed or taken away does not live on here.
+ */
+export function createListFollower(
+  saved: Saved,
+  timelines: ReadonlyMap<string, Timeline>,
+  timelineOf: (id: string) => Timeline,
+): (listed: ConversationSummary[]) => Promise<void> {
+  const atStart = saved
+    .list(COPIES.chat, SavedTimeline)
+    .catch(() => [])
+    .then((all) => new Map(all.map((copy) => [copy.conversation.id, copy])));
+
+  return async (listed) => {
+    const copies = await atStart;
+    const heldOf = (id: string): Partial<SavedTimeline> | undefined => timelines.get(id)?.state.get() ?? copies.get(id);
+    for (const chat of listed) {
+      if (!isBehind(heldOf(chat.id), chat)) continue;
+      const timeline = timelineOf(chat.id);
+      // An old list must not bring back a chat that was lost.
+      if (timeline.state.get().isLost) void timeline.catchUp();
+      else timeline.receiveConversation(Conversation.parse(chat));
+    }
+    for (const id of new Set([...copies.keys(), ...timelines.keys()])) {
+      const status = heldOf(id)?.conversation?.status;
+      if (!status || listed.some((chat) => chat.id === id)) continue;
+      const mayBeFurtherDown = status === 'closed' && listed.length >= CHAT_LIST_PAGE_SIZE;
+      if (!mayBeFurtherDown) await timelineOf(id).catchUp();
+      // Nothing would tell of its erasure, and the saved list does not lead to it.
+      else if (!timelines.has(id) && copies.delete(id)) removeCopy(saved, id);
+    }
+  };
+}
