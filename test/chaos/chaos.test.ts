@@ -38,7 +38,9 @@ async function startCrowd(site, ledger, tally) {
   const people = [];
   while (people.length < PLAN.clients)
     people.push(...(await Promise.all(ROLE_MIX.map((role) => site.deployment.person(role)))));
-  const devices = people.map((person) => openDevice(site.url, person, { tally, ended: ending.signal }));
+  const open = (person) => openDevice(site.url, person, { tally, ended: ending.signal });
+  const devices = people.map(open);
+  for (const device of devices.filter(({ role }) => role !== 'traveller')) await site.push.subscribe(device);
   const photo = await photoBlob();
   let isBusy = true;
 
@@ -61,13 +63,13 @@ async function startCrowd(site, ledger, tally) {
     isBusy = false;
     await living;
   }
-  return { devices, rest };
+  return { devices, rest, open };
 }
 
 async function weather(store, annotate) {
   const site = await openSite(store);
   const [ledger, tally] = [createLedger(), {}];
-  const { devices, rest } = await startCrowd(site, ledger, tally);
+  const { devices, rest, open } = await startCrowd(site, ledger, tally);
 
   function felt(outcome, meanwhile = async () => undefined, times = 5) {
     const goal = (tally[outcome] ?? 0) + times;
@@ -80,7 +82,7 @@ async function weather(store, annotate) {
   for (const [index, name] of schedule.entries()) {
     await felt('acknowledged', undefined, 100);
     if (process.env.THOROUGH) process.stderr.write(`${index + 1}/${schedule.length} ${name}\n`);
-    await site.faults[name]({ felt, ...PLAN });
+    await site.faults[name]({ felt, openAside: open, ...PLAN });
   }
   await felt('acknowledged', undefined, 100);
   await rest();

@@ -68,9 +68,9 @@ export async function expectPromisesKept(sql, devices, ledger) {
     await expectScreensToAgree(device, messagesOf);
   }
 
-  // A roadside chat follows its request.
+  // A roadside chat follows its request. The crowd is in Porto.
   const chats = (await read('conversations')).filter(({ category }) => category === 'local');
-  const requests = await read('assistRequests');
+  const requests = (await read('assistRequests')).filter(({ regionId }) => regionId === 'porto');
   const taken = [...chats, ...requests].flatMap((record) => {
     const staffId = record.expertId ?? record.operatorId;
     return staffId ? `${record.id} ${staffId}` : [];

@@ -5,6 +5,7 @@ import { deploy } from '../../bench/deployment.ts';
 import { startCommand } from '../support/cli.ts';
 import { openGate } from '../support/services/gate.ts';
 import { openSmallDisk } from './disk.ts';
+import { startProviders } from './providers.ts';
 
 const portOf = (url) => Number(new URL(url).port);
 
@@ -22,10 +23,12 @@ async function behindGate(address) {
 
 /** One server on SQLite and files, or with a `store`, two on PostgreSQL and that store. All is on a small disk. */
 export async function openSite(store) {
+  const providers = await startProviders();
   const disk = openSmallDisk();
   onTestFinished(disk.close);
   vi.stubEnv('TMPDIR', disk.path);
-  const deployment = await deploy(store ? 'postgres' : 'sqlite', { LOG_LEVEL: 'silent', ...store?.environment });
+  const settings = { LOG_LEVEL: 'silent', ...providers.environment, ...store?.environment };
+  const deployment = await deploy(store ? 'postgres' : 'sqlite', settings, ['Porto', 'Munich']);
   vi.unstubAllEnvs();
   onTestFinished(deployment.close);
   await deployment.kill();
@@ -58,6 +61,7 @@ export async function openSite(store) {
   return {
     url: `http://${front.host}`,
     deployment,
+    push: providers.push,
     /** Each of these ends with all in order again. `felt(kind)` waits until a client meets that kind of failure. */
     faults: {
       async 'kill -9'() {
@@ -70,6 +74,13 @@ export async function openSite(store) {
         const releases = links.map((link) => link.stall());
         await delay(stallMs);
         for (const release of releases) release();
+      },
+      async 'hang the providers'({ felt, openAside }) {
+        const releaseStore = toStore?.gate.hang();
+        // Only a deadline of the server's own can fail one.
+        const uploadsFail = store && felt('failed upload', undefined, 1);
+        await providers.hangWhile(deployment, openAside, () => Promise.all([uploadsFail, felt('acknowledged')]));
+        releaseStore?.();
       },
       ...(disk.fill && {
         async 'fill the disk'({ felt }) {

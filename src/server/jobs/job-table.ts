@@ -1,11 +1,13 @@
 import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
-import { HOUR_MS, MINUTE_MS } from '../clock.ts';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock.ts';
 import type { Db, Sql } from '../db/db.ts';
 import type { Tables } from '../db/tables.ts';
 import type { Job } from './jobs.ts';
 import { RANKS } from './priority.ts';
 
-export const LEASE_MS = MINUTE_MS;
+const LEASE_MS = MINUTE_MS;
+/** Short, since that is how long an emergency waits when its server dies. */
+export const EMERGENCY_LEASE_MS = 15 * SECOND_MS;
 export const LONGEST_WAIT_MS = HOUR_MS;
 
 export type JobRow = Tables['jobs'];
@@ -51,12 +53,17 @@ function unlocked({ dialect }: Db, sql: Sql, ids: string[]): SelectQueryBuilder<
   return dialect === 'postgres' ? rows.forUpdate().skipLocked() : rows;
 }
 
+function leaseEnd(row: ExpressionBuilder<Tables, 'jobs'>, now: number): Expression<number> {
+  const lastsMs = row.case().when('priority', '=', RANKS.emergency).then(EMERGENCY_LEASE_MS).else(LEASE_MS).end();
+  return row(row.cast<number>(row.val(now), 'bigint'), '+', lastsMs);
+}
+
 /** Resolves with those that no other server took first. */
 export function takeLease(db: Db, ids: string[], lease: string, now: number): Promise<JobRow[]> {
   return db.write(({ sql }) =>
     sql
       .updateTable('jobs')
-      .set((old) => ({ lease, runAt: now + LEASE_MS, attempts: old('attempts', '+', 1) }))
+      .set((old) => ({ lease, runAt: leaseEnd(old, now), attempts: old('attempts', '+', 1) }))
       .where('id', 'in', unlocked(db, sql, ids))
       .where('runAt', '<=', now)
       .returningAll()
@@ -70,7 +77,7 @@ export async function renewLeases(db: Db, rows: JobRow[], now: number): Promise<
   await db.write(({ sql }) =>
     sql
       .updateTable('jobs')
-      .set({ runAt: now + LEASE_MS })
+      .set((row) => ({ runAt: leaseEnd(row, now) }))
       .where('id', 'in', unlocked(db, sql, ids))
       .where('lease', 'in', leases)
       .execute(),

@@ -4,7 +4,14 @@ import type * as z from 'zod';
 import { type Clock, MINUTE_MS, SECOND_MS } from '../clock.ts';
 import type { Context } from '../context.ts';
 import type { Db, Transaction } from '../db/db.ts';
-import { addRecurring, bringBackMisdated, LEASE_MS, listDueKinds, renewLeases } from './job-table.ts';
+import {
+  addRecurring,
+  bringBackMisdated,
+  EMERGENCY_LEASE_MS,
+  type JobRow,
+  listDueKinds,
+  renewLeases,
+} from './job-table.ts';
 import { type Lane, openLane, reportUnreachable } from './lane.ts';
 import { type Priority, priorityOf, RANKS } from './priority.ts';
 
@@ -98,14 +105,12 @@ export function createJobs(db: Db, clock: Clock): Jobs {
           if (now < before) await bringBackMisdated(db, jobs, now);
           for (const kind of await listDueKinds(db.sql, now)) lanes.get(kind)?.wake();
         });
-      const keepUp = (): Promise<void> =>
-        chore(async () => {
-          const running = [...lanes.values()].flatMap((lane) => lane.running());
-          await renewLeases(db, running, clock.now());
-          // The clock that was ahead may have been another server's.
-          await bringBackMisdated(db, jobs, clock.now());
-        });
-      timers.push(setInterval(poll, POLL_MS), setInterval(keepUp, LEASE_MS / 3));
+      const every = (ms: number, work: () => Promise<void>): unknown => timers.push(setInterval(() => chore(work), ms));
+      const running = (): JobRow[] => [...lanes.values()].flatMap((lane) => lane.running());
+      timers.push(setInterval(poll, POLL_MS));
+      every(EMERGENCY_LEASE_MS / 3, () => renewLeases(db, running(), clock.now()));
+      // The clock that was ahead may have been another server's.
+      every(MINUTE_MS, () => bringBackMisdated(db, jobs, clock.now()));
       void poll();
     },
 

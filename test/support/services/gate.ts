@@ -13,6 +13,7 @@ export async function listenOnLoopback(server) {
 export async function openGate(targetPort) {
   const sockets = new Set();
   let isDown = false;
+  let isHung = false;
   const server = createServer((caller) => {
     const port = typeof targetPort === 'function' ? targetPort() : targetPort;
     if (isDown || !port) return void caller.destroy();
@@ -22,6 +23,7 @@ export async function openGate(targetPort) {
       [target, caller],
     ]) {
       sockets.add(from);
+      if (isHung) from.cork();
       from.setNoDelay().pipe(to);
       from.on('error', () => to.destroy()).on('close', () => sockets.delete(from));
     }
@@ -44,6 +46,15 @@ export async function openGate(targetPort) {
       const stalled = [...sockets];
       for (const socket of stalled) socket.cork();
       return () => stalled.map((socket) => socket.uncork());
+    },
+    /** Like `stall`, but new connections are accepted and held back too. */
+    hang() {
+      isHung = true;
+      for (const socket of sockets) socket.cork();
+      return () => {
+        isHung = false;
+        for (const socket of sockets) socket.uncork();
+      };
     },
     async close() {
       goDown();

@@ -14,6 +14,10 @@ export async function storeRecording(ctx: Context, ownerId: string, mp3: Uint8Ar
 
 export const audio: Feature = {
   routes: [
-    route(audioApi.upload, async (ctx, { user, file }) => storeRecording(ctx, user.id, await convertAudio(file.bytes))),
+    route(audioApi.upload, async (ctx, { user, file }) => {
+      const mp3 = await convertAudio(file.bytes);
+      file.release();
+      return storeRecording(ctx, user.id, mp3);
+    }),
   ],
 };

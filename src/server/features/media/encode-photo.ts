@@ -18,6 +18,8 @@ const LIGHT_PIXELS = 13_000_000;
 const perform = <Result>(work: () => Promise<Result>): Promise<Result> => work();
 /** Bounds memory, and leaves two of Node's four worker threads free for tokens, passwords and files. */
 const inTurn = limitAsync(perform, 2);
+/** Subprocesses take seconds, so they have turns of their own, and a plain photo waits for none of them. */
+const apart = limitAsync(perform, 2);
 const alone = limitAsync(perform, 1);
 sharp.cache(false);
 // Even reading an SVG's size parses all of its XML.
@@ -62,12 +64,12 @@ function isHeavy({ format, isProgressive, depth, width, height }: Metadata): boo
 }
 
 function decodeInTurn(bytes: Buffer, facts: Metadata): Promise<Pixels> {
-  const work = (): Promise<Pixels> => {
-    // sharp reads a HEIC's size but cannot decode it.
-    if (facts.compression === 'hevc') return runInSubprocess(new URL('./decode-heic', import.meta.url), bytes);
-    return isHeavy(facts) ? runInSubprocess(new URL('./decode-heavy', import.meta.url), bytes) : decodeWithSharp(bytes);
-  };
-  return isHeavy(facts) ? alone(() => inTurn(work)) : inTurn(work);
+  // sharp reads a HEIC's size but cannot decode it.
+  const isHeic = facts.compression === 'hevc';
+  if (!isHeic && !isHeavy(facts)) return inTurn(() => decodeWithSharp(bytes));
+  const decoder = isHeic ? new URL('./decode-heic', import.meta.url) : new URL('./decode-heavy', import.meta.url);
+  const work = (): Promise<Pixels> => apart(() => runInSubprocess<Buffer, Pixels>(decoder, bytes));
+  return isHeavy(facts) ? alone(work) : work();
 }
 
 async function decode(bytes: Buffer): Promise<Pixels> {
