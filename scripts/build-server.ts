@@ -3,8 +3,8 @@ import { basename } from 'node:path';
 import { build, type Plugin } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
 
-/** The server uses a small part of these, and would otherwise install or load all of each. Other libraries stay outside. */
-const BUNDLED = ['d3-dsv', 'es-toolkit', 'kysely', 'zod'];
+/** Loading these file by file would double the time that a command takes. They stay in `dependencies` for audits. */
+export const BUNDLED = ['d3-dsv', 'es-toolkit', 'kysely', 'zod'];
 const SUBPROCESS_MODULE = /new URL\('(\.[^']+)', import\.meta\.url\)/g;
 
 /** A module that is started by its address keeps its name, beside the code that starts it. */

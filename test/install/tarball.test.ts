@@ -1,11 +1,15 @@
 import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { difference } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { BUNDLED } from '../../scripts/build-server.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { expectEveryModuleToLoad, expectWorkingDemo, openFolder, PACKAGE, pack, QUIETLY } from './installed.ts';
 
 const MAX_TARBALL_BYTES = 30_000_000;
 const SQLITE_ADDON = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
+/** Other libraries' dependencies, named so that an installation gets versions that support Node.js 20. */
+const HELD_BACK = ['@firebase/database-compat', '@firebase/database-types', 'light-my-request'];
 const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
 
 test('the tarball is lean, and its demo serves the whole app and carries a chat', { timeout: 600_000 }, async () => {
@@ -16,7 +20,7 @@ test('the tarball is lean, and its demo serves the whole app and carries a chat'
   expect(paths.filter((path) => !SHIPPED.test(path) || /\.(map|tsx?)$/.test(path))).toEqual([]);
 
   // Compiling SQLite again would take minutes. `npm run test:release` does.
-  await folder.run('npm', 'install', '--ignore-scripts', ...QUIETLY, tarball);
+  await folder.run('npm', 'install', '--ignore-scripts', '--engine-strict', ...QUIETLY, tarball);
   cpSync(packagePath(SQLITE_ADDON), join(folder.path, SQLITE_ADDON));
 
   const root = join(folder.path, 'node_modules', PACKAGE);
@@ -24,7 +28,7 @@ test('the tarball is lean, and its demo serves the whole app and carries a chat'
   const code = paths.filter((path) => /^dist\/server\/.*\.js$/.test(path)).map(read);
   const imported = [...code.join('\n').matchAll(/(?:^import .* from |import\()"((?:@[\w-]+\/)?\w[\w.-]*)["/]/gm)];
   expect([...new Set(imported.map(([, name]) => name))].sort()).toEqual(
-    Object.keys(JSON.parse(read('package.json')).dependencies).sort(),
+    difference(Object.keys(JSON.parse(read('package.json')).dependencies), [...BUNDLED, ...HELD_BACK]).sort(),
   );
   expect(read('dist/server/LICENSES.md')).toMatch(/kysely.*Permission is hereby granted/s);
   await expectEveryModuleToLoad(folder, root);

@@ -1,29 +1,26 @@
-import { Readable } from 'node:stream';
-import { makeZip } from 'client-zip';
-
-/** A ZIP counts its entries in 16 bits, and client-zip writes the wider count only past 4 GB. */
-const MAX_ENTRIES = 65_000;
+import { PassThrough, type Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { ZipFile } from 'yazl';
 
 export interface ZipEntry {
   name: string;
-  input: string | AsyncIterable<Uint8Array>;
+  input: Readable;
 }
 
-async function* nestingTheRest(
-  entries: AsyncIterator<ZipEntry>,
-  max: number,
-  first?: ZipEntry,
-): AsyncGenerator<ZipEntry> {
-  let entry: ZipEntry | undefined = first ?? (await entries.next()).value;
-  for (let count = 0; entry && count < max; count++) {
-    yield entry;
-    entry = (await entries.next()).value;
+/** Streams the entries, asking for each once the last is written. They are stored as they are, since most are photos. */
+export function writeZip(entries: AsyncIterable<ZipEntry>): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream.pipe(new PassThrough());
+  const cutOff = new AbortController();
+  output.once('close', () => cutOff.abort());
+  zip.on('error', (error: Error) => output.destroy(error));
+  async function fill(): Promise<void> {
+    for await (const { name, input } of entries) {
+      zip.addReadStream(input, name, { compress: false });
+      await finished(input, { signal: cutOff.signal });
+    }
+    zip.end();
   }
-  if (entry) yield { name: 'more.zip', input: makeZip(nestingTheRest(entries, max, entry)) };
-}
-
-/** Streams the entries. Those past `max` go into a `more.zip` inside it, and so on. */
-export function writeZip(entries: AsyncGenerator<ZipEntry>, max = MAX_ENTRIES): Readable {
-  // client-zip leaves its source open when the download is cut off.
-  return Readable.from(makeZip(nestingTheRest(entries, max))).once('close', () => void entries.return(undefined));
+  fill().catch((error: Error) => output.destroy(error));
+  return output;
 }

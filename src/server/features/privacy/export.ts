@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import { toTimestamp } from '../../../contract/endpoint.ts';
@@ -36,7 +37,7 @@ export async function exportData(ctx: Context, userId: string): Promise<FileAnsw
   for (const feature of ctx.features) Object.assign(data, await feature.personalData?.export(ctx, userId));
 
   async function* entries(): AsyncGenerator<ZipEntry> {
-    yield { name: 'data.json', input: toJson(data) };
+    yield { name: 'data.json', input: Readable.from(toJson(data)) };
     yield* readUploads(ctx, userId);
   }
   const { writeZip } = await import('../../formats/write-zip.ts');
