@@ -32,7 +32,7 @@ async function start(root: HTMLElement): Promise<void> {
     ? createFirebaseIdentity(settings.firebase, api, device.secrets, onRefused)
     : createBuiltInIdentity(api, device.secrets, onRefused);
   const realtime = settings.twilio
-    ? createTwilioRealtime(settings.twilio, api, onRefused)
+    ? createTwilioRealtime(settings.twilio, api)
     : createWebSocketRealtime(serverUrl, api, identity);
 
   const services: Services = {

@@ -70,7 +70,13 @@ export type User = z.infer<typeof User>;
 
 export const SignedIn = z.object({ token: z.string(), refreshToken: z.string(), user: User });
 export type SignedIn = z.infer<typeof SignedIn>;
-const WithRefreshToken = z.object({ refreshToken: textUpTo(400) });
+const RefreshToken = textUpTo(400);
+const AccessToken = z.string().max(8000);
+/** What follows the `#` of a link. */
+export const LinkToken = z.string().max(1000);
+const deviceKey = z.string().min(20).max(128).optional().meta({
+  description: 'A random secret that the device keeps. Once it has signed in, the guesses of others cannot lock it out',
+});
 
 export function isStaff(user: Pick<User, 'role'>): boolean {
   return user.role !== 'traveller';
@@ -104,7 +110,7 @@ export const accountApi = {
     path: '/auth/sign-up',
     summary: 'Create a traveller’s account, accepting the terms',
     access: 'public',
-    body: z.object({ email: Email, password: NewPassword, displayName: DisplayName }),
+    body: z.object({ email: Email, password: NewPassword, displayName: DisplayName, deviceKey }),
     reply: SignedIn,
   }),
   signIn: endpoint({
@@ -112,7 +118,7 @@ export const accountApi = {
     path: '/auth/sign-in',
     summary: 'Sign in with an e-mail address and password',
     access: 'public',
-    body: z.object({ email: Email, password: CurrentPassword }),
+    body: z.object({ email: Email, password: CurrentPassword, deviceKey }),
     reply: SignedIn,
   }),
   enter: endpoint({
@@ -120,7 +126,11 @@ export const accountApi = {
     path: '/auth/enter',
     summary: 'Get the account of a Firebase ID token, creating a traveller’s the first time',
     access: 'public',
-    body: z.object({ token: z.string().max(8000), displayName: DisplayName.optional() }),
+    body: z.object({
+      token: AccessToken,
+      displayName: DisplayName.optional(),
+      replaces: AccessToken.optional().meta({ description: 'A token of this device’s earlier sign-in, which ends' }),
+    }),
     reply: User,
   }),
   refresh: endpoint({
@@ -128,15 +138,21 @@ export const accountApi = {
     path: '/auth/refresh',
     summary: 'Exchange a refresh token for a new pair of tokens',
     access: 'public',
-    body: WithRefreshToken,
+    body: z.object({ refreshToken: RefreshToken, deviceKey }),
     reply: SignedIn,
   }),
   signOut: endpoint({
     method: 'POST',
     path: '/auth/sign-out',
-    summary: 'End the session of a refresh token',
+    summary: 'End the session of a refresh token or of an access token, which may have expired',
     access: 'public',
-    body: WithRefreshToken,
+    body: z
+      .object({ refreshToken: RefreshToken, token: AccessToken })
+      .partial()
+      .refine((body) => body.refreshToken !== undefined || body.token !== undefined, {
+        path: ['token'],
+        error: 'Give a token or a refresh token.',
+      }),
     reply: NoReply,
   }),
   changePassword: endpoint({
@@ -155,12 +171,20 @@ export const accountApi = {
     body: z.object({ email: Email }),
     reply: NoReply,
   }),
+  checkReset: endpoint({
+    method: 'POST',
+    path: '/auth/check-reset',
+    summary: 'Tell whose password a reset link would set, if it still works',
+    access: 'public',
+    body: z.object({ token: LinkToken }),
+    reply: User.pick({ email: true }),
+  }),
   resetPassword: endpoint({
     method: 'POST',
     path: '/auth/reset-password',
     summary: 'Set a new password with the token of a reset link',
     access: 'public',
-    body: z.object({ token: z.string().max(1000), password: NewPassword }),
+    body: z.object({ token: LinkToken, password: NewPassword, deviceKey }),
     reply: SignedIn,
   }),
   getMe: endpoint({ method: 'GET', path: '/me', summary: 'Read one’s own account', access: 'user', reply: User }),

@@ -28,6 +28,9 @@ export const TWILIO_AUTHOR = 'system';
 export const TwilioAttributes = z.looseObject({ event: z.string(), fetch: z.boolean().optional() });
 export type TwilioAttributes = z.infer<typeof TwilioAttributes>;
 
+/** The event that has a user's devices get a new token, which is refused to one that was signed out. */
+export const TWILIO_SESSION_EVENT = 'session';
+
 /** Esri's key travels in every tile's address, so it is no secret either. Its list of referrers protects it. */
 export const EsriSettings = z.object({ origin: z.string(), apiKey: z.string() });
 export type EsriSettings = z.infer<typeof EsriSettings>;

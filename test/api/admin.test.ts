@@ -56,19 +56,21 @@ test.for([
   );
 });
 
-test('a traveller is found only by their whole address, and promoted with a duty region', async ({ world }) => {
-  const [admin, traveller] = [await newAdmin(world), await world.person()];
+test('only staff can be found and moved, and they need a duty region', async ({ world }) => {
+  const [admin, traveller, editor] = [await newAdmin(world), await world.person(), await world.person('editor')];
   const find = async (email) => (await admin.api(adminApi.staff, { query: { email } })).items.map(({ id }) => id);
-  expect(await find(undefined)).toEqual([admin.id]);
-  expect(await find('example.org')).toEqual([]);
-  expect(await find(` ${traveller.email.toUpperCase()}`)).toEqual([traveller.id]);
+  expect(await find(undefined)).toEqual([admin.id, editor.id]);
+  expect(await find(traveller.email)).toEqual([]);
+  expect(await find(` ${editor.email.toUpperCase()}`)).toEqual([editor.id]);
 
-  await expectProblem(change(admin, traveller, { role: 'operator' }), 400, 'invalid_input', 'dutyRegionId');
-  await expectProblem(change(admin, traveller, { role: 'operator', dutyRegionId: 'atlantis' }), 400, 'invalid_input');
+  await expectProblem(change(admin, traveller, { role: 'operator', dutyRegionId: 'porto' }), 409, 'invitation_needed');
+  await expectProblem(change(admin, traveller, { admin: true }), 409, 'invitation_needed');
+  await expectProblem(change(admin, admin, { role: 'operator' }), 400, 'invalid_input', 'dutyRegionId');
+  await expectProblem(change(admin, editor, { role: 'operator', dutyRegionId: 'atlantis' }), 400, 'invalid_input');
   await expectProblem(change(admin, { id: 'nobody' }, { admin: true }), 404, 'not_found');
   expect(await logOf(admin)).toEqual([]);
-  await change(admin, traveller, { role: 'operator', dutyRegionId: 'munich' });
-  expect(await traveller.api(accountApi.getMe)).toMatchObject({
+  await change(admin, editor, { role: 'operator', dutyRegionId: 'munich' });
+  expect(await editor.api(accountApi.getMe)).toMatchObject({
     role: 'operator',
     dutyRegionId: 'munich',
     regionId: 'porto',

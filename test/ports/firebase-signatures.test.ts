@@ -65,6 +65,18 @@ test('only an unexpired token that Google signed for this project passes', async
   for (const token of bad) await expectProblem(identity.verify(token), 401, 'unauthorised');
 });
 
+test('a late sign-out needs Google’s signature, and a renewed token names the session of its sign-in', async () => {
+  const { identity } = await openIdentity();
+  const { userId, sessionId } = await identity.verify(await sign({ auth_time: 1000 }));
+  expect(await identity.sessionOf(await sign({ auth_time: 1000, iat: 5000, exp: 8600 }))).toEqual({
+    userId,
+    sessionId,
+  });
+  expect((await identity.verify(await sign())).sessionId).not.toBe(sessionId);
+  for (const forged of [sign({ exp: 1 }, stranger.privateKey), sign({ exp: 1, aud: 'another-project' })])
+    expect(await identity.sessionOf(await forged)).toBeUndefined();
+});
+
 test.for([
   ['an error', (response) => response.writeHead(500).end('Internal error')],
   ['a proxy’s page', (response) => response.writeHead(200).end('<html>Please log in</html>')],

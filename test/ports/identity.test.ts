@@ -5,12 +5,13 @@ import { createFirebaseIdentity } from '../../src/app/ports/identity/firebase.ts
 import { accountApi } from '../../src/contract/account.ts';
 import { createClient } from '../../src/contract/client.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
+import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { systemApi } from '../../src/contract/system.ts';
 import { MINUTE_MS } from '../../src/server/clock.ts';
-import { changeUser, createUser, issueResetLink } from '../../src/server/features/account/index.ts';
+import { changeUser, createUser, issueResetLink, loadUser } from '../../src/server/features/account/index.ts';
 import { expectProblem, openWorld } from '../support/api.ts';
 import { runCommand } from '../support/cli.ts';
-import { PASSWORD } from '../support/people.ts';
+import { openSocket, PASSWORD } from '../support/people.ts';
 import { firebaseToken, startFirebase } from '../support/services/firebase.ts';
 
 const TRAVELLER = { email: 'traveller@example.org', password: PASSWORD, displayName: 'Test traveller' };
@@ -23,8 +24,7 @@ beforeAll(async () => {
 afterAll(() => firebase.close());
 
 /** The app's own adapter and client, on a device of their own. */
-async function openApp(world) {
-  const stored = new Map();
+async function openApp(world, stored = new Map()) {
   const secrets = {
     get: async (key) => stored.get(key),
     set: async (key, value) => void stored.set(key, value),
@@ -63,6 +63,23 @@ async function withFirebase() {
 const untilNextSecond = (second = Math.floor(Date.now() / 1000)) =>
   vi.waitUntil(() => Date.now() >= (second + 1) * 1000, { timeout: 5000 });
 
+/** Nothing of the user is left on the device. */
+const untilSent = ({ stored }) =>
+  vi.waitUntil(() => [...stored.keys()].every((key) => key === 'device key'), { timeout: 20_000 });
+const holding = (world, token) => createClient({ serverUrl: world.url, getToken: async () => token });
+
+/** An operator on duty, signed in on two devices. */
+async function onTwoDevices(world, app) {
+  const { id } = await createUser(world.ctx, { ...TRAVELLER, role: 'operator' });
+  await app.signIn(TRAVELLER);
+  await app.api(accountApi.updateMe, { body: { available: true } });
+  await untilNextSecond();
+  const other = await openApp(world);
+  await other.signIn(TRAVELLER);
+  await untilNextSecond();
+  return { id, other, isOnDuty: async () => (await loadUser(world.ctx.db.sql, id)).available === 1 };
+}
+
 describe.for([
   ['built-in identity', withBuiltIn],
   ['Firebase', withFirebase],
@@ -77,13 +94,47 @@ describe.for([
       admin: false,
     });
     await app.signOut();
-    expect(app.stored.size).toBe(0);
+    await untilSent(app);
+    await untilNextSecond();
     await expectProblem(app.api(accountApi.getMe), 401, 'unauthorised');
     await expectProblem(app.signUp({ ...TRAVELLER, password: 'another one' }), 409, 'email_taken', 'email');
     await expectProblem(app.signIn({ ...TRAVELLER, password: 'another one' }), 401, 'wrong_password', 'password');
     await expectProblem(app.signIn({ ...TRAVELLER, email: 'nobody@example.org' }), 401, 'wrong_password', 'password');
     await app.signIn(TRAVELLER);
     expect(await app.api(accountApi.getMe)).toEqual(user);
+  });
+
+  test('a sign-out ends that device’s token and socket, is sent later if it must be, and the last ends the shift', async () => {
+    const { world, app } = await start();
+    const { other, isOnDuty } = await onTwoDevices(world, app);
+    const token = await app.getToken();
+    const { closed } = await openSocket(world.url, token);
+    await app.signOut();
+    expect(await closed).toBe(CLOSE_TOKEN_REFUSED);
+    await expectProblem(holding(world, token)(accountApi.getMe), 401, 'unauthorised');
+    expect((await other.api(accountApi.getMe)).available).toBe(true);
+
+    await world.stop();
+    await other.signOut();
+    await other.sendSignOuts();
+    await world.restart();
+    expect(await isOnDuty()).toBe(true);
+    const reopened = await openApp(world, other.stored);
+    await reopened.sendSignOuts();
+    expect(await isOnDuty()).toBe(false);
+    await untilSent(reopened);
+  });
+
+  test('a new password signs the other device out at once, and only a reset ends the shift', async () => {
+    const { world, app } = await start();
+    const { id, other, isOnDuty } = await onTwoDevices(world, app);
+    const token = await other.getToken();
+    await app.changePassword({ currentPassword: PASSWORD, password: 'a new password' });
+    await expectProblem(holding(world, token)(accountApi.getMe), 401, 'unauthorised');
+    expect((await app.api(accountApi.getMe)).available).toBe(true);
+    await untilNextSecond();
+    await other.resetPassword(new URL(await issueResetLink(world.ctx, id)).hash.slice(1), PASSWORD);
+    expect(await isOnDuty()).toBe(false);
   });
 
   test('an account that the operator made signs in, and a refreshed token claims its current role', async () => {
@@ -102,14 +153,13 @@ describe.for([
     const { world, app } = await start();
     await app.signUp(TRAVELLER);
     const token = await app.getToken();
-    const elsewhere = createClient({ serverUrl: world.url, getToken: async () => token });
+    const elsewhere = holding(world, token);
     await elsewhere(accountApi.getMe);
     const change = { currentPassword: 'not this', password: 'a new password' };
     await expectProblem(app.changePassword(change), 403, 'wrong_password', 'currentPassword');
     await untilNextSecond();
     await app.changePassword({ ...change, currentPassword: PASSWORD });
-    await world.advance(6 * MINUTE_MS);
-    await vi.waitFor(() => expectProblem(elsewhere(accountApi.getMe), 401, 'unauthorised'), { timeout: 20_000 });
+    await expectProblem(elsewhere(accountApi.getMe), 401, 'unauthorised');
     expect((await app.api(accountApi.getMe)).email).toBe(TRAVELLER.email);
     await expectProblem(app.signIn(TRAVELLER), 401, 'wrong_password');
   });
@@ -118,7 +168,9 @@ describe.for([
     const { world, app } = await start();
     const { id } = await createUser(world.ctx, TRAVELLER);
     const token = new URL(await issueResetLink(world.ctx, id)).hash.slice(1);
+    expect(await app.checkReset(token)).toBe(TRAVELLER.email);
     expect((await app.resetPassword(token, 'a new password')).id).toBe(id);
+    await expectProblem(app.checkReset(token), 400, 'link_expired');
     await expectProblem(app.resetPassword(token, 'yet another'), 400, 'link_expired');
     expect((await app.signIn({ ...TRAVELLER, password: 'a new password' })).id).toBe(id);
   });

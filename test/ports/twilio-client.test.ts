@@ -1,6 +1,9 @@
 import { decodeJwt } from 'jose';
 import { expect, test, vi } from 'vitest';
+import { accountApi } from '../../src/contract/account.ts';
+import { createClient } from '../../src/contract/client.ts';
 import { realtimeApi } from '../../src/contract/realtime.ts';
+import { dutyChanged } from '../../src/contract/staffing.ts';
 import { expectProblem } from '../support/api.ts';
 import { requestHelp, setStatus } from '../support/assist.ts';
 import { liveChat, openDevice, until, untilHeard, withTwilio } from '../support/services/device.ts';
@@ -51,15 +54,29 @@ test('a renewed token that comes after its connection has ended opens no second 
   expect(twilio.clients.size).toBe(1);
 });
 
-test('two refused tokens send the user to sign in', async () => {
+test('while Twilio refuses every token, as with a mistyped key, the app keeps trying and nothing else ends', async () => {
   const { world, twilio } = await withTwilio();
-  const device = await openDevice(world, await world.person());
+  const person = await world.person();
+  const api = vi.fn(person.api);
+  const device = await openDevice(world, { api });
   twilio.refusesTokens = true;
   for (const client of twilio.clients) client.expire();
-  await until(() => expect(device.signOuts).toBe(1));
+  await until(() => expect(api.mock.calls.length).toBeGreaterThan(3));
+  expect(device.isConnected).toBe(false);
   twilio.refusesTokens = false;
   await until(() => expect(device.connections).toBe(2));
-  expect(device.signOuts).toBe(1);
+});
+
+test('a device that is signed out leaves Twilio, which cannot withdraw its token', async () => {
+  const { world, twilio } = await withTwilio();
+  const person = await world.person();
+  const token = await person.getToken();
+  await person.api(realtimeApi.token);
+  await world.advance();
+  const device = await openDevice(world, { api: createClient({ serverUrl: world.url, getToken: async () => token }) });
+  await untilHeard(device, dutyChanged.type, () => world.ctx.realtime.signal([person.id], dutyChanged, null));
+  await world.api(accountApi.signOut, { body: { token } });
+  await until(() => expect([device.isConnected, twilio.clients.size]).toEqual([false, 0]));
 });
 
 test('a medical message has the device fetch', async () => {

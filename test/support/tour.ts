@@ -17,7 +17,7 @@ export function declaredRoutes() {
 
 /** Who visits each route. `:id` stands for the record that is named after the route. */
 export const TOURS = {
-  visitor: ['/sign-in', '/sign-up', '/forgot-password', '/reset-password', '/terms'],
+  visitor: ['/sign-in', '/sign-up', '/forgot-password', '/reset-password', '/invitation', '/terms'],
   newcomer: ['/first-region'],
   traveller: [
     '/ask',

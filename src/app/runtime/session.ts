@@ -21,6 +21,7 @@ export interface Session extends Services {
 
 export interface Sessions {
   current: Store<Session | undefined>;
+  /** Whoever else was signed in here is signed out. */
   begin(user: User): void;
   /** For refused tokens. Copies of chats and replies go. Unsent messages stay, for the same user's next sign-in. */
   expire(): void;
@@ -30,6 +31,8 @@ export interface Sessions {
 const userKey = (id: string): string => `user ${id}`;
 /** Each window keeps its own choice of account, and a new one starts with the latest. */
 const ACCOUNT_KEY = 'account';
+/** The prefix of every key. */
+const EVERYTHING = [''];
 
 function startSession(services: Services, first: User, ended: AbortSignal): Session {
   const user = createStore(first);
@@ -50,7 +53,10 @@ function startSession(services: Services, first: User, ended: AbortSignal): Sess
     updateUser(changed) {
       if (ended.aborted) return;
       localStorage.setItem(userKey(first.id), JSON.stringify(changed));
+      const isRenamed = changed.displayName !== user.get().displayName;
       user.set(changed);
+      // Any reply may hold the name.
+      if (isRenamed) void queries.invalidateQueries();
     },
     engine<Engine>(create: (session: Session) => Engine): Engine {
       if (!engines.has(create)) engines.set(create, create(session));
@@ -76,9 +82,19 @@ export function createSessions(services: Services): Sessions {
   const current = createStore<Session | undefined>(undefined);
   let ending = new AbortController();
 
+  /** Ends the session here and at the server, and removes what it saved under these prefixes. */
+  async function leave(prefixes: readonly string[]): Promise<void> {
+    const session = current.get();
+    if (!session) return;
+    const forgetting = services.identity.signOut();
+    ending.abort();
+    localStorage.removeItem(userKey(session.user.get().id));
+    await Promise.all([forgetting, ...prefixes.map((prefix) => session.saved.removeAll(prefix))]);
+  }
+
   function begin(user: User): void {
     if (current.get()?.user.get().id === user.id) return;
-    ending.abort();
+    leave(EVERYTHING).catch(() => undefined);
     ending = new AbortController();
     services.identity.resume(user.id);
     for (const storage of [sessionStorage, localStorage]) storage.setItem(ACCOUNT_KEY, user.id);
@@ -86,31 +102,20 @@ export function createSessions(services: Services): Sessions {
   }
 
   function expire(): void {
-    const session = current.get();
-    if (!session) return;
-    ending.abort();
-    for (const prefix of Object.values(COPIES)) session.saved.removeAll(prefix).catch(() => undefined);
-    localStorage.removeItem(userKey(session.user.get().id));
+    leave(Object.values(COPIES)).catch(() => undefined);
     current.set(undefined);
   }
 
   const lastId = sessionStorage.getItem(ACCOUNT_KEY) ?? localStorage.getItem(ACCOUNT_KEY) ?? '';
   const last = readJson(localStorage.getItem(userKey(lastId)), User);
   if (last) begin(last);
-  // The same user signed out in another window.
-  window.addEventListener('storage', ({ key, newValue }) => {
-    if (newValue === null && key === userKey(current.get()?.user.get().id ?? '')) expire();
+  // The same user signed out in another window. A window that slept may hear of it after they have signed in again.
+  window.addEventListener('storage', ({ key }) => {
+    if (key === userKey(current.get()?.user.get().id ?? '') && localStorage.getItem(key) === null) expire();
   });
+  const { isOnline } = services.connection;
+  void services.identity.sendSignOuts();
+  isOnline.subscribe(() => isOnline.get() && void services.identity.sendSignOuts());
 
-  return {
-    current,
-    begin,
-    expire,
-    async signOut() {
-      const session = current.get();
-      const forgetting = services.identity.signOut();
-      ending.abort();
-      await Promise.all([forgetting, session?.saved.removeAll()]).finally(expire);
-    },
-  };
+  return { current, begin, expire, signOut: () => leave(EVERYTHING).finally(() => current.set(undefined)) };
 }

@@ -16,6 +16,7 @@ import {
 import { auditPost } from '../features/admin/index.ts';
 import { SetupError } from '../setup-error.ts';
 import { addResultCommand, printResult, type ResultOptions, toTable, withContext } from './command.ts';
+import { addInviteCommands, oneRegion } from './user-invite.ts';
 
 const SetOptions = z.object({
   email: Email,
@@ -53,7 +54,7 @@ function withAccountOptions(command: Command): Command {
     .option('--name <name>', 'the name that others see')
     .option('--password <password>', 'at least 8 characters')
     .option('--role <role>', ROLES.join(', '))
-    .option('--region <id>', 'a staff member’s duty region')
+    .option('--region <id>', 'a staff member’s duty region', oneRegion)
     .option('--admin', 'let them manage regions and staff');
 }
 
@@ -87,6 +88,8 @@ export function addUserCommands(program: Command): void {
         printResult(options, changed, [describe(changed)]);
       }),
     );
+
+  addInviteCommands(user);
 
   addResultCommand(user, 'reset-link', 'Print a link that lets someone choose a new password within an hour')
     .requiredOption('--email <address>', 'the account’s e-mail address')

@@ -12,6 +12,7 @@ import * as answers from './migrations/010-answers.ts';
 import * as operations from './migrations/011-operations.ts';
 import * as reliability from './migrations/012-reliability.ts';
 import * as indexes from './migrations/013-indexes.ts';
+import * as accounts from './migrations/014-accounts.ts';
 import * as attention from './migrations/015-attention.ts';
 import * as erasure from './migrations/016-erasure.ts';
 import * as facilities from './migrations/017-facilities.ts';
@@ -33,6 +34,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '011-operations': operations,
   '012-reliability': reliability,
   '013-indexes': indexes,
+  '014-accounts': accounts,
   '015-attention': attention,
   '016-erasure': erasure,
   '017-facilities': facilities,

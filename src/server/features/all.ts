@@ -10,6 +10,7 @@ import { editing } from './editing/index.ts';
 import { emergency } from './emergency/index.ts';
 import { explore } from './explore/index.ts';
 import { feed } from './feed/index.ts';
+import { invitations } from './invitations/index.ts';
 import { map } from './map/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
@@ -35,6 +36,7 @@ const product: Feature[] = [
   chat,
   staffing,
   admin,
+  invitations,
   emergency,
   explore,
   map,

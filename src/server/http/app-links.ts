@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings.ts';
 
 /** The screens whose links open the phone app. Android's manifest lists the same. */
-export const APP_LINK_PREFIXES = ['/assist/', '/chat/', '/emergency', '/explore', '/reset-password'];
+export const APP_LINK_PREFIXES = ['/assist/', '/chat/', '/emergency', '/explore', '/invitation', '/reset-password'];
 
 /** A phone opens this server's links in an app only if the server names that app. */
 export function serveAppLinks(app: FastifyInstance, settings: Settings): void {

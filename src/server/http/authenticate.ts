@@ -1,26 +1,40 @@
 import type { Endpoint } from '../../contract/endpoint.ts';
 import { forbidden, unauthorised } from '../../contract/problem.ts';
 import type { Context } from '../context.ts';
-import { batched } from '../db/batched.ts';
-import type { Db } from '../db/db.ts';
+import { prepare } from '../db/prepared.ts';
 import type { UserRow } from '../db/tables/account.ts';
+import type { SessionRef } from '../ports/identity/port.ts';
+import type { Call } from './route.ts';
 
 export interface Caller {
   user: UserRow;
+  sessionId: string;
   expiresAt: number;
 }
 
-const findUser = batched(async ({ sql }: Db, ids: readonly string[]) => {
-  const users = await sql.selectFrom('users').selectAll().where('id', 'in', ids).execute();
-  return ids.map((id) => users.find((user) => user.id === id));
-});
+const findCaller = prepare((sql, { userId, sessionId }: Record<keyof SessionRef, string>) =>
+  sql
+    .selectFrom('users')
+    .leftJoin('sessions', (join) => join.on('sessions.id', '=', sessionId))
+    .selectAll('users')
+    .select('sessions.expiresAt as sessionExpiresAt')
+    .where('users.id', '=', userId),
+);
 
-/** Reads the user's row on every call, since a token's role can be out of date. */
+/** Reads the user's row and the session's on every call, since a token outlasts a change of role and a sign-out. */
 export async function authenticate({ identity, db }: Pick<Context, 'identity' | 'db'>, token: string): Promise<Caller> {
-  const { userId, issuedAt, expiresAt } = await identity.verify(token);
-  const user = await findUser(db, userId);
-  if (!user || issuedAt < user.tokensValidFrom) throw unauthorised();
-  return { user, expiresAt };
+  const claims = await identity.verify(token);
+  const { userId, sessionId, issuedAt, expiresAt } = claims;
+  const [found] = await findCaller(db.sql, { userId, sessionId });
+  if (!found || issuedAt < found.tokensValidFrom) throw unauthorised();
+  const { sessionExpiresAt, ...user } = found;
+  if (!(await identity.admits(claims, sessionExpiresAt))) throw unauthorised();
+  return { user, sessionId, expiresAt };
+}
+
+/** The session of a caller who has been admitted. */
+export async function sessionIdOf({ identity }: Context, headers: Call<Endpoint>['headers']): Promise<string> {
+  return (await identity.verify(bearerOf(String(headers.authorization)))).sessionId;
 }
 
 export function bearerOf(authorization: string | undefined): string {

@@ -37,6 +37,11 @@ export const rows = [
   { endpoint: accountApi.signOut, allowed: EVERYONE, arrange: withRefreshToken },
   { endpoint: accountApi.requestReset, allowed: EVERYONE, arrange: () => ({ body: { email: newEmail() } }) },
   {
+    endpoint: accountApi.checkReset,
+    allowed: EVERYONE,
+    arrange: async ({ owner }, world) => ({ body: { token: await world.ctx.identity.issueResetToken(owner.id) } }),
+  },
+  {
     endpoint: accountApi.resetPassword,
     allowed: EVERYONE,
     arrange: async ({ owner }, world) => ({

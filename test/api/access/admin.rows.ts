@@ -28,7 +28,7 @@ export const rows = [
   {
     endpoint: adminApi.changeStaff,
     allowed,
-    arrange: ({ owner }) => ({ params: { id: owner.id }, body: { admin: true } }),
+    arrange: ({ assigned }) => ({ params: { id: assigned.id }, body: { admin: true } }),
   },
   {
     endpoint: adminApi.addRegion,

@@ -19,10 +19,10 @@ export const until = (check, interval = 10) => vi.waitFor(check, { timeout: 30_0
 
 /** The app's own adapter, connected as `person`. It notes each event, and counts what else it is told. */
 export async function openDevice(world, person) {
-  const device = { events: [], fetches: 0, connections: 0, signOuts: 0, isConnected: false };
+  const device = { events: [], fetches: 0, connections: 0, isConnected: false };
   const { twilio } = await world.api(systemApi.settings);
   const realtime = twilio
-    ? createTwilioRealtime(twilio, person.api, () => device.signOuts++)
+    ? createTwilioRealtime(twilio, person.api)
     : createWebSocketRealtime(world.url, person.api, person);
   const ending = new AbortController();
   const end = () => ending.abort();

@@ -35,6 +35,7 @@
                 <data android:pathPrefix="/chat/" />
                 <data android:pathPrefix="/emergency" />
                 <data android:pathPrefix="/explore" />
+                <data android:pathPrefix="/invitation" />
                 <data android:pathPrefix="/reset-password" />
             </intent-filter>
 

@@ -1,16 +1,16 @@
 import { keyOutline, locationOutline, logOutOutline, pencilOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { ROLE_NAMES } from '../../../contract/account.ts';
-import { useServices, useUser } from '../../runtime/context.ts';
+import { useUser } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { List, Row, Section } from '../../ui/List.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { Confirm, Sheet } from '../../ui/Sheet.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
 import { useRegion } from '../regions/index.ts';
 import { NameForm, PasswordForm } from './ProfileForms.tsx';
+import { ConfirmSignOut } from './SignOut.tsx';
 
 export default function ProfileScreen(): ReactNode {
-  const { sessions } = useServices();
   const user = useUser();
   const region = useRegion();
   const [sheet, setSheet] = useState<'name' | 'password' | 'signOut'>();
@@ -44,16 +44,7 @@ export default function ProfileScreen(): ReactNode {
       <Sheet title="Change password" isOpen={sheet === 'password'} onClose={onClose}>
         <PasswordForm onDone={onClose} />
       </Sheet>
-      <Confirm
-        title="Sign out?"
-        action="Sign out"
-        isOpen={sheet === 'signOut'}
-        onClose={onClose}
-        onConfirm={sessions.signOut}
-      >
-        <Slot name="signOutWarning" /> Your chats are removed from this device, and come back when you sign in again.
-        Drafts are deleted.
-      </Confirm>
+      <ConfirmSignOut isOpen={sheet === 'signOut'} onClose={onClose} />
     </Screen>
   );
 }

@@ -1,34 +1,51 @@
 import type { ReactNode } from 'react';
-import { useLocation } from 'react-router-dom';
 import { accountApi } from '../../../contract/account.ts';
-import { useServices } from '../../runtime/context.ts';
+import { useOptionalSession, useServices } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { CheckedLink } from './CheckedLink.tsx';
 import { NEW_PASSWORD } from './new-password.ts';
+import { WhatSignOutDoes } from './SignOut.tsx';
 
-const NewPasswordOnly = accountApi.resetPassword.body.omit({ token: true });
+const NewPasswordOnly = accountApi.resetPassword.body.pick({ password: true });
 
-export default function ResetPasswordScreen(): ReactNode {
+function NewPassword({ email, token }: { email: string; token: string }): ReactNode {
   const { identity, sessions } = useServices();
   const navigation = useNavigation();
-  const { hash, search } = useLocation();
-  // Firebase's mails put it in the query.
-  const token = new URLSearchParams(search).get('oobCode') ?? hash.slice(1);
+  const signedInAs = useOptionalSession()?.user.get().email ?? email;
   const form = useCheckedForm(NewPasswordOnly, { password: '' }, async ({ password }) => {
     const user = await identity.resetPassword(token, password);
     navigation.home();
     sessions.begin(user);
   });
   return (
+    <Form form={form}>
+      <p>
+        This link is for <strong>{email}</strong>.
+      </p>
+      {signedInAs !== email && (
+        <Notice tone="caution">
+          You are signed in as {signedInAs}. Saving signs you out of that account. <WhatSignOutDoes />
+        </Notice>
+      )}
+      <TextField form={form} name="password" label="New password" {...NEW_PASSWORD} />
+      <Button type="submit" busy={form.isBusy}>
+        Save and sign in
+      </Button>
+    </Form>
+  );
+}
+
+export default function ResetPasswordScreen(): ReactNode {
+  const otherwise = !useOptionalSession() && <Button to="/forgot-password">Get a new link</Button>;
+  return (
     <Screen title="Choose a new password" back="/">
-      <Form form={form}>
-        <TextField form={form} name="password" label="New password" {...NEW_PASSWORD} />
-        <Button type="submit" busy={form.isBusy}>
-          Save and sign in
-        </Button>
-      </Form>
+      <CheckedLink check={useServices().identity.checkReset} otherwise={otherwise}>
+        {(email, token) => <NewPassword email={email} token={token} />}
+      </CheckedLink>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ export const account: AppFeature = {
     { path: '/sign-up', Screen: lazy(() => import('./SignUpScreen.tsx')), for: 'signedOut' },
     { path: '/forgot-password', Screen: lazy(() => import('./ForgotPasswordScreen.tsx')), for: 'signedOut' },
     { path: '/reset-password', Screen: lazy(() => import('./ResetPasswordScreen.tsx')), for: 'anyone' },
+    { path: '/invitation', Screen: lazy(() => import('./InvitationScreen.tsx')), for: 'anyone' },
     { path: '/profile', Screen: lazy(() => import('./ProfileScreen.tsx')) },
   ],
 };

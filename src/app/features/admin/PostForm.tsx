@@ -1,25 +1,25 @@
 import { type ReactNode, useState } from 'react';
-import { isStaff, ROLE_NAMES, type User } from '../../../contract/account.ts';
+import { isStaff, type User } from '../../../contract/account.ts';
 import { adminApi, type StaffChanges } from '../../../contract/admin.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Switch } from '../../ui/Form.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
-import { Select } from '../../ui/Select.tsx';
-import { useRegionId, useRegions } from '../regions/index.ts';
+import { useRegionId } from '../regions/index.ts';
+import { type Post, PostFields } from './PostFields.tsx';
 
 export function PostForm({ member, onDone }: { member: User; onDone(): void }): ReactNode {
   const session = useSession();
   const isMe = useUser().id === member.id;
   const browsedId = useRegionId();
-  const regionNames = Object.fromEntries(useRegions().data?.map(({ id, name }) => [id, name]) ?? []);
-  const [role, setRole] = useState(member.role);
-  const [regionId, setRegionId] = useState(member.dutyRegionId ?? browsedId);
-  const [admin, setAdmin] = useState(member.admin);
-  const dutyRegionId = isStaff({ role }) ? regionId : null;
-  const isMoving = isStaff(member) && (role !== member.role || dutyRegionId !== member.dutyRegionId);
+  const { role, dutyRegionId, admin } = member;
+  const [post, setPost] = useState<Post>({
+    role,
+    admin,
+    dutyRegionId: isStaff(member) ? (dutyRegionId ?? browsedId) : null,
+  });
+  const isMoving = isStaff(member) && (post.role !== role || post.dutyRegionId !== dutyRegionId);
 
   const save = useAction(async (body: StaffChanges) => {
     await session.api(adminApi.changeStaff, { params: { id: member.id }, body });
@@ -30,23 +30,13 @@ export function PostForm({ member, onDone }: { member: User; onDone(): void }): 
   return (
     <>
       <p className="soft">{member.email}</p>
-      <Select label="Role" options={ROLE_NAMES} value={role} onChange={setRole} />
-      {dutyRegionId !== null && (
-        <Select label="Duty region" options={regionNames} value={regionId} onChange={setRegionId} />
-      )}
-      {!isMe && (
-        <Switch
-          label="Administrator"
-          detail="Manages regions and staff, and reads no chats."
-          checked={admin}
-          onChange={setAdmin}
-        />
-      )}
+      <PostFields post={post} onChange={setPost} isOwn={isMe} />
+      {!isStaff(post) && !post.admin && <Notice>To come back to the staff, they will need an invitation.</Notice>}
       {isMoving && (
         <Notice tone="caution">Their shift ends at once, and their open work goes back to the queue.</Notice>
       )}
       <Failure error={save.error} />
-      <Button busy={save.isBusy} onClick={() => save.run({ role, dutyRegionId, admin })}>
+      <Button busy={save.isBusy} onClick={() => save.run(post)}>
         Save
       </Button>
       {member.available && !isMoving && (

@@ -1,13 +1,26 @@
+import { v4 as uuid } from 'uuid';
 import { accountApi, type SignedIn, type User } from '../../../contract/account.ts';
 import type { Api } from '../../../contract/client.ts';
 import { Problem } from '../../../contract/problem.ts';
 import type { Secrets } from '../device/port.ts';
 import type { Identity } from './port.ts';
+import { createSignOuts } from './sign-outs.ts';
 import { createTokenKeeper, explainOutage } from './tokens.ts';
 
+const DEVICE_KEY = 'device key';
+
 export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () => void): Identity {
-  const keeper = createTokenKeeper(secrets, onRefused, (refreshToken) =>
-    api(accountApi.refresh, { body: { refreshToken } }).catch((error: unknown) => {
+  /** The key outlasts a sign-out, and says nothing about who used the device. */
+  async function fromThisDevice<Body>(body: Body): Promise<{ body: Body & { deviceKey: string } }> {
+    const kept = await secrets.get(DEVICE_KEY);
+    const deviceKey = kept ?? uuid();
+    // A full disk must not keep a session from being renewed.
+    if (!kept) await secrets.set(DEVICE_KEY, deviceKey).catch(() => undefined);
+    return { body: { ...body, deviceKey } };
+  }
+
+  const keeper = createTokenKeeper(secrets, onRefused, async (refreshToken) =>
+    api(accountApi.refresh, await fromThisDevice({ refreshToken })).catch((error: unknown) => {
       if (error instanceof Problem && error.status === 401) return undefined;
       throw error;
     }),
@@ -19,14 +32,11 @@ export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () 
   }
 
   return {
+    ...createSignOuts(api, secrets, keeper),
     resume: keeper.resume,
     getToken: keeper.getToken,
-    signUp: (body) => api(accountApi.signUp, { body }).then(keep, explainOutage),
-    signIn: (body) => api(accountApi.signIn, { body }).then(keep, explainOutage),
-    async signOut() {
-      const tokens = await keeper.forget();
-      if (tokens) api(accountApi.signOut, { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
-    },
+    signUp: async (body) => api(accountApi.signUp, await fromThisDevice(body)).then(keep, explainOutage),
+    signIn: async (body) => api(accountApi.signIn, await fromThisDevice(body)).then(keep, explainOutage),
     prove: async (password) => ({ password }),
     async changePassword(body) {
       // Finds out first that the session is alive, since its end goes unnoticed during the change.
@@ -34,7 +44,10 @@ export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () 
       await keeper.whileChangingPassword(api(accountApi.changePassword, { body }).then(keep));
     },
     requestReset: (email) => api(accountApi.requestReset, { body: { email } }).catch(explainOutage),
-    resetPassword: (token, password) =>
-      api(accountApi.resetPassword, { body: { token, password } }).then(keep, explainOutage),
+    checkReset: (token) => api(accountApi.checkReset, { body: { token } }).then(({ email }) => email, explainOutage),
+    async resetPassword(token, password) {
+      const reset = api(accountApi.resetPassword, await fromThisDevice({ token, password }));
+      return keeper.whileChangingPassword(reset.then(keep, explainOutage));
+    },
   };
 }

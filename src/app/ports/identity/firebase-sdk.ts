@@ -22,6 +22,7 @@ export interface FirebaseSdk {
   signIn(credentials: Credentials): Promise<Tokens>;
   changePassword(current: Credentials, password: string): Promise<Tokens>;
   requestReset(email: string): Promise<void>;
+  checkReset(code: string): Promise<string>;
   resetPassword(code: string, password: string): Promise<Tokens>;
 }
 
@@ -56,6 +57,7 @@ export function openSdk(settings: FirebaseSettings): FirebaseSdk {
         // Older projects tell who has an account.
         if (error.code !== 'auth/user-not-found') throw error;
       }),
+    checkReset: (code) => verifyPasswordResetCode(auth, code),
     async resetPassword(code, password) {
       const email = await verifyPasswordResetCode(auth, code);
       await confirmPasswordReset(auth, code, password);

@@ -16,6 +16,7 @@ import { systemApi } from '../../../contract/system.ts';
 import type { Secrets } from '../device/port.ts';
 import type { FirebaseSdk } from './firebase-sdk.ts';
 import type { Identity } from './port.ts';
+import { createSignOuts } from './sign-outs.ts';
 import { createTokenKeeper, explainOutage, type Tokens } from './tokens.ts';
 
 const TIMEOUT_MS = 12_000;
@@ -96,7 +97,16 @@ export function createFirebaseIdentity(
     return user;
   }
 
+  /** For a fresh sign-in on a device that is signed in. It takes the place of the earlier one. */
+  async function replaceSession(userId: string, tokens: Tokens): Promise<void> {
+    const replaces = await keeper.getToken();
+    await keeper.keep(userId, tokens);
+    // The new tokens work even if this is lost.
+    await api(accountApi.enter, { body: { token: tokens.token, replaces } }).catch(() => undefined);
+  }
+
   return {
+    ...createSignOuts(api, secrets, keeper),
     resume: keeper.resume,
     getToken: keeper.getToken,
     async signUp({ displayName, ...credentials }) {
@@ -109,10 +119,9 @@ export function createFirebaseIdentity(
       return enter(tokens, displayName);
     },
     signIn: async (credentials) => enter(await call((firebase) => firebase.signIn(credentials))),
-    signOut: async () => void (await keeper.forget()),
     async prove(password) {
       const { id, email } = await api(accountApi.getMe);
-      await keeper.keep(
+      await replaceSession(
         id,
         await call((firebase) => firebase.signIn({ email, password }), notCurrentPassword('password')),
       );
@@ -124,9 +133,11 @@ export function createFirebaseIdentity(
         (firebase) => firebase.changePassword({ email, password: currentPassword }, password),
         notCurrentPassword('currentPassword'),
       );
-      await keeper.whileChangingPassword(change.then((tokens) => keeper.keep(id, tokens)));
+      await keeper.whileChangingPassword(change.then((tokens) => replaceSession(id, tokens)));
     },
     requestReset: (email) => call((firebase) => firebase.requestReset(email)),
-    resetPassword: async (code, password) => enter(await call((firebase) => firebase.resetPassword(code, password))),
+    checkReset: (code) => call((firebase) => firebase.checkReset(code)),
+    resetPassword: (code, password) =>
+      keeper.whileChangingPassword(call((firebase) => firebase.resetPassword(code, password)).then(enter)),
   };
 }

@@ -15,7 +15,7 @@ export interface TokenKeeper extends Pick<Identity, 'resume' | 'getToken'> {
   /** Resolves with the tokens that it removed. */
   forget(): Promise<Tokens | undefined>;
   /** Changing the password ends the old session a moment before it brings the new one. */
-  whileChangingPassword(change: Promise<unknown>): Promise<void>;
+  whileChangingPassword<Result>(change: Promise<Result>): Promise<Result>;
 }
 
 export function explainOutage(error: unknown): never {
@@ -73,9 +73,9 @@ export function createTokenKeeper(
       await secrets.remove(keyOf(id));
       return tokens;
     },
-    async whileChangingPassword(change) {
+    whileChangingPassword(change) {
       changingPassword = change.catch(() => undefined);
-      await change;
+      return change;
     },
   };
 }

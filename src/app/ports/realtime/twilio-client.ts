@@ -1,7 +1,12 @@
 import { Client, type ClientOptions, type Conversation, type Message } from '@twilio/conversations';
 import { throttle } from 'es-toolkit';
 import { TYPING_INTERVAL_MS, typingStarted } from '../../../contract/chat.ts';
-import { TWILIO_AUTHOR, TwilioAttributes, type TwilioSettings } from '../../../contract/providers.ts';
+import {
+  TWILIO_AUTHOR,
+  TWILIO_SESSION_EVENT,
+  TwilioAttributes,
+  type TwilioSettings,
+} from '../../../contract/providers.ts';
 import type { RealtimeListener } from './port.ts';
 import type { Ending } from './reconnect.ts';
 
@@ -13,11 +18,15 @@ export interface TwilioLine {
   signalTyping(conversationId: string): void;
 }
 
-function passOn({ author, body, attributes }: Message, listener: Pick<RealtimeListener, 'onEvent' | 'onMissed'>): void {
+function passOn(
+  { author, body, attributes }: Message,
+  listener: Pick<RealtimeListener, 'onEvent' | 'onMissed'> & { end(): void },
+): void {
   const parsed = TwilioAttributes.safeParse(attributes);
   if (author !== TWILIO_AUTHOR || !parsed.success) return;
   const { event, fetch, ...fields } = parsed.data;
-  if (fetch) listener.onMissed();
+  if (event === TWILIO_SESSION_EVENT) listener.end();
+  else if (fetch) listener.onMissed();
   else listener.onEvent({ type: event, data: Object.keys(fields).length > 0 ? { body, ...fields } : null });
 }
 
@@ -63,6 +72,7 @@ export function openLine(
     signal.addEventListener('abort', end);
     client.on('initFailed', end);
     client.on('tokenExpired', end);
+    client.on('messageAdded', (message) => passOn(message, { onEvent: listener.onEvent, onMissed, end }));
     client.on('connectionStateChanged', (state) => {
       if (state === 'connected') wasConnected = true;
       else if (wasConnected) end();
@@ -84,7 +94,6 @@ export function openLine(
       .then((fresh) => (hasEnded ? undefined : client.updateToken(fresh)))
       .catch(() => undefined);
   });
-  client.on('messageAdded', (message) => passOn(message, { onEvent: listener.onEvent, onMissed }));
   client.on('typingStarted', ({ conversation, identity }) => {
     if (identity === client.user.identity) return;
     listener.onEvent({ type: typingStarted.type, data: { conversationId: conversation.uniqueName } });

@@ -5,12 +5,11 @@ import type { Realtime } from './port.ts';
 import { stayConnected } from './reconnect.ts';
 import type { TwilioLine } from './twilio-client.ts';
 
-const REFUSALS_BEFORE_SIGN_IN = 2;
-
-export function createTwilioRealtime(settings: TwilioSettings, api: Api, onRefused: () => void): Realtime {
-  // If signing in again does not help, the fault is in the server's keys, and the app carries on by polling.
-  let hasAskedToSignIn = false;
-
+/**
+ * Twilio says "denied" of a mistyped API key as it does of an old token, so its refusal only brings another try.
+ * A session ends when our own server refuses to give a token.
+ */
+export function createTwilioRealtime(settings: TwilioSettings, api: Api): Realtime {
   return {
     isRelayed: true,
     connect(signal, listener) {
@@ -18,19 +17,13 @@ export function createTwilioRealtime(settings: TwilioSettings, api: Api, onRefus
       let line: TwilioLine | undefined;
 
       // A client whose token has expired never recovers, so each connection has a new one.
-      const hurry = stayConnected(signal, listener.onLost, async (refusals) => {
-        if (refusals === REFUSALS_BEFORE_SIGN_IN && !hasAskedToSignIn) {
-          hasAskedToSignIn = true;
-          onRefused();
-        }
+      const hurry = stayConnected(signal, listener.onLost, async () => {
         // The token comes first, since a browser may never retry an import that failed while offline.
         const token = await getToken();
         const { openLine } = await import('./twilio-client.ts');
         signal.throwIfAborted();
         line = openLine(settings, { token, getToken }, signal, listener);
-        const ending = await line.ended;
-        if (ending.wasReady) hasAskedToSignIn = false;
-        return ending;
+        return line.ended;
       });
 
       return { hurry, signalTyping: (conversationId) => line?.signalTyping(conversationId) };

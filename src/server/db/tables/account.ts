@@ -20,7 +20,24 @@ export interface AccountTables {
     createdAt: EpochMs;
   };
   passwords: { userId: string; hash: string };
-  sessions: { id: string; userId: string; generation: number; expiresAt: EpochMs };
+  /** One for each device that is signed in. `signedInAt` is kept for a provider's sessions alone. */
+  sessions: { id: string; userId: string; generation: number; expiresAt: EpochMs; signedInAt: EpochMs | null };
+  /** A provider's sessions that were signed out. It goes on renewing their tokens, so they stay listed. */
+  endedSessions: { id: string; userId: string };
+  /** Devices that have signed in before, by a hash of the user's id and the device's key. */
+  knownDevices: { id: string; userId: string; addedAt: EpochMs };
+  invitations: {
+    id: string;
+    tokenHash: string;
+    note: string;
+    role: Role;
+    dutyRegionId: string | null;
+    admin: Flag;
+    /** Null for the command line. */
+    invitedBy: string | null;
+    acceptedBy: string | null;
+    expiresAt: EpochMs;
+  };
 }
 
 export type UserRow = Selectable<AccountTables['users']>;

@@ -25,7 +25,8 @@ export interface StaffingTables {
     outcome: string;
     startedAt: EpochMs;
   };
-  pushDevices: { id: string; userId: string; target: string; subscribedAt: EpochMs };
+  /** A row goes with the session that subscribed. */
+  pushDevices: { id: string; userId: string; sessionId: string | null; target: string; subscribedAt: EpochMs };
   auditLog: {
     id: string;
     at: EpochMs;

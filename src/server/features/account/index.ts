@@ -2,15 +2,17 @@ import { accountApi } from '../../../contract/account.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { authRoutes } from './auth-routes.ts';
+import { enterRoute } from './enter.ts';
 import { mailResetLink } from './passwords.ts';
 import { personalData } from './personal-data.ts';
 import { changeUser, toUser } from './users.ts';
 
-export { confirmIdentity, issueResetLink, setPassword } from './passwords.ts';
+export { confirmIdentity, issueResetLink, linkTo, setPassword } from './passwords.ts';
 export { blockedWith, refuseSuspended } from './standing.ts';
 export {
   administrators,
   changeUser,
+  checkRegion,
   createUser,
   findUserByEmail,
   loadUser,
@@ -23,6 +25,7 @@ export {
 export const account: Feature = {
   routes: [
     ...authRoutes,
+    enterRoute,
 
     route(accountApi.getMe, async (_ctx, { user }) => toUser(user)),
 

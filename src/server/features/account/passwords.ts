@@ -2,20 +2,18 @@ import * as z from 'zod';
 import { notCurrentPassword, type Proof } from '../../../contract/account.ts';
 import type { Endpoint } from '../../../contract/endpoint.ts';
 import { conflict, invalid, Problem } from '../../../contract/problem.ts';
-import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
+import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import { type Quota, resetQuota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { bearerOf } from '../../http/authenticate.ts';
+import { bearerOf, sessionIdOf } from '../../http/authenticate.ts';
 import type { Call } from '../../http/route.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import type { BuiltInIdentity } from '../../ports/identity/port.ts';
+import { guessPassword } from './guesses.ts';
+import { findKnownDevice } from './known-devices.ts';
+import { signOutEverywhere } from './sessions.ts';
 import { findUserByEmail, loadUser } from './users.ts';
 
-const refusal = 'Too many wrong passwords';
-/** Counted by network address too, so that a stranger's few guesses cannot lock the owner out. */
-const GUESSES_FROM_ONE_PLACE: Quota = { name: 'guess-here', max: 5, windowMs: 5 * MINUTE_MS, refusal };
-const GUESSES_FROM_ANYWHERE: Quota = { name: 'guess', max: 100, windowMs: HOUR_MS, refusal };
 const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
 export function builtInIdentity({ identity }: Context): BuiltInIdentity {
@@ -23,41 +21,31 @@ export function builtInIdentity({ identity }: Context): BuiltInIdentity {
   throw conflict('hosted_sign_in', 'This service signs people in with Firebase. Reload the app.');
 }
 
-/** The owner of the address, if the password is theirs. A guess is counted first, so a burst gains nothing. */
+type SignedInCall = { user: UserRow; headers: Call<Endpoint>['headers'] };
+
+/** The owner of the address, if the password is theirs. */
 export async function checkPassword(
   ctx: Context,
-  { email, password, ip }: { email: string; password: string; ip: string },
+  { email, password, deviceKey, ip }: { email: string; password: string; deviceKey?: string; ip: string },
 ): Promise<UserRow | undefined> {
-  const { db, clock } = ctx;
   const identity = builtInIdentity(ctx);
-  await db.write(async (tx) => {
-    await spendQuota(tx, GUESSES_FROM_ONE_PLACE, `${ip} ${email}`, clock.now());
-    await spendQuota(tx, GUESSES_FROM_ANYWHERE, email, clock.now());
-  });
-  const user = await findUserByEmail(db.sql, email);
-  if (!(await identity.isPassword(user?.id, password))) return undefined;
-  await db.write(async (tx) => {
-    await resetQuota(tx, GUESSES_FROM_ONE_PLACE, `${ip} ${email}`);
-    await resetQuota(tx, GUESSES_FROM_ANYWHERE, email);
-  });
-  return user;
+  const user = await findUserByEmail(ctx.db.sql, email);
+  const knownAs = await findKnownDevice(ctx.db.sql, user?.id ?? '', deviceKey);
+  return (await guessPassword(ctx, identity, knownAs ? { knownAs } : { email, ip }, user, password)) ? user : undefined;
 }
 
 export async function confirmPassword(
   ctx: Context,
-  { user, ip }: { user: UserRow; ip: string },
+  { user, headers }: SignedInCall,
   field: string,
   password: string,
 ): Promise<void> {
-  if (await checkPassword(ctx, { email: user.email, password, ip })) return;
-  throw notCurrentPassword(field);
+  const knownAs = await sessionIdOf(ctx, headers);
+  if (!(await guessPassword(ctx, builtInIdentity(ctx), { knownAs }, user, password))) throw notCurrentPassword(field);
 }
 
 /** Guards what cannot be undone, since a token alone may be on a lost phone. Pass it the handler's call. */
-export async function confirmIdentity(
-  ctx: Context,
-  call: { user: UserRow; ip: string; headers: Call<Endpoint>['headers']; body: Proof },
-): Promise<void> {
+export async function confirmIdentity(ctx: Context, call: SignedInCall & { body: Proof }): Promise<void> {
   if (ctx.identity.kind === 'hosted') {
     const { signedInAt } = await ctx.identity.readSignIn(bearerOf(String(call.headers.authorization)));
     if (signedInAt > ctx.clock.now() - RECENT_SIGN_IN_MS) return;
@@ -68,19 +56,31 @@ export async function confirmIdentity(
 }
 
 /** Signs the user out everywhere. */
-export async function setPassword(ctx: Context, userId: string, password: string): Promise<void> {
+export async function setPassword(
+  ctx: Context,
+  userId: string,
+  password: string,
+  { keepsShift = false } = {},
+): Promise<void> {
   const savePassword = await ctx.identity.preparePassword(password, await loadUser(ctx.db.sql, userId));
   await ctx.db.write(async (tx) => {
-    await tx.sql.updateTable('users').set({ tokensValidFrom: ctx.clock.now() }).where('id', '=', userId).execute();
+    await signOutEverywhere(ctx, tx, userId, { keepsShift });
     await savePassword(tx, userId);
-    await ctx.realtime.disconnect(tx, userId);
   });
 }
 
 /** The token is in the fragment, which a browser sends to no server or log. */
-export async function issueResetLink({ identity, settings }: Context, userId: string): Promise<string> {
-  const origin = settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`;
-  return `${origin}/reset-password#${await identity.issueResetToken(userId)}`;
+export function linkTo(
+  { settings }: Context,
+  path: string,
+  token: string,
+  host = `localhost:${settings.PORT}`,
+): string {
+  return `${settings.PUBLIC_URL ?? `http://${host}`}${path}#${token}`;
+}
+
+export async function issueResetLink(ctx: Context, userId: string): Promise<string> {
+  return linkTo(ctx, '/reset-password', await ctx.identity.issueResetToken(userId));
 }
 
 export const mailResetLink = defineJob({

@@ -1,9 +1,13 @@
 import { forgetQuotas } from '../../db/quotas.ts';
 import type { PersonalData } from '../../feature.ts';
+import { listKnownDevices } from './known-devices.ts';
 import { loadUser, toUser } from './users.ts';
 
 export const personalData: PersonalData = {
-  export: async ({ db }, userId) => ({ account: toUser(await loadUser(db.sql, userId)) }),
+  export: async ({ db }, userId) => ({
+    account: toUser(await loadUser(db.sql, userId)),
+    knownDevices: await listKnownDevices(db.sql, userId),
+  }),
   // The row itself goes last of all, since the other features' rows refer to it.
   erase: (_ctx, tx, userId) => forgetQuotas(tx, userId),
 };

@@ -71,7 +71,7 @@ export async function administrators(sql: Sql): Promise<string[]> {
   return (await sql.selectFrom('users').select('id').where('admin', '=', 1).execute()).map(({ id }) => id);
 }
 
-async function checkRegion(sql: Sql, field: string, id: string | null | undefined): Promise<void> {
+export async function checkRegion(sql: Sql, field: string, id: string | null | undefined): Promise<void> {
   if (!id || (await sql.selectFrom('regions').select('id').where('id', '=', id).executeTakeFirst())) return;
   throw invalid(field, `There is no region “${id}”.`);
 }
@@ -116,14 +116,18 @@ export async function createUser(ctx: Context, details: NewUser): Promise<UserRo
   });
 }
 
-/** Holds the row until the transaction ends. Take it before the row of any work that the user accepts. */
-export async function lockUser({ sql }: Transaction, id: string): Promise<UserRow> {
-  const user = await sql
+export function findLockedUser({ sql }: Transaction, id: string): Promise<UserRow | undefined> {
+  return sql
     .updateTable('users')
     .set((row) => ({ role: row.ref('role') }))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
+}
+
+/** Holds the row until the transaction ends. Take it before the row of any work that the user accepts. */
+export async function lockUser(tx: Transaction, id: string): Promise<UserRow> {
+  const user = await findLockedUser(tx, id);
   if (!user) throw notFound('account');
   return user;
 }

@@ -20,11 +20,11 @@ export async function listStaff(sql: Sql, { email, cursor }: { email?: string; c
   let query = sql
     .selectFrom('users')
     .selectAll()
-    // Travellers cannot be browsed. One is found only by an address that the administrator already knows.
-    .where((row) => (email ? row('email', '=', email) : IS_STAFF))
+    .where(IS_STAFF)
     .orderBy('createdAt')
     .orderBy('id')
     .limit(PAGE_SIZE + 1);
+  if (email) query = query.where('email', '=', email);
   const after = readCursor(cursor, StaffKey);
   if (after) query = query.where((row) => row(row.refTuple('createdAt', 'id'), '>', row.tuple(...after)));
   return toPage(await query.execute(), PAGE_SIZE, (row) => [row.createdAt, row.id], toUser);
@@ -32,6 +32,7 @@ export async function listStaff(sql: Sql, { email, cursor }: { email?: string; c
 
 type Post = Pick<UserRow, 'role' | 'dutyRegionId' | 'admin' | 'available'>;
 const NO_POST: Post = { role: 'traveller', dutyRegionId: null, admin: 0, available: 0 };
+const hasPost = (user: Post): boolean => isStaff(user) || user.admin === 1;
 
 /** Logs what differs, if anything. A new account has no `before`. */
 export async function auditPost(
@@ -68,6 +69,10 @@ export async function changeStaff(
   }
   const before = await loadUser(tx.sql, id);
   const after = await changeUser(ctx, tx, id, changes);
+  // Nobody checks that an address belongs to the one who signed up with it.
+  if (!hasPost(before) && hasPost(after)) {
+    throw conflict('invitation_needed', 'This account is not on the staff. Send the person an invitation.');
+  }
   if (changes.role && isStaff(after) && !after.dutyRegionId) throw invalid('dutyRegionId', 'Choose a duty region.');
   await auditPost(ctx, tx, actorId, after, before);
   return after;

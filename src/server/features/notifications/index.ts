@@ -3,6 +3,7 @@ import { toTimestamp } from '../../../contract/endpoint.ts';
 import { notificationsApi } from '../../../contract/notifications.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Feature } from '../../feature.ts';
+import { sessionIdOf } from '../../http/authenticate.ts';
 import { route } from '../../http/route.ts';
 import { channelFor, deliverNotification } from './notify.ts';
 
@@ -19,11 +20,12 @@ export const notifications: Feature = {
   routes: [
     route(notificationsApi.webPushKey, async ({ push }) => ({ publicKey: await push.web.publicKey() })),
 
-    route(notificationsApi.subscribe, async (ctx, { user, body }) => {
+    route(notificationsApi.subscribe, async (ctx, { user, body, headers }) => {
       if (!channelFor(ctx, body)?.accepts(body)) {
         throw invalid('address', 'This server cannot send notifications through that push service.');
       }
-      const device = { userId: user.id, target: JSON.stringify(body), subscribedAt: ctx.clock.now() };
+      const sessionId = await sessionIdOf(ctx, headers);
+      const device = { userId: user.id, sessionId, target: JSON.stringify(body), subscribedAt: ctx.clock.now() };
       await ctx.db.write(async ({ sql }) => {
         await sql
           .insertInto('pushDevices')

@@ -6,13 +6,13 @@ import { jwtVerify } from 'jose/jwt/verify';
 import { LRUCache } from 'lru-cache';
 import type { Role } from '../../../contract/endpoint.ts';
 import { unauthorised } from '../../../contract/problem.ts';
-import { type Clock, DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.ts';
+import { type Clock, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import { constant } from '../../db/constants.ts';
 import type { Db } from '../../db/db.ts';
 import type { BuiltInIdentity, Tokens, VerifiedToken } from './port.ts';
+import { IDLE_SESSION_LIFE_MS, removeSession, removeSessionsOf } from './sessions.ts';
 
 const TOKEN_LIFE_MS = 15 * MINUTE_MS;
-const IDLE_SESSION_LIFE_MS = 180 * DAY_MS;
 const RESET_LIFE_MS = HOUR_MS;
 
 export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<BuiltInIdentity> {
@@ -35,28 +35,32 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
   async function issueTokens(user: { id: string; role: Role }, sessionId: string, generation: number): Promise<Tokens> {
     const now = clock.now();
     // Fractions of a second are kept, so that a token from just before a password change is refused.
-    const claims = { sub: user.id, role: user.role, iat: now / 1000, exp: (now + TOKEN_LIFE_MS) / 1000 };
+    const claims = {
+      sub: user.id,
+      sid: sessionId,
+      role: user.role,
+      iat: now / 1000,
+      exp: (now + TOKEN_LIFE_MS) / 1000,
+    };
     const token = await new SignJWT(claims).setProtectedHeader({ alg: 'HS256' }).sign(key);
     return { token, refreshToken: seal('refresh', sessionId, generation) };
   }
 
+  /** Checks all but the expiry. */
   async function readToken(token: string): Promise<VerifiedToken> {
-    const { payload } = await jwtVerify<{ sub: string; iat: number; exp: number }>(token, key, {
+    const { payload } = await jwtVerify<{ sub: string; sid: string; iat: number; exp: number }>(token, key, {
       algorithms: ['HS256'],
-      currentDate: new Date(clock.now()),
+      requiredClaims: ['sid'],
+      clockTolerance: Number.MAX_SAFE_INTEGER,
     }).catch(() => Promise.reject(unauthorised()));
-    const claims = { userId: payload.sub, issuedAt: Math.round(payload.iat * 1000), expiresAt: payload.exp * 1000 };
+    const { sub: userId, sid: sessionId, iat, exp } = payload;
+    const claims = { userId, sessionId, issuedAt: Math.round(iat * 1000), expiresAt: exp * 1000 };
     verified.set(token, claims);
     return claims;
   }
 
   async function hashOf(userId: string): Promise<string | undefined> {
     return (await db.sql.selectFrom('passwords').select('hash').where('userId', '=', userId).executeTakeFirst())?.hash;
-  }
-
-  async function endSession(refreshToken: string): Promise<void> {
-    const session = unseal('refresh', refreshToken);
-    if (session) await db.write(({ sql }) => sql.deleteFrom('sessions').where('id', '=', session.id).execute());
   }
 
   return {
@@ -68,10 +72,14 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
       return claims;
     },
 
+    admits: async (_session, expiresAt) => expiresAt !== null,
+    sessionOf: (token) => readToken(token).catch(() => undefined),
+    endSession: removeSession,
+
     remove: (userId) =>
-      db.write(async ({ sql }) => {
-        await sql.deleteFrom('passwords').where('userId', '=', userId).execute();
-        await sql.deleteFrom('sessions').where('userId', '=', userId).execute();
+      db.write(async (tx) => {
+        await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
+        await removeSessionsOf(tx, userId);
       }),
 
     async preparePassword(password) {
@@ -82,7 +90,6 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
           .values({ userId, ...row })
           .onConflict((clash) => clash.column('userId').doUpdateSet(row))
           .execute();
-        await sql.deleteFrom('sessions').where('userId', '=', userId).execute();
       };
     },
 
@@ -98,10 +105,9 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
     },
 
     // A refresh token works until its successor is used, so a lost reply signs nobody out.
-    // One that is older still was copied, and ends the session for both holders.
     async refreshSession(refreshToken) {
       const given = unseal('refresh', refreshToken);
-      if (!given) throw unauthorised();
+      if (!given) return undefined;
       const generation = given.number + 1;
       const session = await db.write(({ sql }) =>
         sql
@@ -113,16 +119,17 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
           .returning('userId')
           .executeTakeFirst(),
       );
-      if (!session) {
-        await endSession(refreshToken);
-        throw unauthorised();
-      }
+      if (!session) return undefined;
       const { userId } = session;
       const user = await db.sql.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
       return { userId, ...(await issueTokens(user, given.id, generation)) };
     },
 
-    endSession,
+    async sessionOfRefreshToken(refreshToken) {
+      const given = unseal('refresh', refreshToken);
+      const sessions = db.sql.selectFrom('sessions').select(['id as sessionId', 'userId']);
+      return given && sessions.where('id', '=', given.id).executeTakeFirst();
+    },
 
     // Sealed with the password's hash, so that the link works once.
     issueResetToken: async (userId) => seal(`reset ${await hashOf(userId)}`, userId, clock.now() + RESET_LIFE_MS),

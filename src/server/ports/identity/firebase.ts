@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { type AppOptions, type Credential, cert, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import * as z from 'zod';
-import { fieldProblem, Problem, unauthorised } from '../../../contract/problem.ts';
+import { fieldProblem, Problem } from '../../../contract/problem.ts';
 import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
-import { type Clock, SECOND_MS } from '../../clock.ts';
+import type { Clock } from '../../clock.ts';
 import type { Db } from '../../db/db.ts';
 import { defineJob, type Jobs } from '../../jobs/jobs.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
 import { checkFirebase } from './firebase-check.ts';
-import { createVerifier, decodeToken } from './firebase-tokens.ts';
+import { createFirebaseSessions } from './firebase-sessions.ts';
+import { createVerifier, readSignIn, sessionOf } from './firebase-tokens.ts';
 import type { HostedIdentity } from './port.ts';
 
 type SdkError = Error & { code?: string };
@@ -75,12 +76,9 @@ export function createFirebaseIdentity(
     check: () => checkFirebase(auth, settings, publicUrl),
 
     verify: createVerifier(auth, clock),
-
-    async readSignIn(token) {
-      const { uid, email, name, auth_time } = await decodeToken(auth, token, { checkRevoked: true });
-      if (!email) throw unauthorised();
-      return { id: uid, email: email.toLowerCase(), name, signedInAt: auth_time * SECOND_MS };
-    },
+    readSignIn: (token) => readSignIn(auth, token),
+    sessionOf: (token) => sessionOf(auth, token),
+    ...createFirebaseSessions(db, clock),
 
     shareRole: (tx, userId) => jobs.add(tx, copyRole, userId, { key: userId }),
 

@@ -1,8 +1,13 @@
 import type { Role } from '../../../contract/endpoint.ts';
 import type { Transaction } from '../../db/db.ts';
 
-export interface VerifiedToken {
+/** One sign-in on one device, however often its tokens are renewed. */
+export interface SessionRef {
   userId: string;
+  sessionId: string;
+}
+
+export interface VerifiedToken extends SessionRef {
   issuedAt: number;
   expiresAt: number;
 }
@@ -21,11 +26,17 @@ export interface Account {
 export type SavePassword = (tx: Transaction, userId: string) => Promise<void>;
 
 interface AnyIdentity {
-  /** Refuses with 401, or with 503 when it cannot tell. */
+  /** Refuses with 401, or with 503 when it cannot tell. Whether the session still stands is for `admits`. */
   verify(token: string): Promise<VerifiedToken>;
+  /** Whether the session stands, given the `expiresAt` of its row, which is null when it has none. */
+  admits(session: SessionRef, expiresAt: number | null): Promise<boolean>;
+  /** The session of a genuine token, even an expired one, since a sign-out may arrive days late. */
+  sessionOf(token: string): Promise<SessionRef | undefined>;
+  /** Call it with the user's row locked. False if the session had ended already. */
+  endSession(tx: Transaction, session: SessionRef): Promise<boolean>;
   /** Ends the user's means of signing in. Call it from a job, outside a transaction. Repeating it does no harm. */
   remove(userId: string): Promise<void>;
-  /** For a new account or an old one. Saving it ends all of the user's sessions. */
+  /** For a new account or an old one. */
   preparePassword(password: string, account: Account): Promise<SavePassword>;
   issueResetToken(userId: string): Promise<string>;
 }
@@ -36,17 +47,26 @@ export interface BuiltInIdentity extends AnyIdentity {
   /** Takes as long when there is no such user. */
   isPassword(userId: string | undefined, password: string): Promise<boolean>;
   startSession(user: { id: string; role: Role }): Promise<Tokens>;
-  refreshSession(refreshToken: string): Promise<Tokens & { userId: string }>;
-  endSession(refreshToken: string): Promise<void>;
+  /** Nothing when the token is refused. */
+  refreshSession(refreshToken: string): Promise<(Tokens & { userId: string }) | undefined>;
+  sessionOfRefreshToken(refreshToken: string): Promise<SessionRef | undefined>;
   /** The user whose password the token may reset, if it is still good. */
   readResetToken(token: string): Promise<string | undefined>;
+}
+
+export interface HostedSignIn extends Account {
+  sessionId: string;
+  name: string | undefined;
+  signedInAt: number;
+  /** The provider refuses earlier sign-ins, as it does after a new password. */
+  validFrom: number;
 }
 
 /** The app signs in with a provider, and this server never sees what people type. */
 export interface HostedIdentity extends AnyIdentity {
   kind: 'hosted';
   /** Unlike `verify`, it asks the provider whether the account still stands. */
-  readSignIn(token: string): Promise<Account & { name: string | undefined; signedInAt: number }>;
+  readSignIn(token: string): Promise<HostedSignIn>;
   /** Has the role in the user's row copied to their later tokens. */
   shareRole(tx: Transaction, userId: string): Promise<void>;
 }

@@ -3,7 +3,7 @@ import type { Duplex } from 'node:stream';
 import type { EventKind } from '../../../contract/realtime.ts';
 import type { Transaction } from '../../db/db.ts';
 
-export type Authenticate = (token: string) => Promise<{ user: { id: string }; expiresAt: number }>;
+export type Authenticate = (token: string) => Promise<{ user: { id: string }; sessionId: string; expiresAt: number }>;
 export type Recipients = readonly (string | null)[];
 
 /** The record that an event is about, for a provider that keeps a conversation for each. Its row must be locked. */
@@ -20,8 +20,8 @@ interface AnyRealtime {
   publish<Data>(tx: Transaction, to: Recipients, kind: EventKind<Data>, data: Data, channel?: Channel): Promise<void>;
   /** For what is never stored, such as typing. */
   signal<Data>(to: Recipients, kind: EventKind<Data>, data: Data): void;
-  /** Makes the user's devices show a token again. */
-  disconnect(tx: Transaction, userId: string): Promise<void>;
+  /** Makes the user's devices, or the one with that session, show a token again. */
+  disconnect(tx: Transaction, userId: string, sessionId?: string): Promise<void>;
   close(): void;
 }
 

@@ -1,6 +1,6 @@
 import { compact, difference, once, uniq } from 'es-toolkit';
 import * as z from 'zod';
-import { TwilioAttributes } from '../../../contract/providers.ts';
+import { TWILIO_SESSION_EVENT, TwilioAttributes } from '../../../contract/providers.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
 import type { Db, Transaction } from '../../db/db.ts';
 import { defineJob, type Jobs } from '../../jobs/jobs.ts';
@@ -100,8 +100,7 @@ export function createTwilioRealtime(
         log.warn({ err: error }, 'lost a signal'),
       );
     },
-    // The fetch that follows is refused, which ends the device's session.
-    disconnect: (tx, userId) => tell(tx, [userId], toHint('session')),
+    disconnect: (tx, userId) => tell(tx, [userId], toHint(TWILIO_SESSION_EVENT)),
     close: () => undefined,
 
     async issueToken(userId) {

@@ -21,6 +21,7 @@ const CLOSE_TRY_AGAIN = 1013;
 
 interface Connection {
   socket: WebSocket;
+  sessionId: string;
   expiresAt: number;
   hasAnswered: boolean;
 }
@@ -32,6 +33,8 @@ function toFrame(type: string, data: unknown = null): string {
 export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime {
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const connections = new Map<string, Set<Connection>>();
+  /** For each hello that is being checked, the users who were disconnected meanwhile. */
+  const greetings = new Set<Set<string>>();
 
   function send({ socket, expiresAt }: Connection, frame: string): void {
     if (expiresAt <= clock.now()) socket.close(CLOSE_TOKEN_REFUSED);
@@ -46,10 +49,18 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
     send(connection, toFrame(SOCKET_HEARTBEAT));
   }
 
+  /** A sign-out may land between the reading of a session and the joining of its socket. */
+  async function admit(token: string, authenticate: Authenticate): ReturnType<Authenticate> {
+    const disconnected = new Set<string>();
+    greetings.add(disconnected);
+    const caller = await authenticate(token).finally(() => greetings.delete(disconnected));
+    return disconnected.has(caller.user.id) ? admit(token, authenticate) : caller;
+  }
+
   async function greet(socket: WebSocket, hello: string, authenticate: Authenticate): Promise<void> {
-    const { user, expiresAt } = await authenticate(SocketHello.parse(JSON.parse(hello)).token);
+    const { user, sessionId, expiresAt } = await admit(SocketHello.parse(JSON.parse(hello)).token, authenticate);
     if (socket.readyState !== socket.OPEN) return;
-    const connection = { socket, expiresAt, hasAnswered: true };
+    const connection = { socket, sessionId, expiresAt, hasAnswered: true };
     const own = connections.get(user.id) ?? new Set();
     connections.set(user.id, own.add(connection));
     for (const oldest of [...own].slice(0, -MAX_SOCKETS_PER_USER)) oldest.socket.terminate();
@@ -69,8 +80,11 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
   bus.listen<[Recipients, string]>('event', ([to, frame]) => {
     for (const userId of to) for (const connection of connections.get(userId ?? '') ?? []) send(connection, frame);
   });
-  bus.listen<string>('disconnect', (userId) => {
-    for (const { socket } of connections.get(userId) ?? []) socket.close(CLOSE_TOKEN_REFUSED);
+  bus.listen<{ userId: string; sessionId?: string }>('disconnect', ({ userId, sessionId }) => {
+    for (const disconnected of greetings) disconnected.add(userId);
+    for (const each of connections.get(userId) ?? []) {
+      if (!sessionId || each.sessionId === sessionId) each.socket.close(CLOSE_TOKEN_REFUSED);
+    }
   });
   bus.listen(BUS_GAP, () => {
     for (const socket of server.clients) socket.close(CLOSE_TRY_AGAIN);
@@ -82,7 +96,7 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
     kind: 'built-in',
     signal,
     publish: async (tx, to, kind, data) => tx.afterCommit(() => signal(to, kind, data)),
-    disconnect: async (tx, userId) => tx.afterCommit(() => bus.send('disconnect', userId)),
+    disconnect: async (tx, userId, sessionId) => tx.afterCommit(() => bus.send('disconnect', { userId, sessionId })),
     accept(request, stream, head, authenticate) {
       server.handleUpgrade(request, stream, head, (socket) => {
         const silence = setTimeout(() => socket.terminate(), HELLO_WAIT_MS).unref();

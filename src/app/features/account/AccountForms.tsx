@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { accountApi, type User } from '../../../contract/account.ts';
+import { useServices } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { NEW_PASSWORD } from './new-password.ts';
+
+interface FormProps {
+  /** The words on the button. */
+  action: string;
+  onSignedIn(user: User): unknown;
+  /** Under the button. */
+  children?: ReactNode;
+}
+
+export function SignInForm({ action, onSignedIn, children }: FormProps): ReactNode {
+  const { identity } = useServices();
+  const form = useCheckedForm(accountApi.signIn.body, { email: '', password: '' }, async (credentials) =>
+    onSignedIn(await identity.signIn(credentials)),
+  );
+  return (
+    <Form form={form}>
+      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+      <TextField form={form} name="password" label="Password" type="password" autoComplete="current-password" />
+      <Button type="submit" busy={form.isBusy}>
+        {action}
+      </Button>
+      {children}
+      <Button look="quiet" to="/forgot-password">
+        Forgot your password?
+      </Button>
+    </Form>
+  );
+}
+
+export function SignUpForm({ action, onSignedIn, children }: FormProps): ReactNode {
+  const { identity } = useServices();
+  const form = useCheckedForm(accountApi.signUp.body, { displayName: '', email: '', password: '' }, async (details) =>
+    onSignedIn(await identity.signUp(details)),
+  );
+  return (
+    <Form form={form}>
+      <TextField
+        form={form}
+        name="displayName"
+        label="Display name"
+        autoComplete="nickname"
+        hint="Experts and travellers see this."
+      />
+      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+      <TextField form={form} name="password" label="Password" {...NEW_PASSWORD} />
+      <Slot name="signUp" />
+      <Button type="submit" busy={form.isBusy}>
+        {action}
+      </Button>
+      {children}
+    </Form>
+  );
+}

@@ -1,0 +1,113 @@
+import { checkmarkCircleOutline } from 'ionicons/icons';
+import { type ReactNode, useState } from 'react';
+import { isStaff, type User } from '../../../contract/account.ts';
+import { describePost, type InvitationOffer, invitationsApi } from '../../../contract/invitations.ts';
+import { useAction } from '../../runtime/action.ts';
+import { useOptionalSession, useServices, useSession, useUser } from '../../runtime/context.ts';
+import { useNavigation } from '../../runtime/navigation.tsx';
+import { Button } from '../../ui/Button.tsx';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Empty } from '../../ui/States.tsx';
+import { SignInForm, SignUpForm } from './AccountForms.tsx';
+import { CheckedLink } from './CheckedLink.tsx';
+import { ConfirmSignOut } from './SignOut.tsx';
+
+interface OfferProps {
+  offer: InvitationOffer;
+  token: string;
+}
+
+function Offer({ offer }: Pick<OfferProps, 'offer'>): ReactNode {
+  return (
+    <div className="panel tiled">
+      <h2>{describePost(offer)}</h2>
+      <p>You are invited to join the team. This link works for one person.</p>
+    </div>
+  );
+}
+
+function JoinSignedOut({ offer, token }: OfferProps): ReactNode {
+  const { api, identity, sessions } = useServices();
+  const [isNew, setIsNew] = useState(true);
+  // The screen is drawn again once the session begins, and then says how this went or offers another try.
+  async function accept(user: User): Promise<void> {
+    identity.resume(user.id);
+    sessions.begin(await api(invitationsApi.accept, { body: { token } }).catch(() => user));
+  }
+  const AccountForm = isNew ? SignUpForm : SignInForm;
+  return (
+    <>
+      <Offer offer={offer} />
+      <AccountForm action={isNew ? 'Sign up and accept' : 'Sign in and accept'} onSignedIn={accept}>
+        <Button look="outline" onClick={() => setIsNew(!isNew)}>
+          {isNew ? 'I already have an account' : 'Create an account'}
+        </Button>
+      </AccountForm>
+    </>
+  );
+}
+
+function JoinSignedIn({ offer, token }: OfferProps): ReactNode {
+  const { api, updateUser } = useSession();
+  const user = useUser();
+  const { home } = useNavigation();
+  const [isAccepted, setIsAccepted] = useState(offer.isAccepted);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const accept = useAction(async () => {
+    updateUser(await api(invitationsApi.accept, { body: { token } }));
+    setIsAccepted(true);
+  });
+  if (isAccepted) {
+    return (
+      <Empty
+        icon={checkmarkCircleOutline}
+        title="Welcome to the team"
+        action={<Button onClick={home}>Continue</Button>}
+      >
+        {describePost(offer)}
+      </Empty>
+    );
+  }
+  const isMoving =
+    isStaff(user) && isStaff(offer) && (user.role !== offer.role || user.dutyRegionId !== offer.dutyRegionId);
+  return (
+    <>
+      <Offer offer={offer} />
+      <p>
+        You are signed in as <strong>{user.email}</strong>.
+      </p>
+      {isMoving && (
+        <Notice tone="caution">
+          This takes the place of your present role. Your shift ends, and your open work goes back to the queue.
+        </Notice>
+      )}
+      <Failure error={accept.error} />
+      <Button busy={accept.isBusy} onClick={accept.run}>
+        Accept the invitation
+      </Button>
+      <Button look="quiet" onClick={() => setIsLeaving(true)}>
+        Use another account
+      </Button>
+      <ConfirmSignOut isOpen={isLeaving} onClose={() => setIsLeaving(false)} />
+    </>
+  );
+}
+
+export default function InvitationScreen(): ReactNode {
+  const { api } = useServices();
+  const { home } = useNavigation();
+  const Join = useOptionalSession() ? JoinSignedIn : JoinSignedOut;
+  const otherwise = (
+    <Button look="outline" onClick={home}>
+      Open the app
+    </Button>
+  );
+  return (
+    <Screen title="Invitation" back="/">
+      <CheckedLink check={(token) => api(invitationsApi.check, { body: { token } })} otherwise={otherwise}>
+        {(offer, token) => <Join offer={offer} token={token} />}
+      </CheckedLink>
+    </Screen>
+  );
+}

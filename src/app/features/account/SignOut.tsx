@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useServices } from '../../runtime/context.ts';
+import { Slot } from '../../runtime/slots.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+
+export function WhatSignOutDoes(): ReactNode {
+  return (
+    <>
+      <Slot name="signOutWarning" /> Your chats are removed from this device, and come back when you sign in again.
+      Drafts are deleted.
+    </>
+  );
+}
+
+export function ConfirmSignOut(sheet: { isOpen: boolean; onClose(): void }): ReactNode {
+  return (
+    <Confirm title="Sign out?" action="Sign out" onConfirm={useServices().sessions.signOut} {...sheet}>
+      <WhatSignOutDoes />
+    </Confirm>
+  );
+}

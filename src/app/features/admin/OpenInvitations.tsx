@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from 'react';
+import { describePost, type Invitation, invitationsApi } from '../../../contract/invitations.ts';
+import { dutyChanged } from '../../../contract/staffing.ts';
+import { useEvent, useSession } from '../../runtime/context.ts';
+import { refetch, useApi } from '../../runtime/queries.ts';
+import { Button } from '../../ui/Button.tsx';
+import { List, Row, Section } from '../../ui/List.tsx';
+import { Confirm } from '../../ui/Sheet.tsx';
+import { useTimes } from '../regions/index.ts';
+
+export function OpenInvitations(): ReactNode {
+  const session = useSession();
+  const times = useTimes();
+  const { data, retry } = useApi(invitationsApi.list, {}, { live: true });
+  useEvent(dutyChanged, retry);
+  const [chosen, setChosen] = useState<Invitation>();
+  async function withdraw(): Promise<void> {
+    if (chosen) await session.api(invitationsApi.withdraw, { params: chosen });
+    await refetch(session, invitationsApi.list);
+  }
+  return (
+    <>
+      {data && data.items.length > 0 && (
+        <Section title="Invited">
+          <List>
+            {data.items.map((each) => (
+              <Row
+                key={each.id}
+                title={each.note || describePost(each)}
+                detail={[each.note && describePost(each), `Until ${times.day(each.expiresAt)}`]
+                  .filter(Boolean)
+                  .join(' · ')}
+                action={
+                  <Button look="quiet" small onClick={() => setChosen(each)}>
+                    Withdraw
+                  </Button>
+                }
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+      <Confirm
+        title="Withdraw the invitation?"
+        action="Withdraw it"
+        isOpen={chosen !== undefined}
+        onClose={() => setChosen(undefined)}
+        onConfirm={withdraw}
+      >
+        <strong>{chosen && (chosen.note || describePost(chosen))}</strong>
+        <br />
+        Its link stops working at once.
+      </Confirm>
+    </>
+  );
+}

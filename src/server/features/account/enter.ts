@@ -1,0 +1,34 @@
+import { accountApi, DisplayName, wrongCredentials } from '../../../contract/account.ts';
+import { fieldProblem, Problem, unauthorised } from '../../../contract/problem.ts';
+import { spendQuota } from '../../db/quotas.ts';
+import { type Route, route } from '../../http/route.ts';
+import { SIGN_UPS } from './auth-routes.ts';
+import { signOut, signOutRevoked } from './sessions.ts';
+import { insertUser, loadUser, toUser } from './users.ts';
+
+const FROM_BEFORE_FIREBASE = 'This address has an older account here. Ask support for a link to reset its password.';
+
+/** An address is never enough to reach an account, since Firebase does not verify it. */
+export const enterRoute: Route = route(accountApi.enter, async (ctx, { body, ip }) => {
+  const { identity, db, clock } = ctx;
+  if (identity.kind !== 'hosted')
+    throw new Problem(404, 'no_provider', 'This service has its own sign-in. Reload the app.');
+  const signIn = await identity.readSignIn(body.token);
+  const { id, sessionId, email, name } = signIn;
+  const displayName = body.displayName ?? DisplayName.safeParse(name).data ?? 'Traveller';
+  await db.write(async (tx) => {
+    if (await insertUser(ctx, tx, id, { email, displayName })) {
+      await spendQuota(tx, SIGN_UPS, ip, clock.now());
+      await identity.shareRole(tx, id);
+    }
+    const user = await tx.sql.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+    if (!user) throw fieldProblem(409, 'email_taken', 'email', FROM_BEFORE_FIREBASE);
+    // Deleted here, and not yet at Firebase.
+    if (user.tokensValidFrom === Number.MAX_SAFE_INTEGER) throw wrongCredentials();
+    await signOutRevoked(ctx, tx, signIn, { keepsShift: body.replaces !== undefined });
+  });
+  if (!(await identity.admits({ userId: id, sessionId }, null))) throw unauthorised();
+  const replaced = body.replaces && (await identity.sessionOf(body.replaces));
+  if (replaced && replaced.sessionId !== sessionId) await signOut(ctx, replaced);
+  return toUser(await loadUser(db.sql, id));
+});
