@@ -15,14 +15,7 @@ import { type Editor, NEW, useEditor } from './editor.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { GuideImages, GuidePlaces, PlacePicker } from './GuideParts.tsx';
 import { GUIDE, type GuideValues } from './kinds.ts';
-import { applyMarkup, imageOf, linkTo, type Markup } from './markdown.ts';
-
-const FORMATS: Record<string, Markup> = {
-  Heading: { before: '## ', words: 'Heading', after: '', isBlock: true },
-  Bold: { before: '**', words: 'bold words', after: '**' },
-  List: { before: '- ', words: 'First item', after: '', isBlock: true },
-  'Web link': linkTo('https://', 'words to tap'),
-};
+import { applyMarkup, FORMATS, imageOf, linkTo, type Markup } from './markdown.ts';
 
 interface PartProps {
   values: GuideValues;
