@@ -7,6 +7,8 @@ import { quote } from './text.ts';
 
 export type Reading<Value> = { value: Value; fault?: undefined } | { value?: undefined; fault: string };
 
+export const NO_POSITION_IN_LINK = 'The link holds no coordinates. Open it, and copy them from the map.';
+
 const MAX_LENGTH = 100;
 const MAX_LINK_LENGTH = 4000;
 const MOST_DEGREES: Record<Axis, number> = { latitude: 90, longitude: 180 };
@@ -84,5 +86,5 @@ export function readCoordinates(typed: string, example = '41.1457, -8.6109'): Re
     return readPair(text) ?? { fault: `${quote(text)} is not a position. Write it like ${example}.` };
   }
   const value = positionInLink(text);
-  return value ? { value } : { fault: 'That link holds no coordinates. Open it, and copy them from the map.' };
+  return value ? { value } : { fault: NO_POSITION_IN_LINK };
 }

@@ -37,10 +37,14 @@ export const FILE_ENCODINGS = {
   macintosh: 'Western European (Mac)',
 } as const;
 
+const Flag = z.union([z.boolean(), z.stringbool()]);
+
 export const ImportOptions = z.object({
-  dryRun: z.union([z.boolean(), z.stringbool()]).default(false),
+  dryRun: Flag.default(false),
   /** For rows whose own category is missing or unknown. */
   category: ListingCategory.optional(),
+  /** The file wins over editors' later changes, and brings deleted listings back. */
+  overwrite: Flag.default(false),
   /** Of a CSV file with no byte-order mark. */
   encoding: z.enum(Object.keys(FILE_ENCODINGS)).optional(),
 });
@@ -57,6 +61,8 @@ export const ImportReport = z.object({
   updated: z.number(),
   unchanged: z.number(),
   skipped: z.number(),
+  /** Rows that were skipped, wholly or in part, so as not to undo someone's work. `overwrite` would apply them. */
+  heldBack: z.number(),
   /** The rows that were skipped. */
   problems: z.array(RowRemark),
   /** Rows that are imported, but look wrong. */
@@ -67,7 +73,15 @@ export const ImportReport = z.object({
     RowLabel.extend({
       outcome: z.enum(['added', 'updated']),
       changes: z.array(z.string()),
-      ...Business.pick({ category: true, lat: true, lon: true, hours: true, phone: true, description: true }).shape,
+      ...Business.pick({
+        category: true,
+        type: true,
+        lat: true,
+        lon: true,
+        hours: true,
+        phone: true,
+        description: true,
+      }).shape,
     }),
   ),
 });

@@ -16,17 +16,19 @@ const CAFE = { name: 'Café Teste', category: 'food', lat: 41.1475, lon: -8.6075
 
 async function plan(content, { encoding, ...target } = {}) {
   const { rows } = await readListingFile(Buffer.from(content), encoding);
-  return planImport(rows, { region, listings: [], deletedIds: new Set(), ...target });
+  return planImport(rows, { region, listings: [], ...target });
 }
 const places = async (content, options) => (await plan(content, options)).changes.map(({ fields }) => fields);
-const stored = (id, fields) => ({ ...ListingFields.parse({ ...CAFE, ...fields }), id, version: 1 });
-const applied = ({ changes }) => changes.map(({ id, fields }) => ({ ...fields, id, version: 1 }));
+const stored = (id, fields) => ({ ...ListingFields.parse({ ...CAFE, ...fields }), id, version: 1, edited: [] });
+const applied = ({ changes }) => changes.map(({ id, fields, memory }) => ({ ...stored(id, fields), sheet: memory }));
 const zip = (parts) => zipSync(Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, strToU8(text)])));
 
 const KML = `<kml><Folder><name>Restaurants</name><Placemark><name>Café Teste</name>
   <Point><coordinates> -8.6075, 41.1475,0 </coordinates></Point></Placemark></Folder></kml>`;
 const PLAIN = 'name,category,lat,lon\nCafé Teste,food,41.1475,-8.6075';
 
+const takeout = (coordinates, properties) =>
+  JSON.stringify({ features: [{ geometry: { type: 'Point', coordinates }, properties }] });
 const writeCsv = (listings) => CSV_HEAD + listings.map(toCsvRow).join('');
 
 test.for(
@@ -41,6 +43,23 @@ test.for(
     'one column for both': 'name,coordinates\nCafé Teste,"41.1475, -8.6075"',
     WKT: 'WKT,name\n"POINT (-8.6075 41.1475)",Café Teste',
     KML,
+    'a KML area': KML.replace(
+      /<Point>.*<\/Point>/,
+      `<Polygon><innerBoundaryIs><LinearRing><coordinates>1,1 2,2 1,1</coordinates></LinearRing></innerBoundaryIs>
+      <outerBoundaryIs><LinearRing><coordinates>-8.608,41.147,0 -8.607,41.147,0 -8.607,41.148,0 -8.608,41.148,0
+      -8.608,41.147,0</coordinates></LinearRing></outerBoundaryIs></Polygon>`,
+    ),
+    'a saved list of Google Maps':
+      'Title,Note,URL,Tags\n,,,\nCafé Teste,,https://www.google.com/maps/place/X/data=!4m2!3d41.1475!4d-8.6075,',
+    'a map’s link with no quotes': 'Title,URL,Note\nCafé Teste,https://www.google.com/maps/@41.1475,-8.6075,17z,Good',
+    'Google’s saved places': takeout([-8.6075, 41.1475], { location: { name: CAFE.name, address: 'Rua 1' } }),
+    'those with the position in their link': takeout([0, 0], {
+      google_maps_url: 'http://maps.google.com/?q=41.1475,-8.6075',
+      location: { name: CAFE.name },
+    }),
+    'their older form': takeout([0, 0], {
+      Location: { 'Business Name': CAFE.name, 'Geo Coordinates': { Latitude: '41.1475', Longitude: '-8.6075' } },
+    }),
     KMZ: zip({ 'doc.kml': KML }),
     'Latin-1 GPX': Buffer.from(
       '<?xml version="1.0" encoding="ISO-8859-1"?><gpx><wpt lat="41.1475" lon="-8.6075"><name>Café Teste</name></wpt></gpx>',
@@ -57,7 +76,7 @@ test.for(
   }),
 )('%s gives the same place', async ([, content]) => {
   expect(await places(content)).toMatchObject([
-    { ...CAFE, lat: expect.closeTo(CAFE.lat, 8), lon: expect.closeTo(CAFE.lon, 8) },
+    { ...CAFE, website: '', lat: expect.closeTo(CAFE.lat, 8), lon: expect.closeTo(CAFE.lon, 8) },
   ]);
 });
 
@@ -83,6 +102,45 @@ test('a file in an older encoding is never misread: it asks for the encoding', a
   const bytes = Buffer.from(PLAIN, 'latin1');
   await expect(plan(bytes)).rejects.toThrow(/^Line 2 is in another text encoding/);
   expect(await places(bytes, { encoding: 'windows-1252' })).toMatchObject([CAFE]);
+});
+
+test('a file that is read in many pieces loses no letter, line end or row number between them', async () => {
+  const rows = Array.from({ length: 9000 }, (_, index) => `"${'ü'.repeat(index % 7)}\r\n${index}",food,41.1,-8.6`);
+  const { rows: read } = await readListingFile(Buffer.from(['name,category,lat,lon', ...rows].join('\r\n')));
+  expect(read.map(({ where, cells }) => where + cells.name)).toEqual(
+    rows.map((_, index) => `Row ${index + 2}${'ü'.repeat(index % 7)}\n${index}`),
+  );
+});
+
+test.for([
+  ['Corner,Pharmacy,', 'health', 'pharmacy'],
+  ['Corner,Apotheken,', 'health', 'pharmacy'],
+  ['Corner,Police stations,', 'health', 'police'],
+  ['Corner,Cafés & Bars,', 'food', ''],
+  ['Corner,,Beer garden', 'food', 'biergarten'],
+  ['Corner,,dog_park', 'sight', 'dog_park'],
+  ['Corner,Health,chemist', 'health', 'chemist'],
+  ['Resi’s Beer Garden,,', 'food', 'biergarten'],
+  ['Resi’s Beer Garden,Food,', 'food', 'biergarten'],
+  ['Marienapotheke am Bahnhof,,', 'health', 'pharmacy'],
+  ['Hospital Street Bakery,,', 'food', 'bakery'],
+  ['Hotel Park,,', 'stay', 'hotel'],
+  ['Museu da Farmácia,,', 'sight', 'museum'],
+  ['The Old Pharmacy,Food,', 'food', ''],
+  ['Phone Doctor,Shops,', 'shop', ''],
+])('the name, category and type “%s” make it %s, %s', async ([cells, category, type]) => {
+  const { changes, warnings } = await plan(`name,category,type,lat,lon\n${cells},41.1,-8.6`);
+  expect([changes[0].fields, warnings]).toMatchObject([{ category, type }, []]);
+});
+
+test('a row that tells no category, or whose link tells no position, is named', async () => {
+  const maps = 'https://www.google.com/maps/place/X';
+  const file = `Title,URL\nZum Bahnhof,"${maps}/@41.1,-8.6"\nLost,${maps}/data=!4m2!3m1!1s0x47:0x5e`;
+  expect(await plan(file)).toMatchObject({
+    warnings: [{ where: 'Row 2', reason: expect.stringContaining('Nothing tells its category') }],
+    problems: [{ where: 'Row 3', reason: expect.stringContaining('holds no coordinates') }],
+  });
+  expect(await plan(file, { category: 'food' })).toMatchObject({ warnings: [] });
 });
 
 test('each bad row is named with why, and the rest are kept', async () => {
@@ -128,8 +186,7 @@ test('an edited export changes and clears fields, but undoes nothing that an edi
   const [one, two, three] = ['one', 'two', 'three'].map((id) => stored(id, { phone: '1' }));
   const file = writeCsv([{ ...one, phone: '' }, two, three]);
   const result = await plan(file, {
-    listings: [one, { ...two, phone: '2', version: 2 }],
-    deletedIds: new Set(['three']),
+    listings: [one, { ...two, phone: '2', version: 2 }, { ...three, removedBy: 'editor' }],
   });
   expect(result.changes).toMatchObject([{ id: 'one', changes: ['phone'], fields: { phone: '' } }]);
   expect(result.problems.map(({ reason }) => reason)).toEqual([
@@ -184,6 +241,9 @@ test.for([
   ['a cut zip', () => zip({ 'doc.kml': KML }).slice(0, 90), 'damaged'],
   ['a cut map file', () => KML.slice(0, -20), 'not valid XML at line 2'],
   ['nothing but line ends', () => '\n'.repeat(2_000_001), 'lines'],
+  ['too many rows', () => `${PLAIN}${'\nA,food,1,1'.repeat(202_000)}\n"never read`, 'more than 200,000 places'],
+  ['too many features', () => `{"features":[${'{"geometry":{}},'.repeat(202_000)} never read`, '200,000 places'],
+  ['a row with no end', () => `${PLAIN}\n"${'a\n'.repeat(600_000)}`, 'Row 3 never ends'],
   ['an open quote', () => `${PLAIN}\n"Open,food,1,1\nNext,food,1,1`, 'Row 3 has a quote'],
   ['projected coordinates', () => '{"features":[],"crs":{"properties":{"name":"EPSG:3857"}}}', 'WGS 84'],
   ['a route alone', () => '<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>', 'walkabout editor'],

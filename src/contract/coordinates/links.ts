@@ -1,7 +1,14 @@
 const LINK = /\b(?:geo:|https?:\/\/|(?:www|maps)\.(?=[a-z]))\S+/i;
+const MAP_LINK =
+  /^(?:geo:|(?:https?:\/\/)?(?:www\.)?(?:maps\.(?:google|apple|app\.goo)\.|(?:google|goo|bing|yandex)\.[a-z.]+\/maps\b|(?:openstreetmap|osm)\.org\b))/i;
 /** The parameters that name a place come before those that only say where the map was looking. */
 const PLACE_PARAMETERS = ['q', 'query', 'destination', 'daddr', 'coordinate', 'pin', 'pt', 'to'];
 const VIEW_PARAMETERS = ['ll', 'center', 'cp'];
+
+/** A link that shows a place on a map, rather than the place's own site. */
+export function isMapLink(text: string): boolean {
+  return MAP_LINK.test(text.trim());
+}
 
 export function linkIn(text: string): string | undefined {
   return LINK.exec(text)?.[0];

@@ -1,5 +1,4 @@
 import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import type { Command } from 'commander';
 import { ImportOptions, type ImportReport, MAX_LISTING_FILE_BYTES, type RowRemark } from '../../contract/editing.ts';
 import { formatPosition } from '../../contract/geo.ts';
@@ -18,10 +17,17 @@ import {
 
 /** Reads one byte past the limit at most, so a pipe is held to it too. */
 async function readWithinLimit(path: string): Promise<Buffer> {
-  const bytes = await buffer(createReadStream(path, { end: MAX_LISTING_FILE_BYTES })).catch(({ code }) => {
+  // Only the part that is filled takes memory, and nothing is copied twice.
+  const bytes = Buffer.allocUnsafeSlow(MAX_LISTING_FILE_BYTES + 1);
+  let length = 0;
+  try {
+    for await (const piece of createReadStream(path, { end: MAX_LISTING_FILE_BYTES }))
+      length += piece.copy(bytes, length);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
     throw new SetupError(`Cannot read ${path} (${code === 'ENOENT' ? 'no such file' : code}).`);
-  });
-  if (bytes.length <= MAX_LISTING_FILE_BYTES) return bytes;
+  }
+  if (length <= MAX_LISTING_FILE_BYTES) return bytes.subarray(0, length);
   throw new SetupError(`${path} is larger than the limit of ${MAX_LISTING_FILE_BYTES / 1e6} MB.`);
 }
 
@@ -31,12 +37,12 @@ function describeRemarks(title: string, remarks: RowRemark[]): string[] {
 }
 
 function describe(report: ImportReport): string[] {
-  const { dryRun, added, updated, unchanged, skipped, preview } = report;
+  const { dryRun, added, updated, unchanged, skipped, heldBack, preview } = report;
   const rows = preview.map((row) => [
     row.where,
     row.outcome === 'added' ? 'add' : `update ${row.changes.join(', ')}`,
     row.name,
-    row.category,
+    row.type ? `${row.category} (${row.type})` : row.category,
     formatPosition(row),
     row.hours,
     row.phone,
@@ -48,6 +54,7 @@ function describe(report: ImportReport): string[] {
     ...report.notes,
     ...describeRemarks('Worth checking:', report.warnings),
     ...describeRemarks('Skipped:', report.problems),
+    ...(heldBack > 0 ? [`Rows held back for editors’ changes: ${heldBack}. With --overwrite, the file wins.`] : []),
     dryRun
       ? `Dry run, nothing was saved: ${added} to add, ${updated} to update, ${unchanged} unchanged, ${skipped} skipped.`
       : `${added} added, ${updated} updated, ${unchanged} unchanged, ${skipped} skipped.`,
@@ -61,6 +68,7 @@ export function addListingsCommands(program: Command): void {
     .requiredOption('--region <id>', 'the region, as “region list” shows it')
     .option('--dry-run', 'show what would change, and save nothing')
     .option('--category <name>', 'for rows with none of their own: food, stay, shop, sight, transport or health')
+    .option('--overwrite', 'let the file win over editors’ later changes, and bring deleted listings back')
     .option('--encoding <name>', 'of a CSV file that is not Unicode, such as windows-1252')
     .action(async (path: string, options: ResultOptions & { region: string }) => {
       const choices = parseInput(ImportOptions, options);

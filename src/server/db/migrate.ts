@@ -16,6 +16,7 @@ import * as accounts from './migrations/014-accounts.ts';
 import * as attention from './migrations/015-attention.ts';
 import * as erasure from './migrations/016-erasure.ts';
 import * as facilities from './migrations/017-facilities.ts';
+import * as imports from './migrations/018-imports.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import type { Tables } from './tables.ts';
 
@@ -38,6 +39,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '015-attention': attention,
   '016-erasure': erasure,
   '017-facilities': facilities,
+  '018-imports': imports,
   '021-jobs': jobs,
 };
 

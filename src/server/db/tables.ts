@@ -2,6 +2,7 @@ import type { AccountTables } from './tables/account.ts';
 import type { AssistTables } from './tables/assist.ts';
 import type { ChatTables } from './tables/chat.ts';
 import type { CoreTables } from './tables/core.ts';
+import type { EditingTables } from './tables/editing.ts';
 import type { ExploreTables } from './tables/explore.ts';
 import type { FeedTables } from './tables/feed.ts';
 import type { MapTables } from './tables/map.ts';
@@ -22,6 +23,7 @@ export type Tables = CoreTables &
   AssistTables &
   StaffingTables &
   ExploreTables &
+  EditingTables &
   MapTables &
   TipTables &
   WalkaboutTables;

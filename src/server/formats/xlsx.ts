@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import { badFile } from './bad-file.ts';
+import type { Bytes } from './decode.ts';
 import { walkXml } from './xml.ts';
 import type { Zip } from './zip.ts';
 
@@ -34,10 +35,10 @@ function columnOf(reference: string): number {
   return [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
 }
 
-function readSharedStrings(xml: Buffer): string[] {
+async function readSharedStrings(xml: Bytes): Promise<string[]> {
   const strings: string[] = [];
   let pieces = '';
-  walkXml(xml, {
+  await walkXml(xml, {
     close({ name, text, parent }) {
       // `rPh` holds the pronunciation of Japanese text.
       if (name === 't' && parent?.name !== 'rPh') pieces += text;
@@ -49,11 +50,11 @@ function readSharedStrings(xml: Buffer): string[] {
   return strings;
 }
 
-function readRows(xml: Buffer, shared: string[], count: (cells: string[]) => void): SheetRow[] {
+async function readRows(xml: Bytes, shared: string[], count: (cells: string[]) => void): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
   let cells: string[] = [];
   let [number, column, value] = [0, -1, ''];
-  walkXml(xml, {
+  await walkXml(xml, {
     close({ name, text, attributes, parent }) {
       if (name === 'v' || (name === 't' && parent?.name !== 'rPh')) value += text;
       else if (name === 'c') {
@@ -77,21 +78,22 @@ function readRows(xml: Buffer, shared: string[], count: (cells: string[]) => voi
 /**
  * The visible sheets' cells as text; a formula gives its last result. Spreadsheet libraries unpack without a limit
  * and fill the grid up to the farthest cell, so a file of a few kilobytes can exhaust their memory.
+ * `onRow` may refuse the file as it is read.
  */
-export async function readWorkbook(zip: Zip): Promise<Sheet[]> {
+export async function readWorkbook(zip: Zip, onRow: (cells: string[]) => void): Promise<Sheet[]> {
   const parts = new Map<string | undefined, string>();
   let shared: string[] = [];
   let sharedPart: string | undefined;
-  walkXml(await zip.read('xl/_rels/workbook.xml.rels'), {
+  await walkXml(zip.read('xl/_rels/workbook.xml.rels'), {
     close({ attributes: { Id, Type, Target = '' } }) {
       parts.set(Id, posix.resolve('/xl', Target).slice(1));
       if (Type?.endsWith('/sharedStrings')) sharedPart = parts.get(Id);
     },
   });
-  if (sharedPart) shared = readSharedStrings(await zip.read(sharedPart));
+  if (sharedPart) shared = await readSharedStrings(zip.read(sharedPart));
 
   const names = new Map<string, string>();
-  walkXml(await zip.read(WORKBOOK), {
+  await walkXml(zip.read(WORKBOOK), {
     close({ name, attributes }) {
       if (name !== 'sheet' || (attributes.state ?? 'visible') !== 'visible') return;
       const part = parts.get(Object.entries(attributes).find(([key]) => key.endsWith(':id'))?.[1]);
@@ -101,6 +103,7 @@ export async function readWorkbook(zip: Zip): Promise<Sheet[]> {
 
   let [cellCount, characterCount] = [0, 0];
   function count(cells: string[]): void {
+    onRow(cells);
     cellCount += cells.length;
     characterCount += cells.reduce((sum, cell) => sum + cell.length, 0);
     if (cellCount > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);
@@ -108,6 +111,6 @@ export async function readWorkbook(zip: Zip): Promise<Sheet[]> {
       throw badFile(`The workbook holds more than ${MAX_CHARACTERS / 1e6} MB of text.`);
   }
   const sheets: Sheet[] = [];
-  for (const [part, name] of names) sheets.push({ name, rows: readRows(await zip.read(part), shared, count) });
+  for (const [part, name] of names) sheets.push({ name, rows: await readRows(zip.read(part), shared, count) });
   return sheets;
 }

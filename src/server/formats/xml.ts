@@ -1,6 +1,7 @@
-import { decodeBuffer } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 import { badFile } from './bad-file.ts';
+
+import { type Bytes, decodePieces } from './decode.ts';
 
 const MAX_DEPTH = 64;
 const MAX_TEXT_LENGTH = 5_000_000;
@@ -21,11 +22,9 @@ export interface XmlVisitor {
 }
 
 /** Visits each element without building a tree. Entities of the file's own are refused, so nothing can expand. */
-export function walkXml(bytes: Buffer, visitor: XmlVisitor): void {
+export async function walkXml(bytes: Bytes, visitor: XmlVisitor): Promise<void> {
   const parser = new SaxesParser();
-  const text = decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
-  const start = Math.max(0, text.search(/\S/));
-  const skippedLines = text.slice(0, start).split('\n').length - 1;
+  let skippedLines = 0;
   let current: XmlElement | undefined;
   let depth = 0;
 
@@ -56,5 +55,11 @@ export function walkXml(bytes: Buffer, visitor: XmlVisitor): void {
     const cause = message.replace(/^\d+:\d+: /, '').slice(0, 200);
     throw badFile(`The file is not valid XML at line ${parser.line + skippedLines}: ${cause}`);
   });
-  parser.write(text.slice(start)).close();
+  for await (const piece of decodePieces(bytes)) {
+    // Blank lines before the declaration are not valid XML, but editors and templates leave them.
+    const text = parser.position > 0 ? piece : piece.trimStart();
+    skippedLines += piece.slice(0, piece.length - text.length).split('\n').length - 1;
+    parser.write(text);
+  }
+  parser.close();
 }

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { type Entry, fromBufferPromise } from 'yauzl';
 import { Problem } from '../../contract/problem.ts';
 import { badFile } from './bad-file.ts';
@@ -11,7 +10,7 @@ const ANY_RATIO_BELOW_BYTES = 5_000_000;
 
 export interface Zip {
   names: string[];
-  read(name: string): Promise<Buffer>;
+  read(name: string): AsyncIterable<Buffer>;
 }
 
 export function isZip(bytes: Buffer): boolean {
@@ -32,7 +31,7 @@ async function open(bytes: Buffer): Promise<Zip> {
 
   return {
     names: [...entries.keys()],
-    async read(name) {
+    async *read(name) {
       const entry = entries.get(name);
       if (!entry) throw badFile(`The file lacks its part ${name}. Save it again.`);
       // yauzl stops a part that outgrows its stated size, so that size can be trusted.
@@ -40,7 +39,11 @@ async function open(bytes: Buffer): Promise<Zip> {
       if (unpackedBytes > allowedBytes) {
         throw badFile(`The file unpacks to more than ${Math.floor(allowedBytes / 1e6)} MB, the limit for its size.`);
       }
-      return zip.openReadStreamPromise(entry).then(buffer).catch(refuseDamaged);
+      try {
+        yield* await zip.openReadStreamPromise(entry);
+      } catch (error) {
+        refuseDamaged(error);
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { ImportReport, RowRemark } from '../../../contract/editing.ts';
-import { LISTING_CATEGORY_LABELS } from '../../../contract/explore.ts';
+import { typeLabel } from '../../../contract/explore/types.ts';
 import { formatPosition } from '../../../contract/geo.ts';
 import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
 import { Badge } from '../../ui/Notice.tsx';
@@ -71,9 +71,7 @@ export function ImportResult({ report }: { report: ImportReport }): ReactNode {
                 detail={
                   row.outcome === 'updated'
                     ? describeChanges(row.changes)
-                    : [LISTING_CATEGORY_LABELS[row.category], formatPosition(row), row.hours, row.phone]
-                        .filter(Boolean)
-                        .join(' · ')
+                    : [typeLabel(row), formatPosition(row), row.hours, row.phone].filter(Boolean).join(' · ')
                 }
                 end={row.outcome === 'added' ? <Badge tone="good">New</Badge> : <Badge tone="info">Update</Badge>}
               />

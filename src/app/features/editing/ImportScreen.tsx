@@ -18,6 +18,7 @@ import { useAction } from '../../runtime/action.ts';
 import { useEvent, useServices, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { FileButton } from '../../ui/FileButton.tsx';
+import { Switch } from '../../ui/Form.tsx';
 import { Card, Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Progress } from '../../ui/Progress.tsx';
@@ -29,7 +30,7 @@ import { ImportResult } from './ImportResult.tsx';
 
 const TITLE = 'Import and export';
 
-interface Chosen extends Omit<ImportOptions, 'dryRun'> {
+interface Chosen extends Partial<Omit<ImportOptions, 'dryRun'>> {
   file: File;
   /** Tells two picks of one file apart, since it may have been corrected between them. */
   pickedAt: number;
@@ -51,8 +52,8 @@ function Introduction({ region }: { region: Region }): ReactNode {
             saved.
           </p>
           <p className="soft">
-            A spreadsheet needs the columns <b>name</b>, <b>lat</b> and <b>lon</b>. It may also have category, type,
-            hours, phone, website, address and description.
+            A spreadsheet needs the columns <b>name</b>, <b>lat</b> and <b>lon</b>, or a map’s link in place of those
+            two. It may also have id, category, type, hours, phone, website, address and description.
           </p>
         </Card>
       </Section>
@@ -84,19 +85,19 @@ function Transfer({ region }: { region: Region }): ReactNode {
   const [done, setDone] = useState<ImportReport>();
 
   async function send(
-    { file, category, encoding }: Chosen,
+    { file, category, encoding, overwrite }: Chosen,
     dryRun: boolean,
     signal?: AbortSignal,
   ): Promise<ImportReport> {
     if (file.size > MAX_LISTING_FILE_BYTES) {
       throw invalid('file', `The file is larger than the limit of ${MAX_LISTING_FILE_BYTES / 1e6} MB.`);
     }
-    const query = { dryRun, category, encoding };
+    const query = { dryRun, category, encoding, overwrite };
     return session.api(editingApi.importListings, { params: { id: region.id }, query, file, signal });
   }
 
   const preview = useQuery({
-    queryKey: ['import-preview', chosen?.pickedAt, chosen?.category, chosen?.encoding],
+    queryKey: ['import-preview', chosen?.pickedAt, chosen?.category, chosen?.encoding, chosen?.overwrite],
     queryFn: ({ signal }) => (chosen ? send(chosen, true, signal) : null),
     staleTime: Number.POSITIVE_INFINITY,
     retry: false,
@@ -159,6 +160,14 @@ function Transfer({ region }: { region: Region }): ReactNode {
               options={FILE_ENCODINGS}
               value={chosen.encoding ?? 'utf-8'}
               onChange={(encoding) => setChosen({ ...chosen, encoding })}
+            />
+          )}
+          {(Boolean(preview.data?.heldBack) || chosen.overwrite !== undefined) && (
+            <Switch
+              label="Overwrite editors’ changes"
+              detail="The file wins over later edits, and deleted listings come back."
+              checked={chosen.overwrite ?? false}
+              onChange={(overwrite) => setChosen({ ...chosen, overwrite })}
             />
           )}
           {preview.isPending && <Progress label="Reading the file and checking its rows…" max={1} />}

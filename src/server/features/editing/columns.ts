@@ -2,12 +2,13 @@ import { fold } from '../../../contract/text.ts';
 
 /** Each column's usual names, best first. `group` and `location` are hints that may hold anything. */
 const COLUMN_NAMES = {
-  id: 'id, listing id',
+  id: 'id, listing id, place id, poi id, external id',
   version: 'version',
   name: 'name, title, place name, business name, listing name, place, business, venue, nome, nombre, nom, naam, titel, titulo, titre, nazwa, название, имя, 名称, 名前',
   nameEn: 'name en, english name, name english, name in english',
   category: 'category, categories, categoria, categorie, kategorie, kategoria, категория',
-  type: 'type, kind, amenity, shop, tourism, historic, subcategory, tipo, typ, тип',
+  type: 'type, kind, amenity, tourism, historic, subcategory, tipo, typ, тип',
+  shop: 'shop',
   group: 'group, layer, folder, sym, marker icon',
   description:
     'description, desc, details, about, notes, note, comment, comments, summary, descricao, descripcion, descrizione, beschreibung, beschrijving, omschrijving, opis, описание',
@@ -30,6 +31,7 @@ const COLUMN_NAMES = {
   latLon:
     'lat lon, lat lng, lat long, latitude longitude, coordinates, coords, gps, position, coordenadas, koordinaten, coordonnees, координаты',
   location: 'location',
+  mapLink: 'google maps url, google maps link, google maps, map link, maps link, map url, maps url',
 };
 
 export type Column = keyof typeof COLUMN_NAMES;
@@ -71,5 +73,7 @@ export function findColumns(headings: string[]): Map<Column, number> {
 export function toCells(columns: Map<Column, number>, values: string[]): Cells {
   const cells: Cells = {};
   for (const [column, index] of columns) cells[column] = values[index] ?? '';
+  // As OpenStreetMap's tools write a shop's type.
+  if (cells.shop && !cells.type) Object.assign(cells, { type: cells.shop, group: 'shop' });
   return cells;
 }

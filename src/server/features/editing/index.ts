@@ -95,7 +95,7 @@ export const editing: Feature = {
 
     route(editingApi.importListings, async (ctx, { user, params, query, file }) => {
       const { regionId } = onDuty(user, { regionId: params.id });
-      const upload = { bytes: file.bytes, options: query };
+      const upload = { bytes: file.bytes, options: { ...query, importerId: user.id } };
       const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
       const report = await transfer({ settings: ctx.settings, regionId, upload }, onSaved);

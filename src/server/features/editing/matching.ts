@@ -1,45 +1,73 @@
-import { createHash } from 'node:crypto';
-import type { Business, ListingFields } from '../../../contract/explore.ts';
-import { distanceM, type Position } from '../../../contract/geo.ts';
-import { fold } from '../../../contract/text.ts';
+import type { ListingFields } from '../../../contract/explore.ts';
+import type { Region } from '../../../contract/regions.ts';
+import type { FileRow } from './columns.ts';
+import { matchCorrections, recogniseSheets } from './corrections.ts';
+import { type Known, placeInSheet } from './known.ts';
+import { matchOwnIds } from './own-ids.ts';
+import { indexNamesakes, isPlace, type Place } from './places.ts';
 
-/** Two sources rarely put one place further apart, and two branches of a chain are rarely closer. */
-const SAME_PLACE_WITHIN_M = 40;
-/** Wider than that distance up to 68° north or south. */
-const CELL_DEGREES = 0.001;
-const MAX_PER_CELL = 50;
+const SAME_SPOT_M = 1;
 
-export type Place = Position & Partial<Pick<ListingFields, 'name' | 'type'>>;
-
-function labelOf({ name, type }: Place): string {
-  return name ? fold(name) || name : `type ${type}`;
+/** A row that could be read, and the listing that it is about. */
+export interface Entry {
+  row: FileRow;
+  given: Partial<ListingFields>;
+  /** The id that its listing gets, if it is new. */
+  newId: string;
+  /** What the sheet itself calls it. */
+  ownId: string;
+  before?: Known;
+  /** Set where the match is likely rather than sure, or where there may be one that was not made. */
+  doubt?: string;
 }
 
-/** The same for the same row in any later import, so a listing is found again after an editor renames or moves it. */
-export function importedId(regionId: string, place: Place, idInFile = ''): string {
-  const key = JSON.stringify([regionId, labelOf(place), place.lat.toFixed(5), place.lon.toFixed(5), idInFile]);
-  return `${regionId}-i${createHash('sha256').update(key).digest('hex').slice(0, 20)}`;
+export interface Matching {
+  entries: Entry[];
+  listings: Known[];
+  isFree(listing: Known): boolean;
+  match(entry: Entry, listing: Known, doubt?: string): void;
 }
 
-/** Finds the listings with a place's name around its position, nearest first. */
-export function indexNamesakes(listings: Business[]): (place: Place) => Business[] {
-  const cellOf = (label: string, { lat, lon }: Position, north = 0, east = 0): string =>
-    `${Math.floor(lat / CELL_DEGREES) + north} ${Math.floor(lon / CELL_DEGREES) + east} ${label}`;
-  const cells = new Map<string, Business[]>();
-  const labels = new Set<string>();
-  for (const listing of listings) {
-    const label = labelOf(listing);
-    const cell = cells.get(cellOf(label, listing)) ?? [];
-    if (cell.length < MAX_PER_CELL) cell.push(listing);
-    cells.set(cellOf(label, listing), cell);
-    labels.add(label);
-  }
-  return (place) => {
-    const label = labelOf(place);
-    if (!labels.has(label)) return [];
-    return [-1, 0, 1]
-      .flatMap((north) => [-1, 0, 1].flatMap((east) => cells.get(cellOf(label, place, north, east)) ?? []))
-      .filter((listing) => distanceM(listing, place) <= SAME_PLACE_WITHIN_M)
-      .sort((one, other) => distanceM(one, place) - distanceM(other, place));
+/**
+ * Gives each listing to one row at most, by the surest evidence first, so that a neighbour of the same name cannot take
+ * another row's listing. Returns the earlier sheets of which this file is a new version, the likeliest first.
+ */
+export function matchEntries(entries: Entry[], all: Known[], region: Region): string[] {
+  const taken = new Set(entries.map(({ before }) => before));
+  const listings = entries.every(({ before }) => before) ? [] : all.filter(({ removedBy }) => removedBy !== 'source');
+  const matching: Matching = {
+    entries,
+    listings,
+    isFree: (listing) => !taken.has(listing),
+    match(entry, before, doubt) {
+      Object.assign(entry, { before, doubt });
+      taken.add(before);
+    },
   };
+  function pass(isDeleted: boolean, candidatesOf: (place: Place, entry: Entry) => Known[]): void {
+    for (const entry of entries) {
+      if (entry.before || !isPlace(entry.given)) continue;
+      const found = candidatesOf(entry.given, entry).find(
+        (listing) => matching.isFree(listing) && Boolean(listing.removedBy) === isDeleted,
+      );
+      if (found) matching.match(entry, found);
+    }
+  }
+
+  const byId = new Map(listings.map((listing) => [listing.id, listing]));
+  const asImported = indexNamesakes(listings, placeInSheet);
+  const asListed = indexNamesakes(listings, (listing) => listing);
+  for (const isDeleted of [false, true]) {
+    pass(isDeleted, (place, { ownId }) =>
+      ownId ? asImported(place, SAME_SPOT_M).filter(({ sheet }) => sheet?.ownId === ownId) : [],
+    );
+    pass(isDeleted, (place) => asImported(place, SAME_SPOT_M));
+    pass(isDeleted, (_, { newId }) => [byId.get(newId) ?? []].flat());
+    pass(isDeleted, (place) => asListed(place, SAME_SPOT_M));
+  }
+  matchOwnIds(matching);
+  for (const isDeleted of [false, true]) pass(isDeleted, (place) => [...asListed(place), ...asImported(place)]);
+  const sheets = recogniseSheets(entries, all);
+  matchCorrections(matching, new Set(sheets), region);
+  return sheets;
 }

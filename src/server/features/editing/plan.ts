@@ -1,23 +1,23 @@
-import { pick } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { RowRemark } from '../../../contract/editing.ts';
-import { type Business, LISTING_FIELDS, type ListingCategory, ListingFields } from '../../../contract/explore.ts';
-import { distanceM, formatDistance, type Position } from '../../../contract/geo.ts';
+import type { ListingCategory, ListingFields } from '../../../contract/explore.ts';
+import { distanceM, formatDistance } from '../../../contract/geo.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
-import { BadRow } from './bad-row.ts';
-import { categoryIn } from './categories.ts';
+import { BadRow, HeldBack } from './bad-row.ts';
 import type { FileRow } from './columns.ts';
-import { cellOf } from './csv.ts';
-import { importedId, indexNamesakes, type Place } from './matching.ts';
-import { isExportedRow, readFields, visibleText } from './row-fields.ts';
+import { type Decision, decide, exportedAt, type FieldName, type Importing } from './decide.ts';
+import { readEntries } from './entries.ts';
+import type { Known, Remembered } from './known.ts';
+import { type Entry, matchEntries } from './matching.ts';
+import { digestOf } from './places.ts';
+import { isExportedRow, visibleText } from './row-fields.ts';
+import { impliedKind } from './row-kind.ts';
 
-type FieldName = keyof ListingFields;
+const NO_CATEGORY = 'Nothing tells its category, so it is listed under Sights. Give it one and import again.';
 
-export const CHANGED_MEANWHILE = 'An editor has changed this listing since';
-
-export interface Target {
-  region: Region;
-  listings: Business[];
-  deletedIds: Set<string>;
+export interface Target extends Omit<Importing, 'sheet'> {
+  /** Deleted ones included. */
+  listings: Known[];
   /** For rows whose own category is missing or unknown. */
   category?: ListingCategory;
 }
@@ -25,148 +25,87 @@ export interface Target {
 export interface Change {
   row: FileRow;
   id: string;
-  /** Null for a new listing. */
+  /** Null for a listing that is new, or comes back. */
   version: number | null;
   fields: ListingFields;
   changes: FieldName[];
+  memory?: Remembered;
 }
 
 export interface Plan {
   changes: Change[];
   unchanged: number;
+  /** Of rows that change nothing now, so that a later version of the file is understood. */
+  memories: Remembered[];
   problems: RowRemark[];
   warnings: RowRemark[];
-  guessedCategories: number;
-}
-
-interface Candidate {
-  row: FileRow;
-  given: Partial<ListingFields>;
-  id: string;
-  before?: Business;
+  notes: string[];
+  /** Rows that `overwrite` would treat otherwise. */
+  heldBack: number;
 }
 
 export function remarkOn({ where, cells }: FileRow, reason: string): RowRemark {
   return { where, name: visibleText((cells.name ?? '').slice(0, 80)).replace(/\s+/g, ' '), reason };
 }
 
-/** Refuses a position that a known slip has moved out of the region. */
-function checkPosition(region: Region, { lat, lon }: Position): void {
-  if (isWithinReach(region, { lat, lon })) return;
-  if (lat === 0 && lon === 0) throw new BadRow('Its position is 0, 0, which stands for unknown.');
-  const isNear = (north: number, east: number): boolean => isWithinReach(region, { lat: north, lon: east });
-  if (isNear(lon, lat)) throw new BadRow('Its latitude and longitude are swapped.');
-  if (isNear(-lat, lon) || isNear(lat, -lon) || isNear(-lat, -lon)) {
-    throw new BadRow(`Its latitude or longitude has the wrong sign for ${region.name}.`);
-  }
+function warningsOf(entry: Entry, { fields, changes, kept }: Decision, region: Region): string[] {
+  const names = uniq(kept.map((name) => (name === 'lat' || name === 'lon' ? 'position' : name))).join(', ');
+  const isFar = changes.length > 0 && !isWithinReach(region, fields);
+  return [
+    kept.length > 0 ? `The listing has been edited, and keeps its own values for: ${names}.` : '',
+    changes.length > 0 ? (entry.doubt ?? '') : '',
+    isFar ? `It is ${formatDistance(distanceM(centreOf(region), fields))} from ${region.name}.` : '',
+  ].filter(Boolean);
 }
 
-function identify(row: FileRow, target: Target, byId: Map<string, Business>): Candidate {
-  if (row.fault) throw new BadRow(row.fault);
-  const given = readFields(row.cells, target.category !== undefined);
-  const idInFile = row.cells.id?.trim() ?? '';
-  if (target.deletedIds.has(idInFile)) {
-    throw new BadRow('This listing was deleted since the export. Clear its id to add it again.');
-  }
-  const before = byId.get(idInFile);
-  if (before) return { row, given, id: before.id, before };
-  if (given.lat === undefined) throw new BadRow('It has no position.');
-  const id = importedId(target.region.id, given as Place, isExportedRow(row.cells) ? idInFile : '');
-  return { row, given, id, before: byId.get(id) };
-}
-
-/** A spreadsheet may round a coordinate, and a stored text may hold what an import would tidy. */
-function isSame(stored: ListingFields[FieldName], given: ListingFields[FieldName] | undefined): boolean {
-  if (given === undefined || given === stored) return true;
-  if (typeof stored === 'number') return Math.abs(stored - Number(given)) < 1e-7;
-  return visibleText(cellOf(stored)) === cellOf(given);
-}
-
-function decide({ row, given, id, before }: Candidate, target: Target, guess: () => ListingCategory): Change {
-  const changes = LISTING_FIELDS.filter((name) => (before ? !isSame(before[name], given[name]) : name in given));
-  const merged = { ...before, ...pick(given, changes) };
-  if (changes.length > 0) {
-    if (!merged.name && !merged.type) throw new BadRow('It has no name.');
-    if (changes.includes('lat') || changes.includes('lon')) checkPosition(target.region, merged as Position);
-    const exportedAt = before && row.cells.id?.trim() === id && row.cells.version?.trim();
-    if (exportedAt && Number(exportedAt) !== before.version) {
-      throw new BadRow(`${CHANGED_MEANWHILE} the export. Export again, or clear its version to overwrite.`);
-    }
-    // What is stored already passes as it is, even if an editor could not have typed it.
-    for (const name of changes) {
-      const issue = ListingFields.shape[name].safeParse(merged[name]).error?.issues[0];
-      if (issue) throw new BadRow(`Its ${name} is refused. ${issue.message}`);
-    }
-  }
-  const fields = before
-    ? (merged as ListingFields)
-    : ListingFields.parse({ category: given.category ?? guess(), ...given });
-  return { row, id, version: before?.version ?? null, fields, changes };
-}
-
-/** What importing the rows would do. Each listing is matched by one row at most: by id, else by name and position. */
+/** What importing the rows would do. */
 export function planImport(rows: FileRow[], target: Target): Plan {
-  const plan: Plan = { changes: [], unchanged: 0, problems: [], warnings: [], guessedCategories: 0 };
-  const byId = new Map(target.listings.map((listing) => [listing.id, listing]));
-  const reasons = new Map<FileRow, string>();
-  function attempt<Result>(row: FileRow, step: () => Result): Result[] {
+  const { region, listings } = target;
+  const { entries, faults, notes } = readEntries(rows, target);
+  const plan: Plan = { changes: [], unchanged: 0, memories: [], problems: [], warnings: [], notes, heldBack: 0 };
+  const [sheet = digestOf(entries.map(({ newId }) => newId))] = matchEntries(entries, listings, region);
+  const importing = { ...target, sheet };
+  const usedIds = new Set(listings.map(({ id }) => id));
+  const uncategorised: RowRemark[] = [];
+  let namedCount = 0;
+
+  function add(entry: Entry): void {
+    const { row, before } = entry;
+    // An export says all that there is to say, and a row that was added to it has no version.
+    const isWhole = isExportedRow(row.cells) && (exportedAt(entry) !== undefined || row.cells.version?.trim());
+    const implied =
+      isWhole && entry.given.category ? undefined : impliedKind(row.cells, entry.given, before, target.category);
+    const given = { ...entry.given, ...implied?.fields };
+    let id = before?.id ?? entry.newId;
+    // The listing that was first imported here may have moved, and belong to another row now.
+    while (!before && usedIds.has(id)) id = `${region.id}-i${digestOf(id)}`;
+
+    const decision = decide({ ...entry, given }, id, importing);
+    const { fields, changes, memory, kept } = decision;
+    const version = before && !before.removedBy ? before.version : null;
+    if (version === null || changes.length > 0) plan.changes.push({ row, id, version, fields, changes, memory });
+    else {
+      plan.unchanged++;
+      if (memory) plan.memories.push(memory);
+    }
+    if (kept.length > 0) plan.heldBack++;
+    if (implied?.isFromName && changes.includes('category')) namedCount++;
+    for (const warning of warningsOf(entry, decision, region)) plan.warnings.push(remarkOn(row, warning));
+    if (!before && !given.category) uncategorised.push(remarkOn(row, NO_CATEGORY));
+  }
+
+  for (const entry of entries) {
     try {
-      return [step()];
+      add(entry);
     } catch (error) {
       if (!(error instanceof BadRow)) throw error;
-      reasons.set(row, error.message);
-      return [];
+      faults.set(entry.row, error.message);
+      if (error instanceof HeldBack) plan.heldBack++;
     }
   }
-
-  const claims = new Map<string, FileRow>();
-  const candidates = rows.flatMap((row) =>
-    attempt(row, () => {
-      const candidate = identify(row, target, byId);
-      const earlier = claims.get(candidate.id);
-      if (earlier)
-        throw new BadRow(
-          `It repeats ${earlier.where.replace(/^(?:Row|Line|Feature) /, (word) => word.toLowerCase())}.`,
-        );
-      claims.set(candidate.id, row);
-      return candidate;
-    }),
-  );
-
-  const namesakesOf = indexNamesakes(candidates.every(({ before }) => before) ? [] : target.listings);
-  // Exact positions go first, so that a neighbour of the same name cannot take another row's listing.
-  for (const withinM of [1, Number.POSITIVE_INFINITY]) {
-    for (const candidate of candidates.filter(({ before }) => !before)) {
-      const place = candidate.given as Place;
-      const before = namesakesOf(place).find((each) => !claims.has(each.id) && distanceM(each, place) <= withinM);
-      if (!before) continue;
-      Object.assign(candidate, { id: before.id, before });
-      claims.set(before.id, candidate.row);
-    }
-  }
-
-  for (const candidate of candidates) {
-    const { row, before } = candidate;
-    function guess(): ListingCategory {
-      const hinted = categoryIn(row.cells.type) ?? categoryIn(row.cells.group) ?? target.category;
-      if (!hinted) plan.guessedCategories++;
-      return hinted ?? categoryIn(row.cells.name) ?? 'sight';
-    }
-    for (const change of attempt(row, () => decide(candidate, target, guess))) {
-      if (before && change.changes.length === 0) plan.unchanged++;
-      else plan.changes.push(change);
-    }
-  }
-
-  const { region } = target;
-  for (const { row, fields } of plan.changes.filter((change) => !isWithinReach(region, change.fields))) {
-    plan.warnings.push(
-      remarkOn(row, `It is ${formatDistance(distanceM(centreOf(region), fields))} from ${region.name}.`),
-    );
-  }
-  for (const row of rows) {
-    const reason = reasons.get(row);
-    if (reason) plan.problems.push(remarkOn(row, reason));
-  }
+  // There may be thousands of these, and they must not hide the rest.
+  plan.warnings = plan.warnings.concat(uncategorised);
+  plan.problems = rows.flatMap((row) => (faults.has(row) ? remarkOn(row, faults.get(row) ?? '') : []));
+  if (namedCount > 0) notes.push(`Places whose category was told from their name: ${namedCount}.`);
   return plan;
 }

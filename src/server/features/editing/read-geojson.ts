@@ -1,24 +1,33 @@
-import { meanBy } from 'es-toolkit';
+import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 import { badFile } from '../../formats/bad-file.ts';
+import { middleOf } from '../../formats/outline.ts';
 import type { Cells, FileRow } from './columns.ts';
+
+const NESTS = /^(?:location|geo coordinates|tags|place|contact)$/i;
+const MAX_DEPTH = 2;
 
 const Pair = z.tuple([z.coerce.string(), z.coerce.string()], z.unknown());
 const Ring = z.array(z.tuple([z.number(), z.number()], z.unknown())).min(2);
-/** An area, such as a building, stands at the middle of its outline. */
-const middleOf = (ring: z.infer<typeof Ring> = []): string[] =>
-  [0, 1].map((axis) => meanBy(ring.slice(1), (corner) => Number(corner[axis])).toFixed(7));
+function middleOfRing(ring: z.infer<typeof Ring> = []): string[] {
+  const { lat, lon } = middleOf(ring.map(([east, north]) => ({ lat: north, lon: east })));
+  return [String(lon), String(lat)];
+}
 
 const LonLat = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: Pair.transform(([lon, lat]) => [lon, lat]) }),
   z.object({ type: z.literal('MultiPoint'), coordinates: z.tuple([Pair]).transform(([[lon, lat]]) => [lon, lat]) }),
-  z.object({ type: z.literal('Polygon'), coordinates: z.array(Ring).transform((rings) => middleOf(rings[0])) }),
+  z.object({ type: z.literal('Polygon'), coordinates: z.array(Ring).transform((rings) => middleOfRing(rings[0])) }),
   z.object({
     type: z.literal('MultiPolygon'),
-    coordinates: z.array(z.array(Ring)).transform((areas) => middleOf(areas[0]?.[0])),
+    coordinates: z.array(z.array(Ring)).transform((areas) => middleOfRing(areas[0]?.[0])),
   }),
 ]);
-const Feature = z.object({ geometry: z.unknown(), properties: z.record(z.string(), z.unknown()).nullish() });
+const Feature = z.object({
+  id: z.unknown().optional(),
+  geometry: z.unknown(),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+});
 const Collection = z.union([
   z.object({ features: z.array(z.unknown()), crs: z.unknown().optional() }),
   z.array(z.unknown()).transform((features) => ({ features, crs: undefined })),
@@ -28,6 +37,15 @@ const Collection = z.union([
 function textOf(value: unknown): string {
   if (Array.isArray(value)) return value.filter((item) => typeof item === 'string').join(';');
   return typeof value === 'string' || typeof value === 'number' ? String(value) : '';
+}
+
+/** Google keeps a place's name and address under `location`, and OpenStreetMap's tools theirs under `tags`. */
+function fieldsOf(properties: Record<string, unknown>, depth = 0): [string, string][] {
+  const entries = Object.entries(properties);
+  const inner = entries.flatMap(([key, value]) =>
+    isPlainObject(value) && depth < MAX_DEPTH && NESTS.test(key) ? fieldsOf(value, depth + 1) : [],
+  );
+  return [...entries.map(([key, value]): [string, string] => [key, textOf(value)]), ...inner];
 }
 
 export function parseFeatures(text: string): unknown[] {
@@ -47,9 +65,11 @@ export function parseFeatures(text: string): unknown[] {
 }
 
 export function featureToRow(value: unknown, index: number, cellsOf: (fields: [string, string][]) => Cells): FileRow {
-  const { geometry, properties } = Feature.safeParse(value).data ?? {};
+  const { id, geometry, properties } = Feature.safeParse(value).data ?? {};
   const [lon, lat] = LonLat.safeParse(geometry).data?.coordinates ?? [];
-  const cells = cellsOf(Object.entries(properties ?? {}).map(([key, each]) => [key, textOf(each)]));
-  const fault = lat === undefined ? 'It has no point or area.' : undefined;
-  return { where: `Feature ${index + 1}`, cells: { ...cells, lat, lon }, fault };
+  const cells = cellsOf([...fieldsOf(properties ?? {}), ['id', textOf(id)]]);
+  const where = `Feature ${index + 1}`;
+  // Google writes 0, 0 for a place of which it gives only the link.
+  if (lat === '0' && lon === '0' && (cells.lat || cells.mapLink)) return { where, cells };
+  return { where, cells: { ...cells, lat, lon }, fault: lat === undefined ? 'It has no point or area.' : undefined };
 }

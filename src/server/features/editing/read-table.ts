@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit';
+import { isMapLink } from '../../../contract/coordinates/links.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import type { Sheet, SheetRow } from '../../formats/xlsx.ts';
 import { type Column, type FileRow, findColumns, type ListingFile, toCells } from './columns.ts';
@@ -19,10 +20,26 @@ export function findHeader(rows: SheetRow[]): Header | undefined {
   return maxBy(candidates, ({ columns }) => columns.size);
 }
 
+/** Google's saved lists give a position only in a column of links. */
+function withMapLinks(header: Header | undefined, rows: SheetRow[]): Header | undefined {
+  const index = header?.columns.get('website');
+  if (!header || index === undefined || header.columns.has('mapLink')) return header;
+  if (rows.some(({ cells }) => isMapLink(cells[index] ?? ''))) header.columns.set('mapLink', index);
+  return header;
+}
+
+/** A link such as `…/@48.1,11.5,17z` is cut at its commas unless it was quoted. */
+function rejoinCutLink(cells: string[], index: number | undefined, width: number): string[] {
+  const pieces = cells.length - width + 1;
+  if (index === undefined || pieces < 2) return cells;
+  const link = cells.slice(index, index + pieces).join(',');
+  return isMapLink(link) && /^\S+\d,[-+]?\d\S*$/.test(link) ? cells.toSpliced(index, pieces, link) : cells;
+}
+
 function missingFrom(header: Header | undefined): string | undefined {
   const has = (column: Column): boolean => header?.columns.has(column) ?? false;
   if (!has('name') && !has('nameEn')) return 'a “name” column';
-  if ((has('lat') && has('lon')) || has('wkt') || has('latLon') || has('id')) return undefined;
+  if ((has('lat') && has('lon')) || has('wkt') || has('latLon') || has('mapLink') || has('id')) return undefined;
   if (has('lat') || has('lon')) return has('lat') ? 'a “lon” column' : 'a “lat” column';
   return has('location') ? undefined : '“lat” and “lon” columns';
 }
@@ -47,6 +64,10 @@ function rowsBelow({ row: heading, columns }: Header, rows: SheetRow[], label: s
   return (isCsv && columns.get('wkt') === 0 ? rejoinCutRows(below, width) : below)
     .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)) && !isHeading(cells))
     .map(({ number, cells }) => ({
+      number,
+      cells: isCsv ? rejoinCutLink(cells, columns.get('mapLink'), width) : cells,
+    }))
+    .map(({ number, cells }) => ({
       where: `${label} ${number}`,
       cells: toCells(columns, cells),
       fault:
@@ -60,7 +81,7 @@ function rowsBelow({ row: heading, columns }: Header, rows: SheetRow[], label: s
 export function readTables(sheets: Sheet[], isCsv = false): ListingFile {
   const tables = sheets
     .filter(({ rows }) => rows.length > 0)
-    .map((sheet) => ({ ...sheet, header: findHeader(sheet.rows) }));
+    .map((sheet) => ({ ...sheet, header: withMapLinks(findHeader(sheet.rows), sheet.rows) }));
   const usable = tables.filter(({ header }) => !missingFrom(header));
   if (usable.length === 0) {
     const header = maxBy(tables, (table) => table.header?.columns.size ?? 0)?.header;

@@ -1,11 +1,12 @@
+import { isMapLink } from '../../../contract/coordinates/links.ts';
 import { FACILITIES, readFacility } from '../../../contract/explore/facilities.ts';
 import type { ListingFields } from '../../../contract/explore.ts';
 import { quote } from '../../../contract/text.ts';
 import { withoutHtml } from '../../formats/html.ts';
 import { BadRow } from './bad-row.ts';
-import { categoryIn } from './categories.ts';
 import type { Cells } from './columns.ts';
 import { unguard } from './csv.ts';
+import { kindInLabel, kindOfType } from './kinds.ts';
 import { looksLikePosition, readPosition } from './row-position.ts';
 
 const TEXT_FIELDS = ['name', 'nameEn', 'type', 'description', 'address', 'phone', 'website', 'hours'] as const;
@@ -29,7 +30,7 @@ export function visibleText(text: string): string {
     .trim();
 }
 
-function tidy(field: (typeof TEXT_FIELDS)[number], cell: string): string {
+function tidy(field: keyof ListingFields, cell: string): string {
   if (SPREADSHEET_ERROR.test(cell)) throw new BadRow(`Its ${field} is the spreadsheet error ${cell}.`);
   if (field === 'phone' && /^\d[.,]\d+E\+\d+$/i.test(cell)) {
     throw new BadRow(`A spreadsheet has rounded its phone number to ${cell}. Format that column as text.`);
@@ -37,15 +38,19 @@ function tidy(field: (typeof TEXT_FIELDS)[number], cell: string): string {
   if (NOTHING.test(cell)) return '';
   const text = withoutHtml(cell);
   if (field === 'description') return text;
+  if (field === 'website' && isMapLink(text)) return '';
   if (field === 'website' && /^[^\s:/@]+\.\p{L}{2,}(?:\/\S*)?$/u.test(text.slice(0, 500))) return `https://${text}`;
-  if (field === 'type') return text.toLowerCase().replace(/\s+/g, '_');
+  if (field === 'type') return kindOfType(text).type ?? '';
+  if (field === 'cuisine' || field === 'diet') return text.toLowerCase().replace(/\s+/g, '_');
   return text.replace(/\s+/g, (gap) => (field === 'hours' && gap.includes('\n') ? '; ' : ' '));
 }
 
 function withAddress(cells: Cells): Cells {
   const { address, houseNumber, location } = cells;
   if (address && houseNumber) return { ...cells, address: `${address} ${houseNumber}` };
-  return !address && location && !looksLikePosition(location) ? { ...cells, address: location } : cells;
+  return !address && location && !looksLikePosition(location) && !isMapLink(location)
+    ? { ...cells, address: location }
+    : cells;
 }
 
 /** The fields that a row gives. One that it leaves out stays as it is in a listing that exists. */
@@ -65,7 +70,7 @@ export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<
   }
   for (const field of ['cuisine', 'diet'] as const) {
     const tags = visibleText(unguard(cells[field] ?? '')).split(isExported ? ';' : /[;,]/);
-    const value = tags.map((tag) => (isExported ? tag.trim() : tidy('type', tag.trim()))).filter(Boolean);
+    const value = tags.map((tag) => (isExported ? tag.trim() : tidy(field, tag.trim()))).filter(Boolean);
     if (value.length > 0 || (isExported && field in cells)) fields[field] = value;
   }
   for (const field of FACILITIES) {
@@ -78,7 +83,7 @@ export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<
   if (!fields.name && fields.nameEn && !('name' in cells)) fields.name = fields.nameEn;
 
   const named = visibleText(cells.category ?? '');
-  const category = categoryIn(named);
+  const category = kindInLabel(named)?.category;
   if (category) fields.category = category;
   else if (named !== '' && !NOTHING.test(named) && !hasFallbackCategory) {
     throw new BadRow(`${quote(named)} is not a category. Use food, stay, shop, sight, transport or health.`);

@@ -1,4 +1,11 @@
-import { positionInLink, type Reading, readCoordinates, readLatAndLon } from '../../../contract/coordinates.ts';
+import { isMapLink } from '../../../contract/coordinates/links.ts';
+import {
+  NO_POSITION_IN_LINK,
+  positionInLink,
+  type Reading,
+  readCoordinates,
+  readLatAndLon,
+} from '../../../contract/coordinates.ts';
 import type { Position } from '../../../contract/geo.ts';
 import { BadRow } from './bad-row.ts';
 import type { Cells } from './columns.ts';
@@ -10,11 +17,11 @@ export function looksLikePosition(cell: string): boolean {
 }
 
 function findPosition(cells: Cells): Reading<Position> | undefined {
-  const { lat = '', lon = '', wkt = '', latLon = '', location = '', website = '' } = cells;
+  const { lat = '', lon = '', wkt = '', latLon = '', location = '', mapLink = '', website = '' } = cells;
   if (lat.trim() || lon.trim()) return readLatAndLon(lat, lon);
   const both = wkt.trim() || latLon.trim() || (location && looksLikePosition(location) ? location : '');
   if (both) return readCoordinates(both);
-  const value = positionInLink(website);
+  const value = positionInLink(mapLink) ?? positionInLink(website);
   return value && { value };
 }
 
@@ -23,4 +30,8 @@ export function readPosition(cells: Cells): Position | undefined {
   const reading = findPosition(cells);
   if (reading?.fault !== undefined) throw new BadRow(reading.fault);
   return reading?.value;
+}
+
+export function whyNoPosition({ mapLink = '', website = '', location = '' }: Cells): string {
+  return [mapLink, website, location].some(isMapLink) ? NO_POSITION_IN_LINK : 'It has no position.';
 }

@@ -11,7 +11,7 @@ const MAX_REMARKS = 1000;
 export interface Transfer {
   settings: Settings;
   regionId: string;
-  upload: { bytes: Buffer; options: ImportOptions };
+  upload: { bytes: Buffer; options: ImportOptions & { importerId: string } };
 }
 
 export const run: Task<Transfer, ImportReport, RowsSaved> = async ({ settings, regionId, upload }, onSaved) => {

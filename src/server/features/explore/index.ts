@@ -13,6 +13,8 @@ export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
 export {
   deleteListing,
   findListings,
+  type ListingHistory,
+  listListingHistories,
   listListings,
   loadListing,
   mapListings,

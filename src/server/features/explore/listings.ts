@@ -33,6 +33,16 @@ export function listListings(sql: Sql, regionId: string): Promise<Business[]> {
   return mapListings(sql, regionId, identity);
 }
 
+export type ListingHistory = Business & Pick<ListingRow, 'removedBy'> & { edited: (keyof ListingFields)[] };
+
+/** By id, removed listings included. */
+export async function listListingHistories(sql: Sql, regionId: string): Promise<Map<string, ListingHistory>> {
+  const histories = new Map<string, ListingHistory>();
+  for await (const row of allRows(sql, regionId))
+    histories.set(row.id, Object.assign(toBusiness(row), { removedBy: row.removedBy, edited: editedFields(row) }));
+  return histories;
+}
+
 /** Those of the ids that are still listed in the region. */
 export async function findListings(sql: Sql, regionId: string, ids: string[]): Promise<Business[]> {
   if (ids.length === 0) return [];

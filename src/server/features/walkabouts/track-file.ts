@@ -1,5 +1,6 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 import { distanceM, type Position } from '../../../contract/geo.ts';
+import { stopsOffLine } from '../../../contract/off-line.ts';
 import type { Region } from '../../../contract/regions.ts';
 import {
   Draft,
@@ -11,7 +12,8 @@ import {
 } from '../../../contract/walkabout-drafts.ts';
 import { toCoordinates } from '../../../contract/walkabouts.ts';
 import { badFile } from '../../formats/bad-file.ts';
-import { type GeoFile, readGeoFile } from '../../formats/geo-file.ts';
+import type { GeoFile } from '../../formats/geo-features.ts';
+import { readGeoFile } from '../../formats/geo-file.ts';
 import type { Task } from '../../subprocess/run.ts';
 import { refuseOutside } from './routes.ts';
 
@@ -26,7 +28,9 @@ function joinLines(lines: GeoFile['lines']): { name: string; positions: Position
   const walks: GeoFile['lines'][] = [];
   for (const [index, line] of lines.entries()) {
     const [end, start] = [lines[index - 1]?.positions.at(-1), line.positions[0]];
-    if (end && start && distanceM(end, start) <= MAX_GAP_M) walks.at(-1)?.push(line);
+    // A planned route beside its own track is the same walk twice.
+    const isAlike = lines[index - 1]?.isRoute === line.isRoute;
+    if (isAlike && end && start && distanceM(end, start) <= MAX_GAP_M) walks.at(-1)?.push(line);
     else walks.push([line]);
   }
   return walks.map((parts) => ({ name: parts[0]?.name ?? '', positions: parts.flatMap(({ positions }) => positions) }));
@@ -64,8 +68,10 @@ export const run: Task<{ bytes: Buffer; region: Region }, ImportedDraft> = async
   const file = await readGeoFile(bytes);
   const [fault] = file.faults;
   if (fault) throw badFile(`${fault.name || 'The place or track'} at line ${fault.line}: ${fault.reason}`);
-  if (file.points.length + file.lines.length === 0) throw badFile('The file has no points: no track and no waypoints.');
-  const walks = joinLines(file.lines);
+  // My Maps makes an area of a line that ends where it began.
+  const loops = file.lines.length === 0 ? file.areas : [];
+  const walks = [...joinLines(file.lines), ...loops];
+  if (file.points.length + walks.length === 0) throw badFile('The file has no points: no track and no waypoints.');
   const longest = maxBy(walks, ({ positions }) => lineLengthM(positions));
   const line = thin(longest?.positions ?? []);
   const stops = placesOf(file, line).map(({ lat, lon, name, description }) => ({
@@ -81,5 +87,6 @@ export const run: Task<{ bytes: Buffer; region: Region }, ImportedDraft> = async
   });
   if (!draft.success) throw badFile(`A name or description in the file is too long. ${draft.error.issues[0]?.message}`);
   refuseOutside(region, draft.data);
-  return { ...draft.data, tracksLeftOut: Math.max(0, walks.length - 1) };
+  const tracksLeftOut = Math.max(0, walks.length - 1) + file.areas.length - loops.length;
+  return { ...draft.data, tracksLeftOut, warnings: stopsOffLine(stops, line) };
 };

@@ -1,11 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { documentOutline } from 'ionicons/icons';
-import { type ReactNode, useState } from 'react';
+import { alertCircleOutline, documentOutline } from 'ionicons/icons';
+import { type ReactNode, useMemo, useState } from 'react';
 import { formatDistance } from '../../../../contract/geo.ts';
+import { stopsOffLine } from '../../../../contract/off-line.ts';
 import { invalid } from '../../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
 import { draftsApi, routeAlong, walkMinutes } from '../../../../contract/walkabout-drafts.ts';
-import { formatMinutes } from '../../../../contract/walkabouts.ts';
+import { formatMinutes, toPositions } from '../../../../contract/walkabouts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/Button.tsx';
@@ -14,6 +15,8 @@ import { Section } from '../../../ui/List.tsx';
 import { Failure, Notice } from '../../../ui/Notice.tsx';
 import { RouteMap, StraightLines } from '../RouteMap.tsx';
 import { type Editing, newStop } from './editing.ts';
+
+const OFF_LINE_SHOWN = 3;
 
 interface RouteEditorProps {
   region: Region;
@@ -33,6 +36,7 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
     enabled: !line,
   });
   const way = line ? routeAlong(line) : worked.data;
+  const offLine = useMemo(() => stopsOffLine(stops, toPositions(line ?? [])), [stops, line]);
   const minutes = walkMinutes(
     way?.distanceM ?? 0,
     stops.map(({ audio }) => audio?.durationSec ?? 0),
@@ -77,6 +81,13 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
       />
       <StraightLines to={way?.straightTo ?? []} />
       {line && <Notice action={useStreets}>{imported} This line stays as it is when stops change.</Notice>}
+      {offLine.length > 0 && (
+        <Notice tone="caution" icon={alertCircleOutline}>
+          {offLine.slice(0, OFF_LINE_SHOWN).join(' ')}{' '}
+          {offLine.length > OFF_LINE_SHOWN && 'Other stops are far from it too. '}
+          Move or remove such stops, or use the streets.
+        </Notice>
+      )}
       <Failure error={importFile.error ?? (!line && worked.error)} />
       <FileButton look="quiet" small icon={documentOutline} busy={importFile.isBusy} onPick={importFile.run}>
         Import GPX or KML
