@@ -3,7 +3,7 @@ import { accountApi } from '../../src/contract/account.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { MINUTE_MS } from '../../src/server/clock.ts';
 import { button, checkScreen, expect, field, link, test, text } from '../support/browser.ts';
-import { attachPhoto, bubbles, createSignal, openChat, write } from './chat-steps.ts';
+import { attach, attachPhoto, bubbles, createSignal, openChat, write } from './chat-steps.ts';
 
 test('what was unsent or half typed when the expert closed shows on Ask, and goes on in a new chat', async ({
   world,
@@ -34,15 +34,36 @@ test('what was unsent or half typed when the expert closed shows on Ask, and goe
   await expect(bubbles(page)).toHaveText([/Is it open today\?.*Sent/]);
   await expect(field(page, 'Message')).toHaveValue('And what about');
 
-  // Ask's own button carries it too, and impatient taps open one screen.
+  // Ask's own button carries it too, and of impatient taps the last opens one screen.
   await expert.close(await expert.accept(await traveller.ask()));
   await expect(bubbles(page).last()).toContainText('Draft');
   await button(page, 'Back').click();
-  await button(page, /^Local advice/).evaluate((ask) => [1, 2, 3].map(() => ask.click()));
+  await expect(button(page, /Draft: And what about/)).toBeVisible();
+  const starts = [];
+  await page.route('**/api/conversations', (route) =>
+    route.request().method() === 'POST' ? starts.push(route) : route.fallback(),
+  );
+  for (const name of [/^Medical/, /^Local advice Where/, /^Local advice Where/]) await button(page, name).click();
+  await expect.poll(() => starts.length).toBe(2);
+  for (const start of starts) await start.fulfill({ response: await start.fetch() });
   await expect(field(page, 'Message')).toHaveValue('And what about');
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/ask');
-  await expect(button(page, /Draft: And what about/)).toHaveCount(1);
+  await expect(button(page, /Draft: And what about.*Waiting/)).toBeVisible();
+  expect(starts).toHaveLength(2);
+
+  await page.evaluate(() => {
+    navigator.geolocation.watchPosition = navigator.geolocation.getCurrentPosition = (_onFix, onError) => {
+      addEventListener('no-fix', () => onError({ code: 2 }));
+      return 0;
+    };
+  });
+  await button(page, /Draft: And what about/).click();
+  await attach(page, 'Share my location');
+  await button(page, 'Back').click();
+  await expect(field(page, 'Message')).toBeHidden();
+  await page.evaluate(() => dispatchEvent(new Event('no-fix')));
+  await expect(text(page, 'Your location was not sent.')).toBeVisible();
 });
 
 test('an expert whose chat was requeued is told of the unsent reply, and sends it on taking the chat again', async ({

@@ -1,9 +1,8 @@
+import { IonSpinner } from '@ionic/react';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import { lazy, type ReactNode, Suspense } from 'react';
-import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
-import { isTemporary } from '../../../contract/client.ts';
-import { useAction } from '../../runtime/action.ts';
-import { useSession, useStore } from '../../runtime/context.ts';
+import { CHAT_CATEGORIES } from '../../../contract/chat.ts';
+import { useStore } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { Slot } from '../../runtime/slots.tsx';
 import { hasStarted } from '../../runtime/started.ts';
@@ -12,10 +11,9 @@ import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Empty } from '../../ui/States.tsx';
-import { showToast } from '../../ui/toast.ts';
 import { useRegion } from '../regions/index.ts';
+import { useAsk } from './ask.ts';
 import { CATEGORIES } from './categories.ts';
-import { openChat } from './open-chat.ts';
 import './ask.css';
 
 const ConversationList = lazy(async () => ({ default: (await import('./ConversationList.tsx')).ConversationList }));
@@ -35,17 +33,9 @@ function Breakable({ text }: { text: string }): ReactNode {
 /** Part of the first screen's code. The chats themselves follow once it is painted. */
 export function AskScreen(): ReactNode {
   const navigation = useNavigation();
-  const session = useSession();
   const isStarted = useStore(hasStarted);
   const open = (id: string): void => navigation.open(`/chat/${id}`);
-  const ask = useAction((category: ChatCategory) =>
-    openChat(session, category).then(open, (error: unknown) => {
-      if (category === 'local' || !isTemporary(error)) throw error;
-      // The number and the coordinates need no server.
-      showToast('The chat can’t be reached. In an emergency, call.');
-      navigation.open('/emergency');
-    }),
-  );
+  const ask = useAsk();
   return (
     <Screen title="Ask" subtitle={useRegion()?.name}>
       <Slot name="askTop" />
@@ -57,9 +47,10 @@ export function AskScreen(): ReactNode {
               key={category}
               type="button"
               className={`ask-button ask-${category} tiled tone-${tone}`}
+              aria-busy={ask.opening === category}
               onClick={() => ask.run(category)}
             >
-              <Icon icon={icon} />
+              {ask.opening === category ? <IonSpinner name="crescent" aria-hidden="true" /> : <Icon icon={icon} />}
               <span className="ask-text">
                 <strong>
                   <Breakable text={label} />

@@ -16,7 +16,7 @@ import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { locationToSend, photoToSend } from './attachments.ts';
+import { type Attachment, useAttach } from './attachments.ts';
 import { createChats } from './chats.ts';
 import { createDrafts, type Question } from './drafts.ts';
 import { ExpertTools } from './ExpertTools.tsx';
@@ -28,7 +28,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const conversationId = conversation.id;
   const isExpert = conversation.expertId === useUser().id;
   const pickerTitle = isExpert ? 'Recommend a place, guide or walk' : 'Attach a place';
-  const { live, device } = useSession();
+  const { live } = useSession();
   const { outbox } = useEngine(createChats);
   const drafts = useEngine(createDrafts);
   const { text, place, card } = useChatDraft(conversationId);
@@ -63,13 +63,12 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     });
     change({ place: undefined });
   });
-  const attach = useAction(async (what: 'camera' | 'gallery' | 'location') => {
+  const attach = useAttach(conversationId);
+
+  function choose(what: Attachment): void {
     setIsChoosing(false);
-    if (what === 'location')
-      return outbox.add(conversationId, { content: locationToSend(await device.location.getFix()) });
-    const photo = await device.pickPhoto(what);
-    if (photo) await outbox.add(conversationId, { photo: await photoToSend(photo) });
-  });
+    attach.run(what);
+  }
 
   function openPicker(): void {
     setIsChoosing(false);
@@ -136,9 +135,9 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
       <Sheet title="Add to the chat" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
         <List>
           <Row icon={storefrontOutline} title={pickerTitle} onClick={openPicker} />
-          <Row icon={cameraOutline} title="Take a photo" onClick={() => attach.run('camera')} />
-          <Row icon={imageOutline} title="Choose a photo" onClick={() => attach.run('gallery')} />
-          <Row icon={locationOutline} title="Share my location" onClick={() => attach.run('location')} />
+          <Row icon={cameraOutline} title="Take a photo" onClick={() => choose('camera')} />
+          <Row icon={imageOutline} title="Choose a photo" onClick={() => choose('gallery')} />
+          <Row icon={locationOutline} title="Share my location" onClick={() => choose('location')} />
         </List>
       </Sheet>
       <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>

@@ -45,10 +45,11 @@ function ForStaff({ id, wasTheirs }: { id: string; wasTheirs: boolean }): ReactN
 
 /** In place of a chat that cannot be read. What was written for it and never sent is still the writer's. */
 export function NotYours({ id, wasTheirs, error }: { id: string; wasTheirs: boolean; error: Error }): ReactNode {
+  const user = useUser();
   const unsent = useUnsent(id);
   return (
     <div className="chat-lost">
-      {isStaff(useUser()) ? (
+      {isStaff(user) ? (
         <ForStaff id={id} wasTheirs={wasTheirs || unsent.length > 0} />
       ) : (
         <Empty icon={lockClosedOutline} title="This chat can’t be opened">
@@ -56,6 +57,9 @@ export function NotYours({ id, wasTheirs, error }: { id: string; wasTheirs: bool
         </Empty>
       )}
       <div className="chat-column">
+        {isStaff(user) && unsent.length > 0 && (
+          <p className="chat-day">If you take it again, you can send what you wrote.</p>
+        )}
         {unsent.map((message) => (
           <UnsentBubble key={message.id} message={message} />
         ))}

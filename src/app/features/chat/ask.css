@@ -27,6 +27,13 @@
   font-size: 32px;
 }
 
+.ask-button > ion-spinner {
+  flex: none;
+  width: 32px;
+  height: 32px;
+  color: inherit;
+}
+
 .ask-local {
   min-height: 108px;
   border-bottom: 4px solid var(--ochre);

@@ -136,6 +136,7 @@
   flex-direction: column;
   align-items: flex-end;
   gap: 4px;
+  margin-bottom: 8px;
   color: var(--caution);
   font-size: var(--text-s);
   text-align: end;
