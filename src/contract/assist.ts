@@ -1,14 +1,17 @@
 import * as z from 'zod';
-import { Conversation } from './chat.ts';
+import { Conversation, ReturnReason } from './chat.ts';
 import type { ServiceArea } from './emergency.ts';
-import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
+import { ById, CallOrder, ClientId, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { distanceM, Lat, Lon, type Position } from './geo.ts';
 import { eventKind } from './realtime.ts';
 import { centreOf, nearestRegion } from './regions.ts';
 import { requiredText, textUpTo } from './text.ts';
+import { MINUTE_MS } from './time.ts';
 
 const MAX_FIX_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = 120_000;
+/** Stands in for an arrival estimate that was not given. */
+export const USUAL_DRIVE_MS = 30 * MINUTE_MS;
 export const OUT_OF_AREA = 'No operator covers this position, so nobody would come. Call the emergency number.';
 
 export const AssistType = z.enum(['breakdown', 'flat_tyre', 'accident', 'medical', 'other'], 'Choose what happened.');
@@ -38,37 +41,54 @@ export function isUrgent(type: AssistType | ''): boolean {
   return type === 'accident' || type === 'medical';
 }
 
+/** For a request that is en route: when both sides are asked whether help has arrived. */
+export function estimateEndsAt({ arrivesAt, enRouteAt }: Pick<AssistProgress, 'arrivesAt' | 'enRouteAt'>): number {
+  return arrivesAt ? Date.parse(arrivesAt) : Date.parse(enRouteAt ?? '') + USUAL_DRIVE_MS;
+}
+
 /** `now` is by the clock that stamped the fix. */
 export function faultOfFix(fix: { accuracyM: number; takenAt: number }, now: number): 'stale' | 'vague' | undefined {
   if (now - fix.takenAt > MAX_FIX_AGE_MS) return 'stale';
   return fix.accuracyM <= MAX_FIX_ACCURACY_M ? undefined : 'vague';
 }
 
-/** The nearest region, unless the position is beyond its service radius. */
+/** The nearest of the regions whose service radius covers the position. */
 export function areaServing(areas: readonly ServiceArea[], position: Position): ServiceArea | undefined {
-  const nearest = nearestRegion(areas, position);
-  return nearest && distanceM(centreOf(nearest), position) <= nearest.serviceRadiusKm * 1000 ? nearest : undefined;
+  const covering = areas.filter((area) => distanceM(centreOf(area), position) <= area.serviceRadiusKm * 1000);
+  return nearestRegion(covering, position);
 }
 
-export const AssistDetails = z.object({
+const Details = z.object({
   type: AssistType,
-  note: textUpTo(1000).default(''),
+  note: textUpTo(1000),
   phone: requiredText(40, 'Give a number on which we can call you.'),
-  vehicle: textUpTo(100).default(''),
-  plate: textUpTo(20).default(''),
+  vehicle: textUpTo(100),
+  plate: textUpTo(20),
+});
+export const AssistDetails = Details.extend({
+  note: Details.shape.note.default(''),
+  vehicle: Details.shape.vehicle.default(''),
+  plate: Details.shape.plate.default(''),
 });
 
 const FIX_RULE = `A fix must be accurate to ${MAX_FIX_ACCURACY_M} m. Otherwise place the position by hand.`;
+const Accuracy = z.number().min(0).max(MAX_FIX_ACCURACY_M, FIX_RULE);
 export const NewAssistRequest = AssistDetails.extend({
   lat: Lat,
   lon: Lon,
-  accuracyM: z.number().min(0).max(MAX_FIX_ACCURACY_M, FIX_RULE).nullish(),
+  accuracyM: Accuracy.nullish(),
   placedByHand: z.boolean().default(false),
 }).refine(({ accuracyM, placedByHand }) => placedByHand || typeof accuracyM === 'number', {
   path: ['accuracyM'],
   message: FIX_RULE,
 });
 export type NewAssistRequest = z.infer<typeof NewAssistRequest>;
+
+/** What is left out stays as it is. A position with a null accuracy was placed by hand. */
+export const Corrections = Details.extend({
+  position: z.object({ lat: Lat, lon: Lon, accuracyM: Accuracy.nullable() }),
+}).partial();
+export type Corrections = z.infer<typeof Corrections>;
 
 /** The part that events carry. They may pass through an outside service, so it says nothing of what happened or where. */
 export const AssistProgress = z.object({
@@ -84,6 +104,12 @@ export const AssistProgress = z.object({
   endedAt: Timestamp.nullable(),
   /** Cancelled by the server, since nobody took it. */
   isLapsed: z.boolean().default(false),
+  /** Why it last went back to the queue. */
+  returnReason: ReturnReason.nullable().default(null),
+  /** Its operator owes the traveller news and has not given it, so a colleague may accept it. */
+  isOverdue: z.boolean().default(false),
+  /** The traveller's word on the helper, since the latest estimate. */
+  hasArrived: z.boolean().nullable().default(null),
   /** Grows with every change, so that a late copy never replaces a newer one. */
   version: z.number(),
 });
@@ -106,11 +132,22 @@ export const AssistRequest = AssistProgress.extend({
   outcome: Outcome.nullable(),
   isAnyoneOnDuty: z.boolean(),
   createdAt: Timestamp,
+  /** When the traveller last changed what they had sent. */
+  correctedAt: Timestamp.nullable().default(null),
 });
 export type AssistRequest = z.infer<typeof AssistRequest>;
 
 /** All that operators may know of a request before they accept it. The position is to about a kilometre. */
-export const WaitingRequest = AssistRequest.pick({ id: true, type: true, lat: true, lon: true, createdAt: true });
+export const WaitingRequest = AssistRequest.pick({
+  id: true,
+  type: true,
+  lat: true,
+  lon: true,
+  createdAt: true,
+}).extend({
+  /** Given for one that a silent colleague holds. */
+  isOverdue: z.literal(true).optional(),
+});
 export type WaitingRequest = z.infer<typeof WaitingRequest>;
 
 const ETA_RULE = 'Use a whole number of minutes, from 1 to 300.';
@@ -149,7 +186,8 @@ export const assistApi = {
   queue: endpoint({
     method: 'GET',
     path: '/assist-queue',
-    summary: 'List the open requests of one’s duty region: accidents and medical emergencies, then the oldest',
+    summary:
+      'List the open and overdue requests of one’s duty region: accidents and medical emergencies, then the oldest',
     access: ['operator'],
     query: Paged,
     reply: pageOf(WaitingRequest),
@@ -169,6 +207,25 @@ export const assistApi = {
     access: 'user',
     params: RequestId,
     body: StatusChange,
+    reply: AssistRequest,
+  }),
+  correct: endpoint({
+    method: 'PATCH',
+    path: '/assist-requests/:id',
+    summary: 'Change what one sent, while the request is live',
+    access: 'user',
+    params: RequestId,
+    query: CallOrder,
+    body: Corrections,
+    reply: AssistRequest,
+  }),
+  reportArrival: endpoint({
+    method: 'PUT',
+    path: '/assist-requests/:id/arrival',
+    summary: 'Say as the traveller whether help that is en route has arrived',
+    access: 'user',
+    params: RequestId,
+    body: z.object({ hasArrived: z.boolean() }),
     reply: AssistRequest,
   }),
   chat: endpoint({
@@ -193,6 +250,14 @@ export const assistApi = {
     access: ['operator'],
     params: RequestId,
     body: z.object({ operatorId: Id }),
+    reply: NoReply,
+  }),
+  handBack: endpoint({
+    method: 'DELETE',
+    path: '/assist-requests/:id/operator',
+    summary: 'Return one’s request and its chat to the queue',
+    access: ['operator'],
+    params: RequestId,
     reply: NoReply,
   }),
 };

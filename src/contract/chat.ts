@@ -11,7 +11,7 @@ export const CHAT_LIST_PAGE_SIZE = 30;
 export const WAITING_NOTICE_MS = 120_000;
 /** A chat returns to the queue when its expert has not written this long after accepting, */
 export const FIRST_ANSWER_MS = 180_000;
-/** or later leaves a message unread for this long. */
+/** or later leaves a message waiting for this long. */
 export const UNREAD_LIMIT_MS = 600_000;
 /** The typist repeats the signal this often, and a reader drops it after twice as long. */
 export const TYPING_INTERVAL_MS = 3000;
@@ -31,10 +31,15 @@ export function categoryAnsweredBy(role: Role): ChatCategory | undefined {
   return CHAT_CATEGORIES.find((category) => ANSWERING_ROLE[category] === role);
 }
 
+/** A chat left open on a desk marks everything as read, so where help is at stake a message waits for an answer. */
+export function isReadingEnough(category: ChatCategory): boolean {
+  return category === 'local';
+}
+
 const Seq = z.number().int().min(0).max(2_000_000_000);
 const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
 
-const ReturnReason = z.enum(['silent', 'left', 'handed_back']);
+export const ReturnReason = z.enum(['silent', 'left', 'handed_back']);
 export type ReturnReason = z.infer<typeof ReturnReason>;
 
 export const Conversation = z.object({
@@ -65,6 +70,8 @@ export const Conversation = z.object({
   lastSeq: Seq,
   travellerReadSeq: Seq,
   expertReadSeq: Seq,
+  /** The expert has said that the messages up to here need no reply. */
+  settledSeq: Seq.default(0),
   /** Grows with every change but a new message, so that a late copy never replaces a newer one. */
   version: z.number(),
 });
@@ -226,6 +233,15 @@ export const chatApi = {
     path: '/conversations/:id/read',
     summary: 'Mark messages as read, up to a sequence number',
     access: 'user',
+    params: ById,
+    body: z.object({ seq: Seq }),
+    reply: Conversation,
+  }),
+  settle: endpoint({
+    method: 'PUT',
+    path: '/conversations/:id/no-reply-needed',
+    summary: 'Say that the messages up to a sequence number need no reply, so that the chat stays with one',
+    access: ANSWERING_ROLES,
     params: ById,
     body: z.object({ seq: Seq }),
     reply: Conversation,

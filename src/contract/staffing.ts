@@ -30,14 +30,16 @@ export function describeDuration(ms: number): string {
   return minutes < 120 ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
 }
 
-/** Sent to waiting travellers and to administrators. */
+/** Sent to waiting travellers, to administrators, and to those for whom a block changes who is on duty. */
 export const dutyChanged = eventKind('duty', z.null());
+/** Sent to everyone when a queue gains its first member of staff, or loses one. */
+export const coverChanged = eventKind('cover', z.object({ regionId: Id }));
 
 export const staffingApi = {
   cover: endpoint({
     method: 'GET',
     path: '/regions/:id/cover',
-    summary: 'Say for each kind of chat whether someone is on duty, and the usual wait',
+    summary: 'Say for each kind of chat whether someone who could answer one is on duty, and the usual wait',
     access: 'user',
     params: ById,
     reply: pageOf(Cover),

@@ -1,3 +1,4 @@
+import type { ChatCategory } from '../contract/chat.ts';
 import type { Context } from './context.ts';
 import type { Sql, Transaction } from './db/db.ts';
 import type { UserRow } from './db/tables/account.ts';
@@ -45,6 +46,8 @@ export interface Feature {
   userChanged?(ctx: Context, tx: Transaction, before: UserRow, after: UserRow): Promise<void>;
   /** A member of staff has lost their role, duty region or account, so what they were handling returns to its queue. */
   releaseWork?(ctx: Context, tx: Transaction, staffId: string): Promise<void>;
+  /** Whether someone waits for the staff of this queue, other than in a chat. */
+  isAnyoneWaiting?(sql: Sql, regionId: string, category: ChatCategory): Promise<boolean>;
   /** Whether the chat goes with work under way here. No timer of its own then closes it or takes it from its expert. */
   holdsChat?(sql: Sql, chat: ConversationRow): Promise<boolean>;
   /** Runs in the transaction that erases a chat's content, for what else was recorded about that chat. */

@@ -80,19 +80,22 @@ test('a traveller hears of the accept, once of unread messages, never of read on
   expect(await news(device)).toEqual(['Your chat was closed']);
 });
 
-test('with nobody on duty the question is taken, and administrators are alerted without a flood', async () => {
+test('with nobody on duty the question is taken, and administrators are alerted late rather than flooded', async () => {
   const { push, world, news } = await withPush();
   const admin = await world.person('editor', { admin: true, region: 'munich' });
   const device = await push.subscribe(admin);
   expect(await (await world.person()).ask('medical')).toMatchObject({ status: 'queued' });
   expect(await news(device)).toEqual(['Nobody is on duty in Porto']);
   await (await world.person()).ask('medical');
-  expect(await news(device, 10 * MINUTE_MS)).toEqual([]);
+  expect(await news(device, 9 * MINUTE_MS)).toEqual([]);
+  expect(await news(device, MINUTE_MS)).toEqual(['Nobody is on duty in Porto']);
+  await world.advance(10 * MINUTE_MS);
 
   const expert = await world.person('medical_expert');
   await expert.api(accountApi.updateMe, { body: { available: false } });
   expect(await news(device)).toEqual(['Nobody is on duty in Porto']);
   expect((await admin.api(adminApi.auditLog)).items.map(({ action }) => action)).toEqual([
+    'queue.uncovered',
     'queue.uncovered',
     'queue.uncovered',
   ]);

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { accountApi, accountChanged, User } from '../../contract/account.ts';
+import { accountApi, accountChanged, isStaff, User } from '../../contract/account.ts';
 import { createLive, type Live } from './live.ts';
 import { readJson } from './local.ts';
 import { COPIES, openSaved, type Saved } from './saved.ts';
@@ -54,7 +54,9 @@ function startSession(services: Services, first: User, ended: AbortSignal): Sess
       if (ended.aborted) return;
       localStorage.setItem(userKey(first.id), JSON.stringify(changed));
       const isRenamed = changed.displayName !== user.get().displayName;
+      const hasLostRole = isStaff(user.get()) && changed.role !== user.get().role;
       user.set(changed);
+      if (hasLostRole) void forgetReplies();
       // Any reply may hold the name.
       if (isRenamed) void queries.invalidateQueries();
     },
@@ -63,6 +65,12 @@ function startSession(services: Services, first: User, ended: AbortSignal): Sess
       return engines.get(create) as Engine;
     },
   };
+  /** Any of them may have come with a role. What the user may still read is fetched again. */
+  async function forgetReplies(): Promise<void> {
+    await queries.cancelQueries();
+    await session.saved.removeAll(COPIES.reply).catch(() => undefined);
+    await queries.resetQueries();
+  }
   session.updateUser(first);
   live.on(accountChanged, session.updateUser);
   live.onCatchUp(() => {

@@ -68,6 +68,17 @@ export async function fitsQuota(tx: Transaction, quota: Allowance, subject: stri
   return (await findPastQuota(tx, quota, [subject], now)).length === 0;
 }
 
+/** Counts one use, for work that is put off past the cap. Resolves with until when, if it must wait. */
+export async function takeTurn(
+  tx: Transaction,
+  quota: Allowance,
+  subject: string,
+  now: number,
+): Promise<number | undefined> {
+  const [count] = await countUses(tx, quota, [subject], now);
+  return count && count.used > quota.max ? count.resetsAt : undefined;
+}
+
 export async function spendQuota(
   tx: Transaction,
   quota: Quota,

@@ -17,6 +17,18 @@ const accepted =
     body,
   });
 const inMedicalChat = async ({ owner, assigned }) => ({ params: await assigned.accept(await owner.ask('medical')) });
+const escalated =
+  (body) =>
+  async ({ owner, otherRole: doctor }) => {
+    const params = await doctor.accept(await owner.ask('medical'));
+    await doctor.api(escalationApi.escalate, { params });
+    return { params, body };
+  };
+const followedUp = (body) => async (cast) => {
+  const input = await escalated(body)(cast);
+  await cast.assigned.api(escalationApi.followUp, { params: input.params });
+  return input;
+};
 
 const operators = [
   {
@@ -38,16 +50,24 @@ const operators = [
     allowed: ['assigned'],
     arrange: (cast) => accepted({ operatorId: cast.unassigned.id })(cast),
   },
-  { endpoint: escalationApi.list, allowed: STAFF },
+  { endpoint: assistApi.handBack, allowed: ['assigned'], arrange: accepted() },
+  { endpoint: assistApi.correct, allowed: ['owner'], arrange: accepted({ note: 'By the bridge' }) },
   {
-    endpoint: escalationApi.followUp,
-    allowed: IN_REGION,
-    async arrange({ owner, otherRole: doctor }) {
-      const params = await doctor.accept(await owner.ask('medical'));
-      await doctor.api(escalationApi.escalate, { params });
-      return { params };
+    endpoint: assistApi.reportArrival,
+    allowed: ['owner'],
+    async arrange(cast) {
+      const input = await accepted({ hasArrived: true })(cast);
+      await setStatus(cast.assigned, input.params, 'en_route');
+      return input;
     },
   },
+  { endpoint: escalationApi.list, allowed: STAFF },
+  { endpoint: escalationApi.followUp, allowed: IN_REGION, arrange: escalated() },
+  { endpoint: escalationApi.takeOver, allowed: IN_REGION, arrange: followedUp() },
+  { endpoint: escalationApi.chat, allowed: ['assigned'], arrange: followedUp() },
+  { endpoint: escalationApi.advice, allowed: SIGNED_IN },
+  { endpoint: escalationApi.dismiss, allowed: ['owner'], arrange: followedUp() },
+  { endpoint: escalationApi.givePhone, allowed: ['owner'], arrange: followedUp({ phone: BREAKDOWN.phone }) },
 ];
 
 export const rows = [

@@ -27,6 +27,7 @@ export const rows = [
   { endpoint: chatApi.get, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.handBack, allowed: ['assigned'], arrange: inActiveChat() },
   { endpoint: chatApi.offerMedical, allowed: ['assigned'], arrange: inActiveChat() },
+  { endpoint: chatApi.settle, allowed: ['assigned'], arrange: inActiveChat({ body: { seq: 0 } }) },
   { endpoint: chatApi.close, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.typing, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.messages, allowed: PARTICIPANTS, arrange: inActiveChat() },

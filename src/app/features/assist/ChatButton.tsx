@@ -1,6 +1,7 @@
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { assistApi } from '../../../contract/assist.ts';
+import type { escalationApi } from '../../../contract/assist/escalation.ts';
+import type { assistApi } from '../../../contract/assist.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
@@ -8,11 +9,19 @@ import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { showToast } from '../../ui/toast.ts';
 
-export function ChatButton({ id, small, children }: { id: string; small?: boolean; children: ReactNode }): ReactNode {
+interface ChatButtonProps {
+  /** Gives the chat that goes with the record `id`. */
+  of: typeof assistApi.chat | typeof escalationApi.chat;
+  id: string;
+  small?: boolean;
+  children: ReactNode;
+}
+
+export function ChatButton({ of, id, small, children }: ChatButtonProps): ReactNode {
   const { api } = useSession();
   const navigation = useNavigation();
   const open = useAction(() =>
-    api(assistApi.chat, { params: { id } }).then(
+    api(of, { params: { id } }).then(
       (conversation) => navigation.open(`/chat/${conversation.id}`),
       (error: unknown) => showToast(messageOf(error)),
     ),

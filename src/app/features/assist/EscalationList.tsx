@@ -1,16 +1,18 @@
-import { navigateOutline } from 'ionicons/icons';
+import { callOutline, navigateOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { type Escalation, escalationApi } from '../../../contract/assist/escalation.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useServices, useSession } from '../../runtime/context.ts';
+import { useServices, useSession, useUser } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { EmergencyNumbers } from '../emergency/index.ts';
 import { useTimes } from '../regions/index.ts';
+import { ChatButton } from './ChatButton.tsx';
 import { Coordinates } from './Coordinates.tsx';
+import { describeFollower } from './words.ts';
 
 /** Where the traveller is and the numbers to call there, for the expert and the operators. */
 export function Whereabouts({ escalation: { position, regionId } }: { escalation: Escalation }): ReactNode {
@@ -36,28 +38,49 @@ export function Whereabouts({ escalation: { position, regionId } }: { escalation
   );
 }
 
+function Reach({ escalation: { conversationId, phone } }: { escalation: Escalation }): ReactNode {
+  return (
+    <>
+      <div className="assist-tools">
+        {phone && (
+          <Button look="outline" small icon={callOutline} href={`tel:${phone}`}>
+            Call back
+          </Button>
+        )}
+        <ChatButton of={escalationApi.chat} id={conversationId} small>
+          Chat with them
+        </ChatButton>
+      </div>
+      <p className="soft">{phone ? `Their number is ${phone}.` : 'They have given no number yet.'}</p>
+    </>
+  );
+}
+
 function Alert({ escalation, onChange }: { escalation: Escalation; onChange(): void }): ReactNode {
-  const { conversationId: id, travellerName, expertName, operatorName } = escalation;
+  const { conversationId: id, travellerName, expertName, operatorId } = escalation;
   const { api } = useSession();
+  const isMine = useUser().id === operatorId;
   const at = useTimes(escalation.regionId).moment(escalation.escalatedAt);
-  const followUp = useAction(() => api(escalationApi.followUp, { params: { id } }).finally(onChange));
+  const followUp = useAction(() =>
+    api(operatorId ? escalationApi.takeOver : escalationApi.followUp, { params: { id } }).finally(onChange),
+  );
+  const follower = isMine ? 'You are following up' : describeFollower(escalation);
   return (
     <details
-      className={operatorName ? 'card assist-alert' : 'assist-alarm assist-alert'}
-      open={!operatorName || undefined}
+      className={operatorId ? 'card assist-alert' : 'assist-alarm assist-alert'}
+      open={!operatorId || isMine || undefined}
     >
       <summary>
         <strong>{travellerName}</strong> was told to call emergency services
-        <span className="soft">
-          {[expertName, at, operatorName && `${operatorName} is following up`].filter(Boolean).join(' · ')}
-        </span>
+        <span className="soft">{[expertName, at, follower].filter(Boolean).join(' · ')}</span>
       </summary>
       <div className="stack">
+        {isMine && <Reach escalation={escalation} />}
         <Whereabouts escalation={escalation} />
         <Failure error={followUp.error} />
-        {!operatorName && (
-          <Button busy={followUp.isBusy} onClick={followUp.run}>
-            I’ll follow up
+        {!isMine && (
+          <Button look={operatorId ? 'outline' : 'main'} busy={followUp.isBusy} onClick={followUp.run}>
+            {operatorId ? 'Take over' : 'I’ll follow up'}
           </Button>
         )}
       </div>

@@ -1,33 +1,26 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { useUser } from '../../runtime/context.ts';
-import { useDraft } from '../../runtime/draft.ts';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useEngine, useStore, useUser } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
-import { DRAFT_KEY, Draft, NO_DRAFT, withoutIncident } from './draft.ts';
 import LiveRequest from './LiveRequest.tsx';
-import { useLiveRequestOf, useOwnRequests } from './queries.ts';
+import { useOwnRequests } from './own-requests.ts';
+import { useLiveRequestOf } from './queries.ts';
 import { RequestForm } from './RequestForm.tsx';
+import { createSending } from './sending.ts';
 
 export default function FormOrRequest(): ReactNode {
   const navigation = useNavigation();
-  const [draft, setDraft] = useDraft(DRAFT_KEY, Draft, NO_DRAFT);
-  const requests = useOwnRequests().data;
-  const live = useLiveRequestOf(useUser().id);
-  const confirmedId = useRef<string>(undefined);
+  const me = useUser().id;
+  const { draft, confirmedId } = useStore(useEngine(createSending).state);
+  const lastOwn = useOwnRequests().data?.find(({ travellerId }) => travellerId === me);
+  const live = useLiveRequestOf(me);
 
-  function confirm(id: string): void {
-    if (!draft || confirmedId.current === id) return;
-    confirmedId.current = id;
-    setDraft(withoutIncident(draft));
-    navigation.replace(`/assist/${id}`);
-  }
+  const shownId = useRef(confirmedId);
+  useEffect(() => {
+    if (confirmedId !== shownId.current) navigation.replace(`/assist/${confirmedId}`);
+    shownId.current = confirmedId;
+  }, [navigation, confirmedId]);
 
-  // A request whose reply was lost turns up in the list.
-  const arrivedId = requests?.find(({ id }) => id === draft?.sentAs)?.id;
-  const onArrived = useEffectEvent(confirm);
-  useEffect(() => void (arrivedId && onArrived(arrivedId)), [arrivedId]);
-
-  if (live) return <LiveRequest />;
+  if (live && live.id !== draft?.sentAs) return <LiveRequest />;
   if (!draft) return null;
-  const phone = draft.phone || (requests?.[0]?.phone ?? '');
-  return <RequestForm key={confirmedId.current} draft={{ ...draft, phone }} onDraft={setDraft} onConfirmed={confirm} />;
+  return <RequestForm key={confirmedId} draft={{ ...draft, phone: draft.phone || (lastOwn?.phone ?? '') }} />;
 }

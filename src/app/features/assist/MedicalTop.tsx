@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { type Escalation, escalationApi } from '../../../contract/assist/escalation.ts';
 import { type Conversation, messageAdded } from '../../../contract/chat.ts';
+import { Boundary } from '../../runtime/Boundary.tsx';
 import { useEvent, useSession, useUser } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -8,8 +9,13 @@ import { Confirm } from '../../ui/Sheet.tsx';
 import { EmergencyNumbers } from '../emergency/index.ts';
 import { Coordinates } from './Coordinates.tsx';
 import { Whereabouts } from './EscalationList.tsx';
+import { describeFollower } from './words.ts';
 
-function CallCard({ escalation: { position } }: { escalation: Escalation }): ReactNode {
+// The call buttons must not wait for the form's code.
+const CallbackNumber = lazy(() => import('./CallbackNumber.tsx'));
+
+function CallCard({ escalation }: { escalation: Escalation }): ReactNode {
+  const { position } = escalation;
   return (
     <div className="assist-alarm assist-band stack">
       <h2 role="alert">Call emergency services now</h2>
@@ -24,18 +30,22 @@ function CallCard({ escalation: { position } }: { escalation: Escalation }): Rea
         Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
         position that you share here.
       </p>
+      <Boundary>
+        <Suspense>
+          <CallbackNumber escalation={escalation} />
+        </Suspense>
+      </Boundary>
     </div>
   );
 }
 
 function Escalated({ escalation }: { escalation: Escalation }): ReactNode {
-  const { operatorName, isAnyoneOnDuty } = escalation;
-  const operators = isAnyoneOnDuty ? 'The operators have been alerted.' : 'No operator is on duty.';
+  const follower = describeFollower(escalation);
+  const operators = escalation.isAnyoneOnDuty ? 'The operators have been alerted.' : 'No operator is on duty.';
   return (
     <div className="assist-alarm assist-band stack">
       <p role="status">
-        <strong>Escalated.</strong> The traveller is told to call.{' '}
-        {operatorName ? `${operatorName} is following up.` : operators}
+        <strong>Escalated.</strong> The traveller is told to call. {follower ? `${follower}.` : operators}
       </p>
       <Whereabouts escalation={escalation} />
     </div>
@@ -45,7 +55,9 @@ function Escalated({ escalation }: { escalation: Escalation }): ReactNode {
 export function MedicalTop({ conversation: { id, travellerId, status } }: { conversation: Conversation }): ReactNode {
   const { api } = useSession();
   const isTraveller = useUser().id === travellerId;
-  const { data, retry } = useApi(escalationApi.get, { params: { id } }, { live: true, save: 'private' });
+  // An expert may lose the chat, and must not be left with the traveller's position.
+  const save = isTraveller ? 'private' : undefined;
+  const { data, retry } = useApi(escalationApi.get, { params: { id } }, { live: true, save });
   const [isAsking, setIsAsking] = useState(false);
   const escalation = data?.escalation;
   useEvent(

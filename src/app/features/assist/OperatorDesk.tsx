@@ -13,7 +13,8 @@ import { MapView } from '../../ui/MapView.tsx';
 import { WaitingList } from '../chat/index.ts';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { EscalationList } from './EscalationList.tsx';
-import { createRequests, useOwnRequests } from './queries.ts';
+import { useOwnRequests } from './own-requests.ts';
+import { createRequests } from './queries.ts';
 import { RequestRow } from './RequestRow.tsx';
 import { TYPES } from './words.ts';
 
@@ -67,12 +68,14 @@ function Waiting({ region }: { region: Region }): ReactNode {
       <WaitingList
         queue={queue}
         accept={accept}
-        describe={({ type, createdAt, ...position }) => ({
+        describe={({ type, createdAt, isOverdue, ...position }) => ({
           icon: TYPES[type].icon,
           tone: TYPES[type].tone,
           title: TYPES[type].label,
           since: createdAt,
-          note: `about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`,
+          note: isOverdue
+            ? 'its operator is not answering'
+            : `about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`,
         })}
         whenEmpty={<p className="soft">No request is waiting. New ones appear here by themselves.</p>}
       />

@@ -71,37 +71,41 @@ export function Resolve({ request, onDone }: SheetProps): ReactNode {
   );
 }
 
+const QUEUE = 'queue';
+
 export function HandOver({ request, onDone }: SheetProps): ReactNode {
   const { api } = useSession();
   const navigation = useNavigation();
   const colleagues = useApi(assistApi.colleagues, {}, { live: true });
   const [operatorId, setOperatorId] = useState('');
   const handOver = useAction(async () => {
-    await api(assistApi.handOver, { params: { id: request.id }, body: { operatorId } });
+    const params = { id: request.id };
+    if (operatorId === QUEUE) await api(assistApi.handBack, { params });
+    else await api(assistApi.handOver, { params, body: { operatorId } });
     onDone();
-    showToast('The request was handed over');
+    showToast(operatorId === QUEUE ? 'The request is back in the queue' : 'The request was handed over');
     navigation.backTo('/staff');
   });
   return (
     <Loaded from={colleagues}>
-      {({ items }) =>
-        items.length === 0 ? (
-          <p>No other operator is on duty. The request stays with you until one is.</p>
-        ) : (
-          <>
-            <Choice
-              label="They get the request and its chat, and you lose both"
-              options={items.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-              value={operatorId}
-              onChange={setOperatorId}
-            />
-            <Failure error={handOver.error} />
-            <Button disabled={!operatorId} busy={handOver.isBusy} onClick={handOver.run}>
-              Hand over
-            </Button>
-          </>
-        )
-      }
+      {({ items }) => (
+        <>
+          {items.length === 0 && <p>No other operator is on duty.</p>}
+          <Choice
+            label="They get the request and its chat, and you lose both"
+            options={[
+              ...items.map(({ id, displayName }) => ({ value: id, label: displayName })),
+              { value: QUEUE, label: 'Whoever accepts it next' },
+            ]}
+            value={operatorId}
+            onChange={setOperatorId}
+          />
+          <Failure error={handOver.error} />
+          <Button disabled={!operatorId} busy={handOver.isBusy} onClick={handOver.run}>
+            Hand over
+          </Button>
+        </>
+      )}
     </Loaded>
   );
 }

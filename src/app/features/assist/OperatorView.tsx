@@ -1,13 +1,15 @@
-import { callOutline, navigateOutline, swapHorizontalOutline } from 'ionicons/icons';
+import { callOutline, createOutline, navigateOutline, swapHorizontalOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
-import { type AssistRequest, isLive } from '../../../contract/assist.ts';
+import { type AssistRequest, assistApi, isLive } from '../../../contract/assist.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { MapView } from '../../ui/MapView.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { useTimes } from '../regions/index.ts';
 import { ChatButton } from './ChatButton.tsx';
+import { Owed } from './Delays.tsx';
 import { ArrivalCode, Details, Estimate } from './Details.tsx';
 import { EnRoute, HandOver, Resolve } from './OperatorSheets.tsx';
 import { Steps } from './Steps.tsx';
@@ -23,7 +25,7 @@ function Tools({ request }: { request: AssistRequest }): ReactNode {
         <Button look="outline" small icon={callOutline} href={`tel:${request.phone}`}>
           Call back
         </Button>
-        <ChatButton id={id} small>
+        <ChatButton of={assistApi.chat} id={id} small>
           Chat
         </ChatButton>
         <Button look="outline" small icon={navigateOutline} onClick={() => device.openDirections({ lat, lon })}>
@@ -47,6 +49,7 @@ function Tools({ request }: { request: AssistRequest }): ReactNode {
 export function OperatorView({ request }: { request: AssistRequest }): ReactNode {
   const [sheet, setSheet] = useState<'en route' | 'resolve' | 'hand over'>();
   const close = (): void => setSheet(undefined);
+  const times = useTimes(request.regionId);
   const isEnRoute = request.status === 'en_route';
   const footer = isLive(request) && (
     <div className="assist-pair">
@@ -61,9 +64,15 @@ export function OperatorView({ request }: { request: AssistRequest }): ReactNode
   return (
     <Screen title={TYPES[request.type].label} subtitle={request.travellerName} back="/" footer={footer}>
       <div className="stack">
+        {isLive(request) && <Owed request={request} />}
+        {isLive(request) && request.correctedAt && (
+          <Notice icon={createOutline}>
+            The traveller changed the details at {times.moment(request.correctedAt)}.
+          </Notice>
+        )}
         {isEnRoute && (
           <Notice tone="good">
-            <Estimate request={request} />
+            {request.hasArrived ? 'The traveller says that help has arrived.' : <Estimate request={request} />}
           </Notice>
         )}
         {isLive(request) ? <Tools request={request} /> : <Details request={request} />}

@@ -19,6 +19,11 @@ interface PositionFieldProps {
   onPin(pin: Position | undefined): void;
 }
 
+/** On a phone the map opens below the fold, where a pin would be placed unseen. */
+function bringIntoView(picker: HTMLElement | null): void {
+  picker?.scrollIntoView({ block: 'nearest' });
+}
+
 export function PositionField({ areas, locating, pin, onPin }: PositionFieldProps): ReactNode {
   const { fix, rough, trouble, isSearching } = locating;
   const browsedId = useUser().regionId;
@@ -68,7 +73,11 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
           )}
         </div>
       </Card>
-      {view && <PositionPicker {...view} value={pin} onChange={onPin} />}
+      {view && (
+        <div ref={bringIntoView}>
+          <PositionPicker {...view} value={pin} onChange={onPin} />
+        </div>
+      )}
     </fieldset>
   );
 }

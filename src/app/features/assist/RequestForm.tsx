@@ -1,72 +1,78 @@
-import { cloudOfflineOutline, helpCircleOutline } from 'ionicons/icons';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
-import { useController } from 'react-hook-form';
-import { PHONE_RULE, toInternational } from '../../../contract/assist/phone.ts';
-import { AssistDetails, AssistType, areaServing, isUrgent, OUT_OF_AREA } from '../../../contract/assist.ts';
+import { cloudOfflineOutline, helpCircleOutline, syncOutline } from 'ionicons/icons';
+import { type ReactNode, useEffect, useState } from 'react';
+import { type AssistType, areaServing, isUrgent, OUT_OF_AREA } from '../../../contract/assist.ts';
 import type { Position } from '../../../contract/geo.ts';
-import { HOUR_MS } from '../../../contract/time.ts';
-import { useIsOnline, useUser } from '../../runtime/context.ts';
+import { useEngine, useIsOnline, useStore, useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Form, useCheckedForm } from '../../ui/Form.tsx';
 import { Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { useServiceAreas } from '../emergency/index.ts';
 import { CallFirst } from './CallFirst.tsx';
-import { Choice } from './Choice.tsx';
-import type { Draft } from './draft.ts';
+import { Typed } from './corrections.ts';
+import { TextFields, TypeField } from './DetailsFields.tsx';
+import { type Draft, pinOf } from './draft.ts';
 import { useLocating } from './locating.ts';
 import { PositionField } from './PositionField.tsx';
-import { useSending } from './sending.ts';
-import { TYPES } from './words.ts';
+import { createSending, type SendingState } from './sending.ts';
 
-/** An older pin in a draft marks where the traveller was, not where they are. */
-const PIN_KEPT_MS = HOUR_MS;
-const OPTIONS = AssistType.options.map((value) => ({ value, ...TYPES[value] }));
-const Typed = AssistDetails.extend({ phone: AssistDetails.shape.phone.refine(toInternational, PHONE_RULE) });
-
-interface RequestFormProps {
-  draft: Draft;
-  onDraft(draft: Draft): void;
-  onConfirmed(id: string): void;
+function Unconfirmed({ landed, isRetrying }: SendingState): ReactNode {
+  if (landed) {
+    return (
+      <Notice tone="caution" icon={syncOutline} role="alert">
+        <strong>Your request has reached us, but not all of your changes.</strong> They are sent as soon as they are
+        complete.
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="caution" icon={helpCircleOutline} role="alert">
+      <strong>Your request is not confirmed.</strong> It may not have reached us.{' '}
+      {isRetrying ? 'Trying again…' : 'Send it again, or call the emergency number.'}
+    </Notice>
+  );
 }
 
-export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): ReactNode {
+export function RequestForm({ draft }: { draft: Draft }): ReactNode {
   const isOnline = useIsOnline();
   const areas = useServiceAreas(useUser().regionId);
   const locating = useLocating();
-  // A reply comes long after the render that sent for it, and must not undo what was typed since.
-  const latest = useRef(draft);
-  latest.current = draft;
-  const save = (changes: Partial<Draft>): void => onDraft({ ...latest.current, ...changes });
-  const sending = useSending({ sentAs: draft.sentAs, onSentAs: (sentAs) => save({ sentAs }), onConfirmed });
+  const sending = useEngine(createSending);
+  const state = useStore(sending.state);
 
-  const pin = draft.pin && Date.now() - draft.pin.placedAt < PIN_KEPT_MS ? draft.pin : undefined;
-  const position = pin ?? locating.fix;
+  const pin = pinOf(draft);
+  const { fix } = locating;
+  const position = pin ?? fix;
   const isOutOfArea = position && areas && !areaServing(areas, position);
 
-  const { type: chosen, note, phone, vehicle, plate } = draft;
-  const form = useCheckedForm(Typed, { type: chosen, note, phone, vehicle, plate }, async (details) => {
+  const { type, note, phone, vehicle, plate } = draft;
+  const form = useCheckedForm(Typed, { type, note, phone, vehicle, plate }, async (details) => {
     if (!position) return;
-    const accuracyM = pin ? null : locating.fix?.accuracyM;
-    await sending.send({
-      ...details,
-      lat: position.lat,
-      lon: position.lon,
-      accuracyM,
-      placedByHand: pin !== undefined,
-    });
+    const { lat, lon } = position;
+    await sending.send({ ...details, lat, lon, accuracyM: pin ? null : fix?.accuracyM, placedByHand: Boolean(pin) });
   });
-  const type = useController({ control: form.fields.control, name: 'type' });
-  const onTyped = useEffectEvent(save);
-  useEffect(() => form.fields.watch((values) => onTyped(values)).unsubscribe, [form.fields]);
+  useEffect(() => form.fields.watch((values) => sending.edit(values)).unsubscribe, [form.fields, sending]);
 
-  function choose(value: AssistType): void {
-    type.field.onChange(value);
-    if (!isUrgent(value) && !position && !locating.trouble) locating.search();
+  // A fix replaces the position of an attempt under way only when it was asked for.
+  const [wantsFix, setWantsFix] = useState(false);
+  useEffect(() => {
+    if (!wantsFix || !fix) return;
+    setWantsFix(false);
+    sending.edit({ fix: { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM } });
+  }, [sending, wantsFix, fix]);
+
+  function locate(): void {
+    setWantsFix(true);
+    locating.search();
   }
 
   function place(at: Position | undefined): void {
-    save({ pin: at && { lat: at.lat, lon: at.lon, placedAt: Date.now() } });
+    setWantsFix(false);
+    sending.edit({ pin: at && { lat: at.lat, lon: at.lon, placedAt: Date.now() }, fix: undefined });
+  }
+
+  function prepareFor(chosen: AssistType): void {
+    if (!isUrgent(chosen) && !position && !locating.trouble) locating.search();
   }
 
   const isUnconfirmed = draft.sentAs !== undefined && !form.isBusy;
@@ -79,47 +85,22 @@ export function RequestForm({ draft, onDraft, onConfirmed }: RequestFormProps): 
             position.
           </Notice>
         )}
-        <Choice
-          ref={type.field.ref}
-          label="What happened?"
-          options={OPTIONS}
-          value={type.field.value}
-          onChange={choose}
-          error={type.fieldState.error?.message}
-        />
-        {chosen && isUrgent(chosen) && <CallFirst />}
-        <PositionField areas={areas ?? []} locating={locating} pin={pin} onPin={place} />
+        <TypeField form={form} onChoose={prepareFor} />
+        {type && isUrgent(type) && <CallFirst />}
+        <PositionField areas={areas ?? []} locating={{ ...locating, search: locate }} pin={pin} onPin={place} />
         <Failure error={isOutOfArea && OUT_OF_AREA} />
-        <TextField
-          form={form}
-          name="phone"
-          label="Callback number"
-          hint="With its country code, such as +44."
-          type="tel"
-          autoComplete="tel"
-        />
-        <TextField
-          form={form}
-          name="note"
-          label="Note (optional)"
-          hint="The road, the direction, who is with you."
-          rows={2}
-        />
-        <div className="assist-pair">
-          <TextField form={form} name="vehicle" label="Vehicle (optional)" placeholder="Blue Clio" />
-          <TextField form={form} name="plate" label="Plate (optional)" autoCapitalize="characters" autoComplete="off" />
-        </div>
-        <Failure error={sending.error} />
-        {isUnconfirmed && (
-          <Notice tone="caution" icon={helpCircleOutline} role="alert">
-            <strong>Your request is not confirmed.</strong> It may not have reached us.{' '}
-            {sending.isRetrying ? 'Trying again…' : 'Send it again, or call the emergency number.'}
-          </Notice>
-        )}
+        <TextFields form={form} />
+        <Failure error={!isOutOfArea && state.error} />
+        {isUnconfirmed && <Unconfirmed {...state} />}
         <Button type="submit" busy={form.isBusy} disabled={!isOnline || !position || Boolean(isOutOfArea)}>
           Send request
         </Button>
         {!position && <p className="soft">To send, use your position or place a pin.</p>}
+        {state.landed && (
+          <Button look="quiet" to={`/assist/${state.landed.id}`}>
+            See your request
+          </Button>
+        )}
       </Form>
     </Section>
   );

@@ -1,9 +1,7 @@
-import { cloudOfflineOutline, timeOutline } from 'ionicons/icons';
+import { cloudOfflineOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { type AssistRequest, canMove, isLive, isUrgent } from '../../../contract/assist.ts';
-import { WAITING_NOTICE_MS } from '../../../contract/chat.ts';
+import { type AssistRequest, assistApi, canMove, isLive, isUrgent } from '../../../contract/assist.ts';
 import { useEngine, useIsOnline } from '../../runtime/context.ts';
-import { useNow } from '../../runtime/now.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Section } from '../../ui/List.tsx';
 import { Notice } from '../../ui/Notice.tsx';
@@ -11,31 +9,20 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
 import { EmergencyNumbers } from '../emergency/index.ts';
 import { CallFirst } from './CallFirst.tsx';
+import { ChangeDetails } from './ChangeDetails.tsx';
 import { ChatButton } from './ChatButton.tsx';
+import { ArrivalQuestion, Returned, SilentOperator, Unaccepted } from './Delays.tsx';
 import { ArrivalCode, Details, Estimate } from './Details.tsx';
 import { createRequests } from './queries.ts';
 import { Steps } from './Steps.tsx';
 import { STATUSES, TYPES } from './words.ts';
 
-function Unaccepted({ request }: { request: AssistRequest }): ReactNode {
-  const isOverdue = useNow(1000) - Date.parse(request.createdAt) >= WAITING_NOTICE_MS;
-  if (request.isAnyoneOnDuty && !isOverdue) return null;
-  return (
-    <Notice tone="caution" icon={timeOutline} role="alert">
-      <strong>
-        {isOverdue && 'Nobody has accepted your request yet. '}
-        {!request.isAnyoneOnDuty && 'No operator is on duty right now. '}
-      </strong>
-      It stays in the queue. If you are in danger, call the emergency number.
-    </Notice>
-  );
-}
-
 function Headline({ request }: { request: AssistRequest }): ReactNode {
-  const { status, helperName, operatorName, isLapsed } = request;
+  const { status, helperName, operatorName, isLapsed, hasArrived } = request;
+  const headline = status === 'en_route' && hasArrived ? 'Help has arrived' : STATUSES[status].headline;
   return (
     <div className="panel tiled" role="status">
-      <h2>{isLapsed ? 'This request has lapsed' : STATUSES[status].headline}</h2>
+      <h2>{isLapsed ? 'This request has lapsed' : headline}</h2>
       {isLapsed && (
         <p>No operator was handling it. If you still need help, send a new one or call the emergency number.</p>
       )}
@@ -46,13 +33,13 @@ function Headline({ request }: { request: AssistRequest }): ReactNode {
           Your helper is <strong>{helperName || operatorName}</strong>.
         </p>
       )}
-      {isLive(request) && (status === 'en_route' || request.arrivesAt) && <Estimate request={request} />}
+      {isLive(request) && !hasArrived && (status === 'en_route' || request.arrivesAt) && <Estimate request={request} />}
     </div>
   );
 }
 
 export function StatusView({ request }: { request: AssistRequest }): ReactNode {
-  const { id, status, type } = request;
+  const { id, status, type, returnReason } = request;
   const requests = useEngine(createRequests);
   const isOnline = useIsOnline();
   const [isCancelling, setIsCancelling] = useState(false);
@@ -63,7 +50,11 @@ export function StatusView({ request }: { request: AssistRequest }): ReactNode {
       Cancel request
     </Button>
   ) : (
-    isHandled && <ChatButton id={id}>Chat with the operator</ChatButton>
+    isHandled && (
+      <ChatButton of={assistApi.chat} id={id}>
+        Chat with the operator
+      </ChatButton>
+    )
   );
   return (
     <Screen title="Your request" subtitle={TYPES[type].label} back="/" footer={footer}>
@@ -75,6 +66,9 @@ export function StatusView({ request }: { request: AssistRequest }): ReactNode {
             This is the last status that reached your phone. The operator can still call you.
           </Notice>
         )}
+        {status === 'open' && returnReason && <Returned reason={returnReason} />}
+        {isHandled && isOnline && request.isOverdue && <SilentOperator />}
+        {isOnline && <ArrivalQuestion request={request} />}
         {status === 'open' && isOnline && <Unaccepted request={request} />}
         {isHandled && (
           <ArrivalCode code={request.arrivalCode}>
@@ -84,7 +78,7 @@ export function StatusView({ request }: { request: AssistRequest }): ReactNode {
         <Steps request={request} />
       </div>
       {isLive(request) && !isUrgent(type) && <EmergencyNumbers />}
-      <Section title="What you sent">
+      <Section title="What you sent" action={isLive(request) && <ChangeDetails request={request} />}>
         <Details request={request} />
       </Section>
       <Confirm

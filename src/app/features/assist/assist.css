@@ -93,6 +93,18 @@
   max-height: 65%;
 }
 
+/* Under the title it does not scroll with the screen, which must stay usable with large text. */
+.assist-advice {
+  max-height: 50dvh;
+  overflow-y: auto;
+}
+
+.assist-advice > * {
+  flex: none;
+  width: min(100%, 44rem);
+  margin-inline: auto;
+}
+
 .assist-band h2 {
   color: var(--emergency);
 }

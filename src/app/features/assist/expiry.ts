@@ -20,5 +20,16 @@ export async function expireSavedRequests(session: Session): Promise<void> {
     reviseSavedReplies(session, escalationApi.get, (reply) =>
       isDue(reply.escalation?.escalatedAt ?? null) ? undefined : reply,
     ),
+    reviseSavedReplies(session, escalationApi.advice, (reply) =>
+      isDue(reply.advice?.escalatedAt ?? null) ? undefined : reply,
+    ),
   ]);
+}
+
+/** Erases the copies of other people's requests that are no longer this operator's to read. */
+export async function forgetUnlisted(session: Session, listed: AssistRequest[]): Promise<void> {
+  const me = session.user.get().id;
+  await reviseSavedReplies(session, assistApi.get, (request) =>
+    request.travellerId === me || listed.some(({ id }) => id === request.id) ? request : undefined,
+  );
 }

@@ -4,21 +4,27 @@ import {
   type AssistProgress,
   type AssistRequest,
   assistApi,
+  type Corrections,
   isLive,
   requestChanged,
   requestQueueChanged,
   type StatusChange,
 } from '../../../contract/assist.ts';
+import { coverChanged } from '../../../contract/staffing.ts';
+import { nextCallOrder } from '../../runtime/call-order.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
-import { type Fetched, type FetchedPages, refetch, useApi, usePages } from '../../runtime/queries.ts';
+import { type Fetched, refetch, useApi } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
+import { useOwnRequests } from './own-requests.ts';
 
 export interface Requests {
   /** The newest word on each request, which shows while the whole record is fetched. */
   progress: Store<Record<string, AssistProgress>>;
   receive(news: AssistProgress): void;
   setStatus(id: string, change: StatusChange): Promise<void>;
+  correct(id: string, corrections: Corrections): Promise<AssistRequest>;
+  reportArrival(id: string, hasArrived: boolean): Promise<void>;
 }
 
 export function createRequests(session: Session): Requests {
@@ -33,19 +39,28 @@ export function createRequests(session: Session): Requests {
 
   live.on(requestChanged, receive);
   live.on(requestQueueChanged, () => void refetch(session, assistApi.queue));
-  live.on(escalationChanged, () => void refetch(session, escalationApi.get, escalationApi.list));
+  live.on(escalationChanged, () => void refetch(session, escalationApi.get, escalationApi.list, escalationApi.advice));
+  // These two say whether an operator is on duty.
+  live.on(coverChanged, () => void refetch(session, assistApi.get, escalationApi.get));
   return {
     progress,
     receive,
     setStatus: async (id, body) => receive(await api(assistApi.setStatus, { params: { id }, body })),
+    async correct(id, body) {
+      const corrected = await api(assistApi.correct, { params: { id }, query: nextCallOrder(), body });
+      receive(corrected);
+      return corrected;
+    },
+    reportArrival: async (id, hasArrived) =>
+      receive(await api(assistApi.reportArrival, { params: { id }, body: { hasArrived } })),
   };
 }
 
-/** Those that the user made, or handles as an operator. */
-export function useOwnRequests(): FetchedPages<AssistRequest> {
-  const { role } = useUser();
-  const enabled = role === 'traveller' || role === 'operator';
-  return usePages(assistApi.list, {}, { live: true, save: 'private', enabled });
+/** The chat in which an expert has told the traveller to call, until they put that advice away. */
+export function useCallAdvice(): string | undefined {
+  const enabled = useUser().role === 'traveller';
+  const { data } = useApi(escalationApi.advice, {}, { live: true, save: 'private', enabled });
+  return data?.advice?.conversationId;
 }
 
 export function useLiveRequestOf(travellerId: string): AssistRequest | undefined {

@@ -1,4 +1,5 @@
 import { carOutline, discOutline, helpOutline, medkitOutline, warningOutline } from 'ionicons/icons';
+import type { Escalation } from '../../../contract/assist/escalation.ts';
 import type { AssistStatus, AssistType, Outcome } from '../../../contract/assist.ts';
 import type { Tone } from '../../ui/tone.ts';
 
@@ -26,3 +27,8 @@ export const OUTCOMES: Record<Outcome, string> = {
   not_found: 'Nobody was found there',
   other: 'Other',
 };
+
+export function describeFollower({ operatorName, hasOperatorLeft }: Escalation): string | undefined {
+  if (!operatorName) return undefined;
+  return hasOperatorLeft ? `${operatorName} followed up, and is now off duty` : `${operatorName} is following up`;
+}

@@ -9,6 +9,7 @@ import { Closed } from './Closed.tsx';
 import { Composer } from './Composer.tsx';
 import { MedicalOffer } from './MedicalOffer.tsx';
 import { Messages } from './Messages.tsx';
+import { NoReplyNeeded } from './NoReplyNeeded.tsx';
 import { NotYours } from './NotYours.tsx';
 import { OtherRegion } from './OtherRegion.tsx';
 import type { Timeline, TimelineState } from './timeline.ts';
@@ -54,6 +55,7 @@ export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Tim
             <Slot name="chatTop" conversation={conversation} />
           </div>
           <Messages {...state} conversation={conversation} loadEarlier={timeline.loadEarlier} />
+          <NoReplyNeeded conversation={conversation} last={state.messages.at(-1)} />
           {conversation.status === 'closed' ? (
             <Closed
               conversation={conversation}

@@ -1,9 +1,17 @@
 import type { ReactNode } from 'react';
 import { categoryAnsweredBy } from '../../../contract/chat.ts';
 import { useUser } from '../../runtime/context.ts';
+import { useHeldRequests } from '../assist/index.ts';
 
 export default function OnDutyWarning(): ReactNode {
   const { available, role } = useUser();
-  if (!available || !categoryAnsweredBy(role)) return null;
-  return <strong> Travellers will still see you as on duty. If you are leaving, switch off “Available” first.</strong>;
+  const hasRequests = useHeldRequests().length > 0;
+  return (
+    <strong>
+      {available &&
+        categoryAnsweredBy(role) &&
+        ' Unless you are signed in on another device, your shift ends and your open chats go back to the queue.'}
+      {hasRequests && ' A traveller is still relying on you: hand over your requests first.'}
+    </strong>
+  );
 }

@@ -12,8 +12,10 @@ import { Button } from '../../ui/Button.tsx';
 import { Switch } from '../../ui/Form.tsx';
 import { Card } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { useHeldRequests } from '../assist/index.ts';
 import { useTimes } from '../regions/index.ts';
+import { EndShift } from './EndShift.tsx';
 
 const ENDS_SOON_MS = 30 * MINUTE_MS;
 
@@ -40,9 +42,15 @@ function Availability(): ReactNode {
   const times = useTimes(dutyRegionId ?? undefined);
   const shift = useApi(staffingApi.shift, {}, { live: true });
   const chats = usePages(chatApi.list, {}, { live: true, save: 'private' }).data ?? [];
-  const hasOpenChats = chats.some(({ status, expertId }) => status === 'active' && expertId === id);
+  const requests = useHeldRequests();
+  const hasChats = chats.some(
+    ({ status, expertId, travellerId }) =>
+      status === 'active' && expertId === id && !requests.some((request) => request.travellerId === travellerId),
+  );
+  const hasWork = hasChats || requests.length > 0;
   const [wanted, setWanted] = useState(available);
   const [isAsking, setIsAsking] = useState(false);
+  const close = (): void => setIsAsking(false);
   useEvent(accountChanged, shift.retry);
 
   async function setAvailable(checked: boolean): Promise<void> {
@@ -60,19 +68,18 @@ function Availability(): ReactNode {
         label="Available"
         detail={available ? onDuty : 'Switch on to accept from the queue.'}
         checked={change.isBusy ? wanted : available}
-        onChange={(checked) => (!checked && hasOpenChats ? setIsAsking(true) : change.run(checked))}
+        onChange={(checked) => (!checked && hasWork ? setIsAsking(true) : change.run(checked))}
       />
       {endsAt && <EndsSoon endsAt={endsAt} />}
       <Failure error={change.error} />
-      <Confirm
-        title="End your shift?"
-        action="End shift"
-        isOpen={isAsking}
-        onClose={() => setIsAsking(false)}
-        onConfirm={() => setAvailable(false)}
-      >
-        Your open chats go back to the head of the queue. Close the finished ones first.
-      </Confirm>
+      <Sheet title="End your shift?" isOpen={isAsking} onClose={close}>
+        <EndShift
+          hasChats={hasChats}
+          requests={requests}
+          onEnd={() => setAvailable(false).then(close)}
+          onCancel={close}
+        />
+      </Sheet>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
 import type { AssistStatus, AssistType, Outcome } from '../../../contract/assist.ts';
+import type { ReturnReason } from '../../../contract/chat.ts';
 import type { EmergencyLines } from '../../../contract/emergency.ts';
 import type { EpochMs, Flag } from './core.ts';
 
@@ -32,13 +33,27 @@ export interface AssistTables {
     arrivesAt: EpochMs | null;
     /** When it last went back to the queue. */
     returnedAt: EpochMs | null;
+    returnReason: ReturnReason | null;
+    /** When its operator last moved it on or took it, or their helper arrived. */
+    operatorActedAt: EpochMs | null;
+    remindedAt: EpochMs | null;
+    isOverdue: Generated<Flag>;
+    hasArrived: Flag | null;
+    correctedAt: EpochMs | null;
     /** Null while the request is live. */
     endedAt: EpochMs | null;
     /** The server cancelled it, since nobody took it. */
     isLapsed: Generated<Flag>;
     version: number;
   };
-  escalations: { conversationId: string; escalatedAt: EpochMs; operatorId: string | null };
+  escalations: {
+    conversationId: string;
+    escalatedAt: EpochMs;
+    operatorId: string | null;
+    phone: string | null;
+    /** When the traveller put the call card away. */
+    dismissedAt: EpochMs | null;
+  };
 }
 
 export type AssistRequestRow = Selectable<AssistTables['assistRequests']>;

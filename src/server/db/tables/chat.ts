@@ -14,6 +14,8 @@ export interface ChatTables {
     isMedicalOffered: Flag;
     /** From its start until it was first accepted. */
     waitedMs: number | null;
+    /** It was started for a traveller whom an operator was already helping, so it had no wait. */
+    isFollowUp: Generated<Flag>;
     rating: number | null;
     createdAt: EpochMs;
     queuedAt: EpochMs;

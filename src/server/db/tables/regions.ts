@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import type { EpochMs } from './core.ts';
 
 export interface RegionTables {
   regions: {
@@ -9,7 +10,8 @@ export interface RegionTables {
     centreLon: number;
     emergencyNumber: string;
     timezone: string;
+    addedAt: EpochMs;
   };
 }
 
-export type RegionRow = Selectable<RegionTables['regions']>;
+export type RegionRow = Omit<Selectable<RegionTables['regions']>, 'addedAt'>;

@@ -1,8 +1,9 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import type { QueueDuty } from '../../../contract/admin.ts';
 import { ANSWERING_ROLE, CHAT_CATEGORIES } from '../../../contract/chat.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import type { Sql } from '../../db/db.ts';
+import { listOpenRequests } from '../assist/index.ts';
 import { listRegions } from '../regions/index.ts';
 
 export async function listDuty(sql: Sql): Promise<QueueDuty[]> {
@@ -13,29 +14,20 @@ export async function listDuty(sql: Sql): Promise<QueueDuty[]> {
     .where('isOpen', '=', 1)
     .orderBy('endsAt', 'desc')
     .execute();
-  // A traveller with both a request and its chat counts once.
-  const waiting = sql
+  const chats = await sql
     .selectFrom('conversations')
     .select(['regionId', 'category', 'travellerId'])
     .where('status', '=', 'queued')
-    .union(
-      sql
-        .selectFrom('assistRequests')
-        .select((row) => ['regionId', row.cast<'roadside'>(row.val('roadside'), 'text').as('category'), 'travellerId'])
-        .where('status', '=', 'open'),
-    );
-  const queues = await sql
-    .selectFrom(waiting.as('travellers'))
-    .select((row) => ['regionId', 'category', row.fn.countAll<number>().as('waiting')])
-    .groupBy(['regionId', 'category'])
     .execute();
+  const requests = (await listOpenRequests(sql)).map((request) => ({ ...request, category: 'roadside' }));
   const staffIn = groupBy(shifts, ({ regionId, role }) => `${regionId} ${role}`);
-  const queueIn = keyBy(queues, ({ regionId, category }) => `${regionId} ${category}`);
+  const queueIn = groupBy([...chats, ...requests], ({ regionId, category }) => `${regionId} ${category}`);
   return (await listRegions(sql)).flatMap(({ id: regionId }) =>
     CHAT_CATEGORIES.map((category) => ({
       regionId,
       category,
-      waiting: queueIn[`${regionId} ${category}`]?.waiting ?? 0,
+      // A traveller with both a request and its chat counts once.
+      waiting: new Set(queueIn[`${regionId} ${category}`]?.map(({ travellerId }) => travellerId)).size,
       staff: (staffIn[`${regionId} ${ANSWERING_ROLE[category]}`] ?? []).map((shift) => ({
         ...shift,
         endsAt: toTimestamp(shift.endsAt),

@@ -30,7 +30,7 @@ export const admin: Feature = {
           summary: 'Added a region',
           regionId: region.id,
         });
-        return addRegion(tx, region);
+        return addRegion(tx, region, ctx.clock.now());
       });
     }),
 

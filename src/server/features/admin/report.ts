@@ -6,7 +6,9 @@ import { ANSWERING_ROLE, type ChatCategory } from '../../../contract/chat.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
+import { regionAddedAt } from '../regions/index.ts';
 import { byQuarter, gapsIn, type LocalQuarter, localQuarters, QUARTER_MS, type Span } from './coverage.ts';
+import { NO_ADJUSTMENTS, readRoadside } from './roadside.ts';
 
 interface Chats {
   /** Of those that were accepted. */
@@ -42,10 +44,10 @@ async function readUncovered(
   return byQuarter(gapsIn(period, shifts));
 }
 
-function summarise({ waits, ratings }: Chats): Pick<ServiceReport, 'chats' | 'medianWaitMs'> {
+function medianOf(waits: number[]): number | null {
   // A typed array sorts several times faster.
   const middle = new Float64Array(waits).sort().subarray((waits.length - 1) >> 1, (waits.length >> 1) + 1);
-  return { chats: ratings.length, medianWaitMs: waits.length > 0 ? mean([...middle]) : null };
+  return waits.length > 0 ? mean([...middle]) : null;
 }
 
 function spanOf(quarters: LocalQuarter[]): Span {
@@ -59,11 +61,14 @@ export async function reportOn(
 ): Promise<ServiceReport> {
   const now = clock.now();
   const quarters = localQuarters(timezone, now, days);
-  const period = { ...spanOf(quarters), to: now };
+  const whole = spanOf(quarters);
+  // Nobody could have been on duty in a region that was not yet served.
+  const period = { from: Math.max(whole.from, await regionAddedAt(db.sql, regionId)), to: now };
   const quartersOn = groupBy(quarters, ({ day }) => day);
-  const [chatsOn, uncovered] = await Promise.all([
+  const [chatsOn, uncovered, { requests, followUps }] = await Promise.all([
     readChats(db.sql, regionId, category, Object.values(quartersOn).map(spanOf)),
     readUncovered(db.sql, regionId, category, period),
+    category === 'roadside' ? readRoadside(db.sql, regionId, whole.from) : NO_ADJUSTMENTS,
   ]);
   // On SQLite the reading has held the event loop for about as long as the rest will.
   await nextTurn();
@@ -71,17 +76,24 @@ export async function reportOn(
   const elapsed = byQuarter([period]);
   const total = (ms: Map<number, number>, some: LocalQuarter[]): number =>
     sumBy(some, ({ index }) => ms.get(index) ?? 0);
-  const whole = (list: keyof Chats): number[] => ([] as number[]).concat(...chatsOn.map((chats) => chats[list]));
-  const all = { waits: whole('waits'), ratings: whole('ratings') };
+  const joined = (list: keyof Chats): number[] => ([] as number[]).concat(...chatsOn.map((chats) => chats[list]));
+  const all = { waits: joined('waits'), ratings: joined('ratings') };
+  function countCases({ ratings }: Chats, { from, to }: Span): number {
+    const within = (times: number[]): number => times.filter((at) => at >= from && at < to).length;
+    return ratings.length + within(requests) - within(followUps);
+  }
+  const cases = countCases(all, whole);
   const inHour = groupBy(quarters, ({ hour }) => hour);
   return {
-    ...summarise(all),
+    chats: cases,
+    medianWaitMs: medianOf(all.waits),
     uncoveredMs: total(uncovered, quarters),
-    unanswered: all.ratings.length - all.waits.length,
+    unanswered: cases - all.waits.length,
     ratings: range(1, 6).map((stars) => all.ratings.filter((rating) => rating === stars).length),
     days: zipWith(Object.entries(quartersOn), chatsOn, ([day, some], chats) => ({
       day,
-      ...summarise(chats),
+      chats: countCases(chats, spanOf(some)),
+      medianWaitMs: medianOf(chats.waits),
       uncoveredMs: total(uncovered, some),
     })),
     uncoveredByHour: range(24).map((hour) => {

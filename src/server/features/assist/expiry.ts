@@ -8,6 +8,7 @@ import { audit } from '../audit/index.ts';
 import { closeRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
 import { changeRequest, lockRequest, screenOf } from './requests.ts';
+import { watch } from './waiting.ts';
 
 /** Retention counts from the end. One whose operator falls silent returns to the queue, so it comes here too. */
 async function lapse(ctx: Context, tx: Transaction, id: string): Promise<void> {
@@ -32,15 +33,14 @@ export const expireRequests = defineJob({
   everyMs: HOUR_MS,
   async run(ctx, _payload, stopping) {
     const { db, clock, settings } = ctx;
-    const forgotten = await db.sql
-      .selectFrom('assistRequests')
-      .select('id')
-      .where('status', '=', 'open')
-      .where('createdAt', '<=', clock.now() - LAPSES_AFTER_MS)
-      .execute();
-    for (const { id } of forgotten) {
+    const live = await db.sql.selectFrom('assistRequests').select('id').where('endedAt', 'is', null).execute();
+    for (const { id } of live) {
       stopping.throwIfAborted();
-      await db.write((tx) => lapse(ctx, tx, id));
+      await db.write(async (tx) => {
+        await lapse(ctx, tx, id);
+        // A request from a backup or an earlier version may have no timer, or a distant one.
+        await watch(ctx, tx, id);
+      });
     }
     const endedBy = retentionCutoff(settings.RETENTION_DAYS, clock.now());
     await db.write(({ sql }) => sql.deleteFrom('assistRequests').where('endedAt', '<=', endedBy).execute());

@@ -1,16 +1,24 @@
 import { type AssistRequest, canMove, isLive, type StatusChange } from '../../../contract/assist.ts';
 import type { Conversation } from '../../../contract/chat.ts';
-import { conflict, forbidden, invalid, notFound } from '../../../contract/problem.ts';
+import { conflict, forbidden, notFound } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
-import { lockUser, onDuty } from '../account/index.ts';
+import { lockUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { assignRoadsideChat, closeRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
-import { changeRequest, isPartyTo, loadOwnRequest, lockRequest, type RequestChanges, screenOf } from './requests.ts';
+import { takeOver } from './hand-over.ts';
+import {
+  changeRequest,
+  loadOwnRequest,
+  lockLiveRequest,
+  lockRequest,
+  type RequestChanges,
+  screenOf,
+} from './requests.ts';
 import { watch } from './waiting.ts';
 
 const NEWS = {
@@ -18,6 +26,10 @@ const NEWS = {
   en_route: 'Help is on the way',
   resolved: 'Your request is resolved',
 };
+
+function refuseUnavailable({ available }: UserRow): void {
+  if (!available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
+}
 
 async function cancel(ctx: Context, tx: Transaction, request: AssistRequestRow): Promise<AssistRequest> {
   if (request.status === 'cancelled') return loadOwnRequest(tx.sql, request.travellerId, request.id);
@@ -42,20 +54,27 @@ async function advance(
   }
   const hasDetails = etaMinutes !== undefined || helperName !== undefined;
   if (!isMove && !(hasDetails && isLive(request))) return loadOwnRequest(tx.sql, operator.id, request.id);
-  if (request.status === 'open' && !operator.available) {
-    throw conflict('unavailable', 'Switch on “Available” before accepting.');
-  }
+  if (request.status === 'open') refuseUnavailable(operator);
 
   const now = ctx.clock.now();
-  const arrival = { helperName, arrivesAt: etaMinutes && now + etaMinutes * MINUTE_MS };
+  const arrival = { helperName, arrivesAt: etaMinutes && now + etaMinutes * MINUTE_MS, hasArrived: null };
   const changes = {
     accepted: { ...arrival, operatorId: operator.id, acceptedAt: request.acceptedAt ?? now },
     en_route: { ...arrival, enRouteAt: request.enRouteAt ?? now },
     resolved: { outcome, endedAt: now },
   } satisfies Record<typeof status, RequestChanges>;
-  const after = await changeRequest(ctx, tx, request, { status, ...changes[status] });
-  if (request.status === 'open') await assignRoadsideChat(ctx, tx, { ...request, operatorId: operator.id });
-  if (isLive(after)) await watch(ctx, tx, after);
+  const after = await changeRequest(ctx, tx, request, {
+    status,
+    operatorActedAt: now,
+    isOverdue: 0,
+    ...changes[status],
+  });
+  if (request.status === 'open') {
+    // One that comes back to the queue has had its wait counted.
+    const askedAt = request.returnedAt ? undefined : request.createdAt;
+    await assignRoadsideChat(ctx, tx, { ...request, operatorId: operator.id }, askedAt);
+  }
+  if (isLive(after)) await watch(ctx, tx, request.id);
   else await closeRoadsideChat(ctx, tx, request);
   const title = isMove ? NEWS[status] : 'Your request was updated';
   await notify(ctx, tx, [after.travellerId], { title, body: 'Open it for the details.', path: screenOf(after) });
@@ -87,38 +106,13 @@ export async function setStatus(
       request.isLapsed ? 'This request has lapsed.' : 'The traveller has cancelled this request.',
     );
   }
-  if (request.status !== 'open' && request.operatorId !== user.id) {
+  if (request.status === 'open' || request.operatorId === user.id) return advance(ctx, tx, user, request, change);
+  if (!request.isOverdue || change.status !== 'accepted')
     throw conflict('taken', 'Someone else has taken this request.');
-  }
-  return advance(ctx, tx, user, request, change);
-}
-
-async function lockLiveRequest(tx: Transaction, userId: string, id: string): Promise<AssistRequestRow> {
-  const request = await lockRequest(tx, id);
-  if (!request || !isPartyTo(request, userId)) throw notFound('request');
-  if (!isLive(request)) throw conflict('ended', 'This request has ended.');
-  return request;
+  refuseUnavailable(user);
+  return takeOver(ctx, tx, request, user.id);
 }
 
 export async function openChat(ctx: Context, tx: Transaction, userId: string, id: string): Promise<Conversation> {
   return assignRoadsideChat(ctx, tx, await lockLiveRequest(tx, userId, id));
-}
-
-export async function handOver(ctx: Context, tx: Transaction, fromId: string, id: string, toId: string): Promise<void> {
-  // In one order, or two operators who hand over to each other would wait for ever.
-  for (const userId of [fromId, toId].sort()) await lockUser(tx, userId);
-  const request = await lockLiveRequest(tx, fromId, id);
-  if (request.operatorId !== fromId) throw forbidden('Only the operator who has a request can hand it over.');
-  const { regionId, travellerId } = request;
-  if ([fromId, travellerId].includes(toId) || !(await onDuty(tx.sql, regionId, 'operator')).includes(toId)) {
-    throw invalid('operatorId', 'Choose a colleague who is on duty in this region.');
-  }
-  const after = await changeRequest(ctx, tx, request, { operatorId: toId });
-  await assignRoadsideChat(ctx, tx, { ...request, operatorId: toId });
-  await watch(ctx, tx, after);
-  const news = { body: 'Open it for the details.', path: screenOf(after) };
-  await notify(ctx, tx, [toId], { ...news, title: 'A request was handed over to you', urgent: true });
-  await notify(ctx, tx, [travellerId], { ...news, title: 'Another operator has your request now' });
-  const summary = 'Handed over an assist request';
-  await audit(ctx, tx, { actorId: fromId, action: 'assist.handed_over', summary, userId: toId, regionId });
 }

@@ -1,10 +1,12 @@
 import { round } from 'es-toolkit';
 import * as z from 'zod';
 import type { AssistRequest, WaitingRequest } from '../../../contract/assist.ts';
+import type { ChatCategory } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import type { Sql } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { selectRequests, toRequest } from './requests.ts';
 
 const OWN_PAGE_SIZE = 20;
@@ -44,9 +46,10 @@ export async function listQueue(
 ): Promise<Page<WaitingRequest>> {
   let query = sql
     .selectFrom('assistRequests')
-    .select(['id', 'type', 'lat', 'lon', 'isRoutine', 'createdAt'])
+    .select(['id', 'type', 'lat', 'lon', 'isRoutine', 'isOverdue', 'createdAt'])
     .where('regionId', '=', operator.dutyRegionId)
-    .where('status', '=', 'open')
+    .where('status', 'in', ['open', 'accepted', 'en_route'])
+    .where((row) => row('status', '=', 'open').or(row('isOverdue', '=', 1).and('operatorId', '<>', operator.id)))
     .orderBy('isRoutine')
     .orderBy('createdAt')
     .orderBy('id')
@@ -60,6 +63,49 @@ export async function listQueue(
     await query.execute(),
     QUEUE_PAGE_SIZE,
     (row) => [row.isRoutine, row.createdAt, row.id],
-    (row) => ({ ...row, lat: round(row.lat, 2), lon: round(row.lon, 2), createdAt: toTimestamp(row.createdAt) }),
+    (row) => ({
+      ...row,
+      lat: round(row.lat, 2),
+      lon: round(row.lon, 2),
+      isOverdue: row.isOverdue === 1 || undefined,
+      createdAt: toTimestamp(row.createdAt),
+    }),
   );
+}
+
+/** Those in the queue, of every region. */
+export function listOpenRequests(sql: Sql): Promise<Pick<AssistRequestRow, 'regionId' | 'travellerId'>[]> {
+  return sql
+    .selectFrom('assistRequests')
+    .select(['regionId', 'travellerId'])
+    .where('endedAt', 'is', null)
+    .where('status', '=', 'open')
+    .execute();
+}
+
+/** Whether anyone waits for the region's operators, in the queue or on one who is silent. */
+export async function isAnyoneWaiting(sql: Sql, regionId: string, category: ChatCategory): Promise<boolean> {
+  if (category !== 'roadside') return false;
+  const waiting = sql
+    .selectFrom('assistRequests')
+    .select('id')
+    .where('endedAt', 'is', null)
+    .where('regionId', '=', regionId)
+    .where((row) => row.or({ status: 'open', isOverdue: 1 }));
+  return (await waiting.limit(1).executeTakeFirst()) !== undefined;
+}
+
+export function listNeverAccepted(
+  sql: Sql,
+  regionId: string,
+  since: number,
+): Promise<Pick<AssistRequestRow, 'travellerId' | 'createdAt' | 'endedAt'>[]> {
+  return sql
+    .selectFrom('assistRequests')
+    .select(['travellerId', 'createdAt', 'endedAt'])
+    .where('regionId', '=', regionId)
+    .where('status', 'in', ['open', 'cancelled'])
+    .where('returnedAt', 'is', null)
+    .where('createdAt', '>=', since)
+    .execute();
 }

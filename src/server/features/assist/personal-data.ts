@@ -1,7 +1,8 @@
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import type { PersonalData } from '../../feature.ts';
+import { releaseEscalations } from './escalation/follow-up.ts';
+import { releaseRequests, withdrawEndedRequests } from './release.ts';
 import { changeRequest, selectRequests, toRequest } from './requests.ts';
-import { releaseRequests } from './waiting.ts';
 
 export const personalData: PersonalData = {
   async export({ db: { sql } }, userId) {
@@ -9,7 +10,7 @@ export const personalData: PersonalData = {
     const escalations = await sql
       .selectFrom('escalations')
       .innerJoin('conversations', 'conversations.id', 'conversationId')
-      .select(['conversationId', 'escalatedAt'])
+      .select(['conversationId', 'escalatedAt', 'phone'])
       .where('travellerId', '=', userId)
       .execute();
     return {
@@ -21,9 +22,8 @@ export const personalData: PersonalData = {
   async erase(ctx, tx, userId) {
     const { sql } = tx;
     await releaseRequests(ctx, tx, userId);
-    for (const table of ['assistRequests', 'escalations'] as const) {
-      await sql.updateTable(table).set('operatorId', null).where('operatorId', '=', userId).execute();
-    }
+    await withdrawEndedRequests(tx, userId);
+    await releaseEscalations(ctx, tx, userId);
     const own = sql.updateTable('assistRequests').set('travellerId', userId).where('travellerId', '=', userId);
     // Its operator has to hear that there is no longer anyone to drive to.
     for (const live of await own.where('endedAt', 'is', null).returningAll().execute()) {

@@ -8,7 +8,7 @@ import {
   requestQueueChanged,
 } from '../../../contract/assist.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
-import { notFound } from '../../../contract/problem.ts';
+import { conflict, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
@@ -38,12 +38,15 @@ export async function isAnyoneOnDuty(sql: Sql, regionId: string): Promise<boolea
   return (await onDuty(sql, regionId, 'operator')).length > 0;
 }
 
-export async function toRequest(sql: Sql, { isRoutine, returnedAt, ...row }: NamedRequest): Promise<AssistRequest> {
+export async function toRequest(sql: Sql, named: NamedRequest): Promise<AssistRequest> {
+  const { isRoutine, returnedAt, operatorActedAt, remindedAt, ...row } = named;
   const when = (at: number | null): string | null => (at === null ? null : toTimestamp(at));
   return {
     ...row,
     travellerName: row.travellerName ?? '',
     isLapsed: row.isLapsed === 1,
+    isOverdue: row.isOverdue === 1,
+    hasArrived: row.hasArrived === null ? null : row.hasArrived === 1,
     placedByHand: row.accuracyM === null,
     isAnyoneOnDuty: await isAnyoneOnDuty(sql, row.regionId),
     createdAt: toTimestamp(row.createdAt),
@@ -51,10 +54,11 @@ export async function toRequest(sql: Sql, { isRoutine, returnedAt, ...row }: Nam
     enRouteAt: when(row.enRouteAt),
     arrivesAt: when(row.arrivesAt),
     endedAt: when(row.endedAt),
+    correctedAt: when(row.correctedAt),
   };
 }
 
-export function isPartyTo(request: AssistRequestRow, userId: string): boolean {
+function isPartyTo(request: AssistRequestRow, userId: string): boolean {
   return request.travellerId === userId || request.operatorId === userId;
 }
 
@@ -83,6 +87,18 @@ export function lockRequest({ sql }: Transaction, id: string): Promise<AssistReq
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
+}
+
+export async function lockLiveRequest(tx: Transaction, userId: string, id: string): Promise<AssistRequestRow> {
+  const request = await lockRequest(tx, id);
+  if (!request || !isPartyTo(request, userId)) throw notFound('request');
+  if (!isLive(request)) throw conflict('ended', 'This request has ended.');
+  return request;
+}
+
+/** No screen shows it, so it is the one change that is not announced. */
+export async function noteReminder({ clock }: Context, { sql }: Transaction, id: string): Promise<void> {
+  await sql.updateTable('assistRequests').set({ remindedAt: clock.now() }).where('id', '=', id).execute();
 }
 
 export async function announceQueue(ctx: Context, tx: Transaction, regionId: string): Promise<void> {
@@ -116,6 +132,7 @@ export async function changeRequest(
     .execute();
   const after = await loadOwnRequest(tx.sql, travellerId, id);
   await announceRequest(ctx, tx, after, before.operatorId);
-  if ((before.status === 'open') !== (after.status === 'open')) await announceQueue(ctx, tx, regionId);
+  const isRequeued = (before.status === 'open') !== (after.status === 'open');
+  if (isRequeued || before.isOverdue || after.isOverdue) await announceQueue(ctx, tx, regionId);
   return after;
 }

@@ -6,17 +6,21 @@ import {
   type NewAssistRequest,
   OUT_OF_AREA,
 } from '../../../contract/assist.ts';
-import { conflict, invalid, Problem } from '../../../contract/problem.ts';
+import { WAITING_NOTICE_MS } from '../../../contract/chat.ts';
+import type { Position } from '../../../contract/geo.ts';
+import { conflict, Problem } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import type { Transaction } from '../../db/db.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import { toFlag } from '../../db/tables/core.ts';
 import { lockUser } from '../account/index.ts';
 import { listServiceAreas } from '../emergency/index.ts';
+import { alertOperators } from './alerts.ts';
+import { readPhone } from './phone.ts';
 import { announceQueue, announceRequest, loadOwnRequest, newArrivalCode } from './requests.ts';
-import { alertOperators, watch } from './waiting.ts';
+import { watch } from './waiting.ts';
 
 const DAILY_REQUESTS: Quota = {
   name: 'assist',
@@ -30,6 +34,17 @@ type Content = Pick<AssistRequestRow, (typeof CONTENT)[number]>;
 
 const idReused = (): Problem => conflict('id_reused', 'A different request already has this id.');
 
+export async function regionServing(sql: Sql, position: Position): Promise<string> {
+  const area = areaServing(await listServiceAreas(sql), position);
+  if (!area) throw new Problem(422, 'out_of_area', OUT_OF_AREA);
+  return area.id;
+}
+
+export function alertOfNewRequest(ctx: Context, tx: Transaction, { id, regionId, type }: AssistRequest): Promise<void> {
+  const title = isUrgent(type) ? 'New urgent request' : 'New request for assistance';
+  return alertOperators(ctx, tx, { regionId, title, tag: id });
+}
+
 async function store(ctx: Context, tx: Transaction, id: string, content: Content): Promise<AssistRequest> {
   const { travellerId } = content;
   // One traveller's requests take turns, so a retry finds what the first attempt stored.
@@ -41,8 +56,7 @@ async function store(ctx: Context, tx: Transaction, id: string, content: Content
   if (await requests.where('travellerId', '=', travellerId).where('endedAt', 'is', null).executeTakeFirst()) {
     throw conflict('already_live', 'You already have a request under way.');
   }
-  const area = areaServing(await listServiceAreas(tx.sql), content);
-  if (!area) throw new Problem(422, 'out_of_area', OUT_OF_AREA);
+  const regionId = await regionServing(tx.sql, content);
 
   const createdAt = ctx.clock.now();
   await spendQuota(tx, DAILY_REQUESTS, travellerId, createdAt);
@@ -51,7 +65,7 @@ async function store(ctx: Context, tx: Transaction, id: string, content: Content
     .values({
       ...content,
       id,
-      regionId: area.id,
+      regionId,
       isRoutine: toFlag(!isUrgent(content.type)),
       status: 'open',
       arrivalCode: newArrivalCode(),
@@ -65,15 +79,9 @@ async function store(ctx: Context, tx: Transaction, id: string, content: Content
 
   const request = await loadOwnRequest(tx.sql, travellerId, id);
   await announceRequest(ctx, tx, request);
-  await announceQueue(ctx, tx, area.id);
-  await alertOperators(
-    ctx,
-    tx,
-    area.id,
-    isUrgent(content.type) ? 'New urgent request' : 'New request for assistance',
-    id,
-  );
-  await watch(ctx, tx, request);
+  await announceQueue(ctx, tx, regionId);
+  await alertOfNewRequest(ctx, tx, request);
+  await watch(ctx, tx, id, createdAt + WAITING_NOTICE_MS);
   return request;
 }
 
@@ -83,9 +91,7 @@ export async function submitRequest(
   id: string,
   { placedByHand, accuracyM = null, ...details }: NewAssistRequest,
 ): Promise<AssistRequest> {
-  const { toInternational, PHONE_RULE } = await import('../../../contract/assist/phone.ts');
-  const phone = toInternational(details.phone);
-  if (!phone) throw invalid('phone', PHONE_RULE);
+  const phone = await readPhone(details.phone);
   const content = { ...details, travellerId, phone, accuracyM: placedByHand ? null : accuracyM };
   return ctx.db.write((tx) => store(ctx, tx, id, content));
 }

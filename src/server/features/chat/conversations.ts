@@ -48,6 +48,7 @@ export function toConversation(row: NamedConversation): Conversation {
     lastSeq: row.lastSeq,
     travellerReadSeq: row.travellerReadSeq,
     expertReadSeq: row.expertReadSeq,
+    settledSeq: row.settledSeq,
     version: row.version,
     isMedicalOffered: row.isMedicalOffered === 1,
     isExpired: row.isExpired === 1,

@@ -5,11 +5,13 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { callForExpert, notifyOfChat } from './alerts.ts';
+import { notifyOfChat } from './alerts.ts';
+import { attentionTo } from './attention.ts';
+import { callForExperts } from './call-experts.ts';
 import { changeConversation, lockConversation } from './conversations.ts';
 import { isHeld } from './held.ts';
 
-/** Puts a locked, active conversation at the head of its queue. Its expert loses access. */
+/** Puts a locked, active conversation at the head of its queue. Its expert loses access. Nobody is called yet. */
 export async function returnToQueue(
   ctx: Context,
   tx: Transaction,
@@ -28,7 +30,6 @@ export async function returnToQueue(
   await ctx.realtime.publish(tx, [expertId], conversationLost, { id });
   await notifyOfChat(ctx, tx, [travellerId], id, 'returned');
   if (returnReason === 'silent') await notifyOfChat(ctx, tx, [expertId], id, 'lost');
-  await callForExpert(ctx, tx, conversation);
 }
 
 export async function handBack(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<void> {
@@ -36,6 +37,7 @@ export async function handBack(ctx: Context, tx: Transaction, conversation: Conv
     throw conflict('has_request', 'This chat goes with the traveller’s request. Hand over the request instead.');
   }
   await returnToQueue(ctx, tx, conversation, 'handed_back');
+  await callForExperts(ctx, tx, [conversation]);
 }
 
 export async function returnChatsOf(
@@ -50,54 +52,28 @@ export async function returnChatsOf(
     .where((row) => row.and({ expertId, status: 'active' }))
     .orderBy('id')
     .execute();
+  const returned: ConversationRow[] = [];
   for (const { id } of theirs) {
     const conversation = await lockConversation(tx, id);
     if (conversation.status !== 'active' || conversation.expertId !== expertId) continue;
     if (keepsRequests && (await isHeld(ctx, tx.sql, conversation))) continue;
     await returnToQueue(ctx, tx, conversation, 'left');
+    returned.push(conversation);
   }
-}
-
-/** When the expert last wrote in any of these chats of theirs. Zero for never. */
-export async function lastWroteAt(
-  sql: Sql,
-  expertId: string,
-  among: { status: 'active' } | { travellerId: string },
-): Promise<number> {
-  const { sentAt } = await sql
-    .selectFrom('conversations')
-    .innerJoin('messages', 'conversationId', 'conversations.id')
-    .select((row) => row.fn.max<number | null>('sentAt').as('sentAt'))
-    .where((row) => row.and({ ...among, expertId, senderId: expertId }))
-    .executeTakeFirstOrThrow();
-  return sentAt ?? 0;
-}
-
-/** For what counts as the expert's first answer though it is no message. */
-export async function noteExpertActed({ clock }: Context, { sql }: Transaction, id: string): Promise<void> {
-  await sql.updateTable('conversations').set({ expertActedAt: clock.now() }).where('id', '=', id).execute();
+  await callForExperts(ctx, tx, returned);
 }
 
 /** The earliest time at which the expert could count as gone. */
 async function deadlineOf(sql: Sql, conversation: ConversationRow, now: number): Promise<number> {
-  const { id, expertId, travellerId, expertReadSeq } = conversation;
   const acceptedAt = conversation.acceptedAt ?? now;
-  const messages = sql.selectFrom('messages').select(['seq', 'sentAt']).where('conversationId', '=', id).limit(1);
-  const answer = await messages.where('senderId', '=', expertId).orderBy('seq', 'desc').executeTakeFirst();
-  const actedAt = Math.max(answer?.sentAt ?? 0, conversation.expertActedAt ?? 0);
-  if (actedAt < acceptedAt) return acceptedAt + FIRST_ANSWER_MS;
-  // Reading is enough from then on, since a "thank you" needs no reply.
-  const unread = await messages
-    .where('senderId', '=', travellerId)
-    .where('seq', '>', Math.max(answer?.seq ?? 0, expertReadSeq))
-    .orderBy('seq')
-    .executeTakeFirst();
-  return (unread?.sentAt ?? now) + UNREAD_LIMIT_MS;
+  const { actedAt, waitingSince = now } = await attentionTo(sql, conversation);
+  return actedAt < acceptedAt ? acceptedAt + FIRST_ANSWER_MS : waitingSince + UNREAD_LIMIT_MS;
 }
 
 /** It looks at the messages when it fires and sets itself again, so that sending one never has to move it. */
 export const watchExpert = defineJob({
   kind: 'watch-expert',
+  priority: 'urgent',
   payload: z.string(),
   run: (ctx, id): Promise<void> =>
     ctx.db.write(async (tx) => {
@@ -106,8 +82,9 @@ export const watchExpert = defineJob({
       if (conversation.status !== 'active' || (await isHeld(ctx, tx.sql, conversation))) return;
       const now = ctx.clock.now();
       const runAt = await deadlineOf(tx.sql, conversation, now);
-      if (runAt <= now) await returnToQueue(ctx, tx, conversation, 'silent');
-      else await ctx.jobs.add(tx, watchExpert, id, { runAt, key: id });
+      if (runAt > now) return ctx.jobs.add(tx, watchExpert, id, { runAt, key: id });
+      await returnToQueue(ctx, tx, conversation, 'silent');
+      await callForExperts(ctx, tx, [conversation]);
     }),
 });
 

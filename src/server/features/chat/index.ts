@@ -3,6 +3,8 @@ import { conflict, forbidden } from '../../../contract/problem.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { notifyOfChat } from './alerts.ts';
+import { settle } from './attention.ts';
+import { callExpertsLater } from './call-experts.ts';
 import {
   changeConversation,
   closeConversation,
@@ -17,14 +19,22 @@ import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
 import { personalData } from './personal-data.ts';
 import { acceptConversation, listQueue, startConversation } from './queue.ts';
+import { alertUncoveredLater } from './uncovered.ts';
 import { notifyOfUnread } from './unread.ts';
 
-export { alertUncovered } from './alerts.ts';
-export { assignRoadsideChat, closeRoadsideChat, returnRoadsideChat } from './assign.ts';
+export { assignRoadsideChat, closeRoadsideChat, lockRoadsideChat, returnRoadsideChat } from './assign.ts';
+export { type Attention, attentionOfOperator, lastWroteAt, settle } from './attention.ts';
 export { closeLocalChats } from './barriers.ts';
-export { loadOwnConversation, lockAnsweredConversation, lockConversation } from './conversations.ts';
-export { lastWroteAt, noteExpertActed, returnChatsOf } from './hand-back.ts';
+export { expertsFor, keptApartFrom, listWaiting } from './call-experts.ts';
+export {
+  loadOwnConversation,
+  lockAnsweredConversation,
+  lockConversation,
+  lockOwnConversation,
+} from './conversations.ts';
+export { returnChatsOf } from './hand-back.ts';
 export { listCards } from './messages.ts';
+export { alertUncovered, isAnyoneWaiting } from './uncovered.ts';
 
 export const chat: Feature = {
   routes: [
@@ -84,6 +94,10 @@ export const chat: Feature = {
       }),
     ),
 
+    route(chatApi.settle, (ctx, { user, params, body }) =>
+      ctx.db.write(async (tx) => settle(ctx, tx, await lockAnsweredConversation(tx, user, params.id), body.seq)),
+    ),
+
     route(chatApi.typing, async ({ db, realtime }, { user, params }) => {
       const { id, status, travellerId, expertId } = await loadOwnConversation(db.sql, user, params.id);
       const other = user.id === travellerId ? expertId : travellerId;
@@ -100,7 +114,7 @@ export const chat: Feature = {
     }),
   ],
 
-  jobs: [watchExpert, notifyOfUnread, expireChats],
+  jobs: [watchExpert, callExpertsLater, alertUncoveredLater, notifyOfUnread, expireChats],
 
   releaseWork: returnChatsOf,
 

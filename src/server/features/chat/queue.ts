@@ -15,9 +15,11 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import type { ConversationRow } from '../../db/tables/chat.ts';
 import { blockedWith, lockUser, refuseSuspended } from '../account/index.ts';
-import { callForExpert, notifyOfChat } from './alerts.ts';
+import { notifyOfChat } from './alerts.ts';
 import { refuseBarred } from './barriers.ts';
+import { callForExperts } from './call-experts.ts';
 import {
   announceQueue,
   changeConversation,
@@ -74,13 +76,13 @@ export async function startConversation(
     const waiting = await lockConversation(tx, open.id);
     if (waiting.status !== 'queued') return startConversation(ctx, tx, traveller, category, { isTaken });
     const { regionId } = traveller;
-    if (!isTaken) await callForExpert(ctx, tx, { ...waiting, regionId });
-    return changeConversation(ctx, tx, waiting, { regionId });
+    if (!isTaken) await callForExperts(ctx, tx, [{ ...waiting, regionId }]);
+    return changeConversation(ctx, tx, waiting, { regionId, queuedAt: now });
   }
   const conversation = toConversation(open);
   if (started) {
     await announceQueue(ctx, tx, started);
-    if (!isTaken) await callForExpert(ctx, tx, started);
+    if (!isTaken) await callForExperts(ctx, tx, [started]);
     await ctx.realtime.publish(tx, [traveller.id], conversationChanged, conversation, channelOf(started));
   }
   return conversation;
@@ -128,6 +130,11 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
   );
 }
 
+/** A chat's wait is counted once, and only if the traveller had one. */
+export function firstWaitOf(chat: ConversationRow, now: number, since = chat.queuedAt): number | null {
+  return chat.isFollowUp ? null : (chat.waitedMs ?? now - Math.min(since, chat.queuedAt));
+}
+
 export async function acceptConversation(
   ctx: Context,
   tx: Transaction,
@@ -152,6 +159,6 @@ export async function acceptConversation(
     status: 'active',
     expertId: staff.id,
     acceptedAt: now,
-    waitedMs: conversation.waitedMs ?? now - conversation.createdAt,
+    waitedMs: firstWaitOf(conversation, now),
   });
 }

@@ -3,7 +3,7 @@ import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { listRegions } from './regions.ts';
 
-export { addRegion, listRegions, loadRegion, planRegion } from './regions.ts';
+export { addRegion, listRegions, loadRegion, planRegion, regionAddedAt } from './regions.ts';
 
 export const regions: Feature = {
   routes: [

@@ -9,14 +9,20 @@ import type { RegionRow } from '../../db/tables/regions.ts';
 import { findCities } from '../../ports/geocoder/gazetteer.ts';
 import { withSubdivision } from './subdivisions.ts';
 
+const REGION = ['id', 'name', 'countryCode', 'centreLat', 'centreLon', 'emergencyNumber', 'timezone'] as const;
+
 export async function listRegions(sql: Sql): Promise<Region[]> {
-  return (await sql.selectFrom('regions').selectAll().orderBy('id').execute()).map(withSubdivision);
+  return (await sql.selectFrom('regions').select(REGION).orderBy('id').execute()).map(withSubdivision);
 }
 
 export async function loadRegion(sql: Sql, id: string): Promise<Region> {
-  const region = await sql.selectFrom('regions').selectAll().where('id', '=', id).executeTakeFirst();
+  const region = await sql.selectFrom('regions').select(REGION).where('id', '=', id).executeTakeFirst();
   if (!region) throw notFound('region');
   return withSubdivision(region);
+}
+
+export async function regionAddedAt(sql: Sql, id: string): Promise<number> {
+  return (await sql.selectFrom('regions').select('addedAt').where('id', '=', id).executeTakeFirstOrThrow()).addedAt;
 }
 
 /** The region that a city's name would make. `near` tells namesakes apart. Nothing is stored yet. */
@@ -42,12 +48,12 @@ export async function planRegion(sql: Sql, name: string, countryCode?: string, n
   };
 }
 
-export async function addRegion({ sql }: Transaction, region: RegionRow): Promise<Region> {
+export async function addRegion({ sql }: Transaction, region: RegionRow, addedAt = Date.now()): Promise<Region> {
   const added = await sql
     .insertInto('regions')
-    .values(region)
+    .values({ ...region, addedAt })
     .onConflict((clash) => clash.doNothing())
-    .returningAll()
+    .returning(REGION)
     .executeTakeFirst();
   if (!added) throw conflict('region_exists', `The region “${region.id}” was added a moment ago.`);
   return withSubdivision(added);

@@ -1,15 +1,20 @@
 import { median } from 'es-toolkit';
-import { ANSWERING_ROLE, type ChatCategory } from '../../../contract/chat.ts';
+import type { ChatCategory } from '../../../contract/chat.ts';
 import type { Cover } from '../../../contract/staffing.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import { onDuty } from '../account/index.ts';
+import { expertsFor } from '../chat/index.ts';
 
 const HISTORY_MS = 30 * DAY_MS;
 const MIN_WAITS = 3;
 const MAX_WAITS = 50;
 
-export async function coverOf({ db, clock }: Context, regionId: string, category: ChatCategory): Promise<Cover> {
+export async function coverOf(
+  { db, clock }: Context,
+  travellerId: string,
+  regionId: string,
+  category: ChatCategory,
+): Promise<Cover> {
   const recent = await db.sql
     .selectFrom('conversations')
     .select('waitedMs')
@@ -22,7 +27,7 @@ export async function coverOf({ db, clock }: Context, regionId: string, category
   const waits = recent.flatMap(({ waitedMs }) => waitedMs ?? []);
   return {
     category,
-    isOnDuty: (await onDuty(db.sql, regionId, ANSWERING_ROLE[category])).length > 0,
+    isOnDuty: (await expertsFor(db.sql, { regionId, category }, travellerId)).length > 0,
     usualWaitMs: waits.length < MIN_WAITS ? null : median(waits),
   };
 }

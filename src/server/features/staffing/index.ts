@@ -12,9 +12,12 @@ export { renewShift } from './shifts.ts';
 
 export const staffing: Feature = {
   routes: [
-    route(staffingApi.cover, async (ctx, { params }) => {
+    route(staffingApi.cover, async (ctx, { user, params }) => {
       const { id } = await loadRegion(ctx.db.sql, params.id);
-      return { items: await Promise.all(CHAT_CATEGORIES.map((category) => coverOf(ctx, id, category))), next: null };
+      return {
+        items: await Promise.all(CHAT_CATEGORIES.map((category) => coverOf(ctx, user.id, id, category))),
+        next: null,
+      };
     }),
 
     route(staffingApi.shift, async ({ db }, { user }) => {

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import { categoryAnsweredBy, UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
-import { dutyChanged } from '../../../contract/staffing.ts';
+import { UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { administrators, changeUser, lockUser, onDuty } from '../account/index.ts';
-import { alertUncovered, lastWroteAt, returnChatsOf } from '../chat/index.ts';
+import { changeUser, lockUser } from '../account/index.ts';
+import { lastWroteAt, returnChatsOf } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
+import { announceDuty } from './announce.ts';
 
 export async function shiftEndOf(sql: Sql, userId: string): Promise<number | undefined> {
   const shift = await sql
@@ -29,26 +29,6 @@ async function setShiftEnd(ctx: Context, tx: Transaction, userId: string, endsAt
   await ctx.jobs.add(tx, lapseShift, userId, { runAt: endsAt, key: userId });
 }
 
-/** Those who wait in this post's queue learn whether anyone is left to answer it. */
-async function announceDuty(
-  ctx: Context,
-  tx: Transaction,
-  { role, dutyRegionId: regionId }: Pick<UserRow, 'role' | 'dutyRegionId'>,
-): Promise<void> {
-  const category = categoryAnsweredBy(role);
-  if (!category || !regionId) return;
-  const waiting = await tx.sql
-    .selectFrom('conversations')
-    .select('travellerId')
-    .where((row) => row.and({ regionId, category, status: 'queued' }))
-    .execute();
-  const told = [...waiting.map((each) => each.travellerId), ...(await administrators(tx.sql))];
-  await ctx.realtime.publish(tx, told, dutyChanged, null);
-  if (waiting.length > 0 && (await onDuty(tx.sql, regionId, role)).length === 0) {
-    await alertUncovered(ctx, tx, regionId, category);
-  }
-}
-
 export async function beginShift(ctx: Context, tx: Transaction, user: UserRow): Promise<void> {
   const { id: userId, role, dutyRegionId: regionId } = user;
   const startedAt = ctx.clock.now();
@@ -58,7 +38,7 @@ export async function beginShift(ctx: Context, tx: Transaction, user: UserRow): 
     .values({ id: randomUUID(), userId, role, regionId, startedAt, endsAt, isOpen: 1 })
     .execute();
   await ctx.jobs.add(tx, lapseShift, userId, { runAt: endsAt, key: userId });
-  await announceDuty(ctx, tx, user);
+  await announceDuty(ctx, tx, userId, user);
 }
 
 export async function endShift(ctx: Context, tx: Transaction, userId: string): Promise<void> {
@@ -72,7 +52,7 @@ export async function endShift(ctx: Context, tx: Transaction, userId: string): P
     .returning(['role', 'regionId as dutyRegionId'])
     .executeTakeFirstOrThrow();
   await returnChatsOf(ctx, tx, userId, { keepsRequests: true });
-  await announceDuty(ctx, tx, shift);
+  await announceDuty(ctx, tx, userId, shift);
 }
 
 export async function renewShift(ctx: Context, tx: Transaction, userId: string): Promise<number> {
@@ -92,7 +72,7 @@ export const lapseShift = defineJob({
       const planned = await shiftEndOf(tx.sql, userId);
       if (planned === undefined) return;
       // Nobody is cut off in the middle of a conversation.
-      const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId, { status: 'active' })) + UNREAD_LIMIT_MS);
+      const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId)) + UNREAD_LIMIT_MS);
       if (endsAt > ctx.clock.now()) return setShiftEnd(ctx, tx, userId, endsAt);
       await changeUser(ctx, tx, userId, { available: false });
       const body = 'Switch on “Available” to start another.';

@@ -5,6 +5,8 @@ import type { Transaction } from '../../db/db.ts';
 
 export type Authenticate = (token: string) => Promise<{ user: { id: string }; sessionId: string; expiresAt: number }>;
 export type Recipients = readonly (string | null)[];
+/** A recipient for what any user may know. A provider has no such address, and drops it. */
+export const EVERYONE = '*';
 
 /** The record that an event is about, for a provider that keeps a conversation for each. Its row must be locked. */
 export interface Channel {

@@ -7,7 +7,7 @@ import { defineJob, type Jobs } from '../../jobs/jobs.ts';
 import type { Log } from '../../log.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
-import type { HostedRealtime } from './port.ts';
+import { EVERYONE, type HostedRealtime } from './port.ts';
 import type { TwilioAccount, TwilioApi, TwilioMessage } from './twilio-api.ts';
 import { createChannels } from './twilio-channels.ts';
 import { toHint, toMessage } from './twilio-messages.ts';
@@ -76,7 +76,7 @@ export function createTwilioRealtime(
   }
 
   const publish: HostedRealtime['publish'] = async (tx, to, kind, data, channel) => {
-    const recipients = uniq(compact(to));
+    const recipients = difference(uniq(compact(to)), [EVERYONE]);
     const members = uniq(compact(channel?.members ?? []));
     const isForAllMembers = difference(members, recipients).length === 0;
     if (channel) {

@@ -9,7 +9,7 @@ import {
 } from '../../../contract/realtime.ts';
 import type { Clock } from '../../clock.ts';
 import { BUS_GAP, type Bus } from '../../db/db.ts';
-import type { Authenticate, BuiltInRealtime, Recipients } from './port.ts';
+import { type Authenticate, type BuiltInRealtime, EVERYONE, type Recipients } from './port.ts';
 
 const MAX_FRAME_BYTES = 8192;
 const HELLO_WAIT_MS = 10_000;
@@ -78,7 +78,9 @@ export function createWebSocketRealtime(bus: Bus, clock: Clock): BuiltInRealtime
   }
 
   bus.listen<[Recipients, string]>('event', ([to, frame]) => {
-    for (const userId of to) for (const connection of connections.get(userId ?? '') ?? []) send(connection, frame);
+    for (const userId of to.includes(EVERYONE) ? connections.keys() : to) {
+      for (const connection of connections.get(userId ?? '') ?? []) send(connection, frame);
+    }
   });
   bus.listen<{ userId: string; sessionId?: string }>('disconnect', ({ userId, sessionId }) => {
     for (const disconnected of greetings) disconnected.add(userId);

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+import type { AssistRequest } from '../../../contract/assist.ts';
+import { useEngine } from '../../runtime/context.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Form, useCheckedForm } from '../../ui/Form.tsx';
+import { Sheet } from '../../ui/Sheet.tsx';
+import { Typed } from './corrections.ts';
+import { TextFields, TypeField } from './DetailsFields.tsx';
+import { createRequests } from './queries.ts';
+
+function DetailsForm({ request, onDone }: { request: AssistRequest; onDone(): void }): ReactNode {
+  const { id, type, note, phone, vehicle, plate } = request;
+  const requests = useEngine(createRequests);
+  const form = useCheckedForm(Typed, { type, note, phone, vehicle, plate }, (details) =>
+    requests.correct(id, details).then(onDone),
+  );
+  return (
+    <Form form={form}>
+      <TypeField form={form} />
+      <TextFields form={form} />
+      <Button type="submit" busy={form.isBusy}>
+        Send changes
+      </Button>
+    </Form>
+  );
+}
+
+export function ChangeDetails({ request }: { request: AssistRequest }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
+  return (
+    <>
+      <Button look="quiet" small onClick={() => setIsOpen(true)}>
+        Change details
+      </Button>
+      <Sheet title="Change your request" isOpen={isOpen} onClose={close}>
+        <DetailsForm request={request} onDone={close} />
+      </Sheet>
+    </>
+  );
+}
