@@ -5,7 +5,7 @@ export const Role = z.enum(ROLES);
 export type Role = z.infer<typeof Role>;
 
 /** Who may call at all. Whether they may touch a given record is the handler's first question. */
-export type Access = 'public' | 'user' | 'admin' | readonly Role[];
+export type Access = 'public' | 'user' | 'admin' | readonly (Role | 'admin')[];
 
 /** Marks a reply that is not JSON. The client receives it as a Blob. */
 export const FileReply = z.custom<Blob>();

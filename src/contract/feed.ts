@@ -3,13 +3,15 @@ import * as z from 'zod';
 import { ById, CallOrder, ClientId, endpoint, FileReply, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
 import { MediaUrl, Photo } from './media.ts';
+import { conflict, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
 import { countOf, requiredText, textUpTo } from './text.ts';
 
 export const MAX_POST_LENGTH = 500;
 export const FEED_PAGE_SIZE = 20;
+export const MAX_POSTS_LOOKED_UP = 100;
 
-const PostText = requiredText(MAX_POST_LENGTH, 'Write something about it.');
+export const PostText = requiredText(MAX_POST_LENGTH, 'Write something about it.');
 export const PhotoAlt = textUpTo(300);
 export const PlaceName = textUpTo(120);
 
@@ -23,6 +25,8 @@ export const PostContent = z
     lon: Lon.nullish(),
     /** Makes the place that listing, with its own name and exact position. */
     businessId: Id.nullish(),
+    /** Where a new post goes, if not to its author's current region. */
+    regionId: Id.nullish(),
   })
   .refine(({ lat, lon }) => (lat == null) === (lon == null), { path: ['lat'], error: 'Give both lat and lon.' });
 export type PostContent = z.infer<typeof PostContent>;
@@ -58,6 +62,14 @@ export type NearbyPlace = z.infer<typeof NearbyPlace>;
 
 export function canSmile(post: Pick<Post, 'authorId'>, userId: string): boolean {
   return post.authorId !== userId;
+}
+
+export function postDeleted(): Problem {
+  return conflict('deleted', 'This post was deleted.');
+}
+
+export function isPostDeleted(error: unknown): boolean {
+  return error instanceof Problem && error.code === 'deleted';
 }
 
 export function describeSmiles(count: number): string {
@@ -109,6 +121,14 @@ export const feedApi = {
     query: Paged,
     reply: pageOf(Post),
   }),
+  lookUp: endpoint({
+    method: 'POST',
+    path: '/posts/look-up',
+    summary: 'Read posts again by their ids, leaving out those that are no longer in the caller’s feed',
+    access: 'user',
+    body: z.object({ ids: z.array(Id).min(1).max(MAX_POSTS_LOOKED_UP) }),
+    reply: pageOf(Post),
+  }),
   get: endpoint({
     method: 'GET',
     path: '/posts/:id',
@@ -123,6 +143,7 @@ export const feedApi = {
     summary: 'Post to one’s current region, or replace the content of one’s own post',
     access: 'user',
     params: z.object({ id: ClientId }),
+    query: CallOrder,
     body: PostContent,
     reply: Post,
   }),

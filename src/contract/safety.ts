@@ -28,12 +28,18 @@ const OpenReport = Post.pick({ text: true, photoUrl: true, photoAlt: true, place
   reason: z.string(),
   createdAt: Timestamp,
 });
-export const ReportedPost = Post.extend({ reports: z.array(OpenReport), authorSuspended: z.boolean() });
+export const ReportedPost = Post.extend({
+  reports: z.array(OpenReport),
+  authorSuspended: z.boolean(),
+  /** By its author, so only the reports still hold what it said. */
+  deleted: z.boolean(),
+});
 export type ReportedPost = z.infer<typeof ReportedPost>;
 
 export const UserReport = z.object({
   id: Id,
   userId: Id,
+  regionId: Id,
   userName: z.string(),
   userSuspended: z.boolean(),
   about: z.enum(['user', 'chat']),
@@ -45,10 +51,11 @@ export type UserReport = z.infer<typeof UserReport>;
 
 const Person = z.object({ id: Id, displayName: z.string() });
 
-/** Sent to a region's editors. */
+/** Sent to a region's moderators. */
 export const reportsChanged = eventKind('reports', z.null());
 
-const EDITORS = ['editor'] as const;
+/** Editors moderate their duty region, and administrators each region that has no editor. */
+const MODERATORS = ['editor', 'admin'] as const;
 
 export const safetyApi = {
   reportPost: endpoint({
@@ -63,16 +70,16 @@ export const safetyApi = {
   reportedPosts: endpoint({
     method: 'GET',
     path: '/reported-posts',
-    summary: 'List the duty region’s posts with open reports: hidden ones first, then the oldest',
-    access: EDITORS,
+    summary: 'List the posts with open reports: hidden ones first, then the oldest',
+    access: MODERATORS,
     query: Paged,
     reply: pageOf(ReportedPost),
   }),
   review: endpoint({
     method: 'PUT',
     path: '/posts/:id/review',
-    summary: 'Keep or remove a reported post',
-    access: EDITORS,
+    summary: 'Keep or remove a reported post. For a deleted one, either closes its reports',
+    access: MODERATORS,
     params: ById,
     body: z.object({ decision: Decision }),
     reply: Post,
@@ -98,8 +105,8 @@ export const safetyApi = {
   userReports: endpoint({
     method: 'GET',
     path: '/user-reports',
-    summary: 'List the duty region’s reports of users and chats, oldest first',
-    access: EDITORS,
+    summary: 'List the reports of users and chats, oldest first',
+    access: MODERATORS,
     query: Paged,
     reply: pageOf(UserReport),
   }),
@@ -107,15 +114,15 @@ export const safetyApi = {
     method: 'DELETE',
     path: '/user-reports/:id',
     summary: 'Finish with a report of a user or a chat, which erases it',
-    access: EDITORS,
+    access: MODERATORS,
     params: ById,
     reply: NoReply,
   }),
   suspend: endpoint({
     method: 'PUT',
     path: '/users/:id/suspension',
-    summary: 'Suspend a user who was reported in the duty region from the feed and local advice',
-    access: EDITORS,
+    summary: 'Suspend a user who was reported in the moderator’s regions from the feed and local advice',
+    access: MODERATORS,
     params: ById,
     body: WithReason,
     reply: NoReply,
@@ -123,16 +130,16 @@ export const safetyApi = {
   reinstate: endpoint({
     method: 'DELETE',
     path: '/users/:id/suspension',
-    summary: 'End a suspension that was made in the duty region',
-    access: EDITORS,
+    summary: 'End a suspension that was made in the moderator’s regions',
+    access: MODERATORS,
     params: ById,
     reply: NoReply,
   }),
   suspended: endpoint({
     method: 'GET',
     path: '/suspensions',
-    summary: 'List the users who were suspended in the duty region',
-    access: EDITORS,
+    summary: 'List the users who were suspended in the moderator’s regions',
+    access: MODERATORS,
     query: Paged,
     reply: pageOf(Person.extend({ reason: z.string() })),
   }),

@@ -42,6 +42,10 @@ export interface Feature {
   jobs?: Job[];
   measures?: Measure[];
   personalData?: PersonalData;
+  /** Runs in the transaction that makes an account. */
+  userAdded?(ctx: Context, tx: Transaction, user: UserRow): Promise<void>;
+  /** Runs as an account's deletion begins, while its row still has its address and nothing has been erased. */
+  userLeaving?(ctx: Context, tx: Transaction, user: UserRow): Promise<void>;
   /** Runs in the transaction of every change to a user's row, with that row locked. */
   userChanged?(ctx: Context, tx: Transaction, before: UserRow, after: UserRow): Promise<void>;
   /** A member of staff has lost their role, duty region or account, so what they were handling returns to its queue. */

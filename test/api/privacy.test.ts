@@ -14,18 +14,17 @@ import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
 import { staffingApi } from '../../src/contract/staffing.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
-import { MINUTE_MS } from '../../src/server/clock.ts';
+import { HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { BREAKDOWN, requestHelp, setStatus } from '../support/assist.ts';
 import { uploadPhoto } from '../support/files.ts';
 import { putListing } from '../support/listings.ts';
 import { actAs, PASSWORD } from '../support/people.ts';
-import { crowd, post, postPhoto, readFeed, report, review, smile } from '../support/posts.ts';
+import { about, crowd, post, postPhoto, queueOf, readFeed, report, review, smile } from '../support/posts.ts';
 import { publishWalk, STOPS } from '../support/walks.ts';
 
 const deleteAccount = (person, password = PASSWORD) => person.api(privacyApi.deleteMe, { body: { password } });
-const about = ({ id }, reason) => ({ params: { id }, body: { reason } });
 
 /** Where each of `traces` is found: in any row of any table, or in the name or bytes of any file. */
 async function search(world, traces) {
@@ -90,14 +89,24 @@ async function busyTraveller(world) {
     ...photos,
     ...words.map((word) => `trace-${word}`),
   ];
-  return { user, friend, local, chat, photos, traces };
+  return { user, friend, local, editor, chat, photos, traces };
 }
 
-test('deleting an account leaves no trace of it in any table or file', async ({ world }) => {
-  const { user, friend, local, chat, traces } = await busyTraveller(world);
+test('deleting an account leaves only what moderation needs, and then no trace in any table or file', async ({
+  world,
+}) => {
+  const { user, friend, local, editor, chat, photos, traces } = await busyTraveller(world);
   expect(new Set((await search(world, traces)).map(([trace]) => trace))).toEqual(new Set(traces));
   await deleteAccount(user);
   await world.advance();
+  await world.advance(MINUTE_MS);
+  const reported = ['post', 'alt', 'place', 'accusation', 'suspension'].map((word) => `trace-${word}`);
+  expect(new Set((await search(world, traces)).map(([trace]) => trace))).toEqual(new Set([...reported, photos[0]]));
+  const [waiting] = await queueOf(editor);
+  await review(editor, waiting, 'removed');
+  await editor.api(safetyApi.dismissUserReport, { params: (await editor.api(safetyApi.userReports)).items[0] });
+  await editor.api(safetyApi.reinstate, { params: { id: waiting.authorId } });
+  await world.advance(HOUR_MS);
   await world.advance(MINUTE_MS);
   expect(await search(world, traces)).toEqual([]);
 

@@ -6,11 +6,9 @@ import { mediaApi, mediaIdOf } from '../../src/contract/media.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { requestHelp } from '../support/assist.ts';
-import { crowd, post, postPhoto, readFeed, report, review, smile } from '../support/posts.ts';
+import { about, crowd, post, postPhoto, queueOf, readFeed, report, review, smile } from '../support/posts.ts';
 
-const queueOf = async (editor) => (await editor.api(safetyApi.reportedPosts)).items;
 const readPhoto = (person, url) => person.api(mediaApi.read, { params: { id: mediaIdOf(url) } });
-const about = ({ id }, reason = 'Rude') => ({ params: { id }, body: { reason } });
 const statusesOf = (world, { id, photoUrl }) =>
   Promise.all([publicPageOf(id), photoUrl].map(async (path) => (await fetch(world.url + path)).status));
 

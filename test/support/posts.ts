@@ -20,3 +20,5 @@ export const report = (person, { id }, reason = 'Spam') =>
 export const review = (editor, { id }, decision) =>
   editor.api(safetyApi.review, { params: { id }, body: { decision } });
 export const crowd = (world, size) => Promise.all(Array.from({ length: size }, () => world.person()));
+export const queueOf = async (editor) => (await editor.api(safetyApi.reportedPosts)).items;
+export const about = ({ id }, reason = 'Rude') => ({ params: { id }, body: { reason } });

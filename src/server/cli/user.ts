@@ -9,6 +9,7 @@ import {
   changeUser,
   createUser,
   findUserByEmail,
+  isLockedForGood,
   issueResetLink,
   setPassword,
   toUser,
@@ -103,7 +104,8 @@ export function addUserCommands(program: Command): void {
 
   addResultCommand(user, 'list', 'List the accounts').action((options: ResultOptions) =>
     withContext(options, async ({ db }) => {
-      const items = (await db.sql.selectFrom('users').selectAll().orderBy('email').execute()).map(toUser);
+      const accounts = await db.sql.selectFrom('users').selectAll().orderBy('email').execute();
+      const items = accounts.filter((account) => !isLockedForGood(account)).map(toUser);
       const rows = items.map((each) => [
         each.email,
         each.displayName,

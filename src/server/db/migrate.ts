@@ -17,6 +17,7 @@ import * as attention from './migrations/015-attention.ts';
 import * as erasure from './migrations/016-erasure.ts';
 import * as facilities from './migrations/017-facilities.ts';
 import * as imports from './migrations/018-imports.ts';
+import * as moderation from './migrations/019-moderation.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import type { Tables } from './tables.ts';
 
@@ -40,6 +41,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '016-erasure': erasure,
   '017-facilities': facilities,
   '018-imports': imports,
+  '019-moderation': moderation,
   '021-jobs': jobs,
 };
 

@@ -51,6 +51,7 @@ export async function admit(
   if (access === 'public' || (access === 'optional' && !authorization)) return undefined;
   const { user } = await authenticate(ctx, bearerOf(authorization));
   if (access === 'admin' && !user.admin) throw forbidden('Only an administrator can do that.');
-  if (typeof access !== 'string' && !access.includes(user.role)) throw forbidden();
+  if (typeof access !== 'string' && !access.includes(user.role) && !(user.admin && access.includes('admin')))
+    throw forbidden();
   return user;
 }

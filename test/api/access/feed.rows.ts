@@ -8,7 +8,7 @@ import { EVERYONE, SIGNED_IN, STAFF } from './cast.ts';
 
 const OTHERS = SIGNED_IN.filter((name) => name !== 'owner');
 const LOCAL_EDITORS = { staffRole: 'editor', allowed: ['assigned', 'unassigned'] };
-const ANY_EDITOR = { staffRole: 'editor', allowed: STAFF };
+const ANY_EDITOR = { staffRole: 'editor', allowed: [...STAFF, 'admin'] };
 const body = { reason: 'Spam', text: 'Changed', decision: 'removed' };
 
 const ownPost = async ({ owner }) => ({ params: await post(owner), body });
@@ -23,6 +23,7 @@ async function reportedOwner({ owner, stranger }) {
 export const rows = [
   { endpoint: feedApi.list, allowed: SIGNED_IN, arrange: () => ({ params: { id: 'porto' } }) },
   { endpoint: feedApi.own, allowed: SIGNED_IN },
+  { endpoint: feedApi.lookUp, allowed: SIGNED_IN, arrange: () => ({ body: { ids: ['any'] } }) },
   { endpoint: feedApi.get, allowed: SIGNED_IN, arrange: ownPost },
   { endpoint: feedApi.save, allowed: ['owner'], arrange: ownPost },
   { endpoint: feedApi.remove, allowed: ['owner'], arrange: ownPost },

@@ -28,6 +28,8 @@ export interface FeedTables {
     sample: Flag;
     /** The time of its first open report. */
     reportedAt: EpochMs | null;
+    /** By its author. The row is then empty and hidden. */
+    deletedAt: EpochMs | null;
     createdAt: EpochMs;
   };
   smiles: { postId: string; userId: string };
@@ -52,6 +54,8 @@ export interface FeedTables {
     quotes: string;
     createdAt: EpochMs;
   };
+  /** Deleted accounts with open reports or a suspension, which the stand-in holds. */
+  formerAccounts: { addressHash: string; standInId: string; deletedAt: EpochMs };
   blocks: { userId: string; blockedId: string };
 }
 

@@ -8,6 +8,7 @@ import { personalData } from './personal-data.ts';
 import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, linkTo, setPassword } from './passwords.ts';
+export { addStandIn, isLockedForGood, lockedForGood } from './stand-ins.ts';
 export { blockedWith, refuseSuspended } from './standing.ts';
 export {
   administrators,

@@ -77,13 +77,13 @@ export async function checkRegion(sql: Sql, field: string, id: string | null | u
 }
 
 /** Undefined if the id or the address is taken. */
-export function insertUser(
+export async function insertUser(
   ctx: Context,
   tx: Transaction,
   id: string,
   { email, displayName, role = 'traveller', admin = false, dutyRegionId }: Omit<NewUser, 'password'>,
 ): Promise<UserRow | undefined> {
-  return tx.sql
+  const added = await tx.sql
     .insertInto('users')
     .values({
       id,
@@ -100,6 +100,9 @@ export function insertUser(
     .onConflict((clash) => clash.doNothing())
     .returningAll()
     .executeTakeFirst();
+  if (!added) return undefined;
+  for (const feature of ctx.features) await feature.userAdded?.(ctx, tx, added);
+  return loadUser(tx.sql, id);
 }
 
 export async function createUser(ctx: Context, details: NewUser): Promise<UserRow> {

@@ -2,18 +2,21 @@ import { feedApi } from '../../../contract/feed.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
+import { deletePost } from './deletion.ts';
 import { personalData } from './personal-data.ts';
 import { POST_MEDIA, photoReaders } from './photos.ts';
 import { findNearbyListings } from './places.ts';
 import { findPost, loadPost, readFeed, readOwnPosts, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
 import { renderPublicPage } from './public-page.ts';
 import { answerSmile } from './smiles.ts';
-import { deletePost, savePost } from './writing.ts';
+import { answerSave } from './writing.ts';
 
+export { passOnReportedPosts } from './deletion.ts';
+export { announceReports, hasEditor, moderatorsOf, regionsModeratedBy } from './moderators.ts';
 export { NO_PHOTO, prunePhotos } from './photos.ts';
-export { isEditorOf, loadPost, lockPost, selectPosts, toPost } from './posts.ts';
+export { loadPost, lockPost, selectPostRows, toPost } from './posts.ts';
 export { setSmile } from './smiles.ts';
-export { announceReports, savePost } from './writing.ts';
+export { savePost } from './writing.ts';
 
 export const feed: Feature = {
   routes: [
@@ -25,14 +28,17 @@ export const feed: Feature = {
 
     route(feedApi.own, ({ db }, { user, query }) => readOwnPosts(db.sql, user.id, query.cursor)),
 
+    route(feedApi.lookUp, async ({ db }, { user, body }) => {
+      const rows = await selectVisiblePosts(db.sql, user.id).where('posts.id', 'in', body.ids).execute();
+      return { items: rows.map(toPost), next: null };
+    }),
+
     route(feedApi.get, async ({ db }, { user, params }) => {
       const own = await findPost(selectPosts(db.sql, user.id).where('authorId', '=', user.id), params.id);
       return own ? toPost(own) : loadPost(selectVisiblePosts(db.sql, user.id), params.id);
     }),
 
-    route(feedApi.save, (ctx, { user, params, body }) =>
-      ctx.db.write((tx) => savePost(ctx, tx, user, params.id, body)),
-    ),
+    route(feedApi.save, answerSave),
 
     route(feedApi.remove, (ctx, { user, params }) => ctx.db.write((tx) => deletePost(ctx, tx, user, params.id))),
 

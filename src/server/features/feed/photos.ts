@@ -4,7 +4,8 @@ import type { Transaction } from '../../db/db.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import type { MediaReaders } from '../../feature.ts';
 import { attachMedia, removeMedia } from '../media/index.ts';
-import { findPost, isEditorOf, selectPosts, selectPublicPosts } from './posts.ts';
+import { isModeratorOf } from './moderators.ts';
+import { findPost, selectPostRows, selectPublicPosts } from './posts.ts';
 
 export const POST_MEDIA = 'post';
 
@@ -34,7 +35,8 @@ export const photoReaders: MediaReaders = {
     return (await findPost(selectPublicPosts(db.sql), postId))?.photoUrl === mediaUrl(mediaId);
   },
   async otherwise({ db }, user, postId) {
-    const post = await findPost(selectPosts(db.sql, user.id), postId);
-    return post !== undefined && (post.authorId === user.id || isEditorOf(user, post.regionId));
+    const post = await findPost(selectPostRows(db.sql, user.id), postId);
+    if (!post) return false;
+    return (post.authorId === user.id && post.deletedAt === null) || isModeratorOf(db.sql, user, post.regionId);
   },
 };

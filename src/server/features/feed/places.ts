@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { coarsen, type NearbyPlace, type PostContent } from '../../../contract/feed.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import { invalid } from '../../../contract/problem.ts';
+import { hasVisibleText } from '../../../contract/text.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
@@ -28,16 +29,22 @@ export async function findNearbyListings({ db }: Context, regionId: string, at: 
 type Place = Pick<PostRow, 'placeName' | 'lat' | 'lon' | 'businessId'>;
 
 /** An exact position is stored for a listing alone, since any other may be where someone sleeps. */
-export async function placeOf(sql: Sql, { placeName, lat, lon, businessId }: PostContent): Promise<Place> {
+export async function placeOf(
+  sql: Sql,
+  { placeName, lat, lon, businessId }: PostContent,
+  regionId: string,
+  before?: Place,
+): Promise<Place> {
   if (!businessId) {
     const position = lat == null || lon == null ? { lat: null, lon: null } : coarsen({ lat, lon });
-    return { placeName: placeName || null, ...position, businessId: null };
+    return { placeName: placeName && hasVisibleText(placeName) ? placeName : null, ...position, businessId: null };
   }
   const listing = await sql
     .selectFrom('listings')
     .select(['id as businessId', 'name as placeName', 'lat', 'lon'])
     .where('id', '=', businessId)
+    .$if(businessId !== before?.businessId, (query) => query.where('regionId', '=', regionId))
     .executeTakeFirst();
-  if (!listing) throw invalid('businessId', 'That listing was not found. Choose the place again.');
+  if (!listing) throw invalid('businessId', 'That listing was not found in this region. Choose the place again.');
   return listing;
 }

@@ -6,7 +6,6 @@ import { notFound } from '../../../contract/problem.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import { prepare } from '../../db/prepared.ts';
-import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import type { Tables } from '../../db/tables.ts';
 import { blockedWith } from '../account/index.ts';
@@ -17,7 +16,8 @@ const PostKey = z.tuple([z.int(), z.string()]);
 export type ViewedPost = PostRow & { authorName: string; authorSuspendedIn: string | null; smiledBy: string | null };
 type PostQuery = SelectQueryBuilder<Tables, 'posts' | 'users', ViewedPost>;
 
-export function selectPosts(sql: Sql, viewerId: string): PostQuery {
+/** With the empty rows of deleted posts, which only moderation needs. */
+export function selectPostRows(sql: Sql, viewerId: string): PostQuery {
   return sql
     .selectFrom('posts')
     .innerJoin('users', 'users.id', 'posts.authorId')
@@ -32,6 +32,10 @@ export function selectPosts(sql: Sql, viewerId: string): PostQuery {
         .where('userId', '=', viewerId)
         .as('smiledBy'),
     ]);
+}
+
+export function selectPosts(sql: Sql, viewerId: string): PostQuery {
+  return selectPostRows(sql, viewerId).where('posts.deletedAt', 'is', null);
 }
 
 export function selectPublicPosts(sql: Sql, viewerId = ''): PostQuery {
@@ -114,8 +118,4 @@ export function lockPost({ sql }: Transaction, id: string): Promise<PostRow | un
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
-}
-
-export function isEditorOf(user: UserRow, regionId: string): boolean {
-  return user.role === 'editor' && user.dutyRegionId === regionId;
 }

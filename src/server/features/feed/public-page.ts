@@ -1,5 +1,6 @@
 import { escape as escapeHtml } from 'es-toolkit';
 import { describeSmiles, type Post, publicPageOf } from '../../../contract/feed.ts';
+import { linesOf } from '../../../contract/lines.ts';
 import type { Context } from '../../context.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import type { FileAnswer } from '../../http/route.ts';
@@ -82,7 +83,7 @@ function describePost(post: Post, region: RegionRow, origin: string): FileAnswer
     : '';
   const body = html`${image}
 <h1 dir="auto">${title}</h1>
-<p dir="auto">${post.text}</p>
+<p dir="auto">${linesOf(post.text).join('\n')}</p>
 <p><small>${facts.filter(Boolean).join(' · ')}</small></p>`;
   return toAnswer(200, title, head, body);
 }

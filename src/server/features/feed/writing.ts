@@ -1,28 +1,28 @@
 import { isEqual, pick } from 'es-toolkit';
-import type { Post, PostContent } from '../../../contract/feed.ts';
+import { type feedApi, type Post, type PostContent, postDeleted } from '../../../contract/feed.ts';
 import { conflict, forbidden, notFound } from '../../../contract/problem.ts';
-import { reportsChanged } from '../../../contract/safety.ts';
+import { hasVisibleText } from '../../../contract/text.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
+import { isOvertaken } from '../../db/call-order.ts';
 import type { Transaction } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
-import { refuseSuspended, staffOf } from '../account/index.ts';
+import type { Call } from '../../http/route.ts';
+import { refuseSuspended } from '../account/index.ts';
+import { loadRegion } from '../regions/index.ts';
+import { announceReports } from './moderators.ts';
 import { attachPhoto, NO_PHOTO, prunePhotos } from './photos.ts';
 import { placeOf } from './places.ts';
 import { loadPost, lockPost, selectPosts } from './posts.ts';
 
 const POSTS: Quota = { name: 'post', max: 1000, windowMs: DAY_MS, refusal: 'Too many posts today' };
 
-async function lockOwnPost(tx: Transaction, user: UserRow, id: string): Promise<PostRow | undefined> {
+export async function lockOwnPost(tx: Transaction, user: UserRow, id: string): Promise<PostRow | undefined> {
   const post = await lockPost(tx, id);
   if (!post || post.authorId === user.id) return post;
   throw post.hidden ? notFound('post') : forbidden('Only its author can change a post.');
-}
-
-export async function announceReports(ctx: Context, tx: Transaction, regionId: string): Promise<void> {
-  await ctx.realtime.publish(tx, await staffOf(tx.sql, regionId, 'editor'), reportsChanged, null);
 }
 
 export async function savePost(
@@ -34,21 +34,24 @@ export async function savePost(
 ): Promise<Post> {
   refuseSuspended(author);
   const before = await lockOwnPost(tx, author, id);
+  if (before && before.deletedAt !== null) throw postDeleted();
   if (before?.removed) throw conflict('removed', 'An editor removed this post, so it cannot be changed.');
+  const regionId = before?.regionId ?? content.regionId ?? author.regionId;
+  if (!regionId) throw conflict('no_region', 'Choose a region first.');
   const columns = {
     text: content.text,
-    photoAlt: content.photoUrl ? content.photoAlt : '',
+    photoAlt: content.photoUrl && hasVisibleText(content.photoAlt) ? content.photoAlt : '',
     ...(content.photoUrl ? await attachPhoto(tx, author.id, id, content.photoUrl) : NO_PHOTO),
-    ...(await placeOf(tx.sql, content)),
+    ...(await placeOf(tx.sql, content, regionId, before)),
   };
 
   if (!before) {
-    if (!author.regionId) throw conflict('no_region', 'Choose a region first.');
+    await loadRegion(tx.sql, regionId);
     const createdAt = ctx.clock.now();
     const fresh = { smileCount: 0, hidden: 0, removed: 0, edited: 0, sample: 0, createdAt } as const;
     const added = await tx.sql
       .insertInto('posts')
-      .values({ id, authorId: author.id, regionId: author.regionId, ...columns, ...fresh })
+      .values({ id, authorId: author.id, regionId, ...columns, ...fresh })
       .onConflict((clash) => clash.doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -67,11 +70,10 @@ export async function savePost(
   return loadPost(selectPosts(tx.sql, author.id), id);
 }
 
-/** A post that is gone already is no error, since the first reply may have been lost. */
-export async function deletePost(ctx: Context, tx: Transaction, author: UserRow, id: string): Promise<void> {
-  const post = await lockOwnPost(tx, author, id);
-  if (!post) return;
-  await tx.sql.deleteFrom('posts').where('id', '=', id).execute();
-  await prunePhotos(ctx, tx, id);
-  if (post.reportedAt !== null) await announceReports(ctx, tx, post.regionId);
+/** A call that the network held back changes nothing once a later one has been stored. */
+export function answerSave(ctx: Context, { user, params, query, body }: Call<typeof feedApi.save>): Promise<Post> {
+  return ctx.db.write(async (tx) => {
+    const isLate = await isOvertaken(tx, `post ${user.id} ${params.id}`, query, ctx.clock.now());
+    return isLate ? loadPost(selectPosts(tx.sql, user.id), params.id) : savePost(ctx, tx, user, params.id, body);
+  });
 }

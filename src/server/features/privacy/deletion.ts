@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { SECOND_MS } from '../../clock.ts';
@@ -6,7 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import { forgetQuotas } from '../../db/quotas.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { changeUser } from '../account/index.ts';
+import { changeUser, lockedForGood } from '../account/index.ts';
 import { disownUploads } from '../media/index.ts';
 
 /** Long enough for the erasing job's own row, which names the user, to have gone. */
@@ -42,15 +41,12 @@ export async function beginDeletion(ctx: Context, tx: Transaction, userId: strin
   await ctx.realtime.disconnect(tx, userId);
   // Losing the role ends a shift and returns the work in hand to its queue.
   const nobody = { displayName: DELETED_USER.displayName, role: 'traveller', admin: false, available: false } as const;
-  const { email } = await changeUser(ctx, tx, userId, nobody);
-  await tx.sql
-    .updateTable('users')
-    .set({ email: `${randomUUID()}@deleted.invalid`, tokensValidFrom: Number.MAX_SAFE_INTEGER })
-    .where('id', '=', userId)
-    .execute();
+  const user = await changeUser(ctx, tx, userId, nobody);
+  for (const feature of ctx.features) await feature.userLeaving?.(ctx, tx, user);
+  await tx.sql.updateTable('users').set(lockedForGood()).where('id', '=', userId).execute();
   await tx.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
   await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
-  await forgetQuotas(tx, email);
+  await forgetQuotas(tx, user.email);
   // Timers that are keyed by the user, such as the end of a shift.
   await tx.sql
     .deleteFrom('jobs')

@@ -5,6 +5,8 @@ import { confirmIdentity } from '../account/index.ts';
 import { beginDeletion, eraseAccount, scrubDatabase } from './deletion.ts';
 import { exportData } from './export.ts';
 
+export { beginDeletion };
+
 export const privacy: Feature = {
   routes: [
     route(privacyApi.exportMe, (ctx, { user }) => exportData(ctx, user.id)),

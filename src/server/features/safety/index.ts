@@ -1,9 +1,13 @@
 import { safetyApi } from '../../../contract/safety.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { expireReports } from './expiry.ts';
+import { leaveStandIn, resumeCase } from './former-accounts.ts';
+import { asModerator, handOverReports } from './moderator.ts';
 import { block, listPeople, unblock } from './people.ts';
 import { personalData } from './personal-data.ts';
-import { listReportedPosts, reportPost, reviewPost } from './post-reports.ts';
+import { reportPost } from './post-reports.ts';
+import { listReportedPosts, reviewPost } from './review.ts';
 import { reinstate, suspend } from './suspension.ts';
 import { dismissUserReport, listUserReports, reportChat, reportUser } from './user-reports.ts';
 
@@ -13,10 +17,12 @@ export const safety: Feature = {
       ctx.db.write((tx) => reportPost(ctx, tx, user, params.id, body.reason)),
     ),
 
-    route(safetyApi.reportedPosts, ({ db }, { user, query }) => listReportedPosts(db.sql, user, query.cursor)),
+    route(safetyApi.reportedPosts, async ({ db }, { user, query }) =>
+      listReportedPosts(db.sql, await asModerator(db.sql, user), query.cursor),
+    ),
 
     route(safetyApi.review, (ctx, { user, params, body }) =>
-      ctx.db.write((tx) => reviewPost(ctx, tx, user, params.id, body.decision)),
+      ctx.db.write(async (tx) => reviewPost(ctx, tx, await asModerator(tx.sql, user), params.id, body.decision)),
     ),
 
     route(safetyApi.reportUser, (ctx, { user, params, body }) =>
@@ -29,27 +35,35 @@ export const safety: Feature = {
       ctx.db.write((tx) => reportChat(ctx, tx, user, params.id, body.reason)),
     ),
 
-    route(safetyApi.userReports, ({ db }, { user, query }) => listUserReports(db.sql, user, query.cursor)),
+    route(safetyApi.userReports, async ({ db }, { user, query }) =>
+      listUserReports(db.sql, await asModerator(db.sql, user), query.cursor),
+    ),
 
     route(safetyApi.dismissUserReport, (ctx, { user, params }) =>
-      ctx.db.write((tx) => dismissUserReport(ctx, tx, user, params.id)),
+      ctx.db.write(async (tx) => dismissUserReport(ctx, tx, await asModerator(tx.sql, user), params.id)),
     ),
 
     route(safetyApi.suspend, (ctx, { user, params, body }) =>
-      ctx.db.write((tx) => suspend(ctx, tx, user, params.id, body.reason)),
+      ctx.db.write(async (tx) => suspend(ctx, tx, await asModerator(tx.sql, user), params.id, body.reason)),
     ),
 
-    route(safetyApi.reinstate, (ctx, { user, params }) => ctx.db.write((tx) => reinstate(ctx, tx, user, params.id))),
+    route(safetyApi.reinstate, (ctx, { user, params }) =>
+      ctx.db.write(async (tx) => reinstate(ctx, tx, await asModerator(tx.sql, user), params.id)),
+    ),
 
-    route(safetyApi.suspended, ({ db }, { user, query }) =>
-      listPeople(db.sql, { suspendedIn: user.dutyRegionId ?? '' }, query.cursor),
+    route(safetyApi.suspended, async ({ db }, { user, query }) =>
+      listPeople(db.sql, { suspendedIn: (await asModerator(db.sql, user)).regionIds }, query.cursor),
     ),
 
     route(safetyApi.block, (ctx, { user, params }) => ctx.db.write((tx) => block(ctx, tx, user.id, params.id))),
 
-    route(safetyApi.unblock, ({ db }, { user, params }) => db.write((tx) => unblock(tx, user.id, params.id))),
+    route(safetyApi.unblock, (ctx, { user, params }) => ctx.db.write((tx) => unblock(ctx, tx, user.id, params.id))),
 
     route(safetyApi.blocked, ({ db }, { user, query }) => listPeople(db.sql, { blockedBy: user.id }, query.cursor)),
   ],
   personalData,
+  jobs: [expireReports],
+  userAdded: resumeCase,
+  userChanged: handOverReports,
+  userLeaving: leaveStandIn,
 };

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Page } from '../../../contract/endpoint.ts';
 import { invalid } from '../../../contract/problem.ts';
+import { dutyChanged } from '../../../contract/staffing.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
@@ -21,18 +22,21 @@ export async function block(ctx: Context, tx: Transaction, userId: string, block
     .onConflict((clash) => clash.doNothing())
     .execute();
   await closeLocalChats(ctx, tx, userId, blockedId);
+  await ctx.realtime.publish(tx, [userId, blockedId], dutyChanged, null);
 }
 
-export async function unblock({ sql }: Transaction, userId: string, blockedId: string): Promise<void> {
-  await sql
+export async function unblock(ctx: Context, tx: Transaction, userId: string, blockedId: string): Promise<void> {
+  const lifted = await tx.sql
     .deleteFrom('blocks')
     .where((row) => row.and({ userId, blockedId }))
-    .execute();
+    .returning('userId')
+    .executeTakeFirst();
+  if (lifted) await ctx.realtime.publish(tx, [userId, blockedId], dutyChanged, null);
 }
 
 export async function listPeople(
   sql: Sql,
-  who: { blockedBy: string } | { suspendedIn: string },
+  who: { blockedBy: string } | { suspendedIn: string[] },
   cursor: string | undefined,
 ): Promise<Page<Person>> {
   const rows = await sql
@@ -41,7 +45,7 @@ export async function listPeople(
     .where((row) =>
       'blockedBy' in who
         ? row('id', 'in', sql.selectFrom('blocks').select('blockedId').where('userId', '=', who.blockedBy))
-        : row.and(who),
+        : row('suspendedIn', 'in', who.suspendedIn),
     )
     .where('id', '>', readCursor(cursor, z.string()) ?? '')
     .orderBy('id')

@@ -8,67 +8,83 @@ import { audit } from '../audit/index.ts';
 import { closeLocalChats } from '../chat/index.ts';
 import { announceReports } from '../feed/index.ts';
 import { notify } from '../notifications/index.ts';
+import { type Moderator, regionsWithReports } from './moderator.ts';
 
-async function wasReportedIn(sql: Sql, regionId: string, userId: string): Promise<boolean> {
-  const found = await sql
-    .selectFrom('userReports')
-    .select('id')
-    .where((row) => row.and({ userId, regionId }))
-    .unionAll(
-      sql
-        .selectFrom('posts')
-        .select('id')
-        .where((row) => row.and({ authorId: userId, regionId }))
-        .where((row) => row('reportedAt', 'is not', null).or('removed', '=', 1)),
-    )
-    .limit(1)
-    .executeTakeFirst();
-  return found !== undefined;
+type Suspension = Pick<UserRow, 'suspendedIn' | 'suspensionReason'>;
+
+export const NOT_SUSPENDED: Suspension = { suspendedIn: null, suspensionReason: null };
+
+export function canBeSuspended(user: UserRow): boolean {
+  return !user.admin && user.role !== 'editor';
+}
+
+export function writeSuspension(
+  { sql }: Transaction,
+  userId: string,
+  { suspendedIn, suspensionReason }: Suspension,
+): Promise<UserRow> {
+  return sql
+    .updateTable('users')
+    .set({ suspendedIn, suspensionReason })
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** One of the moderator's regions in which the user has an open report or a removed post. */
+async function findGrounds(sql: Sql, { regionIds }: Moderator, userId: string): Promise<string | undefined> {
+  const removed = await sql
+    .selectFrom('posts')
+    .select('regionId')
+    .distinct()
+    .where((row) => row.and({ authorId: userId, removed: 1 }))
+    .execute();
+  const reportedIn = [...(await regionsWithReports(sql, userId)), ...removed.map(({ regionId }) => regionId)];
+  return reportedIn.find((regionId) => regionIds.includes(regionId));
 }
 
 async function setSuspension(
   ctx: Context,
   tx: Transaction,
-  editor: UserRow,
+  by: { actorId: string; regionId: string },
   userId: string,
   reason: string | null,
 ): Promise<void> {
-  const regionId = editor.dutyRegionId ?? '';
-  const user = await tx.sql
-    .updateTable('users')
-    .set({ suspendedIn: reason ? regionId : null, suspensionReason: reason })
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const user = await writeSuspension(
+    tx,
+    userId,
+    reason ? { suspendedIn: by.regionId, suspensionReason: reason } : NOT_SUSPENDED,
+  );
   const [action, summary, body] = reason
     ? ['user.suspended', 'Suspended a user', SUSPENSION_NOTE]
     : ['user.reinstated', 'Ended a suspension', 'Your suspension has ended.'];
   await ctx.realtime.publish(tx, [userId], accountChanged, toUser(user));
   await notify(ctx, tx, [userId], { title: 'About your account', body, path: '/profile' });
-  await announceReports(ctx, tx, regionId);
-  await audit(ctx, tx, { actorId: editor.id, action, summary, userId, regionId });
+  await announceReports(ctx, tx, by.regionId);
+  await audit(ctx, tx, { ...by, action, summary, userId });
 }
 
 export async function suspend(
   ctx: Context,
   tx: Transaction,
-  editor: UserRow,
+  moderator: Moderator,
   id: string,
   reason: string,
 ): Promise<void> {
   const user = await lockUser(tx, id);
-  if (!(await wasReportedIn(tx.sql, editor.dutyRegionId ?? '', id))) throw notFound('reported user');
-  if (user.admin || user.role === 'editor') throw forbidden('An editor cannot suspend an editor or an administrator.');
+  const regionId = await findGrounds(tx.sql, moderator, id);
+  if (!regionId) throw notFound('reported user');
+  if (!canBeSuspended(user)) throw forbidden('An editor or an administrator cannot be suspended.');
   if (user.suspendedIn !== null) return;
   // The end of the shift returns their travellers to the queue.
   if (user.role === 'local_expert') await changeUser(ctx, tx, id, { available: false });
-  await setSuspension(ctx, tx, editor, id, reason);
+  await setSuspension(ctx, tx, { actorId: moderator.id, regionId }, id, reason);
   await closeLocalChats(ctx, tx, id);
 }
 
-export async function reinstate(ctx: Context, tx: Transaction, editor: UserRow, id: string): Promise<void> {
-  const { suspendedIn } = await lockUser(tx, id);
-  if (suspendedIn === null) return;
-  if (suspendedIn !== editor.dutyRegionId) throw notFound('suspension');
-  await setSuspension(ctx, tx, editor, id, null);
+export async function reinstate(ctx: Context, tx: Transaction, moderator: Moderator, id: string): Promise<void> {
+  const { suspendedIn: regionId } = await lockUser(tx, id);
+  if (regionId === null) return;
+  if (!moderator.regionIds.includes(regionId)) throw notFound('suspension');
+  await setSuspension(ctx, tx, { actorId: moderator.id, regionId }, id, null);
 }

@@ -13,7 +13,8 @@ import { loadUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { loadOwnConversation } from '../chat/index.ts';
 import { announceReports } from '../feed/index.ts';
-import { alertEditors, REPORTS } from './post-reports.ts';
+import { alertModerators, type Moderator } from './moderator.ts';
+import { REPORTS } from './post-reports.ts';
 
 const PAGE_SIZE = 20;
 const QueueKey = z.tuple([z.int(), z.string()]);
@@ -28,14 +29,19 @@ export async function reportUser(ctx: Context, tx: Transaction, reporter: UserRo
   await loadUser(tx.sql, userId);
   const createdAt = ctx.clock.now();
   await spendQuota(tx, REPORTS, reporter.id, createdAt);
-  const latest = { reason, quotes: JSON.stringify(report.quotes) };
+  const latest = { reason, quotes: JSON.stringify(report.quotes), createdAt };
   await tx.sql
     .insertInto('userReports')
-    .values({ id: randomUUID(), userId, reporterId: reporter.id, regionId, about, createdAt, ...latest })
+    .values({ id: randomUUID(), userId, reporterId: reporter.id, regionId, about, ...latest })
     .onConflict((clash) => clash.columns(['userId', 'reporterId', 'regionId', 'about']).doUpdateSet(latest))
     .execute();
   await announceReports(ctx, tx, regionId);
-  await alertEditors(ctx, tx, regionId, `Someone has reported a ${about}.`);
+  await alertModerators(
+    ctx,
+    tx,
+    regionId,
+    about === 'chat' ? 'Someone has reported a chat.' : 'Someone has reported a user.',
+  );
 }
 
 export async function reportChat(
@@ -61,13 +67,13 @@ export async function reportChat(
   await reportUser(ctx, tx, reporter, { userId, regionId, about: 'chat', reason, quotes });
 }
 
-export async function listUserReports(sql: Sql, editor: UserRow, cursor?: string): Promise<Page<UserReport>> {
+export async function listUserReports(sql: Sql, moderator: Moderator, cursor?: string): Promise<Page<UserReport>> {
   let query = sql
     .selectFrom('userReports as report')
     .innerJoin('users', 'users.id', 'report.userId')
     .selectAll('report')
     .select(['users.displayName as userName', 'users.suspendedIn'])
-    .where('report.regionId', '=', editor.dutyRegionId ?? '')
+    .where('report.regionId', 'in', moderator.regionIds)
     .orderBy('report.createdAt')
     .orderBy('report.id')
     .limit(PAGE_SIZE + 1);
@@ -86,16 +92,22 @@ export async function listUserReports(sql: Sql, editor: UserRow, cursor?: string
   );
 }
 
-export async function dismissUserReport(ctx: Context, tx: Transaction, editor: UserRow, id: string): Promise<void> {
+export async function dismissUserReport(
+  ctx: Context,
+  tx: Transaction,
+  moderator: Moderator,
+  id: string,
+): Promise<void> {
   const report = await tx.sql
     .deleteFrom('userReports')
-    .where((row) => row.and({ id, regionId: editor.dutyRegionId ?? '' }))
+    .where('id', '=', id)
+    .where('regionId', 'in', moderator.regionIds)
     .returning(['userId', 'regionId'])
     .executeTakeFirst();
   if (!report) throw notFound('report');
   await announceReports(ctx, tx, report.regionId);
   await audit(ctx, tx, {
-    actorId: editor.id,
+    actorId: moderator.id,
     action: 'report.closed',
     summary: 'Closed a report of a user',
     ...report,
