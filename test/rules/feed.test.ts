@@ -1,9 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pickPhotoFor, WaitingPhoto, watchForRestoredPhoto } from '../../src/app/features/feed/drafts.ts';
+import {
+  Draft,
+  EMPTY_DRAFT,
+  isPlaceElsewhere,
+  pickPhotoFor,
+  watchForRestoredPhoto,
+  whyNotReady,
+} from '../../src/app/features/feed/drafts.ts';
 import { createFeed } from '../../src/app/features/feed/feed.ts';
 import { createSmiles, withWanted } from '../../src/app/features/feed/smiles.ts';
 import { feedApi } from '../../src/contract/feed.ts';
+import { linesOf } from '../../src/contract/lines.ts';
 import { createMemorySaved } from '../support/memory-saved.ts';
 
 test('however taps and replies interleave, a smile shows the last tap and ends as the server has it', async () => {
@@ -78,10 +86,39 @@ test('a photo that outlives the app returns to the draft that it was taken for, 
       deliver = listener;
     },
   };
-  watchForRestoredPhoto({ saved, device }, (screen) => opened.push(screen));
+  watchForRestoredPhoto({ saved, device }, async (screen, photo) => opened.push([screen, await photo.text()]));
   await deliver(new Blob(['taken for a chat']));
   void pickPhotoFor({ saved, device }, '/compose', 'camera');
   await deliver(new Blob(['taken for a post']));
-  expect(opened).toEqual(['/compose']);
-  expect(await (await saved.get('draft photo /compose', WaitingPhoto)).text()).toBe('taken for a post');
+  expect(opened).toEqual([['/compose', 'taken for a post']]);
+});
+
+test.for([
+  [`a${'\n'.repeat(498)}b`, ['a', '', 'b']],
+  [`a${'\n \u200b\r\n\u2028\u3164'.repeat(70)}\nb\n\u200b`, ['a', '', 'b']],
+  ['\u200b\nOne\ntwo\n\nthree', ['One', 'two', '', 'three']],
+])('a run of blank lines is shown as one (%#)', ([typed, shown]) => expect(linesOf(typed)).toEqual(shown));
+
+test('a post that cannot be sent says why', () => {
+  const why = (draft, now = {}) => whyNotReady({ ...EMPTY_DRAFT, text: 'Fine', ...draft }, { isOnline: true, ...now });
+  expect(why({})).toBeUndefined();
+  expect([
+    why({ text: '\u200b' }),
+    why({ text: 'a'.repeat(501) }),
+    why({ photoAlt: 'a'.repeat(301) }),
+    why({}, { hasWaitingPhoto: true }),
+    why({}, { isOnline: false }),
+    why({}, { isSuspended: true }),
+  ]).toEqual(
+    [/few words/, /500/, /description/, /photo is added/, /online/, /suspension/].map((words) =>
+      expect.stringMatching(words),
+    ),
+  );
+});
+
+test('a draft of version 0.2.0 opens, and its position tells whose place it has', () => {
+  const place = { placeName: 'Ribeira', lat: 41.14, lon: -8.61, businessId: null };
+  const draft = Draft.parse({ id: 'a', text: 'Hello', photoUrl: null, photoAlt: '', ...place });
+  expect(isPlaceElsewhere(draft, { id: 'porto', centreLat: 41.15, centreLon: -8.61 })).toBe(false);
+  expect(isPlaceElsewhere(draft, { id: 'tokyo', centreLat: 35.69, centreLon: 139.69 })).toBe(true);
 });

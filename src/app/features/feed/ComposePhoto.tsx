@@ -1,26 +1,25 @@
 import { IonSpinner } from '@ionic/react';
 import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { isTemporary } from '../../../contract/client.ts';
+import { type ReactNode, useState } from 'react';
 import { PhotoAlt } from '../../../contract/feed.ts';
-import { checkPhotoSize, mediaApi, PHOTO_SIZES_PX } from '../../../contract/media.ts';
+import { checkPhotoSize, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useIsOnline, useServices, useSession } from '../../runtime/context.ts';
+import { useEngine, useIsOnline, useServices, useSession } from '../../runtime/context.ts';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
-import { type Draft, pickPhotoFor } from './drafts.ts';
+import { type Composition, createCompositions } from './compositions.ts';
+import { type Draft, NO_PHOTO, pickPhotoFor } from './drafts.ts';
 
 interface ComposePhotoProps {
   screen: string;
   draft: Draft;
   onChange(changes: Partial<Draft>): void;
-  waiting: Blob | null;
-  setWaiting(photo: Blob | null): void;
+  composition: Composition;
 }
 
 function CameraDenied(): ReactNode {
@@ -50,7 +49,7 @@ function Uploaded({
     <>
       <div className="compose-photo">
         {source ? <img src={source} alt="Attached to this post" /> : <Icon icon={imageOutline} />}
-        <Button small icon={trashOutline} onClick={() => onChange({ photoUrl: null, photoAlt: '' })}>
+        <Button small icon={trashOutline} onClick={() => onChange(NO_PHOTO)}>
           Remove photo
         </Button>
       </div>
@@ -72,41 +71,23 @@ function Uploaded({
   );
 }
 
-/** A photo is uploaded as soon as it is chosen, so that a bad one is refused early and a HEIC can be previewed. */
-export function ComposePhoto({ screen, draft, onChange, waiting, setWaiting }: ComposePhotoProps): ReactNode {
+export function ComposePhoto({ screen, composition, draft, onChange }: ComposePhotoProps): ReactNode {
   const session = useSession();
   const isOnline = useIsOnline();
-  const [failure, setFailure] = useState<unknown>();
+  const { setPhoto } = useEngine(createCompositions);
+  const { photo: waiting, photoError: failure } = composition;
+  const setWaiting = (photo: Blob | null): void => setPhoto(screen, photo);
   const pick = useAction(async (source: 'camera' | 'gallery') => {
-    setFailure(undefined);
     const photo = await pickPhotoFor(session, screen, source);
-    if (photo) checkPhotoSize(photo);
-    if (photo) setWaiting(photo);
+    if (!photo) return;
+    checkPhotoSize(photo);
+    setWaiting(photo);
   });
-
-  const onUploaded = useEffectEvent((photoUrl: string) => {
-    onChange({ photoUrl });
-    setWaiting(null);
-  });
-  const onFailed = useEffectEvent((error: unknown) => {
-    setFailure(error);
-    if (!isTemporary(error)) setWaiting(null);
-  });
-  useEffect(() => {
-    if (!waiting || !isOnline) return;
-    const stop = new AbortController();
-    setFailure(undefined);
-    session.api(mediaApi.upload, { file: waiting, signal: stop.signal }).then(
-      ({ url }) => stop.signal.aborted || onUploaded(url),
-      (error: unknown) => stop.signal.aborted || onFailed(error),
-    );
-    return () => stop.abort();
-  }, [session, waiting, isOnline]);
 
   if (waiting) {
     const isStuck = !isOnline || failure !== undefined;
     const again = (
-      <Button small look="quiet" onClick={() => setWaiting(waiting.slice())}>
+      <Button small look="quiet" onClick={() => setWaiting(waiting)}>
         Try again
       </Button>
     );

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import * as z from 'zod';
 import { coarsen, feedApi, PlaceName } from '../../../contract/feed.ts';
 import { formatDistance, type Position } from '../../../contract/geo.ts';
+import { hasVisibleText } from '../../../contract/text.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
@@ -11,12 +12,16 @@ import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { useRegionId } from '../regions/index.ts';
 import { type Draft, NO_PLACE } from './drafts.ts';
 
-const Typed = z.object({ placeName: PlaceName.min(1, 'Type the name of a place.') });
+const Typed = z.object({ placeName: PlaceName.refine(hasVisibleText, 'Type the name of a place.') });
 
 type OnPick = (place: Partial<Draft>) => void;
+
+interface PickerProps {
+  regionId: string;
+  onPick: OnPick;
+}
 
 function Searching(): ReactNode {
   return (
@@ -26,8 +31,8 @@ function Searching(): ReactNode {
   );
 }
 
-function Nearby({ at, onPick }: { at: Position; onPick: OnPick }): ReactNode {
-  const listings = useApi(feedApi.nearbyListings, { params: { id: useRegionId() }, query: at });
+function Nearby({ at, regionId, onPick }: PickerProps & { at: Position }): ReactNode {
+  const listings = useApi(feedApi.nearbyListings, { params: { id: regionId }, query: at });
   const area = useApi(feedApi.placeName, { query: at });
   const places = listings.data?.items ?? [];
   const areaName = area.data?.name;
@@ -63,7 +68,7 @@ function Nearby({ at, onPick }: { at: Position; onPick: OnPick }): ReactNode {
   );
 }
 
-function PlacePicker({ onPick }: { onPick: OnPick }): ReactNode {
+function PlacePicker({ regionId, onPick }: PickerProps): ReactNode {
   const { device } = useServices();
   const [found, setFound] = useState<{ at?: Position; error?: unknown }>();
   const form = useCheckedForm(Typed, { placeName: '' }, async (typed) => onPick(typed));
@@ -75,7 +80,7 @@ function PlacePicker({ onPick }: { onPick: OnPick }): ReactNode {
   }, [device]);
   return (
     <>
-      {found ? found.at && <Nearby at={found.at} onPick={onPick} /> : <Searching />}
+      {found ? found.at && <Nearby at={found.at} regionId={regionId} onPick={onPick} /> : <Searching />}
       <Failure error={found?.error} />
       <Form form={form}>
         <TextField form={form} name="placeName" label="Or type a place" hint="Leave out where you are staying." />
@@ -87,10 +92,18 @@ function PlacePicker({ onPick }: { onPick: OnPick }): ReactNode {
   );
 }
 
-export function ComposePlace({ draft, onChange }: { draft: Draft; onChange: OnPick }): ReactNode {
+export function ComposePlace({
+  draft,
+  regionId,
+  onChange,
+}: {
+  draft: Draft;
+  regionId: string;
+  onChange: OnPick;
+}): ReactNode {
   const [isPicking, setIsPicking] = useState(false);
   function pick(place: Partial<Draft>): void {
-    onChange({ ...NO_PLACE, ...place });
+    onChange({ ...NO_PLACE, ...place, regionId });
     setIsPicking(false);
   }
   return (
@@ -105,7 +118,7 @@ export function ComposePlace({ draft, onChange }: { draft: Draft; onChange: OnPi
         />
       </List>
       <Sheet title="Where is it?" isOpen={isPicking} onClose={() => setIsPicking(false)}>
-        <PlacePicker onPick={pick} />
+        <PlacePicker regionId={regionId} onPick={pick} />
       </Sheet>
     </>
   );

@@ -14,8 +14,11 @@ import { useRegion, useRegionId, useTimes } from '../regions/index.ts';
 import { SuspensionNotice } from '../safety/index.ts';
 import type { Feed } from './feed.ts';
 import { createFeeds } from './feeds.ts';
-import { PostCard } from './PostCard.tsx';
+import { PostCard, type PostCardProps } from './PostCard.tsx';
+import { usePostSheets } from './PostSheets.tsx';
+import { createPosting } from './posting.ts';
 import { PULL_PX, usePull } from './pull.ts';
+import { useUnconfirmed } from './Unconfirmed.tsx';
 
 const CHECK_INTERVAL_MS = 30_000;
 const BLOCK_POSTS = 5;
@@ -39,6 +42,11 @@ function End({ feed, scroller }: { feed: Feed; scroller: HTMLElement | undefined
   );
 }
 
+function WatchedCard({ feed, ...card }: PostCardProps & { feed: Feed }): ReactNode {
+  useEffect(() => feed.watch(card.post.id), [feed, card.post.id]);
+  return <PostCard {...card} />;
+}
+
 export default function FeedScreen(): ReactNode {
   const { live } = useSession();
   const regionId = useRegionId();
@@ -52,7 +60,18 @@ export default function FeedScreen(): ReactNode {
   const [scroller, setScroller] = useState<HTMLElement>();
   const refresh = useAction(feed.refresh);
   const pulledPx = usePull(scroller, refresh.run);
+  const [sheets, openSheet] = usePostSheets();
+  const unconfirmed = useUnconfirmed();
+  const { onOutcome } = useEngine(createPosting);
 
+  // One's own new post shows at once, unless that would lose the reader's place.
+  useEffect(
+    () =>
+      onOutcome(({ draft, isStored }) => {
+        if (isStored && draft.isNew) void (isShown && scroller?.scrollTop ? feed.check() : feed.refresh());
+      }),
+    [onOutcome, feed, isShown, scroller],
+  );
   useEffect(() => void content.current?.getScrollElement().then(setScroller), []);
   // A hidden screen cannot scroll, so this waits until it is shown.
   const scrolledFor = useRef('');
@@ -82,9 +101,12 @@ export default function FeedScreen(): ReactNode {
       contentRef={content}
       actions={<IconButton icon={refreshOutline} label="Refresh" busy={refresh.isBusy} onClick={refresh.run} />}
       footer={
-        <Button icon={cameraOutline} to="/compose">
-          New post
-        </Button>
+        <>
+          {unconfirmed}
+          <Button icon={cameraOutline} to="/compose">
+            New post
+          </Button>
+        </>
       }
     >
       <div className="feed">
@@ -116,7 +138,7 @@ export default function FeedScreen(): ReactNode {
                   usualItemPx={USUAL_POST_PX}
                   scroller={scroller}
                 >
-                  {(post) => <PostCard key={post.id} post={post} times={times} />}
+                  {(post) => <WatchedCard key={post.id} feed={feed} post={post} times={times} onOpen={openSheet} />}
                 </LongList>
                 <End feed={feed} scroller={scroller} />
               </>
@@ -124,6 +146,7 @@ export default function FeedScreen(): ReactNode {
           }
         </Loaded>
       </div>
+      {sheets}
     </Screen>
   );
 }

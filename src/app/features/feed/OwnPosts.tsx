@@ -10,13 +10,16 @@ import { Pressable } from '../../ui/Pressable.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Empty, Loaded } from '../../ui/States.tsx';
 import { useTimes } from '../regions/index.ts';
-import { PostCard } from './PostCard.tsx';
+import { SuspensionNotice } from '../safety/index.ts';
+import { PostCard, type PostCardProps } from './PostCard.tsx';
 import { PostPhoto } from './PostPhoto.tsx';
+import { usePostSheets } from './PostSheets.tsx';
+import { useUnconfirmed } from './Unconfirmed.tsx';
 
 const SHOWN_ON_PROFILE = 3;
 
 function useOwnPosts(): FetchedPages<Post> {
-  return usePages(feedApi.own, {}, { save: 'private', enabled: useIsShown() });
+  return usePages(feedApi.own, {}, { save: 'private', live: true, enabled: useIsShown() });
 }
 
 function PostRow({ post }: { post: Post }): ReactNode {
@@ -64,15 +67,18 @@ export function OwnPostsSection(): ReactNode {
   );
 }
 
-function OwnCard({ post }: { post: Post }): ReactNode {
-  return <PostCard post={post} times={useTimes(post.regionId)} />;
+function OwnCard({ post, onOpen }: Omit<PostCardProps, 'times'>): ReactNode {
+  return <PostCard post={post} times={useTimes(post.regionId)} onOpen={onOpen} />;
 }
 
 export default function OwnPostsScreen(): ReactNode {
   const own = useOwnPosts();
+  const [sheets, openSheet] = usePostSheets();
+  const unconfirmed = useUnconfirmed();
   return (
-    <Screen title="Your posts" column="narrow" back="/profile">
+    <Screen title="Your posts" column="narrow" back="/profile" footer={unconfirmed}>
       <div className="feed">
+        <SuspensionNotice />
         <Loaded from={own}>
           {(posts) => (
             <>
@@ -80,13 +86,14 @@ export default function OwnPostsScreen(): ReactNode {
                 <Empty icon={imagesOutline} title="No posts yet" action={<Button to="/compose">New post</Button>} />
               )}
               {posts.map((post) => (
-                <OwnCard key={post.id} post={post} />
+                <OwnCard key={post.id} post={post} onOpen={openSheet} />
               ))}
               <ShowMore of={own} />
             </>
           )}
         </Loaded>
       </div>
+      {sheets}
     </Screen>
   );
 }

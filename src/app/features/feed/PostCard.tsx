@@ -1,18 +1,25 @@
-import { eyeOffOutline, happy, happyOutline, locationOutline, shareSocialOutline } from 'ionicons/icons';
-import { memo, type ReactNode, useState, useSyncExternalStore } from 'react';
+import {
+  ellipsisHorizontal,
+  eyeOffOutline,
+  happy,
+  happyOutline,
+  locationOutline,
+  shareSocialOutline,
+} from 'ionicons/icons';
+import { memo, type ReactNode, useSyncExternalStore } from 'react';
 import { canSmile, describeSmiles, MODERATION_NOTES, type Post, publicPageOf } from '../../../contract/feed.ts';
 import { useEngine, useServices, useUser } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button, IconButton } from '../../ui/Button.tsx';
+import { FoldedText } from '../../ui/FoldedText.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Badge, Notice } from '../../ui/Notice.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
 import { showToast } from '../../ui/toast.ts';
 import type { Times } from '../regions/index.ts';
 import { createFeeds } from './feeds.ts';
-import { PostMenu } from './PostMenu.tsx';
 import { PostPhoto } from './PostPhoto.tsx';
+import type { OpenSheet } from './PostSheets.tsx';
 import { withWanted } from './smiles.ts';
 import './feed.css';
 
@@ -60,8 +67,15 @@ function Share({ post }: { post: Post }): ReactNode {
   );
 }
 
-export const PostCard = memo(function PostCard({ post, times }: { post: Post; times: Times }): ReactNode {
-  const [isEnlarged, setIsEnlarged] = useState(false);
+export interface PostCardProps {
+  post: Post;
+  times: Times;
+  onOpen: OpenSheet;
+}
+
+export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCardProps): ReactNode {
+  const { id, suspensionReason } = useUser();
+  const hasPublicPage = !post.hidden && (post.authorId !== id || suspensionReason === null);
   return (
     <article className="post" aria-label={`Post by ${post.authorName}`}>
       <header className="post-head">
@@ -78,14 +92,14 @@ export const PostCard = memo(function PostCard({ post, times }: { post: Post; ti
           </p>
         </div>
         {post.sample && <Badge>Sample</Badge>}
-        <PostMenu post={post} />
+        <IconButton icon={ellipsisHorizontal} label="Post options" onClick={() => onOpen(post, 'menu')} />
       </header>
       {post.photo && (
         <Pressable
           className="post-enlarge"
           aria-haspopup="dialog"
           aria-label={`Enlarge: ${post.photoAlt || 'photo'}`}
-          onClick={() => setIsEnlarged(true)}
+          onClick={() => onOpen(post, 'photo')}
         >
           <PostPhoto post={post} fit="card" />
         </Pressable>
@@ -96,9 +110,7 @@ export const PostCard = memo(function PostCard({ post, times }: { post: Post; ti
             {MODERATION_NOTES[post.removed ? 'removed' : 'hidden']}
           </Notice>
         )}
-        <p className="post-text" dir="auto">
-          {post.text}
-        </p>
+        <FoldedText className="post-text" text={post.text} />
         {post.placeName && (
           <p className="post-place soft">
             <Icon icon={locationOutline} />
@@ -108,11 +120,8 @@ export const PostCard = memo(function PostCard({ post, times }: { post: Post; ti
       </div>
       <footer className="post-foot">
         <Smile post={post} />
-        {!post.hidden && <Share post={post} />}
+        {hasPublicPage && <Share post={post} />}
       </footer>
-      <Sheet title="Photo" isOpen={isEnlarged} onClose={() => setIsEnlarged(false)}>
-        <PostPhoto post={post} fit="whole" />
-      </Sheet>
     </article>
   );
 });

@@ -64,3 +64,7 @@
   font-variant-numeric: tabular-nums;
   text-align: end;
 }
+
+.compose-reason {
+  text-align: center;
+}

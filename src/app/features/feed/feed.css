@@ -167,3 +167,30 @@ button.post-smiles:active .icon {
   color: var(--ink);
   font-variant-numeric: tabular-nums;
 }
+
+.unconfirmed {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  max-height: 40vh;
+  overflow-y: auto;
+}
+
+.unconfirmed .notice-text {
+  flex-basis: 70%;
+  min-width: 0;
+  padding-bottom: 0;
+}
+
+.unconfirmed-text {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.unconfirmed-actions {
+  display: flex;
+  flex: 1 0 100%;
+  flex-wrap: wrap;
+  justify-content: flex-end;
+}

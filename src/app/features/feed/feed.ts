@@ -1,6 +1,7 @@
+import { chunk } from 'es-toolkit';
 import * as z from 'zod';
 import type { Page } from '../../../contract/endpoint.ts';
-import { FEED_PAGE_SIZE, feedApi, Post } from '../../../contract/feed.ts';
+import { FEED_PAGE_SIZE, feedApi, MAX_POSTS_LOOKED_UP, Post } from '../../../contract/feed.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 
@@ -23,8 +24,10 @@ export interface Feed {
   state: Store<FeedState>;
   /** Starts again from the newest post. */
   refresh(): Promise<void>;
-  /** Brings the posts of the first page up to date, and notes whether there are newer ones. */
+  /** Brings the first page and the watched posts up to date, and notes whether there are newer ones. */
   check(): Promise<void>;
+  /** For a post while it is drawn. One that missed a check is brought up to date at once. */
+  watch(postId: string): () => void;
   loadMore(): Promise<void>;
   change(edit: (posts: Post[]) => Post[]): void;
 }
@@ -54,6 +57,10 @@ export function createFeed({ api, saved }: Pick<Session, 'api' | 'saved'>, id: s
     starts: 0,
     error: null,
   });
+  const watched = new Set<string>();
+  /** The posts that have been fetched since the last check began. */
+  const checked = new Set<string>();
+  let isUpdateDue = false;
   let changes = 0;
   let turn: Promise<void> = Promise.resolve();
 
@@ -62,12 +69,30 @@ export function createFeed({ api, saved }: Pick<Session, 'api' | 'saved'>, id: s
     if (news.posts) saved.set(savedKey, news.posts.slice(0, SAVED_POSTS)).catch(() => undefined);
   }
 
-  async function fetchPage(cursor?: string): Promise<Page<Post>> {
+  async function fetchSettled(fetchPosts: () => Promise<Page<Post>>): Promise<Page<Post>> {
     for (;;) {
       const before = changes;
-      const page = await api(feedApi.list, { params: { id }, query: { cursor } });
+      const page = await fetchPosts();
       // A smile or an edit that settled meanwhile is newer than this page.
-      if (changes === before) return page;
+      if (changes !== before) continue;
+      for (const post of page.items) checked.add(post.id);
+      return page;
+    }
+  }
+
+  const fetchPage = (cursor?: string): Promise<Page<Post>> =>
+    fetchSettled(() => api(feedApi.list, { params: { id }, query: { cursor } }));
+
+  async function updateWatched(): Promise<void> {
+    const due = (state.get().posts ?? []).filter((post) => watched.has(post.id) && !checked.has(post.id));
+    for (const ids of chunk(
+      due.map((post) => post.id),
+      MAX_POSTS_LOOKED_UP,
+    )) {
+      const { items } = await fetchSettled(() => api(feedApi.lookUp, { body: { ids } }));
+      const latest = (post: Post): Post[] =>
+        ids.includes(post.id) ? items.filter((item) => item.id === post.id) : [post];
+      show({ posts: state.get().posts?.flatMap(latest) });
     }
   }
 
@@ -94,9 +119,25 @@ export function createFeed({ api, saved }: Pick<Session, 'api' | 'saved'>, id: s
     refresh: () => inTurn(async () => startFrom(await fetchPage())),
     check: () =>
       inTurn(async () => {
+        checked.clear();
         const first = await fetchPage();
-        return merge(state.get(), first) ?? startFrom(first);
+        show(merge(state.get(), first) ?? startFrom(first));
+        await updateWatched();
+        return {};
       }),
+    watch(postId) {
+      watched.add(postId);
+      const { isCopy, error } = state.get();
+      if (!checked.has(postId) && !isUpdateDue && !isCopy && !error) {
+        isUpdateDue = true;
+        void inTurn(async () => {
+          isUpdateDue = false;
+          await updateWatched();
+          return {};
+        });
+      }
+      return () => void watched.delete(postId);
+    },
     loadMore() {
       const cursor = state.get().next;
       return inTurn(async () => {

@@ -1,4 +1,4 @@
-import { type Input, isTemporary } from '../../../contract/client.ts';
+import { isTemporary } from '../../../contract/client.ts';
 import { feedApi, type Post } from '../../../contract/feed.ts';
 import { queryKeyOf, refetch } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
@@ -8,7 +8,10 @@ import { createSmiles, type Smiles } from './smiles.ts';
 export interface Feeds {
   smiles: Smiles;
   of(regionId: string): Feed;
-  save(input: Input<typeof feedApi.save>): Promise<Post>;
+  /** For one's own post, as the server has just stored it. */
+  show(post: Post): void;
+  /** For one's own post that has been deleted. */
+  forget(postId: string): void;
   remove(postId: string): Promise<void>;
   /** For a post that may just have been hidden. */
   recheck(postId: string): void;
@@ -29,6 +32,11 @@ export function createFeeds(session: Session): Feeds {
     for (const feed of feeds.values()) feed.change((posts) => posts.filter((post) => !matches(post)));
   }
 
+  function forget(id: string): void {
+    drop((post) => post.id === id);
+    void refetch(session, feedApi.own, feedApi.get);
+  }
+
   return {
     drop,
     smiles: createSmiles(session.api, patch),
@@ -37,13 +45,12 @@ export function createFeeds(session: Session): Feeds {
       feeds.set(regionId, feed);
       return feed;
     },
-    async save(input) {
-      const post = await session.api(feedApi.save, input);
+    show(post) {
       patch(post.id, post);
       session.queries.setQueryData(queryKeyOf(feedApi.get, { params: { id: post.id } }), post);
       void refetch(session, feedApi.own);
-      return post;
     },
+    forget,
     recheck(id) {
       session.api(feedApi.get, { params: { id } }).catch((error: unknown) => {
         if (!isTemporary(error)) drop((post) => post.id === id);
@@ -51,8 +58,7 @@ export function createFeeds(session: Session): Feeds {
     },
     async remove(id) {
       await session.api(feedApi.remove, { params: { id } });
-      drop((post) => post.id === id);
-      void refetch(session, feedApi.own);
+      forget(id);
     },
   };
 }

@@ -5,9 +5,10 @@ import { type Decision, type ReportedPost, safetyApi, type UserReport } from '..
 import { useSession, useUser } from '../../runtime/context.ts';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
 import { Button } from '../../ui/Button.tsx';
+import { FoldedText } from '../../ui/FoldedText.tsx';
 import { Badge } from '../../ui/Notice.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
-import { useTimes } from '../regions/index.ts';
+import { useRegion, useTimes } from '../regions/index.ts';
 import { ActionButton } from './ActionButton.tsx';
 import { refetchReports } from './queue.ts';
 import { Suspend } from './Suspend.tsx';
@@ -27,15 +28,15 @@ function Evidence({ caption, content }: { caption: string; content: Content }): 
     <figure className="evidence">
       <figcaption>{caption}</figcaption>
       {content.photoUrl && <Photo url={content.photoUrl} />}
-      <p dir="auto">{content.text}</p>
+      <FoldedText text={content.text} />
       {content.photoAlt && <p className="soft">Photo description: {content.photoAlt}</p>}
       {content.placeName && <p className="soft">Place: {content.placeName}</p>}
     </figure>
   );
 }
 
-function ReasonLine({ reason, createdAt }: Pick<UserReport, 'reason' | 'createdAt'>): ReactNode {
-  const times = useTimes(useUser().dutyRegionId ?? undefined);
+function ReasonLine({ reason, createdAt, regionId }: Pick<UserReport, 'reason' | 'createdAt' | 'regionId'>): ReactNode {
+  const times = useTimes(regionId);
   return (
     <p>
       <bdi>{reason || 'From an account that was deleted'}</bdi>{' '}
@@ -44,11 +45,22 @@ function ReasonLine({ reason, createdAt }: Pick<UserReport, 'reason' | 'createdA
   );
 }
 
+/** An administrator's queue holds several regions. */
+function Heading({ name, regionId }: { name: string; regionId: string }): ReactNode {
+  const region = useRegion(regionId);
+  return (
+    <div>
+      <h3 dir="auto">{name}</h3>
+      {useUser().admin && <p className="soft">{region?.name}</p>}
+    </div>
+  );
+}
+
 export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
   const session = useSession();
   const [isRemoving, setIsRemoving] = useState(false);
   const reported = uniqWith(post.reports.map(contentOf), isEqual);
-  const isChanged = !isEqual(reported.at(-1), contentOf(post));
+  const isChanged = !post.deleted && !isEqual(reported.at(-1), contentOf(post));
   async function decide(decision: Decision): Promise<void> {
     await session.api(safetyApi.review, { params: { id: post.id }, body: { decision } });
     await refetchReports(session);
@@ -56,8 +68,10 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
   return (
     <article className="card stack">
       <div className="section-head">
-        <h3 dir="auto">{post.authorName}</h3>
-        <Badge tone={post.hidden ? 'caution' : 'plain'}>{post.hidden ? 'Hidden' : 'Still in the feed'}</Badge>
+        <Heading name={post.authorName} regionId={post.regionId} />
+        <Badge tone={post.hidden ? 'caution' : 'plain'}>
+          {post.deleted ? 'Deleted by its author' : post.hidden ? 'Hidden' : 'Still in the feed'}
+        </Badge>
       </div>
       {reported.map((content) => (
         <Evidence key={JSON.stringify(content)} caption="As reported" content={content} />
@@ -65,14 +79,16 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
       {isChanged && <Evidence caption="Since edited to" content={post} />}
       <div>
         {post.reports.map((report) => (
-          <ReasonLine key={report.id} {...report} />
+          <ReasonLine key={report.id} {...report} regionId={post.regionId} />
         ))}
       </div>
       <div className="cluster">
-        <ActionButton work={() => decide('kept')}>Keep</ActionButton>
-        <Button small onClick={() => setIsRemoving(true)}>
-          Remove
-        </Button>
+        <ActionButton work={() => decide('kept')}>{post.deleted ? 'Close report' : 'Keep'}</ActionButton>
+        {!post.deleted && (
+          <Button small onClick={() => setIsRemoving(true)}>
+            Remove
+          </Button>
+        )}
         <Suspend id={post.authorId} name={post.authorName} isSuspended={post.authorSuspended} />
       </div>
       <Confirm
@@ -97,13 +113,16 @@ export function UserReportCard({ report }: { report: UserReport }): ReactNode {
   return (
     <article className="card stack">
       <div className="section-head">
-        <h3 dir="auto">{report.userName}</h3>
+        <Heading name={report.userName} regionId={report.regionId} />
         <Badge>{report.about === 'chat' ? 'Chat' : 'User'}</Badge>
       </div>
       {report.quotes.length > 0 && (
         <figure className="evidence">
           <figcaption>Their last messages</figcaption>
-          <p dir="auto">{report.quotes.join('\n\n')}</p>
+          {report.quotes.map((quote, index) => (
+            // biome-ignore lint/suspicious/noArrayIndexKey: a quote is known by its place
+            <FoldedText key={index} text={quote} />
+          ))}
         </figure>
       )}
       <ReasonLine {...report} />

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import * as z from 'zod';
 import { safetyApi } from '../../../contract/safety.ts';
 import { textUpTo } from '../../../contract/text.ts';
-import { useSession } from '../../runtime/context.ts';
+import { useEngine, useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
@@ -19,6 +19,9 @@ const REASONS = [
 const ENDPOINTS = { post: safetyApi.reportPost, user: safetyApi.reportUser, chat: safetyApi.reportChat };
 const Answers = z.object({ choice: z.string().min(1, 'Choose a reason.'), details: textUpTo(300) });
 
+/** What was typed, by subject, for a sheet that is closed by a stray tap and opened again. */
+const createUnsent = (): Map<string, z.infer<typeof Answers>> => new Map();
+
 interface ReportSheetProps {
   about: keyof typeof ENDPOINTS;
   id: string;
@@ -30,12 +33,21 @@ interface ReportSheetProps {
 
 export default function ReportSheet({ about, id, note, onSent, onClose }: ReportSheetProps): ReactNode {
   const { api } = useSession();
-  const form = useCheckedForm(Answers, { choice: '', details: '' }, async ({ choice, details }) => {
-    await api(ENDPOINTS[about], { params: { id }, body: { reason: details ? `${choice}: ${details}` : choice } });
-    showToast('Thank you. An editor will look at it.');
-    onClose();
-    onSent?.();
-  });
+  const unsent = useEngine(createUnsent);
+  const subject = `${about} ${id}`;
+  const form = useCheckedForm(
+    Answers,
+    unsent.get(subject) ?? { choice: '', details: '' },
+    async ({ choice, details }) => {
+      await api(ENDPOINTS[about], { params: { id }, body: { reason: details ? `${choice}: ${details}` : choice } });
+      unsent.delete(subject);
+      showToast('Thank you. An editor will look at it.');
+      onClose();
+      onSent?.();
+    },
+  );
+  const { watch, getValues } = form.fields;
+  useEffect(() => watch(() => unsent.set(subject, getValues())).unsubscribe, [watch, getValues, unsent, subject]);
   return (
     <Sheet title={`Report this ${about}`} isOpen onClose={onClose}>
       <Form form={form}>

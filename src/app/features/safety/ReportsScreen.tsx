@@ -37,8 +37,11 @@ export default function ReportsScreen(): ReactNode {
     await session.api(safetyApi.reinstate, { params: { id } });
     await refetchReports(session);
   }
+  const { role, dutyRegionId } = useUser();
+  const region = useRegion(dutyRegionId ?? '');
+  const [subtitle, back] = role === 'editor' ? [region?.name, '/staff'] : ['Regions with no editor', '/profile'];
   return (
-    <Screen title="Report queue" subtitle={useRegion(useUser().dutyRegionId ?? '')?.name} back="/staff">
+    <Screen title="Report queue" subtitle={subtitle} back={back}>
       <Queue title="Posts" of={posts} whenEmpty="No post is waiting.">
         {(items) => items.map((post) => <ReportedPostCard key={post.id} post={post} />)}
       </Queue>

@@ -25,7 +25,7 @@ export function Suspend({ id, name, isSuspended }: { id: string; name: string; i
         <Form form={form}>
           <p>
             Their posts leave the feed, and they cannot post or use local advice. Medical, roadside and emergency help
-            still work.
+            still work. Signing up again with the same address does not end it.
           </p>
           <TextField form={form} name="reason" label="Reason" hint="They see this." rows={2} />
           <Button type="submit" busy={form.isBusy}>

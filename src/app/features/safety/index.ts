@@ -18,6 +18,7 @@ export const safety: AppFeature = {
     signUp: lazy(() => import('./TermsNote.tsx')),
     chatActions: lazy(() => import('./ChatSafety.tsx')),
     staffTools: lazy(() => import('./ReportsRow.tsx')),
+    profileRows: lazy(async () => ({ default: (await import('./ReportsRow.tsx')).AdministratorsRow })),
     profileSections: SuspensionNotice,
     accountRows: lazy(() => import('./SafetyRows.tsx')),
   },
