@@ -8,8 +8,9 @@ import { SAMPLE_MAP_FILE } from '../src/server/demo/map.ts';
 import { joinWays, type Line, signedArea } from '../src/server/features/map/geometry.ts';
 import { buildGraph, UNITS_PER_DEGREE } from '../src/server/features/map/graph.ts';
 import { readExtract } from '../src/server/features/map/osm/extract.ts';
-import { isWalkable, labelOf, lineKindOf } from '../src/server/features/map/osm/shape-kinds.ts';
+import { labelOf, lineKindOf } from '../src/server/features/map/osm/shape-kinds.ts';
 import { shapesOf } from '../src/server/features/map/osm/shapes.ts';
+import { isWalkable } from '../src/server/features/map/osm/walk-kinds.ts';
 import { OUTLINE_UNITS_PER_DEGREE, type Outline } from '../src/server/features/map/outline.ts';
 
 const BOUNDS: Bounds = [-8.6212, 41.1247, -8.5937, 41.1561];

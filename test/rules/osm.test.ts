@@ -10,7 +10,8 @@ import { seaWithin } from '../../src/server/features/map/osm/coast.ts';
 import { readExtract } from '../../src/server/features/map/osm/extract.ts';
 import { listingKindOf } from '../../src/server/features/map/osm/listing-kinds.ts';
 import { listingsOf } from '../../src/server/features/map/osm/listings.ts';
-import { isWalkable, labelOf } from '../../src/server/features/map/osm/shape-kinds.ts';
+import { labelOf } from '../../src/server/features/map/osm/shape-kinds.ts';
+import { isWalkable, stopsWalkers } from '../../src/server/features/map/osm/walk-kinds.ts';
 import { hasRealData, realFile } from '../support/files.ts';
 import { createTown, riverTown, saveIn, toPbf, toXml } from '../support/osm.ts';
 
@@ -78,13 +79,37 @@ test('walkers keep off motorways, road tunnels and private drives unless a sign 
     { highway: 'primary', tunnel: 'yes' },
     { highway: 'service', access: 'private' },
     { highway: 'construction' },
+    { highway: 'residential', tunnel: 'yes' },
+    { highway: 'tertiary_link', tunnel: 'yes', sidewalk: 'separate' },
+    { highway: 'track', access: 'military' },
+    { highway: 'footway', foot: 'customers' },
+    { highway: 'path', sac_scale: 'alpine_hiking', foot: 'yes' },
   ];
   const allowed = [
     { highway: 'steps' },
+    { highway: 'path', sac_scale: 'hiking' },
+    { highway: 'residential', tunnel: 'building_passage', access: 'destination' },
+    { highway: 'tertiary', tunnel: 'yes', 'sidewalk:left': 'yes' },
     { highway: 'footway', tunnel: 'yes' },
     { highway: 'service', access: 'no', foot: 'yes' },
   ];
   expect([...refused, ...allowed].filter(isWalkable)).toEqual(allowed);
+});
+
+test('a locked or private gate stops walkers, and a bollard does not', () => {
+  const shut = [
+    { barrier: 'gate', locked: 'yes' },
+    { barrier: 'gate', access: 'private' },
+    { barrier: 'turnstile', foot: 'no' },
+    { barrier: 'fence' },
+    { entrance: 'yes', access: 'private' },
+  ];
+  const open = [
+    { barrier: 'gate' },
+    { barrier: 'lift_gate', access: 'no', foot: 'yes' },
+    { barrier: 'bollard', access: 'no' },
+  ];
+  expect([...shut, ...open].filter(stopsWalkers)).toEqual(shut);
 });
 
 test('a label keeps its own script, unless the map would garble it', () => {

@@ -2,7 +2,7 @@ import { lazy } from 'react';
 import type { AppFeature } from '../../runtime/slots.tsx';
 import { AskScreen } from './AskScreen.tsx';
 
-export { useAskLocal } from './ask-local.ts';
+export { useAskExpert, useAskLocal } from './ask-local.ts';
 export type { Question } from './drafts.ts';
 export { WaitingList } from './WaitingList.tsx';
 

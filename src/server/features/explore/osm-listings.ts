@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { chunk, pick } from 'es-toolkit';
 import type { ListingFields } from '../../../contract/explore.ts';
+import type { Position } from '../../../contract/geo.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -28,6 +29,8 @@ interface Replacement {
   listings: OsmListing[];
   /** YYYY-MM-DD */
   osmDate?: string;
+  /** Where the data says nothing, so that a listing's absence from it is no removal. */
+  isUncovered?(position: Position): boolean;
   signal?: AbortSignal;
   /** Runs first in the transaction that publishes the listings, so that both happen or neither. */
   alongWith?(tx: Transaction): Promise<void>;
@@ -69,7 +72,7 @@ function stepFor(regionId: string, listing: OsmListing | undefined, before: List
  */
 export async function replaceOsmListings(
   { db, clock }: Context,
-  { regionId, listings, osmDate, signal, alongWith }: Replacement,
+  { regionId, listings, osmDate, isUncovered, signal, alongWith }: Replacement,
 ): Promise<OsmCounts> {
   const seen = (await latestChange(db.sql, regionId))?.number ?? 0;
   const stored = new Map<string, ListingRow>();
@@ -79,6 +82,7 @@ export async function replaceOsmListings(
   const outcomes = new Map<string, Step['outcome']>();
 
   function plan(id: string, before: ListingRow | undefined): ListingRow[] {
+    if (before && !wanted.has(id) && isUncovered?.(before)) return [];
     const { outcome, row } = stepFor(regionId, wanted.get(id), before);
     outcomes.set(id, outcome);
     return row ? [row] : [];

@@ -1,14 +1,19 @@
-import { type Bounds, contains, type ImportProgress, overlaps } from '../../../contract/map.ts';
+import { type Bounds, contains, type ImportProgress, overlaps, type Tile } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Task } from '../../subprocess/run.ts';
 import type { OsmListing } from '../explore/index.ts';
+import { coveredBy, intersectionOf, isSmaller, type Reach, staysFromBefore } from './coverage.ts';
 import { download, overpassQuery } from './download.ts';
+import type { Line } from './geometry.ts';
+import { type Graph, linesOf } from './graph.ts';
 import { readExtract } from './osm/extract.ts';
+import { footpathsOf } from './osm/footpaths.ts';
 import type { Tags } from './osm/items.ts';
 import { listingKindOf } from './osm/listing-kinds.ts';
 import { listingsOf } from './osm/listings.ts';
-import { areaKindOf, isWalkable, lineKindOf, placeKindOf } from './osm/shape-kinds.ts';
-import { footpathsOf, shapesOf } from './osm/shapes.ts';
+import { areaKindOf, lineKindOf, placeKindOf } from './osm/shape-kinds.ts';
+import { shapesOf } from './osm/shapes.ts';
+import { isWalkable, stopsWalkers } from './osm/walk-kinds.ts';
 import { packMap } from './pack.ts';
 import type { MapFacts, MapFile } from './store.ts';
 
@@ -18,6 +23,8 @@ export interface Order {
   /** The file to read. With `from`, it is downloaded there first. */
   path: string;
   from?: { url: string; isOverpass: boolean };
+  /** The region's map until now, as far as it lies `within`. */
+  before?: Reach & { graph: Graph };
 }
 
 export interface Report {
@@ -26,7 +33,11 @@ export interface Report {
   listings?: OsmListing[];
 }
 
-export type Converted = Omit<MapFacts, 'radiusM'>;
+export type Converted = Omit<MapFacts, 'radiusM'> & {
+  covered: Bounds;
+  /** The data covers less than the map before. The tiles that stay from that one were not made. */
+  isPartial: boolean;
+};
 
 const REPORT_EVERY_MS = 100;
 const LISTINGS_PER_REPORT = 2000;
@@ -37,7 +48,8 @@ const interests = {
   isWanted: (tags: Tags): boolean =>
     Boolean(lineKindOf(tags) ?? areaKindOf(tags, true) ?? placeKindOf(tags) ?? listingKindOf(tags)) ||
     tags.natural === 'coastline' ||
-    isWalkable(tags),
+    isWalkable(tags) ||
+    stopsWalkers(tags),
   isPlainBuilding: (tags: Tags): boolean =>
     'building' in tags && areaKindOf(tags, true)?.kind === 'building' && !listingKindOf(tags),
 };
@@ -45,12 +57,11 @@ const interests = {
 function coverOf(within: Bounds, declared: Bounds | undefined, [west, south, east, north]: Bounds): Bounds {
   const margin = Math.min(east - west, north - south) < MIN_MARGIN_DEGREES ? MIN_MARGIN_DEGREES : 0;
   const found: Bounds = [west - margin, south - margin, east + margin, north + margin];
-  const boxes = [within, found, ...(declared && overlaps(declared, found) ? [declared] : [])];
-  return found.map((_, edge) => (edge < 2 ? Math.max : Math.min)(...boxes.map((box) => box[edge] ?? 0))) as Bounds;
+  return intersectionOf(within, found, ...(declared && overlaps(declared, found) ? [declared] : []));
 }
 
 /** Turns OpenStreetMap data into listings and map files, which it reports as they are made. It stores nothing. */
-export const run: Task<Order, Converted, Report> = async ({ region, within, path, from }, report) => {
+export const run: Task<Order, Converted, Report> = async ({ region, within, path, from, before }, report) => {
   let reportedAt = Number.NEGATIVE_INFINITY;
   function advance(progress: ImportProgress): void {
     if (performance.now() - reportedAt < REPORT_EVERY_MS) return;
@@ -74,7 +85,14 @@ export const run: Task<Order, Converted, Report> = async ({ region, within, path
   while (listings.length > 0);
 
   const bounds = coverOf(within, extract.declared, extract.found);
-  const parts = { shapes: shapesOf(extract, bounds), footpaths: footpathsOf(extract), bounds };
+  const covered = from?.isOverpass ? within : coveredBy(extract, within);
+  const kept = before && isSmaller({ bounds, covered }, before) ? before : undefined;
+  function* footpaths(): Generator<Line> {
+    yield* footpathsOf(extract);
+    if (kept) yield* linesOf(kept.graph, (point) => contains(within, point) && !contains(covered, point));
+  }
+  const leavesOut = kept && ((tile: Tile): boolean => staysFromBefore(tile, covered, kept));
+  const parts = { shapes: shapesOf(extract, bounds), footpaths: footpaths(), bounds, leavesOut };
   const facts = await packMap(parts, (files, share) => report({ progress: { stage: 'drawing', share }, files }));
-  return { ...facts, dataDate: extract.date ?? null };
+  return { ...facts, dataDate: extract.date ?? null, covered, isPartial: kept !== undefined };
 };

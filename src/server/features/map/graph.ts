@@ -27,6 +27,26 @@ function neighboursOf({ starts, neighbours }: Graph, point: number): Int32Array 
   return neighbours.subarray(starts[point], starts[point + 1]);
 }
 
+/** The stretches that touch a point for which `stays` holds, each carried on to the next junction. */
+export function* linesOf(graph: Graph, stays: (position: Position) => boolean): Generator<Line> {
+  const around = (point: number): number[] => [...new Set(neighboursOf(graph, point))];
+  const isKept = graph.lats.map((_, point) => Number(stays(positionAt(graph, point))));
+  for (let start = 0; start < isKept.length; start++) {
+    if (!isKept[start]) continue;
+    for (const first of around(start)) {
+      if (isKept[first] && first <= start) continue;
+      const points = [start, first];
+      for (let [last, point] = [start, first]; !isKept[point]; ) {
+        const [next, ...others] = around(point).filter((each) => each !== last);
+        if (next === undefined || others.length > 0) break;
+        points.push(next);
+        [last, point] = [point, next];
+      }
+      yield points.map((point) => positionAt(graph, point)).map(({ lat, lon }) => [lon, lat]);
+    }
+  }
+}
+
 function numberNetworks(graph: Graph): void {
   const { networks } = graph;
   const sizes = [0];

@@ -1,4 +1,4 @@
-import { type Bounds, boundsAround, type ImportProgress, StreetMap } from '../../../contract/map.ts';
+import { type Bounds, boundsAround, contains, type ImportProgress, StreetMap } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import type { Context } from '../../context.ts';
@@ -7,6 +7,7 @@ import type { RegionRow } from '../../db/tables/regions.ts';
 import { withScratchFile } from '../../disk.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 import { type OsmCounts, type OsmListing, replaceOsmListings } from '../explore/index.ts';
+import { carryOver, findEarlierMap } from './carry-over.ts';
 import type { Converted, Order, Report } from './convert.ts';
 import { expectRoomInDatabase } from './room.ts';
 import { draftMap, findMap, type MapDraft } from './store.ts';
@@ -83,9 +84,10 @@ export async function importOsm(
       writing.catch(() => failed.abort());
     }
 
-    const facts = await runInSubprocess<Order, Converted, Report>(
+    const before = await findEarlierMap(ctx.db.sql, region.id, within);
+    const made = await runInSubprocess<Order, Converted, Report>(
       new URL('./convert', import.meta.url),
-      { region, within, path, from },
+      { region, within, path, from, before },
       {
         isBackground: options.isBackground,
         onProgress: receive,
@@ -93,11 +95,13 @@ export async function importOsm(
       },
     ).finally(() => writing);
     onProgress?.({ stage: 'saving', share: null });
+    const { isPartial, ...facts } = before && made.isPartial ? await carryOver(ctx.db.sql, draft, before, made) : made;
     await expectRoomInDatabase(ctx.settings, listings.length * BYTES_PER_LISTING);
     const counts = await replaceOsmListings(ctx, {
       regionId: region.id,
       listings,
       osmDate: facts.dataDate ?? undefined,
+      isUncovered: (position) => isPartial && contains(within, position) && !contains(made.covered, position),
       signal,
       async alongWith(tx) {
         await prepare?.(tx);

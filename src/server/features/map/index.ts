@@ -6,7 +6,7 @@ import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
 import { finishImport } from './import-job.ts';
 import { importRoutes } from './import-routes.ts';
-import { findMap, readFile, readUnpacked } from './store.ts';
+import { findMap, listTiles, readFile, readUnpacked } from './store.ts';
 import { sweepKilledImports } from './sweep.ts';
 
 export { type Imported, type ImportOptions, importOsm, type OsmSource } from './import.ts';
@@ -28,17 +28,8 @@ export const map: Feature = {
     }),
 
     route(mapApi.tiles, async ({ db }, { params }) => {
-      const files = await db.sql
-        .selectFrom('mapFiles')
-        .select(['name', 'sizeBytes'])
-        .where('mapId', '=', params.id)
-        .where('name', 'not like', 'graph/%')
-        .execute();
+      const items = await listTiles(db.sql, params.id);
       await checkPublished(db.sql, params.id);
-      const items = files.map(({ name, sizeBytes }) => {
-        const [z = 0, x = 0, y = 0] = name.split('/').map(Number);
-        return { z, x, y, sizeBytes };
-      });
       return { items, next: null };
     }),
 

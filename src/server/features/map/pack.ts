@@ -1,6 +1,6 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import { type Bounds, tileName } from '../../../contract/map.ts';
+import { type Bounds, type Tile, tileName } from '../../../contract/map.ts';
 import type { Line } from './geometry.ts';
 import { buildGraph, GRAPH_PARTS } from './graph.ts';
 import type { MapFacts, MapFile } from './store.ts';
@@ -10,9 +10,16 @@ const BATCH = { bytes: 500_000, files: 200 };
 const IDEOGRAPH = /[\u3400-\ud7ff]/g;
 const pack = promisify(gzip);
 
+interface MapParts {
+  shapes: Iterable<Shape>;
+  footpaths: Iterable<Line>;
+  bounds: Bounds;
+  leavesOut?(tile: Tile): boolean;
+}
+
 /** Makes a map's files, the tiles and the walking graph, and hands them over in batches as they are ready. */
 export async function packMap(
-  { shapes, footpaths, bounds }: { shapes: Iterable<Shape>; footpaths: Iterable<Line>; bounds: Bounds },
+  { shapes, footpaths, bounds, leavesOut }: MapParts,
   onFiles: (files: MapFile[], share: number) => unknown,
 ): Promise<Pick<MapFacts, 'bounds' | 'sizeBytes' | 'ideographs'>> {
   const ideographs = new Set<string>();
@@ -26,6 +33,7 @@ export async function packMap(
   const batch: MapFile[] = [];
   let [sizeBytes, handedBytes] = [0, 0];
   for (const { tile, bytes, share } of cutTiles(noteIdeographs(), bounds)) {
+    if (leavesOut?.(tile)) continue;
     const packed = await pack(bytes);
     batch.push({ name: tileName(tile), bytes: packed });
     sizeBytes += packed.length;

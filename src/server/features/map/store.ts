@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import { chunk, sumBy } from 'es-toolkit';
-import type { StreetMap } from '../../../contract/map.ts';
+import type { Bounds, StreetMap, Tile } from '../../../contract/map.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Db, Sql, Transaction } from '../../db/db.ts';
@@ -14,14 +14,27 @@ export interface MapFile {
   bytes: Uint8Array;
 }
 
-/** `radiusM` is null for the sample's outline. */
-export type MapFacts = Omit<StreetMap, 'id'> & { radiusM: number | null };
+/** `radiusM` is null for the sample's outline. `covered` is the box that the data was complete for, where that is known. */
+export type MapFacts = Omit<StreetMap, 'id'> & { radiusM: number | null; covered?: Bounds };
 
 const FILES_PER_DELETE = 100;
 
 export async function findMap(sql: Sql, regionId: string): Promise<(MapFacts & { id: string }) | undefined> {
   const row = await sql.selectFrom('maps').select(['id', 'facts']).where('regionId', '=', regionId).executeTakeFirst();
   return row && { ...JSON.parse(row.facts), id: row.id };
+}
+
+export async function listTiles(sql: Sql, mapId: string): Promise<(Tile & { sizeBytes: number })[]> {
+  const files = await sql
+    .selectFrom('mapFiles')
+    .select(['name', 'sizeBytes'])
+    .where('mapId', '=', mapId)
+    .where('name', 'not like', 'graph/%')
+    .execute();
+  return files.map(({ name, sizeBytes }) => {
+    const [z = 0, x = 0, y = 0] = name.split('/').map(Number);
+    return { z, x, y, sizeBytes };
+  });
 }
 
 export async function readFile(sql: Sql, mapId: string, name: string): Promise<Buffer | undefined> {

@@ -32,6 +32,10 @@ const graphs = new LRUCache<string, Graph, Sql>({
   },
 });
 
+export function loadGraph(sql: Sql, mapId: string): Promise<Graph> {
+  return graphs.forceFetch(mapId, { context: sql });
+}
+
 /** Distances in the graph's own units. Within a city the ground is as good as flat. */
 function ruler({ lats, lons }: Graph, near: Position): (point: number, lat: number, lon: number) => number {
   const narrowing = Math.cos((near.lat * Math.PI) / 180);
@@ -93,7 +97,7 @@ function shortestPath(graph: Graph, from: number, to: number, cameFrom: Int32Arr
 /** The shortest way on foot from each stop to the next. */
 export async function walkThrough(sql: Sql, regionId: string, stops: readonly Position[]): Promise<Leg[]> {
   const map = await findMap(sql, regionId);
-  const graph = map && (await graphs.fetch(map.id, { context: sql }));
+  const graph = map && (await loadGraph(sql, map.id));
   const room = new Int32Array(graph?.lats.length ?? 0);
   const legs: Leg[] = [];
   let last: { stop: Position; point: number | undefined } | undefined;

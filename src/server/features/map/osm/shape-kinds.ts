@@ -61,7 +61,7 @@ const [matchLine, matchArea] = [matcher(LINES), matcher(AREAS)];
 export const placeKindOf = matcher(PLACES);
 
 const isSet = (value: string | undefined): boolean => value !== undefined && value !== 'no';
-const isBuried = (tags: Tags): boolean =>
+export const isBuried = (tags: Tags): boolean =>
   (isSet(tags.tunnel) && tags.tunnel !== 'building_passage') || tags.location === 'underground';
 
 export function lineKindOf(tags: Tags): Drawn | undefined {
@@ -77,16 +77,6 @@ export function areaKindOf(tags: Tags, isArea: boolean): Drawn | undefined {
   if (isBuried(tags)) return undefined;
   if (isSet(tags.building)) return { kind: 'building', minZoom: 14 };
   return tags.highway && !isArea ? undefined : matchArea(tags);
-}
-
-export function isWalkable(tags: Tags): boolean {
-  const { highway = '', foot, access } = tags;
-  if (!matchLine({ highway }) && !['platform', 'corridor', 'elevator'].includes(highway)) return false;
-  if (foot) return !['no', 'private', 'use_sidepath'].includes(foot);
-  if (access === 'no' || access === 'private' || tags.motorroad === 'yes' || /^(motorway|busway)/.test(highway))
-    return false;
-  const isFast = /^(trunk|primary|secondary)/.test(highway);
-  return !(isFast && isBuried(tags)) || /both|left|right|yes/.test(tags.sidewalk ?? '');
 }
 
 /** The map sets labels letter by letter, which would garble the scripts of South Asia and a few Persian letters. */

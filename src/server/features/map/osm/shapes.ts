@@ -5,7 +5,7 @@ import { isClosed, type Polygon, polygonsOf } from './areas.ts';
 import { seaWithin } from './coast.ts';
 import type { Extract } from './extract.ts';
 import type { Tags } from './items.ts';
-import { areaKindOf, type Drawn, isWalkable, labelOf, lineKindOf, placeKindOf } from './shape-kinds.ts';
+import { areaKindOf, type Drawn, labelOf, lineKindOf, placeKindOf } from './shape-kinds.ts';
 
 /** The zoom from which a ring is about `pixels` across. */
 function zoomFor(ring: Line, pixels: number): number {
@@ -60,8 +60,4 @@ export function* shapesOf(extract: Extract, bounds: Bounds): Generator<Shape> {
   const { seas, islands } = seaWithin(bounds, coastlines);
   for (const ring of seas) yield { layer: 'areas', kind: 'sea', minZoom: 0, lines: [ring] };
   for (const ring of islands) yield { layer: 'areas', kind: 'island', minZoom: 0, lines: [ring] };
-}
-
-export function* footpathsOf({ nodes, ways }: Extract): Generator<Line> {
-  for (const { refs, tags } of ways.values()) if (tags.highway && isWalkable(tags)) yield* nodes.stretchesOf(refs);
 }
