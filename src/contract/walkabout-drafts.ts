@@ -5,7 +5,7 @@ import { ById, ClientId, endpoint, Id, pageOf } from './endpoint.ts';
 import { distanceM, formatDistance, Position } from './geo.ts';
 import { MediaUrl } from './media.ts';
 import { centreOf, isWithinReach, REGION_REACH_M, type Region } from './regions.ts';
-import { textUpTo } from './text.ts';
+import { hasVisibleText, textUpTo } from './text.ts';
 import { Coordinates, toPositions, Walkabout, WalkRoute } from './walkabouts.ts';
 
 export const MAX_STOPS = 50;
@@ -62,12 +62,13 @@ export function whyOutside(region: Region, name: string, position: Position): st
 }
 
 export function whatIsMissing({ title, stops }: Draft): string | undefined {
-  if (!title.trim()) return 'Give the walkabout a title.';
+  if (!hasVisibleText(title)) return 'Give the walkabout a title.';
   if (stops.length < 2) return 'Add at least two stops.';
   for (const [index, stop] of stops.entries()) {
-    if (!stop.title.trim()) return `Stop ${index + 1} needs a title.`;
+    if (!hasVisibleText(stop.title)) return `Stop ${index + 1} needs a title.`;
     if (!stop.audio) return `${nameOfStop(stop, index)} needs audio.`;
-    if (!stop.transcript.trim()) return `${nameOfStop(stop, index)} needs a transcript, for those who cannot listen.`;
+    if (!hasVisibleText(stop.transcript))
+      return `${nameOfStop(stop, index)} needs a transcript, for those who cannot listen.`;
   }
   return undefined;
 }

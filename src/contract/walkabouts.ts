@@ -91,6 +91,13 @@ export const walkaboutsApi = {
     params: ById,
     reply: pageOf(WalkaboutSummary),
   }),
+  listPrivate: endpoint({
+    method: 'GET',
+    path: '/me/walkabouts',
+    summary: 'List your private walks, newest first',
+    access: 'user',
+    reply: pageOf(WalkaboutSummary),
+  }),
   get: endpoint({
     method: 'GET',
     path: '/walkabouts/:id',

@@ -1,7 +1,9 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, vi } from 'vitest';
+import { audioApi } from '../../src/contract/audio.ts';
 import { mediaApi } from '../../src/contract/media.ts';
+import { DAY_MS } from '../../src/contract/time.ts';
 import { draftsApi, MAX_LINE_POINTS } from '../../src/contract/walkabout-drafts.ts';
 import { STOP_PICTURE_PX, walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { seedWalkabouts } from '../../src/server/demo/walkabouts.ts';
@@ -11,7 +13,7 @@ import { savePrivateWalk, walkabouts } from '../../src/server/features/walkabout
 import { run as readTrack } from '../../src/server/features/walkabouts/track-file.ts';
 import { expectProblem, test } from '../support/api.ts';
 import { hasRealData, photoBlob, realFile } from '../support/files.ts';
-import { change, gpx, publish, publishWalk, STOPS, saveWalk } from '../support/walks.ts';
+import { change, gpx, publish, publishWalk, STOPS, saveWalk, tone } from '../support/walks.ts';
 import { MUNICH, PORTO } from '../support/world.ts';
 
 const list = async (person) => (await person.api(walkaboutsApi.list, { params: { id: 'porto' } })).items;
@@ -47,7 +49,7 @@ test('a published walk has its stops, its route, hashed files and one track of a
   expect((await bytesAt(world, walk.trackUrl)).equals(Buffer.concat(parts))).toBe(true);
 });
 
-test('travellers see a change only once it is published, and dropped files go only then', async ({ world }) => {
+test('travellers see a change only once it is published, and those who are listening can finish', async ({ world }) => {
   const [editor, colleague] = [await world.person('editor'), await world.person('editor')];
   const first = await publishWalk(world, editor);
   const before = await read(editor, first);
@@ -61,11 +63,15 @@ test('travellers see a change only once it is published, and dropped files go on
   expect(titlesOf(after)).toEqual(['Ribeira', 'Cathedral']);
   expect(after.version).toBeGreaterThan(before.version);
   const urls = [before.stops[0].audioUrl, before.trackUrl, after.stops[0].audioUrl, after.trackUrl];
-  expect(await Promise.all(urls.map((url) => statusAt(world, url)))).toEqual([404, 404, 200, 200]);
+  const statuses = () => Promise.all(urls.map((url) => statusAt(world, url)));
+  expect(await statuses()).toEqual([401, 200, 200, 200]);
+  const renamed = await publish(colleague, await change(colleague, changed, { title: 'Up from the river' }));
+  expect((await read(editor, first)).trackUrl).toBe(after.trackUrl);
+  await publish(colleague, await change(colleague, renamed, { stops: first.draft.stops.slice(1) }));
 
   expect((await editor.api(draftsApi.unpublish, { params: first })).status).toBe('draft');
   expect(await list(editor)).toEqual([]);
-  expect(await statusAt(world, after.stops[0].audioUrl)).toBe(401);
+  expect(await statuses()).toEqual([401, 404, 401, 404]);
   await editor.api(walkaboutsApi.remove, { params: first });
   expect(await world.ctx.db.sql.selectFrom('media').select('id').execute()).toEqual([]);
 });
@@ -78,6 +84,29 @@ test('of two editors who save at once one is told, and a repeated save is harmle
   const winner = editors[results.findIndex(({ status }) => status === 'fulfilled')];
   expect((await change(winner, saved, { title: winner.id })).revision).toBe(2);
   await expectProblem(publish(winner, saved), 409, 'edited_elsewhere');
+});
+
+test('a replaced recording can be put back for 30 days, and then its stop is named', async ({ world }) => {
+  const [editor, colleague] = [await world.person('editor'), await world.person('editor')];
+  const mine = await publishWalk(world, editor);
+  const { trackUrl } = await read(editor, mine);
+  const audio = await colleague.api(audioApi.upload, { file: new Blob([tone(5)]) });
+  const replace = (over) =>
+    change(colleague, over, { stops: mine.draft.stops.with(1, { ...mine.draft.stops[1], audio }) });
+  const theirs = await publish(colleague, await replace(mine));
+  await world.advance(29 * DAY_MS);
+  expect(await statusAt(world, trackUrl)).toBe(404);
+  const again = await change(editor, { ...mine, revision: theirs.revision }, {});
+  expect((await editor.api(draftsApi.preview, { params: mine })).stops[1].audioUrl).toBe(mine.draft.stops[1].audio.url);
+
+  const last = await replace(again);
+  await world.advance(29 * DAY_MS);
+  await editor.api(draftsApi.get, { params: mine });
+  await world.advance(2 * DAY_MS);
+  await expect(change(editor, { ...mine, revision: last.revision }, {})).rejects.toThrow(
+    'Stop 2 (Cathedral) has audio that was not found.',
+  );
+  for (const { url } of (await read(editor, mine)).files) expect(await statusAt(world, url)).toBe(200);
 });
 
 test('a stop far outside the region, or a missing part, is named, and the draft is kept', async ({ world }) => {
@@ -93,7 +122,9 @@ test('a stop far outside the region, or a missing part, is named, and the draft 
   expect(titlesOf(await editor.api(draftsApi.preview, { params: saved }))).toEqual(titlesOf({ stops }));
 });
 
-test('a private walk has notes and no audio, is listed nowhere, and goes with its owner', async ({ world }) => {
+test('a private walk has notes and no audio, is listed for its owner alone, and goes with its owner', async ({
+  world,
+}) => {
   const [owner, other] = [await world.person(), await world.person()];
   const mine = { id: randomUUID(), ownerId: owner.id, regionId: 'porto', title: 'My day', stops: STOPS };
   await savePrivateWalk(world.ctx, mine);
@@ -105,6 +136,8 @@ test('a private walk has notes and no audio, is listed nowhere, and goes with it
     stops: [{ transcript: 'Lunch', audioUrl: null }],
   });
   expect(await list(owner)).toEqual([]);
+  expect((await owner.api(walkaboutsApi.listPrivate)).items).toMatchObject([{ id: mine.id, stopCount: 1 }]);
+  expect((await other.api(walkaboutsApi.listPrivate)).items).toEqual([]);
   expect(await walkabouts.personalData.export(world.ctx, owner.id)).toMatchObject({ walks: [{ title: 'My day' }] });
   await world.ctx.db.write((tx) => walkabouts.personalData.erase(world.ctx, tx, owner.id));
   await expectProblem(read(owner, mine), 404, 'not_found');

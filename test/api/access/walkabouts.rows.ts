@@ -24,6 +24,7 @@ async function onPrivateWalk({ owner }, world) {
 
 export const rows = [
   { endpoint: walkaboutsApi.list, allowed: SIGNED_IN, arrange: () => ({ params: { id: 'porto' } }) },
+  { endpoint: walkaboutsApi.listPrivate, allowed: SIGNED_IN },
   { endpoint: walkaboutsApi.get, allowed: SIGNED_IN, arrange: on(publishWalk) },
   { endpoint: walkaboutsApi.get, allowed: [], arrange: on(saveWalk) },
   { endpoint: walkaboutsApi.get, allowed: ['owner'], arrange: onPrivateWalk },

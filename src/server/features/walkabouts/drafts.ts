@@ -1,17 +1,16 @@
+import { isEqual } from 'es-toolkit';
 import { AUDIO_TYPE } from '../../../contract/audio.ts';
 import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
 import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabout-drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
-import type { Sql, Transaction } from '../../db/db.ts';
+import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { WalkaboutRow } from '../../db/tables/walkabouts.ts';
-import { attachMedia, moveMedia, removeMedia, storeFile } from '../media/index.ts';
-import { assemble, joinRecordings, publishedColumns, urlsOf } from './assemble.ts';
+import { attachMedia, storeFile } from '../media/index.ts';
+import { assemble, joinRecordings, publishedColumns } from './assemble.ts';
+import { attachFiles, DRAFT_FILES, publishedOf, removeFiles, retireTrack, sortFiles } from './files.ts';
 import { dutyRegionOf, refuseOutside } from './routes.ts';
-
-export const PUBLIC_FILES = 'walkabout';
-export const DRAFT_FILES = 'walkabout-draft';
 
 export function findEditable(sql: Sql, user: UserRow, id: string): Promise<WalkaboutRow | undefined> {
   return sql
@@ -37,21 +36,6 @@ export function toSavedDraft(row: Pick<WalkaboutRow, 'id' | 'revision' | 'publis
 
 function editedElsewhere(): Problem {
   return conflict('edited_elsewhere', 'Someone else has saved this walkabout since you opened it.');
-}
-
-function publishedUrlsOf({ published }: WalkaboutRow): string[] {
-  if (!published) return [];
-  const { files, trackUrl }: Walkabout = JSON.parse(published);
-  return [...files.map(({ url }) => url), ...(trackUrl ? [trackUrl] : [])];
-}
-
-/** What is published is public, the rest of the draft is for its editors, and anything else goes. */
-async function sortFiles(ctx: Context, tx: Transaction, row: WalkaboutRow): Promise<SavedDraft> {
-  const saved = toSavedDraft(row);
-  await moveMedia(tx, { kind: PUBLIC_FILES, id: row.id }, DRAFT_FILES);
-  await moveMedia(tx, { kind: DRAFT_FILES, id: row.id }, PUBLIC_FILES, publishedUrlsOf(row));
-  await removeMedia(ctx, tx, { subjectKind: DRAFT_FILES, subjectId: row.id }, urlsOf(saved.draft));
-  return saved;
 }
 
 export async function saveDraft(
@@ -87,14 +71,9 @@ export async function saveDraft(
       if (current.draft !== text) throw editedElsewhere();
       return toSavedDraft(current);
     }
-    const subject = { kind: DRAFT_FILES, id };
-    await moveMedia(tx, { kind: PUBLIC_FILES, id }, DRAFT_FILES);
-    for (const [index, { audio, imageUrl }] of draft.stops.entries()) {
-      if (audio)
-        await attachMedia(tx, { url: audio.url, field: `stops.${index}.audio`, type: 'audio' }, user.id, subject);
-      if (imageUrl) await attachMedia(tx, { url: imageUrl, field: `stops.${index}.imageUrl` }, user.id, subject);
-    }
-    return sortFiles(ctx, tx, row);
+    await attachFiles(tx, user.id, id, draft);
+    await sortFiles(ctx, tx, row);
+    return toSavedDraft(row);
   });
 }
 
@@ -102,6 +81,8 @@ export function assembleDraft(ctx: Context, row: WalkaboutRow): ReturnType<typeo
   const known = { id: row.id, regionId: row.regionId, version: row.revision, isPrivate: false };
   return assemble(ctx, known, JSON.parse(row.draft));
 }
+
+const audioOf = ({ stops }: Walkabout): (string | null)[] => stops.map(({ audioUrl }) => audioUrl);
 
 export async function publish(ctx: Context, user: UserRow, id: string, revision: number): Promise<SavedDraft> {
   const before = await loadEditable(ctx.db.sql, user, id);
@@ -111,7 +92,9 @@ export async function publish(ctx: Context, user: UserRow, id: string, revision:
   if (before.publishedRevision === revision) return toSavedDraft(before);
 
   const { walkabout, recordings } = await assembleDraft(ctx, before);
-  const trackUrl = await storeFile(ctx, user.id, AUDIO_TYPE, await joinRecordings(recordings));
+  const former = publishedOf(before);
+  const keptUrl = former && isEqual(audioOf(former), audioOf(walkabout)) ? former.trackUrl : null;
+  const trackUrl = keptUrl ?? (await storeFile(ctx, user.id, AUDIO_TYPE, await joinRecordings(recordings)));
   return ctx.db.write(async (tx) => {
     const row = await tx.sql
       .updateTable('walkabouts')
@@ -121,8 +104,12 @@ export async function publish(ctx: Context, user: UserRow, id: string, revision:
       .returningAll()
       .executeTakeFirst();
     if (!row) throw editedElsewhere();
-    await attachMedia(tx, { url: trackUrl, field: 'stops', type: 'audio' }, user.id, { kind: DRAFT_FILES, id });
-    return sortFiles(ctx, tx, row);
+    if (!keptUrl) {
+      await attachMedia(tx, { url: trackUrl, field: 'stops', type: 'audio' }, user.id, { kind: DRAFT_FILES, id });
+      if (former?.trackUrl) await retireTrack(ctx, tx, id, former.trackUrl);
+    }
+    await sortFiles(ctx, tx, row);
+    return toSavedDraft(row);
   });
 }
 
@@ -135,7 +122,8 @@ export async function unpublish(ctx: Context, user: UserRow, id: string): Promis
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow(() => notFound('walkabout'));
-    return sortFiles(ctx, tx, row);
+    await sortFiles(ctx, tx, row);
+    return toSavedDraft(row);
   });
 }
 
@@ -148,6 +136,6 @@ export async function removeWalkabout(ctx: Context, user: UserRow, id: string): 
       .$if(!isEditable, (query) => query.where('ownerId', '=', user.id))
       .returning('id')
       .executeTakeFirstOrThrow(() => notFound('walkabout'));
-    for (const subjectKind of [PUBLIC_FILES, DRAFT_FILES]) await removeMedia(ctx, tx, { subjectKind, subjectId: id });
+    await removeFiles(ctx, tx, id);
   });
 }

@@ -8,17 +8,16 @@ import { runInSubprocess } from '../../subprocess/run.ts';
 import { loadRegion } from '../regions/index.ts';
 import {
   assembleDraft,
-  DRAFT_FILES,
   findEditable,
   loadEditable,
-  PUBLIC_FILES,
   publish,
   removeWalkabout,
   saveDraft,
   toSavedDraft,
   unpublish,
 } from './drafts.ts';
-import { privateWalks } from './private.ts';
+import { DRAFT_FILES, FORMER_TRACKS, PUBLIC_FILES, removeDroppedFiles, removeFormerTracks } from './files.ts';
+import { listPrivateWalks, privateWalks } from './private.ts';
 import { dutyRegionOf, refuseOutside, routeThrough } from './routes.ts';
 
 export { publish, saveDraft } from './drafts.ts';
@@ -41,6 +40,11 @@ export const walkabouts: Feature = {
       const region = await loadRegion(db.sql, params.id);
       return { items: await listWalkabouts(db.sql, region.id), next: null };
     }),
+
+    route(walkaboutsApi.listPrivate, async ({ db }, { user }) => ({
+      items: await listPrivateWalks(db.sql, user.id),
+      next: null,
+    })),
 
     route(walkaboutsApi.get, async ({ db }, { user, params }) => {
       const row = await db.sql
@@ -90,9 +94,11 @@ export const walkabouts: Feature = {
       return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input);
     }),
   ],
+  jobs: [removeDroppedFiles, removeFormerTracks],
   personalData: privateWalks,
   mediaReaders: {
     [PUBLIC_FILES]: 'public',
+    [FORMER_TRACKS]: 'public',
     [DRAFT_FILES]: async ({ db }, user, id) => (await findEditable(db.sql, user, id)) !== undefined,
   },
 };

@@ -1,8 +1,9 @@
 import type { Position } from '../../../contract/geo.ts';
 import { notFound, parseInput } from '../../../contract/problem.ts';
 import { Draft } from '../../../contract/walkabout-drafts.ts';
-import type { Walkabout } from '../../../contract/walkabouts.ts';
+import type { Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
+import type { Sql } from '../../db/db.ts';
 import type { PersonalData } from '../../feature.ts';
 import { loadRegion } from '../regions/index.ts';
 import { assemble, publishedColumns } from './assemble.ts';
@@ -44,6 +45,16 @@ export async function savePrivateWalk(
     await sql.updateTable('walkabouts').set(publishedColumns(saved)).where('id', '=', id).execute();
     return saved;
   });
+}
+
+export async function listPrivateWalks(sql: Sql, ownerId: string): Promise<WalkaboutSummary[]> {
+  const rows = await sql
+    .selectFrom('walkabouts')
+    .select('summary')
+    .where('ownerId', '=', ownerId)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return rows.flatMap(({ summary }) => (summary ? [JSON.parse(summary)] : []));
 }
 
 export const privateWalks: PersonalData = {
