@@ -36,7 +36,12 @@ export const PushTarget = z.discriminatedUnion('channel', [
     address: Address,
     keys: z.object({ p256dh: base64UrlOf(65), auth: base64UrlOf(16) }),
   }),
-  z.object({ channel: z.literal('fcm'), address: Address }),
+  z.object({
+    channel: z.literal('fcm'),
+    address: Address,
+    /** Set by the Android app, which shows data messages itself. */
+    showsData: z.boolean().optional(),
+  }),
 ]);
 export type PushTarget = z.infer<typeof PushTarget>;
 

@@ -3,18 +3,19 @@ import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import { notificationsApi } from '../../src/contract/notifications.ts';
 import { HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
+import { notify } from '../../src/server/features/notifications/index.ts';
 import { expectProblem, openWorld, test } from '../support/api.ts';
-import { fcmError, startFcm } from '../support/services/fcm.ts';
+import { fcmError, shownOnAndroid, startFcm } from '../support/services/fcm.ts';
 
 const PHONE = { channel: 'fcm', address: 'token-of-a-phone' };
 const FINGERPRINT = Array(32).fill('AB').join(':');
 
-async function expertWithPhone() {
+async function expertWithPhone(phone = PHONE) {
   const world = await openWorld();
   const fcm = await startFcm(world);
   onTestFinished(fcm.close);
   const expert = await world.person('medical_expert');
-  await expert.api(notificationsApi.subscribe, { body: PHONE });
+  await expert.api(notificationsApi.subscribe, { body: phone });
   async function ask() {
     const traveller = await world.person();
     const chat = await traveller.ask('medical');
@@ -23,7 +24,7 @@ async function expertWithPhone() {
     return chat;
   }
   const devices = async () => (await world.ctx.db.sql.selectFrom('pushDevices').selectAll().execute()).length;
-  return { world, fcm, ask, devices };
+  return { world, fcm, expert, ask, devices };
 }
 
 test('a medical chat reaches the expert’s phone once, with no symptoms, and expires within the hour', async () => {
@@ -47,6 +48,26 @@ test('a medical chat reaches the expert’s phone once, with no symptoms, and ex
   expect(message.apns.headers['apns-collapse-id'].length).toBeLessThanOrEqual(64);
   expect(Math.abs(message.apns.headers['apns-expiration'] * 1000 - world.clock.now() - HOUR_MS)).toBeLessThan(
     MINUTE_MS,
+  );
+});
+
+test('on Android an urgent alert is neither replaced nor held up by a run of chat messages', async () => {
+  const { world, fcm, expert, ask } = await expertWithPhone({ ...PHONE, showsData: true });
+  async function chatter(count) {
+    for (let sent = 0; sent < count; sent++) {
+      const news = { title: 'New message', body: 'Open the chat.', path: '/chat/another' };
+      await world.ctx.db.write((tx) => notify(world.ctx, tx, [expert.id], news));
+      await world.advance();
+    }
+  }
+  await chatter(20);
+  const { id } = await ask();
+  await chatter(1);
+  const alert = { title: 'A traveller is waiting', path: `/chat/${id}`, channelId: 'urgent' };
+  for (const wasOutOfReach of [false, true])
+    expect(shownOnAndroid(fcm.messages, { wasOutOfReach })).toMatchObject([{ title: 'New message' }, alert]);
+  expect(fcm.messages.map(({ android }) => android)).toEqual(
+    Array(22).fill({ priority: 'high', ttl: expect.any(String) }),
   );
 });
 

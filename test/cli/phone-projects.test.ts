@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { syncPhoneProjects } from '../../scripts/build-phone.ts';
 import { findNodeForCapacitor } from '../../scripts/tools.ts';
+import { ANDROID_CHANNELS } from '../../src/contract/notifications.ts';
 import { APP_LINK_PREFIXES } from '../../src/server/http/app-links.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { nativeSourceOf, PLUGIN_PACKAGES, readProjectFile } from '../support/native/sources.ts';
@@ -19,7 +20,7 @@ const LOCATION = {
 /** What each plugin's README asks the app to declare, for the parts of it that are in use. */
 const NEEDS = {
   '@aparajita/capacitor-secure-storage': {},
-  '@capacitor-firebase/messaging': { entitlements: ['aps-environment'] },
+  '@capacitor-firebase/messaging': { entitlements: ['aps-environment'], services: ['.NotificationService'] },
   '@capacitor/app': { entitlements: ['com.apple.developer.associated-domains'] },
   '@capacitor/app-launcher': {},
   '@capacitor/camera': { usage: ['Camera', 'PhotoLibrary', 'PhotoLibraryAdd'] },
@@ -63,13 +64,31 @@ test('Android declares what the plugins need and nothing else', () => {
   expect(declared('application', 'android:allowBackup')).toEqual(['false']);
 });
 
+test('Android’s own notification service takes the place of the plugin’s, and names only what is there', () => {
+  const plugin = 'node_modules/@capacitor-firebase/messaging/android';
+  const [{ attribs }] = elements(`${plugin}/src/main/AndroidManifest.xml`, 'service');
+  const services = elements('android/app/src/main/AndroidManifest.xml', 'service').map((each) => each.attribs);
+  expect(services).toContainEqual({ 'android:name': attribs['android:name'], 'tools:node': 'remove' });
+  const service = readProjectFile('android/app/src/main/java/org/example/travelassistant/NotificationService.java');
+  expect(service).toContain(`import ${attribs['android:name']};`);
+  expect(service).toContain(`"${ANDROID_CHANNELS.urgent.id}"`);
+  const [, tapKey] = nativeSourceOf('@capacitor-firebase/messaging', 'android').match(/bundle\.containsKey\((".*?")\)/);
+  expect(service).toContain(`putExtra(${tapKey}`);
+  const [, version] = readProjectFile('android/variables.gradle').match(/firebaseMessagingVersion = ('.*')/);
+  expect(readProjectFile(`${plugin}/build.gradle`)).toContain(`firebaseMessagingVersion : ${version}`);
+});
+
 test('every resource that the Android project names is there', () => {
   const main = packagePath('android/app/src/main');
-  const files = readdirSync(main, { recursive: true }).filter((name) => /^(res\/.*\.|AndroidManifest)/.test(name));
-  const xml = files.flatMap((name) => (name.endsWith('.xml') ? readFileSync(join(main, name), 'utf8') : [])).join('');
+  const files = readdirSync(main, { recursive: true }).filter((name) =>
+    /^((res|java)\/.*\.|AndroidManifest)/.test(name),
+  );
+  const xml = files
+    .flatMap((name) => (/\.(xml|java)$/.test(name) ? readFileSync(join(main, name), 'utf8') : []))
+    .join('');
   const isThere = ([, kind, name]) =>
     xml.includes(`<${kind} name="${name}"`) || files.some((file) => file.match(`res/${kind}[^/]*/${name}\\.`));
-  const named = [...xml.matchAll(/@(\w+)\/([\w.]+)/g)];
+  const named = [...xml.matchAll(/@(\w+)\/([\w.]+)/g), ...xml.matchAll(/\bR\.(\w+)\.(\w+)/g)];
   expect(named.length).toBeGreaterThan(10);
   expect(named.filter((each) => !isThere(each)).map(([whole]) => whole)).toEqual([]);
 });

@@ -16,9 +16,17 @@ const KeyFile = z.object({ project_id: z.string(), client_email: z.string(), pri
 /** A mismatched credential is not among them: it may be this server's fault, and would cost every phone its address. */
 const GONE = /^messaging\/(registration-token-not-registered|invalid-registration-token)$/;
 
-function messageFor(token: string, notification: Notification, lifetimeMs: number, nowMs: number): Message {
+function messageFor(
+  { address: token, showsData }: TargetOn<'fcm'>,
+  notification: Notification,
+  lifetimeMs: number,
+  nowMs: number,
+): Message {
   const { title, body, path, tag = path, urgent } = notification;
   const channelId = ANDROID_CHANNELS[urgent ? 'urgent' : 'usual'].id;
+  // Firebase keeps only the latest waiting notification message and throttles them, but delivers every data message.
+  if (showsData)
+    return { token, data: { title, body, path, tag, channelId }, android: { priority: 'high', ttl: lifetimeMs } };
   return {
     token,
     notification: { title, body },
@@ -64,9 +72,9 @@ export function createFcm(account: ServiceAccount, clock: Clock, overrides?: App
     name: 'Firebase Cloud Messaging',
     accepts: () => true,
 
-    async send({ address }, notification, lifetimeMs) {
+    async send(target, notification, lifetimeMs) {
       const messaging = await open();
-      return messaging.send(messageFor(address, notification, lifetimeMs, clock.now())).then(
+      return messaging.send(messageFor(target, notification, lifetimeMs, clock.now())).then(
         () => 'sent',
         (error: Error) => (isGone(error) ? 'gone' : Promise.reject(error)),
       );

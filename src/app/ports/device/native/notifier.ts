@@ -40,7 +40,7 @@ export function createNativeNotifier(hasPush: boolean): Notifier {
         throw new DeviceError('unavailable', 'This phone could not reach its notification service.');
       });
       localStorage.setItem(ADDRESS_KEY, token);
-      return { channel: 'fcm', address: token };
+      return { channel: 'fcm', address: token, showsData: Capacitor.getPlatform() === 'android' };
     },
     async unsubscribe() {
       const address = localStorage.getItem(ADDRESS_KEY) ?? undefined;

@@ -5,6 +5,8 @@
     <string name="package_name">org.example.travelassistant</string>
     <string name="custom_url_scheme">org.example.travelassistant</string>
     <string name="link_host">travel.example.org</string>
+    <string name="missed_title">Some notifications were missed</string>
+    <string name="missed_body">Open the app to see what is waiting.</string>
     <string name="audio_player_service_description">Plays a walkabout while the phone is locked.</string>
     <string name="capacitor_background_geolocation_notification_channel_name">Walkabouts</string>
     <string name="capacitor_background_geolocation_notification_icon">mipmap/ic_notification</string>
