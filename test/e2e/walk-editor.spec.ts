@@ -5,24 +5,7 @@ import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { addListing } from '../support/editing.ts';
 import { change, gpx, STOPS, tone } from '../support/walks.ts';
-import { expectSound, withoutMap } from './walk-steps.ts';
-
-async function pickFile(page, name, content) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
-  await chooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-/** The recorder is the browser's own. Only what it hears is made up. */
-const withMicrophone = (page) =>
-  page.addInitScript(() => {
-    navigator.mediaDevices.getUserMedia = async () => {
-      window.microphone = new AudioContext();
-      const [voice, sink] = [window.microphone.createOscillator(), window.microphone.createMediaStreamDestination()];
-      voice.connect(sink);
-      voice.start();
-      return sink.stream;
-    };
-  });
+import { expectSound, pickFile, withMicrophone, withoutMap } from './walk-steps.ts';
 
 test('an editor builds, previews and publishes a walk, and no bad file or clash loses the draft', async ({
   world,

@@ -100,3 +100,20 @@ export async function playSampleWalk(page) {
   const picture = page.getByRole('img', { name: stops.at(-1).title, exact: true });
   await expect.poll(() => picture.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 }
+
+export async function pickFile(page, name, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
+  await chooser.setFiles({ name: 'file', mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** The recorder is the browser's own. Only what it hears is made up. */
+export const withMicrophone = (page) =>
+  page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      window.microphone = new AudioContext();
+      const [voice, sink] = [window.microphone.createOscillator(), window.microphone.createMediaStreamDestination()];
+      voice.connect(sink);
+      voice.start();
+      return sink.stream;
+    };
+  });

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { approach, directionTo, waitingStops } from '../../src/contract/arrival.ts';
+import { approach, directionTo, waitingStops } from '../../src/app/features/walkabouts/player/arrival.ts';
 
 const at = (northM, eastM = 0) => ({ lat: 41 + northM / 111_195, lon: -8 + eastM / 83_920 });
 const stopsAt = (places) => places.map((place, index) => ({ ...place, order: index + 1 }));
 const fixAt = (second, place, accuracyM = 10) => ({ ...place, accuracyM, takenAt: second * 1000 });
 
-/** The stops that start, as the player's timer would start them between fixes. */
+/** The stops that start, as the player starts them. */
 function walk(stops, fixes) {
   const started = [];
   let state = {};

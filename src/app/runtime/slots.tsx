@@ -5,6 +5,7 @@ import type { City } from '../../contract/regions.ts';
 import type { Walkabout } from '../../contract/walkabouts.ts';
 import { Boundary } from './Boundary.tsx';
 import { useStore } from './context.ts';
+import type { FieldUpload } from './form-uploads.ts';
 import { hasStarted } from './started.ts';
 
 /** The places where one feature shows something on another's screen, with what each is given. */
@@ -45,8 +46,8 @@ interface SlotProps {
   audioGuide: { audioUrl: string; title: string; path: string };
   /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
   expertTools: { insert(text: string): void };
-  /** In an editor's form: records or uploads audio, and gives the address to save. */
-  audioField: { audioUrl: string | null; onChange(recording: { url: string } | null): void };
+  /** In an editor's form: records or uploads audio. */
+  audioField: { audioUrl: string | null; upload: FieldUpload; onRemove(): void };
   staffWork: object;
   /** Rows of a list. */
   staffTools: object;

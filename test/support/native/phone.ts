@@ -9,7 +9,9 @@ import { test as base, expect, signIn } from '../browser.ts';
 import { PORTO } from '../world.ts';
 import { fakeAudioPlayer } from './audio.ts';
 import { attachBridge } from './bridge.ts';
-import { fakeFilesystem, fakeLocation, fakeOthers } from './plugins.ts';
+import { fakeLocation } from './location.ts';
+import { fakeLock } from './lock.ts';
+import { fakeFilesystem, fakeOthers } from './plugins.ts';
 
 /** The browser tests' fixtures, where `phone` opens the phone app's bundle and `page.native` is the phone around it. */
 export const test = base.extend({
@@ -52,7 +54,7 @@ export const test = base.extend({
         secrets: new Map(),
         delivered: [],
       };
-      const [location, audio] = [fakeLocation(state), fakeAudioPlayer(page, platform)];
+      const [location, audio] = [fakeLocation(state, platform), fakeAudioPlayer(page, platform)];
       const plugins = {
         ...fakeOthers(state),
         ...location,
@@ -60,7 +62,7 @@ export const test = base.extend({
         Filesystem: fakeFilesystem(site.folder),
       };
       const bridge = await attachBridge(page, platform, plugins, faults);
-      page.native = Object.assign(state, bridge, location, { press: audio.press });
+      page.native = Object.assign(state, bridge, location, audio.phone, await fakeLock(page, state, platform));
       page.on('request', (request) => request.isNavigationRequest() && bridge.forgetListeners());
       page.on('console', (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
       await prepare(page);

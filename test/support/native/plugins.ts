@@ -27,44 +27,6 @@ export function fakeFilesystem(folder) {
   );
 }
 
-/** `state.location` is the permission, and `state.answer` is what the person says when asked for it. */
-export function fakeLocation(state) {
-  const watches = new Map();
-  let service = null;
-  const status = () => ({ location: state.location, coarseLocation: state.location });
-  function isRefused() {
-    if (state.location === 'prompt') state.location = state.answer;
-    return state.location !== 'granted' && new Rejection({ code: 'OS-PLUG-GLOC-0003' });
-  }
-  const coords = () => ({ latitude: state.position.lat, longitude: state.position.lon, accuracy: 8 });
-
-  return {
-    Geolocation: {
-      checkPermissions: status,
-      requestPermissions: () => void isRefused() ?? status(),
-      getCurrentPosition: () => isRefused() || { coords: coords(), timestamp: Date.now() },
-      watchPosition: (_, { callbackId, reply }) => isRefused() || void watches.set(callbackId, reply),
-      clearWatch: ({ id }) => void watches.delete(id),
-    },
-    BackgroundGeolocation: {
-      start(_, { reply }) {
-        if (service || state.location !== 'granted') return new Rejection({});
-        service = reply;
-      },
-      stop() {
-        service = null;
-      },
-    },
-    isServiceRunning: () => service !== null,
-    /** A locked phone reports only through the background service. */
-    async moveTo(position, time = Date.now()) {
-      state.position = position;
-      await service?.({ ...coords(), time });
-      if (!state.isLocked) for (const reply of watches.values()) await reply({ coords: coords(), timestamp: time });
-    },
-  };
-}
-
 export function fakeOthers(state) {
   const done = () => undefined;
   return {

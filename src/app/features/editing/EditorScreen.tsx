@@ -110,7 +110,8 @@ export function AudioSection<Values extends { audioUrl: string | null }>({
       <Slot
         name="audioField"
         audioUrl={editor.data?.audioUrl ?? null}
-        onChange={(recording) => editor.change({ audioUrl: recording?.url ?? null } as Partial<Values>)}
+        upload={editor.audio}
+        onRemove={() => editor.change({ audioUrl: null } as Partial<Values>)}
       />
     </div>
   );

@@ -4,9 +4,10 @@ import { useMemo, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { editingApi } from '../../../contract/editing.ts';
-import { type FieldError, Problem } from '../../../contract/problem.ts';
+import { conflict, type FieldError, Problem } from '../../../contract/problem.ts';
 import { useSession } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
+import { type FieldUpload, useFormUploads } from '../../runtime/form-uploads.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { type Fetched, refetch } from '../../runtime/queries.ts';
 import { showToast } from '../../ui/toast.ts';
@@ -37,6 +38,7 @@ export interface Editor<Values> extends Fetched<Values> {
   /** Why the last save failed. */
   failure: unknown;
   obstacle: Obstacle<Values> | undefined;
+  audio: FieldUpload;
   errorOf(field: string): string | undefined;
   change(update: Partial<Values> | ((values: Values) => Partial<Values>)): void;
   /** `extra` is for this save alone, such as a new status. */
@@ -78,6 +80,15 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
   const latest = useRef(draft);
   latest.current = draft;
 
+  const uploads = useFormUploads({
+    form: key,
+    path: `${kind.listPath}/${id}`,
+    isReady: draft !== undefined,
+    onUploaded(_, { url }) {
+      if (latest.current) keep({ ...latest.current, values: { ...latest.current.values, audioUrl: url } });
+    },
+  });
+
   function keep(next: Draft<Values>): void {
     latest.current = next;
     setTyped(isEqual(next.values, next.base) ? null : next);
@@ -86,6 +97,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
   async function leave(message: string): Promise<void> {
     await Promise.all([refreshCatalogue(session, regionId), refetch(session, editingApi.listGuides)]);
     setTyped(null);
+    uploads.discard();
     setNewId(uuid());
     setState({});
     showToast(message);
@@ -115,6 +127,15 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     await leave(isJoined ? 'Saved, together with another editor’s changes.' : 'Saved.');
   }
 
+  async function save(extra: Partial<Values>): Promise<void> {
+    if ((await uploads.settle()).length > 0)
+      throw conflict(
+        'not_uploaded',
+        'Not saved yet, as the new audio has not been uploaded. Try it again, or discard it.',
+      );
+    if (latest.current) await send(latest.current, extra);
+  }
+
   function run(work: () => Promise<void>): void {
     setState({ isSaving: true });
     work().catch((failure: unknown) => setState({ failure, errors: failure instanceof Problem ? failure.errors : [] }));
@@ -138,10 +159,11 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     error: typed === undefined ? undefined : stored.error,
     retry: () => void stored.refetch(),
     isNew: id === NEW || draft?.version === null,
-    isChanged: Boolean(typed),
+    isChanged: Boolean(typed) || uploads.hasAny(),
     isSaving: state.isSaving ?? false,
     failure: state.failure,
     obstacle: state.obstacle,
+    audio: uploads.at('guide', 'audio'),
     errorOf: (name) => errors.find(({ field }) => field.split('.')[0] === name)?.message,
     change(update) {
       const now = latest.current;
@@ -152,9 +174,10 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
       const left = errors.filter(({ field }) => !fixed.includes(field.split('.')[0] ?? ''));
       if (left.length < errors.length) setState({ errors: left });
     },
-    save: (extra = {}) => draft && run(() => send(draft, extra)),
+    save: (extra = {}) => draft && run(() => save(extra)),
     dismiss: () => setState({}),
     discard() {
+      uploads.discard();
       setTyped(null);
       setState({});
     },

@@ -2,16 +2,15 @@ import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { MIN_PLAN_STOPS, type plansApi } from '../../../contract/plans.ts';
 import { MINUTE_MS } from '../../../contract/time.ts';
-import { walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useIsOnline, useSession } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { usePosition } from '../../runtime/position.ts';
-import { queryKeyOf } from '../../runtime/queries.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Failure } from '../../ui/Notice.tsx';
-import { downloadWalk } from '../walkabouts/index.ts';
+import { receivePrivateWalk } from '../walkabouts/index.ts';
 
 const RENEW_POSITION_MS = MINUTE_MS;
 
@@ -31,8 +30,7 @@ export function MakeWalk({ endpoint, id, placeCount }: MakeWalkProps): ReactNode
       params: { id },
       body: { start: fix && { lat: fix.lat, lon: fix.lon } },
     });
-    session.queries.setQueryData(queryKeyOf(walkaboutsApi.get, { params: { id: walk.id } }), walk);
-    await downloadWalk(session, walk);
+    await receivePrivateWalk(session, walk);
     navigation.open(walkaboutPath(walk.id));
   });
   if (placeCount < MIN_PLAN_STOPS) return null;

@@ -1,12 +1,21 @@
 import { arrowUp, footstepsOutline, locateOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { directionTo, isAt } from '../../../contract/arrival.ts';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
-import type { Stop } from '../../../contract/walkabouts.ts';
+import { MINUTE_MS } from '../../../contract/time.ts';
+import { formatMinutes, type Stop } from '../../../contract/walkabouts.ts';
+import type { Fix } from '../../ports/device/port.ts';
 import { useServices } from '../../runtime/context.ts';
+import { useNow } from '../../runtime/now.ts';
 import { type LivePosition, useLivePosition } from '../../runtime/position.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Icon } from '../../ui/Icon.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { OpenSettings } from '../../ui/OpenSettings.tsx';
+import { directionTo, isAt, isRough } from './player/arrival.ts';
+
+/** A walker covers about 40 m in this time. */
+const FRESH_MS = 30_000;
+const APPROXIMATE_M = 1000;
 
 interface OwnPosition extends Partial<Pick<LivePosition, 'fix' | 'error'>> {
   /** Given until the person has let the app look. */
@@ -20,11 +29,29 @@ export function useOwnPosition(isNeeded: boolean): OwnPosition {
   return position.isFollowed ? position : { ask: () => setIsAsked(true) };
 }
 
+const ageOf = ({ takenAt }: Fix): number => Date.now() - takenAt;
+
 function describe({ fix, error, ask }: OwnPosition, stop: Stop): string {
   if (ask) return 'How far, and which way?';
   if (error) return `No position. ${error.reason === 'denied' ? error.message : 'Still looking.'}`;
   if (!fix) return 'Finding your position…';
-  return isAt(fix, stop) ? 'You are here' : `${formatDistance(distanceM(fix, stop))} ${directionTo(fix, stop).name}`;
+  const awayM = distanceM(fix, stop);
+  if (isRough(fix) && fix.accuracyM > awayM / 2)
+    return `Your position is only known to about ${formatDistance(fix.accuracyM)}.`;
+  const way = `${formatDistance(awayM)} ${directionTo(fix, stop).name}`;
+  if (ageOf(fix) <= FRESH_MS) return isAt(fix, stop) ? 'You are here' : way;
+  const age = formatMinutes(Math.round(ageOf(fix) / MINUTE_MS));
+  return isAt(fix, stop) ? `You were here ${age} ago.` : `It was ${way}, ${age} ago.`;
+}
+
+/** No street is so narrow as to blur a fix this much, so the phone is holding the precise one back. */
+export function RoughPosition({ fix }: { fix: Fix | undefined }): ReactNode {
+  if (!fix || fix.accuracyM < APPROXIMATE_M) return null;
+  return (
+    <Notice tone="caution" icon={locateOutline} action={<OpenSettings />}>
+      Stops cannot start by themselves with an approximate position. Allow precise location, or press Play at each stop.
+    </Notice>
+  );
 }
 
 /** The way to the stop that the walker is heading for. The arrow has north up, like the map. */
@@ -39,7 +66,9 @@ export function Guidance({
 }): ReactNode {
   const { device } = useServices();
   const { fix, ask } = position;
-  const degrees = fix && !isAt(fix, stop) ? directionTo(fix, stop).degrees : undefined;
+  useNow(FRESH_MS / 6);
+  const degrees =
+    fix && ageOf(fix) <= FRESH_MS && !isRough(fix) && !isAt(fix, stop) ? directionTo(fix, stop).degrees : undefined;
   return (
     <div className="walk-guidance">
       <span className="walk-arrow" style={{ rotate: `${degrees ?? 0}deg` }}>

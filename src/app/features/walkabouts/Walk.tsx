@@ -1,9 +1,9 @@
 import { checkmark, flagOutline, volumeHigh } from 'ionicons/icons';
 import { type ReactNode, useRef } from 'react';
-import { isAt } from '../../../contract/arrival.ts';
 import { formatClock } from '../../../contract/audio.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import { formatMinutes, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
+import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Switch } from '../../ui/Form.tsx';
@@ -12,14 +12,15 @@ import { Card, List, Section } from '../../ui/List.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Pressable } from '../../ui/Pressable.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { Guidance, useOwnPosition } from './Guidance.tsx';
+import { Guidance, RoughPosition, useOwnPosition } from './Guidance.tsx';
+import { isAt } from './player/arrival.ts';
 import { Controls } from './player/Controls.tsx';
 import { RouteMap, StraightLines } from './RouteMap.tsx';
 import { StopCard } from './StopCard.tsx';
 import { useWalking, type Walking } from './walking.ts';
 
 function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking; stop: Stop }): ReactNode {
-  const { listening, chapter, goTo, opening } = walking;
+  const { listening, place, chapter, goTo, opening } = walking;
   const onPrevious = stop.order > 1 ? (): void => goTo(stop.order - 1) : undefined;
   const onNext = stop.order < walk.stopCount ? (): void => goTo(stop.order + 1) : undefined;
   return (
@@ -41,6 +42,7 @@ function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking;
       {chapter ? (
         <Controls
           listening={listening}
+          atSec={place?.atSec ?? 0}
           span={chapter}
           isBusy={opening.isBusy && !walk.trackUrl}
           onPlay={walking.resume}
@@ -63,7 +65,7 @@ function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking;
 function StopRow({ stop, walking, onClick }: { stop: Stop; walking: Walking; onClick(): void }): ReactNode {
   const isCurrent = stop === walking.stop;
   const isPlaying = isCurrent && walking.listening?.isPlaying;
-  const isHeard = walking.listening?.started.includes(stop.order);
+  const isHeard = walking.place?.started.includes(stop.order);
   return (
     <li className="row">
       <Pressable className="row-body" aria-current={isCurrent} onClick={onClick}>
@@ -92,10 +94,11 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
   const walking = useWalking(walk, path);
   const { listening, stop } = walking;
   const position = useOwnPosition(listening?.startsOnArrival === true);
+  const { stayInBackground } = useServices().device.location;
   const card = useRef<HTMLDivElement>(null);
   if (!stop) return null;
 
-  const isReached = listening?.started.includes(stop.order) || (position.fix && isAt(position.fix, stop));
+  const isReached = walking.place?.started.includes(stop.order) || (position.fix && isAt(position.fix, stop));
   const heading = (isReached && !listening?.isFinished && walk.stops[stop.order]) || stop;
   const facts = [formatDistance(walk.distanceM), formatMinutes(walk.durationMin), `${walk.stopCount} stops`];
   function choose(order: number): void {
@@ -136,12 +139,15 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
               label="Start each stop when I arrive"
               detail={
                 listening?.startsOnArrival
-                  ? 'It waits after each stop. Keep the app open.'
+                  ? stayInBackground
+                    ? 'It waits after each stop, also with the screen locked.'
+                    : 'It waits after each stop. Keep the app open.'
                   : 'Off: it plays straight through, also with the screen locked.'
               }
               checked={listening?.startsOnArrival === true}
               onChange={walking.setStartsOnArrival}
             />
+            {listening?.startsOnArrival && <RoughPosition fix={position.fix} />}
           </Card>
         )}
       </div>

@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
-import { walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
-import { useApi } from '../../runtime/queries.ts';
 import { Screen } from '../../ui/Screen.tsx';
 import { Loaded } from '../../ui/States.tsx';
 import { DownloadCard } from './downloads/DownloadCard.tsx';
 import { createDownloads } from './downloads/downloads.ts';
+import { useLatestWalk } from './latest.ts';
 import { Walk } from './Walk.tsx';
 
 export default function WalkaboutScreen(): ReactNode {
   const { id = '' } = useParams();
   const downloads = useStore(useEngine(createDownloads).all);
-  const fetched = useApi(walkaboutsApi.get, { params: { id } }, { save: 'private' });
-  // The device's copy is the one that is sure to play, even if the walk has changed or been withdrawn.
-  const walk = downloads && (downloads.find((each) => each.id === id)?.whole?.walk ?? fetched.data);
+  const fetched = useLatestWalk(id);
+  const copy = downloads?.find((each) => each.id === id)?.whole?.walk;
+  // The device's copy is sure to play, even if the walk has changed or been withdrawn. A private one has nothing to play.
+  const isRemade = copy?.isPrivate && copy.version < (fetched.data?.version ?? 0);
+  const walk = downloads && (isRemade ? fetched.data : (copy ?? fetched.data));
   if (!walk) {
     return (
       <Screen title="Walkabout" back="/explore">

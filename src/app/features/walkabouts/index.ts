@@ -3,9 +3,8 @@ import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Session } from '../../runtime/session.ts';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
-export async function downloadWalk(session: Session, walk: Walkabout): Promise<void> {
-  const { createDownloads } = await import('./downloads/downloads.ts');
-  session.engine(createDownloads).start(walk);
+export async function receivePrivateWalk(session: Session, walk: Walkabout): Promise<void> {
+  await (await import('./private-walk.ts')).receive(session, walk);
 }
 
 export const walkabouts: AppFeature = {
@@ -21,6 +20,8 @@ export const walkabouts: AppFeature = {
     },
   ],
   slots: {
+    banner: lazy(() => import('./editor/UploadsBanner.tsx')),
+    signOutWarning: lazy(() => import('./editor/UploadsWarning.tsx')),
     dock: lazy(() => import('./player/MiniPlayer.tsx')),
     audioGuide: lazy(() => import('./player/AudioGuide.tsx')),
     audioField: lazy(() => import('./editor/AudioField.tsx')),

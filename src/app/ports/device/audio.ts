@@ -23,6 +23,8 @@ export interface Speaker {
   play(): Promise<boolean>;
   pause(): void;
   seek(atSec: number): void;
+  /** Brings an `onTime` now, where the time is otherwise read on a timer. */
+  checkTime?(): void;
   setRate(rate: number): void;
   describe(caption: Caption): void;
   unload(): void;

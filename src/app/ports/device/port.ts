@@ -26,6 +26,8 @@ export interface Locator {
   watch(onFix: (fix: Fix) => void, onError: (error: DeviceError) => void): () => void;
   /** Keeps the watches going while the phone is locked, until the result is called. A browser cannot. */
   stayInBackground?(): () => void;
+  /** For a tap that needs more than the approximate position, where the person can be asked again. */
+  askForPrecise?(): void;
 }
 
 export interface Secrets {
@@ -41,8 +43,8 @@ export interface Device {
   speaker(): Promise<Speaker>;
   files(): Promise<Files>;
   notifier(): Promise<Notifier>;
-  /** Fails with a DeviceError. */
-  startRecording(): Promise<Recorder>;
+  /** Fails with a DeviceError. `onSound` is given all that has been said so far, from time to time. */
+  startRecording(onSound: (soFar: Blob) => void): Promise<Recorder>;
   /** Undefined if the person backs out. Fails with a DeviceError when the camera is denied. */
   pickPhoto(source: 'camera' | 'gallery'): Promise<Blob | undefined>;
   /** Delivers, once, a photo whose `pickPhoto` never returned because the system ended the app. It waits for a listener. */

@@ -1,12 +1,13 @@
 import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { formatBytes } from '../../../../contract/bytes.ts';
-import { type Walkabout, walkaboutPath, walkaboutsApi } from '../../../../contract/walkabouts.ts';
+import { type Walkabout, walkaboutPath } from '../../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
-import { useApi } from '../../../runtime/queries.ts';
 import { IconButton } from '../../../ui/Button.tsx';
 import { List, Row, Section } from '../../../ui/List.tsx';
 import { Confirm } from '../../../ui/Sheet.tsx';
+import { useLatestWalk } from '../latest.ts';
+import { PrivateWalks } from '../PrivateWalks.tsx';
 import { createDownloads, type DownloadState } from './downloads.ts';
 
 function describe({ whole, progress }: DownloadState, latestVersion: number): string {
@@ -18,14 +19,14 @@ function describe({ whole, progress }: DownloadState, latestVersion: number): st
 function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkabout }): ReactNode {
   const downloads = useEngine(createDownloads);
   const [isAsking, setIsAsking] = useState(false);
-  const listed = useApi(walkaboutsApi.list, { params: { id: walk.regionId } }).data?.items;
+  const latest = useLatestWalk(walk.id).data;
   return (
     <>
       <Row
         icon={footstepsOutline}
         tone={download.whole ? 'info' : 'caution'}
         title={walk.title}
-        detail={describe(download, listed?.find(({ id }) => id === walk.id)?.version ?? 0)}
+        detail={describe(download, latest?.version ?? 0)}
         to={walkaboutPath(walk.id)}
         action={<IconButton icon={trashOutline} label={`Remove ${walk.title}`} onClick={() => setIsAsking(true)} />}
       />
@@ -49,9 +50,12 @@ export default function DownloadList(): ReactNode {
     return walk ? [<DownloadRow key={walk.id} download={download} walk={walk} />] : [];
   });
   return (
-    <Section title="Downloads">
-      <List>{rows}</List>
-      {rows?.length === 0 && <p className="soft">Download a walkabout from Explore, and it plays with no signal.</p>}
-    </Section>
+    <>
+      <Section title="Downloads">
+        <List>{rows}</List>
+        {rows?.length === 0 && <p className="soft">Download a walkabout from Explore, and it plays with no signal.</p>}
+      </Section>
+      <PrivateWalks />
+    </>
   );
 }

@@ -4,7 +4,9 @@ import { Walkabout, walkaboutPath } from '../../../../contract/walkabouts.ts';
 import type { Saved } from '../../../runtime/saved.ts';
 import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
+import { fetchWalk, isGone } from '../player/editions.ts';
 import { createPlayer } from '../player/player.ts';
+import { programmeOf } from '../player/programme.ts';
 import { fetchFiles } from './fetch-files.ts';
 import { planMap, removeMapsExcept } from './walk-map.ts';
 
@@ -28,6 +30,8 @@ export interface Downloads {
   /** Undefined until the device has been read. */
   all: Store<DownloadState[] | undefined>;
   start(walk: Walkabout): void;
+  /** Gives up a download of an earlier version that is under way. */
+  restart(walk: Walkabout): Promise<void>;
   /** Keeps what has come so far, for `start` to go on from. */
   cancel(id: string): void;
   remove(id: string): Promise<void>;
@@ -93,28 +97,46 @@ export function createDownloads(session: Session): Downloads {
     const whole = { walk, sizeBytes: totalBytes, savedAt: connection.now() };
     await placeFor(walk).set(PREFIX + id, { id, whole });
     show(id, { whole, partial: undefined });
-    session.engine(createPlayer).reload(walkaboutPath(id));
+    session.engine(createPlayer).renew(programmeOf(walk, walkaboutPath(id)), true);
     await sweep();
+  }
+
+  /** A file that is gone means that the walk has been published again meanwhile. */
+  async function downloadLatest(walk: Walkabout, signal: AbortSignal): Promise<void> {
+    try {
+      await download(walk, signal);
+    } catch (error) {
+      const latest = isGone(error) ? await fetchWalk(session, walk.id) : walk;
+      if (latest.version === walk.version) throw error;
+      await downloadLatest(latest, signal);
+    }
+  }
+
+  function start(walk: Walkabout): void {
+    if (running.has(walk.id)) return;
+    const cancel = new AbortController();
+    const signal = AbortSignal.any([cancel.signal, ended]);
+    const done = downloadLatest(walk, signal)
+      .catch((error: unknown) => show(walk.id, { error: signal.aborted ? undefined : error }))
+      .finally(() => {
+        running.delete(walk.id);
+        show(walk.id, { progress: undefined });
+      });
+    running.set(walk.id, { cancel, done });
+  }
+
+  async function cancel(id: string): Promise<void> {
+    running.get(id)?.cancel.abort();
+    await running.get(id)?.done;
   }
 
   return {
     all,
-    start(walk) {
-      if (running.has(walk.id)) return;
-      const cancel = new AbortController();
-      const signal = AbortSignal.any([cancel.signal, ended]);
-      const done = download(walk, signal)
-        .catch((error: unknown) => show(walk.id, { error: signal.aborted ? undefined : error }))
-        .finally(() => {
-          running.delete(walk.id);
-          show(walk.id, { progress: undefined });
-        });
-      running.set(walk.id, { cancel, done });
-    },
-    cancel: (id) => running.get(id)?.cancel.abort(),
+    start,
+    restart: (walk) => cancel(walk.id).then(() => start(walk)),
+    cancel: (id) => void cancel(id),
     async remove(id) {
-      running.get(id)?.cancel.abort();
-      await running.get(id)?.done;
+      await cancel(id);
       await Promise.all([saved, savedShared].map((place) => place.remove(PREFIX + id)));
       all.set(all.get()?.filter((each) => each.id !== id));
       await sweep();

@@ -1,4 +1,4 @@
-import { eyeOffOutline, trashOutline } from 'ionicons/icons';
+import { cloudUploadOutline, eyeOffOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
 import { invalid, Problem } from '../../../../contract/problem.ts';
@@ -18,7 +18,7 @@ import { refetch, useApi } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Field } from '../../../ui/Form.tsx';
 import { List, Row } from '../../../ui/List.tsx';
-import { Failure } from '../../../ui/Notice.tsx';
+import { Failure, Notice } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Confirm } from '../../../ui/Sheet.tsx';
 import { Loaded } from '../../../ui/States.tsx';
@@ -36,10 +36,14 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   const act = useAction(async (what: 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs') => {
     if (what === 'keepMine' || what === 'takeTheirs') {
       const theirs = receive(session, await session.api(draftsApi.get, { params }));
-      return what === 'keepMine' ? editing.save(theirs.revision) : editing.discard();
+      if (what === 'takeTheirs') return editing.discard();
+      // The choice stands even if this save fails for another reason.
+      editing.change({ revision: theirs.revision });
     }
-    const { revision, draft } = await editing.save();
-    if (what === 'save') return showToast('Draft saved.');
+    const { revision, draft, leftOut } = await editing.save();
+    if (leftOut)
+      throw invalid('stops', `${leftOut} has an upload that failed. Open it to try again. The rest is saved.`);
+    if (what === 'save' || what === 'keepMine') return showToast('Draft saved.');
     if (what === 'preview') return navigation.open(`${EDITOR_PATH}/${id}/preview`);
     const missing = whatIsMissing(draft);
     if (missing) throw invalid('stops', `${missing} The draft is saved.`);
@@ -58,6 +62,7 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   return (
     <>
       <Failure error={act.error} />
+      {act.isBusy && editing.uploads.hasAny() && <Notice icon={cloudUploadOutline}>Waiting for an upload…</Notice>}
       {act.error instanceof Problem && act.error.code === 'edited_elsewhere' ? (
         <div className="walk-actions">
           {action('takeTheirs', 'Use their version')}

@@ -2,17 +2,18 @@ import { imageOutline, locationOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { MAX_TRANSCRIPT_LENGTH } from '../../../../contract/audio.ts';
 import type { Position } from '../../../../contract/geo.ts';
-import { mediaApi } from '../../../../contract/media.ts';
 import type { Region } from '../../../../contract/regions.ts';
 import { type DraftStop, MAX_TITLE_LENGTH, whyOutside } from '../../../../contract/walkabout-drafts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
+import type { FieldUpload } from '../../../runtime/form-uploads.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Field } from '../../../ui/Form.tsx';
 import { Failure } from '../../../ui/Notice.tsx';
 import { PositionPicker } from '../../../ui/PositionPicker.tsx';
 import { StopPicture } from '../StopCard.tsx';
 import AudioField from './AudioField.tsx';
+import { UploadState } from './UploadState.tsx';
 
 interface PlaceStopProps {
   region: Region;
@@ -40,17 +41,19 @@ export function PlaceStop({ region, centre, initial, onPlace }: PlaceStopProps):
 interface StopFormProps {
   region: Region;
   stop: DraftStop;
+  audio: FieldUpload;
+  picture: FieldUpload;
   onChange(changes: Partial<DraftStop>): void;
   onRemove(): void;
   onDone(): void;
 }
 
-export function StopForm({ region, stop, onChange, onRemove, onDone }: StopFormProps): ReactNode {
-  const { api, device } = useSession();
+export function StopForm({ region, stop, audio, picture, onChange, onRemove, onDone }: StopFormProps): ReactNode {
+  const { device } = useSession();
   const [isMoving, setIsMoving] = useState(false);
   const pickPicture = useAction(async () => {
     const file = await device.pickPhoto('gallery');
-    if (file) onChange({ imageUrl: (await api(mediaApi.upload, { file })).url });
+    if (file) picture.add(file);
   });
   function moveTo(position: Position): void {
     onChange(position);
@@ -82,8 +85,9 @@ export function StopForm({ region, stop, onChange, onRemove, onDone }: StopFormP
           />
         )}
       </Field>
-      <AudioField audioUrl={stop.audio?.url ?? null} onChange={(audio) => onChange({ audio })} />
+      <AudioField audioUrl={stop.audio?.url ?? null} upload={audio} onRemove={() => onChange({ audio: null })} />
       {stop.imageUrl && <StopPicture url={stop.imageUrl} title="The stop’s picture" />}
+      <UploadState upload={picture} />
       <Failure error={pickPicture.error} />
       <div className="cluster">
         <Button

@@ -2,16 +2,23 @@ import { arrowDown, arrowUp, locationOutline, searchOutline } from 'ionicons/ico
 import { type ReactNode, useState } from 'react';
 import { formatClock } from '../../../../contract/audio.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
+import { hasVisibleText } from '../../../../contract/text.ts';
 import { MAX_STOPS, MAX_TITLE_LENGTH, TOO_MANY_STOPS } from '../../../../contract/walkabout-drafts.ts';
+import type { FormUploads } from '../../../runtime/form-uploads.ts';
+import { needsAttention } from '../../../runtime/uploads.ts';
 import { Button, IconButton } from '../../../ui/Button.tsx';
 import { List, Row, Section } from '../../../ui/List.tsx';
+import { Badge } from '../../../ui/Notice.tsx';
 import { Confirm, Sheet } from '../../../ui/Sheet.tsx';
 import { type Editing, type KeyedStop, newStop } from './editing.ts';
 import { PickListing } from './PickListing.tsx';
 import { PlaceStop, StopForm } from './StopForm.tsx';
 
-function describe({ audio, transcript }: KeyedStop): string {
-  return `${audio ? formatClock(audio.durationSec) : 'No audio'}${transcript.trim() ? '' : ' · No transcript'}`;
+function describe({ key, audio, transcript }: KeyedStop, uploads: FormUploads): ReactNode {
+  const states = [uploads.at(key, 'audio'), uploads.at(key, 'picture')].flatMap(({ current }) => current?.state ?? []);
+  if (states.some(needsAttention)) return <Badge tone="caution">Not uploaded</Badge>;
+  if (states.length > 0) return 'Uploading…';
+  return `${audio ? formatClock(audio.durationSec) : 'No audio'}${hasVisibleText(transcript) ? '' : ' · No transcript'}`;
 }
 
 interface StopsEditorProps {
@@ -23,7 +30,10 @@ interface StopsEditorProps {
 }
 
 export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorProps): ReactNode {
-  const { stops } = editing.edits;
+  const {
+    edits: { stops },
+    uploads,
+  } = editing;
   const [sheet, setSheet] = useState<'map' | 'listing' | 'remove'>();
   const onClose = (): void => setSheet(undefined);
   const open = stops.find(({ key }) => key === openKey);
@@ -34,6 +44,11 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
     editing.change({ stops: [...stops, stop] });
     onClose();
     onOpen(stop.key);
+  }
+
+  async function removeOpen(): Promise<void> {
+    if (open) uploads.discard(open.key);
+    editing.change({ stops: stops.filter((stop) => stop !== open) });
   }
 
   function mover(stop: KeyedStop, index: number, step: 1 | -1): ReactNode {
@@ -54,7 +69,7 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
           <Row
             key={stop.key}
             title={`${index + 1}. ${stop.title || 'Unnamed stop'}`}
-            detail={describe(stop)}
+            detail={describe(stop, uploads)}
             onClick={() => onOpen(stop.key)}
             action={
               <>
@@ -89,6 +104,8 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
           <StopForm
             region={region}
             stop={open}
+            audio={uploads.at(open.key, 'audio')}
+            picture={uploads.at(open.key, 'picture')}
             onChange={(changes) => editing.changeStop(open.key, changes)}
             onRemove={() => setSheet('remove')}
             onDone={() => onOpen(undefined)}
@@ -100,7 +117,7 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
         action="Remove the stop"
         isOpen={sheet === 'remove'}
         onClose={onClose}
-        onConfirm={async () => editing.change({ stops: stops.filter((stop) => stop !== open) })}
+        onConfirm={removeOpen}
       >
         Its audio, transcript and picture go with it.
       </Confirm>

@@ -2,10 +2,11 @@ import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
-import { Draft, DraftStop, draftsApi, type SavedDraft } from '../../../../contract/walkabout-drafts.ts';
+import { Draft, DraftStop, draftsApi, nameOfStop, type SavedDraft } from '../../../../contract/walkabout-drafts.ts';
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { useDraft } from '../../../runtime/draft.ts';
+import { type FormUploads, useFormUploads } from '../../../runtime/form-uploads.ts';
 import { queryKeyOf, refetch } from '../../../runtime/queries.ts';
 import type { Session } from '../../../runtime/session.ts';
 
@@ -35,8 +36,10 @@ export interface Editing {
   isUnsaved: boolean;
   change(changes: Partial<Edits>): void;
   changeStop(key: string, changes: Partial<DraftStop>): void;
-  /** `over` replaces a revision that someone else has saved meanwhile. */
-  save(over?: number): Promise<SavedDraft>;
+  /** Each stop's recording and picture, by its key. */
+  uploads: FormUploads;
+  /** Waits for the uploads. `leftOut` names a stop whose upload has failed, and so is not in what was saved. */
+  save(): Promise<SavedDraft & { leftOut: string | undefined }>;
   discard(): void;
 }
 
@@ -53,28 +56,43 @@ export function useEditing({ id, revision, draft }: SavedDraft): Editing | undef
   };
   const latest = useRef(edits);
   latest.current = edits;
-  if (unsaved === undefined) return undefined;
+  const uploads = useFormUploads({
+    form: `walkabout ${id}`,
+    path: `${EDITOR_PATH}/${id}`,
+    isReady: unsaved !== undefined,
+    // The stops' keys must be on the device for as long as an upload is.
+    onBegin: () => change({}),
+    onUploaded: ({ place, kind }, stored) =>
+      changeStop(place, kind === 'audio' ? { audio: stored } : { imageUrl: stored.url }),
+  });
 
   function change(changes: Partial<Edits>): void {
     latest.current = { ...latest.current, ...changes };
     setUnsaved(latest.current);
   }
 
-  return {
-    edits,
-    isUnsaved: unsaved !== null,
-    change,
-    changeStop: (key, changes) =>
-      change({ stops: latest.current.stops.map((stop) => (stop.key === key ? { ...stop, ...changes } : stop)) }),
-    async save(over) {
-      const sent = latest.current;
-      const body = { ...sent, revision: over ?? sent.revision };
-      const saved = receive(session, await session.api(draftsApi.save, { params: { id }, body }));
-      keys.current = sent.stops.map(({ key }) => key);
-      if (isEqual(latest.current, sent)) setUnsaved(null);
-      else change({ revision: saved.revision });
-      return saved;
-    },
-    discard: () => setUnsaved(null),
-  };
+  function changeStop(key: string, changes: Partial<DraftStop>): void {
+    change({ stops: latest.current.stops.map((stop) => (stop.key === key ? { ...stop, ...changes } : stop)) });
+  }
+
+  async function save(): ReturnType<Editing['save']> {
+    const waiting = await uploads.settle();
+    const sent = latest.current;
+    const saved = receive(session, await session.api(draftsApi.save, { params: { id }, body: sent }));
+    keys.current = sent.stops.map(({ key }) => key);
+    if (isEqual(latest.current, sent) && !uploads.hasAny()) setUnsaved(null);
+    else change({ revision: saved.revision });
+    const [leftOut] = sent.stops.flatMap((stop, index) =>
+      waiting.some(({ place }) => place === stop.key) ? nameOfStop(stop, index) : [],
+    );
+    return { ...saved, leftOut };
+  }
+
+  function discard(): void {
+    uploads.discard();
+    setUnsaved(null);
+  }
+
+  if (unsaved === undefined) return undefined;
+  return { edits, isUnsaved: unsaved !== null, uploads, change, changeStop, save, discard };
 }

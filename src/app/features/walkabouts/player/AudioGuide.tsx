@@ -4,7 +4,8 @@ import { useAction } from '../../../runtime/action.ts';
 import { useEngine } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/List.tsx';
-import { Controls, useListening } from './Controls.tsx';
+import { Controls } from './Controls.tsx';
+import { useListening } from './listening.ts';
 import { createPlayer } from './player.ts';
 
 /** The audio of a listing or a guide. */
@@ -36,6 +37,7 @@ export default function AudioGuide({
       <h3>Audio guide</h3>
       <Controls
         listening={listening}
+        atSec={listening.atSec}
         span={{ startSec: 0, endSec: listening.durationSec }}
         isBusy={false}
         onPlay={player.play}

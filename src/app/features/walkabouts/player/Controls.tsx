@@ -5,20 +5,19 @@ import { useEngine, useStore } from '../../../runtime/context.ts';
 import { Button, IconButton } from '../../../ui/Button.tsx';
 import { Failure } from '../../../ui/Notice.tsx';
 import { createPlayer, type Listening } from './player.ts';
-import { isSame, type Programme } from './programme.ts';
 import './player.css';
 
 const RATES = [1, 1.25, 1.5, 2, 0.75];
 const REWIND_SEC = 15;
 
-/** How far this programme has got, if it is the one in the player. */
-export function useListening(programme: Programme): Listening | undefined {
-  const now = useStore(useEngine(createPlayer).listening);
-  return isSame(now?.programme, programme) ? now : undefined;
-}
+const TROUBLES = {
+  unreachable: 'The audio couldn’t be played. Check your connection, then press play.',
+  withdrawn: 'This audio is no longer available.',
+};
 
 interface ControlsProps {
   listening: Listening | undefined;
+  atSec: number;
   /** The part of the programme that the slider covers. */
   span: { startSec: number; endSec: number };
   isBusy: boolean;
@@ -27,15 +26,22 @@ interface ControlsProps {
   skips?: { onPrevious?(): void; onNext?(): void };
 }
 
-export function Controls({ listening, span: { startSec, endSec }, isBusy, onPlay, skips }: ControlsProps): ReactNode {
+export function Controls({
+  listening,
+  atSec,
+  span: { startSec, endSec },
+  isBusy,
+  onPlay,
+  skips,
+}: ControlsProps): ReactNode {
   const player = useEngine(createPlayer);
   const rate = useStore(player.rate);
   const lengthSec = endSec - startSec;
-  const inSec = Math.max(0, (listening?.atSec ?? 0) - startSec);
+  const inSec = Math.max(0, atSec - startSec);
   const isPlaying = listening?.isPlaying === true;
   return (
     <div className={listening ? 'player player-current' : 'player'}>
-      <Failure error={listening?.error} />
+      <Failure error={listening?.trouble && TROUBLES[listening.trouble]} />
       <div className="player-time soft">
         <span>{formatClock(inSec)}</span>
         <input

@@ -4,13 +4,14 @@ import { useLocation } from 'react-router-dom';
 import { useEngine, useOptionalSession, useStore } from '../../../runtime/context.ts';
 import { IconButton } from '../../../ui/Button.tsx';
 import { Pressable } from '../../../ui/Pressable.tsx';
-import { followArrivals } from './arrivals.ts';
+import { followArrivals } from './follow-arrivals.ts';
 import { createPlayer, type Listening } from './player.ts';
 import { type Chapter, chapterAt } from './programme.ts';
 import './player.css';
 
-function captionOf({ programme, started, startsOnArrival, error }: Listening, chapter: Chapter | undefined): string {
-  if (error) return 'Couldn’t play. Check your connection.';
+function captionOf({ programme, started, startsOnArrival, trouble }: Listening, chapter: Chapter | undefined): string {
+  if (trouble)
+    return trouble === 'withdrawn' ? 'This audio is no longer available.' : 'Couldn’t play. Check your connection.';
   if (!chapter) return 'Audio guide';
   if (startsOnArrival && !started.includes(chapter.order)) return 'Starts when you arrive';
   return `Stop ${chapter.order} · ${programme.title}`;

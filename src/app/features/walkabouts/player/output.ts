@@ -1,7 +1,7 @@
 import { AUDIO_TYPE } from '../../../../contract/audio.ts';
 import type { FileAddress, Speaker, SpeakerEvents } from '../../../ports/device/audio.ts';
 import type { Session } from '../../../runtime/session.ts';
-import { isSame, type Programme } from './programme.ts';
+import { hasSameAudio, type Programme } from './programme.ts';
 
 export interface Output {
   /** Undefined while nothing is loaded. */
@@ -31,7 +31,7 @@ export function createOutput({ device, serverUrl }: Session, events: SpeakerEven
   return {
     speaker: () => loaded?.speaker,
     isStreaming: () => loaded !== undefined && !loaded.stored,
-    holds: (programme) => isSame(loaded?.programme, programme),
+    holds: (programme) => loaded !== undefined && hasSameAudio(loaded.programme, programme),
     unload,
     async load(programme, atSec) {
       unload();

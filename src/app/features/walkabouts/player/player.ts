@@ -2,31 +2,15 @@ import { union } from 'es-toolkit';
 import * as z from 'zod';
 import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
+import { latestOf } from './editions.ts';
 import { createOutput } from './output.ts';
-import { type Chapter, chapterAt, chapterBeside, isSame, Programme } from './programme.ts';
+import { createPlaces, type Place, placeIn } from './places.ts';
+import { type Chapter, chapterAt, chapterBeside, chapterReached, isSame, Programme } from './programme.ts';
 
-/** Within the silence that ends every recording. */
-const HOLD_BEFORE_END_SEC = 0.45;
-/** Later than this, the page was asleep at the stop's end, and the next stop is well under way. */
-const HOLD_AFTER_END_SEC = 1;
-const CANNOT_PLAY = 'The audio couldn’t be played. Check your connection, then press play.';
-
-const Progress = z.object({
-  edition: z.string(),
-  atSec: z.number(),
-  durationSec: z.number(),
-  /** The stops that have begun to play, by `order`. */
-  started: z.array(z.number()),
-  isFinished: z.boolean(),
-  /** Waits at the end of each stop, instead of playing straight through. */
-  startsOnArrival: z.boolean(),
-});
-type Progress = z.infer<typeof Progress>;
-
-export interface Listening extends Progress {
+export interface Listening extends Place {
   programme: Programme;
   isPlaying: boolean;
-  error?: string;
+  trouble?: 'unreachable' | 'withdrawn';
 }
 
 export interface Player {
@@ -43,8 +27,10 @@ export interface Player {
   skip(step: 1 | -1): void;
   setRate(rate: number): void;
   setStartsOnArrival(isOn: boolean): void;
-  /** Goes over from the stream to a download that has just finished. */
-  reload(path: string): void;
+  /** For while the page's timers may be frozen. */
+  checkTime(): void;
+  /** Takes a newer edition of what is in the player, or its finished download, and goes on from the same place. */
+  renew(programme: Programme, isDownloaded?: boolean): void;
   close(): void;
 }
 
@@ -54,7 +40,7 @@ export function createPlayer(session: Session): Player {
   const rate = createStore(1);
   const keep = (key: string, value: unknown): void => void saved.set(key, value).catch(() => undefined);
   const currentChapter = (now = listening.get()): Chapter | undefined => now && chapterAt(now.programme, now.atSec);
-  const progresses = new Map<string, Progress | undefined>();
+  const places = session.engine(createPlaces);
   let opening: Programme | undefined;
 
   function describe(): void {
@@ -72,9 +58,7 @@ export function createPlayer(session: Session): Player {
     listening.set(now);
     if (chapter !== currentChapter(before)) describe();
     const isTick = now.isPlaying && 'durationSec' in changes && Math.floor(now.atSec) === Math.floor(before.atSec);
-    if (isTick) return;
-    progresses.set(now.programme.path, Progress.parse(now));
-    keep(`progress ${now.programme.path}`, progresses.get(now.programme.path));
+    if (!isTick) places.keep(now.programme.path, now);
   }
 
   function seek(atSec: number): void {
@@ -87,9 +71,14 @@ export function createPlayer(session: Session): Player {
     output.speaker()?.pause();
   }
 
-  function fail(): void {
+  /** A stream that fails may only have been replaced. */
+  async function fail(): Promise<void> {
     output.unload();
-    update({ isPlaying: false, error: CANNOT_PLAY });
+    const programme = listening.get()?.programme;
+    const latest = programme && (await latestOf(session, programme));
+    if (!latest || listening.get()?.programme !== programme || output.speaker()) return;
+    if (latest !== 'withdrawn' && latest.streamUrl !== programme.streamUrl) renew(latest);
+    else update({ isPlaying: false, trouble: latest === 'withdrawn' ? latest : 'unreachable' });
   }
 
   async function sound({ programme }: Listening): Promise<void> {
@@ -104,8 +93,8 @@ export function createPlayer(session: Session): Player {
   function play(chapter?: Chapter): void {
     const now = listening.get();
     if (!now) return;
-    if (chapter) seek(chapter.startSec);
-    update({ isPlaying: true, error: undefined });
+    if (chapter) output.speaker()?.seek(chapter.startSec);
+    update({ isPlaying: true, trouble: undefined, atSec: chapter?.startSec ?? now.atSec });
     sound(now).catch(fail);
   }
 
@@ -117,9 +106,9 @@ export function createPlayer(session: Session): Player {
   }
 
   function onTime(atSec: number, durationSec: number): void {
-    const [now, chapter] = [listening.get(), currentChapter()];
-    const next = now?.startsOnArrival && now.isPlaying ? chapterBeside(now.programme, chapter, 1) : undefined;
-    if (!next || atSec < next.startSec - HOLD_BEFORE_END_SEC || atSec > next.startSec + HOLD_AFTER_END_SEC) {
+    const now = listening.get();
+    const next = now?.startsOnArrival && now.isPlaying ? chapterReached(now.programme, now.atSec, atSec) : undefined;
+    if (!next) {
       update({ atSec, durationSec });
       return;
     }
@@ -132,7 +121,7 @@ export function createPlayer(session: Session): Player {
     onTime,
     // A headset's button must not start a walk that is only prepared, since no control would show.
     onPlaying: (isPlaying) => (listening.get() ? update({ isPlaying }) : pause()),
-    onError: fail,
+    onError: () => void fail(),
     onSkip: skip,
     onEnd() {
       output.unload();
@@ -140,29 +129,52 @@ export function createPlayer(session: Session): Player {
     },
   });
 
-  async function recall({ path }: Programme): Promise<void> {
-    const kept = await saved.get(`progress ${path}`, Progress).catch(() => undefined);
-    if (!progresses.has(path)) progresses.set(path, kept);
+  function take(programme: Programme, place: Place | undefined, isPlaying: boolean): void {
+    if (!output.holds(programme)) output.unload();
+    listening.set({ ...placeIn(programme, place), programme, isPlaying, trouble: undefined });
+    keep('player programme', programme);
   }
 
   async function open(programme: Programme): Promise<void> {
-    const { path, edition } = programme;
+    const { path } = programme;
     opening = programme;
     if (isSame(listening.get()?.programme, programme)) return;
-    if (!progresses.has(path)) await recall(programme);
+    if (!(path in places.all.get())) await places.recall(path);
     if (opening !== programme) return;
-    if (!output.holds(programme)) output.unload();
-    const kept = progresses.get(path);
-    const fresh = { edition, atSec: 0, durationSec: 0, started: [], isFinished: false, startsOnArrival: false };
-    listening.set({ ...(kept?.edition === edition ? kept : fresh), programme, isPlaying: false });
-    output.speaker()?.seek(listening.get()?.atSec ?? 0);
-    keep('player programme', programme);
+    output.speaker()?.pause();
+    take(programme, places.all.get()[path], false);
+    seek(listening.get()?.atSec ?? 0);
+  }
+
+  async function prepare(programme: Programme): Promise<void> {
+    await Promise.all([restored, places.recall(programme.path)]);
+    const now = listening.get();
+    const isFree = !now || (isSame(now.programme, programme) && !now.isPlaying);
+    if (!isFree || output.holds(programme) || ended.aborted) return;
+    await output.load(programme, () => listening.get()?.atSec ?? 0);
+  }
+
+  function renew(programme: Programme, isDownloaded = false): void {
+    const now = listening.get();
+    // A screen may show an older saved copy while it fetches the walk.
+    if (now?.programme.path !== programme.path || Number(programme.edition) < Number(now.programme.edition)) return;
+    if (isDownloaded && output.isStreaming()) output.unload();
+    // A draft's audio has to be fetched before it can play.
+    take(programme, now, now.isPlaying && (programme.streamUrl !== null || output.holds(programme)));
+    describe();
+    if (listening.get()?.isPlaying && !output.speaker()) play();
+    else update({});
+    if (isDownloaded) prepare(programme).catch(() => undefined);
   }
 
   async function restore(): Promise<void> {
     rate.set((await saved.get('player rate', z.number().positive())) ?? 1);
     const programme = await saved.get('player programme', Programme);
-    if (programme && !opening) await open(programme);
+    if (!programme || opening) return;
+    await open(programme);
+    void latestOf(session, programme).then(
+      (latest) => latest !== 'withdrawn' && !isSame(programme, latest) && renew(latest),
+    );
   }
 
   const restored = restore().catch(() => undefined);
@@ -174,13 +186,7 @@ export function createPlayer(session: Session): Player {
   return {
     listening,
     rate,
-    async prepare(programme) {
-      await Promise.all([restored, recall(programme)]);
-      const now = listening.get();
-      const isFree = !now || (isSame(now.programme, programme) && !now.isPlaying);
-      if (!isFree || output.holds(programme) || ended.aborted) return;
-      await output.load(programme, () => listening.get()?.atSec ?? 0);
-    },
+    prepare,
     open,
     play,
     pause,
@@ -192,13 +198,10 @@ export function createPlayer(session: Session): Player {
       output.speaker()?.setRate(wanted);
       keep('player rate', wanted);
     },
-    reload(path) {
-      const now = listening.get();
-      if (now?.programme.path !== path || !output.isStreaming()) return;
-      output.unload();
-      if (now.isPlaying) play();
-    },
+    checkTime: () => output.speaker()?.checkTime?.(),
+    renew,
     close() {
+      update({ startsOnArrival: false });
       output.unload();
       listening.set(undefined);
       keep('player programme', undefined);

@@ -4,6 +4,10 @@ import type { Walkabout } from '../../../../contract/walkabouts.ts';
 
 /** A seek can land a frame short of where it was aimed. */
 const SEEK_SLACK_SEC = 0.05;
+/** Within the silence that ends every recording. */
+const REACHED_BEFORE_SEC = 0.45;
+/** A locked phone tells the time only with each fix. Later than this, the next stop is well under way. */
+const REACHED_AFTER_SEC = 10;
 
 const Chapter = Position.extend({ order: z.number(), title: z.string(), startSec: z.number(), endSec: z.number() });
 export type Chapter = z.infer<typeof Chapter>;
@@ -12,7 +16,7 @@ export type Chapter = z.infer<typeof Chapter>;
 export const Programme = z.object({
   /** The screen that it belongs to. */
   path: z.string(),
-  /** Changes when the audio does, and the place kept in it is then forgotten. */
+  /** A walk's version, or the address of an audio guide. */
   edition: z.string(),
   title: z.string(),
   streamUrl: z.string().nullable(),
@@ -40,6 +44,10 @@ export function isSame(a: Programme | undefined, b: Programme): boolean {
   return a?.path === b.path && a.edition === b.edition && a.streamUrl === b.streamUrl;
 }
 
+export function hasSameAudio(a: Programme, b: Programme): boolean {
+  return a.streamUrl === b.streamUrl && a.fileNames.join() === b.fileNames.join();
+}
+
 export function chapterAt({ chapters }: Programme, atSec: number): Chapter | undefined {
   return chapters.findLast(({ startSec }) => startSec <= atSec + SEEK_SLACK_SEC);
 }
@@ -50,4 +58,12 @@ export function chapterBeside(
   step: 1 | -1,
 ): Chapter | undefined {
   return chapter && chapters[chapters.indexOf(chapter) + step];
+}
+
+/** The next chapter, if the sound has just come to its start. */
+export function chapterReached(programme: Programme, lastSec: number, atSec: number): Chapter | undefined {
+  const next = chapterBeside(programme, chapterAt(programme, lastSec), 1);
+  return next && atSec >= next.startSec - REACHED_BEFORE_SEC && atSec <= next.startSec + REACHED_AFTER_SEC
+    ? next
+    : undefined;
 }

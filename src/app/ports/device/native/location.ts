@@ -1,100 +1,120 @@
-import { Geolocation, type PermissionStatus, type Position, type PositionOptions } from '@capacitor/geolocation';
-import { BackgroundGeolocation } from '@capgo/background-geolocation';
+import { Geolocation, type Position, type PositionOptions } from '@capacitor/geolocation';
 import { DeviceError, type Fix, type Locator } from '../port.ts';
 import { locationDenied, noPosition } from '../refusals.ts';
+import { type Access, askForAccess, checkAccess, isGranted } from './location-access.ts';
+import { runService, stopService } from './location-service.ts';
 
-const OPTIONS: PositionOptions = { enableHighAccuracy: true, timeout: 9000, maximumAge: 15_000 };
 /** Android would otherwise report only once in each `timeout`. */
 const PACE: PositionOptions = { interval: 2000, minimumUpdateInterval: 1000 };
-const IN_BACKGROUND = {
-  backgroundTitle: 'On a walkabout',
-  backgroundMessage: 'Each stop starts when you reach it.',
-  // It would ask an iPhone for "Always", though "While Using" covers a walk begun in the app.
-  requestPermissions: false,
-};
+/** Android's plugins say nothing when location is switched off or on, or a permission is given in the settings. */
+const CHECK_EVERY_MS = 5000;
+/** For this long, a fix outweighs a rougher one or a failure from the other source. */
+const TRUSTED_MS = 5000;
 const REFUSED = /^OS-PLUG-GLOC-000[38]$/;
 const SWITCHED_OFF = /^OS-PLUG-GLOC-00(07|09|17)$/;
 
 const watchers = new Set<(fix: Fix) => void>();
-/** While true, the background service feeds the watchers, so that they do not hear each fix twice. */
-let isFedByService = false;
-/** The service runs once, so its starts and stops take turns. */
-let serviceTurn: Promise<unknown> = Promise.resolve();
-let asking: Promise<void> | undefined;
+let isServiceWanted = false;
 
-function toFix({
-  coords,
-  timestamp,
-}: {
-  coords: Pick<Position['coords'], 'latitude' | 'longitude' | 'accuracy'>;
-  timestamp: number;
-}): Fix {
+/** Android raises its prompt at every call for high accuracy from an app that has only the approximate position. */
+function optionsFor(access: Access): PositionOptions {
+  return { enableHighAccuracy: access !== 'approximate', timeout: 9000, maximumAge: 15_000 };
+}
+
+function toFix({ coords, timestamp }: Position): Fix {
   return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy, takenAt: timestamp };
 }
 
+const switchedOff = (): DeviceError =>
+  new DeviceError('denied', 'Location is switched off on this phone. You can switch it on in your settings.');
+
 function toDeviceError({ code = '' }: { code?: string }): DeviceError {
   if (REFUSED.test(code)) return locationDenied();
-  return SWITCHED_OFF.test(code)
-    ? new DeviceError('denied', 'Location is switched off on this phone. You can switch it on in your settings.')
-    : noPosition();
+  return SWITCHED_OFF.test(code) ? switchedOff() : noPosition();
 }
 
-/** Android 12 lets a person give only their rough position. */
-const isGranted = ({ location, coarseLocation }: PermissionStatus): boolean =>
-  location === 'granted' || coarseLocation === 'granted';
+function tendService(access: Access): void {
+  // It refuses an approximate position, and a phone whose location is off.
+  if (!isServiceWanted || access !== 'precise') return;
+  runService((fix) => {
+    for (const watcher of watchers) watcher(fix);
+  });
+}
 
-/** One question at a time. A check fails while the phone's location is off, which the watch itself reports. */
-function ask(): Promise<void> {
-  asking ??= Geolocation.checkPermissions()
-    .then(async (status) => void (isGranted(status) || (await Geolocation.requestPermissions())))
-    .catch(() => undefined)
-    .finally(() => {
-      asking = undefined;
+/** Hears both the ordinary watch, which works indoors, and the background service, and mends either when it can. */
+function watch(onFix: (fix: Fix) => void, onError: (error: DeviceError) => void): () => void {
+  let opened: Promise<string> | undefined;
+  /** What the watch was last opened or refused under. */
+  let known: Access | undefined;
+  let last: Fix | undefined;
+
+  function hear(fix: Fix): void {
+    const sinceMs = fix.takenAt - (last?.takenAt ?? 0);
+    if (last && Math.abs(sinceMs) < TRUSTED_MS && (sinceMs <= 0 || fix.accuracyM > 2 * last.accuracyM)) return;
+    last = fix;
+    onFix(fix);
+  }
+
+  function close(): void {
+    opened?.then((id) => Geolocation.clearWatch({ id })).catch(() => undefined);
+    opened = undefined;
+  }
+
+  function open(access: Access): void {
+    const id = Geolocation.watchPosition({ ...optionsFor(access), ...PACE }, (position, error) => {
+      if (opened !== id) return;
+      if (position) return hear(toFix(position));
+      // A watch may stay silent for good after an error.
+      close();
+      const failure = toDeviceError(error);
+      // Trying again after a refusal would only raise the same question.
+      if (failure.reason !== 'denied') known = undefined;
+      if (Date.now() - (last?.takenAt ?? 0) > TRUSTED_MS) onError(failure);
     });
-  return asking;
-}
+    opened = id;
+  }
 
-async function startService(): Promise<void> {
-  await ask();
-  // One may be left from before the page was reloaded.
-  await BackgroundGeolocation.stop().catch(() => undefined);
-  await BackgroundGeolocation.start(IN_BACKGROUND, (coords) => {
-    isFedByService = Boolean(coords);
-    if (coords) for (const onFix of watchers) onFix(toFix({ coords, timestamp: coords.time ?? Date.now() }));
-  });
-}
+  function tend(access: Access): void {
+    if (!watchers.has(hear)) return;
+    tendService(access);
+    if (access === known) return;
+    known = access;
+    close();
+    if (isGranted(access)) open(access);
+    else onError(access === 'off' ? switchedOff() : locationDenied());
+  }
 
-async function stopService(): Promise<void> {
-  await BackgroundGeolocation.stop().finally(() => {
-    isFedByService = false;
-  });
-}
-
-function inTurn(step: () => Promise<void>): void {
-  // Without the service, a walk still follows the position while the app is open.
-  serviceTurn = serviceTurn.then(step).catch(() => undefined);
+  const check = (): void => void checkAccess().then(tend);
+  const checking = setInterval(check, CHECK_EVERY_MS);
+  document.addEventListener('visibilitychange', check);
+  watchers.add(hear);
+  void askForAccess().then(tend);
+  return () => {
+    watchers.delete(hear);
+    clearInterval(checking);
+    document.removeEventListener('visibilitychange', check);
+    close();
+  };
 }
 
 export const nativeLocation: Locator = {
-  isAllowed: () => Geolocation.checkPermissions().then(isGranted, () => false),
-  getFix: () => Geolocation.getCurrentPosition(OPTIONS).then(toFix, (error) => Promise.reject(toDeviceError(error))),
-  watch(onFix, onError) {
-    watchers.add(onFix);
-    const watching = Promise.resolve(asking).then(() =>
-      Geolocation.watchPosition({ ...OPTIONS, ...PACE }, (position, error) => {
-        if (isFedByService || !watchers.has(onFix)) return;
-        if (position) onFix(toFix(position));
-        else onError(toDeviceError(error));
-      }),
+  isAllowed: () => checkAccess().then(isGranted),
+  async getFix() {
+    // With location off, Android's plugin offers to switch it on.
+    const access = await askForAccess();
+    if (access === 'none') throw locationDenied();
+    return Geolocation.getCurrentPosition(optionsFor(access)).then(toFix, (error) =>
+      Promise.reject(toDeviceError(error)),
     );
-    return () => {
-      watchers.delete(onFix);
-      watching.then((id) => Geolocation.clearWatch({ id })).catch(() => undefined);
-    };
   },
+  watch,
+  askForPrecise: () => void askForAccess(true),
   stayInBackground() {
-    void ask();
-    inTurn(startService);
-    return () => inTurn(stopService);
+    isServiceWanted = true;
+    void checkAccess().then(tendService);
+    return () => {
+      isServiceWanted = false;
+      stopService();
+    };
   },
 };

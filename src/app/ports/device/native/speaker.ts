@@ -1,3 +1,4 @@
+import { Capacitor } from '@capacitor/core';
 import { AudioPlayer } from '@mediagrid/capacitor-native-audio';
 import type { Speaker, SpeakerEvents } from '../audio.ts';
 
@@ -8,9 +9,13 @@ const TICK_MS = 250;
 /** The plugin has no event for a file that cannot be played. It only never becomes ready. */
 const READY_WAIT_MS = 20_000;
 
+const IS_IPHONE = Capacitor.getPlatform() === 'ios';
+
 interface Track {
   events: SpeakerEvents;
   isPlaying: boolean;
+  /** A call or Siri came in while it was paused. */
+  isInterrupted?: boolean;
   durationSec: number;
   soughtSec: number;
   /** How many are still to be made. The time that the plugin gives meanwhile is stale. */
@@ -39,6 +44,9 @@ function inTurn(step: (track: Track) => Promise<unknown>): Promise<boolean> {
 }
 
 async function reportTime(track: Track): Promise<void> {
+  if (!track.isPlaying) return;
+  // An iPhone pauses by itself when headphones are pulled out, and the plugin does not say so.
+  if (IS_IPHONE && !(await AudioPlayer.isPlaying(ID)).isPlaying) onStatus(track, 'paused');
   const { currentTime } = await AudioPlayer.getCurrentTime(ID);
   if (track !== current || track.seeks > 0) return;
   // A seek lands on the whole second before its aim, which may be the end of the stop before.
@@ -66,11 +74,35 @@ function onStatus(track: Track, status: string): void {
   void inTurn(applyRate);
 }
 
+/**
+ * On an iPhone the plugin plays whenever an interruption ends, even what was paused. Only the start of an interruption
+ * makes it report a pause while paused, so the sound is turned down then, and the playing is undone when it comes.
+ */
+function onIphoneStatus(track: Track, status: string): void {
+  if (track !== current) return;
+  if (status === 'paused' && !track.isPlaying) {
+    track.isInterrupted = true;
+    void inTurn(() => AudioPlayer.setVolume({ ...ID, volume: 0 }));
+  } else if (status === 'playing' && track.isInterrupted) {
+    void inTurn(async () => {
+      if (!track.isInterrupted) return;
+      await AudioPlayer.pause(ID);
+      await endInterruption(track);
+    });
+  } else onStatus(track, status);
+}
+
+async function endInterruption(track: Track): Promise<void> {
+  if (!track.isInterrupted) return;
+  track.isInterrupted = false;
+  await AudioPlayer.setVolume({ ...ID, volume: 1 });
+}
+
 async function prepare(track: Track, audioSource: string): Promise<void> {
   const seeking = { seekBackwardTime: JUMP_SEC, seekForwardTime: JUMP_SEC };
   await AudioPlayer.create({ ...ID, ...seeking, audioSource, friendlyTitle: '', useForNotification: true });
   await AudioPlayer.onAudioEnd(ID, () => track === current && track.events.onEnd());
-  await AudioPlayer.onPlaybackStatusChange(ID, ({ status }) => onStatus(track, status));
+  await AudioPlayer.onPlaybackStatusChange(ID, ({ status }) => (IS_IPHONE ? onIphoneStatus : onStatus)(track, status));
   await new Promise<void>((resolve, reject) => {
     track.giveUp = reject;
     if (track !== current) reject();
@@ -92,6 +124,9 @@ export const nativeSpeaker: Speaker = {
   async play() {
     const wanted = current;
     const hasBegun = await inTurn(async (track) => {
+      await endInterruption(track);
+      // Unless it is paused, playing adds the lock screen's handlers to those that the first seek added.
+      if (IS_IPHONE) await AudioPlayer.pause(ID);
       await AudioPlayer.play(ID);
       if (track !== current) return;
       setPlaying(track, true);
@@ -114,6 +149,7 @@ export const nativeSpeaker: Speaker = {
       await AudioPlayer.seek({ ...ID, timeInSeconds: Math.floor(track.soughtSec) }).finally(() => track.seeks--);
     });
   },
+  checkTime: () => void inTurn(reportTime),
   setRate(wanted) {
     rate = wanted;
     void inTurn(applyRate);
@@ -128,3 +164,10 @@ export const nativeSpeaker: Speaker = {
     turn = turn.then(() => AudioPlayer.pause(ID).finally(() => AudioPlayer.destroy(ID))).catch(() => undefined);
   },
 };
+
+// MainActivity sends this, since Android's player would go on through the loudspeaker.
+addEventListener('headphonesUnplugged', () => {
+  if (!current?.isPlaying) return;
+  onStatus(current, 'paused');
+  nativeSpeaker.pause();
+});

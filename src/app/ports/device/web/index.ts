@@ -15,7 +15,7 @@ export const webDevice: Device = {
   speaker: async () => (await import('./speaker.ts')).webSpeaker,
   files: async () => (await import('./files.ts')).webFiles,
   notifier: async () => (await import('./notifier.ts')).webNotifier,
-  startRecording: async () => (await import('./recorder.ts')).startRecording(),
+  startRecording: async (onSound) => (await import('./recorder.ts')).startRecording(onSound),
   pickPhoto,
   // A browser forgets a file input with its page.
   onPhotoRestored: () => () => undefined,

@@ -1,6 +1,10 @@
 import type { Recorder } from '../audio.ts';
 import { DeviceError } from '../port.ts';
 
+const PIECE_MS = 1000;
+/** Each report holds all the sound so far, so a long take is reported ever less often. */
+const GROWTH = 1.05;
+
 async function openMicrophone(): Promise<MediaStream> {
   try {
     return await navigator.mediaDevices.getUserMedia({ audio: true });
@@ -11,16 +15,24 @@ async function openMicrophone(): Promise<MediaStream> {
   }
 }
 
-export async function startRecording(): Promise<Recorder> {
+export async function startRecording(onSound: (soFar: Blob) => void): Promise<Recorder> {
   const stream = await openMicrophone();
   const recorder = new MediaRecorder(stream);
-  const sound = new Promise<Blob>((resolve) => recorder.addEventListener('dataavailable', ({ data }) => resolve(data)));
-  recorder.start();
+  let sound = new Blob();
+  let reportedBytes = 0;
+  recorder.addEventListener('dataavailable', ({ data }) => {
+    sound = new Blob([sound, data], { type: sound.type || data.type });
+    if (sound.size <= reportedBytes * GROWTH) return;
+    reportedBytes = sound.size;
+    onSound(sound);
+  });
+  const whole = new Promise<Blob>((resolve) => recorder.addEventListener('stop', () => resolve(sound)));
+  recorder.start(PIECE_MS);
   return {
     stop() {
       recorder.stop();
       for (const track of stream.getTracks()) track.stop();
-      return sound;
+      return whole;
     },
   };
 }

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { distanceM, type Position } from './geo.ts';
+import { distanceM, type Position } from '../../../../contract/geo.ts';
 
 const ARRIVAL_RADIUS_M = 30;
 const MAX_ACCURACY_M = 50;
@@ -22,6 +22,11 @@ export interface Approach {
   near?: { order: number; dueAt: number };
 }
 
+/** Too rough to tell whether the walker is at a stop. */
+export function isRough({ accuracyM }: Sighting): boolean {
+  return accuracyM > MAX_ACCURACY_M;
+}
+
 function isReachable(from: Sighting, to: Sighting): boolean {
   const seconds = Math.max(0, to.takenAt - from.takenAt) / 1000;
   return distanceM(from, to) <= seconds * MAX_SPEED_M_PER_SEC + from.accuracyM + to.accuracyM;
@@ -29,7 +34,7 @@ function isReachable(from: Sighting, to: Sighting): boolean {
 
 /** `waiting` holds the stops that may start, in the order of preference. */
 export function approach(before: Approach, fix: Sighting, waiting: (Position & { order: number })[]): Approach {
-  if (fix.accuracyM > MAX_ACCURACY_M) return { trusted: before.trusted };
+  if (isRough(fix)) return { trusted: before.trusted };
   const isJump = before.trusted !== undefined && !isReachable(before.trusted, fix);
   const trusted = isJump ? before.trusted : fix;
   const stop = waiting.find((each) => distanceM(each, fix) <= ARRIVAL_RADIUS_M);
@@ -47,8 +52,8 @@ export function directionTo(from: Position, to: Position): { degrees: number; na
   return { degrees, name: WINDS[Math.round(degrees / 45) % WINDS.length] ?? '' };
 }
 
-export function isAt(fix: Position, stop: Position): boolean {
-  return distanceM(fix, stop) <= ARRIVAL_RADIUS_M;
+export function isAt(fix: Sighting, stop: Position): boolean {
+  return !isRough(fix) && distanceM(fix, stop) <= ARRIVAL_RADIUS_M;
 }
 
 /**

@@ -1,0 +1,40 @@
+import { cloudUploadOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { useLocation } from 'react-router-dom';
+import { useEngine, useOptionalSession, useStore, useUser } from '../../../runtime/context.ts';
+import { createUploads } from '../../../runtime/uploads.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Notice } from '../../../ui/Notice.tsx';
+
+const WORDS = {
+  audio: { uploaded: 'Your recording is uploaded, but not saved yet.', failed: 'A recording has not been uploaded.' },
+  picture: { uploaded: 'Your picture is uploaded, but not saved yet.', failed: 'A picture has not been uploaded.' },
+};
+
+function Waiting({ isTab }: { isTab: boolean }): ReactNode {
+  const { pathname } = useLocation();
+  const upload = useStore(useEngine(createUploads).all).find(
+    ({ path, state, error }) =>
+      path !== pathname && (state === 'uploaded' || state === 'cutShort' || error !== undefined),
+  );
+  if (!upload || !(isTab || pathname.startsWith('/staff/'))) return null;
+  const open = (
+    <Button look="quiet" small to={upload.path}>
+      Open
+    </Button>
+  );
+  return (
+    <Notice banner tone={upload.stored ? 'info' : 'caution'} icon={cloudUploadOutline} action={open}>
+      {WORDS[upload.kind][upload.stored ? 'uploaded' : 'failed']}
+    </Notice>
+  );
+}
+
+function ForEditors(props: { isTab: boolean }): ReactNode {
+  return useUser().role === 'editor' && <Waiting {...props} />;
+}
+
+/** Leads back to a form whose upload ended after it was left. Being on every screen, it also resumes them at a start. */
+export default function UploadsBanner(props: { isTab: boolean }): ReactNode {
+  return useOptionalSession() && <ForEditors {...props} />;
+}

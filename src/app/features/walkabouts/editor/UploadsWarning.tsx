@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useEngine, useStore } from '../../../runtime/context.ts';
+import { createUploads } from '../../../runtime/uploads.ts';
+
+export default function UploadsWarning(): ReactNode {
+  const { length } = useStore(useEngine(createUploads).all);
+  return length > 0 && <strong>Recordings or pictures that are not saved yet will be lost. </strong>;
+}
