@@ -114,6 +114,7 @@ test('a file that is read in many pieces loses no letter, line end or row number
 
 test.for([
   ['Corner,Pharmacy,', 'health', 'pharmacy'],
+  [',,Cash machine', 'shop', 'atm'],
   ['Corner,Apotheken,', 'health', 'pharmacy'],
   ['Corner,Police stations,', 'health', 'police'],
   ['Corner,Cafés & Bars,', 'food', ''],
@@ -146,6 +147,7 @@ test('a row that tells no category, or whose link tells no position, is named', 
 test('each bad row is named with why, and the rest are kept', async () => {
   const rows = {
     ',food,41.1,-8.6,': 'no name',
+    ',Pharmacy,41.11,-8.6,': 'no name',
     'A,banana,41.1,-8.6,': '“banana” is not a category',
     'B,food,,-8.6,': 'no latitude',
     'C,food,41.147.500,-8.6,': 'is not a latitude',
@@ -241,7 +243,8 @@ test.for([
   ['a cut zip', () => zip({ 'doc.kml': KML }).slice(0, 90), 'damaged'],
   ['a cut map file', () => KML.slice(0, -20), 'not valid XML at line 2'],
   ['nothing but line ends', () => '\n'.repeat(2_000_001), 'lines'],
-  ['too many rows', () => `${PLAIN}${'\nA,food,1,1'.repeat(202_000)}\n"never read`, 'more than 200,000 places'],
+  ['too many rows', () => `${PLAIN}${'\nA,food,1,1'.repeat(202_000)}\n"never read`, 'more than 201,000 rows'],
+  ['too many waypoints', () => `<gpx>${'<wpt/>'.repeat(202_000)} never read`, '200,000 places'],
   ['too many features', () => `{"features":[${'{"geometry":{}},'.repeat(202_000)} never read`, '200,000 places'],
   ['a row with no end', () => `${PLAIN}\n"${'a\n'.repeat(600_000)}`, 'Row 3 never ends'],
   ['an open quote', () => `${PLAIN}\n"Open,food,1,1\nNext,food,1,1`, 'Row 3 has a quote'],

@@ -4,6 +4,7 @@ import { ImportOptions, type ImportReport, MAX_LISTING_FILE_BYTES, type RowRemar
 import { formatPosition } from '../../contract/geo.ts';
 import { parseInput } from '../../contract/problem.ts';
 import { exportListings, loadTransfer } from '../features/editing/index.ts';
+import { readUpTo } from '../read-up-to.ts';
 import { SetupError } from '../setup-error.ts';
 import {
   addCommand,
@@ -17,17 +18,10 @@ import {
 
 /** Reads one byte past the limit at most, so a pipe is held to it too. */
 async function readWithinLimit(path: string): Promise<Buffer> {
-  // Only the part that is filled takes memory, and nothing is copied twice.
-  const bytes = Buffer.allocUnsafeSlow(MAX_LISTING_FILE_BYTES + 1);
-  let length = 0;
-  try {
-    for await (const piece of createReadStream(path, { end: MAX_LISTING_FILE_BYTES }))
-      length += piece.copy(bytes, length);
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
+  const bytes = await readUpTo(createReadStream(path), MAX_LISTING_FILE_BYTES + 1).catch(({ code }) => {
     throw new SetupError(`Cannot read ${path} (${code === 'ENOENT' ? 'no such file' : code}).`);
-  }
-  if (length <= MAX_LISTING_FILE_BYTES) return bytes.subarray(0, length);
+  });
+  if (bytes.length <= MAX_LISTING_FILE_BYTES) return bytes;
   throw new SetupError(`${path} is larger than the limit of ${MAX_LISTING_FILE_BYTES / 1e6} MB.`);
 }
 

@@ -1,9 +1,9 @@
 import { Position } from '../../contract/geo.ts';
-import { badFile } from './bad-file.ts';
 import { withoutHtml } from './html.ts';
+import { tooMany } from './limits.ts';
 import type { XmlElement } from './xml.ts';
 
-const MAX_FEATURES = 200_000;
+export const MAX_FEATURES = 200_000;
 /** More than 50 MB of real coordinates would hold. */
 const MAX_POSITIONS = 2_000_000;
 
@@ -60,7 +60,7 @@ export function collectInto(file: GeoFile): Collector {
   return {
     addPosition(draft, lat = '', lon = '') {
       if (++positionCount > MAX_POSITIONS) {
-        throw badFile(`The file holds more than ${MAX_POSITIONS / 1e6} million positions.`);
+        throw tooMany(MAX_POSITIONS, 'positions');
       }
       const [latDeg, lonDeg] = [lat, lon].map((text) => (text.trim() === '' ? Number.NaN : Number(text)));
       const { data } = Position.safeParse({ lat: latDeg, lon: lonDeg });
@@ -80,7 +80,7 @@ export function collectInto(file: GeoFile): Collector {
       if (area && !drawn.some(({ kind }) => kind === 'point'))
         file.areas.push({ ...feature, positions: area.positions });
       if (file.points.length + file.lines.length + file.areas.length + file.faults.length > MAX_FEATURES) {
-        throw badFile(`The file holds more than ${MAX_FEATURES.toLocaleString('en')} points and lines. Split it.`);
+        throw tooMany(MAX_FEATURES, 'points and lines');
       }
     },
   };

@@ -1,6 +1,7 @@
 import { posix } from 'node:path';
 import { badFile } from './bad-file.ts';
 import type { Bytes } from './decode.ts';
+import { refuseOverLimits } from './limits.ts';
 import { walkXml } from './xml.ts';
 import type { Zip } from './zip.ts';
 
@@ -8,6 +9,8 @@ const MAX_COLUMNS = 200;
 const MAX_CELLS = 10_000_000;
 /** Every cell may repeat one long shared text, at no cost in the file. */
 const MAX_CHARACTERS = 100_000_000;
+/** A row's last value. Rows that hold only formats, of which there may be a million, do not count. */
+const FILLED_ROW = /<\/(?:x:)?c>\s*(?:<(?:x:)?c\b[^<>]*\/>\s*)*<\/(?:x:)?row>/g;
 const WORKBOOK = 'xl/workbook.xml';
 
 export interface SheetRow {
@@ -78,11 +81,9 @@ async function readRows(xml: Bytes, shared: string[], count: (cells: string[]) =
 /**
  * The visible sheets' cells as text; a formula gives its last result. Spreadsheet libraries unpack without a limit
  * and fill the grid up to the farthest cell, so a file of a few kilobytes can exhaust their memory.
- * `onRow` may refuse the file as it is read.
  */
-export async function readWorkbook(zip: Zip, onRow: (cells: string[]) => void): Promise<Sheet[]> {
+export async function readWorkbook(zip: Zip, maxRows: number): Promise<Sheet[]> {
   const parts = new Map<string | undefined, string>();
-  let shared: string[] = [];
   let sharedPart: string | undefined;
   await walkXml(zip.read('xl/_rels/workbook.xml.rels'), {
     close({ attributes: { Id, Type, Target = '' } }) {
@@ -90,7 +91,6 @@ export async function readWorkbook(zip: Zip, onRow: (cells: string[]) => void): 
       if (Type?.endsWith('/sharedStrings')) sharedPart = parts.get(Id);
     },
   });
-  if (sharedPart) shared = await readSharedStrings(zip.read(sharedPart));
 
   const names = new Map<string, string>();
   await walkXml(zip.read(WORKBOOK), {
@@ -101,9 +101,14 @@ export async function readWorkbook(zip: Zip, onRow: (cells: string[]) => void): 
     },
   });
 
+  async function* allSheets(): AsyncGenerator<Buffer> {
+    for (const part of names.keys()) yield* zip.read(part);
+  }
+  await refuseOverLimits(allSheets(), [{ pattern: FILLED_ROW, most: maxRows, what: 'rows' }]);
+  const shared = sharedPart ? await readSharedStrings(zip.read(sharedPart)) : [];
+
   let [cellCount, characterCount] = [0, 0];
   function count(cells: string[]): void {
-    onRow(cells);
     cellCount += cells.length;
     characterCount += cells.reduce((sum, cell) => sum + cell.length, 0);
     if (cellCount > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);

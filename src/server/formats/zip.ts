@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { type Entry, fromBufferPromise } from 'yauzl';
 import { Problem } from '../../contract/problem.ts';
 import { badFile } from './bad-file.ts';
@@ -27,7 +28,7 @@ async function open(bytes: Buffer): Promise<Zip> {
   const entries = new Map<string, Entry>();
   for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
   const allowedBytes = Math.min(MAX_UNPACKED_BYTES, Math.max(ANY_RATIO_BELOW_BYTES, bytes.length * MAX_RATIO));
-  let unpackedBytes = 0;
+  const unpacked = new Set<Entry>();
 
   return {
     names: [...entries.keys()],
@@ -35,8 +36,8 @@ async function open(bytes: Buffer): Promise<Zip> {
       const entry = entries.get(name);
       if (!entry) throw badFile(`The file lacks its part ${name}. Save it again.`);
       // yauzl stops a part that outgrows its stated size, so that size can be trusted.
-      unpackedBytes += entry.uncompressedSize;
-      if (unpackedBytes > allowedBytes) {
+      unpacked.add(entry);
+      if (sumBy([...unpacked], ({ uncompressedSize }) => uncompressedSize) > allowedBytes) {
         throw badFile(`The file unpacks to more than ${Math.floor(allowedBytes / 1e6)} MB, the limit for its size.`);
       }
       try {

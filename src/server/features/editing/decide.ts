@@ -70,7 +70,7 @@ function changedSince(memory: Memory | undefined, listing: Known, names: FieldNa
 }
 
 /** The version at which a row of our own export was written; empty if it has been cleared. */
-export function exportedAt({ row: { cells }, before }: Entry): string | undefined {
+function exportedAt({ row: { cells }, before }: Entry): string | undefined {
   return before && cells.id?.trim() === before.id ? cells.version?.trim() : undefined;
 }
 
@@ -113,5 +113,5 @@ export function decide(entry: Entry, id: string, importing: Importing): Decision
   const changes = LISTING_FIELDS.filter((name) => name in given);
   check(importing.region, given, changes);
   const memory: Remembered = { listingId: id, kind: 'sheet', file: importing.sheet, ownId, fields: given };
-  return { fields: ListingFields.parse({ category: LAST_RESORT, ...given }), changes, kept: [], memory };
+  return { fields: ListingFields.parse({ name: '', category: LAST_RESORT, ...given }), changes, kept: [], memory };
 }

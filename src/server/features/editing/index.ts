@@ -30,10 +30,13 @@ const PROGRESS_EVERY_MS = 1000;
 /** Of each kind, which bounds the memory that files take. */
 const FILES_AT_ONCE = 2;
 
-const transfer = limitAsync((input: Transfer, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
-  const task = new URL('./transfer-task', import.meta.url);
-  return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { onProgress });
-}, FILES_AT_ONCE);
+const transfer = limitAsync(
+  (input: Transfer, bytes: Buffer, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
+    const task = new URL('./transfer-task', import.meta.url);
+    return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { bytes, onProgress });
+  },
+  FILES_AT_ONCE,
+);
 
 export const exportListings = limitAsync(
   async (sql: Sql, regionId: string): Promise<Buffer> => (await import('./export.ts')).exportListings(sql, regionId),
@@ -95,10 +98,10 @@ export const editing: Feature = {
 
     route(editingApi.importListings, async (ctx, { user, params, query, file }) => {
       const { regionId } = onDuty(user, { regionId: params.id });
-      const upload = { bytes: file.bytes, options: { ...query, importerId: user.id } };
+      const options = { ...query, importerId: user.id };
       const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
-      const report = await transfer({ settings: ctx.settings, regionId, upload }, onSaved);
+      const report = await transfer({ settings: ctx.settings, regionId, options }, file.bytes, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
         const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>

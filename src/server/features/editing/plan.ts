@@ -5,12 +5,12 @@ import { distanceM, formatDistance } from '../../../contract/geo.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { BadRow, HeldBack } from './bad-row.ts';
 import type { FileRow } from './columns.ts';
-import { type Decision, decide, exportedAt, type FieldName, type Importing } from './decide.ts';
+import { type Decision, decide, type FieldName, type Importing } from './decide.ts';
 import { readEntries } from './entries.ts';
 import type { Known, Remembered } from './known.ts';
 import { type Entry, matchEntries } from './matching.ts';
 import { digestOf } from './places.ts';
-import { isExportedRow, visibleText } from './row-fields.ts';
+import { visibleText } from './row-fields.ts';
 import { impliedKind } from './row-kind.ts';
 
 const NO_CATEGORY = 'Nothing tells its category, so it is listed under Sights. Give it one and import again.';
@@ -71,11 +71,8 @@ export function planImport(rows: FileRow[], target: Target): Plan {
 
   function add(entry: Entry): void {
     const { row, before } = entry;
-    // An export says all that there is to say, and a row that was added to it has no version.
-    const isWhole = isExportedRow(row.cells) && (exportedAt(entry) !== undefined || row.cells.version?.trim());
-    const implied =
-      isWhole && entry.given.category ? undefined : impliedKind(row.cells, entry.given, before, target.category);
-    const given = { ...entry.given, ...implied?.fields };
+    const implied = impliedKind(row.cells, entry.given, before, target.category);
+    const given = { ...entry.given, ...implied.fields };
     let id = before?.id ?? entry.newId;
     // The listing that was first imported here may have moved, and belong to another row now.
     while (!before && usedIds.has(id)) id = `${region.id}-i${digestOf(id)}`;
@@ -89,7 +86,7 @@ export function planImport(rows: FileRow[], target: Target): Plan {
       if (memory) plan.memories.push(memory);
     }
     if (kept.length > 0) plan.heldBack++;
-    if (implied?.isFromName && changes.includes('category')) namedCount++;
+    if (implied.isFromName && changes.includes('category')) namedCount++;
     for (const warning of warningsOf(entry, decision, region)) plan.warnings.push(remarkOn(row, warning));
     if (!before && !given.category) uncategorised.push(remarkOn(row, NO_CATEGORY));
   }

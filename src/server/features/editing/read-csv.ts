@@ -2,9 +2,9 @@ import { Readable } from 'node:stream';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { badFile } from '../../formats/bad-file.ts';
+import { tooMany } from '../../formats/limits.ts';
 import type { SheetRow } from '../../formats/xlsx.ts';
 import type { ListingFile } from './columns.ts';
-import { countRows } from './limits.ts';
 import { findHeader, HEADER_WITHIN_ROWS, readTables } from './read-table.ts';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -36,9 +36,7 @@ function isFilled({ cells }: SheetRow): boolean {
   return cells.some((cell) => cell !== '');
 }
 
-function parseRows(pieces: AsyncIterable<string>, delimiter: string): Promise<SheetRow[]> {
-  const rows: SheetRow[] = [];
-  const count = countRows();
+function parseRows(pieces: AsyncIterable<string>, delimiter: string, visit: (row: SheetRow) => void): Promise<void> {
   let [number, unparsed] = [0, 0];
   const unclosed = (at: number): Error =>
     badFile(`Row ${at} has a quote that is not closed. Write a quote inside a quoted cell as two quotes.`);
@@ -53,7 +51,7 @@ function parseRows(pieces: AsyncIterable<string>, delimiter: string): Promise<Sh
   }
 
   const source = Readable.from(watched(), { highWaterMark: 1 });
-  return new Promise<SheetRow[]>((resolve, reject) => {
+  return new Promise<void>((resolve, reject) => {
     Papa.parse<string[]>(source, {
       delimiter,
       newline: '\n',
@@ -61,16 +59,22 @@ function parseRows(pieces: AsyncIterable<string>, delimiter: string): Promise<Sh
         const row = { number: ++number, cells };
         unparsed = 0;
         if (errors.length > 0) throw unclosed(number);
-        count(cells);
-        if (isFilled(row)) rows.push(row);
+        if (isFilled(row)) visit(row);
       },
-      complete: () => resolve(rows),
+      complete: () => resolve(),
       error: reject,
     });
   }).finally(() => source.destroy());
 }
 
-/** `head` is the start of the text that `pieces` hold. */
-export async function readCsv(head: string, pieces: AsyncIterable<string>): Promise<ListingFile> {
-  return readTables([{ name: '', rows: await parseRows(pieces, findSeparator(head)) }], true);
+/** `read` gives the text from its start, which is `head`. The rows are counted first, with none kept. */
+export async function readCsv(head: string, read: () => AsyncIterable<string>, maxRows: number): Promise<ListingFile> {
+  const separator = findSeparator(head);
+  let count = 0;
+  await parseRows(read(), separator, () => {
+    if (++count > maxRows) throw tooMany(maxRows, 'rows');
+  });
+  const rows: SheetRow[] = [];
+  await parseRows(read(), separator, (row) => rows.push(row));
+  return readTables([{ name: '', rows }], true);
 }

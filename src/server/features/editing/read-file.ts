@@ -7,19 +7,28 @@ import { badFile } from '../../formats/bad-file.ts';
 import { decodePieces } from '../../formats/decode.ts';
 import type { GeoFeature } from '../../formats/geo-features.ts';
 import { readGeoFile } from '../../formats/geo-file.ts';
+import { type Limit, refuseOverLimits, tooMany } from '../../formats/limits.ts';
 import { middleOf } from '../../formats/outline.ts';
 import { isWorkbook, readWorkbook } from '../../formats/xlsx.ts';
 import { isZip, openZip } from '../../formats/zip.ts';
 import { type Cells, findColumns, type ListingFile, toCells } from './columns.ts';
-import { countMatches, countRows, tooMany } from './limits.ts';
 import { readCsv } from './read-csv.ts';
 import { featureToRow, parseFeatures } from './read-geojson.ts';
 import { readTables } from './read-table.ts';
 
 const FORMATS = 'Use CSV, XLSX, KML, KMZ, GPX or GeoJSON.';
 const HEAD_BYTES = 200_000;
-const MAX_CELLS = 10_000_000;
-const MAX_JSON_CONTAINERS = 3_000_000;
+/** With room for titles, headers and notes. */
+const MAX_TABLE_ROWS = MAX_LISTING_FILE_ROWS + 1000;
+const CSV_LIMITS: Limit[] = [
+  { pattern: /\r+\n?|\n/g, most: MAX_LISTING_FILE_ROWS * 10, what: 'lines' },
+  { pattern: /[,;\t|]/g, most: 10_000_000, what: 'cells' },
+];
+const JSON_LIMITS: Limit[] = [
+  { pattern: /"geometry"\s*:\s*(?:\{|null)/g, most: MAX_LISTING_FILE_ROWS, what: 'places' },
+  { pattern: /[[{]/g, most: 3_000_000, what: 'lists and objects' },
+  { pattern: /,/g, most: 10_000_000, what: 'values' },
+];
 
 /** In a map file each place names its own fields, and most repeat the same ones. */
 function createFieldReader(): (fields: [string, string][]) => Cells {
@@ -54,8 +63,8 @@ async function readMapFile(bytes: Buffer): Promise<ListingFile> {
   return { rows, notes: lines.length > 0 ? [`Routes and tracks left out: ${lines.length}.`] : [] };
 }
 
-/** The text, a piece at a time. Each piece passes the `checks` first. */
-async function* readText(bytes: Buffer, encoding: string, checks: ((piece: string) => void)[]): AsyncGenerator<string> {
+/** The text, a piece at a time. It stops at the first letter that does not fit the encoding. */
+async function* readText(bytes: Buffer, encoding: string): AsyncGenerator<string> {
   // An export may hold the replacement character itself, and has a byte-order mark.
   const isMarked = bytes.toString('hex', 0, 3) === 'efbbbf';
   let line = 1;
@@ -67,18 +76,13 @@ async function* readText(bytes: Buffer, encoding: string, checks: ((piece: strin
       const fix = 'Choose its encoding (--encoding windows-1252 for Western European), or save it as “CSV UTF-8”.';
       throw fieldProblem(400, 'bad_encoding', 'file', `Line ${line} is in another text encoding: “${sample}”. ${fix}`);
     }
-    for (const check of checks) check(piece);
     yield piece;
   }
 }
 
 async function readGeoJson(bytes: Buffer, encoding: string): Promise<ListingFile> {
-  const checks = [
-    countMatches(/"geometry"\s*:\s*(?:\{|null)/g, MAX_LISTING_FILE_ROWS, 'places'),
-    countMatches(/[[{]/g, MAX_JSON_CONTAINERS, 'lists and objects'),
-    countMatches(/,/g, MAX_CELLS, 'values'),
-  ];
-  const features = parseFeatures(await joinPieces(readText(bytes, encoding, checks)));
+  await refuseOverLimits(bytes, JSON_LIMITS, encoding);
+  const features = parseFeatures(await joinPieces(readText(bytes, encoding)));
   if (features.length > MAX_LISTING_FILE_ROWS) throw tooMany(MAX_LISTING_FILE_ROWS, 'places');
   const readFields = createFieldReader();
   return { rows: features.map((feature, index) => featureToRow(feature, index, readFields)), notes: [] };
@@ -87,7 +91,7 @@ async function readGeoJson(bytes: Buffer, encoding: string): Promise<ListingFile
 async function readAnyFormat(bytes: Buffer, encoding: string): Promise<ListingFile> {
   if (isZip(bytes)) {
     const zip = await openZip(bytes);
-    if (isWorkbook(zip)) return readTables(await readWorkbook(zip, countRows()));
+    if (isWorkbook(zip)) return readTables(await readWorkbook(zip, MAX_TABLE_ROWS));
     if (zip.names.some((name) => /\.kml$/i.test(name))) return readMapFile(bytes);
     throw badFile(`That kind of file cannot be imported. ${FORMATS}`);
   }
@@ -98,11 +102,8 @@ async function readAnyFormat(bytes: Buffer, encoding: string): Promise<ListingFi
   if (/^\s*</.test(head)) return readMapFile(bytes);
   if (head.slice(0, 100).split('\0').length > 3) throw badFile(`That is not a text file. ${FORMATS}`);
   if (/^\s*(?:\{|\[\s*[{\]])/.test(head)) return readGeoJson(bytes, encoding);
-  const checks = [
-    countMatches(/\r+\n?|\n/g, MAX_LISTING_FILE_ROWS * 10, 'lines'),
-    countMatches(/[,;\t|]/g, MAX_CELLS, 'cells'),
-  ];
-  return readCsv(head, readText(bytes, encoding, checks));
+  await refuseOverLimits(bytes, CSV_LIMITS, encoding);
+  return readCsv(head, () => readText(bytes, encoding), MAX_TABLE_ROWS);
 }
 
 /** The one place that reads a file of listings. The format is told by its content, never by its name. */

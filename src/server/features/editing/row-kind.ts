@@ -2,6 +2,7 @@ import type { ListingCategory, ListingFields } from '../../../contract/explore.t
 import type { Cells } from './columns.ts';
 import { kindInLabel, kindInName, kindOfType } from './kinds.ts';
 import { type Known, wasAddedByImport } from './known.ts';
+import { isExportedRow } from './row-fields.ts';
 
 type Given = Partial<ListingFields>;
 
@@ -30,8 +31,11 @@ function takesType(listing: Known, given: Given, typeInCategory: string | undefi
 export function impliedKind(cells: Cells, given: Given, before?: Known, fallback?: ListingCategory): Implied {
   const inCategory = kindInLabel(cells.category);
   const needsCategory = !given.category && (!before || lacksCategory(before));
-  const needsType = !given.type && (!before || takesType(before, given, inCategory?.type));
-  if (!needsCategory && !needsType) return { fields: {}, isFromName: false };
+  const needsType =
+    !given.type && Boolean(given.name || before?.name) && (!before || takesType(before, given, inCategory?.type));
+  // An export comes back as it left, unless someone has typed a word such as “Pharmacy” into it.
+  const isWhole = isExportedRow(cells) && cells.version?.trim() && given.category && !inCategory?.type;
+  if (isWhole || !(needsCategory || needsType)) return { fields: {}, isFromName: false };
 
   const hints = [inCategory, kindOfType(cells.type ?? ''), kindInLabel(cells.group)];
   const hinted = hints.find((hint) => hint?.category)?.category ?? fallback;
