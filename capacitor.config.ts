@@ -6,8 +6,14 @@ export default {
   webDir: 'dist/phone',
   // The bridge would otherwise write every call, with its tokens and positions, to a debug build's log.
   loggingBehavior: 'none',
-  // Without it, positions stop reaching the page after five minutes in the background.
-  android: { useLegacyBridge: true },
+  android: {
+    // Without it, positions stop reaching the page after five minutes in the background.
+    useLegacyBridge: true,
+    // The first with `Promise.withResolvers`, which the map's SDK needs.
+    minWebViewVersion: 119,
+  },
+  // Without this page, a WebView that is too old is only logged.
+  server: { errorPath: 'cannot-start.html' },
   plugins: {
     Keyboard: { autoBackdropColor: 'dom' },
     SystemBars: { initialViewportFitValueHint: 'cover' },

@@ -47,6 +47,7 @@ export function buildPhoneApp(root: string, serverUrl: string): string {
   const folder = join(root, 'dist/phone');
   rmSync(folder, { recursive: true, force: true });
   cpSync(packagePath('dist/app'), folder, { recursive: true, filter: (path) => !FOR_BROWSERS_ONLY.test(path) });
+  cpSync(packagePath('src/app/cannot-start.html'), join(folder, 'cannot-start.html'));
   const withPush = Object.entries(FIREBASE_FILES).flatMap(([name, file]) => (existsSync(join(root, file)) ? name : []));
   const tags = `
     <meta http-equiv="content-security-policy" content="${policyFor(serverUrl)}" />

@@ -31,7 +31,7 @@ export type TwilioAttributes = z.infer<typeof TwilioAttributes>;
 /** The event that has a user's devices get a new token, which is refused to one that was signed out. */
 export const TWILIO_SESSION_EVENT = 'session';
 
-/** Esri's key travels in every tile's address, so it is no secret either. Its list of referrers protects it. */
+/** Esri's key travels in every tile's address, so it is no secret either. */
 export const EsriSettings = z.object({ origin: z.string(), apiKey: z.string() });
 export type EsriSettings = z.infer<typeof EsriSettings>;
 export const EsriMetadata = z.object({ copyrightText: z.string() });

@@ -18,11 +18,7 @@ export async function openFirebase(settings: Settings, parts: Parts): Optional<H
   const { createFirebaseIdentity, loadCredential } = await import('./ports/identity/firebase.ts');
   const credential = loadCredential(emulator ? undefined : settings.GOOGLE_APPLICATION_CREDENTIALS);
   const emulatorUrl = emulator && `http://${emulator}`;
-  return createFirebaseIdentity(
-    { projectId, apiKey, emulatorUrl },
-    { credential },
-    { ...parts, publicUrl: settings.PUBLIC_URL },
-  );
+  return createFirebaseIdentity({ projectId, apiKey, emulatorUrl }, { credential }, { ...parts, settings });
 }
 
 export function twilioAccountOf(settings: Settings): TwilioAccount | undefined {
@@ -44,8 +40,9 @@ export async function openNominatim({ NOMINATIM_URL, NOMINATIM_CONTACT }: Settin
   return createNominatim(NOMINATIM_URL, NOMINATIM_CONTACT, { ...parts, fallback: gazetteer });
 }
 
-export function openEsri({ ESRI_API_KEY, ESRI_URL, PUBLIC_URL }: Settings): Provider | undefined {
-  return ESRI_API_KEY ? createEsri({ origin: ESRI_URL, apiKey: ESRI_API_KEY }, PUBLIC_URL) : undefined;
+export function openEsri(settings: Settings): Provider | undefined {
+  const { ESRI_API_KEY, ESRI_URL } = settings;
+  return ESRI_API_KEY ? createEsri({ origin: ESRI_URL, apiKey: ESRI_API_KEY }, settings) : undefined;
 }
 
 export function openFcm({ FCM_KEY_FILE }: Settings, { clock }: Parts): Fcm | undefined {

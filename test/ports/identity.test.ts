@@ -1,5 +1,5 @@
 import { decodeJwt } from 'jose';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createBuiltInIdentity } from '../../src/app/ports/identity/built-in.ts';
 import { createFirebaseIdentity } from '../../src/app/ports/identity/firebase.ts';
 import { accountApi } from '../../src/contract/account.ts';
@@ -13,6 +13,7 @@ import { expectProblem, openWorld } from '../support/api.ts';
 import { runCommand } from '../support/cli.ts';
 import { openSocket, PASSWORD } from '../support/people.ts';
 import { firebaseToken, startFirebase } from '../support/services/firebase.ts';
+import { restrictFirebaseKey } from '../support/services/restricted-key.ts';
 
 const TRAVELLER = { email: 'traveller@example.org', password: PASSWORD, displayName: 'Test traveller' };
 const UNREACHABLE = { status: 503, message: "Can't reach sign-in, try again" };
@@ -255,6 +256,18 @@ describe('only Firebase', () => {
     await app.signUp(TRAVELLER);
     await world.advance(6 * MINUTE_MS);
     await expectProblem(app.api(privacyApi.deleteMe, { body: {} }), 403, 'sign_in_again');
+  });
+
+  test('doctor finds a key that would refuse the iPhone app, or the renewal of tokens', async () => {
+    const key = await restrictFirebaseKey(firebase.host);
+    onTestFinished(key.close);
+    const site = { PUBLIC_URL: 'https://travel.example.org', APPLE_APP_ID: 'ABCDE12345.org.example.travel' };
+    const environment = { ...firebase.environment, ...site, FIREBASE_AUTH_EMULATOR_HOST: key.host };
+    const { identity } = (await openWorld({ regions: [], environment })).ctx;
+    key.referrers = [site.PUBLIC_URL, 'https://localhost', 'capacitor://localhost'];
+    await expect(identity.check()).rejects.toThrow(/FIREBASE_API_KEY.*iPhone app sends no referrer/);
+    Object.assign(key, { referrers: undefined, barredService: 'securetoken' });
+    await expect(identity.check()).rejects.toThrow('Token Service API');
   });
 
   test('doctor reaches the emulator and objects to it, and serve refuses it', async () => {

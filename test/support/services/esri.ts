@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import sharp from 'sharp';
 import { listenOnLoopback, openGate } from './gate.ts';
+import { isAllowedReferrer } from './restricted-key.ts';
 
 export const ESRI_CREDIT = 'Sources: the sample basemap';
 export const ESRI_COLOUR = [200, 0, 200];
@@ -13,14 +14,14 @@ export async function startEsri() {
   const picture = await sharp({ create: { width: 512, height: 512, channels: 3, background: { r, g, b } } })
     .png()
     .toBuffer();
-  const esri = { key: 'sample-key', requests: [] };
+  const esri = { key: 'sample-key', requests: [], referrers: undefined };
   const server = createServer((request, response) => {
     const { pathname, searchParams } = new URL(request.url, 'http://127.0.0.1');
     const [, style, tile] = pathname.match(ROUTE) ?? [];
     esri.requests.push({ style, tile, referrer: request.headers.referer });
     response.setHeader('access-control-allow-origin', '*');
     if (!style) response.writeHead(404).end();
-    else if (searchParams.get('token') !== esri.key)
+    else if (searchParams.get('token') !== esri.key || !isAllowedReferrer(esri.referrers, request))
       response.writeHead(401).end(JSON.stringify({ error: { code: 498, message: 'Token invalid.' } }));
     else
       response

@@ -27,9 +27,17 @@ export function OpenInvitations(): ReactNode {
               <Row
                 key={each.id}
                 title={each.note || describePost(each)}
-                detail={[each.note && describePost(each), `Until ${times.day(each.expiresAt)}`]
-                  .filter(Boolean)
-                  .join(' · ')}
+                detail={
+                  <>
+                    {each.note && (
+                      <>
+                        {describePost(each)}
+                        <br />
+                      </>
+                    )}
+                    Works until {times.day(each.expiresAt)}
+                  </>
+                }
                 action={
                   <Button look="quiet" small onClick={() => setChosen(each)}>
                     Withdraw

@@ -26,6 +26,9 @@ const SessionEnded = z.object({
 });
 
 function toProblem(code: string, wrongPassword: Problem): Problem {
+  // Such as `auth/requests-from-referer-<empty>-are-blocked.`, which no second try will mend.
+  if (/^auth\/requests-.*-are-blocked/.test(code))
+    return forbidden('Sign-in is not set up for this app. Use the website, and tell the organisation that runs it.');
   switch (code.replace('auth/', '')) {
     case 'invalid-credential':
     case 'wrong-password':

@@ -7,7 +7,9 @@ import type { Context } from '../../context.ts';
 import { spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { loadOwnConversation } from '../chat/index.ts';
+import { loadRegion } from '../regions/index.ts';
 import { loadTip } from './tips.ts';
+import { findName } from './travellers-name.ts';
 
 const OFFERS = { name: 'tips', max: 50, windowMs: 24 * HOUR_MS, refusal: 'You have offered many tips today' };
 /** Fewer words in a row may be shared by chance, or be the name of a place, unless they are a whole message. */
@@ -23,12 +25,11 @@ function quotesOf(message: string): string[] {
 }
 
 /** A reply can repeat its question or greet by name, and the editor cannot see the chat to tell. */
-function refuseTravellersWords(tip: TipText, travellerName: string, messages: string[]): void {
-  const name = fold(travellerName);
-  const theirs = [name, name.split(' ')[0] ?? '', ...messages.flatMap(quotesOf)].filter(({ length }) => length > 2);
+function refuseTravellersWords(tip: TipText, travellerName: string, cityName: string, messages: string[]): void {
+  const quotes = messages.flatMap(quotesOf).filter(({ length }) => length > 2);
   for (const field of ['title', 'body'] as const) {
     const text = ` ${fold(tip[field])} `;
-    const found = theirs.find((words) => text.includes(` ${words} `));
+    const found = findName(tip[field], travellerName, cityName) ?? quotes.find((words) => text.includes(` ${words} `));
     if (found)
       throw fieldProblem(
         400,
@@ -52,7 +53,7 @@ export async function offerTip({ db, clock }: Context, expert: UserRow, id: stri
   if (category !== 'local' || reply.senderId !== expert.id || travellerId === expert.id || reply.kind !== 'text')
     throw forbidden('Only your own written reply in a local-advice chat can become a tip.');
   const written = messages.flatMap((message) => (message.senderId === travellerId ? message.body : []));
-  refuseTravellersWords(offer, travellerName ?? '', written);
+  refuseTravellersWords(offer, travellerName ?? '', (await loadRegion(db.sql, regionId)).name, written);
 
   return db.write(async (tx) => {
     const row = { id, authorId: expert.id, title, body };

@@ -9,6 +9,7 @@ import type { Db } from '../../db/db.ts';
 import { defineJob, type Jobs } from '../../jobs/jobs.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
+import type { AppAddresses } from '../referrers.ts';
 import { checkFirebase } from './firebase-check.ts';
 import { createFirebaseSessions } from './firebase-sessions.ts';
 import { createVerifier, readSignIn, sessionOf } from './firebase-tokens.ts';
@@ -20,7 +21,7 @@ interface Parts {
   db: Db;
   clock: Clock;
   jobs: Jobs;
-  publicUrl?: string;
+  settings: AppAddresses;
 }
 
 /** Always explicit, since the SDK would otherwise go looking for a cloud's metadata server. */
@@ -48,7 +49,7 @@ function explain(error: SdkError): never {
 export function createFirebaseIdentity(
   settings: FirebaseSettings,
   access: Pick<AppOptions, 'credential' | 'httpAgent'>,
-  { db, clock, jobs, publicUrl }: Parts,
+  { db, clock, jobs, settings: apps }: Parts,
 ): HostedIdentity & Provider {
   const auth = getAuth(initializeApp({ projectId: settings.projectId, ...access }, randomUUID()));
   const rowOf = (id: string) => db.sql.selectFrom('users').selectAll().where('id', '=', id);
@@ -73,7 +74,7 @@ export function createFirebaseIdentity(
     publicSettings: { firebase: settings, canSendMail: true },
     origins: (['identitytoolkit', 'securetoken'] as const).map((api) => new URL(firebaseUrl(settings, api)).origin),
     jobs: [copyRole],
-    check: () => checkFirebase(auth, settings, publicUrl),
+    check: () => checkFirebase(auth, settings, apps),
 
     verify: createVerifier(auth, clock),
     readSignIn: (token) => readSignIn(auth, token),

@@ -6,6 +6,8 @@ export type Sdk = typeof import('./sdk.ts');
 let loading: Promise<Sdk> | undefined;
 
 async function load(): Promise<Sdk> {
+  // The SDK needs it, and would be downloaded only to fail. The screen then shows its list.
+  if (!('withResolvers' in Promise)) throw new Error('This browser is too old for the map');
   const sdk: Sdk = await import(/* @vite-ignore */ `${MAP_CODE_URL}/sdk.js`);
   // Each of these would otherwise be fetched from Esri.
   sdk.config.assetsPath = MAP_CODE_URL;
