@@ -57,8 +57,9 @@ export async function startProviders() {
       for (const { email } of forgetful) await traveller.insist(accountApi.requestReset, { body: { email } });
       await expect.poll(() => [...heldMails], PATIENCE).toEqual(emails);
       const body = { ...BREAKDOWN, ...MUNICH, type: 'accident' };
-      await traveller.insist(assistApi.request, { params: { id: randomUUID() }, body });
-      await expect.poll(() => phone.received.length, PATIENCE).toBeGreaterThan(0);
+      const id = randomUUID();
+      await traveller.insist(assistApi.request, { params: { id }, body });
+      await expect.poll(() => phone.received.map(({ tag }) => tag), PATIENCE).toContain(id);
       await meanwhile();
       release();
       await expect.poll(() => [...mailed], PATIENCE).toEqual(emails);

@@ -1,12 +1,19 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../../src/server/clock.ts';
 import { DeadlineError, withoutStalls } from '../../src/server/deadline.ts';
+import { withScratchFile } from '../../src/server/disk.ts';
+import { download } from '../../src/server/features/map/download.ts';
 import { createLog } from '../../src/server/log.ts';
 import { createSmtpMail } from '../../src/server/ports/mail/smtp.ts';
 import { createS3Store } from '../../src/server/ports/media/s3.ts';
+import { connectTwilio } from '../../src/server/ports/realtime/twilio-api.ts';
 import { createSteadyClock } from '../../src/server/steady-clock.ts';
+import { runCommand } from '../support/cli.ts';
 import { startHungMail, startHungService } from '../support/hung.ts';
 
 const HALF_A_BODY = 'content-length: 10\r\n\r\nhalf';
@@ -15,12 +22,12 @@ const UNAVAILABLE = { status: 503, code: 'store_unavailable', cause: expect.any(
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] }));
 afterEach(() => void vi.useRealTimers());
 
-/** Resolves with the error of a call that has failed by the time that `ms` have passed. */
+/** Resolves with the error of a call that fails once `ms` have passed. One that is still waiting then hangs the test. */
 async function failureWithin(ms, call, service = undefined) {
-  let failure = 'It has not failed';
-  call.catch((error) => {
-    failure = error;
-  });
+  const failure = call.then(
+    () => 'It has not failed',
+    (error) => error,
+  );
   await service?.asked();
   for (let passed = 0; passed < ms; passed += 100) {
     await nextTurn();
@@ -60,6 +67,31 @@ test('a mail server that greets and then hangs is given up, and fails its check'
     onTestFinished(smtp.close);
     const mail = createSmtpMail(smtp.environment.SMTP_URL, 'help@example.org');
     expect(String(await failureWithin(21 * SECOND_MS, use(mail), smtp))).toContain('did not answer in time');
+  }
+});
+
+test('the doctor fails on a mail server’s closed port', async () => {
+  const smtp = await startHungMail();
+  smtp.close();
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'travel-mail-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  const { code, stdout } = await runCommand(['doctor'], { DATA_DIR, ...smtp.environment });
+  expect([code, stdout]).toEqual([1, expect.stringMatching(/FIX +Mail .*ECONNREFUSED.*SMTP_URL/)]);
+});
+
+test('a download, or an answer of Twilio’s, that stops before or within its body is given up', async () => {
+  const keys = { accountSid: 'AC1', apiKey: 'SK1', apiSecret: 'secret', serviceSid: 'IS1', socketUrl: '' };
+  const calls = [
+    [5 * MINUTE_MS, (url) => withScratchFile((file) => download({ url }, file, () => undefined))],
+    [10 * SECOND_MS, (restUrl) => connectTwilio({ ...keys, restUrl }).removeUser('someone')],
+  ] as const;
+  for (const [ms, call] of calls) {
+    for (const answer of ['', `HTTP/1.1 200 OK\r\n${HALF_A_BODY}`]) {
+      const service = await startHungService({ answer: () => answer });
+      onTestFinished(service.close);
+      const failure = await failureWithin(ms, call(`http://${service.host}`), service);
+      expect(String(failure)).toMatch(/did not answer in time|timeout/);
+    }
   }
 });
 

@@ -4,7 +4,8 @@ import { Problem } from '../../contract/problem.ts';
 import type { ChildMessage, Task } from './run.ts';
 
 function send(message: ChildMessage<unknown, unknown>): void {
-  process.send?.(message);
+  // It fails when the server was killed, which busy work may learn here first.
+  process.send?.(message, (error: Error | null) => error && process.exit());
 }
 
 process.on('disconnect', () => process.exit());

@@ -1,3 +1,6 @@
+import type { OsmImport } from '../../../contract/osm-import.ts';
+import type { EpochMs } from './core.ts';
+
 export interface MapTables {
   maps: {
     id: string;
@@ -10,4 +13,17 @@ export interface MapTables {
   };
   /** A map's tiles and the parts of its walking graph, gzipped. */
   mapFiles: { mapId: string; name: string; sizeBytes: number; bytes: Buffer };
+  osmImports: {
+    id: string;
+    regionId: string;
+    /** An `OsmOrder`, as JSON. */
+    order: string;
+    status: OsmImport['status'];
+    partsReceived: number;
+    progress: string;
+    outcome: string;
+    startedAt: EpochMs;
+  };
 }
+
+export type OsmImportRow = MapTables['osmImports'];

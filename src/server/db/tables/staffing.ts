@@ -1,5 +1,4 @@
 import type { Role } from '../../../contract/endpoint.ts';
-import type { OsmImport } from '../../../contract/osm-import.ts';
 import type { EpochMs, Flag } from './core.ts';
 
 export interface StaffingTables {
@@ -14,17 +13,6 @@ export interface StaffingTables {
     isOpen: Flag;
   };
   savedReplies: { id: string; userId: string; text: string; createdAt: EpochMs };
-  osmImports: {
-    id: string;
-    regionId: string;
-    /** An `OsmOrder`, as JSON. */
-    order: string;
-    status: OsmImport['status'];
-    partsReceived: number;
-    progress: string;
-    outcome: string;
-    startedAt: EpochMs;
-  };
   /** A row goes with the session that subscribed. */
   pushDevices: { id: string; userId: string; sessionId: string | null; target: string; subscribedAt: EpochMs };
   auditLog: {
@@ -37,5 +25,3 @@ export interface StaffingTables {
     regionId: string | null;
   };
 }
-
-export type OsmImportRow = StaffingTables['osmImports'];

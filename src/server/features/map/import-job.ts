@@ -5,7 +5,7 @@ import { type OsmImport, OsmOrder } from '../../../contract/osm-import.ts';
 import { Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
-import type { OsmImportRow } from '../../db/tables/staffing.ts';
+import type { OsmImportRow } from '../../db/tables/map.ts';
 import { whileThereIsRoom, withScratchFile } from '../../disk.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { writeDurably } from '../../ports/media/files.ts';

@@ -12,7 +12,7 @@ import { conflict, invalid, notFound, type Problem } from '../../../contract/pro
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
-import type { OsmImportRow } from '../../db/tables/staffing.ts';
+import type { OsmImportRow } from '../../db/tables/map.ts';
 import { hasRoom } from '../../disk.ts';
 import { type Route, route } from '../../http/route.ts';
 import { audit } from '../audit/index.ts';

@@ -1,10 +1,10 @@
-import { withTimeout } from 'es-toolkit';
 import type { Auth, DecodedIdToken } from 'firebase-admin/auth';
 import { decodeJwt } from 'jose/jwt/decode';
 import { LRUCache } from 'lru-cache';
 import { signInUnreachable } from '../../../contract/account.ts';
 import { type Problem, unauthorised } from '../../../contract/problem.ts';
 import { type Clock, MINUTE_MS, SECOND_MS } from '../../clock.ts';
+import { withDeadline } from '../../deadline.ts';
 import { sessionIn } from './firebase-sessions.ts';
 import type { HostedSignIn, SessionRef, VerifiedToken } from './port.ts';
 
@@ -18,8 +18,13 @@ function toProblem({ code = '', message }: Error & { code?: string }): Problem {
   return isBadToken || REFUSALS.includes(code) ? unauthorised() : signInUnreachable();
 }
 
+/** The SDK takes no signal, and with its retries would wait for minutes. */
+export function answerOf<Result>(call: Promise<Result>): Promise<Result> {
+  return withDeadline(TIMEOUT_MS, () => call);
+}
+
 function inTime<Result>(ask: () => Promise<Result>): Promise<Result> {
-  return withTimeout(ask, TIMEOUT_MS).catch((error: Error) => Promise.reject(toProblem(error)));
+  return withDeadline(TIMEOUT_MS, ask).catch((error: Error) => Promise.reject(toProblem(error)));
 }
 
 function decodeToken(auth: Auth, token: string, { checkRevoked }: { checkRevoked: boolean }): Promise<DecodedIdToken> {

@@ -12,7 +12,7 @@ import type { Provider } from '../provider.ts';
 import type { AppAddresses } from '../referrers.ts';
 import { checkFirebase } from './firebase-check.ts';
 import { createFirebaseSessions } from './firebase-sessions.ts';
-import { createVerifier, readSignIn, sessionOf } from './firebase-tokens.ts';
+import { answerOf, createVerifier, readSignIn, sessionOf } from './firebase-tokens.ts';
 import type { HostedIdentity } from './port.ts';
 
 type SdkError = Error & { code?: string };
@@ -60,10 +60,10 @@ export function createFirebaseIdentity(
     async run(_ctx, userId) {
       // Looks again after writing, since the role may have changed meanwhile.
       for (;;) {
-        const account = await auth.getUser(userId).catch(unlessMissing);
+        const account = await answerOf(auth.getUser(userId)).catch(unlessMissing);
         const user = await rowOf(userId).executeTakeFirst();
         if (!account || !user || account.customClaims?.role === user.role) return;
-        await auth.setCustomUserClaims(userId, { ...account.customClaims, role: user.role });
+        await answerOf(auth.setCustomUserClaims(userId, { ...account.customClaims, role: user.role }));
       }
     },
   });
@@ -85,19 +85,19 @@ export function createFirebaseIdentity(
 
     // An account that Firebase lacks is made with our id, so those from before the switch keep their history.
     async preparePassword(password, { id, email }) {
-      const changed = await auth.updateUser(id, { password }).catch(unlessMissing).catch(explain);
-      if (!changed) await auth.createUser({ uid: id, email, password }).catch(explain);
+      const changed = await answerOf(auth.updateUser(id, { password })).catch(unlessMissing).catch(explain);
+      if (!changed) await answerOf(auth.createUser({ uid: id, email, password })).catch(explain);
       return (tx) => jobs.add(tx, copyRole, id, { key: id });
     },
 
     async issueResetToken(userId) {
       const { email } = await rowOf(userId).executeTakeFirstOrThrow();
-      const account = await auth.getUser(userId).catch(unlessMissing).catch(explain);
-      if (!account) await auth.createUser({ uid: userId, email, password: randomUUID() }).catch(explain);
-      const link = await auth.generatePasswordResetLink(account?.email ?? email).catch(explain);
+      const account = await answerOf(auth.getUser(userId)).catch(unlessMissing).catch(explain);
+      if (!account) await answerOf(auth.createUser({ uid: userId, email, password: randomUUID() })).catch(explain);
+      const link = await answerOf(auth.generatePasswordResetLink(account?.email ?? email)).catch(explain);
       return z.string().parse(new URL(link).searchParams.get('oobCode'));
     },
 
-    remove: (userId) => auth.deleteUser(userId).catch(unlessMissing),
+    remove: (userId) => answerOf(auth.deleteUser(userId)).catch(unlessMissing),
   };
 }
