@@ -128,7 +128,7 @@ export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boole
 
 export const ConversationSummary = Conversation.extend({
   unread: z.number(),
-  lastMessage: Message.pick({ kind: true, body: true, senderId: true }).nullable(),
+  lastMessage: Message.pick({ id: true, kind: true, body: true, senderId: true }).partial({ id: true }).nullable(),
 });
 export type ConversationSummary = z.infer<typeof ConversationSummary>;
 

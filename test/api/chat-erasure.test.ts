@@ -5,6 +5,7 @@ import { SavedTimeline } from '../../src/app/features/chat/copies.ts';
 import { createListFollower } from '../../src/app/features/chat/follow-list.ts';
 import { createTimeline } from '../../src/app/features/chat/timeline.ts';
 import { chatApi, isRemoved } from '../../src/contract/chat.ts';
+import { Unreachable } from '../../src/contract/client.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
 import { DAY_MS, HOUR_MS } from '../../src/server/clock.ts';
 import { runMigrations } from '../../src/server/db/migrate.ts';
@@ -114,15 +115,16 @@ test('a device follows the list in chats that it never opens: new words arrive, 
   await second.send(chat, 'On our way');
 
   const saved = createMemorySaved();
-  async function startApp() {
+  async function startApp(api = traveller.api) {
     const timelines = new Map();
-    const timelineOf = (id) =>
-      timelines.get(id) ?? timelines.set(id, createTimeline({ api: traveller.api, saved }, id)).get(id);
+    const timelineOf = (id) => timelines.get(id) ?? timelines.set(id, createTimeline({ api, saved }, id)).get(id);
     await createListFollower(saved, timelines, timelineOf)((await traveller.api(chatApi.list)).items);
     await Promise.all([...timelines.values()].map((timeline) => timeline.catchUp()));
     const copies = await saved.list('chat ', SavedTimeline);
     return { fetched: timelines.size, words: copies.flatMap(({ messages }) => messages.map(({ body }) => body)) };
   }
+  const losingSignal = () => Promise.reject(new Unreachable());
+  expect(await startApp(losingSignal)).toMatchObject({ words: ['On our way'] });
   expect(await startApp()).toEqual({ fetched: 1, words: ['So you are diabetic', 'On our way'] });
   expect(await startApp()).toMatchObject({ fetched: 0 });
   await deleteAccount(world, first);

@@ -1,4 +1,4 @@
-import { CHAT_LIST_PAGE_SIZE, Conversation, type ConversationSummary } from '../../../contract/chat.ts';
+import { CHAT_LIST_PAGE_SIZE, Conversation, type ConversationSummary, type Message } from '../../../contract/chat.ts';
 import { COPIES, type Saved } from '../../runtime/saved.ts';
 import { countMissing, removeCopy, SavedTimeline } from './copies.ts';
 import type { Timeline } from './timeline.ts';
@@ -11,6 +11,26 @@ function isBehind(held: Partial<SavedTimeline> | undefined, listed: Conversation
     conversation.erasureFrom !== listed.erasureFrom ||
     countMissing(listed, messages) > 0
   );
+}
+
+/** The list holds all of a text or photo message, so the one that it shows never depends on a second fetch. */
+function lastMessageOf({
+  id: conversationId,
+  lastMessage,
+  lastSeq,
+  lastMessageAt,
+}: ConversationSummary): Message | undefined {
+  if (!lastMessage?.id || !['text', 'image'].includes(lastMessage.kind)) return undefined;
+  return {
+    ...lastMessage,
+    id: lastMessage.id,
+    conversationId,
+    seq: lastSeq,
+    sentAt: lastMessageAt,
+    lat: null,
+    lon: null,
+    pending: false,
+  };
 }
 
 /**
@@ -31,11 +51,17 @@ export function createListFollower(
     const copies = await atStart;
     const heldOf = (id: string): Partial<SavedTimeline> | undefined => timelines.get(id)?.state.get() ?? copies.get(id);
     for (const chat of listed) {
-      if (!isBehind(heldOf(chat.id), chat)) continue;
+      const held = heldOf(chat.id);
+      if (!isBehind(held, chat)) continue;
       const timeline = timelineOf(chat.id);
-      // An old list must not bring back a chat that was lost.
-      if (timeline.state.get().isLost) void timeline.catchUp();
-      else timeline.receiveConversation(Conversation.parse(chat));
+      // An old list must not bring back a chat that was lost, or words that were removed.
+      if (timeline.state.get().isLost || chat.removals < (held?.conversation?.removals ?? 0)) {
+        void timeline.catchUp();
+        continue;
+      }
+      timeline.receiveConversation(Conversation.parse(chat));
+      const last = lastMessageOf(chat);
+      if (last) timeline.receiveMessage(last);
     }
     for (const id of new Set([...copies.keys(), ...timelines.keys()])) {
       const status = heldOf(id)?.conversation?.status;

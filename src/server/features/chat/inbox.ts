@@ -52,7 +52,13 @@ const readPage = prepare((sql, { userId, isOpen, lastMessageAt, id }: Paged) => 
       join.onRef('last.conversationId', '=', 'page.id').onRef('last.seq', '=', 'page.lastSeq'),
     )
     .selectAll('page')
-    .select((row) => ['last.kind', 'last.body', 'last.senderId', row.parens(countUnread(row, userId)).as('unread')])
+    .select((row) => [
+      'last.id as lastId',
+      'last.kind',
+      'last.body',
+      'last.senderId',
+      row.parens(countUnread(row, userId)).as('unread'),
+    ])
     .orderBy('page.isOpen', 'desc')
     .orderBy('page.lastMessageAt', 'desc')
     .orderBy('page.id', 'desc');
@@ -69,8 +75,9 @@ export async function listConversations(
     CHAT_LIST_PAGE_SIZE,
     (row) => [row.isOpen, row.lastMessageAt, row.id],
     (row) => {
-      const { unread, kind, body, senderId } = row;
-      const lastMessage = kind === null || body === null || senderId === null ? null : { kind, body, senderId };
+      const { unread, lastId, kind, body, senderId } = row;
+      const lastMessage =
+        kind === null || body === null || senderId === null ? null : { id: lastId ?? undefined, kind, body, senderId };
       return Object.assign(toConversation(row), { unread, lastMessage });
     },
   );
