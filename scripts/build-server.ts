@@ -4,7 +4,7 @@ import { build, type Plugin } from 'vite';
 import { packagePath } from '../src/server/paths.ts';
 
 /** Loading these file by file would double the time that a command takes. They stay in `dependencies` for audits. */
-export const BUNDLED = ['d3-dsv', 'es-toolkit', 'kysely', 'zod'];
+export const BUNDLED = ['es-toolkit', 'kysely', 'zod'];
 const SUBPROCESS_MODULE = /new URL\('(\.[^']+)', import\.meta\.url\)/g;
 
 /** A module that is started by its address keeps its name, beside the code that starts it. */
