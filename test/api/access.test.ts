@@ -1,16 +1,49 @@
 import { expect } from 'vitest';
 import { systemApi } from '../../src/contract/system.ts';
 import { openWorld, test } from '../support/api.ts';
-import { createCast, EVERYONE } from './access/cast.ts';
+import { createCast, demote, EVERYONE } from './access/cast.ts';
 import { matrix } from './access/matrix.ts';
 
 const nameOf = ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`.toLowerCase();
 
-async function attempt(actor, endpoint, input) {
-  return actor.api(endpoint, input).then(
+const attempt = (actor, endpoint, input) =>
+  actor.api(endpoint, input).then(
     () => 'allowed',
-    (error) => ([401, 403, 404].includes(error.status) || error.code === 'taken' ? 'refused' : error),
+    (error) => error.status ?? error,
   );
+
+/** 401 with no token, 403 for a role that may never call it, and 404 for a record that the caller may not know of. */
+function refusalOf({ endpoint: { access }, refusals = {} }, name, { id, role, admin }) {
+  if (name in refusals) return refusals[name];
+  if (!id) return 401;
+  const admitted = access === 'admin' ? [access] : access;
+  const isKeptOut = Array.isArray(admitted) && !admitted.includes(role) && !(admin && admitted.includes('admin'));
+  return isKeptOut ? 403 : 404;
+}
+
+async function checkRow(world, row) {
+  const { endpoint, allowed, staffRole, arrange = async () => ({}) } = row;
+  // Those who are refused go first and share one record, which a refusal must leave usable.
+  const callers = [
+    ...EVERYONE.filter((each) => !allowed.includes(each)),
+    ...EVERYONE.filter((each) => allowed.includes(each)),
+  ];
+  // Wherever the role gave something, losing it takes that away.
+  if (allowed.includes('assigned') && !allowed.includes('stranger')) callers.push('formerStaff');
+  const [outcomes, expected] = [{}, {}];
+  let cast = null;
+  let input = null;
+  for (const name of callers) {
+    if (!cast) {
+      cast = await createCast(world, staffRole);
+      input = await arrange(cast, world);
+    }
+    const caller = name === 'formerStaff' ? await demote(world, cast.assigned) : cast[name];
+    outcomes[name] = await attempt(caller, endpoint, input);
+    expected[name] = allowed.includes(name) ? 'allowed' : refusalOf(row, name, caller);
+    if (outcomes[name] === 'allowed' && endpoint.method !== 'GET') cast = null;
+  }
+  expect.soft(outcomes, nameOf(endpoint)).toEqual(expected);
 }
 
 test('every endpoint has a row in the authorisation matrix', async ({ world }) => {
@@ -27,23 +60,6 @@ test.for(matrix)(
   { timeout: 240_000 },
   async ([, { rows, worldOptions }]) => {
     const world = await openWorld(worldOptions);
-    for (const { endpoint, allowed, staffRole, arrange = async () => ({}) } of rows) {
-      const outcomes = {};
-      let cast = null;
-      let input = null;
-      // Those who are refused go first and share one record, which a refusal must leave usable.
-      for (const name of [...EVERYONE.filter((each) => !allowed.includes(each)), ...allowed]) {
-        if (!cast) {
-          cast = await createCast(world, staffRole);
-          input = await arrange(cast, world);
-        }
-        outcomes[name] = await attempt(cast[name], endpoint, input);
-        if (outcomes[name] === 'allowed' && endpoint.method !== 'GET') cast = null;
-      }
-      const expected = Object.fromEntries(
-        EVERYONE.map((name) => [name, allowed.includes(name) ? 'allowed' : 'refused']),
-      );
-      expect.soft(outcomes, nameOf(endpoint)).toEqual(expected);
-    }
+    for (const row of rows) await checkRow(world, row);
   },
 );

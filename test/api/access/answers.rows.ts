@@ -14,6 +14,7 @@ export const rows = [
   { endpoint: answersApi.answer, allowed: SIGNED_IN, arrange: inPorto },
   {
     endpoint: plansApi.fromChat,
+    refusals: { assigned: 403 },
     allowed: ['owner'],
     async arrange(cast, world) {
       const { chat } = await chatOf(cast);
@@ -48,7 +49,8 @@ export const rows = [
   },
   {
     endpoint: tipsApi.withdraw,
-    allowed: ['assigned'],
+    // Their own words stay theirs to take back.
+    allowed: ['assigned', 'formerStaff'],
     arrange: async (cast) => ({ params: { id: (await offerTip(await chatOf(cast))).id } }),
   },
 ];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { escalationApi } from '../../../src/contract/assist/escalation.ts';
 import { assistApi } from '../../../src/contract/assist.ts';
 import { BREAKDOWN, requestHelp, setStatus } from '../../support/assist.ts';
-import { SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
+import { forbiddenTo, SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
 
 const PARTIES = ['owner', 'assigned'];
 const IN_REGION = ['assigned', 'unassigned'];
@@ -41,9 +41,24 @@ const operators = [
   { endpoint: assistApi.colleagues, allowed: STAFF },
   { endpoint: assistApi.get, allowed: ['owner'], arrange: open() },
   { endpoint: assistApi.get, allowed: PARTIES, arrange: accepted() },
-  { endpoint: assistApi.setStatus, allowed: ['owner'], arrange: open({ status: 'cancelled' }) },
-  { endpoint: assistApi.setStatus, allowed: IN_REGION, arrange: open({ status: 'accepted' }) },
-  { endpoint: assistApi.setStatus, allowed: ['assigned'], arrange: accepted({ status: 'en_route' }) },
+  {
+    endpoint: assistApi.setStatus,
+    allowed: ['owner'],
+    refusals: forbiddenTo(IN_REGION),
+    arrange: open({ status: 'cancelled' }),
+  },
+  {
+    endpoint: assistApi.setStatus,
+    allowed: IN_REGION,
+    refusals: { owner: 403 },
+    arrange: open({ status: 'accepted' }),
+  },
+  {
+    endpoint: assistApi.setStatus,
+    allowed: ['assigned'],
+    refusals: { owner: 403, unassigned: 409 },
+    arrange: accepted({ status: 'en_route' }),
+  },
   { endpoint: assistApi.chat, allowed: PARTIES, arrange: accepted() },
   {
     endpoint: assistApi.handOver,
@@ -51,9 +66,15 @@ const operators = [
     arrange: (cast) => accepted({ operatorId: cast.unassigned.id })(cast),
   },
   { endpoint: assistApi.handBack, allowed: ['assigned'], arrange: accepted() },
-  { endpoint: assistApi.correct, allowed: ['owner'], arrange: accepted({ note: 'By the bridge' }) },
+  {
+    endpoint: assistApi.correct,
+    refusals: { assigned: 403 },
+    allowed: ['owner'],
+    arrange: accepted({ note: 'By the bridge' }),
+  },
   {
     endpoint: assistApi.reportArrival,
+    refusals: { assigned: 403 },
     allowed: ['owner'],
     async arrange(cast) {
       const input = await accepted({ hasArrived: true })(cast);
@@ -66,8 +87,13 @@ const operators = [
   { endpoint: escalationApi.takeOver, allowed: IN_REGION, arrange: followedUp() },
   { endpoint: escalationApi.chat, allowed: ['assigned'], arrange: followedUp() },
   { endpoint: escalationApi.advice, allowed: SIGNED_IN },
-  { endpoint: escalationApi.dismiss, allowed: ['owner'], arrange: followedUp() },
-  { endpoint: escalationApi.givePhone, allowed: ['owner'], arrange: followedUp({ phone: BREAKDOWN.phone }) },
+  { endpoint: escalationApi.dismiss, refusals: { otherRole: 403 }, allowed: ['owner'], arrange: followedUp() },
+  {
+    endpoint: escalationApi.givePhone,
+    refusals: { otherRole: 403 },
+    allowed: ['owner'],
+    arrange: followedUp({ phone: BREAKDOWN.phone }),
+  },
 ];
 
 export const rows = [

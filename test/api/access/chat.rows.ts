@@ -22,7 +22,7 @@ export const rows = [
     allowed: ['assigned', 'unassigned'],
     arrange: async ({ owner }) => ({ params: await owner.ask() }),
   },
-  { endpoint: chatApi.accept, allowed: ['assigned'], arrange: inActiveChat() },
+  { endpoint: chatApi.accept, allowed: ['assigned'], refusals: { unassigned: 409 }, arrange: inActiveChat() },
   { endpoint: chatApi.get, allowed: ['owner'], arrange: async ({ owner }) => ({ params: await owner.ask() }) },
   { endpoint: chatApi.get, allowed: PARTICIPANTS, arrange: inActiveChat() },
   { endpoint: chatApi.handBack, allowed: ['assigned'], arrange: inActiveChat() },
@@ -39,6 +39,7 @@ export const rows = [
   },
   {
     endpoint: chatApi.rate,
+    refusals: { assigned: 403 },
     allowed: ['owner'],
     arrange: async ({ owner, assigned }) => ({
       params: await owner.close(await assigned.accept(await owner.ask())),

@@ -27,4 +27,4 @@ export const rows = [
     arrange: () => ({ ...inPorto(), file: csvFile('name,lat,lon', 'A,41,-8.6') }),
   },
   { endpoint: editingApi.exportListings, arrange: inPorto },
-].map((row) => ({ ...row, staffRole: 'editor', allowed: EDITORS_HERE }));
+].map((row) => ({ ...row, staffRole: 'editor', refusals: { otherRegion: 403 }, allowed: EDITORS_HERE }));

@@ -4,7 +4,7 @@ import { safetyApi } from '../../../src/contract/safety.ts';
 import { PASSWORD } from '../../support/people.ts';
 import { post, report } from '../../support/posts.ts';
 import { PORTO } from '../../support/world.ts';
-import { EVERYONE, SIGNED_IN, STAFF } from './cast.ts';
+import { EVERYONE, forbiddenTo, SIGNED_IN, STAFF } from './cast.ts';
 
 const OTHERS = SIGNED_IN.filter((name) => name !== 'owner');
 const LOCAL_EDITORS = { staffRole: 'editor', allowed: ['assigned', 'unassigned'] };
@@ -25,15 +25,15 @@ export const rows = [
   { endpoint: feedApi.own, allowed: SIGNED_IN },
   { endpoint: feedApi.lookUp, allowed: SIGNED_IN, arrange: () => ({ body: { ids: ['any'] } }) },
   { endpoint: feedApi.get, allowed: SIGNED_IN, arrange: ownPost },
-  { endpoint: feedApi.save, allowed: ['owner'], arrange: ownPost },
-  { endpoint: feedApi.remove, allowed: ['owner'], arrange: ownPost },
-  { endpoint: feedApi.smile, allowed: OTHERS, arrange: ownPost },
+  { endpoint: feedApi.save, allowed: ['owner'], refusals: forbiddenTo(OTHERS), arrange: ownPost },
+  { endpoint: feedApi.remove, allowed: ['owner'], refusals: forbiddenTo(OTHERS), arrange: ownPost },
+  { endpoint: feedApi.smile, allowed: OTHERS, refusals: { owner: 403 }, arrange: ownPost },
   { endpoint: feedApi.unsmile, allowed: SIGNED_IN, arrange: ownPost },
   { endpoint: feedApi.nearbyListings, allowed: SIGNED_IN, arrange: () => ({ params: { id: 'porto' }, query: PORTO }) },
   { endpoint: feedApi.placeName, allowed: SIGNED_IN, arrange: () => ({ query: PORTO }) },
   { endpoint: feedApi.publicPage, allowed: EVERYONE, arrange: ownPost },
 
-  { endpoint: safetyApi.reportPost, allowed: OTHERS, arrange: ownPost },
+  { endpoint: safetyApi.reportPost, allowed: OTHERS, refusals: { owner: 403 }, arrange: ownPost },
   { endpoint: safetyApi.reportedPosts, ...ANY_EDITOR },
   {
     endpoint: safetyApi.review,
