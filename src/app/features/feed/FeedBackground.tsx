@@ -3,7 +3,7 @@ import { feedApi, MODERATION_NOTES, postModerated } from '../../../contract/feed
 import { useEngine, useEvent, useSession } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { refetch } from '../../runtime/queries.ts';
-import { showToast } from '../../ui/toast.ts';
+import { hideToast, showToast } from '../../ui/toast.ts';
 import { createCompositions } from './compositions.ts';
 import { watchForRestoredPhoto } from './drafts.ts';
 import { createPosting, type Outcome } from './posting.ts';
@@ -11,8 +11,8 @@ import { createPosting, type Outcome } from './posting.ts';
 function tell({ draft, isStored }: Outcome): void {
   if (isStored) showToast(draft.isNew ? 'Posted' : 'Post saved');
   // These two screens say so themselves.
-  else if (!['/feed', '/my-posts'].includes(location.pathname))
-    showToast('Your post may not have gone through. It is kept in Feed.');
+  else if (['/feed', '/my-posts'].includes(location.pathname)) hideToast();
+  else showToast('Your post may not have gone through. It is kept in Feed.');
 }
 
 export default function FeedBackground(): ReactNode {

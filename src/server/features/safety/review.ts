@@ -23,7 +23,15 @@ const SUMMARIES = {
 
 export async function listReportedPosts(sql: Sql, moderator: Moderator, cursor?: string): Promise<Page<ReportedPost>> {
   const reported = selectPostRows(sql, moderator.id)
-    .select((row) => row.case().when('hidden', '=', 1).then(0).else(1).end().as('rank'))
+    .select((row) =>
+      row
+        .case()
+        .when(row('hidden', '=', 1).and('deletedAt', 'is', null))
+        .then(0)
+        .else(1)
+        .end()
+        .as('rank'),
+    )
     .where('posts.regionId', 'in', moderator.regionIds)
     .where('reportedAt', 'is not', null);
   let query = sql.selectFrom(reported.as('reported')).selectAll().orderBy('rank').orderBy('reportedAt').orderBy('id');
