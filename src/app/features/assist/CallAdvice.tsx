@@ -6,12 +6,12 @@ import { useOptionalSession, useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
 import { useIsOnTop } from '../../runtime/shown.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { EmergencyNumbers } from '../emergency/index.ts';
+import { Failure, Notice } from '../../ui/Notice.tsx';
+import { CallButton, EmergencyNumbers } from '../emergency/index.ts';
 import { useCallAdvice } from './queries.ts';
 import './assist.css';
 
-function Card(): ReactNode {
+function Card({ isTab }: { isTab: boolean }): ReactNode {
   const session = useSession();
   const id = useCallAdvice();
   const { pathname } = useLocation();
@@ -21,6 +21,14 @@ function Card(): ReactNode {
   });
   // Those two have the call buttons already.
   if (!id || [`/chat/${id}`, '/emergency'].includes(pathname)) return null;
+  if (!isTab) {
+    // Such a screen may need its room for a keyboard, as the chat with an operator does.
+    return (
+      <Notice banner tone="emergency" role="alert" action={<CallButton />}>
+        <strong>Call emergency services now</strong>
+      </Notice>
+    );
+  }
   return (
     <div className="assist-alarm assist-band assist-advice stack">
       <h2 role="alert">Call emergency services now</h2>
@@ -40,7 +48,7 @@ function Card(): ReactNode {
 }
 
 /** On every screen, from the server's record, since the escalation may have come while the app was closed. */
-export default function CallAdvice(): ReactNode {
+export default function CallAdvice({ isTab }: { isTab: boolean }): ReactNode {
   const isOnTop = useIsOnTop();
-  return useOptionalSession() && isOnTop && <Card />;
+  return useOptionalSession() && isOnTop && <Card isTab={isTab} />;
 }

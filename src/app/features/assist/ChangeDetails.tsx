@@ -7,13 +7,17 @@ import { Sheet } from '../../ui/Sheet.tsx';
 import { Typed } from './corrections.ts';
 import { TextFields, TypeField } from './DetailsFields.tsx';
 import { createRequests } from './queries.ts';
+import { createSending } from './sending.ts';
 
 function DetailsForm({ request, onDone }: { request: AssistRequest; onDone(): void }): ReactNode {
   const { id, type, note, phone, vehicle, plate } = request;
   const requests = useEngine(createRequests);
-  const form = useCheckedForm(Typed, { type, note, phone, vehicle, plate }, (details) =>
-    requests.correct(id, details).then(onDone),
-  );
+  const sending = useEngine(createSending);
+  const form = useCheckedForm(Typed, { type, note, phone, vehicle, plate }, async (details) => {
+    await requests.correct(id, details);
+    sending.letGo(id);
+    onDone();
+  });
   return (
     <Form form={form}>
       <TypeField form={form} />

@@ -60,7 +60,18 @@ export function ArrivalQuestion({ request }: Props): ReactNode {
   const { id, hasArrived } = request;
   const requests = useEngine(createRequests);
   const report = useAction((answer: boolean) => requests.reportArrival(id, answer));
-  if (!useIsLate(request) || hasArrived) return null;
+  const isLate = useIsLate(request);
+  if (hasArrived && request.status === 'en_route') {
+    return (
+      <>
+        <Failure error={report.error} />
+        <Button look="quiet" busy={report.isBusy} onClick={() => report.run(false)}>
+          They are not here after all
+        </Button>
+      </>
+    );
+  }
+  if (!isLate) return null;
   return (
     <Card>
       <h2>Has help arrived?</h2>

@@ -93,7 +93,7 @@ export function RequestForm({ draft }: { draft: Draft }): ReactNode {
         <Failure error={!isOutOfArea && state.error} />
         {isUnconfirmed && <Unconfirmed {...state} />}
         <Button type="submit" busy={form.isBusy} disabled={!isOnline || !position || Boolean(isOutOfArea)}>
-          Send request
+          {state.landed ? 'Send changes' : 'Send request'}
         </Button>
         {!position && <p className="soft">To send, use your position or place a pin.</p>}
         {state.landed && (

@@ -84,7 +84,7 @@ export function StatusView({ request }: { request: AssistRequest }): ReactNode {
       <Confirm
         title="Cancel this request?"
         action="Yes, I need no help"
-        isOpen={isCancelling}
+        isOpen={isCancelling && isLive(request)}
         onClose={() => setIsCancelling(false)}
         onConfirm={() => requests.setStatus(id, { status: 'cancelled' })}
       >

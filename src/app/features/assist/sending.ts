@@ -39,6 +39,8 @@ export interface Sending {
   edit(changes: Partial<Draft>): void;
   /** Fails only when the server has refused. */
   send(body: NewAssistRequest): Promise<void>;
+  /** The request has been changed elsewhere, which a draft that is still unfinished must not undo. */
+  letGo(id: string): void;
 }
 
 const isUnanswered = (failure: unknown): boolean =>
@@ -143,6 +145,10 @@ export function createSending(session: Session): Sending {
       if (!state.get().landed) return;
       update({ error: undefined });
       later(PAUSE_MS, reconcile);
+    },
+    letGo(id) {
+      const { draft } = state.get();
+      if (draft?.sentAs === id) finish(draft);
     },
     send(body) {
       const { lat, lon, accuracyM, placedByHand, ...details } = body;

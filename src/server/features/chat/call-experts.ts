@@ -86,6 +86,10 @@ export async function callForExperts(ctx: Context, tx: Transaction, chats: Conve
   if (first) await call(ctx, tx, Queue.parse(first), chats, first.expertId);
 }
 
+export async function callToQueue(ctx: Context, tx: Transaction, queue: Queue): Promise<void> {
+  await call(ctx, tx, queue, await listWaiting(tx.sql, queue), null);
+}
+
 export const callExpertsLater = defineJob({
   kind: 'call-experts',
   priority: 'urgent',

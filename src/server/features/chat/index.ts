@@ -19,6 +19,7 @@ import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
 import { personalData } from './personal-data.ts';
 import { acceptConversation, listQueue, startConversation } from './queue.ts';
+import { remindOfUnaccepted } from './unaccepted.ts';
 import { alertUncoveredLater } from './uncovered.ts';
 import { notifyOfUnread } from './unread.ts';
 
@@ -114,7 +115,7 @@ export const chat: Feature = {
     }),
   ],
 
-  jobs: [watchExpert, callExpertsLater, alertUncoveredLater, notifyOfUnread, expireChats],
+  jobs: [watchExpert, callExpertsLater, alertUncoveredLater, remindOfUnaccepted, notifyOfUnread, expireChats],
 
   releaseWork: returnChatsOf,
 
