@@ -6,6 +6,7 @@ export const rows = [
   {
     endpoint: accountApi.enter,
     allowed: [],
+    refusals: { signedOut: 404 },
     arrange: async ({ owner }) => ({ body: { token: await owner.getToken() } }),
   },
   { endpoint: realtimeApi.token, allowed: [] },

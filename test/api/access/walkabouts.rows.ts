@@ -40,6 +40,7 @@ export const rows = [
   { endpoint: draftsApi.route, allowed: STAFF, arrange: () => ({ body: { stops: [] } }) },
   {
     endpoint: draftsApi.readTrack,
+    refusals: { otherRegion: 403 },
     allowed: ITS_EDITORS,
     arrange: () => ({ params: { id: 'porto' }, file: new Blob([gpx({ waypoints: STOPS })]) }),
   },
