@@ -8,6 +8,12 @@ const element = (page) => page.locator('body > audio');
 /** The adapter looks at the phone's settings again whenever the app comes back. */
 const comeBack = (page) => page.native.setLocked(false);
 
+async function arrange(world, phone) {
+  const walk = await publishWalk(world, await world.person('editor'), { seconds: 30 });
+  const page = await phone(await world.person(), { prepare: withoutMap });
+  return { walk, page, native: page.native };
+}
+
 for (const platform of ['android', 'ios']) {
   test.describe(platform, () => {
     test.use({ platform });
@@ -16,9 +22,7 @@ for (const platform of ['android', 'ios']) {
       world,
       phone,
     }) => {
-      const walk = await publishWalk(world, await world.person('editor'), { seconds: 30 });
-      const page = await phone(await world.person(), { prepare: withoutMap });
-      const { native } = page;
+      const { walk, page, native } = await arrange(world, phone);
       let now = Date.now();
       async function stand(place, seconds) {
         for (let second = 0; second < seconds; second++) {
@@ -89,9 +93,7 @@ test('on Android a walk copes with an approximate position, location switched of
   world,
   phone,
 }) => {
-  const walk = await publishWalk(world, await world.person('editor'), { seconds: 30 });
-  const page = await phone(await world.person(), { prepare: withoutMap });
-  const { native } = page;
+  const { walk, page, native } = await arrange(world, phone);
   native.answer = 'approximate';
   await openWalk(page, walk);
   await startOnArrival(page);

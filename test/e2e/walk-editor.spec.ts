@@ -1,7 +1,9 @@
 import { audioApi } from '../../src/contract/audio.ts';
 import { listingPath } from '../../src/contract/explore.ts';
+import { mediaIdOf } from '../../src/contract/media.ts';
 import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
+import { removeMedia } from '../../src/server/features/media/index.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { addListing } from '../support/editing.ts';
 import { change, gpx, STOPS, tone } from '../support/walks.ts';
@@ -79,7 +81,10 @@ test('an editor builds, previews and publishes a walk, and no bad file or clash 
   });
 });
 
-test('a listing’s audio guide plays in the same player, and on from tab to tab', async ({ world, phone }) => {
+test('a listing’s audio guide plays in the same player, on from tab to tab, and says when it is gone', async ({
+  world,
+  phone,
+}) => {
   const editor = await world.person('editor');
   const { url } = await editor.api(audioApi.upload, { file: new Blob([tone(90)]) });
   const listing = await addListing(editor, { name: 'The tower', category: 'sight', audioUrl: url });
@@ -92,4 +97,12 @@ test('a listing’s audio guide plays in the same player, and on from tab to tab
   await openTab(page, 'Ask');
   await expect(page.getByRole('region', { name: 'Now playing' })).toContainText('The tower');
   await expectSound(page, 'The tower');
+
+  await page.route(`**${url}`, (route) => (route.request().method() === 'GET' ? route.abort() : route.continue()));
+  await page.reload();
+  await button(page, 'Play').click();
+  await expect(text(page, /Check your connection/)).toBeVisible();
+  await world.ctx.db.write((tx) => removeMedia(world.ctx, tx, { id: mediaIdOf(url) }));
+  await button(page, 'Play').click();
+  await expect(text(page, 'This audio is no longer available.')).toBeVisible();
 });

@@ -80,6 +80,9 @@ export function useLocating(): Locating {
     trouble,
     isDenied,
     isSearching: isSearching === true && !fix,
-    search: () => setSearches(searches + 1),
+    search() {
+      location.askForPrecise?.();
+      setSearches(searches + 1);
+    },
   };
 }

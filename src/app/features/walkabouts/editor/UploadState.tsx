@@ -1,10 +1,10 @@
 import { alertCircleOutline, cloudUploadOutline } from 'ionicons/icons';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldUpload } from '../../../runtime/form-uploads.ts';
 import { needsAttention, type Upload } from '../../../runtime/uploads.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
-import { Confirm } from '../../../ui/Sheet.tsx';
+import { DiscardUpload } from './DiscardUpload.tsx';
 
 const WORDS: Partial<Record<Upload['state'], string>> = {
   cutShort: 'The app closed during this recording. The first part was kept.',
@@ -13,7 +13,6 @@ const WORDS: Partial<Record<Upload['state'], string>> = {
 
 /** What has become of a field's take or file, until it is in the draft. */
 export function UploadState({ upload: { current, add, discard } }: { upload: FieldUpload }): ReactNode {
-  const [isAsking, setIsAsking] = useState(false);
   if (!current || current.state === 'recording') return null;
   const { state, error, file } = current;
   const isGoing = !needsAttention(state);
@@ -32,19 +31,8 @@ export function UploadState({ upload: { current, add, discard } }: { upload: Fie
             {state === 'cutShort' ? 'Use it' : 'Try again'}
           </Button>
         )}
-        <Button look="quiet" small onClick={state === 'refused' ? discard : () => setIsAsking(true)}>
-          Discard
-        </Button>
+        <DiscardUpload asksFirst={state !== 'refused'} onDiscard={discard} />
       </div>
-      <Confirm
-        title="Discard this upload?"
-        action="Discard it"
-        isOpen={isAsking}
-        onClose={() => setIsAsking(false)}
-        onConfirm={async () => discard()}
-      >
-        It has not reached the server, so it will be lost.
-      </Confirm>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { useEngine, useOptionalSession, useStore, useUser } from '../../../runti
 import { createUploads } from '../../../runtime/uploads.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
+import { DiscardUpload } from './DiscardUpload.tsx';
 
 const WORDS = {
   audio: { uploaded: 'Your recording is uploaded, but not saved yet.', failed: 'A recording has not been uploaded.' },
@@ -13,18 +14,23 @@ const WORDS = {
 
 function Waiting({ isTab }: { isTab: boolean }): ReactNode {
   const { pathname } = useLocation();
-  const upload = useStore(useEngine(createUploads).all).find(
+  const uploads = useEngine(createUploads);
+  const upload = useStore(uploads.all).find(
     ({ path, state, error }) =>
       path !== pathname && (state === 'uploaded' || state === 'cutShort' || error !== undefined),
   );
   if (!upload || !(isTab || pathname.startsWith('/staff/'))) return null;
-  const open = (
-    <Button look="quiet" small to={upload.path}>
-      Open
-    </Button>
+  // Its form may have been deleted, so it can be discarded from here too.
+  const actions = (
+    <>
+      <Button look="quiet" small to={upload.path}>
+        Open
+      </Button>
+      <DiscardUpload onDiscard={() => uploads.discard(upload)} />
+    </>
   );
   return (
-    <Notice banner tone={upload.stored ? 'info' : 'caution'} icon={cloudUploadOutline} action={open}>
+    <Notice banner tone={upload.stored ? 'info' : 'caution'} icon={cloudUploadOutline} action={actions}>
       {WORDS[upload.kind][upload.stored ? 'uploaded' : 'failed']}
     </Notice>
   );
