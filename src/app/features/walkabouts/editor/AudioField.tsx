@@ -11,7 +11,7 @@ import { Button, IconButton } from '../../../ui/Button.tsx';
 import { FileButton } from '../../../ui/FileButton.tsx';
 import { Failure, Notice } from '../../../ui/Notice.tsx';
 import { Confirm } from '../../../ui/Sheet.tsx';
-import { UploadState } from './UploadState.tsx';
+import { UploadState } from '../../../ui/UploadState.tsx';
 import './editor.css';
 
 function Listen({ sound, label }: { sound: Blob | undefined; label: string }): ReactNode {

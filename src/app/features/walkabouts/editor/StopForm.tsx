@@ -11,9 +11,9 @@ import { Button } from '../../../ui/Button.tsx';
 import { Field } from '../../../ui/Form.tsx';
 import { Failure } from '../../../ui/Notice.tsx';
 import { PositionPicker } from '../../../ui/PositionPicker.tsx';
+import { UploadState } from '../../../ui/UploadState.tsx';
 import { StopPicture } from '../StopCard.tsx';
 import AudioField from './AudioField.tsx';
-import { UploadState } from './UploadState.tsx';
 
 interface PlaceStopProps {
   region: Region;

@@ -4,8 +4,8 @@ import { useLocation } from 'react-router-dom';
 import { useEngine, useOptionalSession, useStore, useUser } from '../../../runtime/context.ts';
 import { createUploads } from '../../../runtime/uploads.ts';
 import { Button } from '../../../ui/Button.tsx';
+import { DiscardUpload } from '../../../ui/DiscardUpload.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
-import { DiscardUpload } from './DiscardUpload.tsx';
 
 const WORDS = {
   audio: { uploaded: 'Your recording is uploaded, but not saved yet.', failed: 'A recording has not been uploaded.' },

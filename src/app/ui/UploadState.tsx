@@ -1,10 +1,10 @@
 import { alertCircleOutline, cloudUploadOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import type { FieldUpload } from '../../../runtime/form-uploads.ts';
-import { needsAttention, type Upload } from '../../../runtime/uploads.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { Notice } from '../../../ui/Notice.tsx';
+import type { FieldUpload } from '../runtime/form-uploads.ts';
+import { needsAttention, type Upload } from '../runtime/uploads.ts';
+import { Button } from './Button.tsx';
 import { DiscardUpload } from './DiscardUpload.tsx';
+import { Notice } from './Notice.tsx';
 
 const WORDS: Partial<Record<Upload['state'], string>> = {
   cutShort: 'The app closed during this recording. The first part was kept.',

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../../ui/Button.tsx';
-import { Confirm } from '../../../ui/Sheet.tsx';
+import { Button } from './Button.tsx';
+import { Confirm } from './Sheet.tsx';
 
 export function DiscardUpload({ asksFirst = true, onDiscard }: { asksFirst?: boolean; onDiscard(): void }): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
