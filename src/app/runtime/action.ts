@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { supersedeFailures, useUndismissed } from './failures.ts';
+import { noteFailedAction, supersedeFailures, useUndismissed } from './failures.ts';
 
 export interface Action<Args extends unknown[]> {
   run(...args: Args): void;
@@ -18,7 +18,10 @@ export function useAction<Args extends unknown[] = []>(work: (...args: Args) => 
         setState({ isBusy: false, error: undefined });
         dismissEarlier();
       },
-      (error: unknown) => setState({ isBusy: false, error }),
+      (error: unknown) => {
+        noteFailedAction(error);
+        setState({ isBusy: false, error });
+      },
     );
   }
   return { isBusy: state.isBusy, error: useUndismissed(state.error), run };

@@ -3,8 +3,20 @@ import { createStore } from './store.ts';
 
 const dismissed = new WeakSet<object>();
 const dismissals = createStore(0);
-/** On the screen in front, and with no button of their own to settle them. */
+const ofActions = new WeakSet<object>();
+/** Those on the screen in front that may go. */
 const passing = new Set<object>();
+
+export function noteFailedAction(failure: unknown): void {
+  if (!(failure instanceof Error)) return;
+  ofActions.add(failure);
+  dismissed.delete(failure);
+}
+
+/** A failed action can be started again where it was. Other failures must stay while they hold the only way on. */
+export function canPass(failure: unknown, hasWayOn: boolean): failure is Error {
+  return failure instanceof Error && (!hasWayOn || ofActions.has(failure));
+}
 
 export function dismissFailure(failure: object): void {
   dismissed.add(failure);

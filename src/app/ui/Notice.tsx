@@ -4,7 +4,7 @@ import { Unreachable } from '../../contract/client.ts';
 import { DeviceError } from '../ports/device/port.ts';
 import { useIsOnline } from '../runtime/context.ts';
 import { messageOf } from '../runtime/errors.ts';
-import { dismissFailure, usePassingFailure, useUndismissed } from '../runtime/failures.ts';
+import { canPass, dismissFailure, usePassingFailure, useUndismissed } from '../runtime/failures.ts';
 import { useIsOnTop } from '../runtime/shown.ts';
 import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
@@ -55,7 +55,7 @@ interface FailureProps {
 }
 
 function ShownFailure({ error, action }: FailureProps): ReactNode {
-  const passing = error instanceof Error && !action ? error : undefined;
+  const passing = canPass(error, Boolean(action)) ? error : undefined;
   usePassingFailure(passing, useIsOnTop());
   const hasReconnected = useHasReconnected(error);
   const isDenied = error instanceof DeviceError && error.reason === 'denied';
@@ -73,8 +73,8 @@ function ShownFailure({ error, action }: FailureProps): ReactNode {
 }
 
 /**
- * Shows nothing while there is no error. One with no `action` goes when it is dismissed, when its screen is left, or
- * when the next thing that the person does there works.
+ * Shows nothing while there is no error. One goes when it is dismissed, when its screen is left, or when the next
+ * thing that the person does there works.
  */
 export function Failure({ error, action }: FailureProps): ReactNode {
   return useUndismissed(error) ? <ShownFailure error={error} action={action} /> : null;
