@@ -1,3 +1,4 @@
+import { chunk, sortBy } from 'es-toolkit';
 import type { Expression, ExpressionBuilder, SelectQueryBuilder, SqlBool } from 'kysely';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock.ts';
 import type { Db, Sql } from '../db/db.ts';
@@ -9,6 +10,7 @@ const LEASE_MS = MINUTE_MS;
 /** Short, since that is how long an emergency waits when its server dies. */
 export const EMERGENCY_LEASE_MS = 15 * SECOND_MS;
 export const LONGEST_WAIT_MS = HOUR_MS;
+const ROWS_PER_INSERT = 500;
 
 export type JobRow = Tables['jobs'];
 export type NextRun = Pick<JobRow, 'runAt' | 'dueAt' | 'attempts'>;
@@ -22,6 +24,26 @@ interface Wanted {
   /** Of jobs that are still running here, though their time has passed. */
   exceptLeases: string[];
   limit: number;
+}
+
+/** Each replaces the row with its id. Writers lock those in one order, so that they cannot deadlock. */
+export async function putJobs(sql: Sql, rows: JobRow[]): Promise<void> {
+  for (const some of chunk(sortBy(rows, ['id']), ROWS_PER_INSERT)) {
+    await sql
+      .insertInto('jobs')
+      .values(some)
+      .onConflict((clash) =>
+        clash.column('id').doUpdateSet(({ ref }) => ({
+          payload: ref('excluded.payload'),
+          priority: ref('excluded.priority'),
+          dueAt: ref('excluded.dueAt'),
+          runAt: ref('excluded.runAt'),
+          attempts: 0,
+          lease: null,
+        })),
+      )
+      .execute();
+  }
 }
 
 export function listDue(sql: Sql, wanted: Wanted): Promise<Pick<JobRow, 'id' | 'priority'>[]> {

@@ -10,6 +10,7 @@ import {
   EMERGENCY_LEASE_MS,
   type JobRow,
   listDueKinds,
+  putJobs,
   renewLeases,
 } from './job-table.ts';
 import { type Lane, openLane, reportUnreachable } from './lane.ts';
@@ -52,6 +53,8 @@ export interface JobOptions {
 
 export interface Jobs {
   add<Payload>(tx: Transaction, job: Job<Payload>, payload: Payload, options?: JobOptions): Promise<void>;
+  /** In one statement, so that telling many people holds the transaction's locks no longer than telling one. */
+  addAll<Payload>(tx: Transaction, job: Job<Payload>, orders: (JobOptions & { payload: Payload })[]): Promise<void>;
   /** Commands only add jobs. A server also runs them. */
   start(ctx: Context, jobs: Job[]): Promise<void>;
   /** Resolves when no job is due or running here. */
@@ -71,17 +74,20 @@ export function createJobs(db: Db, clock: Clock): Jobs {
     while (pending().length > 0) await Promise.all(pending());
   }
 
-  return {
-    async add(tx, job, payload, { runAt = clock.now(), key = randomUUID() } = {}) {
-      const priority = RANKS[priorityOf(tx) ?? job.priority ?? 'routine'];
+  const addAll: Jobs['addAll'] = async (tx, job, orders) => {
+    const [{ kind }, now] = [job, clock.now()];
+    const priority = RANKS[priorityOf(tx) ?? job.priority ?? 'routine'];
+    const rows = orders.map(({ payload, runAt = now, key = randomUUID() }) => {
       const fresh = { payload: JSON.stringify(payload), runAt, dueAt: runAt, priority, attempts: 0, lease: null };
-      await tx.sql
-        .insertInto('jobs')
-        .values({ id: `${job.kind}:${key}`, kind: job.kind, ...fresh })
-        .onConflict((clash) => clash.column('id').doUpdateSet(fresh))
-        .execute();
-      if (runAt <= clock.now()) tx.afterCommit(() => lanes.get(job.kind)?.wake());
-    },
+      return { id: `${kind}:${key}`, kind, ...fresh };
+    });
+    await putJobs(tx.sql, rows);
+    if (rows.some(({ runAt }) => runAt <= now)) tx.afterCommit(() => lanes.get(kind)?.wake());
+  };
+
+  return {
+    add: (tx, job, payload, options) => addAll(tx, job, [{ payload, ...options }]),
+    addAll,
 
     async start(ctx, jobs) {
       const recurring = jobs.filter((job) => job.everyMs);

@@ -67,7 +67,8 @@ export function createStore(onEvent) {
         return participantSid;
       },
       leave(participantSid) {
-        const { channels } = userOf(participants.get(participantSid));
+        // Not `userOf`, which would bring back a user who was deleted.
+        const channels = objects.get(`${participants.get(participantSid)}.channels`);
         participants.delete(participantSid);
         take(roster, participantSid);
         take(channels, sid);

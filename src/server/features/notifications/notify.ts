@@ -67,9 +67,10 @@ export async function notify(ctx: Context, tx: Transaction, to: Recipients, aler
     .whereRef('subscribedAt', '>=', 'tokensValidFrom')
     .execute();
   const expiresAt = ctx.clock.now() + LIFETIME_MS;
-  for (const device of devices) {
+  const deliveries = devices.map((device) => ({
+    payload: { ...device, notification, expiresAt },
     // A retry of older news must not land on top of newer.
-    const key = `${device.deviceId}:${notification.tag ?? notification.path}`;
-    await ctx.jobs.add(hurried, deliverNotification, { ...device, notification, expiresAt }, { key });
-  }
+    key: `${device.deviceId}:${notification.tag ?? notification.path}`,
+  }));
+  await ctx.jobs.addAll(hurried, deliverNotification, deliveries);
 }

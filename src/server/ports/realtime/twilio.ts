@@ -72,7 +72,8 @@ export function createTwilioRealtime(
   });
 
   async function tell(tx: Transaction, userIds: string[], message: TwilioMessage): Promise<void> {
-    for (const userId of userIds) await jobs.add(tx, postToInbox, { userId, ...message });
+    const posts = userIds.map((userId) => ({ payload: { userId, ...message } }));
+    await jobs.addAll(tx, postToInbox, posts);
   }
 
   const publish: HostedRealtime['publish'] = async (tx, to, kind, data, channel) => {
