@@ -103,6 +103,8 @@ export function signInUnreachable(): Problem {
 }
 
 export const accountChanged = eventKind('account', User);
+/** Somebody whom this user may have on screen has a new name. */
+export const nameChanged = eventKind('name', z.null());
 
 export const accountApi = {
   signUp: endpoint({

@@ -1,6 +1,7 @@
 import { issueResetLink, setPassword } from '../../src/server/features/account/index.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { PASSWORD } from '../support/people.ts';
+import { post } from '../support/posts.ts';
 import { MUNICH } from '../support/world.ts';
 
 test('a traveller far from their region is offered another, and manages their account', async ({ world, phone }) => {
@@ -39,6 +40,26 @@ test('a traveller far from their region is offered another, and manages their ac
 
   await setPassword(world.ctx, traveller.id, 'set by an administrator');
   await expect(button(page, 'Sign in')).toBeVisible();
+});
+
+test('a new name shows in the screens that are open, on both sides', async ({ world, phone }) => {
+  const { traveller, expert, chat } = await world.activeChat();
+  await post(traveller, { text: 'A fine view' });
+  const [page, expertPage] = await Promise.all([phone(traveller), phone(expert)]);
+  await expertPage.goto(`/chat/${chat.id}`);
+  await expect(expertPage.getByRole('heading', { name: traveller.displayName })).toBeVisible();
+  await openTab(page, 'Feed');
+  await expect(page.getByRole('article', { name: `Post by ${traveller.displayName}` })).toBeVisible();
+  await openTab(page, 'Profile');
+  await button(page, 'Edit name').click();
+  await field(page, 'Display name').fill('\u200b');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Display name')).toHaveAccessibleDescription('Enter the name that others will see.');
+  await field(page, 'Display name').fill('Renamed');
+  await button(page, 'Save').click();
+  await expect(expertPage.getByRole('heading', { name: 'Renamed' })).toBeVisible();
+  await openTab(page, 'Feed');
+  await expect(page.getByRole('article', { name: 'Post by Renamed' })).toBeVisible();
 });
 
 test('sign-in says when it cannot be reached, and a reset link lets a forgetful user back in', async ({

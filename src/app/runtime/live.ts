@@ -10,6 +10,8 @@ export interface Live {
   on<Data>(kind: EventKind<Data>, listener: (data: Data) => void): () => void;
   /** Called whenever events may have been missed: on connecting, on waking, and by the poll. */
   onCatchUp(listener: () => void): () => void;
+  /** Has them all called now. */
+  catchUp(): void;
   signalTyping(conversationId: string): void;
 }
 
@@ -51,6 +53,7 @@ export function createLive(realtime: Realtime, isOnline: Store<boolean>, signal:
 
   return {
     isConnected,
+    catchUp,
     signalTyping: link.signalTyping,
     on: (kind, listener) =>
       listen(`event ${kind.type}`, (event) => {

@@ -1,5 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
-import { accountApi, accountChanged, isStaff, User } from '../../contract/account.ts';
+import { accountApi, accountChanged, isStaff, nameChanged, User } from '../../contract/account.ts';
 import { createLive, type Live } from './live.ts';
 import { readJson } from './local.ts';
 import { COPIES, openSaved, type Saved } from './saved.ts';
@@ -57,8 +57,7 @@ function startSession(services: Services, first: User, ended: AbortSignal): Sess
       const hasLostRole = isStaff(user.get()) && changed.role !== user.get().role;
       user.set(changed);
       if (hasLostRole) void forgetReplies();
-      // Any reply may hold the name.
-      if (isRenamed) void queries.invalidateQueries();
+      if (isRenamed) refreshNames();
     },
     engine<Engine>(create: (session: Session) => Engine): Engine {
       if (!engines.has(create)) engines.set(create, create(session));
@@ -71,7 +70,13 @@ function startSession(services: Services, first: User, ended: AbortSignal): Sess
     await session.saved.removeAll(COPIES.reply).catch(() => undefined);
     await queries.resetQueries();
   }
+  /** Any reply may hold a name. */
+  function refreshNames(): void {
+    void queries.invalidateQueries();
+    live.catchUp();
+  }
   session.updateUser(first);
+  live.on(nameChanged, refreshNames);
   live.on(accountChanged, session.updateUser);
   live.onCatchUp(() => {
     const before = user.get();

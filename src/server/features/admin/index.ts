@@ -1,13 +1,14 @@
+import { nameChanged } from '../../../contract/account.ts';
 import { adminApi } from '../../../contract/admin.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
-import { toUser } from '../account/index.ts';
+import { administrators, toUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { addRegion, loadRegion, planRegion } from '../regions/index.ts';
 import { listAuditLog } from './audit-log.ts';
 import { listDuty } from './duty.ts';
 import { reportOn } from './report.ts';
-import { changeStaff, listStaff } from './staff.ts';
+import { changeStaff, hasPost, listStaff } from './staff.ts';
 
 export { auditPost } from './staff.ts';
 
@@ -40,4 +41,9 @@ export const admin: Feature = {
 
     route(adminApi.auditLog, ({ db }, { query }) => listAuditLog(db.sql, query.cursor)),
   ],
+
+  async userChanged({ realtime }, tx, before, after) {
+    if (before.displayName !== after.displayName && hasPost(after))
+      await realtime.publish(tx, await administrators(tx.sql), nameChanged, null);
+  },
 };

@@ -32,7 +32,7 @@ export async function listStaff(sql: Sql, { email, cursor }: { email?: string; c
 
 type Post = Pick<UserRow, 'role' | 'dutyRegionId' | 'admin' | 'available'>;
 const NO_POST: Post = { role: 'traveller', dutyRegionId: null, admin: 0, available: 0 };
-const hasPost = (user: Post): boolean => isStaff(user) || user.admin === 1;
+export const hasPost = (user: Post): boolean => isStaff(user) || user.admin === 1;
 
 /** Logs what differs, if anything. A new account has no `before`. */
 export async function auditPost(

@@ -17,6 +17,7 @@ import { expireChats } from './expiry.ts';
 import { handBack, returnChatsOf, watchExpert, withdrawClosedChats } from './hand-back.ts';
 import { listConversations } from './inbox.ts';
 import { CHAT_MEDIA, listMessages, sendMessage } from './messages.ts';
+import { announceName } from './partners.ts';
 import { personalData } from './personal-data.ts';
 import { acceptConversation, listQueue, startConversation } from './queue.ts';
 import { remindOfUnaccepted } from './unaccepted.ts';
@@ -119,7 +120,8 @@ export const chat: Feature = {
 
   releaseWork: returnChatsOf,
 
-  async userChanged(_ctx, tx, before, after) {
+  async userChanged(ctx, tx, before, after) {
+    if (before.displayName !== after.displayName) await announceName(ctx, tx, after.id);
     if (before.role !== after.role) await withdrawClosedChats(tx, before.id);
   },
 
