@@ -36,8 +36,8 @@ export const Draft = z.object({
 });
 export type Draft = z.infer<typeof Draft>;
 
-/** Of several tracks that do not join up, the longest is the line. */
-const ImportedDraft = Draft.extend({ tracksLeftOut: z.number() });
+/** Of several tracks that do not join up, the longest is the line. `warnings` name the stops far from it. */
+const ImportedDraft = Draft.extend({ tracksLeftOut: z.number(), warnings: z.array(z.string()) });
 export type ImportedDraft = z.infer<typeof ImportedDraft>;
 
 const DraftState = z.object({

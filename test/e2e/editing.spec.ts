@@ -31,7 +31,11 @@ test('an editor adds a listing, and loses nothing to a restart, a lost connectio
   await page.reload();
   await expect(field(page, 'Name')).toHaveValue('Test café');
   await button(page, 'Food').click();
-  await field(page, 'Coordinates').fill('41.14712, -8.60658');
+  await field(page, 'Coordinates').fill('41.1, -8.6');
+  await field(page, 'Coordinates').fill('41.1, west');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Coordinates')).toHaveAccessibleDescription(/is not a position/);
+  await field(page, 'Coordinates').fill('https://www.google.com/maps/@41.14712,-8.60658,17z');
   await field(page, 'Opening hours').fill('ask next door');
   await expect(text(page, /can’t be read as times/)).toBeVisible();
   await field(page, 'Opening hours').fill('Mo-Fr 09:00-18:00');
@@ -94,9 +98,28 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   await button(page, 'Heading').click();
   await page.keyboard.type('Then downhill');
   await page.keyboard.press('Control+End');
-  await choose(page, 'Add an image', { name: 'photo.jpg', buffer: await sidewaysPhoto() });
+  const photo = { name: 'photo.jpg', buffer: await sidewaysPhoto() };
+  await choose(page, 'Add an image', photo);
+  await expect(button(page, 'Place image 1 in the text')).toBeVisible();
+
+  // The second fails once the screen has been left, and is still there to try again.
+  const held = new Promise((resolve) => page.route('**/api/media', resolve, { times: 1 }));
+  await choose(page, 'Add an image', photo);
+  const upload = await held;
+  await page.goBack();
+  await expect(linkWith(page, 'New guide')).toBeVisible();
+  await upload.fulfill({ status: 507, json: { status: 507, code: 'storage_full', detail: 'No room.' } });
+  await expect(text(page, 'A picture has not been uploaded.')).toBeVisible();
+  await linkWith(page, 'Open').click();
+  await button(page, 'Try again').click();
+  await expect(button(page, 'Place image 2 in the text')).toBeVisible();
+  await field(page, 'Text').press('Control+End');
+  await button(page, 'Place image 2 in the text').click();
   await button(page, 'Place image 1 in the text').click();
   await page.keyboard.type('Blue wall');
+  await expect(field(page, 'Text')).toHaveValue(
+    /downhill\n\n!\[What the picture shows\]\(\S+\)\n\n!\[Blue wall\]\(\S+\)$/,
+  );
   await page.getByRole('heading', { name: 'Images' }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'guide-editor');
   await button(page, 'Upload audio').scrollIntoViewIfNeeded();
@@ -112,7 +135,7 @@ test('an editor drafts a guide with an image and a link, previews it and publish
   await expect(linkWith(page, /A slow morning.*Published/)).toBeVisible();
   await checkScreen(page, 'guides');
   expect(await listGuides(world.ctx.db.sql, 'porto')).toMatchObject([
-    { status: 'published', businessIds: [cafe.id], imageUrls: [expect.any(String)] },
+    { status: 'published', businessIds: [cafe.id], imageUrls: [expect.any(String), expect.any(String)] },
   ]);
 });
 
@@ -123,7 +146,8 @@ test('a spreadsheet is previewed with its bad rows named, imported, and exported
   // Files are read by a subprocess of the lowest priority, which a busy machine keeps waiting.
   test.slow();
   const patiently = expect.configure({ timeout: 60_000 });
-  const page = await phone(await world.person('editor'));
+  const editor = await world.person('editor');
+  const page = await phone(editor);
   await linkWith(page, /^Import and export/).click();
   await expect(button(page, 'Export as CSV')).toBeVisible();
   await checkScreen(page, 'import');
@@ -149,4 +173,12 @@ test('a spreadsheet is previewed with its bad rows named, imported, and exported
   const file = await download;
   await choose(page, 'Choose a file', { name: file.suggestedFilename(), buffer: await readFile(await file.path()) });
   await patiently(text(page, /porto-listings\.csv.*It adds and changes nothing/)).toBeVisible();
+
+  const [listing] = await stored(world);
+  await saveListing(editor, { ...listing, hours: 'Mo 09:00-10:00' });
+  await choose(page, 'Choose another file', { name: 'locais.csv', buffer: Buffer.from(rows.join('\r\n')) });
+  await patiently(text(page, /keeps its own values for: hours/)).toBeVisible();
+  await checkScreen(page, 'import-held-back');
+  await page.getByRole('switch', { name: 'Overwrite editors’ changes' }).click();
+  await patiently(button(page, 'Import 1 listing')).toBeVisible();
 });

@@ -1,14 +1,14 @@
 import { add, close, enterOutline, imageOutline, starOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type Business, MAX_GUIDE_IMAGES } from '../../../contract/explore.ts';
-import { mediaApi } from '../../../contract/media.ts';
 import { useAction } from '../../runtime/action.ts';
-import { useServices, useSession } from '../../runtime/context.ts';
+import { useServices } from '../../runtime/context.ts';
 import { Button, IconButton } from '../../ui/Button.tsx';
 import { List, Section } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { SearchBox } from '../../ui/SearchBox.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { UploadState } from '../../ui/UploadState.tsx';
 import { GuidePicture, ListingRow, useCatalogue } from '../explore/index.ts';
 import type { Editor } from './editor.ts';
 import type { GuideValues } from './kinds.ts';
@@ -22,13 +22,14 @@ interface GuideImagesProps {
 }
 
 export function GuideImages({ editor, urls, onInsert }: GuideImagesProps): ReactNode {
-  const { api } = useSession();
   const { device } = useServices();
-  const upload = useAction(async () => {
+  const { picture } = editor;
+  const pick = useAction(async () => {
     const file = await device.pickPhoto('gallery');
-    const photo = file && (await api(mediaApi.upload, { file }));
-    if (photo) editor.change(({ imageUrls }) => ({ imageUrls: [...imageUrls, photo.url] }));
+    if (file) picture.add(file);
   });
+  // Another would push out one that is nowhere else yet.
+  const isWaiting = picture.current !== undefined && picture.current.state !== 'refused';
   const others = (url: string): string[] => urls.filter((each) => each !== url);
   const remove = (url: string): void =>
     editor.change(({ body }) => ({ imageUrls: others(url), body: withoutImage(body, url) }));
@@ -37,16 +38,17 @@ export function GuideImages({ editor, urls, onInsert }: GuideImagesProps): React
       small
       look="quiet"
       icon={imageOutline}
-      busy={upload.isBusy}
-      disabled={urls.length >= MAX_GUIDE_IMAGES}
-      onClick={upload.run}
+      busy={pick.isBusy}
+      disabled={isWaiting || urls.length >= MAX_GUIDE_IMAGES}
+      onClick={pick.run}
     >
       Add an image
     </Button>
   );
   return (
     <Section title="Images" action={addButton}>
-      <Failure error={upload.error ?? editor.errorOf('imageUrls')} />
+      <UploadState upload={picture} />
+      <Failure error={pick.error ?? editor.errorOf('imageUrls')} />
       <p className="soft">The first is the cover. Those that you don’t place in the text follow it.</p>
       <div className="editor-images">
         {urls.map((url, index) => (

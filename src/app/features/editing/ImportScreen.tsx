@@ -27,6 +27,7 @@ import { Select } from '../../ui/Select.tsx';
 import { refreshCatalogue } from '../explore/index.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { ImportResult } from './ImportResult.tsx';
+import { useTellIfGone } from './tell-if-gone.ts';
 
 const TITLE = 'Import and export';
 
@@ -83,6 +84,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
   const [chosen, setChosen] = useState<Chosen>();
   const [tried, setTried] = useState<Chosen>();
   const [done, setDone] = useState<ImportReport>();
+  const tellIfGone = useTellIfGone();
 
   async function send(
     { file, category, encoding, overwrite }: Chosen,
@@ -104,7 +106,12 @@ function Transfer({ region }: { region: Region }): ReactNode {
   });
   const save = useAction(async (what: Chosen) => {
     setTried(what);
-    setDone(await send(what, false));
+    const report = await send(what, false).catch((error: unknown) => {
+      tellIfGone('The import broke off. Import the file again to add the rest.');
+      throw error;
+    });
+    setDone(report);
+    tellIfGone(`Imported ${countOf(report.added + report.updated, 'listing')}.`);
     setChosen(undefined);
     void refreshCatalogue(session, region.id);
   });

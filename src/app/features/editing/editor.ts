@@ -14,6 +14,7 @@ import { showToast } from '../../ui/toast.ts';
 import { refreshCatalogue } from '../explore/index.ts';
 import type { Kind, Stored } from './kinds.ts';
 import { type Choice, type Clash, mergeEdits } from './merge.ts';
+import { useTellIfGone } from './tell-if-gone.ts';
 
 export const NEW = 'new';
 
@@ -39,6 +40,8 @@ export interface Editor<Values> extends Fetched<Values> {
   failure: unknown;
   obstacle: Obstacle<Values> | undefined;
   audio: FieldUpload;
+  /** The next of a guide's images. */
+  picture: FieldUpload;
   errorOf(field: string): string | undefined;
   change(update: Partial<Values> | ((values: Values) => Partial<Values>)): void;
   /** `extra` is for this save alone, such as a new status. */
@@ -61,6 +64,7 @@ const isCode = (error: unknown, code: string): boolean => error instanceof Probl
 export function useEditor<Values extends object>(kind: Kind<Values>, regionId: string, id: string): Editor<Values> {
   const session = useSession();
   const navigation = useNavigation();
+  const tellIfGone = useTellIfGone();
   const schema = useMemo(
     () => z.object({ id: z.string(), version: z.number().nullable(), base: kind.schema, values: kind.schema }),
     [kind],
@@ -84,8 +88,11 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     form: key,
     path: `${kind.listPath}/${id}`,
     isReady: draft !== undefined,
-    onUploaded(_, { url }) {
-      if (latest.current) keep({ ...latest.current, values: { ...latest.current.values, audioUrl: url } });
+    onUploaded(target, { url }) {
+      const now = latest.current;
+      if (!now) return;
+      const added = target.kind === 'audio' ? { audioUrl: url } : kind.withPicture?.(now.values, url);
+      keep({ ...now, values: { ...now.values, ...added } });
     },
   });
 
@@ -111,6 +118,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     }
     const { clashes } = mergeEdits(mine.base, mine.values, theirs.values);
     if (clashes.length === 0) return rebase();
+    tellIfGone(kind.notSaved);
     setState({ obstacle: { type: 'clash', clashes, settle: (choices) => run(() => rebase(choices)) } });
   }
 
@@ -122,6 +130,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
       if (isCode(error, 'changed_elsewhere')) return joinWith(await kind.read(session.api, mine.id), mine, extra);
       if (!isCode(error, 'deleted_elsewhere')) throw error;
       const copy = { id: uuid(), version: null, base: kind.empty, values: { ...mine.values, ...kind.noFiles } };
+      tellIfGone(kind.notSaved);
       return setState({ obstacle: { type: 'deleted', saveAsNew: () => run(() => send(copy, extra)) } });
     }
     await leave(isJoined ? 'Saved, together with another editor’s changes.' : 'Saved.');
@@ -131,14 +140,17 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     if ((await uploads.settle()).length > 0)
       throw conflict(
         'not_uploaded',
-        'Not saved yet, as the new audio has not been uploaded. Try it again, or discard it.',
+        'Not saved yet, as a recording or an image has not been uploaded. Try it again, or discard it.',
       );
     if (latest.current) await send(latest.current, extra);
   }
 
   function run(work: () => Promise<void>): void {
     setState({ isSaving: true });
-    work().catch((failure: unknown) => setState({ failure, errors: failure instanceof Problem ? failure.errors : [] }));
+    work().catch((failure: unknown) => {
+      setState({ failure, errors: failure instanceof Problem ? failure.errors : [] });
+      tellIfGone(kind.notSaved);
+    });
   }
 
   async function remove(): Promise<void> {
@@ -164,6 +176,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     failure: state.failure,
     obstacle: state.obstacle,
     audio: uploads.at('guide', 'audio'),
+    picture: uploads.at('guide', 'picture'),
     errorOf: (name) => errors.find(({ field }) => field.split('.')[0] === name)?.message,
     change(update) {
       const now = latest.current;

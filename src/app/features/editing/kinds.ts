@@ -29,6 +29,9 @@ export interface Kind<Values> {
   prose: (keyof Values)[];
   /** Files are erased with their record, so one that is added again starts without them. */
   noFiles: Partial<Values>;
+  /** For someone who left the screen before their save failed. */
+  notSaved: string;
+  withPicture?(values: Values, url: string): Partial<Values>;
   read(api: Api, id: string): Promise<Stored<Values>>;
   /** Refuses wrong values before they are sent, as the server would. */
   save(api: Api, start: Start, values: Values): Promise<unknown>;
@@ -79,6 +82,7 @@ export const LISTING: Kind<ListingValues> = {
   },
   prose: ['description'],
   noFiles: { audioUrl: null },
+  notSaved: 'The listing was not saved. Open it again to find your changes.',
   async read(api, id) {
     const { version, lat, lon, cuisine, diet, ...rest } = await api(editingApi.readListing, { params: { id } });
     const values = { ...rest, position: { lat, lon }, cuisine: fromTags(cuisine), diet: fromTags(diet) };
@@ -112,6 +116,8 @@ export const GUIDE: Kind<GuideValues> = {
   },
   prose: ['body'],
   noFiles: { audioUrl: null, imageUrls: [] },
+  notSaved: 'The guide was not saved. Open it again to find your changes.',
+  withPicture: ({ imageUrls }, url) => ({ imageUrls: [...imageUrls, url] }),
   async read(api, id) {
     const guide = await api(editingApi.readGuide, { params: { id } });
     return { version: guide.version, values: GuideValues.parse(guide) };
