@@ -26,15 +26,15 @@ function CallCard({ escalation }: { escalation: Escalation }): ReactNode {
           note={position.isExact ? 'The position that you shared, to read out' : 'Only roughly where you are'}
         />
       )}
-      <p className="soft">
-        Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
-        position that you share here.
-      </p>
       <Boundary>
         <Suspense>
           <CallbackNumber escalation={escalation} />
         </Suspense>
       </Boundary>
+      <p className="soft">
+        Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
+        position that you share here.
+      </p>
     </div>
   );
 }
