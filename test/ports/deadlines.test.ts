@@ -9,6 +9,7 @@ import { DeadlineError, withoutStalls } from '../../src/server/deadline.ts';
 import { withScratchFile } from '../../src/server/disk.ts';
 import { download } from '../../src/server/features/map/download.ts';
 import { createLog } from '../../src/server/log.ts';
+import { createEsri } from '../../src/server/ports/basemap/esri.ts';
 import { createSmtpMail } from '../../src/server/ports/mail/smtp.ts';
 import { createS3Store } from '../../src/server/ports/media/s3.ts';
 import { connectTwilio } from '../../src/server/ports/realtime/twilio-api.ts';
@@ -28,8 +29,12 @@ async function failureWithin(ms, call, service = undefined) {
     () => 'It has not failed',
     (error) => error,
   );
+  let hasEnded = false;
+  void failure.then(() => {
+    hasEnded = true;
+  });
   await service?.asked();
-  for (let passed = 0; passed < ms; passed += 100) {
+  for (let passed = 0; passed < ms && !hasEnded; passed += 100) {
     await nextTurn();
     await vi.advanceTimersByTimeAsync(100);
   }
@@ -79,10 +84,12 @@ test('the doctor fails on a mail server’s closed port', async () => {
   expect([code, stdout]).toEqual([1, expect.stringMatching(/FIX +Mail .*ECONNREFUSED.*SMTP_URL/)]);
 });
 
-test('a download, or an answer of Twilio’s, that stops before or within its body is given up', async () => {
+test('a download, or an answer of Esri’s or Twilio’s, that stops before or within its body is given up', async () => {
   const keys = { accountSid: 'AC1', apiKey: 'SK1', apiSecret: 'secret', serviceSid: 'IS1', socketUrl: '' };
   const calls = [
-    [5 * MINUTE_MS, (url) => withScratchFile((file) => download({ url }, file, () => undefined))],
+    [20 * SECOND_MS, (origin) => createEsri({ origin, apiKey: 'key' }, {}).check()],
+    // Its wait for the body begins only after a look at the disk, which takes real time.
+    [Number.POSITIVE_INFINITY, (url) => withScratchFile((file) => download({ url }, file, () => undefined))],
     [10 * SECOND_MS, (restUrl) => connectTwilio({ ...keys, restUrl }).removeUser('someone')],
   ] as const;
   for (const [ms, call] of calls) {
