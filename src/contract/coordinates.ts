@@ -14,6 +14,7 @@ const MAX_LINK_LENGTH = 4000;
 const MOST_DEGREES: Record<Axis, number> = { latitude: 90, longitude: 180 };
 /** The surest first: a space may stand inside an angle, and a bare comma may be a decimal one. */
 const SEPARATORS = [/[;/|]/g, /, /g, / /g, /,/g, /(?<=[NSEW])(?=\d)|(?<=[\d'"°])(?=[NSEW]\d)/g];
+const EAST_OR_WEST = /[NS].*(?<!\p{L})O(?!\p{L})/iu;
 const LABEL = /"?\b(LAT|LO?NG?)(?:ITUDE)?\b"?[.:= ]*/g;
 
 function inRange(degrees: number, axis: Axis, text: string): Reading<number> {
@@ -83,7 +84,10 @@ export function positionInLink(text: string): Position | undefined {
 export function readCoordinates(typed: string, example = '41.1457, -8.6109'): Reading<Position> {
   const text = typed.slice(0, MAX_LINK_LENGTH).replace(/^\s*geo: ?([^\s,]+), /i, 'geo:$1,');
   if (!linkIn(text)) {
-    return readPair(text) ?? { fault: `${quote(text)} is not a position. Write it like ${example}.` };
+    const advice = EAST_OR_WEST.test(text)
+      ? 'In place of O, write E for east or W for west.'
+      : `Write it like ${example}.`;
+    return readPair(text) ?? { fault: `${quote(text)} is not a position. ${advice}` };
   }
   const value = positionInLink(text);
   return value ? { value } : { fault: NO_POSITION_IN_LINK };

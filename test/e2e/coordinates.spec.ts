@@ -16,7 +16,7 @@ test('a request goes to the coordinates on the screen, never to an earlier pin o
 
   await coordinates.fill(`41°15'10"N 8°38'20"O`);
   await coordinates.press('Enter');
-  await expect(coordinates).toHaveAccessibleDescription(/is not a position/);
+  await expect(coordinates).toHaveAccessibleDescription(/is not a position. In place of O/);
   await button(page, 'Send request').click();
   await expect(coordinates).toBeFocused();
   await checkScreen(page, 'coordinates-unreadable');

@@ -51,6 +51,8 @@ test('an editor builds, previews and publishes a walk, and no bad file or clash 
   await expect(text(page, /No path is known to stop 2/)).toBeVisible();
   await pickFile(page, 'Import GPX or KML', gpx({ segments: [[]] }));
   await expect(text(page, /The file has no points/)).toBeVisible();
+  await pickFile(page, 'Import GPX or KML', gpx({ segments: [STOPS.map((stop) => ({ ...stop, lon: -8.65 }))] }));
+  await expect(text(page, /Stop 1 \(Cathedral\) is .* km from the line/)).toBeVisible();
   await pickFile(page, 'Import GPX or KML', gpx({ segments: [STOPS] }));
   await expect(text(page, '580 m · 9 min')).toBeVisible();
   await checkScreen(page, 'walk-editor-route');

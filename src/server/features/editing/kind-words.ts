@@ -40,13 +40,15 @@ export const KIND_WORDS: Record<ListingCategory, string> = {
     mall: shopping centre, shopping center, shopping mall, centro comercial, einkaufszentrum
     department_store: kaufhaus
     books: bookshop, bookstore, book shop, book store, livraria, libreria, librairie, buchhandlung
-    gift: gift shop, souvenir, souvenir shop
+    gift: gift shop, museum shop, souvenir, souvenir shop
     clothes: clothing, clothes shop, clothing store; fashion
     shoes: shoe shop, shoe store
     chemist: drogerie, drogaria
     butcher: metzgerei, talho, boucherie
     florist: flower shop
     hairdresser: barber, barber shop, friseur
+    beauty: nail bar, nail salon, beauty bar, beauty salon
+    alcohol: liquor store, off licence
     laundry: laundromat, launderette, waschsalon, lavandaria, lavanderia
     wine: wine shop, garrafeira
     bicycle: bike shop, bicycle shop
