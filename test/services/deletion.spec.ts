@@ -32,6 +32,8 @@ test('an account deleted in the app leaves Firebase and Twilio, though Twilio is
   expect(await firebaseToken(firebase.environment, credentials)).toBeUndefined();
 
   twilio.intercept = asUsual;
+  // A try that is failing just now would count its next wait from the moved clock.
+  await world.advance();
   await world.advance(120_000);
   expect(twilio.store.all().flatMap((each) => each.members())).toEqual([expert.id]);
   expect(twilio.store.users).not.toContain(traveller.id);
