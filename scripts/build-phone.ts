@@ -69,4 +69,8 @@ export function syncPhoneProjects(root: string, serverUrl: string): void {
   const { status, stdout, stderr } = spawnSync(node, command, { cwd: root, encoding: 'utf8' });
   // It reports some failures of one platform without failing itself.
   if (status !== 0 || /\[error]/.test(stdout + stderr)) throw new SetupError(`cap sync failed:\n${stdout}${stderr}`);
+  // iOS would show Android's page for old WebViews after any cancelled load, such as a reload during the start.
+  rewrite(join(root, 'ios/App/App/capacitor.config.json'), (text) =>
+    JSON.stringify(JSON.parse(text), (key, value) => (key === 'errorPath' ? undefined : value), '\t'),
+  );
 }

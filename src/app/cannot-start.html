@@ -1,5 +1,5 @@
 <!doctype html>
-<!-- The phone apps show this on a WebView that is too old, or when the app's page fails. So it has no script. -->
+<!-- The Android app shows this on a WebView that is too old, or when the app's page fails. So it has no script. -->
 <html lang="en">
   <head>
     <meta charset="utf-8" />
@@ -15,7 +15,7 @@
   </head>
   <body>
     <h1>Travel Assistant could not start</h1>
-    <p>On Android it needs version 119 or later of Android System WebView. Update that, then open this app again.</p>
+    <p>It needs version 119 or later of Android System WebView. Update that, then open this app again.</p>
     <a href="https://play.google.com/store/apps/details?id=com.google.android.webview">Update Android System WebView</a>
     <a href="/">Try to open the app anyway</a>
     <h2>In an emergency</h2>

@@ -134,6 +134,11 @@ test.skipIf(!findNodeForCapacitor())(
     expect(JSON.parse(read('android/app/src/main/assets/capacitor.plugins.json'))).toHaveLength(PLUGIN_PACKAGES.length);
     expect(JSON.parse(read('ios/App/App/capacitor.config.json')).packageClassList).toHaveLength(PLUGIN_PACKAGES.length);
     expect(read('android/app/src/main/res/values/strings.xml')).toContain('"link_host">help.example.net<');
+    const { android, server } = JSON.parse(read('android/app/src/main/assets/capacitor.config.json'));
+    expect(read(`android/app/src/main/assets/public/${server.errorPath}`)).toContain(
+      `${android.minWebViewVersion} or later`,
+    );
+    expect(read('ios/App/App/capacitor.config.json')).not.toContain('errorPath');
     expect(read('ios/App/App/App.entitlements')).toContain('>applinks:help.example.net<');
     for (const folder of ['android/app/src/main/assets/public', 'ios/App/App/public']) {
       expect(read(`${folder}/index.html`)).toContain(
