@@ -2,7 +2,7 @@ import { type RefObject, useEffect } from 'react';
 
 /** Longer than a double tap, and than it takes to notice that a list has moved. */
 const SETTLE_MS = 700;
-const ROW = 'li, article, .card';
+const ROW = 'li, article, details, .card';
 
 const isRow = (node: Node): boolean => node instanceof Element && node.matches(ROW);
 const holdsRow = (node: Node): boolean => isRow(node) || (node instanceof Element && !!node.querySelector(ROW));
