@@ -25,6 +25,12 @@ export type ReadingItem = z.infer<typeof ReadingItem>;
 export const Answer = z.object({
   /** The question holds words of danger, so the emergency number comes before all else. */
   urgent: z.boolean(),
+  /** Not all of it was understood as an everyday request, so the call button and the medical chat come before any items. */
+  offerHelp: z.boolean(),
+  /** The chat to carry the question to. */
+  suggestedChat: ChatCategory,
+  /** Wheelchair access was asked for, so each place's own should be shown. */
+  needsWheelchair: z.boolean(),
   items: z.array(z.union([PlaceItem, ReadingItem])),
   /** What distances are measured from: "you", "the centre" or a place's name. */
   measuredFrom: z.string(),

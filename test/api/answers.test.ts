@@ -32,7 +32,7 @@ async function exportOf(person) {
 
 test('an answer follows the region’s listings and published guides as they change', async ({ world }) => {
   const traveller = await world.person();
-  expect(await ask(traveller, 'pharmacy')).toMatchObject({ urgent: false, items: [] });
+  expect(await ask(traveller, 'pharmacy')).toMatchObject({ urgent: false, offerHelp: false, items: [] });
   await putListing(world, { name: 'Lusa', category: 'health', type: 'pharmacy', hours: 'Mo-Fr 09:00-19:00' });
   await putGuide(world, { title: 'Pharmacies at night' });
   await putGuide(world, { title: 'Pharmacy secrets', status: 'draft' });
@@ -42,6 +42,7 @@ test('an answer follows the region’s listings and published guides as they cha
   ]);
   expect((await ask(traveller, 'pharmacy', {}, 'munich')).items).toEqual([]);
   expect((await ask(traveller, 'she is not breathing')).urgent).toBe(true);
+  expect(await ask(traveller, 'mein Kind atmet nicht')).toMatchObject({ offerHelp: true, items: [] });
   await expectProblem(ask(traveller, 'pharmacy', { lat: 41 }), 400, 'invalid_input', 'lon');
   await expectProblem(ask(traveller, 'a'.repeat(1601)), 400, 'invalid_input', 'q');
   await expectProblem(ask(traveller, 'pharmacy', {}, 'nowhere'), 404, 'not_found');

@@ -54,7 +54,7 @@ test('a question is answered with no signal, and can be carried to a local', asy
 
   await ask(page, 'how do metro tickets work?');
   await expect(cards(page)).toHaveText([new RegExp(`${TIP.body}Tip from ${active.expert.displayName} · Today`)]);
-  await ask(page, 'who won the world cup');
+  await ask(page, 'sushi');
   await expect(answer(page)).toContainText('There is nothing on that in the listings for Porto.');
   await checkScreen(page, 'answer-empty');
   await ask(page, 'my dad has chest pain');
@@ -76,6 +76,47 @@ test('a question is answered with no signal, and can be carried to a local', asy
   await checkScreen(page, 'answer-in-chat');
   await write(page, 'now she is not breathing');
   await expect(page.getByRole('link', { name: 'Call 112' })).toBeInViewport();
+});
+
+test('what is not understood leads with help, and a false alarm leaves a way on', async ({ world, phone }) => {
+  await importListings(world, [
+    { name: 'Degraus', type: 'restaurant', wheelchair: 'no' },
+    { name: 'Rampa', type: 'restaurant', wheelchair: 'yes', ...north(200) },
+    { name: 'Geral', category: 'health', type: 'hospital', emergency: 'yes', ...north(900) },
+  ]);
+  const page = await phone(await world.person(), HERE);
+  const help = page.getByRole('region', { name: 'Help' });
+  const call = help.getByRole('link', { name: 'Call 112' });
+
+  await ask(page, 'a cheap wheelchair accessible restaurant, please. I’m allergic to nuts');
+  await expect(cards(page)).toHaveText([/Rampa.*Wheelchair access/]);
+  await expect(answer(page)).toContainText(/safe for an allergy.*“cheap”/);
+  await expect(help).toBeHidden();
+  await checkScreen(page, 'answer-wishes');
+
+  await ask(page, 'restaurant for the fire brigade');
+  await expect(help.getByRole('alert')).toBeVisible();
+  await button(page, 'It’s not an emergency').click();
+  await expect(cards(page)).toHaveText([/Degraus/, /Rampa/]);
+  await expect(button(page, 'Ask a local')).toBeVisible();
+
+  await ask(page, 'my child has a fever of 39');
+  await expect(cards(page)).toHaveText([/Geral.*Emergency department/]);
+  await expect(call).toBeInViewport();
+  expect((await call.boundingBox()).y).toBeLessThan((await answer(page).boundingBox()).y);
+  await expect(button(page, 'Ask a local')).toBeHidden();
+  await checkScreen(page, 'answer-help');
+
+  await ask(page, 'restaurant');
+  await button(page, 'Ask a local').click();
+  await button(page, 'Send').click();
+  await expect(cards(page)).toHaveCount(2);
+  await write(page, 'mein Kind atmet nicht');
+  await expect(call).toBeInViewport();
+  await expect(answer(page)).toBeHidden();
+  await checkScreen(page, 'answer-help-in-chat');
+  await button(page, 'Open a medical chat').click();
+  await expect(field(page, 'Message')).toHaveValue('restaurant\nmein Kind atmet nicht');
 });
 
 test('a local’s cards become a downloaded walk, and so do favourites', async ({ world, phone }) => {

@@ -1,19 +1,23 @@
-import { memoize, partition } from 'es-toolkit';
-import type { Answer, PlaceItem } from '../answers.ts';
+import { memoize, partition, uniq } from 'es-toolkit';
+import type { Answer, PlaceItem, ReadingItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
 import { toTimestamp } from '../endpoint.ts';
 import { openStateAt } from '../explore/hours.ts';
 import type { Revisable } from '../explore/search.ts';
-import { listingTitle, typeLabel } from '../explore/types.ts';
+import { listingTitle } from '../explore/types.ts';
 import type { Business } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
 import { centreOf, isWithinReach, type Region } from '../regions.ts';
 import { hasDanger } from './danger.ts';
+import { isPleasantry } from './everyday.ts';
+import { notesOn } from './notes.ts';
 import { createPlaceIndex } from './place-index.ts';
-import { findPlaces, locate, takeTurns } from './places.ts';
-import { readQuestion } from './question.ts';
-import { ofKind, type Preferences, standsIn } from './ranking.ts';
-import type { ReadingIndex } from './readings.ts';
+import { findKinds, findNamed, locate, MAX_PLACES } from './places.ts';
+import { type Question, readQuestion } from './question.ts';
+import type { Preferences } from './ranking.ts';
+import { isInTitle, type ReadingIndex } from './readings.ts';
+import { isEveryday, plainWants, troubleOf } from './understanding.ts';
+import type { Want } from './vocabulary.ts';
 
 // The opening-hours library is large, so both the app and the server load this file on demand.
 
@@ -38,6 +42,8 @@ export interface Asking {
   near?: Position;
   at: number;
   category?: ChatCategory;
+  /** The person says that it is no emergency, so words of danger no longer hold back the places. */
+  isFalseAlarm?: boolean;
 }
 
 export interface Answerer extends Revisable {
@@ -47,6 +53,31 @@ export interface Answerer extends Revisable {
    */
   prepare(now?: number): boolean;
   answer(asking: Asking, readings: ReadingIndex): Answer;
+}
+
+/** In danger, a pharmacy that was not asked for would read as advice to go there instead of calling. */
+function careWants({ terms }: Question, urgent: boolean): Want[] {
+  const types = terms
+    .filter(({ words }) => !/^(?:allerg|pill|tablet)/.test(words[0] ?? ''))
+    .map(({ want }) => want?.values[0]);
+  const asked = (urgent ? HELP_IN_DANGER : CARE).filter((type) => types.includes(type));
+  return (asked.length > 0 || urgent ? asked : CARE).map((type) => ({ sort: 'kind', values: [type] }));
+}
+
+/** A tip, or a walk for someone who wants an outing, leads. But someone who needs a place that is open wants that first. */
+function inOrder(places: PlaceItem[], readings: ReadingItem[], { wants, mustBeOpen }: Question): Answer['items'] {
+  const read = readings.slice(0, places.length > 0 ? MAX_READINGS : MAX_READINGS + 1);
+  const wantsOuting = wants.some(({ sort }) => sort === 'sights' || sort === 'walk');
+  const [lead, rest] = partition(
+    read,
+    (item) => item === read[0] && !mustBeOpen && (item.kind === 'tip' || wantsOuting),
+  );
+  return [...lead, ...places, ...rest];
+}
+
+/** Those that are known to be right, if there are any. */
+function preferring(places: PlaceItem[], isRight: (place: PlaceItem) => boolean): PlaceItem[] {
+  return places.some(isRight) ? places.filter(isRight) : places;
 }
 
 /** The one implementation, which runs on the device and behind the API. */
@@ -64,23 +95,20 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
     return rehearsals.length + unreadHours.length > 0;
   }
 
-  function answer({ q, near, at: now, category }: Asking, readings: ReadingIndex): Answer {
-    const urgent = hasDanger(q);
+  function answer({ q, near, at: now, category, isFalseAlarm }: Asking, readings: ReadingIndex): Answer {
+    const isAlarming = hasDanger(q);
+    const urgent = isAlarming && !isFalseAlarm;
     const here =
       near && isWithinReach(region, near) ? { ...near, name: 'you' } : { ...centreOf(region), name: 'the centre' };
     const question = readQuestion(q, region, now, (mention) => locate(index, mention, here));
     const from = question.place ?? here;
     const isForCare = urgent || category === 'medical';
+    const trouble = troubleOf(question);
     // A time in such a message is usually when the trouble began.
-    const at = isForCare ? now : question.at;
+    const at = isForCare || trouble ? now : question.at;
     const stateBy = memoize((hours: string) => openStateAt(hours, region, at, now));
     const stateOf: Preferences['stateOf'] = ({ hours }) => stateBy(hours);
     const preferences = { from, stateOf, ...DETOURS[question.mustBeOpen ? 'open' : at === now ? 'unsaid' : 'later'] };
-    const nearest = (types: string[]): Business[] =>
-      takeTurns(
-        types.map((type) => ofKind(index, { sort: 'kind', values: [type] })),
-        preferences,
-      );
     const toItem = (listing: Business): PlaceItem => ({
       ...listing,
       kind: 'listing',
@@ -90,42 +118,41 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
       openThen: stateOf(listing)?.isOpen ?? null,
       hoursNote: stateOf(listing)?.summary ?? 'Hours not known',
     });
-    const reply = { urgent, measuredFrom: from.name, askedFor: at === now ? null : toTimestamp(at) };
 
-    if (isForCare) {
-      const types = question.wants.map(({ values }) => values[0] ?? '');
-      const asked = (category === 'medical' ? CARE : HELP_IN_DANGER).filter((type) => types.includes(type));
-      // Offered unasked in danger, a pharmacy would read as advice to go there instead of calling.
-      return { ...reply, items: nearest(asked.length > 0 || urgent ? asked : CARE).map(toItem), notes: [] };
-    }
+    const { named, isSurelyName } = findNamed(index, question, preferences);
+    const read = isForCare ? [] : readings.find(question);
+    const isUnderstood =
+      !isAlarming && isEveryday(question, (term) => isSurelyName || read.some((item) => isInTitle(item, term)));
+    const wants = isForCare
+      ? careWants(question, urgent)
+      : isUnderstood || isFalseAlarm
+        ? question.wants
+        : plainWants(question);
+    const needs = {
+      ...question,
+      wants,
+      isEmergency: isForCare || /\b(?:er|a (?:and )?e|emergency|casualty)\b/.test(question.text),
+    };
+    const isByName = !isForCare && named.length > 0 && question.terms.some(({ want }) => !want);
+    const found = isByName
+      ? named
+      : uniq([...named.slice(0, isForCare ? 0 : 1), ...findKinds(index, needs, preferences)]);
 
-    const { places, isByName } = findPlaces(index, question, preferences);
-    const found = places.map(toItem);
-    const notClosed = found.filter(({ openThen }) => openThen !== false);
-    const wantsOpen = !isByName && (question.mustBeOpen || at !== now);
-    const shown = wantsOpen && notClosed.length > 0 ? notClosed : found;
-    const [best] = shown;
-    const [only, ...others] = question.wants;
-    const notes = [
-      best &&
-        only &&
-        others.length === 0 &&
-        !isByName &&
-        standsIn(best, only) &&
-        `No close match for “${typeLabel({ ...best, type: only.values[0] ?? '' })}”, so these are the next best.`,
-      question.unknownPlace && `“${question.unknownPlace}” is not in the listings.`,
-      wantsOpen &&
-        !shown.some(({ openThen }) => openThen) &&
-        `None nearby is known to be open ${at === now ? 'now' : 'then'}.`,
-    ].flatMap((note) => (note && shown.length > 0 ? note : []));
-    const read = readings.find(question).slice(0, shown.length > 0 ? MAX_READINGS : MAX_READINGS + 1);
-    const wantsOuting = question.wants.some(({ sort }) => sort === 'sights' || sort === 'walk');
-    // Someone who needs a place that is open wants that first.
-    const [lead, rest] = partition(
-      read,
-      (item) => item === read[0] && !question.mustBeOpen && (item.kind === 'tip' || wantsOuting),
-    );
-    return { ...reply, items: [...lead, ...shown, ...rest], notes };
+    const wantsOpen = !isByName && !isForCare && (question.mustBeOpen || at !== now);
+    let places = found.slice(0, MAX_PLACES).map(toItem);
+    if (wantsOpen) places = preferring(places, ({ openThen }) => openThen !== false);
+    if (needs.needsWheelchair && !isByName) places = preferring(places, ({ wheelchair }) => wheelchair === 'yes');
+    const openWhen = wantsOpen ? (at === now ? 'now' : 'then') : undefined;
+    return {
+      urgent,
+      offerHelp: !isUnderstood && !isPleasantry(q),
+      suggestedChat: urgent ? 'medical' : (trouble ?? 'local'),
+      needsWheelchair: needs.needsWheelchair,
+      items: inOrder(places, read, question),
+      measuredFrom: from.name,
+      askedFor: at === now ? null : toTimestamp(at),
+      notes: notesOn(question, needs, { places, isByName, openWhen }),
+    };
   }
 
   return { prepare, answer, revise: index.revise };

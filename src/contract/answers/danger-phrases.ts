@@ -13,7 +13,8 @@ export const DANGER_PHRASES = `
   ^(?:please |pls |someone |somebody |i need |we need |need )*(?:help+ ?)+(?:me|us)?(?: please| pls| now| quick(?:ly)?| fast| urgent(?:ly)?)*$
   (?:send|get|call|urgent|immediate|medical) help
   (?:scream|shout|cry|call|yell)\\w* for help
-  sos|mayday|emergency|ambulance|paramedics?|cpr|defibrillator|resuscitat\\w+|911|112|999|rescue
+  sos|mayday|emergency|ambulance|paramedics?|cpr|defibrillator|resuscitat\\w+|rescue
+  ^(?:911|112|999)(?: please| now)?$|(?:call|dial|ring|phone)\\w* (?:\\S+ )?(?:911|112|999)
   (?:call|send|phone|ring|need) (?:the |for )?(?:police|cops|coast ?guard)(?! station| report)
   in (?:\\S+ )?danger|life (?:is )?(?:at risk|threatening|or death)|(?:for|save) (?:my|his|her|our|their) li(?:fe|ves)
   dying|(?:going to|gonna|about to|might|will|could) die|(?:is|hes|shes|looks|be|found ~ ?) ?dead|dead (?:body|man|woman|person)|lifeless

@@ -17,8 +17,8 @@ export const KINDS = `
 pharmacy: pharmacy, chemist, drugstore, drug store, apotheke, farmacia, pharmacie, apteka, painkiller, pain killer, paracetamol, ibuprofen, aspirin, tylenol, advil, antihistamine, antibiotic, prescription, morning after pill, emergency contraception, insulin, inhaler, cough syrup, eye drop, band aid, bandaid, bandage, pregnancy test; medicine, medication, meds, pill, tablet, plaster, headache, migraine, hay fever, sore throat, cough, a cold, flu, diarrhoea, diarrhea, upset stomach, blister, sunburn, sunburnt, hangover, mosquito bite, insect bite, allergy
 chemist pharmacy supermarket convenience: toiletry, toothpaste, toothbrush, shampoo, deodorant, sunscreen, sun cream, suncream, sunblock, tampon, sanitary, condom, nappy, diaper, baby formula, baby food, razor, insect repellent, wet wipe, toilet paper; soap, tissue, pads
 doctors clinic hospital: doctor, gp, physician, clinic, walk in, urgent care, medical centre, medical center, health centre, pediatrician, paediatrician; unwell, sick, ill, fever, medical, sprained, rash, food poisoning
-hospital: hospital, a e, a and e, er, emergency room, casualty; x ray, stitches
-dentist: dentist, dental, toothache, tooth ache; tooth, teeth, filling
+hospital: hospital, a e, a and e, er, emergency room, emergency department, casualty; x ray, stitches
+dentist: dentist, dental, toothache, tooth ache; tooth, teeth
 optician optometrist: optician, optometrist, contact lens, eye test, sunglasses, spectacles; glasses
 veterinary: vet, veterinarian, veterinary, animal hospital
 physiotherapist physiotherapy: physio, physiotherapist
@@ -32,7 +32,7 @@ drinking_water water_point: drinking water, water fountain, drinking fountain, w
 shower public_bath: ; shower
 atm bank: atm, cash machine, cashpoint, cash point, cash dispenser, withdraw, withdrawal, bankomat, multibanco, geldautomat, hole in the wall; cash, money, euros
 bank: ; bank
-bureau_de_change money_transfer / bank: bureau de change, currency exchange, money exchange, exchange money, change money, money changer, exchange office, forex, western union; exchange, currency, change dollars, change pounds
+bureau_de_change money_transfer / bank: bureau de change, exchange dollars, exchange pounds, change some money, currency exchange, money exchange, exchange money, change money, money changer, exchange office, forex, western union; exchange, currency, change dollars, change pounds
 post_office: post office, postage, post box, postbox, mailbox, send a postcard, post a, mail a, send a letter, send a parcel, send a package; stamp, parcel
 restaurant / fast_food food_court cafe: restaurant, bistro, brasserie, trattoria, dine, dining, eat out; dinner, supper
 restaurant fast_food food_court cafe: eatery, diner, hungry, starving, famished; eat, eating, food, meal, lunch, cuisine, grub, feed
@@ -43,7 +43,7 @@ cafe bakery pastry: breakfast, brunch
 bakery pastry: bakery, baker, patisserie, pastry, croissant, pastel de nata, pasteis de nata, custard tart, pretzel, donut, doughnut; bread, nata
 pastry cafe bakery ice_cream: dessert, cheesecake, cupcake, strudel, something sweet; cake
 ice_cream / cafe: ice cream, icecream, gelato, gelateria, frozen yogurt, sorbet
-bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, nightlife, night out, booze; tequila, vodka, rum, drink, thirsty, gin, whisky
+bar pub biergarten: bar, cocktail, wine bar, nightcap, happy hour, aperitif, glass of wine, glass of port, nightlife, night out, booze; tequila, vodka, rum, drink, thirsty, gin, whisky
 pub biergarten bar brewery: pub, pint, tavern, craft beer, beer hall, brewery, taproom; beer
 biergarten / pub: beer garden, biergarten
 nightclub / bar: nightclub, night club, clubbing, disco, techno, rave; club, dance, dancing, party
@@ -71,10 +71,10 @@ tram_stop: tram, tram stop, streetcar
 ferry_terminal: ferry, boat trip, river cruise, boat tour; boat
 airport terminal: airport
 taxi: taxi, cab, taxi rank, uber, ride home
-parking: parking, car park, parking lot, parking garage, to park, i park, we park, park the car, park my car, park our car, leave the car, leave my car
+parking: parking, car park, can park, park a car, i park the car, we park the car, i park my car, we park our car, parking lot, parking garage, to park, i park, we park, park the car, park my car, park our car, leave the car, leave my car
 fuel: petrol, petrol station, gas station, gasoline, diesel, filling station, service station, refuel; fuel, gas, fill up, tank
 charging_station: charging station, charging point, ev charger, ev charging, ev, electric car, electric vehicle, charge my car, charge the car, tesla
-car_repair tyres: mechanic, car repair, auto repair, flat tyre, flat tire, broke down, broken down, wont start, fix my car; garage, tyre, tire
+car_repair tyres: mechanic, car repair, auto repair, flat tyre, flat tire, broke down, broken down, wont start, car wont start, car broke down, fix my car; garage, tyre, tire
 car_rental car_sharing: ${hiring('car')}
 car_wash: car wash
 bicycle_rental / bicycle: ${hiring('bike bicycle cycle ebike')}, rent an e bike, hire an e bike, bike share
@@ -127,10 +127,10 @@ monument memorial: monument, memorial, statue
 castle palace manor fort: castle, palace, fortress
 archaeological_site ruins citywalls city_gate: ruins, city wall
 place_of_worship: place of worship; pray, worship
-viewpoint: viewpoint, view point, lookout, panorama, panoramic, miradouro, photo spot, skyline, scenic, watch the sunset, see the sunset, watch the sunrise; view, sunset, sunrise
+viewpoint: viewpoint, view point, lookout, panorama, panoramic, miradouro, photo spot, take photos, take pictures, skyline, scenic, watch the sunset, see the sunset, watch the sunrise; view, sunset, sunrise
 park garden picnic_site nature_reserve: green space, somewhere green, greenery, picnic, botanical garden; park, garden, nature, jog, jogging, a run, fresh air
 playground / park: playground, play area
-playground park zoo aquarium theme_park: ; kids, children, toddler
+playground park zoo aquarium theme_park: family outing
 fountain: fountain
 beach beach_resort: beach, seaside, sunbathe; surf
 swimming_pool water_park / beach: swimming pool; pool
@@ -226,3 +226,30 @@ halal:
 kosher:
 pescetarian: pescatarian
 `;
+
+/** Asked-for qualities. The listings can tell only the first two groups, and the answer names any other as unchecked. */
+export const WISHES = {
+  wheelchair: `wheelchair, wheel chair, wheelchair accessible, wheelchair access, wheelchair friendly, wheelchair user,
+    uses a wheelchair, accessible, step free, disabled, disabled access, handicap, handicapped, barrier free, mobility scooter`,
+  public: 'public',
+  unchecked: `free, cheap, cheaper, cheapest, cheaply, affordable, budget, inexpensive, reasonably priced, reasonable, good value,
+    expensive, pricey, upscale, posh, luxury, fine dining, michelin, five star, 5 star, 4 star, 3 star, best, top, top rated,
+    well rated, highly rated, good reviews, popular, romantic, quiet, quieter, peaceful, cosy, cozy, lively, casual, trendy,
+    noisy, loud, busy, crowded, touristy, clean, spicy, homemade, outdoor, outdoors, outside seating, sit outside, eat outside,
+    outdoor seating, seating, terrace, patio, rooftop, waterside, sea view, river view, air conditioning, air conditioned, dog friendly,
+    pet friendly, dogs allowed, allows dogs, with my dog, with a dog, with our dog, family friendly, kid friendly,
+    child friendly, high chair, english speaking, speaks english, speak english, in english, gay, gay friendly, delivery,
+    delivers, takes cards, accepts cards, credit card, pay by card, non smoking, smoke free, reservation, atmosphere`,
+};
+
+/** What a dish may hold, beyond the cuisines above, and the cuisines to leave out with it. */
+export const INGREDIENTS = `
+fish seafood shellfish shrimp prawn crab lobster oyster mussel clam squid octopus crustacean mollusc: seafood fish sushi fish_and_chips poke marisqueira peixe fisch oyster lobster crab bacalhau sardinha pesc
+pork ham bacon: pork bavarian sausage hot_dog leitao
+beef: steak steak_house burger beef
+nut peanut sesame soy soya egg milk dairy lactose wheat mushroom garlic onion alcohol sugar:
+`;
+
+/** Words for a kind of place that also tell of trouble, beside the symptoms after a semicolon above. */
+export const TROUBLE =
+  /^(?:insulin|inhaler|tooth ?ache|cops|police|pickpocket\w*|(?:car )?broken? down|(?:car )?wont start|flat t[iy]re|puncture|locked out)$/;

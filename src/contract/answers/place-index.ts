@@ -25,6 +25,8 @@ export interface NameMatch {
   /** The share of its name that was given. */
   cover: number;
   score: number;
+  /** No slip had to be forgiven. */
+  isExact: boolean;
 }
 
 /** Names take far longer to index than kinds, so a question that needs only kinds does not wait for them. */
@@ -135,6 +137,7 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
       }))
       .filter(({ words }) => words.length > 0);
     const given = parts.flatMap(({ words }) => words);
+    const isExact = terms.every(({ words, want }) => want || nameWords(words).every((word) => byWord.has(word)));
     const [rarest = []] = (parts.some(({ want }) => !want) ? parts.filter(({ want }) => !want) : parts)
       .map(({ words }) => byWord.get(words[0] ?? '') ?? [])
       .sort((one, other) => one.length - other.length);
@@ -151,7 +154,7 @@ export function createPlaceIndex(initial: readonly Business[]): PlaceIndex {
       );
       const fame =
         (LANDMARKS.has(listing.type) ? 0.5 : listing.category === 'sight' ? 0.3 : 0) + interestOf(listing) / 10;
-      return { listing, cover, score: cover + fame };
+      return { listing, cover, score: cover + fame, isExact };
     });
     return matches.sort((one, other) => other.score - one.score);
   }

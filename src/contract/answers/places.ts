@@ -2,14 +2,19 @@ import { uniq, zip } from 'es-toolkit';
 import { listingTitle } from '../explore/types.ts';
 import type { Business } from '../explore.ts';
 import type { Position } from '../geo.ts';
-import type { PlaceIndex } from './place-index.ts';
-import type { Mention, Question } from './question.ts';
+import { SEEKING } from './everyday.ts';
+import type { Mention } from './mention.ts';
+import type { NameMatch, PlaceIndex } from './place-index.ts';
+import type { Question } from './question.ts';
 import { type Candidates, ofFood, ofKind, type Preferences, pickBest } from './ranking.ts';
+import { isRefused, type Needs, suitable } from './suitability.ts';
 import { readTerms, type Want } from './vocabulary.ts';
+import { isFood } from './wants.ts';
 
-const MAX_PLACES = 4;
+export const MAX_PLACES = 4;
 /** There are so many of these that "near the hotel" could be anywhere. */
 const TOO_COMMON = /^(?:hotel|hostel|guest_house|restaurant|cafe|bar|pub)$/;
+const BEFORE_NAME = /(?:^|\b(?:is|are|wheres|does|to|for|find|nearest|closest|about|visit|see|of|an?|the|any))$/;
 const GENERAL_WORDS = /^(?:square|street|bridge|tower|quarter|district|stop|main|central)$/;
 
 export type NamedPosition = Position & { name: string };
@@ -33,9 +38,10 @@ export function locate(index: PlaceIndex, { words, isSure }: Mention, from: Posi
   return isSure || (match && match.cover >= 0.5) ? at(match?.listing) : undefined;
 }
 
-function byName(index: PlaceIndex, { terms, wants, mayBeName }: Question): Candidates {
+function byName(index: PlaceIndex, question: Question): NameMatch[] {
+  const { terms, wants, mayBeName } = question;
   const hasOwnWord = terms.some(({ want, isCorrected }) => !want || isCorrected);
-  if (!mayBeName || (!hasOwnWord && terms.length < 2)) return new Map();
+  if (!mayBeName || (!hasOwnWord && terms.length < 2)) return [];
   // A word that was read as a slip may be a name that was typed rightly.
   const asTyped = terms.map((term) => (term.isCorrected ? { ...term, want: undefined } : term));
   const isKindAlone = wants.length > 0 && terms.every(({ want }) => want);
@@ -43,39 +49,46 @@ function byName(index: PlaceIndex, { terms, wants, mayBeName }: Question): Candi
     .named(asTyped)
     .filter(({ cover, score }) => (isKindAlone ? cover === 1 : cover >= 0.5 || score >= 0.6 || terms.length > 1));
   const best = matches[0]?.score ?? 0;
-  return new Map(
-    matches.filter(({ score }) => score > best - 0.5).map(({ listing, score }) => [listing, (best - score) * 5000]),
-  );
+  return matches.filter(({ listing, score }) => score > best - 0.5 && !isRefused(listing, question));
 }
 
-function byWant(index: PlaceIndex, { wants, refused }: Question): Candidates[] {
-  const isFood = ({ sort }: Want): boolean => sort === 'cuisine' || sort === 'diet';
+function byWant(index: PlaceIndex, needs: Needs): Candidates[] {
+  const { wants } = needs;
   const kinds = wants.filter((want) => !isFood(want) && want.sort !== 'walk');
   const isForFood = ({ sort, values }: Want): boolean =>
     sort === 'eating' || index.ofType(values[0] ?? '')[0]?.listing.category === 'food';
   // An Italian consulate is no cuisine.
   const narrows = wants.some(isFood) && (kinds.length === 0 || kinds.some(isForFood));
   const groups = narrows ? [ofFood(index, wants)] : kinds.map((want) => ofKind(index, want));
-  for (const want of refused) {
-    const unwanted = isFood(want) ? ofFood(index, [want]) : new Map();
-    for (const group of groups) for (const listing of unwanted.keys()) group.delete(listing);
-  }
-  return groups;
+  return groups.map((group) => suitable(group, needs));
 }
 
-export function takeTurns(groups: Candidates[], preferences: Preferences): Business[] {
+function takeTurns(groups: Candidates[], preferences: Preferences): Business[] {
   const picked = zip(...groups.map((group) => pickBest(group, MAX_PLACES, preferences)));
   return uniq(picked.flat().flatMap((listing) => listing ?? [])).slice(0, MAX_PLACES);
 }
 
+export function findKinds(index: PlaceIndex, needs: Needs, preferences: Preferences): Business[] {
+  return takeTurns(byWant(index, needs), preferences);
+}
+
 /** A place that is asked for by name is given whether it is open or not. */
-export function findPlaces(
+export function findNamed(
   index: PlaceIndex,
   question: Question,
   preferences: Preferences,
-): { places: Business[]; isByName: boolean } {
-  const named = pickBest(byName(index, question), MAX_PLACES, { ...preferences, unknownM: 0, closedM: 0 });
-  if (named.length > 0 && question.terms.some(({ want }) => !want)) return { places: named, isByName: true };
-  const places = uniq([...named.slice(0, 1), ...takeTurns(byWant(index, question), preferences)]);
-  return { places: places.slice(0, MAX_PLACES), isByName: false };
+): { named: Business[]; isSurelyName: boolean } {
+  const isSeeking = SEEKING.test(question.text);
+  // A word can be a part of some shop's name, or a slip away from one, and still be a cry for help.
+  const matches = byName(index, question).filter(
+    ({ cover, isExact }) => isExact || cover === 1 || question.terms.length > 1,
+  );
+  const [best] = matches;
+  const candidates = new Map(matches.map(({ listing, score }) => [listing, ((best?.score ?? 0) - score) * 5000]));
+  return {
+    named: pickBest(candidates, MAX_PLACES, { ...preferences, unknownM: 0, closedM: 0 }),
+    isSurelyName:
+      BEFORE_NAME.test(question.terms[0]?.after ?? '') &&
+      matches.some(({ cover, isExact }) => (isSeeking ? isExact || cover === 1 : isExact && cover === 1)),
+  };
 }

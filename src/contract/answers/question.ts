@@ -1,98 +1,59 @@
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import type { HoursRegion } from '../explore/hours.ts';
 import { wordsOf } from '../explore/words.ts';
-import { FILLERS, NOT_FOR_A_PLACE, SEEKING, WISHING } from './everyday.ts';
-import { corrected, readTerms, type Term, type Want } from './vocabulary.ts';
+import { withoutAsides } from './asides.ts';
+import { type Avoidance, PAUSE, readAvoidance } from './avoidance.ts';
+import { hasUnreadEmoji, NOT_FOR_A_PLACE, SEEKING, SENTENCE } from './everyday.ts';
+import { type Mention, takePlace } from './mention.ts';
+import { corrected, readPhrases, readTerms, type Term, type Want, type Wish } from './vocabulary.ts';
+import { chooseWants } from './wants.ts';
 import { readWhen } from './when.ts';
 
 /** Only the search for words of danger reads further. */
-const MAX_WORDS = 60;
-const MAX_PLACE_WORDS = 6;
-const MAX_MENTIONS = 4;
-const NEAR =
-  /\b(?:near(?:by)?(?: to)?|(?:close|closest|nearest|next) to|around|beside|opposite|behind|outside|by|(?:far|distance|walk|minutes) (?:from|of)|(in|at|on))\b/g;
-/** Ends the name of a place. */
-const AFTER_PLACE =
-  /^(?:open|for|that|which|with|where|wheres|what|whats|to|any|please|and|is|i|im|we|but|near|now|this|in|at|on)$/;
-const HERE = /^(?:me|us|here|my|our|where|by|foot|car)$/;
-/** "My hotel" and "after the museum" are not what is being looked for. */
-const IN_PASSING = /\b(?:my|our|(?:from|after|before|at|in|left|leaving) (?:the|a|an)|with(?: an?| the)?)$/;
-const REFUSED = /\b(?:not|no|except|without|anything but|(?:sick|tired) of|dont (?:want|like)|hate)(?: an?)?$/;
+const MAX_WORDS = 120;
+/** Not the stop in "St. Peter" or "7.30". */
+const END_OF_CLAUSE = /[,;!?\n()]| [-–—] |(?<=\p{L}{3})[.:]/u;
 
 /** What is meant when no kind of place is named. */
 const IMPLIED: [words: RegExp, meant: string[]][] = [
   [/\b(?:shops?|stores?)\b/, ['supermarket', 'or', 'mall']],
   [/\b(?:whats|what is|anything|anywhere|places) (?:still )?open\b/, ['restaurant', 'or', 'supermarket']],
-  [/\b(?:whats|what is|what to see) (?:near|around|there)/, ['sights']],
+  [/\b(?:whats|what is|what to see) (?:near|around|there)|\b(?:what|things?|stuff) .*\b(?:see|do)\b/, ['sights']],
+  [/\btable\b/, ['restaurant']],
 ];
 
-/** Words that may name the place to search around. */
-export interface Mention {
-  words: string[];
-  /** After "near" it must be a place. After "in" it may be anything. */
-  isSure: boolean;
-}
-
-export interface Question {
+/** A message as a request. Whether it is one is for understanding.ts to say. */
+export interface Question extends Avoidance {
+  /** The folded words, with slips corrected and everyday asides taken out. */
+  text: string;
+  /** The kinds that it names, and every word that nothing else accounts for. */
   terms: Term[];
   /** What is asked for. None if the question is not after a kind of place. */
   wants: Want[];
-  refused: Want[];
+  needsWheelchair: boolean;
+  mustBePublic: boolean;
+  /** Wishes that the listings cannot check, as they were worded. */
+  unchecked: string[];
+  /** A part of it is in no term: it is too long, or has a picture or an unknown place that may mean anything. */
+  hasUnread: boolean;
   /** It could be asking for a place by name. */
   mayBeName: boolean;
   isOffTopic: boolean;
   at: number;
   minutes: number | undefined;
   mustBeOpen: boolean;
+  unknownPlace?: string;
 }
 
-function wantsOf(terms: Term[], text: string): Want[] {
-  const known = terms.filter(({ want, after }) => want && !REFUSED.test(after));
-  const strangers = terms.filter(({ want }) => !want).length;
-  const allowed = SEEKING.test(text) ? 4 : WISHING.test(text) ? 1 : 0;
-  // "French" is no cuisine in "French revolution".
-  const isAdjective = ({ want, words }: Term): boolean =>
-    want?.sort === 'cuisine' && terms.some((next) => !next.want && next.after.endsWith(words.join(' ')));
-  const sure = known.filter((term) => strangers <= (term.isWeak || isAdjective(term) ? allowed : 1 + allowed * 3));
-  const weigh = ({ isWeak, after, want }: Term): number =>
-    (IN_PASSING.test(after) ? 0 : 4) + (isWeak ? 0 : 2) + (want?.sort === 'sights' ? -1 : 0);
-  const best = Math.max(...sure.map(weigh));
-  const isFood = ({ want }: Term): boolean => want?.sort === 'cuisine' || want?.sort === 'diet';
-  // In "museum café", the last word is what is wanted.
-  const qualifies = (term: Term, next: Term | undefined): boolean =>
-    next !== undefined && weigh(next) === best && !isFood(next) && next.after.endsWith(term.words.at(-1) ?? '');
-  const kept = sure.filter(
-    (term, index) => isFood(term) || (weigh(term) === best && !qualifies(term, sure[index + 1])),
-  );
-  return uniq(kept.flatMap(({ want }) => want ?? []));
+/** Capitals are the only sign that words which no listing holds are a name. */
+function isWrittenAsName(place: string, typed: string): boolean {
+  const capitalised = wordsOf(typed.match(/\p{Lu}\p{Ll}[\p{L}'’]*/gu)?.join(' ') ?? '');
+  return place.split(' ').every((word) => capitalised.includes(word) || /^(?:the|of|d[aeo]s?|\d+)$/.test(word));
 }
 
-/** Takes out the first mention that `locate` knows, or else one that is surely a place. */
-function takePlace<Place>(
-  text: string,
-  locate: (mention: Mention) => Place | undefined,
-): { rest: string; place?: Place; unknownPlace?: string } {
-  let unknown: { rest: string; unknownPlace: string } | undefined;
-  for (const found of [...text.matchAll(NEAR)].slice(0, MAX_MENTIONS)) {
-    const following = text
-      .slice(found.index + found[0].length)
-      .split(' ')
-      .filter(Boolean);
-    const end = following.findIndex((word) => AFTER_PLACE.test(word));
-    const words = following.slice(0, Math.min(end < 0 ? following.length : end, MAX_PLACE_WORDS));
-    if (HERE.test(words[0] ?? '') || words.every((word) => FILLERS.has(word))) continue;
-    const before = text.slice(0, found.index);
-    const without = (count: number): string => [before, ...following.slice(count)].join(' ');
-    const isSure = found[1] === undefined;
-    for (let count = words.length; count > 0; count--) {
-      const asksMore = readTerms(wordsOf(without(count))).length > 0;
-      const place = asksMore ? locate({ words: words.slice(0, count), isSure }) : undefined;
-      if (place) return { rest: without(count), place };
-    }
-    if (isSure && readTerms(wordsOf(before)).some(({ want }) => want))
-      unknown ??= { rest: without(words.length), unknownPlace: words.join(' ') };
-  }
-  return unknown ?? { rest: text };
+function impliedBy(text: string, { refused, isAboutEating }: Avoidance, isForChildren: boolean): string[] {
+  if (isAboutEating || refused.some(({ sort }) => sort === 'cuisine')) return ['eat'];
+  return isForChildren ? ['family', 'outing'] : (IMPLIED.find(([words]) => words.test(text))?.[1] ?? []);
 }
 
 export function readQuestion<Place>(
@@ -100,25 +61,54 @@ export function readQuestion<Place>(
   region: HoursRegion & { name: string },
   now: number,
   locate: (mention: Mention) => Place | undefined,
-): Question & { place?: Place; unknownPlace?: string } {
-  const words = wordsOf(typed).slice(0, MAX_WORDS);
-  const text = words.map(corrected).join(' ');
-  const city = wordsOf(region.name).join(' ');
-  const nearFixed = words.map((word) => (corrected(word) === 'near' ? 'near' : word)).join(' ');
-  const { rest: untimed, ...when } = readWhen(`${nearFixed} `.replace(` in ${city} `, ' '), region, now);
+): Question & { place?: Place } {
+  const clauses = typed.split(END_OF_CLAUSE).map((clause) => wordsOf(clause).join(' '));
+  const words = clauses.filter(Boolean).join(` ${PAUSE} `).split(' ');
+  const city = new RegExp(
+    `(?<=^| )(?:in|to|for|visiting|exploring|around) ${wordsOf(region.name).join(' ')}(?= |$)`,
+    'g',
+  );
+  const whole = words.slice(0, MAX_WORDS).map((word) => (corrected(word) === 'near' ? 'near' : word));
+  const { rest: plain, isForChildren } = withoutAsides(whole.join(' ').replace(city, ''));
+  const isName = (word: string): boolean =>
+    isWrittenAsName(word, typed) && Boolean(locate({ words: [word], isSure: true }));
+  const { rest: wanted, ...avoidance } = readAvoidance(plain, isName);
+  const { rest: untimed, ...when } = readWhen(wanted, region, now);
   const { rest, ...where } = takePlace(untimed, locate);
-  const said = readTerms(wordsOf(rest.replace('phone number', '')));
-  const terms = said.length > 0 ? said : readTerms(IMPLIED.find(([words]) => words.test(rest))?.[1] ?? []);
-  const isSeeking = SEEKING.test(text);
-  const isOffTopic = NOT_FOR_A_PLACE.test(words.join(' ')) && !/\b(?:near\w*|closest|where can)\b/.test(text);
-  const isBare = !/\b(?:i|im|you|we|my|is|are|was|what|whats|how|can|it|that)\b|^do /.test(text);
+  const phrases = rest
+    .replace('phone number', '')
+    .split(PAUSE)
+    .flatMap((clause) => readPhrases(wordsOf(clause)));
+  const [wishes, named] = partition(phrases, ({ wish }) => wish !== undefined);
+  // Beside a kind, "in Gastown" is only an area that the listings do not know.
+  const isArea = ({ want, words, after }: Term): boolean =>
+    !want && /\b(?:in|way to|back to)(?: the)?$/.test(after) && isWrittenAsName(words.join(' '), typed);
+  const area = named.some(({ want }) => want) ? named.find(isArea) : undefined;
+  const said = named.filter((term) => term !== area);
+  const isOuting = isForChildren && said.every(({ want }) => want?.sort === 'sights');
+  const terms = said.length > 0 && !isOuting ? said : readTerms(impliedBy(rest, avoidance, isForChildren));
+  const text = wanted.split(' ').map(corrected).join(' ');
+  const isOffTopic = NOT_FOR_A_PLACE.test(wanted) && !/\b(?:near\w*|closest|where (?:can|is)|wheres)\b/.test(text);
+  const { wants, qualities } = chooseWants(isOffTopic ? [] : terms);
+  const wishedFor = (kind: Wish): Term[] => wishes.filter(({ wish }) => wish === kind);
+  const unchecked = [...wishedFor('unchecked'), ...qualities].map((term) => term.words.join(' '));
   return {
     ...when,
     ...where,
+    ...avoidance,
+    unknownPlace: where.unknownPlace ?? area?.words.join(' '),
+    text,
     terms,
-    wants: isOffTopic ? [] : wantsOf(terms, where.place ? `near ${text}` : text),
-    refused: terms.flatMap(({ want, after }) => (want && REFUSED.test(after) ? want : [])),
-    mayBeName: !isOffTopic && (isSeeking || isBare || /\b(?:visit|see|go to|about)\b/.test(text)),
+    wants,
+    needsWheelchair: wishedFor('wheelchair').length > 0,
+    mustBePublic: wishedFor('public').length > 0 || unchecked.includes('free'),
+    unchecked: uniq(unchecked),
+    hasUnread:
+      words.length > MAX_WORDS ||
+      hasUnreadEmoji(typed) ||
+      (where.unknownPlace !== undefined && !isWrittenAsName(where.unknownPlace, typed)),
+    mayBeName:
+      !isOffTopic && (SEEKING.test(text) || !SENTENCE.test(text) || /\b(?:visit|see|go to|about)\b/.test(text)),
     isOffTopic,
     mustBeOpen: /\b(?:open|24 7|24 ?h\w*)\b/.test(text),
   };

@@ -47,6 +47,11 @@ const keysIn = new LRUCache<string, Set<string>>({
   },
 });
 
+/** Whether a term is what a guide, walk or tip is called after. */
+export function isInTitle({ name }: ReadingItem, term: Term): boolean {
+  return keysOf(term).some((key) => keysIn.memo(name).has(key));
+}
+
 export function createReadingIndex({ guides, walkabouts, tips }: Readings): ReadingIndex {
   const entry = (item: ReadingItem, title: string, body: string) => ({
     item,
@@ -65,11 +70,13 @@ export function createReadingIndex({ guides, walkabouts, tips }: Readings): Read
   ];
   let prepared = 0;
 
-  function find({ terms, wants, minutes = Number.POSITIVE_INFINITY, isOffTopic }: Question): ReadingItem[] {
+  function find({ terms, wants, refused, minutes = Number.POSITIVE_INFINITY, isOffTopic }: Question): ReadingItem[] {
     const wantsWalk = wants.some(({ sort }) => sort === 'walk' || sort === 'sights');
     const asked = terms.map(keysOf);
     const scored = entries.map(({ item, keys }) => {
       const { title, body } = keys();
+      if (refused.some((want) => title.has(subjectOf(want)) || want.values.some((value) => title.has(rootOf(value)))))
+        return { item, score: 0 };
       const hits = asked
         .map((any) =>
           any.some((key) => title.has(key)) ? 1 : any.some((key) => body.has(key)) ? BODY_WEIGHT[item.kind] : 0,

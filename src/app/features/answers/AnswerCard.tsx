@@ -2,6 +2,7 @@ import { memoize } from 'es-toolkit';
 import { bookOutline, footstepsOutline, navigateOutline, sparklesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Answer, PlaceItem, ReadingItem } from '../../../contract/answers.ts';
+import { type FacilityNote, facilitiesOf, mainFacilitiesOf } from '../../../contract/explore/facilities.ts';
 import { tagLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { guidePath, listingPath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
@@ -13,14 +14,22 @@ import { Icon } from '../../ui/Icon.tsx';
 import { List, Row } from '../../ui/List.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Loading } from '../../ui/States.tsx';
-import { DataCredit, iconOf, useCatalogue } from '../explore/index.ts';
+import { DataCredit, FacilityLines, iconOf, useCatalogue } from '../explore/index.ts';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { TipRow } from '../tips/index.ts';
 import './answers.css';
 
 const weekdaysIn = memoize((timeZone?: string) => new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone }));
 
-function PlaceRow({ place }: { place: PlaceItem }): ReactNode {
+function withWheelchair(place: PlaceItem): FacilityNote[] {
+  const known = facilitiesOf(place).find(({ name }) => name === 'wheelchair');
+  return [
+    ...mainFacilitiesOf(place),
+    known ?? { name: 'wheelchair', label: 'Wheelchair access not known', isGood: false },
+  ];
+}
+
+function PlaceRow({ place, needsWheelchair }: { place: PlaceItem; needsWheelchair: boolean }): ReactNode {
   const { device } = useServices();
   const { id, name, distanceM, openThen, hoursNote } = place;
   const about = [formatDistance(distanceM ?? 0), typeLabel(place), ...[...place.diet, ...place.cuisine].map(tagLabel)];
@@ -31,6 +40,7 @@ function PlaceRow({ place }: { place: PlaceItem }): ReactNode {
       detail={
         <>
           <span className="answer-about">{[...new Set(about)].filter((each) => each !== name).join(' · ')}</span>
+          <FacilityLines notes={(needsWheelchair ? withWheelchair : mainFacilitiesOf)(place)} />
           <span data-open={openThen}>{hoursNote}</span>
         </>
       }
@@ -56,6 +66,12 @@ function ReadingRow({ item, regionId }: { item: ReadingItem; regionId: string })
   return <Row icon={footstepsOutline} tone="caution" title={name} detail={detail} to={walkaboutPath(id)} />;
 }
 
+function nothingIn({ offerHelp }: Answer, regionName = 'this region'): string {
+  return !offerHelp
+    ? `There is nothing on that in the listings for ${regionName}.`
+    : 'This needs a person to answer it.';
+}
+
 function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; limit?: number }): ReactNode {
   const { name, timezone: timeZone } = useRegion(regionId) ?? {};
   const { clock, zoneNote } = useTimes(regionId);
@@ -63,20 +79,12 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const { measuredFrom, askedFor, notes } = answer;
   const items = answer.items.slice(0, limit);
   const places = items.filter((item) => item.kind === 'listing');
-  // A danger that the word lists miss usually ends here.
-  if (items.length === 0)
-    return (
-      <div role="status">
-        <p>There is nothing on that in the listings for {name}.</p>
-        <p className="answer-sos">
-          If anyone is in danger, tap <strong>SOS</strong> at the top.
-        </p>
-      </div>
-    );
+  if (items.length === 0) return <p role="status">{nothingIn(answer, name)}</p>;
   const then = askedFor && `${weekdaysIn(timeZone).format(new Date(askedFor))} ${clock(askedFor)} ${zoneNote}`;
-  const facts = [...notes, then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
+  const facts = [then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
   return (
     <>
+      {notes.length > 0 && <p className="answer-caveat">{notes.join(' ')}</p>}
       <p className="soft" role="status">
         {places.length > 0 ? facts.filter(Boolean).join(' ') : `From ${name}’s guides, walks and tips.`}
       </p>
@@ -84,7 +92,7 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
         {items.map((item, rank) =>
           item.kind === 'listing' ? (
             // biome-ignore lint/suspicious/noArrayIndexKey: rows hold no state, and the next answer draws faster in the same ones
-            <PlaceRow key={rank} place={item} />
+            <PlaceRow key={rank} place={item} needsWheelchair={answer.needsWheelchair} />
           ) : (
             <ReadingRow key={item.id} item={item} regionId={regionId} />
           ),
@@ -105,8 +113,6 @@ interface AnswerCardProps {
 }
 
 export function AnswerCard({ answer: { data, error, retry }, action, children, ...found }: AnswerCardProps): ReactNode {
-  // "Nothing found" under a call button would only distract.
-  if (data?.urgent && data.items.length === 0) return null;
   const again = (
     <Button look="quiet" small onClick={retry}>
       Try again

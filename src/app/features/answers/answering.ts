@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import type { Answerer, createAnswerer as CreateAnswerer } from '../../../contract/answers/answerer.ts';
+import { memoize } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
+import type { Answerer, Asking, createAnswerer as CreateAnswerer } from '../../../contract/answers/answerer.ts';
 import type { createReadingIndex as CreateReadingIndex } from '../../../contract/answers/readings.ts';
 import type { Answer } from '../../../contract/answers.ts';
-import type { ChatCategory } from '../../../contract/chat.ts';
 import { MINUTE_MS } from '../../../contract/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
@@ -14,6 +14,8 @@ import { type Catalogue, useCatalogue, useWalkabouts, workInSlices } from '../ex
 import { useRegion } from '../regions/index.ts';
 import { useTips } from '../tips/index.ts';
 
+/** How long the code that reads a message may take to arrive before help is offered without it. */
+const PATIENCE_MS = 2000;
 const answerers = new WeakMap<Catalogue, Answerer>();
 
 async function loadEngine(): Promise<{
@@ -27,8 +29,15 @@ async function loadEngine(): Promise<{
   return { createAnswerer, createReadingIndex };
 }
 
-/** Answers from what is saved on the device, and again as time passes or the person moves. With no question, it gets ready. */
-export function useAnswer(regionId: string, q: string, category?: ChatCategory): Fetched<Answer> {
+export type Ask = (question: Pick<Asking, 'q' | 'category' | 'isFalseAlarm'>) => Answer;
+
+export interface Answering extends Fetched<Ask> {
+  /** Whether a text needs the offer of help. It does whenever that cannot be worked out. */
+  needsHelp(q: string): boolean;
+}
+
+/** Answers from what is saved on the device. Its functions change as time passes or the person moves. */
+export function useAnswering(regionId: string): Answering {
   const { now } = useServices().connection;
   const region = useRegion(regionId);
   const saved = useCatalogue(regionId);
@@ -59,13 +68,24 @@ export function useAnswer(regionId: string, q: string, category?: ChatCategory):
     [answerer, readings, now, isShown],
   );
   const data = useMemo(
-    () => (q !== '' && readings ? answerer?.answer({ q, near, at, category }, readings) : undefined),
-    [answerer, readings, q, near, at, category],
+    (): Ask | undefined => answerer && readings && ((question) => answerer.answer({ ...question, near, at }, readings)),
+    [answerer, readings, near, at],
   );
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const isUnread = !(engine && region) && (isSlow || code.isError);
+  const needsHelp = useMemo(() => {
+    // The listings may take minutes to come, and only a place's name needs them to be understood.
+    const judge = answerer ?? (region && engine?.createAnswerer(region, []));
+    return memoize((q: string) => (judge && readings ? judge.answer({ q, at: now() }, readings).offerHelp : isUnread));
+  }, [answerer, engine, region, readings, now, isUnread]);
 
   function retry(): void {
     saved.retry();
     void code.refetch();
   }
-  return { data, error: code.error ?? (catalogue ? undefined : saved.error), retry };
+  return { data, needsHelp, error: code.error ?? (catalogue ? undefined : saved.error), retry };
 }

@@ -71,17 +71,22 @@
   flex: 1 0 auto;
 }
 
-.answer-danger {
+.answer-help {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
   padding: 12px var(--gap);
+  border: 1px solid var(--line);
   border-radius: var(--radius);
+  background: var(--surface);
+}
+
+.answer-help[data-urgent="true"] {
+  border-color: transparent;
   background: var(--emergency-wash);
 }
 
-.answer-sos {
-  margin-top: 4px;
+.answer-caveat {
+  color: var(--caution);
   font-size: var(--text-s);
-}
-
-.answer-sos strong {
-  color: var(--emergency);
 }
