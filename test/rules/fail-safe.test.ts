@@ -24,6 +24,8 @@ const LISTINGS = [
   ['Sol', 'health pharmacy', {}],
   ['Club pool', 'sight swimming_pool', { access: 'private' }],
   ['Town pool', 'sight swimming_pool', {}],
+  ['Old Museum', 'sight museum', {}],
+  ['Design Museum', 'sight museum', {}],
   ['Bunks', 'stay hostel', {}],
   ['Grande', 'stay hotel', {}],
   ...['drinking_water', 'fuel', 'taxi', 'station', 'beach', 'park'].map((type) => ['', `transport ${type}`, {}]),
@@ -36,7 +38,7 @@ const answerer = createAnswerer(REGION, LISTINGS);
 const readings = createReadingIndex({
   guides: [{ id: 'g', title: 'Seafood to eat', summary: '', body: 'A child can swim in the river.' }],
   walkabouts: [],
-  tips: [],
+  tips: [{ id: 't', title: 'Metro tickets', body: 'Validate them.', authorName: 'Test', writtenAt: '' }],
 });
 const ask = (q, rest = {}) => answerer.answer({ q, at: Date.parse('2027-01-12T13:00Z'), ...rest }, readings);
 const names = (q, rest = {}) => ask(q, rest).items.map(({ name }) => name);
@@ -96,11 +98,16 @@ test.each([
   ['public toilet', ['Square toilets']],
   ['toilet', ['Square toilets', 'Shop toilets']],
   ['where can we take the kids swimming', ['Town pool', 'Beach']],
+  ['design museum', ['Design Museum', 'Old Museum']],
   ['hello', []],
 ])('“%s” is understood, and offers %j', (q, expected) => {
   expect(ask(q).offerHelp).toBe(false);
   expect(/shellfish|prawn|eat fish/.test(q) ? names(q) : places(q)).toEqual(expected);
 });
+
+test.each(['how do metro tickets work?', 'what about tickets?'])('“%s” is understood as being about a tip', (q) =>
+  expect(ask(q)).toMatchObject({ offerHelp: false, items: [{ name: 'Metro tickets' }] }),
+);
 
 test('an emergency is never sent where it is not taken', () => {
   expect(names('emergency room')).toEqual(['General', 'Old hospital']);

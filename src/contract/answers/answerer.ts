@@ -1,4 +1,4 @@
-import { memoize, partition, uniq } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import type { Answer, PlaceItem, ReadingItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
 import { toTimestamp } from '../endpoint.ts';
@@ -12,7 +12,7 @@ import { hasDanger } from './danger.ts';
 import { isPleasantry } from './everyday.ts';
 import { notesOn } from './notes.ts';
 import { createPlaceIndex } from './place-index.ts';
-import { findKinds, findNamed, locate, MAX_PLACES } from './places.ts';
+import { findKinds, findNamed, locate } from './places.ts';
 import { type Question, readQuestion } from './question.ts';
 import type { Preferences } from './ranking.ts';
 import { isInTitle, type ReadingIndex } from './readings.ts';
@@ -134,12 +134,10 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
       isEmergency: isForCare || /\b(?:er|a (?:and )?e|emergency|casualty)\b/.test(question.text),
     };
     const isByName = !isForCare && named.length > 0 && question.terms.some(({ want }) => !want);
-    const found = isByName
-      ? named
-      : uniq([...named.slice(0, isForCare ? 0 : 1), ...findKinds(index, needs, preferences)]);
+    const found = isByName ? named : findKinds(index, needs, preferences, isForCare ? [] : named);
 
     const wantsOpen = !isByName && !isForCare && (question.mustBeOpen || at !== now);
-    let places = found.slice(0, MAX_PLACES).map(toItem);
+    let places = found.map(toItem);
     if (wantsOpen) places = preferring(places, ({ openThen }) => openThen !== false);
     if (needs.needsWheelchair && !isByName) places = preferring(places, ({ wheelchair }) => wheelchair === 'yes');
     const openWhen = wantsOpen ? (at === now ? 'now' : 'then') : undefined;

@@ -7,57 +7,62 @@ const setOf = (words: string): ReadonlySet<string> => new Set(words.trim().split
  * of help. So other people, negations, haste and how one feels stay out, and count only within the phrases of asides.ts.
  */
 const FILLERS = setOf(`
-  a an the this that thats these those some any anything something somewhere anywhere someplace everything one ones other
-  another each every all both either more much most many few several couple bit lot little half two three four five six
-  i im id ive ill me my mine myself we were wed weve us our ourselves you your youd youre u it its them
-  is are am was be do does did doing done can could would will should shall may might must
-  have has had having got get gets getting go goes going take takes make let lets give show tell know think say use
-  what whats where wheres which when whens how hows who whos there theres here
-  to of for in on at by from with about into up over as and or but so if then than too also just only while whether though
-  although because since per plus like such via
-  yes yeah ok okay hi hello hey hiya dear please pls plz thanks thank thx cheers kindly sorry um hmm oh well btw anyway
-  appreciate appreciated grateful regards wonder wondering wondered curious happen chance perhaps maybe possible possibly
-  ideally preferably prefer rather actually really very quite pretty super definitely probably basically honestly even
-  need needs needed want wants wanted wanna gotta love fancy craving crave keen interested mood hope hoping hoped plan
+  a an the this that thats these those some any anything something somewhere anywhere someplace everything one ones
+  other another each every all both either more much most many few several couple bit lot little half two three four
+  five six i im id ive ill me my mine myself we were wed weve us our ourselves you your youd youre u it its them is
+  are am was be do does did doing done can could would will should shall may might must have has had having got get
+  gets getting go goes going take takes make let lets give show tell know think say use what whats where wheres which
+  when whens how hows who whos there theres here to of for in on at by from with about into up over as and or but so
+  if then than too also just only while whether though although because since per plus like such via yes yeah ok okay
+  hi hello hey hiya dear please pls plz thanks thank thx cheers kindly sorry um hmm oh well btw anyway appreciate
+  appreciated grateful regards wonder wondering wondered curious happen chance perhaps maybe possible possibly ideally
+  preferably prefer rather actually really very quite pretty super definitely probably basically honestly even need
+  needs needed want wants wanted wanna gotta love fancy craving crave keen interested mood hope hoping hoped plan
   planning planned thinking try trying looking look find finding search searching seeking locate located location
-  recommend recommended recommendation recommendations suggest suggestion suggestions idea ideas option options choice list
-  tip advice advise point direct info information ask asking question able available worth must
-  buy buying purchase sell sells selling grab pick order serve serves serving served offer offers see seeing watch catch
-  rent hire book reserve table seat sit relax unwind chill enjoy spend celebrate treat meet wander browse stroll check
-  sample taste fix fixed repair repaired replace work works start head read send store leave fill charge pack bring
-  good great better nice lovely decent fresh new old small big proper real simple light hearty full easy convenient handy
-  beautiful cool fun interesting tasty delicious yummy strong special different pleasant comfortable relaxed relaxing
-  local locals traditional typical authentic classic modern famous favourite favorite friendly main central reliable
-  breathtaking gorgeous stunning amazing awesome fantastic incredible excellent perfect superb charming wonderful sunny
-  place places spot spots shop shops stores joint joints venue area town city centre center downtown neighbourhood
-  neighborhood way kind sort type style thing things stuff dish dishes menu scene cup glass slice plate bowl pair piece
-  near nearby nearest nearer close closest closer around round next far distance walking walk within directions direction
-  route address number website ticket tickets foot
-  open opens opened opening closed closes closing hours hour time times still now right currently moment today soon later
-  morning afternoon evening night nights day days week late early first last until till after before during once again
-  minutes minute mins min oclock
-  home back arrived arrive arriving landed visiting staying trip holiday vacation tourist tourists visitor visitors
-  travelling traveling business birthday anniversary honeymoon date group party long whole finished
-  else instead fine towards toward along across between somehow sometime usually normally always often soonest earliest latest
-  yesterday weekday year month summer winter season weekends afterwards beforehand already yet ever
-  flight plane journey commute boarding pass map apartment flat airbnb rental car bag conference meeting wedding class
-  guide guided photo picture football match game sport music live design english language
-  pay price cost fee bill card change entry entrance appointment booking service quality selection range value
-  ride drive visit explore discover experience learn practise practice study write carry collect return finish begin share
-  cook wear choose expect guess suppose imagine believe hear heard told said seem sound mean mention happy glad
-  perfectly absolutely totally truly especially particularly mostly mainly simply exactly roughly approximately
-  short large huge tiny regular usual normal basic extra spare same similar certain particular specific suitable ideal
-  unique unusual quirky cute stylish elegant smart chic rustic vintage historic historical cultural natural sweet
-  savoury crispy juicy healthy refreshing genuine known renowned iconic legendary hidden secret neat fab
-  suit fit inside mislaid laptop plug socket timer availability overnight bottle
-  district quarter corner square block part street
+  recommend recommended recommendation recommendations suggest suggestion suggestions idea ideas option options choice
+  list tip advice advise point direct info information ask asking question able available worth buy buying purchase
+  sell sells selling grab pick serve serves serving served offer offers see seeing watch catch rent hire sit relax
+  unwind chill enjoy spend celebrate treat meet wander browse stroll check sample taste fix fixed repair repaired
+  replace work works start head read send store leave fill pack bring good great better nice lovely decent fresh new
+  old small big proper real simple light hearty full easy convenient handy beautiful cool fun interesting tasty
+  delicious yummy strong special different pleasant comfortable relaxed relaxing local locals traditional typical
+  authentic famous favourite favorite friendly main central reliable breathtaking gorgeous stunning amazing awesome
+  fantastic incredible excellent perfect superb charming wonderful sunny place places spot spots shop shops stores
+  joint joints venue area town city centre center downtown neighbourhood neighborhood way kind sort type style thing
+  things stuff scene pair piece near nearby nearest nearer close closest closer around round next far distance walking
+  walk within directions direction address number website foot open opens opened opening closed closes closing hours
+  hour time times still now right currently moment today soon later morning afternoon evening night nights day days
+  week late early first last until till after before during once again minutes minute mins min oclock home back
+  arrived arrive arriving landed visiting staying trip holiday vacation tourist tourists visitor visitors travelling
+  traveling date group party long whole finished else instead fine towards toward along across between somehow
+  sometime usually normally always often soonest earliest latest yesterday weekday year month weekends afterwards
+  beforehand already yet ever selection range value visit explore discover experience learn practise practice study
+  write carry collect return finish begin share choose expect guess suppose imagine believe hear heard told said seem
+  sound mean mention happy glad perfectly absolutely totally truly especially particularly mostly mainly simply
+  exactly roughly approximately short large huge tiny regular usual normal basic extra spare same similar certain
+  particular specific suitable ideal unique unusual quirky cute stylish elegant smart chic rustic savoury crispy juicy
+  healthy refreshing genuine known renowned iconic legendary neat fab suit fit inside mislaid timer availability
+  overnight part
+`);
+
+/** As harmless, but they may be the subject of a guide or a part of a name. */
+const TOPICS = setOf(`
+  ticket table seat menu dish cup glass slice plate bowl bottle flight plane journey commute boarding pass map
+  apartment flat airbnb rental car bag conference meeting wedding class guide guided photo picture football match game
+  sport music live design english language pay price cost fee bill card change entry entrance appointment booking book
+  reserve order service quality ride drive cook wear laptop plug socket birthday anniversary honeymoon business summer
+  winter season vintage historic historical cultural natural sweet modern classic hidden secret district quarter
+  corner square block street charge route
 `);
 
 /** "Celebrating" and "checked" count as their plain forms do. */
-export function saysNothing(word: string): boolean {
+function isAmong(words: ReadonlySet<string>, word: string): boolean {
   const root = word.replace(/(?<=...)(?:s|(?<=ss|ch|sh)es|ed|ing)$/, '');
-  return FILLERS.has(word) || FILLERS.has(root) || (!word.endsWith('s') && root !== word && FILLERS.has(`${root}e`));
+  return words.has(word) || words.has(root) || (!word.endsWith('s') && root !== word && words.has(`${root}e`));
 }
+
+export const saysNothing = (word: string): boolean => isAmong(FILLERS, word);
+export const isTopic = (word: string): boolean => isAmong(TOPICS, word);
 
 /** The question is plainly after a place. */
 export const SEEKING =

@@ -8,10 +8,10 @@ import type { NameMatch, PlaceIndex } from './place-index.ts';
 import type { Question } from './question.ts';
 import { type Candidates, ofFood, ofKind, type Preferences, pickBest } from './ranking.ts';
 import { isRefused, type Needs, suitable } from './suitability.ts';
-import { readTerms, type Want } from './vocabulary.ts';
+import { readTerms, type Term, type Want } from './vocabulary.ts';
 import { isFood } from './wants.ts';
 
-export const MAX_PLACES = 4;
+const MAX_PLACES = 4;
 /** There are so many of these that "near the hotel" could be anywhere. */
 const TOO_COMMON = /^(?:hotel|hostel|guest_house|restaurant|cafe|bar|pub)$/;
 const BEFORE_NAME = /(?:^|\b(?:is|are|wheres|does|to|for|find|nearest|closest|about|visit|see|of|an?|the|any))$/;
@@ -38,8 +38,8 @@ export function locate(index: PlaceIndex, { words, isSure }: Mention, from: Posi
   return isSure || (match && match.cover >= 0.5) ? at(match?.listing) : undefined;
 }
 
-function byName(index: PlaceIndex, question: Question): NameMatch[] {
-  const { terms, wants, mayBeName } = question;
+function byName(index: PlaceIndex, question: Question, terms: Term[]): NameMatch[] {
+  const { wants, mayBeName } = question;
   const hasOwnWord = terms.some(({ want, isCorrected }) => !want || isCorrected);
   if (!mayBeName || (!hasOwnWord && terms.length < 2)) return [];
   // A word that was read as a slip may be a name that was typed rightly.
@@ -68,8 +68,15 @@ function takeTurns(groups: Candidates[], preferences: Preferences): Business[] {
   return uniq(picked.flat().flatMap((listing) => listing ?? [])).slice(0, MAX_PLACES);
 }
 
-export function findKinds(index: PlaceIndex, needs: Needs, preferences: Preferences): Business[] {
-  return takeTurns(byWant(index, needs), preferences);
+/** A place whose name is made of the same words, as Toy Museum is, leads if it is suitable. */
+export function findKinds(
+  index: PlaceIndex,
+  needs: Needs,
+  preferences: Preferences,
+  namesakes: Business[],
+): Business[] {
+  const lead = suitable(new Map(namesakes.slice(0, 1).map((listing) => [listing, 0])), needs).keys();
+  return uniq([...lead, ...takeTurns(byWant(index, needs), preferences)]).slice(0, MAX_PLACES);
 }
 
 /** A place that is asked for by name is given whether it is open or not. */
@@ -78,17 +85,19 @@ export function findNamed(
   question: Question,
   preferences: Preferences,
 ): { named: Business[]; isSurelyName: boolean } {
+  const { terms, subjects } = question;
   const isSeeking = SEEKING.test(question.text);
   // A word can be a part of some shop's name, or a slip away from one, and still be a cry for help.
-  const matches = byName(index, question).filter(
-    ({ cover, isExact }) => isExact || cover === 1 || question.terms.length > 1,
-  );
+  const isLikely = ({ cover, isExact }: NameMatch): boolean => isExact || cover === 1 || terms.length > 1;
+  const withTopics = subjects.length > terms.length ? byName(index, question, subjects) : [];
+  const whole = withTopics.filter(({ cover, isExact }) => isExact && (cover === 1 || terms.some(({ want }) => !want)));
+  const matches = whole.length > 0 ? whole : byName(index, question, terms).filter(isLikely);
   const [best] = matches;
   const candidates = new Map(matches.map(({ listing, score }) => [listing, ((best?.score ?? 0) - score) * 5000]));
   return {
     named: pickBest(candidates, MAX_PLACES, { ...preferences, unknownM: 0, closedM: 0 }),
     isSurelyName:
-      BEFORE_NAME.test(question.terms[0]?.after ?? '') &&
+      BEFORE_NAME.test(subjects[0]?.after ?? '') &&
       matches.some(({ cover, isExact }) => (isSeeking ? isExact || cover === 1 : isExact && cover === 1)),
   };
 }

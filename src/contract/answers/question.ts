@@ -3,7 +3,7 @@ import type { HoursRegion } from '../explore/hours.ts';
 import { wordsOf } from '../explore/words.ts';
 import { withoutAsides } from './asides.ts';
 import { type Avoidance, PAUSE, readAvoidance } from './avoidance.ts';
-import { hasUnreadEmoji, NOT_FOR_A_PLACE, SEEKING, SENTENCE } from './everyday.ts';
+import { hasUnreadEmoji, isTopic, NOT_FOR_A_PLACE, SEEKING, SENTENCE } from './everyday.ts';
 import { type Mention, takePlace } from './mention.ts';
 import { corrected, readPhrases, readTerms, type Term, type Want, type Wish } from './vocabulary.ts';
 import { chooseWants } from './wants.ts';
@@ -28,6 +28,8 @@ export interface Question extends Avoidance {
   text: string;
   /** The kinds that it names, and every word that nothing else accounts for. */
   terms: Term[];
+  /** Those, and the everyday words that could be a subject or a part of a name, such as "tickets". */
+  subjects: Term[];
   /** What is asked for. None if the question is not after a kind of place. */
   wants: Want[];
   needsWheelchair: boolean;
@@ -79,7 +81,8 @@ export function readQuestion<Place>(
     .replace('phone number', '')
     .split(PAUSE)
     .flatMap((clause) => readPhrases(wordsOf(clause)));
-  const [wishes, named] = partition(phrases, ({ wish }) => wish !== undefined);
+  const [wishes, subjects] = partition(phrases, ({ wish }) => wish !== undefined);
+  const named = subjects.filter(({ want, words }) => want || !isTopic(words[0] ?? ''));
   // Beside a kind, "in Gastown" is only an area that the listings do not know.
   const isArea = ({ want, words, after }: Term): boolean =>
     !want && /\b(?:in|way to|back to)(?: the)?$/.test(after) && isWrittenAsName(words.join(' '), typed);
@@ -99,6 +102,7 @@ export function readQuestion<Place>(
     unknownPlace: where.unknownPlace ?? area?.words.join(' '),
     text,
     terms,
+    subjects: terms === said || terms.length === 0 ? subjects.filter((term) => term !== area) : terms,
     wants,
     needsWheelchair: wishedFor('wheelchair').length > 0,
     mustBePublic: wishedFor('public').length > 0 || unchecked.includes('free'),

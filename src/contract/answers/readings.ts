@@ -70,9 +70,9 @@ export function createReadingIndex({ guides, walkabouts, tips }: Readings): Read
   ];
   let prepared = 0;
 
-  function find({ terms, wants, refused, minutes = Number.POSITIVE_INFINITY, isOffTopic }: Question): ReadingItem[] {
+  function find({ subjects, wants, refused, minutes = Number.POSITIVE_INFINITY, isOffTopic }: Question): ReadingItem[] {
     const wantsWalk = wants.some(({ sort }) => sort === 'walk' || sort === 'sights');
-    const asked = terms.map(keysOf);
+    const asked = subjects.map(keysOf);
     const scored = entries.map(({ item, keys }) => {
       const { title, body } = keys();
       if (refused.some((want) => title.has(subjectOf(want)) || want.values.some((value) => title.has(rootOf(value)))))

@@ -65,8 +65,8 @@ function isRequest({ text, terms, isAboutEating, hasAllergy }: Question): boolea
 
 /** Whether every word is accounted for as part of an everyday request. `isKnown` vouches for a name or a subject. */
 export function isEveryday(question: Question, isKnown: (term: Term) => boolean): boolean {
-  const { terms, hasUnread } = question;
-  if (hasUnread || terms.length === 0 || troubleOf(question)) return false;
+  const { terms, subjects, hasUnread } = question;
+  if (hasUnread || (terms.length === 0 && !subjects.some(isKnown)) || troubleOf(question)) return false;
   return terms.every((term) => (term.want && !question.isOffTopic) || isKnown(term)) && isRequest(question);
 }
 

@@ -1,5 +1,5 @@
 import { wordsOf } from '../explore/words.ts';
-import { saysNothing } from './everyday.ts';
+import { isTopic, saysNothing } from './everyday.ts';
 import { CUISINES, DIETS, EATING_TYPES, KINDS, NAMED_KINDS, SIGHTSEEING, WALKING, WISHES } from './kinds.ts';
 import { createSpeller } from './slips.ts';
 
@@ -77,7 +77,8 @@ function lookUp(words: string[]): Meaning | undefined {
 }
 
 export function corrected(word: string): string {
-  const isKnown = saysNothing(word) || spellings.has(word) || spellings.has(stem(word)) || phrases.has(word);
+  const isKnown =
+    saysNothing(word) || isTopic(word) || spellings.has(word) || spellings.has(stem(word)) || phrases.has(word);
   return isKnown ? word : (speller.correct(word) ?? speller.correct(stem(word)) ?? word);
 }
 
