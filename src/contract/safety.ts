@@ -1,12 +1,18 @@
 import * as z from 'zod';
+import type { ChatCategory } from './chat.ts';
 import { ById, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Post } from './feed.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './text.ts';
 
 export const REPORTS_TO_HIDE = 3;
-/** How many of the other side's latest messages go with the report of a chat that is not medical. */
+/** How many of the other side's latest messages go with the report of a local chat. */
 export const QUOTED_MESSAGES = 10;
+
+/** A roadside chat can be about an injury too. Quotes would show that to editors, and outlive the writer's account. */
+export function isQuotedInReports(category: ChatCategory): boolean {
+  return category === 'local';
+}
 
 const Reason = requiredText(400, 'Say what is wrong.');
 export const WithReason = z.object({ reason: Reason });
@@ -96,7 +102,7 @@ export const safetyApi = {
   reportChat: endpoint({
     method: 'POST',
     path: '/conversations/:id/reports',
-    summary: 'Report the other side of a chat, quoting their latest messages unless it is medical',
+    summary: 'Report the other side of a chat, quoting their latest messages if it is for local advice',
     access: 'user',
     params: ById,
     body: WithReason,

@@ -7,6 +7,7 @@ import { createTimeline } from '../../src/app/features/chat/timeline.ts';
 import { chatApi, isRemoved } from '../../src/contract/chat.ts';
 import { Unreachable } from '../../src/contract/client.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
+import { safetyApi } from '../../src/contract/safety.ts';
 import { DAY_MS, HOUR_MS } from '../../src/server/clock.ts';
 import { runMigrations } from '../../src/server/db/migrate.ts';
 import { expectProblem, test } from '../support/api.ts';
@@ -21,6 +22,13 @@ const wordsIn = async (reader, chat) => (await reader.read(chat)).map((each) => 
 async function deleteAccount(world, person) {
   await person.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
   await world.advance();
+}
+
+async function upgradeAgain(sql) {
+  await sql.schema.dropIndex('conversations_erasure').execute();
+  for (const column of ['erasureFrom', 'removals'])
+    await sql.schema.alterTable('conversations').dropColumn(column).execute();
+  await runMigrations(sql, ['016-erasure']);
 }
 
 test('a roadside chat is erased 90 days after it closes, photos and all', async ({ world }) => {
@@ -77,9 +85,6 @@ test('an upgrade removes the roadside words of accounts deleted before it, and s
   }
   // As 0.2.0 left them: closed long ago, and two of them by travellers who are gone.
   await world.ctx.db.write(async ({ sql }) => {
-    await sql.schema.dropIndex('conversations_erasure').execute();
-    for (const column of ['erasureFrom', 'removals'])
-      await sql.schema.alterTable('conversations').dropColumn(column).execute();
     await sql
       .updateTable('conversations')
       .set({ closedAt: Date.now() - 400 * DAY_MS })
@@ -87,7 +92,7 @@ test('an upgrade removes the roadside words of accounts deleted before it, and s
     const gone = [roadside.traveller.id, local.traveller.id];
     await sql.updateTable('conversations').set({ travellerId: 'deleted' }).where('travellerId', 'in', gone).execute();
     await sql.updateTable('messages').set({ senderId: 'deleted' }).where('senderId', 'in', gone).execute();
-    await runMigrations(sql, ['016-erasure']);
+    await upgradeAgain(sql);
   });
   await world.restart();
   const readAll = () =>
@@ -102,6 +107,33 @@ test('an upgrade removes the roadside words of accounts deleted before it, and s
   expect(await readAll()).toEqual([[true, 'Noted'], 'not_found', whole]);
   await world.advance(DAY_MS);
   expect(await stored(world)).not.toMatch(/A secret|Noted/);
+});
+
+test('an upgrade takes roadside words out of open reports, and leaves those from local advice', async ({ world }) => {
+  const { traveller, expert: operator, chat: roadside } = await world.activeChat('roadside');
+  const [expert, editor] = [await world.person('local_expert'), await world.person('editor')];
+  const local = await expert.accept(await traveller.ask());
+  const said = ['Hello', 'I am diabetic', 'Hello'];
+  for (const text of said) await traveller.send(roadside, text);
+  for (const text of ['Hello', 'Go away']) await traveller.send(local, text);
+  await operator.api(safetyApi.reportChat, { params: roadside, body: { reason: 'Roadside' } });
+  await expert.api(safetyApi.reportChat, { params: local, body: { reason: 'Local' } });
+  await world.ctx.db.write(async ({ sql }) => {
+    await sql
+      .updateTable('userReports')
+      .set({ quotes: JSON.stringify(said) })
+      .where('reason', '=', 'Roadside')
+      .execute();
+    await upgradeAgain(sql);
+  });
+  await world.restart();
+  await deleteAccount(world, traveller);
+  const { items } = await editor.api(safetyApi.userReports);
+  expect(Object.fromEntries(items.map(({ reason, quotes }) => [reason, quotes]))).toEqual({
+    Roadside: [],
+    Local: ['Hello', 'Go away'],
+  });
+  expect(await stored(world)).not.toContain('diabetic');
 });
 
 test('a device follows the list in chats that it never opens: new words arrive, and erased ones go', async ({

@@ -139,6 +139,7 @@ test('a suspension needs a report, and takes away the feed and local advice unti
 test.for([
   ['local', ['Go away']],
   ['medical', []],
+  ['roadside', []],
 ])('the report of a %s chat quotes %j', async ([category, quotes], { world }) => {
   const { traveller, expert, chat } = await world.activeChat(category);
   const editor = await world.person('editor');

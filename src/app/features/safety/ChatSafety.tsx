@@ -2,7 +2,7 @@ import { banOutline, flagOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { DELETED_USER } from '../../../contract/account.ts';
 import type { Conversation } from '../../../contract/chat.ts';
-import { QUOTED_MESSAGES } from '../../../contract/safety.ts';
+import { isQuotedInReports, QUOTED_MESSAGES } from '../../../contract/safety.ts';
 import { useUser } from '../../runtime/context.ts';
 import { IconButton } from '../../ui/Button.tsx';
 import { List, Row } from '../../ui/List.tsx';
@@ -16,10 +16,9 @@ export default function ChatSafety({ conversation }: { conversation: Conversatio
   const [sheet, setSheet] = useState<'menu' | 'report' | 'block'>();
   const onClose = (): void => setSheet(undefined);
   if (!id || !displayName || id === DELETED_USER.id) return null;
-  const note =
-    category === 'medical'
-      ? 'No message of a medical chat goes to the editor.'
-      : `The editor sees their last ${QUOTED_MESSAGES} messages, and none of yours.`;
+  const note = isQuotedInReports(category)
+    ? `The editor sees their last ${QUOTED_MESSAGES} messages, and none of yours.`
+    : 'No message of this chat goes to the editor, so describe what happened.';
   return (
     <>
       <IconButton icon={flagOutline} label="Report or block" onClick={() => setSheet('menu')} />

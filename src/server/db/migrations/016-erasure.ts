@@ -1,5 +1,21 @@
 import { type Kysely, sql } from 'kysely';
 
+/** A report does not name its chat, so its quotes are looked for among what that user wrote in roadside chats. */
+async function dropRoadsideQuotes(db: Kysely<unknown>): Promise<void> {
+  const reports = await sql<{ id: string; userId: string; quotes: string }>`
+    select id, "userId", quotes from "userReports" where quotes <> '[]'
+  `.execute(db);
+  for (const { id, userId, quotes } of reports.rows) {
+    const texts = new Set<string>(JSON.parse(quotes));
+    const found = await sql`
+      select distinct body from messages join conversations on conversations.id = "conversationId"
+      where category = 'roadside' and "senderId" = ${userId} and body in (${sql.join([...texts])})
+    `.execute(db);
+    if (found.rows.length === texts.size)
+      await sql`update "userReports" set quotes = '[]' where id = ${id}`.execute(db);
+  }
+}
+
 export async function up(db: Kysely<unknown>): Promise<void> {
   await db.schema.alterTable('conversations').addColumn('erasureFrom', 'bigint').execute();
   await db.schema
@@ -28,4 +44,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     update messages set kind = 'text', body = '', lat = null, lon = null, card = null
     where "senderId" = 'deleted' and "conversationId" in (select id from conversations where removals = 1)
   `.execute(db);
+
+  await dropRoadsideQuotes(db);
 }

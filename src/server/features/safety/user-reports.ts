@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import { conflict, invalid, notFound } from '../../../contract/problem.ts';
-import { QUOTED_MESSAGES, type UserReport } from '../../../contract/safety.ts';
+import { isQuotedInReports, QUOTED_MESSAGES, type UserReport } from '../../../contract/safety.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
@@ -62,8 +62,7 @@ export async function reportChat(
     .where('body', '<>', '')
     .orderBy('seq', 'desc')
     .limit(QUOTED_MESSAGES);
-  // What is said in a medical chat never reaches an editor.
-  const quotes = category === 'medical' ? [] : (await latest.execute()).map(({ body }) => body).reverse();
+  const quotes = isQuotedInReports(category) ? (await latest.execute()).map(({ body }) => body).reverse() : [];
   await reportUser(ctx, tx, reporter, { userId, regionId, about: 'chat', reason, quotes });
 }
 
