@@ -27,15 +27,23 @@ export const LOCAL_MESSAGES: Quota = {
 /** Counted apart, so that nothing written elsewhere uses it up. */
 export const URGENT_MESSAGES: Quota = { ...LOCAL_MESSAGES, name: 'urgent-message' };
 
-/** Past its day's count an urgent chat is slowed and never silenced: the outbox waits this refusal out. */
-export const URGENT_TRICKLE: Quota = {
-  name: 'urgent-trickle',
+/** Staff answer many chats at once. */
+export const STAFF_MESSAGES: Quota = { ...LOCAL_MESSAGES, name: 'staff-message', max: 20_000 };
+
+/** Past the day's count, urgent chats and staff are slowed and never silenced: the outbox waits this refusal out. */
+export const TRICKLE: Quota = {
+  name: 'message-trickle',
   max: 10,
   windowMs: MINUTE_MS,
   refusal: 'You are sending messages very fast',
 };
 
-/** Refuses what would let one account fill the disk. Staff may answer all day, so only their bulk is counted. */
+function quotaOf({ category, travellerId }: ConversationRow, senderId: string): Quota {
+  if (senderId !== travellerId) return STAFF_MESSAGES;
+  return category === 'local' ? LOCAL_MESSAGES : URGENT_MESSAGES;
+}
+
+/** Refuses what would let one account fill the disk. */
 export async function spendCaps(
   tx: Transaction,
   messages: readonly { conversation: ConversationRow; row: MessageRow }[],
@@ -45,12 +53,11 @@ export async function spendCaps(
     const isBulky = Buffer.byteLength(row.body + (row.card ?? '')) > BULKY_FROM_BYTES;
     if (isBulky) await spendQuota(tx, BULKY_MESSAGES, row.senderId, now);
   }
-  const travellersIn = (isLocal: boolean): string[] =>
-    messages.flatMap(({ conversation: { category, travellerId }, row }) =>
-      row.senderId === travellerId && isLocal === (category === 'local') ? travellerId : [],
+  for (const quota of [LOCAL_MESSAGES, URGENT_MESSAGES, STAFF_MESSAGES]) {
+    const senders = messages.flatMap(({ conversation, row: { senderId } }) =>
+      quotaOf(conversation, senderId) === quota ? senderId : [],
     );
-  for (const id of await findPastQuota(tx, LOCAL_MESSAGES, travellersIn(true), now))
-    await spendQuota(tx, LOCAL_MESSAGES, id, now);
-  for (const id of await findPastQuota(tx, URGENT_MESSAGES, travellersIn(false), now))
-    await spendQuota(tx, URGENT_TRICKLE, id, now);
+    for (const id of await findPastQuota(tx, quota, senders, now))
+      await spendQuota(tx, quota === LOCAL_MESSAGES ? quota : TRICKLE, id, now);
+  }
 }
