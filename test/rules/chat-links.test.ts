@@ -17,6 +17,8 @@ test.for([
   ['Phone (212) 555-0123', 'us', '(212) 555-0123', 'tel:+12125550123'],
   ['Au 01.42.68.53.00', 'fr', '01.42.68.53.00', 'tel:+33142685300'],
   ['Call 112 now!', 'pt', '112', 'tel:112'],
+  ['Call an ambulance on 112.', 'pt', '112', 'tel:112'],
+  ['Rufen Sie die Polizei: 110', 'de', '110', 'tel:110'],
   ['Rufen Sie die 116 117 an', 'de', '116 117', 'tel:116117'],
   ['Ligue para o 112.', 'pt', '112', 'tel:112'],
 ])('“%s” has one link', ([text, country, words, href]) => {
@@ -33,6 +35,7 @@ test.for([
   'javascript:alert(1)',
   'file:///etc/passwd and data:text/html,<b>x</b>',
   'Rua das Flores 112, 4050-262 Porto',
+  'Call a taxi to Rua Nova 112, or call me at 1030',
   'Take bus 112 at 08:30-09:15, or 08.30-09.15, or 0830-0915',
   'On 05.01.2027, 2027-01-05 or 05/01/2027',
   'I am at 48.137154, 11.576124',

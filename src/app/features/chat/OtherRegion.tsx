@@ -4,10 +4,12 @@ import { type Conversation, chatApi } from '../../../contract/chat.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
+import { messageOf } from '../../runtime/errors.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
+import { showToast } from '../../ui/toast.ts';
 import { useRegion } from '../regions/index.ts';
 import { createChats } from './chats.ts';
 import { UnsentInChat } from './UnsentWarning.tsx';
@@ -29,8 +31,13 @@ export function OtherRegion({ conversation }: { conversation: Conversation }): R
   // One that is still waiting moves to the new region's queue with all that it holds.
   const move = useAction(() => chats.start(category));
   async function startAnew(): Promise<void> {
-    const closed = await api(chatApi.close, { params: { id } });
-    navigation.replace(`/chat/${(await chats.continueAnew(chats.receive(closed))).id}`);
+    const closed = chats.receive(await api(chatApi.close, { params: { id } }));
+    try {
+      navigation.replace(`/chat/${(await chats.continueAnew(closed)).id}`);
+    } catch (error) {
+      // The sheet that would show this went when the chat closed.
+      showToast(`The new chat was not started. ${messageOf(error)}`);
+    }
   }
   if (!there || !here || status === 'closed') return null;
 

@@ -64,8 +64,15 @@ export function createDrafts(session: Pick<Session, 'saved' | 'connection'>): Dr
   }
 
   async function add(id: string, { text, place, card }: Question): Promise<void> {
-    const typed = (await read(id)).text;
-    change(id, { text: typed.includes(text.trim()) ? typed : `${typed.trim()}\n${text}`.trimStart(), place, card });
+    const typed = await read(id);
+    const isThere = `\n${typed.text.trim()}\n`.includes(`\n${text.trim()}\n`) || !hasVisibleText(text);
+    // What was attached belongs to the words that stay.
+    const kept = isWorthKeeping(typed) ? typed : NO_DRAFT;
+    change(id, {
+      text: isThere ? typed.text : `${typed.text.trim()}\n${text}`.trimStart(),
+      place: place ?? kept.place,
+      card: card ?? kept.card,
+    });
   }
 
   return {

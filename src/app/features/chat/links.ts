@@ -15,7 +15,7 @@ const OTHER_FIGURES =
   /^(\d{1,4}([-./])\d\d?\2\d{2,4}(?![-./]?\d)|\d\d?\.\d\d ?[-–] ?\d\d?\.\d\d$|\d{4} ?[-–] ?\d{4}$|\d{1,3}\.\d{4,}\b)/;
 /** A short number looks like a bus or a house, so only a word for calling, in the languages served, makes it a link. */
 const CALLED_NUMBERS =
-  /(?<=(?<!\p{L})(?:call|dial|ring|phone|tel|emergency number|notruf|ruf|wähl|lig[au]|llam|marqu|appel|compos|chiam)(?:e[nrz]?|ar?|r|re)?(?:[\s.:]+(?:the|on|is|sie|die|den|para|o|al|le|il))*[\s.:]+)\d{2,6}(?: \d{3})?(?:(?:\s+(?:or|oder|ou|o)\s+|\s*\/\s*)\d{2,6})*(?![\p{L}\d]|[.,:-]\d| \d)/giu;
+  /(?<=(?<!\p{L})(?:call|dial|ring|phone|tel|emergency number|notruf|ruf|wähl|lig[au]|llam|marqu|appel|compos|chiam)(?:e[nrz]?|ar?|r|re)?(?:(?: \p{L}+){1,3}(?: (?:on|unter|au)|:))?(?:[\s.:]+(?:the|on|is|sie|die|den|para|o|al|le|il))*[\s.:]+)\d{2,6}(?: \d{3})?(?:(?:\s+(?:or|oder|ou|o)\s+|\s*\/\s*)\d{2,6})*(?![\p{L}\d]|[.,:-]\d| \d)/giu;
 
 function findAddresses(text: string): Link[] {
   return find(text, { defaultProtocol: 'https' }).filter(({ href }) => SAFE_ADDRESS.test(href));
