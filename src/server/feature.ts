@@ -56,6 +56,10 @@ export interface Feature {
   holdsChat?(sql: Sql, chat: ConversationRow): Promise<boolean>;
   /** Runs in the transaction that erases a chat's content, for what else was recorded about that chat. */
   chatErased?(tx: Transaction, conversationId: string): Promise<void>;
+  /** Whether the user is getting or giving help that no allowance should stop. */
+  isInEmergency?(sql: Sql, userId: string): Promise<boolean>;
+  /** The addresses of photos that a post had, and that are still needed here. */
+  photosHeld?(sql: Sql, postId: string): Promise<(string | null)[]>;
   /** By the kind of record, as given to `attachMedia`. */
   mediaReaders?: Record<string, MediaReaders>;
 }

@@ -25,3 +25,7 @@ export async function isOvertaken(
     .executeTakeFirst();
   return !noted;
 }
+
+export async function sweepLatestCalls({ sql }: Transaction, now: number): Promise<void> {
+  await sql.deleteFrom('latestCalls').where('expiresAt', '<=', now).execute();
+}

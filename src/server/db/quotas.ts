@@ -107,3 +107,7 @@ export async function forgetQuotas({ sql }: Transaction, subject: string): Promi
     .where('key', 'like', keyOf({ name: '%' }, subject))
     .execute();
 }
+
+export async function sweepQuotas({ sql }: Transaction, now: number): Promise<void> {
+  await sql.deleteFrom('quotas').where('resetsAt', '<=', now).execute();
+}

@@ -3,6 +3,7 @@ import type { Role } from '../../../contract/endpoint.ts';
 import type { EpochMs, Flag } from './core.ts';
 
 export interface AccountTables {
+  blocks: { userId: string; blockedId: string };
   users: {
     id: string;
     email: string;

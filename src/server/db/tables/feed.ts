@@ -56,7 +56,6 @@ export interface FeedTables {
   };
   /** Deleted accounts with open reports or a suspension, which the stand-in holds. */
   formerAccounts: { addressHash: string; standInId: string; deletedAt: EpochMs };
-  blocks: { userId: string; blockedId: string };
 }
 
 export type PostRow = Selectable<FeedTables['posts']>;

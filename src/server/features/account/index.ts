@@ -8,8 +8,8 @@ import { personalData } from './personal-data.ts';
 import { changeUser, toUser } from './users.ts';
 
 export { confirmIdentity, issueResetLink, linkTo, setPassword } from './passwords.ts';
-export { addStandIn, isLockedForGood, lockedForGood } from './stand-ins.ts';
-export { blockedWith, refuseSuspended } from './standing.ts';
+export { addStandIn, isLockedForGood, lockForGood, removeUser } from './stand-ins.ts';
+export { addBlock, blockedWith, refuseSuspended, removeBlock, type Suspension, writeSuspension } from './standing.ts';
 export {
   administrators,
   changeUser,

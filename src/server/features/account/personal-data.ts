@@ -7,7 +7,14 @@ export const personalData: PersonalData = {
   export: async ({ db }, userId) => ({
     account: toUser(await loadUser(db.sql, userId)),
     knownDevices: await listKnownDevices(db.sql, userId),
+    blocks: await db.sql.selectFrom('blocks').select('blockedId').where('userId', '=', userId).execute(),
   }),
   // The row itself goes last of all, since the other features' rows refer to it.
-  erase: (_ctx, tx, userId) => forgetQuotas(tx, userId),
+  async erase(_ctx, tx, userId) {
+    await forgetQuotas(tx, userId);
+    await tx.sql
+      .deleteFrom('blocks')
+      .where((row) => row.or({ userId, blockedId: userId }))
+      .execute();
+  },
 };

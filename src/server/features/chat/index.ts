@@ -23,6 +23,7 @@ import { acceptConversation, listQueue, startConversation } from './queue.ts';
 import { remindOfUnaccepted } from './unaccepted.ts';
 import { alertUncoveredLater } from './uncovered.ts';
 import { notifyOfUnread } from './unread.ts';
+import { isInUrgentChat } from './urgent.ts';
 
 export { assignRoadsideChat, closeRoadsideChat, lockRoadsideChat, returnRoadsideChat } from './assign.ts';
 export { type Attention, attentionOfOperator, lastWroteAt, settle } from './attention.ts';
@@ -119,6 +120,8 @@ export const chat: Feature = {
   jobs: [watchExpert, callExpertsLater, alertUncoveredLater, remindOfUnaccepted, notifyOfUnread, expireChats],
 
   releaseWork: returnChatsOf,
+
+  isInEmergency: isInUrgentChat,
 
   async userChanged(ctx, tx, before, after) {
     if (before.displayName !== after.displayName) await announceName(ctx, tx, after.id);

@@ -2,7 +2,7 @@ import { emergencyApi, mainNumberOf } from '../../../contract/emergency.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { audit } from '../audit/index.ts';
-import { loadRegion } from '../regions/index.ts';
+import { loadRegion, setEmergencyNumber } from '../regions/index.ts';
 import { listServiceAreas, toServiceArea } from './areas.ts';
 
 export { listServiceAreas } from './areas.ts';
@@ -14,11 +14,7 @@ export const emergency: Feature = {
     route(emergencyApi.confirm, (ctx, { user, params, body }) =>
       ctx.db.write(async (tx) => {
         const { sql } = tx;
-        await sql
-          .updateTable('regions')
-          .set('emergencyNumber', mainNumberOf(body))
-          .where('id', '=', params.id)
-          .execute();
+        await setEmergencyNumber(tx, params.id, mainNumberOf(body));
         const region = await loadRegion(sql, params.id);
         const row = { ...body, regionId: region.id, confirmedAt: ctx.clock.now() };
         await sql

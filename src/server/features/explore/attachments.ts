@@ -1,7 +1,7 @@
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
-import { attachMedia, removeMedia } from '../media/index.ts';
+import { attachMedia, moveMedia, removeMedia } from '../media/index.ts';
 
 export const mediaReaders = {
   listing: 'public',
@@ -31,9 +31,5 @@ export async function setAttachments(
   if (audioUrl) await attachMedia(tx, { url: audioUrl, field: 'audioUrl', type: 'audio' }, editorId, subject);
   const attached = { subjectKind: subject.kind, subjectId: subject.id };
   await removeMedia(ctx, tx, attached, audioUrl ? [...imageUrls, audioUrl] : imageUrls);
-  await tx.sql
-    .updateTable('media')
-    .set({ ownerId: null })
-    .where((row) => row.and(attached))
-    .execute();
+  await moveMedia(tx, subject, subject.kind);
 }

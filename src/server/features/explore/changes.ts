@@ -1,7 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { conflict, notFound, type Problem } from '../../../contract/problem.ts';
+import { conflict, type Problem } from '../../../contract/problem.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ChangeRow } from '../../db/tables/explore.ts';
+import { lockRegion } from '../regions/index.ts';
 
 export function latestChange(sql: Sql, regionId: string): Promise<ChangeRow | undefined> {
   return sql
@@ -17,14 +18,9 @@ export function latestChange(sql: Sql, regionId: string): Promise<ChangeRow | un
  * Comes first in every write to listings and guides. It holds the region's row until the commit, so
  * what is read next is current, and numbers are committed in order.
  */
-export async function beginChange({ sql }: Transaction, regionId: string, osmDate?: string): Promise<number> {
-  const region = await sql
-    .updateTable('regions')
-    .set((row) => ({ name: row.ref('name') }))
-    .where('id', '=', regionId)
-    .returning('id')
-    .executeTakeFirst();
-  if (!region) throw notFound('region');
+export async function beginChange(tx: Transaction, regionId: string, osmDate?: string): Promise<number> {
+  const { sql } = tx;
+  await lockRegion(tx, regionId);
   const last = await latestChange(sql, regionId);
   const number = (last?.number ?? 0) + 1;
   await sql

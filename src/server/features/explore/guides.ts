@@ -4,7 +4,7 @@ import { invalid, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { GuideRow } from '../../db/tables/explore.ts';
-import { removeMedia } from '../media/index.ts';
+import { moveMedia, removeMedia } from '../media/index.ts';
 import { type Subject, setAttachments } from './attachments.ts';
 import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';
 
@@ -72,13 +72,7 @@ export async function saveGuide(ctx: Context, tx: Transaction, save: Save<GuideF
 
   await checkLinks(tx.sql, regionId, links);
   const kind = mediaKindOf(row);
-  if (before) {
-    await tx.sql
-      .updateTable('media')
-      .set({ subjectKind: kind })
-      .where((media) => media.and({ subjectKind: mediaKindOf(before), subjectId: id }))
-      .execute();
-  }
+  if (before) await moveMedia(tx, { kind: mediaKindOf(before), id }, kind);
   await setAttachments(ctx, tx, { kind, id }, save.editorId, save.fields);
   await tx.sql
     .insertInto('guides')

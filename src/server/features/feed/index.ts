@@ -12,8 +12,9 @@ import { answerSmile } from './smiles.ts';
 import { answerSave } from './writing.ts';
 
 export { passOnReportedPosts } from './deletion.ts';
+export { moderatePost } from './moderation.ts';
 export { announceReports, hasEditor, moderatorsOf, regionsModeratedBy } from './moderators.ts';
-export { NO_PHOTO, prunePhotos } from './photos.ts';
+export { prunePhotos } from './photos.ts';
 export { loadPost, lockPost, selectPostRows, toPost } from './posts.ts';
 export { setSmile } from './smiles.ts';
 export { savePost } from './writing.ts';

@@ -20,13 +20,10 @@ export async function attachPhoto(tx: Transaction, userId: string, postId: strin
 
 /** Removes the photos that a post no longer shows, bar those that an editor has yet to see. */
 export async function prunePhotos(ctx: Context, tx: Transaction, postId: string): Promise<void> {
-  const inUse = await tx.sql
-    .selectFrom('posts')
-    .select('photoUrl')
-    .where('id', '=', postId)
-    .union(tx.sql.selectFrom('reports').select('photoUrl').where('postId', '=', postId).where('status', '=', 'open'))
-    .execute();
-  const keep = inUse.flatMap(({ photoUrl }) => photoUrl ?? []);
+  const post = await tx.sql.selectFrom('posts').select('photoUrl').where('id', '=', postId).executeTakeFirst();
+  const inUse = [post?.photoUrl];
+  for (const feature of ctx.features) inUse.push(...((await feature.photosHeld?.(tx.sql, postId)) ?? []));
+  const keep = inUse.flatMap((url) => url ?? []);
   await removeMedia(ctx, tx, { subjectKind: POST_MEDIA, subjectId: postId }, keep);
 }
 

@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import type { Photo } from '../../../contract/media.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import type { Sql } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { Upload } from '../../http/route.ts';
 import { encode, storeEncoded } from './files.ts';
@@ -19,21 +18,10 @@ const URGENT_RESERVE_KB = 50_000;
 /** Twice what a camera's photo is stored in. A smaller or refused file counts as this, so a day has 1,000. */
 const LEAST_KB = 1000;
 
-async function isInUrgentChat(sql: Sql, userId: string): Promise<boolean> {
-  const chat = await sql
-    .selectFrom('conversations')
-    .select('id')
-    .where((row) => row.or({ travellerId: userId, expertId: userId }))
-    .where('category', '<>', 'local')
-    .where('status', '<>', 'closed')
-    .limit(1)
-    .executeTakeFirst();
-  return chat !== undefined;
-}
-
 /** Counts the size of the stored copies, so that one account cannot fill the disk. */
 export async function storeWithinAllowance(ctx: Context, userId: string, file: Upload): Promise<Photo> {
-  const max = DAILY_PHOTO_KB.max + ((await isInUrgentChat(ctx.db.sql, userId)) ? URGENT_RESERVE_KB : 0);
+  const emergencies = await Promise.all(ctx.features.map((feature) => feature.isInEmergency?.(ctx.db.sql, userId)));
+  const max = DAILY_PHOTO_KB.max + (emergencies.includes(true) ? URGENT_RESERVE_KB : 0);
   const spend = (kb: number): Promise<void> =>
     ctx.db.write((tx) => spendQuota(tx, { ...DAILY_PHOTO_KB, max }, userId, ctx.clock.now(), kb));
   await spend(LEAST_KB);

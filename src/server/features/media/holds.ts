@@ -16,6 +16,8 @@ export async function holdingFiles<Result>({ db, clock, log }: Context, work: ()
         .onConflict((clash) => clash.column('id').doUpdateSet({ until }))
         .execute();
     });
+  // Those that a process left behind when it died.
+  await db.write(({ sql }) => sql.deleteFrom('fileHolds').where('until', '<=', clock.now()).execute());
   await renew();
   const timer = setInterval(() => void renew().catch((err) => log.warn({ err }, 'could not hold files')), MINUTE_MS);
   try {

@@ -3,10 +3,13 @@ import * as z from 'zod';
 import { Problem } from '../../../contract/problem.ts';
 import { systemApi } from '../../../contract/system.ts';
 import { HOUR_MS } from '../../clock.ts';
+import { sweepLatestCalls } from '../../db/call-order.ts';
+import { sweepQuotas } from '../../db/quotas.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { countOverdue } from '../../jobs/overdue.ts';
+import { sweepSessions } from '../../ports/identity/sessions.ts';
 import { isDatabaseUp, measures } from './measures.ts';
 
 const sweepLapsed = defineJob({
@@ -14,11 +17,8 @@ const sweepLapsed = defineJob({
   payload: z.null(),
   everyMs: HOUR_MS,
   run: ({ db, clock }) =>
-    db.write(async ({ sql }) => {
-      await sql.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
-      await sql.deleteFrom('quotas').where('resetsAt', '<=', clock.now()).execute();
-      await sql.deleteFrom('latestCalls').where('expiresAt', '<=', clock.now()).execute();
-      await sql.deleteFrom('fileHolds').where('until', '<=', clock.now()).execute();
+    db.write(async (tx) => {
+      for (const sweep of [sweepSessions, sweepQuotas, sweepLatestCalls]) await sweep(tx, clock.now());
     }),
 });
 

@@ -4,8 +4,9 @@ import { SECOND_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import { forgetQuotas } from '../../db/quotas.ts';
+import { cancelJobs } from '../../jobs/cancel.ts';
 import { defineJob } from '../../jobs/jobs.ts';
-import { changeUser, lockedForGood } from '../account/index.ts';
+import { changeUser, lockForGood, removeUser } from '../account/index.ts';
 import { disownUploads } from '../media/index.ts';
 
 /** Long enough for the erasing job's own row, which names the user, to have gone. */
@@ -30,7 +31,7 @@ export const eraseAccount = defineJob({
       // Again, for what a request that was already under way has written since.
       await eraseEverywhere(ctx, tx, userId);
       await disownUploads(tx, userId);
-      await tx.sql.deleteFrom('users').where('id', '=', userId).execute();
+      await removeUser(tx, userId);
       await ctx.jobs.add(tx, scrubDatabase, null, { runAt: ctx.clock.now() + SCRUB_AFTER_MS });
     });
   },
@@ -43,14 +44,9 @@ export async function beginDeletion(ctx: Context, tx: Transaction, userId: strin
   const nobody = { displayName: DELETED_USER.displayName, role: 'traveller', admin: false, available: false } as const;
   const user = await changeUser(ctx, tx, userId, nobody);
   for (const feature of ctx.features) await feature.userLeaving?.(ctx, tx, user);
-  await tx.sql.updateTable('users').set(lockedForGood()).where('id', '=', userId).execute();
-  await tx.sql.deleteFrom('sessions').where('userId', '=', userId).execute();
-  await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
+  await lockForGood(tx, userId);
   await forgetQuotas(tx, user.email);
   // Timers that are keyed by the user, such as the end of a shift.
-  await tx.sql
-    .deleteFrom('jobs')
-    .where((row) => row('id', '=', row('kind', '||', `:${userId}`)))
-    .execute();
+  await cancelJobs(tx, userId);
   await ctx.jobs.add(tx, eraseAccount, { userId });
 }

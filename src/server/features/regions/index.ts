@@ -3,7 +3,15 @@ import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { listRegions } from './regions.ts';
 
-export { addRegion, listRegions, loadRegion, planRegion, regionAddedAt } from './regions.ts';
+export {
+  addRegion,
+  listRegions,
+  loadRegion,
+  lockRegion,
+  planRegion,
+  regionAddedAt,
+  setEmergencyNumber,
+} from './regions.ts';
 
 export const regions: Feature = {
   routes: [

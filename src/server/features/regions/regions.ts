@@ -58,3 +58,18 @@ export async function addRegion({ sql }: Transaction, region: RegionRow, addedAt
   if (!added) throw conflict('region_exists', `The region “${region.id}” was added a moment ago.`);
   return withSubdivision(added);
 }
+
+export async function setEmergencyNumber({ sql }: Transaction, id: string, emergencyNumber: string): Promise<void> {
+  await sql.updateTable('regions').set({ emergencyNumber }).where('id', '=', id).execute();
+}
+
+/** Holds the region's row until the commit. */
+export async function lockRegion({ sql }: Transaction, id: string): Promise<void> {
+  const region = await sql
+    .updateTable('regions')
+    .set((row) => ({ name: row.ref('name') }))
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirst();
+  if (!region) throw notFound('region');
+}

@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { addStandIn, lockUser } from '../account/index.ts';
+import { addStandIn, lockUser, writeSuspension } from '../account/index.ts';
 import { announceReports, passOnReportedPosts } from '../feed/index.ts';
 import { beginDeletion } from '../privacy/index.ts';
 import { regionsWithReports } from './moderator.ts';
-import { canBeSuspended, NOT_SUSPENDED, writeSuspension } from './suspension.ts';
+import { canBeSuspended, NOT_SUSPENDED } from './suspension.ts';
 
 // A deleted account's open reports and suspension pass to a nameless stand-in, which moderators treat as any other
 // user. They pass on again to an account that is made with the same address.

@@ -6,7 +6,7 @@ import { leaveStandIn, resumeCase } from './former-accounts.ts';
 import { asModerator, handOverReports } from './moderator.ts';
 import { block, listPeople, unblock } from './people.ts';
 import { personalData } from './personal-data.ts';
-import { reportPost } from './post-reports.ts';
+import { reportedPhotos, reportPost } from './post-reports.ts';
 import { listReportedPosts, reviewPost } from './review.ts';
 import { reinstate, suspend } from './suspension.ts';
 import { dismissUserReport, listUserReports, reportChat, reportUser } from './user-reports.ts';
@@ -66,4 +66,5 @@ export const safety: Feature = {
   userAdded: resumeCase,
   userChanged: handOverReports,
   userLeaving: leaveStandIn,
+  photosHeld: reportedPhotos,
 };

@@ -6,7 +6,7 @@ import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { loadUser } from '../account/index.ts';
+import { addBlock, loadUser, removeBlock } from '../account/index.ts';
 import { closeLocalChats } from '../chat/index.ts';
 
 const PAGE_SIZE = 100;
@@ -16,22 +16,13 @@ type Person = Pick<UserRow, 'id' | 'displayName'> & { reason: string };
 export async function block(ctx: Context, tx: Transaction, userId: string, blockedId: string): Promise<void> {
   if (userId === blockedId) throw invalid('id', 'You cannot block yourself.');
   await loadUser(tx.sql, blockedId);
-  await tx.sql
-    .insertInto('blocks')
-    .values({ userId, blockedId })
-    .onConflict((clash) => clash.doNothing())
-    .execute();
+  await addBlock(tx, userId, blockedId);
   await closeLocalChats(ctx, tx, userId, blockedId);
   await ctx.realtime.publish(tx, [userId, blockedId], dutyChanged, null);
 }
 
 export async function unblock(ctx: Context, tx: Transaction, userId: string, blockedId: string): Promise<void> {
-  const lifted = await tx.sql
-    .deleteFrom('blocks')
-    .where((row) => row.and({ userId, blockedId }))
-    .returning('userId')
-    .executeTakeFirst();
-  if (lifted) await ctx.realtime.publish(tx, [userId, blockedId], dutyChanged, null);
+  if (await removeBlock(tx, userId, blockedId)) await ctx.realtime.publish(tx, [userId, blockedId], dutyChanged, null);
 }
 
 export async function listPeople(

@@ -3,7 +3,7 @@ import type { PersonalData } from '../../feature.ts';
 
 export const personalData: PersonalData = {
   async export({ db: { sql } }, userId) {
-    const [ofPosts, ofUsers, blocks] = await Promise.all([
+    const [ofPosts, ofUsers] = await Promise.all([
       sql
         .selectFrom('reports')
         .select(['postId', 'reason', 'status', 'createdAt'])
@@ -14,10 +14,9 @@ export const personalData: PersonalData = {
         .select(['userId', 'about', 'reason', 'createdAt'])
         .where('reporterId', '=', userId)
         .execute(),
-      sql.selectFrom('blocks').select('blockedId').where('userId', '=', userId).execute(),
     ]);
     const reports = [...ofPosts, ...ofUsers].map((report) => ({ ...report, createdAt: toTimestamp(report.createdAt) }));
-    return { reports, blocks };
+    return { reports };
   },
   async erase(_ctx, { sql }, userId) {
     // The report still counts, so that a hidden post stays in the editors' queue.
@@ -25,10 +24,6 @@ export const personalData: PersonalData = {
     await sql
       .deleteFrom('userReports')
       .where((row) => row.or({ userId, reporterId: userId }))
-      .execute();
-    await sql
-      .deleteFrom('blocks')
-      .where((row) => row.or({ userId, blockedId: userId }))
       .execute();
   },
 };

@@ -5,12 +5,12 @@ import { conflict, notFound, Problem } from '../../../contract/problem.ts';
 import { REPORTS_TO_HIDE, type Report } from '../../../contract/safety.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
-import type { Transaction } from '../../db/db.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import { refuseSuspended } from '../account/index.ts';
-import { announceReports, hasEditor, lockPost } from '../feed/index.ts';
+import { announceReports, hasEditor, lockPost, moderatePost } from '../feed/index.ts';
 import { notify } from '../notifications/index.ts';
 import { alertModerators } from './moderator.ts';
 
@@ -60,11 +60,7 @@ export async function reportPost(
     .limit(REPORTS_TO_HIDE)
     .execute();
   const hides = !post.hidden && open.length >= REPORTS_TO_HIDE;
-  await tx.sql
-    .updateTable('posts')
-    .set({ reportedAt: post.reportedAt ?? now, hidden: hides ? 1 : post.hidden })
-    .where('id', '=', postId)
-    .execute();
+  await moderatePost(tx, postId, { reportedAt: post.reportedAt ?? now, hidden: hides ? 1 : post.hidden });
   await announceReports(ctx, tx, post.regionId);
   if (hides) {
     await tellAuthor(ctx, tx, post, 'hidden');
@@ -74,4 +70,13 @@ export async function reportPost(
     await alertModerators(ctx, tx, post.regionId, 'A post was reported in a region that has no editor.');
   }
   return report;
+}
+
+/** An editor has yet to see these. */
+export async function reportedPhotos(sql: Sql, postId: string): Promise<(string | null)[]> {
+  const reports = sql
+    .selectFrom('reports')
+    .select('photoUrl')
+    .where((row) => row.and({ postId, status: 'open' }));
+  return (await reports.execute()).map(({ photoUrl }) => photoUrl);
 }

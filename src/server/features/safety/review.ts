@@ -9,7 +9,15 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import { audit } from '../audit/index.ts';
-import { announceReports, loadPost, lockPost, NO_PHOTO, prunePhotos, selectPostRows, toPost } from '../feed/index.ts';
+import {
+  announceReports,
+  loadPost,
+  lockPost,
+  moderatePost,
+  prunePhotos,
+  selectPostRows,
+  toPost,
+} from '../feed/index.ts';
 import type { Moderator } from './moderator.ts';
 import { tellAuthor } from './post-reports.ts';
 
@@ -65,7 +73,7 @@ export async function listReportedPosts(sql: Sql, moderator: Moderator, cursor?:
 /** For a deleted post, whose reports were all that was left of it. */
 export async function dropReports(ctx: Context, tx: Transaction, { id, regionId }: PostRow): Promise<void> {
   await tx.sql.deleteFrom('reports').where('postId', '=', id).execute();
-  await tx.sql.updateTable('posts').set({ reportedAt: null }).where('id', '=', id).execute();
+  await moderatePost(tx, id, { reportedAt: null });
   await prunePhotos(ctx, tx, id);
   await announceReports(ctx, tx, regionId);
 }
@@ -78,11 +86,11 @@ async function settleReports(ctx: Context, tx: Transaction, post: PostRow, decis
     .set({ status: decision, text: '', photoUrl: null, photoAlt: '', placeName: null })
     .where((row) => row.and({ postId: id, status: 'open' }))
     .execute();
-  await tx.sql
-    .updateTable('posts')
-    .set(isRemoving ? { reportedAt: null, hidden: 1, removed: 1, ...NO_PHOTO } : { reportedAt: null, hidden: 0 })
-    .where('id', '=', id)
-    .execute();
+  await moderatePost(
+    tx,
+    id,
+    isRemoving ? { reportedAt: null, hidden: 1, removed: 1 } : { reportedAt: null, hidden: 0 },
+  );
   await prunePhotos(ctx, tx, id);
   if (isRemoving || post.hidden) await tellAuthor(ctx, tx, post, decision);
   await announceReports(ctx, tx, post.regionId);

@@ -3,32 +3,17 @@ import { forbidden, notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
-import { changeUser, lockUser, toUser } from '../account/index.ts';
+import { changeUser, lockUser, type Suspension, toUser, writeSuspension } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { closeLocalChats } from '../chat/index.ts';
 import { announceReports } from '../feed/index.ts';
 import { notify } from '../notifications/index.ts';
 import { type Moderator, regionsWithReports } from './moderator.ts';
 
-type Suspension = Pick<UserRow, 'suspendedIn' | 'suspensionReason'>;
-
 export const NOT_SUSPENDED: Suspension = { suspendedIn: null, suspensionReason: null };
 
 export function canBeSuspended(user: UserRow): boolean {
   return !user.admin && user.role !== 'editor';
-}
-
-export function writeSuspension(
-  { sql }: Transaction,
-  userId: string,
-  { suspendedIn, suspensionReason }: Suspension,
-): Promise<UserRow> {
-  return sql
-    .updateTable('users')
-    .set({ suspendedIn, suspensionReason })
-    .where('id', '=', userId)
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }
 
 /** One of the moderator's regions in which the user has an open report or a removed post. */

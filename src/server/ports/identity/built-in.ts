@@ -10,7 +10,7 @@ import { type Clock, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import { constant } from '../../db/constants.ts';
 import type { Db } from '../../db/db.ts';
 import type { BuiltInIdentity, Tokens, VerifiedToken } from './port.ts';
-import { IDLE_SESSION_LIFE_MS, removeSession, removeSessionsOf } from './sessions.ts';
+import { IDLE_SESSION_LIFE_MS, removeCredentials, removeSession } from './sessions.ts';
 
 const TOKEN_LIFE_MS = 15 * MINUTE_MS;
 const RESET_LIFE_MS = HOUR_MS;
@@ -76,11 +76,7 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
     sessionOf: (token) => readToken(token).catch(() => undefined),
     endSession: removeSession,
 
-    remove: (userId) =>
-      db.write(async (tx) => {
-        await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
-        await removeSessionsOf(tx, userId);
-      }),
+    remove: (userId) => db.write((tx) => removeCredentials(tx, userId)),
 
     async preparePassword(password) {
       const row = { hash: await hash(password.normalize('NFKC')) };

@@ -37,3 +37,13 @@ export async function hasSessionUsedSince(sql: Sql, userId: string, time: number
     .executeTakeFirst();
   return session !== undefined;
 }
+
+export async function sweepSessions({ sql }: Transaction, now: number): Promise<void> {
+  await sql.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
+}
+
+/** All that this server holds by which the user could sign in. */
+export async function removeCredentials(tx: Transaction, userId: string): Promise<void> {
+  await tx.sql.deleteFrom('passwords').where('userId', '=', userId).execute();
+  await removeSessionsOf(tx, userId);
+}
