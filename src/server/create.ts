@@ -1,7 +1,9 @@
+import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
-import type { AddressInfo } from 'node:net';
+import { type AddressInfo, Server as Listener } from 'node:net';
 import { join } from 'node:path';
 import { compact } from 'es-toolkit';
+import type { Clock } from './clock.ts';
 import type { Context } from './context.ts';
 import { openDatabase } from './db/open.ts';
 import type { IfOlder } from './db/versions.ts';
@@ -21,7 +23,9 @@ import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 import { createSteadyClock } from './steady-clock.ts';
 
-export type Overrides = Partial<Pick<Context, 'clock' | 'demo' | 'log'>> & {
+export type Overrides = Partial<Pick<Context, 'demo' | 'log'>> & {
+  /** Stands in for the machine's clock. Its jumps are doubted too, unless `isSteady` says that they are time passing. */
+  clock?: Clock & { isSteady?: boolean };
   /** A server migrates an older version's database. Anything else refuses it, unless told otherwise here. */
   ifOlder?: IfOlder;
   /** Runs before the server listens. */
@@ -53,7 +57,8 @@ async function openMediaStore(settings: Settings): Promise<MediaStore> {
 
 /** The only place that chooses adapters. Commands stop here; a server goes on to listen. */
 export async function openContext(settings: Settings, overrides: Overrides = {}): Promise<Context> {
-  const { log = createLog(settings.LOG_LEVEL), clock = createSteadyClock(log), demo } = overrides;
+  const { log = createLog(settings.LOG_LEVEL), clock: given, demo } = overrides;
+  const clock = given?.isSteady ? given : createSteadyClock(log, given && { wallMs: () => given.now() });
   const { DATA_DIR, SMTP_URL, MAIL_FROM } = settings;
   await prepareDataFolder(DATA_DIR);
   const [db, { features }] = await Promise.all([
@@ -94,7 +99,15 @@ function cannotListen({ HOST, PORT }: Settings, error: NodeJS.ErrnoException): S
   return new SetupError(`Cannot listen on ${HOST}, port ${PORT} (${error.code ?? error.message}).`);
 }
 
+async function expectFreePort(settings: Settings): Promise<void> {
+  const trial = new Listener((caller) => caller.destroy()).listen(settings.PORT, settings.HOST);
+  await once(trial, 'listening').catch((error) => Promise.reject(cannotListen(settings, error)));
+  await once(trial.close(), 'close');
+}
+
 export async function createServer(settings: Settings, overrides: Overrides = {}): Promise<Server> {
+  // Before migrating, which cannot be undone: an older server that has the port may have the database too.
+  await expectFreePort(settings);
   const [ctx, { createHttpApp }] = await Promise.all([
     openContext(settings, { ...overrides, ifOlder: 'migrate' }),
     import('./http/app.ts'),

@@ -14,9 +14,15 @@ export interface Need {
   bytes: number;
 }
 
+const diskOf = async (path: string): Promise<number> => (await stat(path)).dev;
+
+export async function isSameDisk(one: string, other: string): Promise<boolean> {
+  return (await diskOf(one)) === (await diskOf(other));
+}
+
 /** The end of a disk is kept for the database, so that whatever is uploaded or imported, help can still be called. */
 export async function hasRoom(...needs: Need[]): Promise<boolean> {
-  const placed = await Promise.all(needs.map(async (need) => ({ ...need, disk: (await stat(need.path)).dev })));
+  const placed = await Promise.all(needs.map(async (need) => ({ ...need, disk: await diskOf(need.path) })));
   const onDisk = groupBy(placed, ({ disk }) => disk);
   for (const { path, disk } of placed) {
     const { bavail, blocks, bsize } = await statfs(path);

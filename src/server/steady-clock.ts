@@ -29,7 +29,8 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= LARGEST_STE
  * The machine's time without its passing jumps. Whatever lapses or is erased goes by this clock, so a wrong date
  * must last before it can do harm. Until then the time is counted on from the last that was believed.
  */
-export function createSteadyClock(log: Log, { wallMs, awakeMs, uptimeMs }: TimeSource = MACHINE): Clock {
+export function createSteadyClock(log: Log, source: Partial<TimeSource> = {}): Clock {
+  const { wallMs, awakeMs, uptimeMs } = { ...MACHINE, ...source };
   /** The date at which `awakeMs` was zero. */
   let origin = wallMs() - awakeMs();
   let bootedAt = wallMs() - uptimeMs();

@@ -1,12 +1,16 @@
 import { range } from 'es-toolkit';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { systemApi } from '../../src/contract/system.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/server/clock.ts';
+import { stageRows } from '../../src/server/features/explore/staging.ts';
+import { draftMap } from '../../src/server/features/map/store.ts';
 import { notify } from '../../src/server/features/notifications/index.ts';
+import { takeLease } from '../../src/server/jobs/job-table.ts';
 import { expectProblem, openWorld, test } from '../support/api.ts';
 import { requestHelp } from '../support/assist.ts';
 import { startHungMail } from '../support/hung.ts';
+import { putListing } from '../support/listings.ts';
 import { startPushService } from '../support/push-service.ts';
 
 const METRICS_TOKEN = 'a-long-enough-secret';
@@ -69,6 +73,74 @@ test('an urgent push that cannot be delivered shows in readiness and metrics, an
   expect(await strictly()).toEqual({ status: 'ready' });
 });
 
+test('a push that hangs is given up after ten seconds, and sent again', async () => {
+  const { push, world } = await openPushWorld({ environment: { LOG_LEVEL: 'silent' } });
+  const person = await world.person();
+  const phone = await push.subscribe(person);
+  const hanging = new Promise((reached) => {
+    phone.beforeAnswering = () => new Promise(() => reached());
+  });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  await world.ctx.db.write((tx) =>
+    notify(world.ctx, tx, [person.id], { title: 'News', body: '', path: '/', urgent: false }),
+  );
+  await hanging;
+  vi.advanceTimersByTime(10 * SECOND_MS);
+  vi.useRealTimers();
+  phone.beforeAnswering = undefined;
+  for (const ms of [0, 2 * SECOND_MS]) await world.advance(ms);
+  expect(phone.received).toMatchObject([{ title: 'News' }]);
+});
+
+test('an emergency that a dead server had begun is taken over after 15 seconds, and other work after a minute', async () => {
+  const { push, world } = await openPushWorld();
+  const { db, clock } = world.ctx;
+  const person = await world.person();
+  const phone = await push.subscribe(person);
+  await db.write(async (tx) => {
+    for (const title of ['Accident', 'News'])
+      await notify(world.ctx, tx, [person.id], {
+        title,
+        body: '',
+        path: `/${title}`,
+        urgent: true,
+        emergency: title === 'Accident',
+      });
+    // In the same transaction, so that this server cannot take them first.
+    const ids = (await tx.sql.selectFrom('jobs').select('id').where('kind', '=', 'deliver-notification').execute()).map(
+      ({ id }) => id,
+    );
+    await takeLease({ ...db, write: (work) => work(tx) }, ids, 'dead', clock.now());
+  });
+  const sentAfter = (ms) => world.advance(ms).then(() => phone.received.map(({ title }) => title));
+  expect(await sentAfter(0)).toEqual([]);
+  expect(await sentAfter(15 * SECOND_MS)).toEqual(['Accident']);
+  expect(await sentAfter(45 * SECOND_MS)).toEqual(['Accident', 'News']);
+});
+
+test('what a killed import had written is removed after a day, and no sooner', async ({ world }) => {
+  const { db, clock } = world.ctx;
+  const never = new Promise(() => undefined);
+  await new Promise((written) =>
+    draftMap(world.ctx, (draft) =>
+      draft
+        .add([{ name: '0/0/0', bytes: Buffer.alloc(9) }])
+        .then(written)
+        .then(() => never),
+    ),
+  );
+  await putListing(world);
+  const listings = await db.sql.selectFrom('listings').selectAll().execute();
+  await stageRows(db, { stageId: 'killed', keepUntil: clock.now() + DAY_MS }, listings);
+  const left = () =>
+    Promise.all(['mapFiles', 'stagedListings'].map((table) => db.sql.selectFrom(table).selectAll().execute()));
+  await world.advance(2 * HOUR_MS);
+  expect(await left()).toMatchObject([[{}], [{}]]);
+  await world.advance(DAY_MS);
+  expect(await left()).toEqual([[], []]);
+});
+
 /** A server on the machine's own clock, which can be set wrong, with a medical chat that closed a moment ago. */
 async function openOnMachineClock() {
   const [wall, awake] = [Date.now, performance.now.bind(performance)];
@@ -117,6 +189,16 @@ test.for([HOUR_MS, YEAR_MS, -YEAR_MS])('a clock that is %i ms out for a while st
   expect(Math.abs(world.ctx.clock.now() - before)).toBeLessThan(5 * MINUTE_MS);
   setWrongBy(0);
   await expectAllWell();
+});
+
+test('a clock that is given in place of the machine’s is doubted in the same way', async () => {
+  let wrongByMs = 0;
+  const world = await openWorld({ overrides: { clock: { now: () => Date.now() + wrongByMs } } });
+  const { traveller, chat } = await world.activeChat('medical');
+  await traveller.send(chat, 'A rash');
+  await traveller.close(chat);
+  for (wrongByMs of [YEAR_MS, 0]) await world.advance();
+  expect(await traveller.read(chat)).toMatchObject([{ body: 'A rash' }]);
 });
 
 test('a server that starts with the wrong date erases nothing, but a date that lasts is believed', async () => {

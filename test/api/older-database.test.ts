@@ -1,9 +1,10 @@
 import { join } from 'node:path';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/server/db/open.ts';
 import { packagePath } from '../../src/server/paths.ts';
 import { openWorld, test } from '../support/api.ts';
 import { commandOn, contentsOf, layDown, readSet } from '../support/backups.ts';
+import { startHungService } from '../support/hung.ts';
 
 test('beside an older server, backup works and every other command says what to do, and none migrates', async () => {
   const world = await openWorld({ regions: [] });
@@ -25,6 +26,10 @@ test('beside an older server, backup works and every other command says what to 
       stderr: expect.stringMatching(/^error: .*an older version made it.*start this version with serve\.\n$/),
     });
   }
+  const oldServer = await startHungService();
+  onTestFinished(oldServer.close);
+  const { code, stderr } = await commandOn(commands, 'serve', '--port', oldServer.host.split(':')[1]);
+  expect([code, stderr]).toEqual([1, expect.stringContaining('is in use')]);
   const db = await openDatabase(settings, log, 'leave');
   expect(db.migrations).toEqual(old.migrations);
   await db.close();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { accountApi } from '../../src/contract/account.ts';
+import { accountApi, DELETED_USER } from '../../src/contract/account.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { mediaApi } from '../../src/contract/media.ts';
 import { realtimeApi } from '../../src/contract/realtime.ts';
@@ -149,8 +149,12 @@ test('a deleted account leaves no user, inbox or chat at Twilio', async () => {
   await traveller.api(realtimeApi.token);
   await world.advance();
   expect(twilio.store.all()).toHaveLength(2);
+  const calls = [];
+  twilio.intercept = (call, carryOut) => calls.push(call) && carryOut();
   await world.ctx.db.write((tx) => beginDeletion(world.ctx, tx, traveller.id));
   await world.advance();
+  expect(calls.join()).toContain(`user-${traveller.id}`);
+  expect(calls.join()).not.toContain(`user-${DELETED_USER.id}`);
   expect(twilio.store.all()).toEqual([]);
   expect(twilio.store.users).not.toContain(traveller.id);
 });

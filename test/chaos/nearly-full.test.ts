@@ -6,6 +6,7 @@ import { mediaApi } from '../../src/contract/media.ts';
 import { OSM_PART_BYTES, osmImportApi } from '../../src/contract/osm-import.ts';
 import { expectProblem } from '../support/api.ts';
 import { requestHelp } from '../support/assist.ts';
+import { commandOn } from '../support/backups.ts';
 import { photoBlob } from '../support/files.ts';
 import { listenOnLoopback } from '../support/services/gate.ts';
 import { smallOsm } from '../support/small-osm.ts';
@@ -43,6 +44,22 @@ test('uploads stop before the disk is full, so chat and calls for help go on', a
   expect(await requestHelp(traveller)).toMatchObject({ status: 'open' });
   await disk.free();
   expect(await upload()).toMatchObject({ width: 200 });
+});
+
+test('a backup spares the reserve of the database’s disk, and goes to another when that one is full', async ({
+  skip,
+}) => {
+  const { world, disk, leaveFree } = await openOnSmallDisk(skip);
+  await leaveFree(RESERVE_BYTES);
+  expect(await commandOn(world, 'backup', join(disk.path, 'backup.tar'))).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: .*choose another disk\.\n$/),
+  });
+  expect(readdirSync(disk.path).sort()).toEqual(['data', 'filler']);
+
+  await disk.fill();
+  const { code, stdout } = await commandOn(world, 'backup', join(world.folder, 'backup.tar'), '--json');
+  expect([code, JSON.parse(stdout).rows]).toEqual([0, expect.any(Number)]);
 });
 
 test('a map import that does not fit fails at whichever stage, and leaves the reserve and no file', async ({

@@ -8,6 +8,7 @@ import { test } from '../support/api.ts';
 import { commandOn, contentsOf } from '../support/backups.ts';
 import { COMMAND, runCommand } from '../support/cli.ts';
 import { uploadPhoto } from '../support/files.ts';
+import { startHungService } from '../support/hung.ts';
 
 const PAGE_BYTES = 4096;
 
@@ -88,4 +89,17 @@ test('an interrupted backup leaves nothing, and the next one clears up after a k
   rmSync(photo);
   await commandOn(world, 'backup', file);
   expect(left().map((name) => join(world.folder, name))).toEqual([file, underWay]);
+});
+
+test('a backup gives up on a store that stops in the middle of a file, and leaves nothing', async ({ world }) => {
+  await uploadPhoto(await world.person());
+  const head = 'HTTP/1.1 200 OK\r\nconnection: close\r\ncontent-length: 10\r\n\r\n';
+  const s3 = await startHungService({ answer: (request) => (request.startsWith('GET') ? `${head}half` : head) });
+  onTestFinished(s3.close);
+  const store = { S3_URL: `http://${s3.host}/media`, S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'secret' };
+  expect(await runCommand(['backup', join(world.folder, 'backup.tar'), '--data', world.folder], store)).toMatchObject({
+    code: 1,
+    stderr: expect.stringMatching(/^error: Cannot back up to .*did not answer in time\.\n$/),
+  });
+  expect(readdirSync(world.folder).filter((name) => name.startsWith('backup'))).toEqual([]);
 });

@@ -14,7 +14,7 @@ const MID_ATLANTIC = { lat: 30, lon: -40 };
 /** The clock skips the rest of each second's wait, unless `isPatient`. */
 async function withNominatim({ isPatient = false } = {}) {
   let aheadMs = 0;
-  const clock = { now: () => Date.now() + aheadMs, skip: (ms) => (aheadMs += ms) };
+  const clock = { now: () => Date.now() + aheadMs, isSteady: true, skip: (ms) => (aheadMs += ms) };
   const nominatim = await startNominatim();
   onTestFinished(nominatim.close);
   const world = await openWorld({ environment: nominatim.environment, overrides: { clock }, regions: ['Porto'] });

@@ -15,7 +15,7 @@ export const LISBON = { lat: 38.72, lon: -9.14 };
 export async function startWorld({ environment = {}, overrides = {}, regions = ['Porto', 'Munich'] } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'travel-test-'));
   let aheadMs = 0;
-  const clock = { now: () => Date.now() + aheadMs };
+  const clock = { now: () => Date.now() + aheadMs, isSteady: true };
   const start = (PORT) =>
     createServer(readSettings({ DATA_DIR: folder, LOG_LEVEL: 'error', PORT, ...environment }), { clock, ...overrides });
   let server = await start('0');

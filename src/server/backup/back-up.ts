@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -5,6 +6,7 @@ import { toTimestamp } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { Db, Sql } from '../db/db.ts';
 import { describeTables, type Table } from '../db/schema.ts';
+import { hasRoom, isSameDisk } from '../disk.ts';
 import { holdingFiles, listStoredFiles } from '../features/media/index.ts';
 import { VERSION } from '../version.ts';
 import { type Entry, writeArchive } from './archive.ts';
@@ -29,6 +31,21 @@ async function* readParts(dialect: Db['dialect'], snapshot: Sql, table: Table): 
     yield rows;
   }
   if (dialect === 'postgres') await sql`close parts`.execute(snapshot);
+}
+
+/** A backup that shares the database's disk must not take the room that calls for help need. */
+async function* sparingReserve(
+  { db, settings }: Context,
+  file: string,
+  entries: AsyncIterable<Entry>,
+): AsyncGenerator<Entry> {
+  const path = dirname(file);
+  const isShared = db.dialect === 'sqlite' && (await isSameDisk(path, settings.DATA_DIR));
+  for await (const entry of entries) {
+    if (isShared && !(await hasRoom({ path, bytes: entry.bytes.length })))
+      throw new Error('the rest of this disk is kept for the database. Free some space, or choose another disk');
+    yield entry;
+  }
 }
 
 /** Every table as it was at one moment, and the files that its rows name. The database may be an older version's. */
@@ -76,6 +93,6 @@ export async function backUp(
     for (const some of chunk(files, FILES_AT_ONCE)) yield* (await Promise.all(some.map(copy))).flat();
   }
 
-  await holdingFiles(ctx, () => writeArchive(file, entries(), signal));
+  await holdingFiles(ctx, () => writeArchive(file, sparingReserve(ctx, file, entries()), signal));
   return summary;
 }

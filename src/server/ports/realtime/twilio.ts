@@ -1,5 +1,6 @@
 import { compact, difference, once, uniq } from 'es-toolkit';
 import * as z from 'zod';
+import { DELETED_USER } from '../../../contract/account.ts';
 import { TWILIO_SESSION_EVENT, TwilioAttributes } from '../../../contract/providers.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
 import type { Db, Transaction } from '../../db/db.ts';
@@ -7,7 +8,7 @@ import { defineJob, type Jobs } from '../../jobs/jobs.ts';
 import type { Log } from '../../log.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
-import { EVERYONE, type HostedRealtime } from './port.ts';
+import { EVERYONE, type HostedRealtime, type Recipients } from './port.ts';
 import type { TwilioAccount, TwilioApi, TwilioMessage } from './twilio-api.ts';
 import { createChannels } from './twilio-channels.ts';
 import { toHint, toMessage } from './twilio-messages.ts';
@@ -18,6 +19,8 @@ const INBOX_ATTEMPTS = 12;
 
 /** Each user's own conversation, for what belongs to no channel, such as a staff queue. It carries no text. */
 const inboxOf = (userId: string): string => `user-${userId}`;
+
+const peopleIn = (ids: Recipients): string[] => difference(uniq(compact(ids)), [EVERYONE, DELETED_USER.id]);
 
 /** The SDK is loaded at first use, so that the server is ready sooner. */
 async function loadApi(account: TwilioAccount): Promise<TwilioApi> {
@@ -77,8 +80,8 @@ export function createTwilioRealtime(
   }
 
   const publish: HostedRealtime['publish'] = async (tx, to, kind, data, channel) => {
-    const recipients = difference(uniq(compact(to)), [EVERYONE]);
-    const members = uniq(compact(channel?.members ?? []));
+    const recipients = peopleIn(to);
+    const members = peopleIn(channel?.members ?? []);
     const isForAllMembers = difference(members, recipients).length === 0;
     if (channel) {
       const message = toMessage(kind, data, { mayCarryData: !channel.isConfidential });
