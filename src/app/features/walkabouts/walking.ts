@@ -8,7 +8,8 @@ import { createDownloads } from './downloads/downloads.ts';
 import { fetchFiles } from './downloads/fetch-files.ts';
 import { useListening, usePlace } from './player/listening.ts';
 import type { Place } from './player/places.ts';
-import { createPlayer, type Listening } from './player/player.ts';
+import type { Listening } from './player/playback.ts';
+import { createPlayer } from './player/player.ts';
 import { type Chapter, chapterAt, programmeOf } from './player/programme.ts';
 import { stopKeyOf } from './private-walk.ts';
 

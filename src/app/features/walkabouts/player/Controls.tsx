@@ -4,7 +4,8 @@ import { formatClock } from '../../../../contract/audio.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { Button, IconButton } from '../../../ui/Button.tsx';
 import { Failure } from '../../../ui/Notice.tsx';
-import { createPlayer, type Listening } from './player.ts';
+import type { Listening } from './playback.ts';
+import { createPlayer } from './player.ts';
 import './player.css';
 
 const RATES = [1, 1.25, 1.5, 2, 0.75];

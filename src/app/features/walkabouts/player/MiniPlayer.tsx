@@ -5,7 +5,8 @@ import { useEngine, useOptionalSession, useStore } from '../../../runtime/contex
 import { IconButton } from '../../../ui/Button.tsx';
 import { Pressable } from '../../../ui/Pressable.tsx';
 import { followArrivals } from './follow-arrivals.ts';
-import { createPlayer, type Listening } from './player.ts';
+import type { Listening } from './playback.ts';
+import { createPlayer } from './player.ts';
 import { type Chapter, chapterAt } from './programme.ts';
 import './player.css';
 

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { createPlaces, type Place, placeIn } from './places.ts';
-import { createPlayer, type Listening } from './player.ts';
+import type { Listening } from './playback.ts';
+import { createPlayer } from './player.ts';
 import { isSame, type Programme } from './programme.ts';
 
 /** How far this programme has got, if it is the one in the player. An earlier edition there gives way to it. */
@@ -10,8 +11,8 @@ export function useListening(programme: Programme): Listening | undefined {
   const now = useStore(player.listening);
   const isCurrent = isSame(now?.programme, programme);
   const renew = useEffectEvent(() => player.renew(programme));
-  const isAnotherEdition = !isCurrent && now?.programme.path === programme.path;
-  useEffect(() => (isAnotherEdition ? renew() : undefined), [isAnotherEdition]);
+  const otherEdition = !isCurrent && now?.programme.path === programme.path ? programme.edition : undefined;
+  useEffect(() => (otherEdition === undefined ? undefined : renew()), [otherEdition]);
   return isCurrent ? now : undefined;
 }
 

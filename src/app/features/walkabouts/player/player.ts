@@ -1,30 +1,15 @@
-import { union } from 'es-toolkit';
 import * as z from 'zod';
 import type { Session } from '../../../runtime/session.ts';
-import { createStore, type Store } from '../../../runtime/store.ts';
 import { latestOf } from './editions.ts';
-import { createOutput } from './output.ts';
 import { createPlaces, type Place, placeIn } from './places.ts';
-import { type Chapter, chapterAt, chapterBeside, chapterReached, isSame, Programme } from './programme.ts';
+import { createPlayback, type Transport } from './playback.ts';
+import { isSame, Programme } from './programme.ts';
 
-export interface Listening extends Place {
-  programme: Programme;
-  isPlaying: boolean;
-  trouble?: 'unreachable' | 'withdrawn';
-}
-
-export interface Player {
-  listening: Store<Listening | undefined>;
-  rate: Store<number>;
+export interface Player extends Transport {
   /** Readies a downloaded one, so that a tap sounds at once. Whatever is in the player stays there. */
   prepare(programme: Programme): Promise<void>;
   /** Makes it the current one, paused where it was left. */
   open(programme: Programme): Promise<void>;
-  /** From the start of `chapter`, or else from where it is. */
-  play(chapter?: Chapter): void;
-  pause(): void;
-  seek(atSec: number): void;
-  skip(step: 1 | -1): void;
   setRate(rate: number): void;
   setStartsOnArrival(isOn: boolean): void;
   /** For while the page's timers may be frozen. */
@@ -34,42 +19,14 @@ export interface Player {
   close(): void;
 }
 
+/** Decides which programme is in the player, and in which edition. */
 export function createPlayer(session: Session): Player {
   const { saved, ended } = session;
-  const listening = createStore<Listening | undefined>(undefined);
-  const rate = createStore(1);
+  const { output, update, describe, ...transport } = createPlayback(session, () => void fail());
+  const { listening, rate, play, seek } = transport;
   const keep = (key: string, value: unknown): void => void saved.set(key, value).catch(() => undefined);
-  const currentChapter = (now = listening.get()): Chapter | undefined => now && chapterAt(now.programme, now.atSec);
   const places = session.engine(createPlaces);
   let opening: Programme | undefined;
-
-  function describe(): void {
-    const album = listening.get()?.programme.title ?? '';
-    output.speaker()?.describe({ title: currentChapter()?.title ?? album, album });
-  }
-
-  function update(changes: Partial<Listening>): void {
-    const before = listening.get();
-    if (!before) return;
-    const now = { ...before, ...changes };
-    const chapter = currentChapter(now);
-    if (now.isPlaying && now.isFinished) Object.assign(now, { isFinished: false, started: [] });
-    if (now.isPlaying && chapter) now.started = union(now.started, [chapter.order]);
-    listening.set(now);
-    if (chapter !== currentChapter(before)) describe();
-    const isTick = now.isPlaying && 'durationSec' in changes && Math.floor(now.atSec) === Math.floor(before.atSec);
-    if (!isTick) places.keep(now.programme.path, now);
-  }
-
-  function seek(atSec: number): void {
-    update({ atSec });
-    output.speaker()?.seek(atSec);
-  }
-
-  function pause(): void {
-    update({ isPlaying: false });
-    output.speaker()?.pause();
-  }
 
   /** A stream that fails may only have been replaced. */
   async function fail(): Promise<void> {
@@ -80,54 +37,6 @@ export function createPlayer(session: Session): Player {
     if (latest !== 'withdrawn' && latest.streamUrl !== programme.streamUrl) renew(latest);
     else update({ isPlaying: false, trouble: latest === 'withdrawn' ? latest : 'unreachable' });
   }
-
-  async function sound({ programme }: Listening): Promise<void> {
-    // With nothing awaited first, a tap reaches the speaker as a tap, which Safari insists on.
-    const speaker = output.speaker() ?? (await output.load(programme, () => listening.get()?.atSec ?? 0));
-    if (!speaker || !listening.get()?.isPlaying) return;
-    speaker.setRate(rate.get());
-    describe();
-    if (!(await speaker.play()) && speaker === output.speaker()) update({ isPlaying: false });
-  }
-
-  function play(chapter?: Chapter): void {
-    const now = listening.get();
-    if (!now) return;
-    if (chapter) output.speaker()?.seek(chapter.startSec);
-    update({ isPlaying: true, trouble: undefined, atSec: chapter?.startSec ?? now.atSec });
-    sound(now).catch(fail);
-  }
-
-  function skip(step: 1 | -1): void {
-    const now = listening.get();
-    const chapter = now && chapterBeside(now.programme, currentChapter(), step);
-    if (chapter) play(chapter);
-    else if (step === -1) seek(0);
-  }
-
-  function onTime(atSec: number, durationSec: number): void {
-    const now = listening.get();
-    const next = now?.startsOnArrival && now.isPlaying ? chapterReached(now.programme, now.atSec, atSec) : undefined;
-    if (!next) {
-      update({ atSec, durationSec });
-      return;
-    }
-    output.speaker()?.pause();
-    output.speaker()?.seek(next.startSec);
-    update({ isPlaying: false, atSec: next.startSec });
-  }
-
-  const output = createOutput(session, {
-    onTime,
-    // A headset's button must not start a walk that is only prepared, since no control would show.
-    onPlaying: (isPlaying) => (listening.get() ? update({ isPlaying }) : pause()),
-    onError: () => void fail(),
-    onSkip: skip,
-    onEnd() {
-      output.unload();
-      update({ isPlaying: false, isFinished: true, atSec: 0 });
-    },
-  });
 
   function take(programme: Programme, place: Place | undefined, isPlaying: boolean): void {
     if (!output.holds(programme)) output.unload();
@@ -184,14 +93,9 @@ export function createPlayer(session: Session): Player {
   });
 
   return {
-    listening,
-    rate,
+    ...transport,
     prepare,
     open,
-    play,
-    pause,
-    seek,
-    skip,
     setStartsOnArrival: (startsOnArrival) => update({ startsOnArrival }),
     setRate(wanted) {
       rate.set(wanted);
