@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { conflict } from '../../contract/problem.ts';
 import { useEngine, useStore } from './context.ts';
 import { createUploads, type Receiver, type Upload, type UploadTarget } from './uploads.ts';
 
@@ -16,7 +17,7 @@ export interface FormUploads {
   /** At this moment, also after an await. */
   hasAny(): boolean;
   at(place: string, kind: Upload['kind']): FieldUpload;
-  /** To be awaited before saving. It resolves to the uploads that the draft still lacks. */
+  /** To be awaited before saving. It resolves to the uploads that the draft still lacks, and fails if the form closes. */
   settle(): Promise<Upload[]>;
   /** Those of one place, or all. */
   discard(place?: string): void;
@@ -34,10 +35,16 @@ export function useFormUploads({ form, path, isReady, onBegin, onUploaded }: For
   useStore(uploads.all);
   const own = (): Upload[] => uploads.all.get().filter((each) => each.form === form);
   const receiver = useEffectEvent(onUploaded);
-  useEffect(
-    () => (isReady ? uploads.receive(form, (target, stored) => receiver(target, stored)) : undefined),
-    [uploads, form, isReady],
-  );
+  const openForm = useRef<string>(undefined);
+  useEffect(() => {
+    if (!isReady) return;
+    openForm.current = form;
+    const stop = uploads.receive(form, (target, stored) => receiver(target, stored));
+    return () => {
+      openForm.current = undefined;
+      stop();
+    };
+  }, [uploads, form, isReady]);
   return {
     hasAny: () => own().length > 0,
     at(place, kind) {
@@ -56,7 +63,12 @@ export function useFormUploads({ form, path, isReady, onBegin, onUploaded }: For
         discard: () => uploads.discard(target),
       };
     },
-    settle: () => uploads.settle(form),
+    async settle() {
+      const lacking = await uploads.settle(form);
+      // If it has been opened again, the upload went there, and these values still have the old file.
+      if (openForm.current !== form) throw conflict('form_closed', 'The form was closed before its upload ended.');
+      return lacking;
+    },
     discard(place) {
       for (const each of own()) if (place === undefined || each.place === place) uploads.discard(each);
     },

@@ -170,7 +170,9 @@ export function createUploads({ api, saved, device, live }: Session): Uploads {
       await loading;
       retryDelayed(own());
       for (const upload of own()) finishRecording(upload);
-      await Promise.all(own().map((upload) => attempts.get(keyOf(upload))?.done));
+      // Another may be begun during the wait.
+      do await Promise.all(own().map((upload) => attempts.get(keyOf(upload))?.done));
+      while (own().some(({ state }) => state === 'sending'));
       return own();
     },
   };

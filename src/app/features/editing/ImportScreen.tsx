@@ -24,10 +24,10 @@ import { Failure, Notice } from '../../ui/Notice.tsx';
 import { Progress } from '../../ui/Progress.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Select } from '../../ui/Select.tsx';
+import { useTellIfGone } from '../../ui/tell-if-gone.ts';
 import { refreshCatalogue } from '../explore/index.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { ImportResult } from './ImportResult.tsx';
-import { useTellIfGone } from './tell-if-gone.ts';
 
 const TITLE = 'Import and export';
 

@@ -10,11 +10,11 @@ import { useDraft } from '../../runtime/draft.ts';
 import { type FieldUpload, useFormUploads } from '../../runtime/form-uploads.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { type Fetched, refetch } from '../../runtime/queries.ts';
+import { useTellIfGone } from '../../ui/tell-if-gone.ts';
 import { showToast } from '../../ui/toast.ts';
 import { refreshCatalogue } from '../explore/index.ts';
 import type { Kind, Stored } from './kinds.ts';
 import { type Choice, type Clash, mergeEdits } from './merge.ts';
-import { useTellIfGone } from './tell-if-gone.ts';
 
 export const NEW = 'new';
 

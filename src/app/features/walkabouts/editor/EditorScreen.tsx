@@ -22,6 +22,7 @@ import { Failure, Notice } from '../../../ui/Notice.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Confirm } from '../../../ui/Sheet.tsx';
 import { Loaded } from '../../../ui/States.tsx';
+import { useTellIfGone } from '../../../ui/tell-if-gone.ts';
 import { showToast } from '../../../ui/toast.ts';
 import { useRegion } from '../../regions/index.ts';
 import { EDITOR_PATH, type Editing, receive, STATUS_NAMES, useEditing } from './editing.ts';
@@ -29,11 +30,17 @@ import { RouteEditor } from './RouteEditor.tsx';
 import { StopsEditor } from './StopsEditor.tsx';
 import './editor.css';
 
+type Deed = 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs';
+
+const NOT_PUBLISHED = 'The walkabout was not published. Open it to try again.';
+const NOT_SAVED = 'The walkabout was not saved. Open it to try again.';
+
 function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   const session = useSession();
   const navigation = useNavigation();
   const params = { id };
-  const act = useAction(async (what: 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs') => {
+  const tellIfGone = useTellIfGone();
+  async function perform(what: Deed): Promise<void> {
     if (what === 'keepMine' || what === 'takeTheirs') {
       const theirs = receive(session, await session.api(draftsApi.get, { params }));
       if (what === 'takeTheirs') return editing.discard();
@@ -49,12 +56,14 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
     if (missing) throw invalid('stops', `${missing} The draft is saved.`);
     receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
     showToast('Published.');
-  });
-  const action = (
-    what: Parameters<typeof act.run>[0],
-    label: string,
-    look: 'main' | 'outline' = 'outline',
-  ): ReactNode => (
+  }
+  const act = useAction((what: Deed) =>
+    perform(what).catch((error: unknown) => {
+      tellIfGone(what === 'publish' ? NOT_PUBLISHED : NOT_SAVED);
+      throw error;
+    }),
+  );
+  const action = (what: Deed, label: string, look: 'main' | 'outline' = 'outline'): ReactNode => (
     <Button look={look} disabled={act.isBusy} onClick={() => act.run(what)}>
       {label}
     </Button>

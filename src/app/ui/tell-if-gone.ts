@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
-import { useIsOnTop } from '../../runtime/shown.ts';
-import { showToast } from '../../ui/toast.ts';
+import { useIsOnTop } from '../runtime/shown.ts';
+import { showToast } from './toast.ts';
 
 /** For the outcome of slow work, which its own screen shows unless the person has left it. */
 export function useTellIfGone(): (message: string) => void {
