@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit';
 import type { Session } from '../../../runtime/session.ts';
-import { createStore, type Store } from '../../../runtime/store.ts';
+import { createStore, type Store, type WritableStore } from '../../../runtime/store.ts';
 import { createOutput, type Output } from './output.ts';
 import { createPlaces, type Place } from './places.ts';
 import { type Chapter, chapterAt, chapterBeside, chapterReached, type Programme } from './programme.ts';
@@ -22,6 +22,8 @@ export interface Transport {
 }
 
 interface Playback extends Transport {
+  listening: WritableStore<Listening | undefined>;
+  rate: WritableStore<number>;
   output: Output;
   update(changes: Partial<Listening>): void;
   /** Names the current stop on the lock screen. */
