@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { accountApi, DELETED_USER } from '../../src/contract/account.ts';
-import { chatApi } from '../../src/contract/chat.ts';
+import { adminApi } from '../../src/contract/admin.ts';
+import { chatApi, queueChanged } from '../../src/contract/chat.ts';
 import { mediaApi } from '../../src/contract/media.ts';
 import { realtimeApi } from '../../src/contract/realtime.ts';
 import { beginDeletion } from '../../src/server/features/privacy/deletion.ts';
@@ -141,6 +142,20 @@ test('a slow call that adds an expert cannot outlast their hand-back', async () 
   release();
   await world.advance(RETRY_MS);
   expect([...audience]).toEqual([traveller.id]);
+});
+
+test('an expert who leaves many chats costs each colleague one word of the queue', async () => {
+  const { world, twilio } = await withTwilio();
+  const admin = await world.person('traveller', { admin: true });
+  const [leaver, colleague] = [await world.person('local_expert'), await world.person('local_expert')];
+  await colleague.api(realtimeApi.token);
+  for (let n = 0; n < 5; n++) await leaver.accept(await (await world.person()).ask());
+  await world.advance();
+  const { messages } = twilio.store.find(`user-${colleague.id}`);
+  const before = messages.length;
+  await admin.api(adminApi.changeStaff, { params: leaver, body: { role: 'traveller' } });
+  await world.advance();
+  expect(messages.slice(before).filter(({ attributes }) => attributes.event === queueChanged.type)).toHaveLength(1);
 });
 
 test('a deleted account leaves no user, inbox or chat at Twilio', async () => {

@@ -101,11 +101,17 @@ export function channelOf({ id, status, category, travellerId, expertId }: Conve
   return { id, members: status === 'closed' ? [] : [travellerId, expertId], isConfidential: category !== 'local' };
 }
 
+const announcedQueues = new WeakMap<Transaction, string[]>();
+
+/** Once in a transaction, however many chats it moves, since each time is a message to everyone who works there. */
 export async function announceQueue(
   ctx: Context,
   tx: Transaction,
   { regionId, category }: ConversationRow,
 ): Promise<void> {
+  const [queue, announced] = [`${regionId}:${category}`, announcedQueues.get(tx) ?? []];
+  if (announced.includes(queue)) return;
+  announcedQueues.set(tx, [...announced, queue]);
   await ctx.realtime.publish(tx, await staffOf(tx.sql, regionId, ANSWERING_ROLE[category]), queueChanged, null);
 }
 
