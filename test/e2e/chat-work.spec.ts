@@ -112,6 +112,10 @@ test('a message is read only once it was on screen, its links work, and a chat n
   await expect(link(page, 'www.example.org/table')).toHaveAttribute('href', 'https://www.example.org/table');
   await expect(link(page, '222 001 234')).toHaveAttribute('href', 'tel:+351222001234');
   await checkScreen(page, 'chat-links');
+  // Back at the end, the chat follows a keyboard's opening and the next message.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expert.send(chat, 'One more tip. '.repeat(20));
+  await expect.poll(readSeq).toBe(32);
 
   await field(page, 'Message').fill('Where is the Hofgarten?');
   await button(page, 'Ask in Munich').click();

@@ -52,7 +52,7 @@ export function Messages({
     (isNear) => isNear && hasEarlier && !earlier.isBusy && !earlier.error && earlier.run(),
     `${messages[0]?.seq} ${hasEarlier} ${earlier.isBusy}`,
   );
-  const { end, unseenCount } = useReadMark(conversation, messages, completeTo, scroller);
+  const { end, isAtEnd, unseenCount } = useReadMark(conversation, messages, completeTo, scroller);
   const newestUnsentId = unsent.at(-1)?.id;
   useEffect(() => {
     if (newestUnsentId) scroller?.scrollTo({ top: 0 });
@@ -66,7 +66,7 @@ export function Messages({
   return (
     <>
       {/* biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it */}
-      <section ref={setScroller} className="chat-scroller" aria-label="Messages" tabIndex={0}>
+      <section ref={setScroller} className="chat-scroller" data-at-end={isAtEnd} aria-label="Messages" tabIndex={0}>
         <div className="chat-column">
           <div ref={top} className="stack">
             {hasEarlier && (

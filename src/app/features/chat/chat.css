@@ -25,6 +25,11 @@
   outline-offset: -3px;
 }
 
+/* Scrolling back down can stop a pixel off, where the browser would hold the view still and hide what comes next. */
+.chat-scroller[data-at-end="true"] {
+  overflow-anchor: none;
+}
+
 .chat-column,
 .chat-log {
   display: flex;

@@ -10,6 +10,7 @@ const IN_SIGHT = '100000px 0px 24px';
 interface ReadMark {
   /** For an element that follows the last message. */
   end: RefObject<HTMLDivElement | null>;
+  isAtEnd: boolean;
   /** The other side's messages that wait below what is on screen. */
   unseenCount: number;
 }
@@ -52,5 +53,5 @@ export function useReadMark(
   }, [api, chats, id, seq]);
 
   const unseen = isAtEnd ? [] : theirs.filter((message) => message.seq > Math.max(seenSeq, readSeq));
-  return { end, unseenCount: unseen.length };
+  return { end, isAtEnd, unseenCount: unseen.length };
 }
