@@ -2,12 +2,15 @@ import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { adminApi } from '../../src/contract/admin.ts';
+import { assistApi } from '../../src/contract/assist.ts';
+import { privacyApi } from '../../src/contract/privacy.ts';
 import { regionsApi } from '../../src/contract/regions.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
 import { coverChanged, dutyChanged, staffingApi } from '../../src/contract/staffing.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/server/clock.ts';
-import { actionsLogged, test, worldWithPush } from '../support/api.ts';
+import { actionsLogged, openWorld, test, worldWithPush } from '../support/api.ts';
 import { chatOf, requestHelp, setStatus } from '../support/assist.ts';
+import { PASSWORD } from '../support/people.ts';
 
 const news = (device) => device.received.splice(0).map(({ title }) => title);
 const setAvailable = (expert, available) => expert.api(accountApi.updateMe, { body: { available } });
@@ -62,6 +65,20 @@ test('a medical question that those on duty leave in the queue calls them again,
   expect(devices.map(news)).toEqual([['A traveller is waiting'], ['Nobody is answering in Porto']]);
 });
 
+test('colleagues get their ten minutes for an old medical chat that has only just come back', async () => {
+  const { push, world } = await worldWithPush();
+  const { traveller, expert, chat } = await world.activeChat('medical');
+  await traveller.send(chat, 'My chest hurts');
+  await expert.send(chat, 'Since when?');
+  await world.advance(HOUR_MS);
+  const desk = await push.subscribe(await world.person('medical_expert'));
+  await setAvailable(expert, false);
+  for (const minutes of [0, 2, 7]) await world.advance(minutes * MINUTE_MS);
+  expect([news(desk), await actionsLogged(world)]).toEqual([['A traveller is waiting'], []]);
+  await world.advance(2 * MINUTE_MS);
+  expect([news(desk), await actionsLogged(world)]).toEqual([['A traveller is waiting'], ['queue.unanswered']]);
+});
+
 test('many new chats, or many that one expert leaves, make one call to each colleague', async () => {
   const { push, world } = await worldWithPush();
   const leaver = await world.person('local_expert');
@@ -96,6 +113,25 @@ test('the roadside report counts each case once, with its own first wait', async
   const report = await admin.api(adminApi.report, { params: { id: 'porto' }, query });
   expect(report).toMatchObject({ chats: 3, unanswered: 2 });
   expect(Math.round(report.medianWaitMs / MINUTE_MS)).toBe(2);
+});
+
+test('a request that nobody accepted counts once after it has expired, or its account is deleted', async () => {
+  const world = await openWorld({ environment: { RETENTION_DAYS: '1' } });
+  const admin = await world.person('traveller', { admin: true });
+  const [impatient, leaver] = [await world.person(), await world.person()];
+  await setStatus(impatient, await requestHelp(impatient), 'cancelled');
+  await world.advance(HOUR_MS);
+  await leaver.ask('roadside');
+  await requestHelp(leaver);
+  await leaver.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
+  await world.advance(2 * DAY_MS);
+
+  expect((await impatient.api(assistApi.list)).items).toEqual([]);
+  const query = { category: 'roadside', days: 7 };
+  expect(await admin.api(adminApi.report, { params: { id: 'porto' }, query })).toMatchObject({
+    chats: 2,
+    unanswered: 2,
+  });
 });
 
 test('time before a region was added is not uncovered', async ({ world }) => {

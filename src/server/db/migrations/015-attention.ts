@@ -1,10 +1,12 @@
 import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
+import { belongsTo, key, required } from './columns.ts';
 
 const zeroAtFirst = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().defaultTo(0);
 
 async function addColumns({ schema }: Kysely<unknown>): Promise<void> {
   const chats = schema.alterTable('conversations');
   await chats.addColumn('expertActedAt', 'bigint').execute();
+  await chats.addColumn('returnedAt', 'bigint').execute();
   await chats.addColumn('settledSeq', 'integer', zeroAtFirst).execute();
   await chats.addColumn('isFollowUp', 'integer', zeroAtFirst).execute();
 
@@ -23,6 +25,13 @@ async function addColumns({ schema }: Kysely<unknown>): Promise<void> {
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await addColumns(db);
+  await db.schema
+    .createTable('missedRequests')
+    .addColumn('id', 'text', key)
+    .addColumn('regionId', 'text', belongsTo('regions'))
+    .addColumn('createdAt', 'bigint', required)
+    .addColumn('endedAt', 'bigint', required)
+    .execute();
 
   await sql`
     update conversations set "expertActedAt" = (select "escalatedAt" from escalations where "conversationId" = id)

@@ -46,6 +46,8 @@ export interface AssistTables {
     isLapsed: Generated<Flag>;
     version: number;
   };
+  /** What the service report keeps of an erased request that nobody accepted. */
+  missedRequests: { id: string; regionId: string; createdAt: EpochMs; endedAt: EpochMs };
   escalations: {
     conversationId: string;
     escalatedAt: EpochMs;

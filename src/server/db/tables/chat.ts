@@ -11,6 +11,8 @@ export interface ChatTables {
     regionId: string;
     status: Conversation['status'];
     returnReason: Conversation['returnReason'];
+    /** When it last went back to the queue, where it keeps its `queuedAt`. */
+    returnedAt: EpochMs | null;
     isMedicalOffered: Flag;
     /** From its start until it was first accepted. */
     waitedMs: number | null;

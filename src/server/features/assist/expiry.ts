@@ -7,6 +7,7 @@ import { defineJob } from '../../jobs/jobs.ts';
 import { audit } from '../audit/index.ts';
 import { closeRoadsideChat } from '../chat/index.ts';
 import { notify } from '../notifications/index.ts';
+import { eraseRequests } from './missed.ts';
 import { changeRequest, lockRequest, screenOf } from './requests.ts';
 import { watch } from './waiting.ts';
 
@@ -26,7 +27,7 @@ async function lapse(ctx: Context, tx: Transaction, id: string): Promise<void> {
   await audit(ctx, tx, { actorId: null, action: 'assist.lapsed', summary, regionId: request.regionId });
 }
 
-/** A request is a position, a phone number and often a medical note, so all of it goes. */
+/** A request is a position, a phone number and often a medical note, so it is deleted. */
 export const expireRequests = defineJob({
   kind: 'expire-assist-requests',
   payload: z.null(),
@@ -43,6 +44,6 @@ export const expireRequests = defineJob({
       });
     }
     const endedBy = retentionCutoff(settings.RETENTION_DAYS, clock.now());
-    await db.write(({ sql }) => sql.deleteFrom('assistRequests').where('endedAt', '<=', endedBy).execute());
+    await db.write((tx) => eraseRequests(tx, (row) => row('endedAt', '<=', endedBy)));
   },
 });

@@ -16,7 +16,8 @@ import { goesWithRequest, loadOwnRequest } from './requests.ts';
 import { submitRequest } from './submit.ts';
 import { watchRequest } from './waiting.ts';
 
-export { listNeverAccepted, listOpenRequests } from './lists.ts';
+export { listOpenRequests } from './lists.ts';
+export { listNeverAccepted } from './missed.ts';
 
 export const assist: Feature = {
   routes: [

@@ -94,18 +94,3 @@ export async function isAnyoneWaiting(sql: Sql, regionId: string, category: Chat
     .where((row) => row.or({ status: 'open', isOverdue: 1 }));
   return (await waiting.limit(1).executeTakeFirst()) !== undefined;
 }
-
-export function listNeverAccepted(
-  sql: Sql,
-  regionId: string,
-  since: number,
-): Promise<Pick<AssistRequestRow, 'travellerId' | 'createdAt' | 'endedAt'>[]> {
-  return sql
-    .selectFrom('assistRequests')
-    .select(['travellerId', 'createdAt', 'endedAt'])
-    .where('regionId', '=', regionId)
-    .where('status', 'in', ['open', 'cancelled'])
-    .where('returnedAt', 'is', null)
-    .where('createdAt', '>=', since)
-    .execute();
-}

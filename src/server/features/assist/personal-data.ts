@@ -1,6 +1,7 @@
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import type { PersonalData } from '../../feature.ts';
 import { releaseEscalations } from './escalation/follow-up.ts';
+import { eraseRequests } from './missed.ts';
 import { releaseRequests, withdrawEndedRequests } from './release.ts';
 import { changeRequest, selectRequests, toRequest } from './requests.ts';
 
@@ -29,7 +30,7 @@ export const personalData: PersonalData = {
     for (const live of await own.where('endedAt', 'is', null).returningAll().execute()) {
       await changeRequest(ctx, tx, live, { status: 'cancelled', endedAt: ctx.clock.now() });
     }
-    await sql.deleteFrom('assistRequests').where('travellerId', '=', userId).execute();
+    await eraseRequests(tx, (row) => row('travellerId', '=', userId));
     const chats = sql.selectFrom('conversations').select('id').where('travellerId', '=', userId);
     await sql.deleteFrom('escalations').where('conversationId', 'in', chats).execute();
   },

@@ -26,6 +26,7 @@ export async function returnToQueue(
     expertReadSeq: 0,
     expertToldSeq: 0,
     returnReason,
+    returnedAt: ctx.clock.now(),
   });
   await ctx.realtime.publish(tx, [expertId], conversationLost, { id });
   await notifyOfChat(ctx, tx, [travellerId], id, 'returned');

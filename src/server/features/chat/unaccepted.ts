@@ -27,6 +27,7 @@ export const remindOfUnaccepted = defineJob({
       .where('category', '<>', 'local')
       .where('lastSeq', '>', 0)
       .where('queuedAt', '<=', now - UNACCEPTED_MS)
+      .where((row) => row('returnedAt', 'is', null).or('returnedAt', '<=', now - UNACCEPTED_MS))
       .where('lastMessageAt', '>', now - GIVEN_UP_MS)
       .execute();
     for (const queue of queues) {
