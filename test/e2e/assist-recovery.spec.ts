@@ -104,8 +104,13 @@ test('what is changed after “not confirmed” reaches the operator, even after
   await page.goto(`/assist/${(await stored())[0].id}`);
   await button(page, 'Change details').click();
   await field(page, 'Note (optional)').fill('Two children');
+  await field(page, 'Callback number').fill('+44 7700 900456');
+  await checkScreen(page, 'change-details');
   await button(page, 'Send changes').click();
   await expect(page.getByRole('definition').filter({ hasText: 'Two children' })).toBeVisible();
+  await setStatus(traveller, (await stored())[0], 'cancelled');
+  await link(page, 'SOS').click();
+  await expect(field(page, 'Callback number')).toHaveValue('+447700900456');
 });
 
 test('a late operator is chased, hands over at the end of the shift, and keeps nothing once demoted', async ({

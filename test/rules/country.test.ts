@@ -44,6 +44,7 @@ test.for([
   ['a correction is not undone by the next fix', 'FR choice, DE position', [0, KEHL], [1, 'FR'], [2, KEHL]],
   ['but does not hold for the rest of the day', 'DE position', [0, KEHL], [1, 'FR'], [20, KEHL]],
   ['a fix from before the choice is not newer', 'JP choice', [10, 'JP'], [11, { ...MUNICH, takenAt: 0 }]],
+  ['one after the clock was set back is', 'DE position', [120, JERUSALEM], [60, MUNICH]],
   ['a fix too vague to tell leaves the choice', 'FR choice', [0, 'FR'], [1, { ...KEHL, accuracyM: 9000 }]],
   ['a vague fix far from it does not', 'DE position', [0, 'JP'], [1, { ...MUNICH, accuracyM: 9000 }]],
   ['yesterday’s fix is no evidence', 'PT region', [2000, { ...MUNICH, takenAt: 0 }]],

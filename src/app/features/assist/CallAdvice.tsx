@@ -6,7 +6,7 @@ import { useOptionalSession, useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
 import { useIsOnTop } from '../../runtime/shown.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Failure, Notice } from '../../ui/Notice.tsx';
+import { Failure } from '../../ui/Notice.tsx';
 import { CallButton, EmergencyNumbers } from '../emergency/index.ts';
 import { useCallAdvice } from './queries.ts';
 import './assist.css';
@@ -24,16 +24,16 @@ function Card({ isTab }: { isTab: boolean }): ReactNode {
   if (!isTab) {
     // Such a screen may need its room for a keyboard, as the chat with an operator does.
     return (
-      <Notice banner tone="emergency" role="alert" action={<CallButton />}>
-        <strong>Call emergency services now</strong>
-      </Notice>
+      <div className="assist-bar assist-urge">
+        <strong role="alert">Call emergency services now</strong>
+        <CallButton />
+      </div>
     );
   }
   return (
     <div className="assist-alarm assist-band assist-advice stack">
       <h2 role="alert">Call emergency services now</h2>
       <EmergencyNumbers />
-      <p className="soft">Your expert asks you to call. This app has not called an ambulance.</p>
       <Failure error={dismiss.error} />
       <div className="assist-pair">
         <Button look="outline" small to={`/chat/${id}`}>
@@ -43,6 +43,7 @@ function Card({ isTab }: { isTab: boolean }): ReactNode {
           I have called
         </Button>
       </div>
+      <p className="soft">Your expert asks you to call. This app has not called an ambulance.</p>
     </div>
   );
 }

@@ -14,8 +14,7 @@ function DetailsForm({ request, onDone }: { request: AssistRequest; onDone(): vo
   const requests = useEngine(createRequests);
   const sending = useEngine(createSending);
   const form = useCheckedForm(Typed, { type, note, phone, vehicle, plate }, async (details) => {
-    await requests.correct(id, details);
-    sending.letGo(id);
+    sending.adopt(await requests.correct(id, details));
     onDone();
   });
   return (

@@ -122,6 +122,19 @@
   border-bottom: 1px solid var(--line);
 }
 
+.assist-urge {
+  flex-wrap: nowrap;
+  gap: 8px;
+  background: var(--emergency-wash);
+  font-size: min(var(--text-s), 18px);
+}
+
+.assist-urge .btn {
+  flex: none;
+  max-width: 60%;
+  font-size: inherit;
+}
+
 .assist-alert summary {
   min-height: 44px;
   cursor: pointer;

@@ -39,8 +39,8 @@ export interface Sending {
   edit(changes: Partial<Draft>): void;
   /** Fails only when the server has refused. */
   send(body: NewAssistRequest): Promise<void>;
-  /** The request has been changed elsewhere, which a draft that is still unfinished must not undo. */
-  letGo(id: string): void;
+  /** For a request that was changed elsewhere. An unfinished draft must not undo that, nor the next form repeat it. */
+  adopt(request: AssistRequest): void;
 }
 
 const isUnanswered = (failure: unknown): boolean =>
@@ -146,9 +146,10 @@ export function createSending(session: Session): Sending {
       update({ error: undefined });
       later(PAUSE_MS, reconcile);
     },
-    letGo(id) {
+    adopt({ id, phone, vehicle, plate }) {
       const { draft } = state.get();
-      if (draft?.sentAs === id) finish(draft);
+      if (draft?.sentAs === id) finish({ ...draft, phone, vehicle, plate });
+      else keep({ phone, vehicle, plate });
     },
     send(body) {
       const { lat, lon, accuracyM, placedByHand, ...details } = body;

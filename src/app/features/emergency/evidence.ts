@@ -52,7 +52,9 @@ export function afterFix(before: Evidence | undefined, fix: Sighting, now: Momen
   if (!known) return ifCurrent(found, now);
   const isTooVague =
     known.countryCode !== null && known.countryCode !== countryCode && couldBe.includes(known.countryCode);
-  if (takenAt < known.at || isTooVague) return known;
+  // Evidence from the future means that the clock has been set back, not that it is newer.
+  const isOlder = takenAt < known.at && known.at <= now.at;
+  if (isOlder || isTooVague) return known;
   const isCorrected = known.corrects === countryCode && (!countryCode || takenAt - known.at < CORRECTION_HOLDS_MS);
   return isCorrected ? known : found;
 }
