@@ -7,9 +7,12 @@ import type { UserRow } from '../db/tables/account.ts';
 type Parsed<E, Name extends string> = E extends Record<Name, infer Schema> ? z.output<Schema> : undefined;
 
 export interface Upload {
-  bytes: Buffer;
+  /** The file on disk, for a subprocess to read. It is closed by `read`, or when the handler ends. */
+  fd: number;
   filename: string;
-  /** Empties `bytes` and gives the next upload its turn, for a handler that goes on to wait for something else. */
+  /** Moves the file into memory, once. */
+  read(): Promise<Buffer>;
+  /** Gives the next upload its turn, for a handler that goes on to wait for something else. */
   release(): void;
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type FileHandle, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Mutex, once, Semaphore } from 'es-toolkit';
+import { Mutex, once, partial, Semaphore } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { fieldProblem, invalid, Problem } from '../../contract/problem.ts';
 import { hasRoom, whileThereIsRoom } from '../disk.ts';
@@ -62,6 +62,13 @@ async function receive(
   return { filename, sizeBytes };
 }
 
+async function moveIntoMemory(scratch: FileHandle, sizeBytes: number): Promise<Buffer> {
+  const { buffer } = await scratch.read(Buffer.alloc(sizeBytes), 0, sizeBytes, 0);
+  // Which makes room for the copy that is stored.
+  await scratch.close();
+  return buffer;
+}
+
 /**
  * A file waits on disk until it is whole and has its turn, so slow or many uploads take no memory. A caller has one
  * turn at a time, so nobody waits behind more than one file of anybody else.
@@ -95,18 +102,12 @@ export function createUploads(folder: string, maxBytes: number): TakeUpload {
       scratch = await openScratchFile(folder);
       const { filename, sizeBytes } = await receive(request, maxBytes, scratch, folder);
       endTurn = await waitForTurn(caller.line);
-      const upload: Upload = {
+      return await use({
+        fd: scratch.fd,
         filename,
-        bytes: Buffer.alloc(sizeBytes),
-        release() {
-          upload.bytes = Buffer.alloc(0);
-          endTurn?.();
-        },
-      };
-      await scratch.read(upload.bytes, 0, sizeBytes, 0);
-      // Which makes room for the copy that is stored.
-      await scratch.close();
-      return await use(upload);
+        read: partial(moveIntoMemory, scratch, sizeBytes),
+        release: endTurn,
+      });
     } finally {
       endTurn?.();
       if (--caller.underWay === 0) callers.delete(name);

@@ -20,8 +20,8 @@ interface SubprocessOptions<Progress> {
   signal?: AbortSignal;
   /** It gets only the time that nothing else wants, so no request may be waiting for it. */
   isBackground?: boolean;
-  /** For the task's standard input. A large file inside the input would be copied several times on its way. */
-  bytes?: Buffer;
+  /** An open file, as the task's standard input. Inside the input it would take memory in both processes. */
+  fd?: number;
 }
 
 const EXTENSION = extname(import.meta.url);
@@ -41,10 +41,8 @@ export function runInSubprocess<Input, Output, Progress = never>(
     execArgv: [COLLECT_EARLY, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     signal: options.signal,
-    stdio: [options.bytes ? 'pipe' : 'ignore', 'inherit', 'inherit', 'ipc'],
+    stdio: [options.fd ?? 'ignore', 'inherit', 'inherit', 'ipc'],
   });
-  // A subprocess that ends before it has read them is reported below.
-  child.stdin?.on('error', () => undefined).end(options.bytes);
   return new Promise<Output>((resolve, reject) => {
     child.on('message', (message: ChildMessage<Output, Progress>) => {
       if (message.type === 'progress') return options.onProgress?.(message.progress);

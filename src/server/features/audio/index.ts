@@ -15,7 +15,7 @@ export async function storeRecording(ctx: Context, ownerId: string, mp3: Uint8Ar
 export const audio: Feature = {
   routes: [
     route(audioApi.upload, async (ctx, { user, file }) => {
-      const mp3 = await convertAudio(file.bytes);
+      const mp3 = await convertAudio(await file.read());
       file.release();
       return storeRecording(ctx, user.id, mp3);
     }),

@@ -31,9 +31,9 @@ const PROGRESS_EVERY_MS = 1000;
 const FILES_AT_ONCE = 2;
 
 const transfer = limitAsync(
-  (input: Transfer, bytes: Buffer, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
+  (input: Transfer, fd: number, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
     const task = new URL('./transfer-task', import.meta.url);
-    return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { bytes, onProgress });
+    return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { fd, onProgress });
   },
   FILES_AT_ONCE,
 );
@@ -101,7 +101,7 @@ export const editing: Feature = {
       const options = { ...query, importerId: user.id };
       const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
-      const report = await transfer({ settings: ctx.settings, regionId, options }, file.bytes, onSaved);
+      const report = await transfer({ settings: ctx.settings, regionId, options }, file.fd, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
         const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>

@@ -137,7 +137,9 @@ export const importRoutes: Route[] = [
     return { latest: row ? toImport(row) : null };
   }),
 
-  route(osmImportApi.sendPart, (ctx, { params, file }) => receivePart(ctx, params.id, params.index, file.bytes)),
+  route(osmImportApi.sendPart, async (ctx, { params, file }) =>
+    receivePart(ctx, params.id, params.index, await file.read()),
+  ),
 
   route(osmImportApi.cancel, (ctx, { params }) =>
     ctx.db.write(async (tx) => {

@@ -25,7 +25,7 @@ export async function storeWithinAllowance(ctx: Context, userId: string, file: U
   const spend = (kb: number): Promise<void> =>
     ctx.db.write((tx) => spendQuota(tx, { ...DAILY_PHOTO_KB, max }, userId, ctx.clock.now(), kb));
   await spend(LEAST_KB);
-  const photo = await encode(file.bytes);
+  const photo = await encode(await file.read());
   // So that a store that hangs fails each upload at its deadline, and not one after another.
   file.release();
   const kb = Math.ceil(sumBy(photo.copies, ({ length }) => length) / 1000);

@@ -90,7 +90,7 @@ export const walkabouts: Feature = {
 
     route(draftsApi.readTrack, async ({ db }, { user, params, file }) => {
       if (params.id !== user.dutyRegionId) throw forbidden('You can edit only your duty region.');
-      const input = { bytes: file.bytes, region: await dutyRegionOf(db.sql, user) };
+      const input = { bytes: await file.read(), region: await dutyRegionOf(db.sql, user) };
       return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input);
     }),
   ],
