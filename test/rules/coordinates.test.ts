@@ -37,6 +37,8 @@ test.for([
   'https://www.google.com/maps/dir/?api=1&origin=48.1,-11.1&destination=48.25278%2C-11.63889',
   'I am here: maps.google.com/?q=48.25278,-11.63889 come soon',
   'https://maps.apple.com/?q=Parked%20Car&ll=48.25278,-11.63889',
+  'https://maps.apple.com/?q=24%2F7&ll=48.25278,-11.63889',
+  'https://www.google.com/maps/place/7+11/@48.25278,-11.63889,17z',
   'https://www.openstreetmap.org/?mlat=48.25278&mlon=-11.63889#map=12/48.2/-11.6',
   'https://www.openstreetmap.org/#map=19/48.25278/-11.63889&layers=C',
   'https://www.bing.com/maps?cp=48.25278~-11.63889&lvl=16',

@@ -4,6 +4,7 @@ const MAP_LINK =
 /** The parameters that name a place come before those that only say where the map was looking. */
 const PLACE_PARAMETERS = ['q', 'query', 'destination', 'daddr', 'coordinate', 'pin', 'pt', 'to'];
 const VIEW_PARAMETERS = ['ll', 'center', 'cp'];
+const WHOLE_NUMBERS = /^[\d /|-]*$/;
 
 /** A link that shows a place on a map, rather than the place's own site. */
 export function isMapLink(text: string): boolean {
@@ -36,8 +37,10 @@ export function positionsInLink(link: string): string[] {
   const places = [
     ...pairsIn(decode(link), /!3d(-?[\d.]+)!4d(-?[\d.]+)/g).reverse(),
     `${parameters.get('mlat') ?? parameters.get('lat')};${parameters.get('mlon') ?? parameters.get('lon')}`,
-    ...valuesOf(PLACE_PARAMETERS),
-    decode(/\/(?:place|search)\/([^/]+)/.exec(path)?.[1] ?? ''),
+    // These may hold a name instead, and “7 11” and “24/7” are shops.
+    ...[...valuesOf(PLACE_PARAMETERS), decode(/\/(?:place|search)\/([^/]+)/.exec(path)?.[1] ?? '')].filter(
+      (text) => !WHOLE_NUMBERS.test(text),
+    ),
     // Android writes 0,0 before an address that it has yet to look up.
     ...pairsIn(path, /^geo:(-?[\d.]+),(-?[\d.]+)/gi).filter((pair) => /[1-9]/.test(pair)),
   ];

@@ -7,21 +7,25 @@ import { type Known, placeInSheet, sheetOf } from './known.ts';
 import type { Entry, Matching } from './matching.ts';
 import { haveSame, isPlace, labelOf, type Place } from './places.ts';
 
-/** Two sheets may well share a chain or two. */
-const MIN_SHARED_NAMES = 3;
+/** Two small sheets may well hold the same chain or two. */
+const MIN_NAMES_OF_MOVED_SHEET = 3;
 const MAX_PAIRS_OF_ONE_NAME = 10_000;
 
 const lastSeen = (listing: Known): Place => placeInSheet(listing) ?? listing;
 
-/** The earlier sheets that share at least half of their names with this file, or it with them. */
+/**
+ * The earlier sheets that share a listing and half of their names with this file, or it with them. Where every place has
+ * moved, it takes all of the names: sheets of two districts hold many of the same chains.
+ */
 export function recogniseSheets(entries: Entry[], listings: Known[]): string[] {
   const labels = new Set(entries.map(({ given }) => labelOf(given)));
   const matched = new Set(entries.map(({ before }) => before && sheetOf(before)));
   const sheets = [...groupInMap(listings, sheetOf)].flatMap(([sheet, members]) => {
     const own = [...new Set(members.map((listing) => labelOf(lastSeen(listing))))];
     const shared = own.filter((label) => labels.has(label)).length;
-    const isSame =
-      shared * 2 >= Math.min(own.length, labels.size) && (matched.has(sheet) || shared >= MIN_SHARED_NAMES);
+    const isSame = matched.has(sheet)
+      ? shared * 2 >= Math.min(own.length, labels.size)
+      : shared === Math.max(own.length, labels.size, MIN_NAMES_OF_MOVED_SHEET);
     return isSame ? { sheet, order: -shared } : [];
   });
   return sortBy(sheets, ['order']).map(({ sheet }) => sheet);
@@ -67,8 +71,8 @@ export function matchCorrections(
       if (entry.before || !isFree(listing)) continue;
       const gap = formatDistance(distanceM(place, was));
       const isLikely = isAlike || isOfThisSheet(entry, listing) || haveSame('phone', place, was);
-      if (wasFlagged) match(entry, listing);
-      else if (haveSame('address', place, was) || (pairs.length === 1 && isLikely)) {
+      if (wasFlagged && isLikely) match(entry, listing);
+      else if (wasFlagged || haveSame('address', place, was) || (pairs.length === 1 && isLikely)) {
         match(entry, listing, `It is taken for the listing of this name that was imported ${gap} away.`);
       } else if (pairs.length === 1 && !listing.removedBy) {
         entry.doubt = `A listing of this name was imported ${gap} away. If they are one place, delete that one.`;

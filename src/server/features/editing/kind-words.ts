@@ -7,8 +7,8 @@ import type { ListingCategory } from '../../../contract/explore.ts';
  */
 export const KIND_WORDS: Record<ListingCategory, string> = {
   food: `
-    : ; food, eat, eating, drink, dining, nightlife, comida, gastronomia, gastronomie, essen, еда
-    restaurant: restaurante, ristorante, bistro, brasserie, trattoria, osteria, pizzeria, steakhouse, diner, taverna, wirtshaus, gaststatte, marisqueira, churrasqueira, ресторан
+    : pizza, burger, sushi, kebab, grill, tapas; food, eat, eating, drink, dining, nightlife, comida, gastronomia, gastronomie, essen, еда
+    restaurant: restaurante, ristorante, bistro, brasserie, trattoria, osteria, pizzeria, steakhouse, diner, taverna, wirtshaus, gasthaus, gasthof, gaststatte, marisqueira, churrasqueira, ресторан
     cafe: coffee, coffee shop, coffee house, coffeehouse, caffe, cafeteria, kaffee, kaffeehaus, tea room, tearoom, кафе, кофейня
     fast_food: takeaway, take away, snack bar, imbiss; street food
     food_court:
@@ -58,7 +58,7 @@ export const KIND_WORDS: Record<ListingCategory, string> = {
     bureau_de_change: currency exchange, money exchange, wechselstube
     post_office: postamt, correios, correos`,
   sight: `
-    : palace, tower, bridge, palacio, torre, ponte; sight, sightseeing, see, culture, sehenswurdigkeit
+    : palace, tower, bridge, palacio, torre, ponte; sight, sightseeing, see, things to do, historic site, culture, sehenswurdigkeit
     attraction: ; tourist attraction, landmark
     museum: -museum, museen, museu, museo, musee, музей
     gallery: art gallery, galerie, galeria, галерея
@@ -85,7 +85,7 @@ export const KIND_WORDS: Record<ListingCategory, string> = {
   transport: `
     : ; transport, transportation, transit, transporte, verkehr, транспорт
     station: train station, railway station, metro station, subway station, -bahnhof, estacao, estacion, stazione, gare, вокзал; train, rail, railway, metro, subway
-    bus_stop: bushaltestelle; bus
+    bus_stop: haltestelle, bushaltestelle; bus
     bus_station: coach station, bus terminal, busbahnhof
     tram_stop: ; tram
     ferry_terminal: ferry
@@ -100,7 +100,7 @@ export const KIND_WORDS: Record<ListingCategory, string> = {
     left_luggage: luggage storage`,
   health: `
     : ; health, healthcare, medical, saude, salud, sante, gesundheit
-    pharmacy: chemist, drugstore, drug store, farmacia, pharmacie, -apotheke, apotheek, apteka, eczane, аптека, аптеки
+    pharmacy: chemist, drugstore, drug store, pharmacy store, pharmacy shop, chemist shop, farmacia, pharmacie, -apotheke, apotheek, apteka, eczane, аптека, аптеки
     hospital: -krankenhaus, krankenhauser, -klinikum, hospitais, hopital, ospedale, ziekenhuis, больница; emergency room
     clinic: medical centre, medical center, medical clinic, health centre, health center, urgent care, centro de saude, поликлиника; clinic, clinica, clinique, klinik
     doctors: doctors office, arztpraxis, hausarzt; doctor, gp, physician, arzt, arzte, medico, medecin

@@ -25,6 +25,8 @@ const STREET = /^(?:street|st|road|rd|lane|avenue|square|hill|strasse|platz|view
 /** A business is often named after a landmark, and never the other way round: “Park Hotel”. */
 const RANKS: Record<ListingCategory, number> = { food: 5, stay: 4, health: 2, shop: 2, transport: 1, sight: 0 };
 const MUSEUM_RANK = 3;
+/** These are named after whatever they serve: “Hospital Car Park”. */
+const SERVING = new Set(['parking', 'bus_stop', 'tram_stop']);
 
 const BY_PHRASE = new Map<string, Meaning>();
 const BY_TYPE = new Map<string, Kind>();
@@ -99,6 +101,8 @@ export function kindInName(name: string, category?: ListingCategory): Kind | und
   const own = meaningsIn(head).filter(fits);
   const found =
     own.length > 0 ? own : rest.flatMap(meaningsIn).filter((each) => fits(each) && rankOf(each) >= MUSEUM_RANK);
-  const best = maxBy(found.toReversed(), (kind) => rankOf(kind) + (kind.type ? 0.5 : 0));
+  const best =
+    own.find(({ type }) => SERVING.has(type)) ??
+    maxBy(found.toReversed(), (kind) => rankOf(kind) + (kind.type ? 0.5 : 0));
   return best && { category: best.category, type: best.type };
 }

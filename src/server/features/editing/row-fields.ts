@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { isMapLink } from '../../../contract/coordinates/links.ts';
 import { FACILITIES, readFacility } from '../../../contract/explore/facilities.ts';
 import type { ListingFields } from '../../../contract/explore.ts';
@@ -22,7 +23,7 @@ export function isExportedRow(cells: Cells): boolean {
 
 /** Drops what no reader sees and no database stores. */
 export function visibleText(text: string): string {
-  return text
+  return (text.includes('\u001B') ? stripVTControlCharacters(text) : text)
     .toWellFormed()
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Cc}\n\t]|[\u200B\uFEFF\u00AD]/gu, '')
