@@ -6,6 +6,9 @@ export const TIP = {
   body: 'Validate your Andante card before every ride, also when changing.',
 };
 
+/** Each character has as many accents as a message allows. */
+export const longestWord = (characters) => `x${'\u0301'.repeat(31)}`.repeat(characters);
+
 export const cardOf = ({ id, name }, body = '') => ({ kind: 'card', body, card: { kind: 'listing', id, title: name } });
 
 /** The expert writes the reply that the offer is of. */
