@@ -162,7 +162,7 @@ export const accountApi = {
     path: '/auth/change-password',
     summary: 'Change the password and sign out everywhere else',
     access: 'user',
-    body: z.object({ currentPassword: CurrentPassword, password: NewPassword }),
+    body: z.object({ currentPassword: CurrentPassword, password: NewPassword, deviceKey }),
     reply: SignedIn,
   }),
   requestReset: endpoint({

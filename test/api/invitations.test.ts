@@ -48,6 +48,7 @@ test('an invitation gives its role to one of two who race for it, once', async (
   expect(await accept(winner, invitation)).toMatchObject(DOCTOR);
   await admin.api(adminApi.changeStaff, { params: winner, body: { role: 'traveller' } });
   expect((await accept(winner, invitation)).role).toBe('traveller');
+  await expectGone(check(winner, invitation));
   await winner.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
   await world.advance();
   await expectGone(accept(loser, invitation));

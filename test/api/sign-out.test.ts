@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { accountApi, accountChanged } from '../../src/contract/account.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
@@ -93,6 +93,17 @@ test('changing one’s password keeps the shift; a reset and the command line en
   await world.advance();
   expect(await closed).toBe(CLOSE_TOKEN_REFUSED);
   expect(await isOnDuty(world, expert)).toBe(false);
+});
+
+test('a sign-in that is under way with the old password does not outlast a reset', async ({ world }) => {
+  const person = await world.person();
+  const { isPassword } = world.ctx.identity;
+  vi.spyOn(world.ctx.identity, 'isPassword').mockImplementationOnce(async (...guess) => {
+    const wasRight = await isPassword(...guess);
+    await reset(world, person, 'a new password');
+    return wasRight;
+  });
+  await expectProblem(signIn(world, person), 401, 'wrong_password');
 });
 
 async function guessUntilLocked(world, person, more = {}) {

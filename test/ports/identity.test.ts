@@ -1,4 +1,4 @@
-import { decodeJwt } from 'jose';
+import { decodeJwt, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createBuiltInIdentity } from '../../src/app/ports/identity/built-in.ts';
 import { createFirebaseIdentity } from '../../src/app/ports/identity/firebase.ts';
@@ -77,9 +77,21 @@ async function onTwoDevices(world, app) {
   await untilNextSecond();
   const other = await openApp(world);
   await other.signIn(TRAVELLER);
+  await other.api(accountApi.getMe);
   await untilNextSecond();
   return { id, other, isOnDuty: async () => (await loadUser(world.ctx.db.sql, id)).available === 1 };
 }
+
+test('a device that still holds an access token of version 0.2.0 signs out', async () => {
+  const { world, app } = await withBuiltIn();
+  const { id } = await app.signUp(TRAVELLER);
+  const { refreshToken } = JSON.parse(app.stored.get(`tokens ${id}`));
+  const token = new UnsecuredJWT({ sub: id, role: 'traveller' }).encode();
+  app.stored.set(`tokens ${id}`, JSON.stringify({ token, refreshToken }));
+  await app.signOut();
+  await untilSent(app);
+  await expectProblem(world.api(accountApi.refresh, { body: { refreshToken } }), 401, 'unauthorised');
+});
 
 describe.for([
   ['built-in identity', withBuiltIn],
@@ -124,6 +136,19 @@ describe.for([
     await reopened.sendSignOuts();
     expect(await isOnDuty()).toBe(false);
     await untilSent(reopened);
+  });
+
+  test('a sign-in whose reply was lost is not a second device', async () => {
+    const { world, app } = await start();
+    const { id } = await createUser(world.ctx, { ...TRAVELLER, role: 'operator' });
+    await app.signIn(TRAVELLER);
+    app.stored.delete(`tokens ${id}`);
+    await untilNextSecond();
+    await app.signIn(TRAVELLER);
+    await app.api(accountApi.updateMe, { body: { available: true } });
+    await app.signOut();
+    await untilSent(app);
+    expect((await loadUser(world.ctx.db.sql, id)).available).toBe(0);
   });
 
   test('a new password signs the other device out at once, and only a reset ends the shift', async () => {

@@ -33,7 +33,7 @@ export function populate(url, getCtx, environment) {
       const signIn = async () =>
         getCtx().identity.kind === 'hosted'
           ? firebaseToken(environment, { email: user.email, password: PASSWORD })
-          : (await getCtx().identity.startSession(user)).token;
+          : (await getCtx().db.write((tx) => getCtx().identity.startSession(tx, user))).token;
       let token = await signIn();
       return actAs(url, toUser(user), async (refused) => {
         if (refused) token = await signIn();

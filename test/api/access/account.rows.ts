@@ -16,7 +16,9 @@ export const worldOptions = {
 };
 
 const newEmail = () => `${randomUUID()}@example.org`;
-const withRefreshToken = async ({ owner }, world) => ({ body: await world.ctx.identity.startSession(owner) });
+const withRefreshToken = async ({ owner }, world) => ({
+  body: await world.ctx.db.write((tx) => world.ctx.identity.startSession(tx, owner)),
+});
 
 export const rows = [
   { endpoint: systemApi.health, allowed: EVERYONE },

@@ -1,3 +1,4 @@
+import { decodeJwt } from 'jose/jwt/decode';
 import { v4 as uuid } from 'uuid';
 import { accountApi, type SignedIn, type User } from '../../../contract/account.ts';
 import type { Api } from '../../../contract/client.ts';
@@ -32,7 +33,8 @@ export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () 
   }
 
   return {
-    ...createSignOuts(api, secrets, keeper),
+    // An access token that version 0.2.0 left on the device names no session.
+    ...createSignOuts(api, secrets, keeper, (token) => 'sid' in decodeJwt(token)),
     resume: keeper.resume,
     getToken: keeper.getToken,
     signUp: async (body) => api(accountApi.signUp, await fromThisDevice(body)).then(keep, explainOutage),
@@ -41,7 +43,7 @@ export function createBuiltInIdentity(api: Api, secrets: Secrets, onRefused: () 
     async changePassword(body) {
       // Finds out first that the session is alive, since its end goes unnoticed during the change.
       await api(accountApi.getMe);
-      await keeper.whileChangingPassword(api(accountApi.changePassword, { body }).then(keep));
+      await keeper.whileChangingPassword(api(accountApi.changePassword, await fromThisDevice(body)).then(keep));
     },
     requestReset: (email) => api(accountApi.requestReset, { body: { email } }).catch(explainOutage),
     checkReset: (token) => api(accountApi.checkReset, { body: { token } }).then(({ email }) => email, explainOutage),

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import * as z from 'zod';
 import { accountApi } from '../../../contract/account.ts';
 import { type Api, isTemporary } from '../../../contract/client.ts';
@@ -8,24 +9,27 @@ import type { TokenKeeper } from './tokens.ts';
 
 const KEY = 'sign-outs';
 const RETRY_MS = 15_000;
+const SignOut = accountApi.signOut.body;
+type SignOut = z.infer<typeof SignOut>;
 
 /**
- * A sign-out waits on the device until the server has it. It keeps only the access token, which soon opens nothing
- * and still names its session.
+ * A sign-out waits on the device until the server has it. Where the access token names its session, only that is
+ * kept, since it soon opens nothing.
  */
 export function createSignOuts(
   api: Api,
   secrets: Secrets,
   keeper: TokenKeeper,
+  namesSession: (token: string) => boolean = () => true,
 ): Pick<Identity, 'signOut' | 'sendSignOuts'> {
   let lastChange: Promise<unknown> = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
-  const read = async (): Promise<string[]> => readJson(await secrets.get(KEY), z.array(z.string())) ?? [];
+  const read = async (): Promise<SignOut[]> => readJson(await secrets.get(KEY), z.array(SignOut)) ?? [];
 
-  function revise(change: (tokens: string[]) => string[]): Promise<void> {
+  function revise(change: (waiting: SignOut[]) => SignOut[]): Promise<void> {
     const saving = lastChange.then(async () => {
-      const tokens = change(await read());
-      await (tokens.length > 0 ? secrets.set(KEY, JSON.stringify(tokens)) : secrets.remove(KEY));
+      const waiting = change(await read());
+      await (waiting.length > 0 ? secrets.set(KEY, JSON.stringify(waiting)) : secrets.remove(KEY));
     });
     lastChange = saving.catch(() => undefined);
     return saving;
@@ -33,11 +37,11 @@ export function createSignOuts(
 
   async function sendSignOuts(): Promise<void> {
     try {
-      for (const token of await read()) {
-        await api(accountApi.signOut, { body: { token } }).catch((error: unknown) => {
+      for (const body of await read()) {
+        await api(accountApi.signOut, { body }).catch((error: unknown) => {
           if (isTemporary(error)) throw error;
         });
-        await revise((tokens) => tokens.filter((each) => each !== token));
+        await revise((waiting) => waiting.filter((each) => !isEqual(each, body)));
       }
     } catch {
       clearTimeout(retry);
@@ -50,7 +54,8 @@ export function createSignOuts(
     async signOut() {
       const tokens = await keeper.forget();
       if (!tokens) return;
-      await revise((waiting) => [...waiting, tokens.token]);
+      const { token, refreshToken } = tokens;
+      await revise((waiting) => [...waiting, namesSession(token) ? { token } : { refreshToken }]);
       void sendSignOuts();
     },
   };

@@ -3,6 +3,7 @@ import { belongsTo, key, mayReferTo, required } from './columns.ts';
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema.alterTable('sessions').addColumn('signedInAt', 'bigint').execute();
+  await schema.alterTable('sessions').addColumn('deviceId', 'text').execute();
 
   await schema
     .createTable('endedSessions')

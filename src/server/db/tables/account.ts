@@ -21,8 +21,17 @@ export interface AccountTables {
     createdAt: EpochMs;
   };
   passwords: { userId: string; hash: string };
-  /** One for each device that is signed in. `signedInAt` is kept for a provider's sessions alone. */
-  sessions: { id: string; userId: string; generation: number; expiresAt: EpochMs; signedInAt: EpochMs | null };
+  /** One for each device that is signed in. */
+  sessions: {
+    id: string;
+    userId: string;
+    generation: number;
+    expiresAt: EpochMs;
+    /** For a provider's sessions alone. */
+    signedInAt: EpochMs | null;
+    /** As in `knownDevices`, for a sign-in that came with a device's key. */
+    deviceId: string | null;
+  };
   /** A provider's sessions that were signed out. It goes on renewing their tokens, so they stay listed. */
   endedSessions: { id: string; userId: string };
   /** Devices that have signed in before, by a hash of the user's id and the device's key. */

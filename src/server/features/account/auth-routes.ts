@@ -7,7 +7,7 @@ import type { UserRow } from '../../db/tables/account.ts';
 import { type Route, route } from '../../http/route.ts';
 import { rememberDevice } from './known-devices.ts';
 import { builtInIdentity, checkPassword, confirmPassword, mailResetLink, setPassword } from './passwords.ts';
-import { signOut } from './sessions.ts';
+import { signOut, startSession } from './sessions.ts';
 import { createUser, findUserByEmail, loadUser, toUser } from './users.ts';
 
 export const SIGN_UPS: Quota = {
@@ -24,8 +24,9 @@ const RESET_MAILS: Quota = {
 };
 
 async function signIn(ctx: Context, user: UserRow, deviceKey?: string): Promise<SignedIn> {
+  const tokens = await startSession(ctx, builtInIdentity(ctx), user, deviceKey);
   await rememberDevice(ctx, user.id, deviceKey);
-  return { ...(await builtInIdentity(ctx).startSession(user)), user: toUser(user) };
+  return { ...tokens, user: toUser(user) };
 }
 
 async function ownerOfResetLink(ctx: Context, token: string): Promise<UserRow> {
@@ -69,7 +70,7 @@ export const authRoutes: Route[] = [
   route(accountApi.changePassword, async (ctx, { user, body, headers }) => {
     await confirmPassword(ctx, { user, headers }, 'currentPassword', body.currentPassword);
     await setPassword(ctx, user.id, body.password, { keepsShift: true });
-    return signIn(ctx, user);
+    return signIn(ctx, await loadUser(ctx.db.sql, user.id), body.deviceKey);
   }),
 
   route(accountApi.requestReset, async (ctx, { body }) => {

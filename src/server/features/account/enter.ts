@@ -27,8 +27,12 @@ export const enterRoute: Route = route(accountApi.enter, async (ctx, { body, ip 
     if (user.tokensValidFrom === Number.MAX_SAFE_INTEGER) throw wrongCredentials();
     await signOutRevoked(ctx, tx, signIn, { keepsShift: body.replaces !== undefined });
   });
-  if (!(await identity.admits({ userId: id, sessionId }, null))) throw unauthorised();
+  // The session counts as a device from its first call, since this reply may be lost.
+  const session = { userId: id, sessionId };
+  if (await identity.hasEnded(session)) throw unauthorised();
   const replaced = body.replaces && (await identity.sessionOf(body.replaces));
-  if (replaced && replaced.sessionId !== sessionId) await signOut(ctx, replaced);
+  // This device is in use already, and must not look like the last one signing out.
+  if (replaced && replaced.sessionId !== sessionId && (await identity.admits(session, null)))
+    await signOut(ctx, replaced);
   return toUser(await loadUser(db.sql, id));
 });

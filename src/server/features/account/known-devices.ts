@@ -7,7 +7,7 @@ import type { Sql } from '../../db/db.ts';
 const MAX_KNOWN_DEVICES = 20;
 
 /** With the user's id in it, so that the table does not show which accounts share a device. */
-function idOf(userId: string, deviceKey: string): string {
+export function deviceIdOf(userId: string, deviceKey: string): string {
   return createHash('sha256').update(`${userId} ${deviceKey}`).digest('base64url');
 }
 
@@ -15,7 +15,7 @@ function idOf(userId: string, deviceKey: string): string {
 export async function findKnownDevice(sql: Sql, userId: string, deviceKey?: string): Promise<string | undefined> {
   if (!deviceKey) return undefined;
   const devices = sql.selectFrom('knownDevices').select('id');
-  return (await devices.where('id', '=', idOf(userId, deviceKey)).executeTakeFirst())?.id;
+  return (await devices.where('id', '=', deviceIdOf(userId, deviceKey)).executeTakeFirst())?.id;
 }
 
 export async function rememberDevice({ db, clock }: Context, userId: string, deviceKey?: string): Promise<void> {
@@ -23,7 +23,7 @@ export async function rememberDevice({ db, clock }: Context, userId: string, dev
   await db.write(async ({ sql }) => {
     await sql
       .insertInto('knownDevices')
-      .values({ id: idOf(userId, deviceKey), userId, addedAt: clock.now() })
+      .values({ id: deviceIdOf(userId, deviceKey), userId, addedAt: clock.now() })
       .onConflict((clash) => clash.doNothing())
       .execute();
     const newest = sql.selectFrom('knownDevices').select('id').where('userId', '=', userId).orderBy('addedAt', 'desc');

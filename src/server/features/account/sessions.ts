@@ -1,8 +1,16 @@
+import { wrongCredentials } from '../../../contract/account.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
-import type { HostedSignIn, SessionRef } from '../../ports/identity/port.ts';
-import { hasSessionUsedSince, removeSessionsFromBefore, removeSessionsOf } from '../../ports/identity/sessions.ts';
+import type { UserRow } from '../../db/tables/account.ts';
+import type { BuiltInIdentity, HostedSignIn, SessionRef, Tokens } from '../../ports/identity/port.ts';
+import {
+  hasSessionUsedSince,
+  removeSessionsFromBefore,
+  removeSessionsOf,
+  removeSessionsOn,
+} from '../../ports/identity/sessions.ts';
+import { deviceIdOf } from './known-devices.ts';
 import { changeUser, findLockedUser, lockUser } from './users.ts';
 
 /** A device that has been idle for longer, such as a browser that was never signed out, keeps nobody on duty. */
@@ -10,6 +18,24 @@ const IN_USE_MS = DAY_MS;
 
 async function endShift(ctx: Context, tx: Transaction, userId: string): Promise<void> {
   if ((await lockUser(tx, userId)).available) await changeUser(ctx, tx, userId, { available: false });
+}
+
+/** `user` is the row as it was when their password was checked. */
+export function startSession(
+  ctx: Context,
+  identity: BuiltInIdentity,
+  user: UserRow,
+  deviceKey?: string,
+): Promise<Tokens> {
+  const deviceId = deviceKey && deviceIdOf(user.id, deviceKey);
+  return ctx.db.write(async (tx) => {
+    // A sign-in with the old password may still have been under way when a new one was set.
+    if ((await findLockedUser(tx, user.id))?.tokensValidFrom !== user.tokensValidFrom) throw wrongCredentials();
+    // An earlier try whose reply was lost would otherwise count as a second device, and keep the user on duty.
+    const replaced = deviceId ? await removeSessionsOn(tx, user.id, deviceId) : [];
+    for (const sessionId of replaced) await ctx.realtime.disconnect(tx, user.id, sessionId);
+    return identity.startSession(tx, user, deviceId);
+  });
 }
 
 /** Ends the session's tokens, sockets and notifications, and the shift if it was the last. Repeating it does nothing. */

@@ -15,12 +15,15 @@ async function loadByToken(sql: Sql, token: string, now: number, userId?: string
   return row;
 }
 
-export async function checkInvitation(
-  { db, clock }: Context,
-  token: string,
-  userId?: string,
-): Promise<InvitationOffer> {
-  const row = await loadByToken(db.sql, token, clock.now(), userId);
+function holdsPost(user: UserRow, post: Tables['invitations']): boolean {
+  const hasRole = !isStaff(post) || (user.role === post.role && user.dutyRegionId === post.dutyRegionId);
+  return hasRole && user.admin >= post.admin;
+}
+
+export async function checkInvitation({ db, clock }: Context, token: string, user?: UserRow): Promise<InvitationOffer> {
+  const row = await loadByToken(db.sql, token, clock.now(), user?.id);
+  // Whoever has lost the post since must not be welcomed to it.
+  if (row.acceptedBy && user && !holdsPost(user, row)) throw invitationGone();
   return { ...(await toInvitation(db.sql, row)), isAccepted: row.acceptedBy !== null };
 }
 

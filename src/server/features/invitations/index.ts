@@ -31,7 +31,7 @@ export const invitations: Feature = {
       await withdrawInvitation(ctx, user.id, params.id);
     }),
 
-    route(invitationsApi.check, (ctx, { user, body }) => checkInvitation(ctx, body.token, user?.id)),
+    route(invitationsApi.check, (ctx, { user, body }) => checkInvitation(ctx, body.token, user)),
 
     route(invitationsApi.accept, async (ctx, { user, body }) =>
       toUser(await acceptInvitation(ctx, body.token, user.id)),

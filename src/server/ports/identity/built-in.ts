@@ -94,9 +94,12 @@ export async function createBuiltInIdentity(db: Db, clock: Clock): Promise<Built
       return verifyHash(stored ?? (await decoyHash()), password.normalize('NFKC'));
     },
 
-    async startSession(user) {
+    async startSession({ sql }, user, deviceId) {
       const row = { id: randomUUID(), userId: user.id, generation: 0, expiresAt: clock.now() + IDLE_SESSION_LIFE_MS };
-      await db.write(({ sql }) => sql.insertInto('sessions').values(row).execute());
+      await sql
+        .insertInto('sessions')
+        .values({ ...row, deviceId })
+        .execute();
       return issueTokens(user, row.id, row.generation);
     },
 

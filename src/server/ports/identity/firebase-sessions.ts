@@ -1,6 +1,6 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { type Clock, HOUR_MS, SECOND_MS } from '../../clock.ts';
-import type { Db } from '../../db/db.ts';
+import type { Db, Sql } from '../../db/db.ts';
 import type { HostedIdentity, SessionRef } from './port.ts';
 import { IDLE_SESSION_LIFE_MS, removeSession } from './sessions.ts';
 
@@ -11,9 +11,20 @@ export function sessionIn({ sub, auth_time }: Pick<DecodedIdToken, 'sub' | 'auth
   return { userId: sub, sessionId: `${auth_time}.${sub}` };
 }
 
+async function hasEnded(sql: Sql, sessionId: string): Promise<boolean> {
+  return (
+    (await sql.selectFrom('endedSessions').select('id').where('id', '=', sessionId).executeTakeFirst()) !== undefined
+  );
+}
+
 /** Firebase can only sign out all of a user's devices, so this server keeps track of each one. */
-export function createFirebaseSessions(db: Db, clock: Clock): Pick<HostedIdentity, 'admits' | 'endSession'> {
+export function createFirebaseSessions(
+  db: Db,
+  clock: Clock,
+): Pick<HostedIdentity, 'admits' | 'hasEnded' | 'endSession'> {
   return {
+    hasEnded: ({ sessionId }) => hasEnded(db.sql, sessionId),
+
     async admits({ userId, sessionId: id }, notedExpiry) {
       const expiresAt = clock.now() + IDLE_SESSION_LIFE_MS;
       if (notedExpiry !== null && notedExpiry > expiresAt - NOTE_USE_EVERY_MS) return true;
@@ -24,7 +35,7 @@ export function createFirebaseSessions(db: Db, clock: Clock): Pick<HostedIdentit
           .set((row) => ({ role: row.ref('role') }))
           .where('id', '=', userId)
           .execute();
-        if (await sql.selectFrom('endedSessions').select('id').where('id', '=', id).executeTakeFirst()) return false;
+        if (await hasEnded(sql, id)) return false;
         await sql
           .insertInto('sessions')
           .values({ id, userId, generation: 0, expiresAt, signedInAt: Number.parseInt(id, 10) * SECOND_MS })

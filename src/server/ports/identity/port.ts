@@ -46,7 +46,7 @@ export interface BuiltInIdentity extends AnyIdentity {
   kind: 'built-in';
   /** Takes as long when there is no such user. */
   isPassword(userId: string | undefined, password: string): Promise<boolean>;
-  startSession(user: { id: string; role: Role }): Promise<Tokens>;
+  startSession(tx: Transaction, user: { id: string; role: Role }, deviceId?: string): Promise<Tokens>;
   /** Nothing when the token is refused. */
   refreshSession(refreshToken: string): Promise<(Tokens & { userId: string }) | undefined>;
   sessionOfRefreshToken(refreshToken: string): Promise<SessionRef | undefined>;
@@ -67,6 +67,8 @@ export interface HostedIdentity extends AnyIdentity {
   kind: 'hosted';
   /** Unlike `verify`, it asks the provider whether the account still stands. */
   readSignIn(token: string): Promise<HostedSignIn>;
+  /** Unlike `admits`, it does not count the session as a device in use. */
+  hasEnded(session: SessionRef): Promise<boolean>;
   /** Has the role in the user's row copied to their later tokens. */
   shareRole(tx: Transaction, userId: string): Promise<void>;
 }

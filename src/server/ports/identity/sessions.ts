@@ -18,6 +18,16 @@ export async function removeSessionsOf({ sql }: Transaction, userId: string): Pr
   await sql.deleteFrom('sessions').where('userId', '=', userId).execute();
 }
 
+/** Resolves with their ids. */
+export async function removeSessionsOn({ sql }: Transaction, userId: string, deviceId: string): Promise<string[]> {
+  const removed = await sql
+    .deleteFrom('sessions')
+    .where((row) => row.and({ userId, deviceId }))
+    .returning('id')
+    .execute();
+  return removed.map(({ id }) => id);
+}
+
 /** For a provider's sessions. False if there were none. */
 export async function removeSessionsFromBefore({ sql }: Transaction, userId: string, time: number): Promise<boolean> {
   const { numDeletedRows } = await sql
