@@ -5,6 +5,7 @@ import { inlineIcons } from './scripts/build-icons.ts';
 import { launchScreen } from './scripts/build-launch.ts';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
+import { catalogues } from './scripts/languages/plugin.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 /** Or all that a feature's index.ts offers to other features would be in the first screen. */
@@ -14,7 +15,14 @@ const PHONE_MODULE = /\/ports\/device\/native\/|\/node_modules\/[^/]*(\/[^/]*)?(
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
-  plugins: [react(), inlineIcons, launchScreen(), pwa(), compression({ algorithms: ['gzip', 'brotliCompress'] })],
+  plugins: [
+    catalogues(),
+    react(),
+    inlineIcons,
+    launchScreen(),
+    pwa(),
+    compression({ algorithms: ['gzip', 'brotliCompress'] }),
+  ],
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
   server: { proxy: { '^/(api|p|map-sdk)/': { target: `http://127.0.0.1:${process.env.PORT ?? 8080}`, ws: true } } },
   build: {

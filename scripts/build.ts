@@ -5,6 +5,7 @@ import { packagePath } from '../src/server/paths.ts';
 import { buildGazetteer } from './build-gazetteer.ts';
 import { buildMapSdk, linkMapSdk, MAP_SDK_INPUTS } from './build-map-sdk.ts';
 import { buildServer } from './build-server.ts';
+import { buildServerCatalogues } from './languages/catalogues.ts';
 
 interface Step {
   name: string;
@@ -26,11 +27,25 @@ const STEPS: Step[] = [
     inputs: ['src/contract', 'src/server', 'scripts/build-server.ts', 'package-lock.json'],
     run: buildServer,
   },
+  {
+    name: 'server-languages',
+    label: 'Compiling the catalogues',
+    inputs: ['src/contract', 'src/server', 'src/locales'],
+    run: buildServerCatalogues,
+  },
   { name: 'app-map', label: 'Bundling the map', inputs: MAP_SDK_INPUTS, run: buildMapSdk },
   {
     name: 'app',
     label: 'Building the app',
-    inputs: ['src/contract', 'src/app', 'vite.config.ts', 'package-lock.json', ...MAP_SDK_INPUTS],
+    inputs: [
+      'src/contract',
+      'src/app',
+      'src/locales',
+      'scripts',
+      'vite.config.ts',
+      'package-lock.json',
+      ...MAP_SDK_INPUTS,
+    ],
     run: () => buildWithVite({ configFile: packagePath('vite.config.ts'), logLevel: 'error' }).then(linkMapSdk),
   },
 ];

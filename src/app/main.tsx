@@ -10,6 +10,7 @@ import type { Identity } from './ports/identity/port.ts';
 import { createTwilioRealtime } from './ports/realtime/twilio.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
 import { createConnection } from './runtime/connection.ts';
+import { loadLanguage } from './runtime/language/catalogue.ts';
 import { openSaved } from './runtime/saved.ts';
 import type { Services } from './runtime/services.ts';
 import { createSessions } from './runtime/session.ts';
@@ -22,7 +23,7 @@ async function start(root: HTMLElement): Promise<void> {
   const phoneApp = document.querySelector<HTMLMetaElement>('meta[name=server]');
   const serverUrl = phoneApp?.content ?? location.origin;
   const connection = createConnection(serverUrl);
-  const settings = await loadSettings(serverUrl, connection);
+  const [settings] = await Promise.all([loadSettings(serverUrl, connection), loadLanguage()]);
   const real = phoneApp ? await (await import('./ports/device/native/index.ts')).openNativeDevice(phoneApp) : webDevice;
   const device = settings.demo ? withPretendPosition(real, settings.demo.pretendPosition) : real;
 

@@ -10,7 +10,7 @@ const MAX_TARBALL_BYTES = 30_000_000;
 const SQLITE_ADDON = 'node_modules/better-sqlite3/build/Release/better_sqlite3.node';
 /** Other libraries' dependencies, named so that an installation gets versions that support Node.js 20. */
 const HELD_BACK = ['@firebase/database-compat', '@firebase/database-types', 'light-my-request'];
-const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
+const SHIPPED = /^(package\.json|README\.md|dist\/(app\/|languages\/|server\/|gazetteer\.sqlite$)|sample\/|deploy\/)/;
 
 test('the tarball is lean, and its demo serves the whole app and carries a chat', { timeout: 600_000 }, async () => {
   const folder = openFolder();

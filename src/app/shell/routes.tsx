@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Route } from 'react-router-dom';
+import { isLazy, Translated } from '../runtime/language/Translated.tsx';
 import { features } from './features.ts';
 import { Page } from './Page.tsx';
 
@@ -18,7 +19,13 @@ export const newcomerScreens = screensFor('newcomer');
 export const toRoute = memoize(({ path, Screen }: (typeof screens)[number]): ReactNode => {
   const page = (
     <Page path={path}>
-      <Screen />
+      {isLazy(Screen) ? (
+        <Translated>
+          <Screen />
+        </Translated>
+      ) : (
+        <Screen />
+      )}
     </Page>
   );
   return <Route key={path} path={path} element={page} />;

@@ -1,0 +1,26 @@
+import { memoize } from 'es-toolkit';
+import { currentVoice } from './words.ts';
+
+/** Making a formatter takes far longer than using one. */
+function remembering<Options, Formatter>(
+  Make: new (locale: string, options: Options) => Formatter,
+): (options: Options) => Formatter {
+  const make = memoize((key: string) => new Make(...(JSON.parse(key) as [string, Options])));
+  return (options) => make(JSON.stringify([currentVoice().locale, options]));
+}
+
+const numbers = /* @__PURE__ */ remembering<Intl.NumberFormatOptions, Intl.NumberFormat>(Intl.NumberFormat);
+const dates = /* @__PURE__ */ remembering<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>(Intl.DateTimeFormat);
+const lists = /* @__PURE__ */ remembering<Intl.ListFormatOptions, Intl.ListFormat>(Intl.ListFormat);
+const names = /* @__PURE__ */ remembering<Intl.DisplayNamesOptions, Intl.DisplayNames>(Intl.DisplayNames);
+
+export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
+  numbers(options).format(value);
+
+export const formatDate = (at: number | Date, options: Intl.DateTimeFormatOptions): string => dates(options).format(at);
+
+export const formatList = (items: string[], type: Intl.ListFormatType = 'conjunction'): string =>
+  lists({ type }).format(items);
+
+/** The name of a country or a language, by its code. */
+export const displayName = (type: 'region' | 'language', code: string): string => names({ type }).of(code) ?? code;
