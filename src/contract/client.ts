@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { type Endpoint, FileReply } from './endpoint.ts';
+import { currentVoice } from './language/words.ts';
 import { Problem, ProblemBody } from './problem.ts';
 
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -64,7 +65,8 @@ export function addressOf(endpoint: Endpoint, { params = {}, query = {} }: AnyIn
 }
 
 function requestFor(endpoint: Endpoint, input: AnyInput, token: string | undefined): RequestInit {
-  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+  const headers: Record<string, string> = { 'accept-language': currentVoice().language };
+  if (token) headers.authorization = `Bearer ${token}`;
   let body: string | FormData | undefined;
   if (input.file) {
     body = new FormData();

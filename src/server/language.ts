@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import type { IncomingHttpHeaders } from 'node:http';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { memoize } from 'es-toolkit';
-import type { Language } from '../contract/language/languages.ts';
+import Negotiator from 'negotiator';
+import { bestLanguage, type Language } from '../contract/language/languages.ts';
 import { adoptVoice, createVoice, inVoice, type Voice } from '../contract/language/words.ts';
 import { packagePath } from './paths.ts';
 
@@ -19,4 +21,8 @@ adoptVoice(voiceOf('en'));
 /** Outside of this, the server speaks English. `work` must not be asynchronous. */
 export function inLanguage<Result>(language: Language, work: () => Result): Result {
   return inVoice(voiceOf(language), work);
+}
+
+export function languageOfRequest({ headers }: { headers: IncomingHttpHeaders }): Language {
+  return bestLanguage(new Negotiator({ headers }).languages());
 }

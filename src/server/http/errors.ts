@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { invalid, Problem, type ProblemBody } from '../../contract/problem.ts';
+import { inLanguage, languageOfRequest } from '../language.ts';
 
 function toProblem(error: FastifyError): Problem {
   if (error instanceof Problem) return error;
@@ -13,8 +14,12 @@ function toProblem(error: FastifyError): Problem {
 }
 
 export function sendProblem(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, errors } = toProblem(error);
+  const problem = toProblem(error);
+  const { status, code } = problem;
+  const language = languageOfRequest(request);
+  const { detail, errors } =
+    language === 'en' ? { ...problem, detail: problem.message } : inLanguage(language, problem.describe);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
-  const body: ProblemBody = { status, code, detail: message, errors: errors.length > 0 ? errors : undefined };
+  const body: ProblemBody = { status, code, detail, errors: errors.length > 0 ? errors : undefined };
   reply.code(status).type('application/problem+json').header('cache-control', 'no-store').send(JSON.stringify(body));
 }

@@ -1,8 +1,8 @@
-import { type ComponentType, type ReactNode, use } from 'react';
+import { type ReactNode, use } from 'react';
 import { awaitedCatalogue } from './catalogue.ts';
 
 /** A lazy component is an object. Its texts are not among the first screen's. */
-export const isLazy = (Part: ComponentType<never>): boolean => typeof Part !== 'function';
+export const isLazy = (Part: object): boolean => typeof Part !== 'function';
 
 /** Suspends until the whole catalogue is there. */
 export function Translated({ children }: { children: ReactNode }): ReactNode {
