@@ -19,7 +19,7 @@ export const TRANSLATED_FOLDERS = [
 const EXEMPTION = 'untranslated:';
 const FILE_EXEMPTION = 'untranslated file:';
 /** A capitalised word, or two words in a row. */
-const PROSE = /^\W*[A-Z][a-z]+(?![\w/-])|[A-Z]\w* [a-z’]{2,}|[a-z] [a-z’]+[.,…?!]/;
+const PROSE = /^\W*[A-Z][a-z]+(?![\w/-]|\.\w)|[A-Z]\w* [a-z’]{2,}|[a-z] [a-z’]+[.,…?!]/;
 const WORD = /\p{L}{2}/u;
 const SHOWN_ATTRIBUTES = /^(aria-label|alt|label|title|placeholder|hint|action|detail)$/;
 const UNSHOWN_KEYS = ['summary', 'help', 'className'];

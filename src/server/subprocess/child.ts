@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { Problem } from '../../contract/problem.ts';
+import '../language.ts';
 import type { ChildMessage, Task } from './run.ts';
 
 function send(message: ChildMessage<unknown, unknown>): void {
