@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type * as z from 'zod';
 import { Problem } from '../../contract/problem.ts';
+import { supersedeFailures } from '../runtime/failures.ts';
 import { Failure } from './Notice.tsx';
 import './Form.css';
 
@@ -41,8 +42,10 @@ export function useCheckedForm<Input extends FieldValues, Output extends FieldVa
   const fields = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues: initial });
   const [failure, setFailure] = useState<unknown>();
   const checkAndSave = fields.handleSubmit(async (values) => {
+    const dismissEarlier = supersedeFailures();
     try {
       await save(values);
+      dismissEarlier();
     } catch (error) {
       const named = error instanceof Problem ? error.errors.filter(({ field }) => field in initial) : [];
       for (const { field, message } of named) fields.setError(field as Path<Input>, { message }, { shouldFocus: true });
