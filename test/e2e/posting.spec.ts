@@ -43,6 +43,13 @@ test('a post outlives its screen, a lost reply, a change of region and its own d
   await button(page, 'Post as new').click();
   await expect(cards(page)).toHaveText([/Found again/, /Slow/]);
 
+  await page.route('**/api/posts/*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await write(page, 'Stored, with no reply');
+  await expect.poll(() => readFeed(author)).toHaveLength(3);
+  await write(page, 'The next one');
+  await expect(cards(page)).toHaveText([/The next one/, /Stored, with no reply/, /Found again/, /Slow/]);
+  await expect(text(page, 'Your post is not confirmed.')).toBeHidden();
+
   await link(page, 'New post').click();
   await expect(button(page, 'Post')).toHaveAccessibleDescription('Write a few words first.');
   await field(page, 'Your experience').fill('Written in Porto');
