@@ -92,7 +92,7 @@
   height: 100%;
 }
 
-[data-rows-moved] :is(li, article, details, .card) .btn:not(.btn-emergency) {
+[data-rows-moved] :is(li, article, details, .card) button.btn:not(.btn-emergency) {
   pointer-events: none;
 }
 
