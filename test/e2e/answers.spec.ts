@@ -93,6 +93,10 @@ test('what is not understood leads with help, and a false alarm leaves a way on'
   await expect(answer(page)).toContainText(/safe for an allergy.*“cheap”/);
   await expect(help).toBeHidden();
   await checkScreen(page, 'answer-wishes');
+  await cards(page).getByRole('link').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Rampa');
+  await expect(text(page, 'Wheelchair access')).toBeVisible();
+  await page.goBack();
 
   await ask(page, 'restaurant for the fire brigade');
   await expect(help.getByRole('alert')).toBeVisible();

@@ -36,7 +36,7 @@ export default function AskedAnswer({ q, onDismiss }: { q: string; onDismiss(): 
   const chatButton = CHAT_BUTTONS[chat];
   return (
     <>
-      {(isUrgent || isFalseAlarm || needsHelp(q)) && (
+      {(isUrgent || (data?.offerHelp ?? (isFalseAlarm || needsHelp(q)))) && (
         <HelpOffer isUrgent={isUrgent} text={q}>
           {isUrgent && (
             <Button look="quiet" small onClick={() => setCalmedQ(q)}>

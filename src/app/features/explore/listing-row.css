@@ -5,6 +5,11 @@
   white-space: nowrap;
 }
 
+/* These lines must not push the hours out of the row. */
+.row-detail:has(.listing-facility) {
+  display: block;
+}
+
 .listing-facility {
   display: block;
 }
