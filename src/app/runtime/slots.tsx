@@ -1,62 +1,53 @@
-import { type ComponentType, createContext, Fragment, type ReactNode, Suspense, use } from 'react';
-import type { ChatCard, ChatCategory, Conversation, Message } from '../../contract/chat.ts';
+import { type ComponentType, createContext, Fragment, type ReactNode, use } from 'react';
+import type { ChatCard, ChatCategory, Conversation } from '../../contract/chat.ts';
 import type { Business } from '../../contract/explore.ts';
-import type { City } from '../../contract/regions.ts';
 import type { Walkabout } from '../../contract/walkabouts.ts';
 import { Boundary } from './Boundary.tsx';
-import { useStore } from './context.ts';
-import type { FieldUpload } from './form-uploads.ts';
-import { hasStarted } from './started.ts';
 
-/** The places where one feature shows something on another's screen, with what each is given. */
-interface SlotProps {
-  /** On every screen, signed in or not: beside the title, under it, and at the bottom. */
-  headerEnd: object;
+/** Places that several features add to, in the order of `shell/features.ts`, with what each part is given. */
+interface SharedSlots {
+  /** Under every screen's title, signed in or not. */
   banner: { isTab: boolean };
-  dock: object;
   /** Mounted once for a session, above the router's screens. */
   background: object;
-  signIn: object;
-  /** Beside the button. */
-  signUp: object;
   signOutWarning: object;
   regionPicker: object;
-  uncoveredCity: { city: City };
-  /** Under the emergency numbers, signed in or not. */
-  emergencyHelp: object;
   askTop: object;
-  askButton: { category: ChatCategory };
-  chatTop: { conversation: Conversation };
-  chatActions: { conversation: Conversation };
   chatWaiting: { conversation: Conversation };
-  /** While a traveller waits. `texts` is what they have written, sent or not. */
-  chatAnswer: { conversation: Conversation; texts: string[] };
-  cardPicker: { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
-  chatCard: { card: ChatCard; regionId: string };
-  /** For the traveller, under the messages of a chat that has cards. */
-  afterCards: { conversation: Conversation; cards: ChatCard[] };
-  /** Under each text that an expert wrote in a local-advice chat. */
-  ownReply: { message: Message };
-  /** Above the list of all a region's favourites. */
-  favourites: { regionId: string; count: number };
-  listingEnd: { listing: Business };
-  /** Under the map. `fromOrder` is the current stop. */
-  privateWalk: { walk: Walkabout; fromOrder: number };
-  /** On the screen of a listing or guide that has a recording. `path` leads back to that screen. */
-  audioGuide: { audioUrl: string; title: string; path: string };
-  /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
-  expertTools: { insert(text: string): void };
-  /** In an editor's form: records or uploads audio. */
-  audioField: { audioUrl: string | null; upload: FieldUpload; onRemove(): void };
   staffWork: object;
   /** Rows of a list. */
   staffTools: object;
   profileRows: object;
   accountRows: object;
   profileSections: object;
-  /** Inside the Ask or Staff tab's button. */
-  homeTabBadge: object;
 }
+
+/** Single parts that their screen cannot import without a cycle. Each is named after its feature and its file. */
+interface NamedSlots {
+  /** While a traveller waits. `texts` is what they have written, sent or not. */
+  'answers.ChatAnswer': { conversation: Conversation; texts: string[] };
+  /** Under the emergency numbers, signed in or not. */
+  'assist.AskForHelp': object;
+  'assist.ChatTop': { conversation: Conversation };
+  'emergency.SosButton': object;
+  'plans.AskAboutPlace': { listing: Business };
+  'plans.CardPicker': { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
+  'plans.ChatCard': { card: ChatCard; regionId: string };
+  /** For the traveller, under the messages of a chat that has cards. */
+  'plans.ChatWalk': { conversation: Conversation; cards: ChatCard[] };
+  /** Under the map. `fromOrder` is the current stop. */
+  'plans.ClosedStops': { walk: Walkabout; fromOrder: number };
+  /** Above the list of all a region's favourites. */
+  'plans.FavouritesWalk': { regionId: string; count: number };
+  'staffing.CoverLine': { category: ChatCategory };
+  /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
+  'staffing.ReplyPicker': { insert(text: string): void };
+  /** On the screen of a listing or guide that has a recording. `path` leads back to that screen. */
+  'walkabouts.AudioGuide': { audioUrl: string; title: string; path: string };
+  'walkabouts.MiniPlayer': object;
+}
+
+type SlotProps = SharedSlots & NamedSlots;
 
 export interface AppFeature {
   name: string;
@@ -74,22 +65,16 @@ export interface AppFeature {
 export const FeaturesContext = createContext<AppFeature[]>([]);
 
 /** No screen's own boundary is around these, so a part that failed would blank the whole app. */
-const UNGUARDED = new Set<keyof SlotProps>(['background', 'dock', 'homeTabBadge']);
+const UNGUARDED = new Set<keyof SlotProps>(['background', 'walkabouts.MiniPlayer']);
 
 export function Slot<Name extends keyof SlotProps>({ name, ...props }: { name: Name } & SlotProps[Name]): ReactNode {
-  const isStarted = useStore(hasStarted);
   const Guard = UNGUARDED.has(name) ? Boundary : Fragment;
   return use(FeaturesContext).map((feature) => {
     const Part = feature.slots?.[name] as ComponentType<object> | undefined;
-    // A lazy part is an object, and its code must not compete with the first screen.
-    const isDue = isStarted || typeof Part === 'function';
     return (
-      Part &&
-      isDue && (
+      Part && (
         <Guard key={feature.name}>
-          <Suspense>
-            <Part {...props} />
-          </Suspense>
+          <Part {...props} />
         </Guard>
       )
     );

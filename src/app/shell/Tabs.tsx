@@ -10,8 +10,9 @@ import {
 import type { ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { isStaff } from '../../contract/account.ts';
+import { TabBadge } from '../features/chat/index.ts';
+import { Boundary } from '../runtime/Boundary.tsx';
 import { useUser } from '../runtime/context.ts';
-import { Slot } from '../runtime/slots.tsx';
 import { Icon } from '../ui/Icon.tsx';
 import { signedInScreens, toRoute } from './routes.tsx';
 import './Tabs.css';
@@ -40,7 +41,11 @@ export function Tabs(): ReactNode {
           <IonTabButton key={tab.name} tab={tab.name} href={`/${tab.name}`}>
             <Icon icon={tab.icon} />
             <IonLabel>{tab.label}</IonLabel>
-            {tab === home && <Slot name="homeTabBadge" />}
+            {tab === home && (
+              <Boundary>
+                <TabBadge />
+              </Boundary>
+            )}
           </IonTabButton>
         ))}
       </IonTabBar>

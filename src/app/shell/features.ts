@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { account } from '../features/account/index.ts';
 import { admin } from '../features/admin/index.ts';
 import { answers } from '../features/answers/index.ts';
@@ -18,6 +17,7 @@ import { safety } from '../features/safety/index.ts';
 import { staffing } from '../features/staffing/index.ts';
 import { tips } from '../features/tips/index.ts';
 import { walkabouts } from '../features/walkabouts/index.ts';
+import { part } from '../runtime/part.tsx';
 import type { AppFeature } from '../runtime/slots.tsx';
 import { OfflineBanner } from './OfflineBanner.tsx';
 
@@ -25,7 +25,7 @@ import { OfflineBanner } from './OfflineBanner.tsx';
 export const features: AppFeature[] = [
   demo,
   { name: 'shell', slots: { banner: OfflineBanner } },
-  { name: 'update', slots: { banner: lazy(() => import('./UpdateBanner.tsx')) } },
+  { name: 'update', slots: { banner: part(() => import('./UpdateBanner.tsx')) } },
   account,
   regions,
   emergency,

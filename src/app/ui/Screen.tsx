@@ -56,7 +56,7 @@ export function Screen({
             {subtitle && <p className="soft">{subtitle}</p>}
           </div>
           {actions}
-          <Slot name="headerEnd" />
+          <Slot name="emergency.SosButton" />
         </div>
         <Slot name="banner" isTab={!back} />
         {toolbar && <div className="screen-toolbar">{toolbar}</div>}
@@ -78,7 +78,7 @@ export function Screen({
             {footer}
           </div>
         )}
-        <Slot name="dock" />
+        <Slot name="walkabouts.MiniPlayer" />
       </IonFooter>
     </>
   );

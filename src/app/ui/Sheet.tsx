@@ -44,7 +44,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
       </div>
       {/* All behind a dialog is out of reach, and SOS must never be. */}
       <div className="sheet-sos">
-        <Slot name="headerEnd" />
+        <Slot name="emergency.SosButton" />
       </div>
     </dialog>
   );

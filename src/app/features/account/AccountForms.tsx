@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { accountApi, type User } from '../../../contract/account.ts';
 import { useServices } from '../../runtime/context.ts';
-import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { TermsNote } from '../safety/index.ts';
 import { NEW_PASSWORD } from './new-password.ts';
 
 interface FormProps {
@@ -50,7 +50,7 @@ export function SignUpForm({ action, onSignedIn, children }: FormProps): ReactNo
       />
       <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
       <TextField form={form} name="password" label="Password" {...NEW_PASSWORD} />
-      <Slot name="signUp" />
+      <TermsNote />
       <Button type="submit" busy={form.isBusy}>
         {action}
       </Button>

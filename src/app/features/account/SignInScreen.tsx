@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
-import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { DemoSignIn } from '../demo/index.ts';
 import { SignInForm } from './AccountForms.tsx';
 
 export function SignInScreen(): ReactNode {
@@ -12,7 +12,7 @@ export function SignInScreen(): ReactNode {
         <h2>A friend in every city</h2>
         <p>Ask people who live there, get help at any hour, and keep the city in your pocket.</p>
       </div>
-      <Slot name="signIn" />
+      <DemoSignIn />
       <SignInForm action="Sign in" onSignedIn={useServices().sessions.begin}>
         <Button look="outline" to="/sign-up">
           Create an account

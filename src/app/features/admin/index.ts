@@ -1,9 +1,10 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 const entries = () => import('./Entries.tsx');
-const AdminRow = lazy(async () => ({ default: (await entries()).AdminRow }));
-const UncoveredAlert = lazy(async () => ({ default: (await entries()).UncoveredAlert }));
+const AdminRow = part(async () => ({ default: (await entries()).AdminRow }));
+const UncoveredAlert = part(async () => ({ default: (await entries()).UncoveredAlert }));
 
 export const admin: AppFeature = {
   name: 'admin',
@@ -21,6 +22,6 @@ export const admin: AppFeature = {
     askTop: UncoveredAlert,
     staffWork: UncoveredAlert,
     // The first administrator gets no further than the picker until there is a region.
-    regionPicker: lazy(() => import('./FirstRegion.tsx')),
+    regionPicker: part(() => import('./FirstRegion.tsx')),
   },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 import { QuestionBox } from './QuestionBox.tsx';
 
@@ -7,6 +7,6 @@ export const answers: AppFeature = {
   slots: {
     // Not lazy, or it would push Ask's buttons from under a thumb.
     askTop: QuestionBox,
-    chatAnswer: lazy(() => import('./ChatAnswer.tsx')),
+    'answers.ChatAnswer': part(() => import('./ChatAnswer.tsx')),
   },
 };

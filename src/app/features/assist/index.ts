@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export { useHeldRequests } from './own-requests.ts';
@@ -7,12 +8,12 @@ export const assist: AppFeature = {
   name: 'assist',
   screens: [{ path: '/assist/:id', Screen: lazy(() => import('./RequestScreen.tsx')), hidesTabs: true }],
   slots: {
-    background: lazy(() => import('./Background.tsx')),
-    banner: lazy(() => import('./CallAdvice.tsx')),
-    emergencyHelp: lazy(() => import('./AskForHelp.tsx')),
-    askTop: lazy(() => import('./LiveRequest.tsx')),
-    chatTop: lazy(() => import('./ChatTop.tsx')),
-    chatWaiting: lazy(() => import('./WaitingNumbers.tsx')),
-    staffWork: lazy(() => import('./OperatorDesk.tsx')),
+    background: part(() => import('./Background.tsx')),
+    banner: part(() => import('./CallAdvice.tsx')),
+    'assist.AskForHelp': part(() => import('./AskForHelp.tsx')),
+    askTop: part(() => import('./LiveRequest.tsx')),
+    'assist.ChatTop': part(() => import('./ChatTop.tsx')),
+    chatWaiting: part(() => import('./WaitingNumbers.tsx')),
+    staffWork: part(() => import('./OperatorDesk.tsx')),
   },
 };

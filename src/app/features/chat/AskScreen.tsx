@@ -56,7 +56,7 @@ export function AskScreen(): ReactNode {
                   <Breakable text={label} />
                 </strong>
                 <span>{about}</span>
-                <Slot name="askButton" category={category} />
+                <Slot name="staffing.CoverLine" category={category} />
               </span>
             </button>
           );

@@ -24,7 +24,7 @@ export function Content({ conversationId, kind, body, lat, lon, card, regionId }
   if (lat == null || lon == null)
     return (
       <>
-        {card && <Slot name="chatCard" card={card} regionId={regionId} />}
+        {card && <Slot name="plans.ChatCard" card={card} regionId={regionId} />}
         {body && (
           <p dir="auto">
             <Suspense fallback={body}>

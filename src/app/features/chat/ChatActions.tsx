@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { type Conversation, chatApi } from '../../../contract/chat.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
-import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
+import { ChatSafety } from '../safety/index.ts';
 import { createChats } from './chats.ts';
 import { UnsentInChat } from './UnsentWarning.tsx';
 
@@ -20,7 +20,7 @@ export function ChatActions({ conversation }: { conversation: Conversation }): R
           Close
         </Button>
       )}
-      <Slot name="chatActions" conversation={conversation} />
+      <ChatSafety conversation={conversation} />
       <Confirm
         title="Close this chat?"
         action="Close chat"

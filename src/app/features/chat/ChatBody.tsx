@@ -52,7 +52,7 @@ export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Tim
             )}
             <OtherRegion conversation={conversation} />
             {conversation.isMedicalOffered && <MedicalOffer conversation={conversation} />}
-            <Slot name="chatTop" conversation={conversation} />
+            <Slot name="assist.ChatTop" conversation={conversation} />
           </div>
           <Messages {...state} conversation={conversation} loadEarlier={timeline.loadEarlier} />
           <NoReplyNeeded conversation={conversation} last={state.messages.at(-1)} />

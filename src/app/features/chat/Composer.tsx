@@ -141,7 +141,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         </List>
       </Sheet>
       <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>
-        <Slot name="cardPicker" regionId={conversation.regionId} placesOnly={!isExpert} onPick={pick} />
+        <Slot name="plans.CardPicker" regionId={conversation.regionId} placesOnly={!isExpert} onPick={pick} />
       </Sheet>
     </div>
   );

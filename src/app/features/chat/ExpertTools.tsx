@@ -63,7 +63,7 @@ export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNo
             onClick={() => setSheet('handBack')}
           />
         </List>
-        <Slot name="expertTools" insert={pick} />
+        <Slot name="staffing.ReplyPicker" insert={pick} />
       </Sheet>
       <Confirm
         title="Hand this chat back?"

@@ -10,6 +10,7 @@ import { LongList } from '../../ui/LongList.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { useNearness } from '../../ui/near.ts';
 import { useTimes } from '../regions/index.ts';
+import { OfferTip } from '../tips/index.ts';
 import { SentBubble } from './Bubbles.tsx';
 import { countMissing } from './copies.ts';
 import { Typing, Waiting } from './Presence.tsx';
@@ -101,7 +102,7 @@ export function Messages({
                       isEarlierExpert={isEarlierExpert}
                       mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
                     />
-                    {isMine && isAdviser && message.kind === 'text' && <Slot name="ownReply" message={message} />}
+                    {isMine && isAdviser && message.kind === 'text' && <OfferTip message={message} />}
                   </Fragment>
                 );
               }}
@@ -115,7 +116,7 @@ export function Messages({
             ))}
             {conversation.status === 'closed' && <LeftDraft id={conversation.id} conversation={conversation} />}
           </div>
-          {isTraveller && cards.length > 0 && <Slot name="afterCards" conversation={conversation} cards={cards} />}
+          {isTraveller && cards.length > 0 && <Slot name="plans.ChatWalk" conversation={conversation} cards={cards} />}
           {conversation.status === 'queued' && <Waiting conversation={conversation} texts={ownTexts} />}
           {conversation.status === 'active' && <Typing conversationId={conversation.id} name={otherName} />}
         </div>

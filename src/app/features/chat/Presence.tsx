@@ -24,7 +24,7 @@ export function Waiting({ conversation, texts }: { conversation: Conversation; t
   const waitedMs = useNow(1000) - Date.parse(conversation.createdAt);
   return (
     <div className="chat-waiting stack">
-      {texts.length > 0 && <Slot name="chatAnswer" conversation={conversation} texts={texts} />}
+      {texts.length > 0 && <Slot name="answers.ChatAnswer" conversation={conversation} texts={texts} />}
       <div className="chat-waiting-line" role="status">
         <IonSpinner name="dots" aria-hidden="true" />
         <strong>Waiting for an expert…</strong>

@@ -1,10 +1,13 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 import { AskScreen } from './AskScreen.tsx';
 
 export { useAskExpert, useAskLocal } from './ask-local.ts';
 export type { Question } from './drafts.ts';
 export { WaitingList } from './WaitingList.tsx';
+
+export const TabBadge = part(() => import('./TabBadge.tsx'));
 
 export const chat: AppFeature = {
   name: 'chat',
@@ -14,8 +17,7 @@ export const chat: AppFeature = {
     { path: '/chat/:id', Screen: lazy(() => import('./ChatScreen.tsx')), hidesTabs: true },
   ],
   slots: {
-    background: lazy(() => import('./ChatBackground.tsx')),
-    homeTabBadge: lazy(() => import('./TabBadge.tsx')),
-    signOutWarning: lazy(() => import('./UnsentWarning.tsx')),
+    background: part(() => import('./ChatBackground.tsx')),
+    signOutWarning: part(() => import('./UnsentWarning.tsx')),
   },
 };

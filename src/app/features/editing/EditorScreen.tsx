@@ -1,13 +1,13 @@
 import { arrowUndoOutline, trashOutline } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { Problem } from '../../../contract/problem.ts';
-import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Field } from '../../ui/Form.tsx';
 import { Failure } from '../../ui/Notice.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Confirm } from '../../ui/Sheet.tsx';
 import { Loaded } from '../../ui/States.tsx';
+import { AudioField } from '../walkabouts/index.ts';
 import type { Editor } from './editor.ts';
 import { ObstacleSheet } from './ObstacleSheet.tsx';
 
@@ -107,8 +107,7 @@ export function AudioSection<Values extends { audioUrl: string | null }>({
   return (
     <div className="stack">
       <Failure error={editor.errorOf('audioUrl')} />
-      <Slot
-        name="audioField"
+      <AudioField
         audioUrl={editor.data?.audioUrl ?? null}
         upload={editor.audio}
         onRemove={() => editor.change({ audioUrl: null } as Partial<Values>)}

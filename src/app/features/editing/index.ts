@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export const editing: AppFeature = {
@@ -10,5 +11,5 @@ export const editing: AppFeature = {
     { path: '/staff/guides/:id', Screen: lazy(() => import('./GuideEditorScreen.tsx')), hidesTabs: true },
     { path: '/staff/import', Screen: lazy(() => import('./ImportScreen.tsx')), hidesTabs: true },
   ],
-  slots: { staffTools: lazy(() => import('./EditorTools.tsx')) },
+  slots: { staffTools: part(() => import('./EditorTools.tsx')) },
 };

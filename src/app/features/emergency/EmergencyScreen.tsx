@@ -87,7 +87,7 @@ export function EmergencyScreen(): ReactNode {
           )}
         </div>
         <Boundary instead={<p>The request form did not load. Calls do not need it.</p>}>
-          <Slot name="emergencyHelp" />
+          <Slot name="assist.AskForHelp" />
         </Boundary>
         <p className="soft call-source">
           {countries.map((each) => (

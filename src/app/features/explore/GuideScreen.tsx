@@ -29,7 +29,7 @@ export default function GuideScreen(): ReactNode {
         <h2 dir="auto">{guide.title}</h2>
         {guide.summary !== '' && <p dir="auto">{guide.summary}</p>}
         {guide.audioUrl && (
-          <Slot name="audioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />
+          <Slot name="walkabouts.AudioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />
         )}
       </div>
       <GuideBody guide={guide} />

@@ -115,7 +115,7 @@ export default function ListingScreen(): ReactNode {
         <Heading listing={listing} />
         <Actions listing={listing} />
         {listing.audioUrl && (
-          <Slot name="audioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />
+          <Slot name="walkabouts.AudioGuide" audioUrl={listing.audioUrl} title={title} path={listingPath(id)} />
         )}
       </div>
       {(listing.description !== '' || tags.length + facilities.length > 0) && (
@@ -143,7 +143,7 @@ export default function ListingScreen(): ReactNode {
         )}
       </Section>
       <Contact listing={listing} />
-      <Slot name="listingEnd" listing={listing} />
+      <Slot name="plans.AskAboutPlace" listing={listing} />
       {guides.length > 0 && (
         <Section title="In these guides">
           <GuideRows guides={guides} />

@@ -135,7 +135,7 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
     <Section title="Places" action={count}>
       <FilterChips {...{ nearestFirst, openNow, favourites, region, locate, onChange }} fix={near} />
       {favourites && found && q === '' && !category && !openNow && (
-        <Slot name="favourites" regionId={catalogue.regionId} count={found.length} />
+        <Slot name="plans.FavouritesWalk" regionId={catalogue.regionId} count={found.length} />
       )}
       {!found && <Loading />}
       {found?.length === 0 && <NoPlaces filters={filters} onChange={onChange} />}

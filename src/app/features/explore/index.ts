@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export { CategoryChips } from './CategoryChips.tsx';
@@ -24,5 +25,5 @@ export const explore: AppFeature = {
     { path: '/explore/listings/:id/driver', Screen: lazy(() => import('./DriverScreen.tsx')), hidesTabs: true },
     { path: '/explore/guides/:id', Screen: lazy(() => import('./GuideScreen.tsx')) },
   ],
-  slots: { background: lazy(() => import('./ExploreBackground.tsx')) },
+  slots: { background: part(() => import('./ExploreBackground.tsx')) },
 };

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export const feed: AppFeature = {
@@ -14,7 +15,7 @@ export const feed: AppFeature = {
     { path: '/my-posts', Screen: lazy(() => import('./OwnPosts.tsx')), hidesTabs: true },
   ],
   slots: {
-    background: lazy(() => import('./FeedBackground.tsx')),
-    profileSections: lazy(async () => ({ default: (await import('./OwnPosts.tsx')).OwnPostsSection })),
+    background: part(() => import('./FeedBackground.tsx')),
+    profileSections: part(async () => ({ default: (await import('./OwnPosts.tsx')).OwnPostsSection })),
   },
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 const controls = () => import('./Controls.tsx');
@@ -6,9 +6,9 @@ const controls = () => import('./Controls.tsx');
 export const notifications: AppFeature = {
   name: 'notifications',
   slots: {
-    background: lazy(() => import('./NotificationsBackground.tsx')),
-    profileSections: lazy(async () => ({ default: (await controls()).NotificationsSwitch })),
-    chatWaiting: lazy(async () => ({ default: (await controls()).OfferWhileWaiting })),
-    staffWork: lazy(async () => ({ default: (await controls()).OfferOnDuty })),
+    background: part(() => import('./NotificationsBackground.tsx')),
+    profileSections: part(async () => ({ default: (await controls()).NotificationsSwitch })),
+    chatWaiting: part(async () => ({ default: (await controls()).OfferWhileWaiting })),
+    staffWork: part(async () => ({ default: (await controls()).OfferOnDuty })),
   },
 };

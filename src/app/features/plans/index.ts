@@ -1,14 +1,14 @@
-import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export const plans: AppFeature = {
   name: 'plans',
   slots: {
-    cardPicker: lazy(() => import('./CardPicker.tsx')),
-    chatCard: lazy(() => import('./ChatCard.tsx')),
-    afterCards: lazy(() => import('./ChatWalk.tsx')),
-    favourites: lazy(() => import('./FavouritesWalk.tsx')),
-    listingEnd: lazy(() => import('./AskAboutPlace.tsx')),
-    privateWalk: lazy(() => import('./ClosedStops.tsx')),
+    'plans.CardPicker': part(() => import('./CardPicker.tsx')),
+    'plans.ChatCard': part(() => import('./ChatCard.tsx')),
+    'plans.ChatWalk': part(() => import('./ChatWalk.tsx')),
+    'plans.FavouritesWalk': part(() => import('./FavouritesWalk.tsx')),
+    'plans.AskAboutPlace': part(() => import('./AskAboutPlace.tsx')),
+    'plans.ClosedStops': part(() => import('./ClosedStops.tsx')),
   },
 };

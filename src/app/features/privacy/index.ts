@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export const privacy: AppFeature = {
@@ -6,5 +7,5 @@ export const privacy: AppFeature = {
   screens: [
     { path: '/delete-account', Screen: lazy(() => import('./DeleteScreen.tsx')), for: 'anyone', hidesTabs: true },
   ],
-  slots: { accountRows: lazy(() => import('./PrivacyRows.tsx')) },
+  slots: { accountRows: part(() => import('./PrivacyRows.tsx')) },
 };

@@ -1,9 +1,9 @@
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type City, countryName, type Region, regionCovering } from '../../../contract/regions.ts';
-import { Slot } from '../../runtime/slots.tsx';
 import { Card, List, Row, Section } from '../../ui/List.tsx';
 import { Badge } from '../../ui/Notice.tsx';
+import { UncoveredCity } from '../emergency/index.ts';
 
 export interface Found {
   title: string;
@@ -31,7 +31,7 @@ export function FoundCities({
           <p role="status">
             <strong>{uncovered.name} is not covered yet.</strong> You can choose one of the regions below.
           </p>
-          <Slot name="uncoveredCity" city={uncovered} />
+          <UncoveredCity city={uncovered} />
         </Card>
       )}
       <List>

@@ -1,10 +1,15 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 import { SuspensionNotice } from './SuspensionNotice.tsx';
 
 export const BlockSheet = lazy(() => import('./BlockSheet.tsx'));
 export const ReportSheet = lazy(() => import('./ReportSheet.tsx'));
 export { SuspensionNotice };
+
+export const TermsNote = part(() => import('./TermsNote.tsx'));
+
+export const ChatSafety = part(() => import('./ChatSafety.tsx'));
 
 export const safety: AppFeature = {
   name: 'safety',
@@ -15,11 +20,9 @@ export const safety: AppFeature = {
   ],
   slots: {
     askTop: SuspensionNotice,
-    signUp: lazy(() => import('./TermsNote.tsx')),
-    chatActions: lazy(() => import('./ChatSafety.tsx')),
-    staffTools: lazy(() => import('./ReportsRow.tsx')),
-    profileRows: lazy(async () => ({ default: (await import('./ReportsRow.tsx')).AdministratorsRow })),
+    staffTools: part(() => import('./ReportsRow.tsx')),
+    profileRows: part(async () => ({ default: (await import('./ReportsRow.tsx')).AdministratorsRow })),
     profileSections: SuspensionNotice,
-    accountRows: lazy(() => import('./SafetyRows.tsx')),
+    accountRows: part(() => import('./SafetyRows.tsx')),
   },
 };

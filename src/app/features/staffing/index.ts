@@ -1,15 +1,16 @@
 import { lazy } from 'react';
+import { part } from '../../runtime/part.tsx';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export const staffing: AppFeature = {
   name: 'staffing',
   screens: [{ path: '/saved-replies', Screen: lazy(() => import('./SavedRepliesScreen.tsx')), hidesTabs: true }],
   slots: {
-    askButton: lazy(() => import('./CoverLine.tsx')),
-    chatWaiting: lazy(() => import('./WaitingCover.tsx')),
-    staffWork: lazy(() => import('./Shift.tsx')),
-    staffTools: lazy(() => import('./SavedRepliesRow.tsx')),
-    expertTools: lazy(() => import('./ReplyPicker.tsx')),
-    signOutWarning: lazy(() => import('./OnDutyWarning.tsx')),
+    'staffing.CoverLine': part(() => import('./CoverLine.tsx')),
+    chatWaiting: part(() => import('./WaitingCover.tsx')),
+    staffWork: part(() => import('./Shift.tsx')),
+    staffTools: part(() => import('./SavedRepliesRow.tsx')),
+    'staffing.ReplyPicker': part(() => import('./ReplyPicker.tsx')),
+    signOutWarning: part(() => import('./OnDutyWarning.tsx')),
   },
 };

@@ -131,7 +131,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
           <Guidance position={position} stop={heading} isLast={heading.order === walk.stopCount} />
         )}
         <StraightLines to={walk.straightTo} />
-        {walk.isPrivate && <Slot name="privateWalk" walk={walk} fromOrder={stop.order} />}
+        {walk.isPrivate && <Slot name="plans.ClosedStops" walk={walk} fromOrder={stop.order} />}
         {children}
         {walk.stops.some(({ audioUrl }) => audioUrl) && (
           <Card>

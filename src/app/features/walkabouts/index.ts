@@ -1,11 +1,14 @@
 import { lazy } from 'react';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
+import { part } from '../../runtime/part.tsx';
 import type { Session } from '../../runtime/session.ts';
 import type { AppFeature } from '../../runtime/slots.tsx';
 
 export async function receivePrivateWalk(session: Session, walk: Walkabout): Promise<void> {
   await (await import('./private-walk.ts')).receive(session, walk);
 }
+
+export const AudioField = part(() => import('./editor/AudioField.tsx'));
 
 export const walkabouts: AppFeature = {
   name: 'walkabouts',
@@ -20,12 +23,11 @@ export const walkabouts: AppFeature = {
     },
   ],
   slots: {
-    banner: lazy(() => import('./editor/UploadsBanner.tsx')),
-    signOutWarning: lazy(() => import('./editor/UploadsWarning.tsx')),
-    dock: lazy(() => import('./player/MiniPlayer.tsx')),
-    audioGuide: lazy(() => import('./player/AudioGuide.tsx')),
-    audioField: lazy(() => import('./editor/AudioField.tsx')),
-    profileSections: lazy(() => import('./downloads/DownloadList.tsx')),
-    staffTools: lazy(() => import('./editor/EditorRow.tsx')),
+    banner: part(() => import('./editor/UploadsBanner.tsx')),
+    signOutWarning: part(() => import('./editor/UploadsWarning.tsx')),
+    'walkabouts.MiniPlayer': part(() => import('./player/MiniPlayer.tsx')),
+    'walkabouts.AudioGuide': part(() => import('./player/AudioGuide.tsx')),
+    profileSections: part(() => import('./downloads/DownloadList.tsx')),
+    staffTools: part(() => import('./editor/EditorRow.tsx')),
   },
 };

@@ -1,0 +1,20 @@
+import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
+import { useStore } from './context.ts';
+import { hasStarted } from './started.ts';
+
+/** Something that one feature shows on another's screen. Its code loads once the first screen has been painted. */
+/* @__NO_SIDE_EFFECTS__ */
+export function part<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+): ComponentType<Props> {
+  const Part = lazy(load);
+  return function LatePart(props: Props): ReactNode {
+    return (
+      useStore(hasStarted) && (
+        <Suspense>
+          <Part {...props} />
+        </Suspense>
+      )
+    );
+  };
+}
