@@ -1,7 +1,7 @@
 import { mkdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { fold } from '../src/contract/text.ts';
+import { fold } from '../src/contract/values/text.ts';
 import { packagePath } from '../src/server/paths.ts';
 import { GAZETTEER_FILE } from '../src/server/ports/geocoder/gazetteer.ts';
 

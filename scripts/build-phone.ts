@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { kebabCase } from 'es-toolkit';
-import { firebaseUrl } from '../src/contract/providers.ts';
+import { firebaseUrl } from '../src/contract/system/providers.ts';
 import { CONTENT_SECURITY_POLICY } from '../src/server/http/security-headers.ts';
 import { packagePath } from '../src/server/paths.ts';
 import { readSettings } from '../src/server/settings.ts';

@@ -17,7 +17,7 @@ const STEPS: Step[] = [
   {
     name: 'gazetteer',
     label: 'Indexing the world’s cities',
-    inputs: ['scripts/build-gazetteer.ts', 'src/contract/text.ts'],
+    inputs: ['scripts/build-gazetteer.ts', 'src/contract/values/text.ts'],
     run: buildGazetteer,
   },
   {

@@ -1,6 +1,6 @@
 import { setupIonicReact } from '@ionic/react';
 import * as z from 'zod';
-import { keepEnterForIme } from './ui/ime.ts';
+import { keepEnterForIme } from './ui/forms/ime.ts';
 
 // The content security policy forbids the code that zod would otherwise generate.
 z.config({ jitless: true });

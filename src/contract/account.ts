@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { endpoint, Id, NoReply, Role, Timestamp } from './endpoint.ts';
 import { fieldProblem, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
-import { fitsLength, fold, requiredText, textUpTo, withoutInvisibles } from './text.ts';
+import { fitsLength, fold, requiredText, textUpTo, withoutInvisibles } from './values/text.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 

@@ -3,7 +3,7 @@ import { User } from './account.ts';
 import { ChatCategory } from './chat.ts';
 import { ById, Cursor, endpoint, Id, Paged, pageOf, queryNumber, Role, Timestamp } from './endpoint.ts';
 import { City, CountryCode, Region } from './regions.ts';
-import { requiredText, textUpTo } from './text.ts';
+import { requiredText, textUpTo } from './values/text.ts';
 
 const MAX_REPORT_DAYS = 90;
 

@@ -3,7 +3,7 @@ import { ChatCategory, MAX_MESSAGE_LENGTH } from './chat.ts';
 import { ById, endpoint, Id, queryNumber, Timestamp } from './endpoint.ts';
 import { FoundListing, QueryTime } from './explore/api.ts';
 import { Lat, Lon } from './geo.ts';
-import { textUpTo } from './text.ts';
+import { textUpTo } from './values/text.ts';
 
 const PlaceItem = FoundListing.extend({
   kind: z.literal('listing'),

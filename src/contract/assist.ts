@@ -5,8 +5,8 @@ import { ById, CallOrder, ClientId, endpoint, Id, NoReply, Paged, pageOf, Timest
 import { distanceM, Lat, Lon, type Position } from './geo.ts';
 import { eventKind } from './realtime.ts';
 import { centreOf, nearestRegion } from './regions.ts';
-import { requiredText, textUpTo } from './text.ts';
-import { MINUTE_MS } from './time.ts';
+import { requiredText, textUpTo } from './values/text.ts';
+import { MINUTE_MS } from './values/time.ts';
 
 const MAX_FIX_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = 120_000;

@@ -3,7 +3,7 @@ import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, queryNumber, type
 import { Lat, Lon } from './geo.ts';
 import { MediaUrl } from './media.ts';
 import { eventKind } from './realtime.ts';
-import { requiredText, textUpTo } from './text.ts';
+import { requiredText, textUpTo } from './values/text.ts';
 
 export const MAX_MESSAGE_LENGTH = 1600;
 export const MESSAGE_PAGE_SIZE = 100;

@@ -3,7 +3,7 @@ import { Id } from './endpoint.ts';
 import { Facilities } from './explore/facilities.ts';
 import { Lat, Lon } from './geo.ts';
 import { MediaUrl } from './media.ts';
-import { requiredText, textUpTo } from './text.ts';
+import { requiredText, textUpTo } from './values/text.ts';
 
 export const LISTING_CATEGORIES = ['food', 'stay', 'shop', 'sight', 'transport', 'health'] as const;
 export const ListingCategory = z.enum(LISTING_CATEGORIES, 'Choose food, stay, shop, sight, transport or health.');

@@ -5,7 +5,7 @@ import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
 import { MediaUrl, Photo } from './media.ts';
 import { conflict, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
-import { countOf, requiredText, textUpTo } from './text.ts';
+import { countOf, requiredText, textUpTo } from './values/text.ts';
 
 export const MAX_POST_LENGTH = 500;
 export const FEED_PAGE_SIZE = 20;

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import * as z from 'zod';
 import { endpoint, Id, pageOf } from './endpoint.ts';
 import { distanceM, Lat, Lon, type Position, PositionQuery } from './geo.ts';
-import { requiredText } from './text.ts';
+import { requiredText } from './values/text.ts';
 
 export const REGION_REACH_M = 50_000;
 

@@ -3,7 +3,7 @@ import type { ChatCategory } from './chat.ts';
 import { ById, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Post } from './feed.ts';
 import { eventKind } from './realtime.ts';
-import { requiredText } from './text.ts';
+import { requiredText } from './values/text.ts';
 
 export const REPORTS_TO_HIDE = 3;
 /** How many of the other side's latest messages go with the report of a local chat. */

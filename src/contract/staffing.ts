@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { ANSWERING_ROLES, ChatCategory } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
 import { eventKind } from './realtime.ts';
-import { requiredText } from './text.ts';
-import { MINUTE_MS } from './time.ts';
+import { requiredText } from './values/text.ts';
+import { MINUTE_MS } from './values/time.ts';
 
 export const MAX_SAVED_REPLIES = 50;
 const MAX_SAVED_REPLY_LENGTH = 1000;

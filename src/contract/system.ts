@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { endpoint, Role } from './endpoint.ts';
 import { Position } from './geo.ts';
-import { EsriSettings, FirebaseSettings, TwilioSettings } from './providers.ts';
-import { DEFAULT_RETENTION_DAYS } from './retention.ts';
+import { DEFAULT_RETENTION_DAYS } from './privacy/retention.ts';
+import { EsriSettings, FirebaseSettings, TwilioSettings } from './system/providers.ts';
 
 export const Demo = z.object({
   accounts: z.array(z.object({ role: Role, displayName: z.string(), email: z.string(), password: z.string() })),

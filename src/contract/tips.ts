@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
-import { requiredText } from './text.ts';
+import { requiredText } from './values/text.ts';
 
 const MAX_TIP_TITLE_LENGTH = 80;
 

@@ -7,4 +7,4 @@ export interface Clock {
   doubtedSince?(): number | undefined;
 }
 
-export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../contract/time.ts';
+export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../contract/values/time.ts';

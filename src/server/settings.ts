@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DEFAULT_RETENTION_DAYS } from '../contract/retention.ts';
+import { DEFAULT_RETENTION_DAYS } from '../contract/privacy/retention.ts';
 import { SetupError } from './setup-error.ts';
 
 const Port = z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be at most 65535');

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { createOutbox } from '../../src/app/features/chat/outbox.ts';
+import { createOutbox } from '../../src/app/features/chat/on-device/outbox.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { mediaApi } from '../../src/contract/media.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/server/clock.ts';

@@ -4,8 +4,8 @@ import { expect, inject } from 'vitest';
 import { answersApi } from '../../src/contract/answers.ts';
 import { chatApi, isRemoved, messageAdded } from '../../src/contract/chat.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
-import { plansApi } from '../../src/contract/plans.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
+import { privateWalksApi } from '../../src/contract/private-walks.ts';
 import { tipsApi } from '../../src/contract/tips.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { evaluate, importCities } from '../answers/evaluation.ts';
@@ -20,7 +20,7 @@ import { PORTO } from '../support/world.ts';
 const ask = (person, q, query = {}, id = 'porto') =>
   person.api(answersApi.answer, { params: { id }, query: { q, ...query } });
 const review = (editor, { id }, decision) => editor.api(tipsApi.review, { params: { id }, body: { decision } });
-const walkOf = (traveller, { id }, body = {}) => traveller.api(plansApi.fromChat, { params: { id }, body });
+const walkOf = (traveller, { id }, body = {}) => traveller.api(privateWalksApi.fromChat, { params: { id }, body });
 const deleteAccount = (person) => person.api(privacyApi.deleteMe, { body: { password: PASSWORD } });
 
 async function exportOf(person) {
@@ -93,7 +93,7 @@ test('a chat’s places become a private walk along the streets, in order, with 
   const back = await walkOf(traveller, chat, { start: at(3, 7) });
   expect([back.id, back.stops[0].title]).toEqual([walk.id, 'Far']);
   for (const { id } of [far, await putListing(world)]) await traveller.api(exploreApi.addFavourite, { params: { id } });
-  expect(await traveller.api(plansApi.fromFavourites, { params: { id: 'porto' }, body: {} })).toMatchObject({
+  expect(await traveller.api(privateWalksApi.fromFavourites, { params: { id: 'porto' }, body: {} })).toMatchObject({
     stopCount: 2,
   });
 });

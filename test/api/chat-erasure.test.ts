@@ -1,9 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect } from 'vitest';
-import { SavedTimeline } from '../../src/app/features/chat/copies.ts';
-import { createListFollower } from '../../src/app/features/chat/follow-list.ts';
-import { createTimeline } from '../../src/app/features/chat/timeline.ts';
+import { SavedTimeline } from '../../src/app/features/chat/on-device/copies.ts';
+import { createListFollower } from '../../src/app/features/chat/on-device/follow-list.ts';
+import { createTimeline } from '../../src/app/features/chat/on-device/timeline.ts';
 import { chatApi, isRemoved } from '../../src/contract/chat.ts';
 import { Unreachable } from '../../src/contract/client.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { createOutbox } from '../../src/app/features/chat/outbox.ts';
-import { createTimeline } from '../../src/app/features/chat/timeline.ts';
+import { createOutbox } from '../../src/app/features/chat/on-device/outbox.ts';
+import { createTimeline } from '../../src/app/features/chat/on-device/timeline.ts';
 import { chatApi } from '../../src/contract/chat.ts';
 import { Unreachable } from '../../src/contract/client.ts';
 import { openWorld, test } from '../support/api.ts';

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
+import { invitationsApi } from '../../src/contract/account/invitations.ts';
 import { accountApi } from '../../src/contract/account.ts';
 import { adminApi } from '../../src/contract/admin.ts';
-import { invitationsApi } from '../../src/contract/invitations.ts';
 import { privacyApi } from '../../src/contract/privacy.ts';
 import { DAY_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { expectProblem, test } from '../support/api.ts';

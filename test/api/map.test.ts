@@ -3,7 +3,7 @@ import { truncateSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { text as textOf } from 'node:stream/consumers';
 import { expect, onTestFinished } from 'vitest';
-import { openStreets } from '../../src/app/runtime/streets.ts';
+import { openStreets } from '../../src/app/features/map/streets.ts';
 import { distanceM } from '../../src/contract/geo.ts';
 import { mapApi } from '../../src/contract/map.ts';
 import { seedMap } from '../../src/server/demo/map.ts';

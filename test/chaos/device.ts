@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { createOutbox } from '../../src/app/features/chat/outbox.ts';
-import { createTimeline } from '../../src/app/features/chat/timeline.ts';
+import { createOutbox } from '../../src/app/features/chat/on-device/outbox.ts';
+import { createTimeline } from '../../src/app/features/chat/on-device/timeline.ts';
 import { createWebSocketRealtime } from '../../src/app/ports/realtime/websocket.ts';
 import { conversationChanged, messageAdded } from '../../src/contract/chat.ts';
 import { createClient, isTemporary, Unreachable } from '../../src/contract/client.ts';

@@ -8,9 +8,9 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { deploy } from '../../bench/deployment.ts';
 import { accountApi, accountChanged } from '../../src/contract/account.ts';
 import { editingApi } from '../../src/contract/editing.ts';
+import { osmImportApi } from '../../src/contract/map/osm-import.ts';
 import { mediaApi } from '../../src/contract/media.ts';
-import { osmImportApi } from '../../src/contract/osm-import.ts';
-import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
+import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
 import { changeUser } from '../../src/server/features/account/index.ts';
 import { expectProblem } from '../support/api.ts';
 import { photoBlob } from '../support/files.ts';

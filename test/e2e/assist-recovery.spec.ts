@@ -2,7 +2,7 @@ import { accountApi } from '../../src/contract/account.ts';
 import { escalationApi } from '../../src/contract/assist/escalation.ts';
 import { assistApi } from '../../src/contract/assist.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
-import { MINUTE_MS } from '../../src/contract/time.ts';
+import { MINUTE_MS } from '../../src/contract/values/time.ts';
 import { changeUser } from '../../src/server/features/account/index.ts';
 import { acceptedRequest, readRequest, requestHelp, setStatus } from '../support/assist.ts';
 import { button, checkScreen, expect, field, link, openTab, test, text } from '../support/browser.ts';

@@ -1,7 +1,7 @@
 import { audioApi } from '../../src/contract/audio.ts';
 import { listingPath } from '../../src/contract/explore.ts';
 import { mediaIdOf } from '../../src/contract/media.ts';
-import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
+import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { removeMedia } from '../../src/server/features/media/index.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';

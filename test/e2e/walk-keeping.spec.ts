@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { audioApi } from '../../src/contract/audio.ts';
-import { DAY_MS } from '../../src/contract/time.ts';
-import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
+import { DAY_MS } from '../../src/contract/values/time.ts';
+import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../src/contract/walkabouts.ts';
 import { savePrivateWalk } from '../../src/server/features/walkabouts/index.ts';
 import { button, checkScreen, expect, field, link, linkWith, openTab, test, text } from '../support/browser.ts';

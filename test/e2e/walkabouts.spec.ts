@@ -1,5 +1,5 @@
 import { audioApi } from '../../src/contract/audio.ts';
-import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
+import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { putGuide, putListing } from '../support/listings.ts';
 import { change, publish, publishWalk, STOPS, tone } from '../support/walks.ts';

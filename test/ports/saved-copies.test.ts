@@ -1,7 +1,7 @@
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { expireSavedRequests } from '../../src/app/features/assist/expiry.ts';
-import { expireSavedChats } from '../../src/app/features/chat/expiry.ts';
-import { createOutbox } from '../../src/app/features/chat/outbox.ts';
+import { expireSavedChats } from '../../src/app/features/chat/on-device/expiry.ts';
+import { createOutbox } from '../../src/app/features/chat/on-device/outbox.ts';
 import { createSessions } from '../../src/app/runtime/session.ts';
 import { createStore } from '../../src/app/runtime/store.ts';
 import { assistApi } from '../../src/contract/assist.ts';

@@ -8,7 +8,7 @@ import { Answer } from '../../src/contract/answers.ts';
 import { openStateAt } from '../../src/contract/explore/hours.ts';
 import { ListingFields } from '../../src/contract/explore.ts';
 import { distanceM } from '../../src/contract/geo.ts';
-import { closedStops, walkingOrder } from '../../src/contract/plans.ts';
+import { closedStops, walkingOrder } from '../../src/contract/private-walks.ts';
 import { QUESTIONS } from '../answers/evaluation.ts';
 
 const REGION = { name: 'Madrid', timezone: 'Europe/Madrid', countryCode: 'ES', centreLat: 40, centreLon: -3 };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createDrafts } from '../../src/app/features/chat/drafts.ts';
+import { createDrafts } from '../../src/app/features/chat/on-device/drafts.ts';
 import { createMemorySaved } from '../support/memory-saved.ts';
 
 const card = { kind: 'listing', id: 'cafe', title: 'Majestic' };

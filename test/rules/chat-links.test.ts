@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findLinks } from '../../src/app/features/chat/links.ts';
+import { findLinks } from '../../src/app/features/chat/conversation/links.ts';
 
 const linksIn = (text, countryCode, emergencyNumber = '112') =>
   findLinks(text, { countryCode, emergencyNumber }).map(({ start, end, href }) => [text.slice(start, end), href]);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { readCoordinates, readLatAndLon } from '../../src/contract/coordinates.ts';
+import { readCoordinates, readLatAndLon } from '../../src/contract/geo/coordinates.ts';
 
 const near = (lat, lon) => ({ value: { lat: expect.closeTo(lat, 4), lon: expect.closeTo(lon, 4) } });
 

@@ -8,7 +8,7 @@ import {
   Evidence,
   ifCurrent,
 } from '../../src/app/features/emergency/evidence.ts';
-import { MINUTE_MS } from '../../src/contract/time.ts';
+import { MINUTE_MS } from '../../src/contract/values/time.ts';
 
 const JERUSALEM = { lat: 31.78, lon: 35.2 };
 const KYRENIA = { lat: 35.34, lon: 33.32 };

@@ -11,7 +11,7 @@ import {
 import { createFeed } from '../../src/app/features/feed/feed.ts';
 import { createSmiles, withWanted } from '../../src/app/features/feed/smiles.ts';
 import { feedApi } from '../../src/contract/feed.ts';
-import { linesOf } from '../../src/contract/lines.ts';
+import { linesOf } from '../../src/contract/values/lines.ts';
 import { createMemorySaved } from '../support/memory-saved.ts';
 
 test('however taps and replies interleave, a smile shows the last tap and ends as the server has it', async () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { distanceM, formatDistance } from '../../src/contract/geo.ts';
 import { isWithinReach } from '../../src/contract/regions.ts';
-import { countCharacters, fitsLength, fold } from '../../src/contract/text.ts';
+import { countCharacters, fitsLength, fold } from '../../src/contract/values/text.ts';
 
 test('a length counts each visible character once, however it is encoded', () => {
   const character = fc.constantFrom('a', 'é', 'e\u0301', '東', '👍🏽', '👨‍👩‍👧‍👦', '🇵🇹');

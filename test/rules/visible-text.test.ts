@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DisplayName } from '../../src/contract/account.ts';
-import { hasVisibleText, requiredText } from '../../src/contract/text.ts';
+import { hasVisibleText, requiredText } from '../../src/contract/values/text.ts';
 
 const BLANKS = [
   ...' \n\t\u00a0\u00ad\u0085\u0301\u115f\u180e\u200b\u200d\u202e\u2060\u2800\u3000\u3164\ufe0f\ufeff\uffa0\u{e0041}',

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { escalationApi } from '../../src/contract/assist/escalation.ts';
 import { emergencyApi } from '../../src/contract/emergency.ts';
 import { exploreApi } from '../../src/contract/explore/api.ts';
-import { osmImportApi } from '../../src/contract/osm-import.ts';
+import { osmImportApi } from '../../src/contract/map/osm-import.ts';
 import { safetyApi } from '../../src/contract/safety.ts';
 import { staffingApi } from '../../src/contract/staffing.ts';
 import { backUp } from '../../src/server/backup/back-up.ts';

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { memoize } from 'es-toolkit';
-import { draftsApi } from '../../src/contract/walkabout-drafts.ts';
+import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
 import { convertAudio } from '../../src/server/features/audio/convert.ts';
 import { storeRecording } from '../../src/server/features/audio/index.ts';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import * as z from 'zod';
-import { retentionCutoff } from '../../contract/retention.ts';
+import { retentionCutoff } from '../../contract/privacy/retention.ts';
 import { useSession } from './context.ts';
 import type { Session } from './session.ts';
 

@@ -8,6 +8,7 @@ export function part<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ): ComponentType<Props> {
   const Part = lazy(load);
+  // biome-ignore lint/correctness/noComponentHookFactories: like `lazy`, it is called once, at module level
   return function LatePart(props: Props): ReactNode {
     return (
       useStore(hasStarted) && (

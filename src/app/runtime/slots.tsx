@@ -30,15 +30,15 @@ interface NamedSlots {
   'assist.AskForHelp': object;
   'assist.ChatTop': { conversation: Conversation };
   'emergency.SosButton': object;
-  'plans.AskAboutPlace': { listing: Business };
-  'plans.CardPicker': { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
-  'plans.ChatCard': { card: ChatCard; regionId: string };
+  'private-walks.AskAboutPlace': { listing: Business };
+  'private-walks.CardPicker': { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
+  'private-walks.ChatCard': { card: ChatCard; regionId: string };
   /** For the traveller, under the messages of a chat that has cards. */
-  'plans.ChatWalk': { conversation: Conversation; cards: ChatCard[] };
+  'private-walks.ChatWalk': { conversation: Conversation; cards: ChatCard[] };
   /** Under the map. `fromOrder` is the current stop. */
-  'plans.ClosedStops': { walk: Walkabout; fromOrder: number };
+  'private-walks.ClosedStops': { walk: Walkabout; fromOrder: number };
   /** Above the list of all a region's favourites. */
-  'plans.FavouritesWalk': { regionId: string; count: number };
+  'private-walks.FavouritesWalk': { regionId: string; count: number };
   'staffing.CoverLine': { category: ChatCategory };
   /** In the sheet beside an expert's text box. `insert` adds to what is typed there. */
   'staffing.ReplyPicker': { insert(text: string): void };

@@ -2,7 +2,7 @@ import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useMatch } from 'react-router-dom';
 import { useIsOnline } from '../runtime/context.ts';
-import { Notice } from '../ui/Notice.tsx';
+import { Notice } from '../ui/feedback/Notice.tsx';
 
 export function OfflineBanner(): ReactNode {
   // A chat has its own words for it.

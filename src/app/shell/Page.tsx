@@ -6,9 +6,9 @@ import { Boundary } from '../runtime/Boundary.tsx';
 import { MayMoveContext } from '../runtime/navigation.tsx';
 import { IsOnTopContext } from '../runtime/shown.ts';
 import { hasStarted, startOncePainted } from '../runtime/started.ts';
-import { Button } from '../ui/Button.tsx';
-import { Screen } from '../ui/Screen.tsx';
-import { Empty, Loading } from '../ui/States.tsx';
+import { Button } from '../ui/controls/Button.tsx';
+import { Empty, Loading } from '../ui/feedback/States.tsx';
+import { Screen } from '../ui/layout/Screen.tsx';
 
 /** A screen that breaks still leaves its header, and with it the emergency number. */
 function Broken(): ReactNode {

@@ -13,7 +13,7 @@ import { isStaff } from '../../contract/account.ts';
 import { TabBadge } from '../features/chat/index.ts';
 import { Boundary } from '../runtime/Boundary.tsx';
 import { useUser } from '../runtime/context.ts';
-import { Icon } from '../ui/Icon.tsx';
+import { Icon } from '../ui/controls/Icon.tsx';
 import { signedInScreens, toRoute } from './routes.tsx';
 import './Tabs.css';
 

@@ -4,8 +4,8 @@ import { SERVER_TIME_HEADER } from '../../contract/client.ts';
 import { useOptionalSession, useStore } from '../runtime/context.ts';
 import type { Session } from '../runtime/session.ts';
 import { createStore, type Store } from '../runtime/store.ts';
-import { Button } from '../ui/Button.tsx';
-import { Notice } from '../ui/Notice.tsx';
+import { Button } from '../ui/controls/Button.tsx';
+import { Notice } from '../ui/feedback/Notice.tsx';
 
 /** Whether the server's page names other code than this page runs. */
 async function findIfOutdated(): Promise<boolean> {

@@ -10,8 +10,8 @@ import { explore } from '../features/explore/index.ts';
 import { feed } from '../features/feed/index.ts';
 import { map } from '../features/map/index.ts';
 import { notifications } from '../features/notifications/index.ts';
-import { plans } from '../features/plans/index.ts';
 import { privacy } from '../features/privacy/index.ts';
+import { privateWalks } from '../features/private-walks/index.ts';
 import { regions } from '../features/regions/index.ts';
 import { safety } from '../features/safety/index.ts';
 import { staffing } from '../features/staffing/index.ts';
@@ -36,7 +36,7 @@ export const features: AppFeature[] = [
   explore,
   editing,
   answers,
-  plans,
+  privateWalks,
   tips,
   safety,
   feed,

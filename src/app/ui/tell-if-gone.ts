@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useIsOnTop } from '../runtime/shown.ts';
-import { showToast } from './toast.ts';
+import { showToast } from './feedback/toast.ts';
 
 /** For the outcome of slow work, which its own screen shows unless the person has left it. */
 export function useTellIfGone(): (message: string) => void {

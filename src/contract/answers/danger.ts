@@ -1,4 +1,4 @@
-import { fold } from '../text.ts';
+import { fold } from '../values/text.ts';
 import { DANGER_PHRASES, HARMLESS_PHRASES, LOOKALIKES, OFTEN_MISSPELT } from './danger-phrases.ts';
 import { createSpeller } from './slips.ts';
 

@@ -1,4 +1,4 @@
-import { fold } from '../text.ts';
+import { fold } from '../values/text.ts';
 
 const setOf = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
 

@@ -1,6 +1,6 @@
 import type { HoursRegion } from '../explore/hours.ts';
-import { DAY_MS, HOUR_MS } from '../time.ts';
-import { wallTime } from '../wall-time.ts';
+import { DAY_MS, HOUR_MS } from '../values/time.ts';
+import { wallTime } from '../values/wall-time.ts';
 import { createSpeller } from './slips.ts';
 
 /** Until this hour, the night still belongs to the day before. */

@@ -4,7 +4,7 @@ import { Conversation } from '../chat.ts';
 import { ById, endpoint, Id, NoReply, pageOf, Timestamp } from '../endpoint.ts';
 import { Position } from '../geo.ts';
 import { eventKind } from '../realtime.ts';
-import { HOUR_MS } from '../time.ts';
+import { HOUR_MS } from '../values/time.ts';
 
 /** How long operators see an escalation. */
 export const ESCALATION_LISTED_MS = 6 * HOUR_MS;

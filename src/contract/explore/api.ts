@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ById, CallOrder, Cursor, endpoint, Id, NoReply, pageOf, queryNumber } from '../endpoint.ts';
 import { Business, Guide, ListingCategory } from '../explore.ts';
 import { Lat, Lon } from '../geo.ts';
-import { textUpTo } from '../text.ts';
+import { textUpTo } from '../values/text.ts';
 
 const MAX_QUERY_LENGTH = 200;
 

@@ -1,7 +1,7 @@
 import OpeningHours, { type nominatim_object, type opening_hours_warning_type } from 'opening_hours';
 import type { Region } from '../regions.ts';
-import { DAY_MS, MINUTE_MS } from '../time.ts';
-import type { WallMs } from '../wall-time.ts';
+import { DAY_MS, MINUTE_MS } from '../values/time.ts';
+import type { WallMs } from '../values/wall-time.ts';
 import { readableHours, splitAtMidnight, TAIL_START_MINUTES } from './hours-text.ts';
 
 export type HolidayRegion = Pick<Region, 'countryCode' | 'subdivision'>;

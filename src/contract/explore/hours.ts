@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Region } from '../regions.ts';
-import { DAY_MS } from '../time.ts';
-import { type WallMs, wallTime } from '../wall-time.ts';
+import { DAY_MS } from '../values/time.ts';
+import { type WallMs, wallTime } from '../values/wall-time.ts';
 import { type HolidayRegion, readSpans, type Span } from './hours-spans.ts';
 
 // The library is large, so both the app and the server load this file on demand.

@@ -1,5 +1,5 @@
 import transliterate from '@sindresorhus/transliterate';
-import { fold } from '../text.ts';
+import { fold } from '../values/text.ts';
 
 const PLAIN = /^[a-z0-9]+$/;
 

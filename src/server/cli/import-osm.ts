@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
-import { formatBytes } from '../../contract/bytes.ts';
 import { formatDataDate, IMPORT_STAGES, type ImportProgress, OSM_CREDIT } from '../../contract/map.ts';
+import { formatBytes } from '../../contract/values/bytes.ts';
 import type { Context } from '../context.ts';
 import type { RegionRow } from '../db/tables/regions.ts';
 import { type Imported, type ImportOptions, importOsm, type OsmSource } from '../features/map/index.ts';

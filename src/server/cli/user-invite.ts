@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
+import { describePost, INVITATION_DAYS, NewInvitation } from '../../contract/account/invitations.ts';
 import { ROLES } from '../../contract/endpoint.ts';
-import { describePost, INVITATION_DAYS, NewInvitation } from '../../contract/invitations.ts';
 import { parseInput } from '../../contract/problem.ts';
 import { issueInvitation, listInvitations, withdrawInvitation } from '../features/invitations/index.ts';
 import { SetupError } from '../setup-error.ts';

@@ -14,7 +14,7 @@ import {
   setPassword,
   toUser,
 } from '../features/account/index.ts';
-import { auditPost } from '../features/admin/index.ts';
+import { auditRoleChange } from '../features/admin/index.ts';
 import { SetupError } from '../setup-error.ts';
 import { addResultCommand, printResult, type ResultOptions, toTable, withContext } from './command.ts';
 import { addInviteCommands, oneRegion } from './user-invite.ts';
@@ -66,7 +66,7 @@ export function addUserCommands(program: Command): void {
     const { name, region, password = await askForPassword(), ...details } = parseInput(AddOptions, options);
     await withContext(options, async (ctx) => {
       const row = await createUser(ctx, { ...details, password, displayName: name, dutyRegionId: region });
-      await ctx.db.write((tx) => auditPost(ctx, tx, null, row));
+      await ctx.db.write((tx) => auditRoleChange(ctx, tx, null, row));
       const added = toUser(row);
       printResult(options, added, [`Added ${describe(added)}`]);
     });
@@ -82,7 +82,7 @@ export function addUserCommands(program: Command): void {
         const changes = { displayName: name, dutyRegionId: region, role, admin };
         const changed = await ctx.db.write(async (tx) => {
           const after = await changeUser(ctx, tx, id, changes);
-          await auditPost(ctx, tx, null, after, before);
+          await auditRoleChange(ctx, tx, null, after, before);
           return toUser(after);
         });
         if (password) await setPassword(ctx, id, password);

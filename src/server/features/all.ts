@@ -15,8 +15,8 @@ import { map } from './map/index.ts';
 import { createMediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
 import { operations } from './operations/index.ts';
-import { plans } from './plans/index.ts';
 import { privacy } from './privacy/index.ts';
+import { privateWalks } from './private-walks/index.ts';
 import { realtime } from './realtime/index.ts';
 import { regions } from './regions/index.ts';
 import { safety } from './safety/index.ts';
@@ -43,7 +43,7 @@ const product: Feature[] = [
   editing,
   audio,
   walkabouts,
-  plans,
+  privateWalks,
   tips,
   answers,
   feed,

@@ -1,5 +1,5 @@
 import { adminApi } from '../../../src/contract/admin.ts';
-import { osmImportApi } from '../../../src/contract/osm-import.ts';
+import { osmImportApi } from '../../../src/contract/map/osm-import.ts';
 
 const allowed = ['admin'];
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { answersApi } from '../../../src/contract/answers.ts';
 import { exploreApi } from '../../../src/contract/explore/api.ts';
-import { plansApi } from '../../../src/contract/plans.ts';
+import { privateWalksApi } from '../../../src/contract/private-walks.ts';
 import { tipsApi } from '../../../src/contract/tips.ts';
 import { cardOf, offerOf, offerTip } from '../../support/answers.ts';
 import { putListing } from '../../support/listings.ts';
@@ -13,7 +13,7 @@ const chatOf = async ({ owner, assigned }) => ({ expert: assigned, chat: await a
 export const rows = [
   { endpoint: answersApi.answer, allowed: SIGNED_IN, arrange: inPorto },
   {
-    endpoint: plansApi.fromChat,
+    endpoint: privateWalksApi.fromChat,
     refusals: { assigned: 403 },
     allowed: ['owner'],
     async arrange(cast, world) {
@@ -23,7 +23,7 @@ export const rows = [
     },
   },
   {
-    endpoint: plansApi.fromFavourites,
+    endpoint: privateWalksApi.fromFavourites,
     allowed: SIGNED_IN,
     async arrange(cast, world) {
       for (const { id } of await twoPlaces(world))

@@ -1,4 +1,4 @@
-import { invitationsApi } from '../../../src/contract/invitations.ts';
+import { invitationsApi } from '../../../src/contract/account/invitations.ts';
 import { EVERYONE, SIGNED_IN } from './cast.ts';
 
 const body = { role: 'editor', dutyRegionId: 'porto' };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { audioApi } from '../../../src/contract/audio.ts';
 import { mediaApi, mediaIdOf } from '../../../src/contract/media.ts';
-import { draftsApi } from '../../../src/contract/walkabout-drafts.ts';
+import { draftsApi } from '../../../src/contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../../src/contract/walkabouts.ts';
 import { savePrivateWalk } from '../../../src/server/features/walkabouts/index.ts';
 import { gpx, publishWalk, STOPS, saveWalk, tone } from '../../support/walks.ts';

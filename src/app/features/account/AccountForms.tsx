@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { accountApi, type User } from '../../../contract/account.ts';
 import { useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { TermsNote } from '../safety/index.ts';
 import { NEW_PASSWORD } from './new-password.ts';
 

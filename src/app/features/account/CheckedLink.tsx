@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useLocation } from 'react-router-dom';
 import { isTemporary } from '../../../contract/client.ts';
 import { messageOf } from '../../runtime/errors.ts';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
 
 interface LinkProps<Data> {
   check(token: string): Promise<Data>;

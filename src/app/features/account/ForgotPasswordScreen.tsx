@@ -2,10 +2,10 @@ import { keyOutline, mailOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { accountApi } from '../../../contract/account.ts';
 import { useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Empty } from '../../ui/feedback/States.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 
 function RequestLink(): ReactNode {
   const { identity } = useServices();

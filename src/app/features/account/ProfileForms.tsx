@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { accountApi, DisplayName } from '../../../contract/account.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { NEW_PASSWORD } from './new-password.ts';
 
 const Name = z.object({ displayName: DisplayName });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { DemoSignIn } from '../demo/index.ts';
 import { SignInForm } from './AccountForms.tsx';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 
 export function WhatSignOutDoes(): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
-import { Screen } from '../../ui/Screen.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { SignUpForm } from './AccountForms.tsx';
 
 export default function SignUpScreen(): ReactNode {

@@ -7,10 +7,10 @@ import { type City, countryName, type Region, regionsApi } from '../../../contra
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { List, Row } from '../../ui/List.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { List, Row } from '../../ui/layout/List.tsx';
 
 export function AddRegion({ onAdded }: { onAdded(region: Region): void }): ReactNode {
   const session = useSession();

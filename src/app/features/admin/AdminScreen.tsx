@@ -1,8 +1,8 @@
 import { lockClosedOutline } from 'ionicons/icons';
 import type { ComponentProps, ReactNode } from 'react';
 import { useUser } from '../../runtime/context.ts';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty } from '../../ui/States.tsx';
+import { Empty } from '../../ui/feedback/States.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import './admin.css';
 
 /** Empties the moment that its reader stops being an administrator. */

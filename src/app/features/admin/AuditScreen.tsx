@@ -2,8 +2,8 @@ import { documentTextOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { type AuditEntry, adminApi } from '../../../contract/admin.ts';
 import { usePages } from '../../runtime/queries.ts';
-import { List, Row, ShowMore } from '../../ui/List.tsx';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
+import { List, Row, ShowMore } from '../../ui/layout/List.tsx';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { AdminScreen } from './AdminScreen.tsx';
 

@@ -2,9 +2,9 @@ import { sumBy } from 'es-toolkit';
 import { moonOutline, optionsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Row } from '../../ui/List.tsx';
-import { Notice } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 import { isUncovered, useDuty } from './queries.ts';
 
 export function AdminRow(): ReactNode {

@@ -1,8 +1,8 @@
 import { add } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { AddRegion } from './AddRegion.tsx';
 
 export default function FirstRegion(): ReactNode {

@@ -7,16 +7,16 @@ import {
   type IssuedInvitation,
   invitationsApi,
   NewInvitation,
-} from '../../../contract/invitations.ts';
+} from '../../../contract/account/invitations.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Field, Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Field, Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { useRegionId } from '../regions/index.ts';
-import { type Post, PostFields } from './PostFields.tsx';
+import { type Appointment, RoleFields } from './RoleFields.tsx';
 
 const Note = z.object({ note: NewInvitation.shape.note });
 
@@ -46,17 +46,21 @@ function SendLink({ invitation }: { invitation: IssuedInvitation }): ReactNode {
 
 export function InviteForm(): ReactNode {
   const session = useSession();
-  const [post, setPost] = useState<Post>({ role: 'local_expert', dutyRegionId: useRegionId(), admin: false });
+  const [appointment, setAppointment] = useState<Appointment>({
+    role: 'local_expert',
+    dutyRegionId: useRegionId(),
+    admin: false,
+  });
   const [issued, setIssued] = useState<IssuedInvitation>();
   const form = useCheckedForm(Note, { note: '' }, async ({ note }) => {
-    setIssued(await session.api(invitationsApi.issue, { body: { ...post, note } }));
+    setIssued(await session.api(invitationsApi.issue, { body: { ...appointment, note } }));
     await refetch(session, invitationsApi.list);
   });
   if (issued) return <SendLink invitation={issued} />;
   return (
     <Form form={form}>
       <TextField form={form} name="note" label="Who it is for" hint="Optional. Only administrators see this." />
-      <PostFields post={post} onChange={setPost} />
+      <RoleFields appointment={appointment} onChange={setAppointment} />
       <Button type="submit" busy={form.isBusy}>
         Make the link
       </Button>

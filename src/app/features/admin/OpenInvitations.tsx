@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { describePost, type Invitation, invitationsApi } from '../../../contract/invitations.ts';
+import { describePost, type Invitation, invitationsApi } from '../../../contract/account/invitations.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { useEvent, useSession } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { List, Row, Section } from '../../ui/List.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { List, Row, Section } from '../../ui/layout/List.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { useTimes } from '../regions/index.ts';
 
 export function OpenInvitations(): ReactNode {

@@ -4,11 +4,11 @@ import { emergencyApi } from '../../../contract/emergency.ts';
 import { countryName, type Region } from '../../../contract/regions.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { List, Row } from '../../ui/List.tsx';
-import { Badge } from '../../ui/Notice.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
-import { Loaded } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../ui/feedback/States.tsx';
+import { List, Row } from '../../ui/layout/List.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { AddRegion } from './AddRegion.tsx';
 import { AdminScreen } from './AdminScreen.tsx';
 

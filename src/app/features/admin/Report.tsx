@@ -2,8 +2,8 @@ import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { ServiceReport } from '../../../contract/admin.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
-import { HOUR_MS, MINUTE_MS } from '../../../contract/time.ts';
-import { Card, Section } from '../../ui/List.tsx';
+import { HOUR_MS, MINUTE_MS } from '../../../contract/values/time.ts';
+import { Card, Section } from '../../ui/layout/List.tsx';
 import { type Column, Columns, evenTop } from './Columns.tsx';
 
 type Day = ServiceReport['days'][number];

@@ -6,16 +6,16 @@ import { adminApi } from '../../../contract/admin.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { useEvent } from '../../runtime/context.ts';
 import { usePages } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
-import { Badge } from '../../ui/Notice.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
-import { Loaded } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../ui/feedback/States.tsx';
+import { List, Row, Section, ShowMore } from '../../ui/layout/List.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { useRegions } from '../regions/index.ts';
 import { AdminScreen } from './AdminScreen.tsx';
 import { InviteForm } from './InviteForm.tsx';
 import { OpenInvitations } from './OpenInvitations.tsx';
-import { PostForm } from './PostForm.tsx';
+import { RoleForm } from './RoleForm.tsx';
 
 function StaffRow({ member, onClick }: { member: User; onClick(): void }): ReactNode {
   const { displayName, role, email, admin, available } = member;
@@ -61,7 +61,7 @@ export default function StaffListScreen(): ReactNode {
         isOpen={editing !== undefined}
         onClose={onClose}
       >
-        {typeof editing === 'object' ? <PostForm member={editing} onDone={onClose} /> : <InviteForm />}
+        {typeof editing === 'object' ? <RoleForm member={editing} onDone={onClose} /> : <InviteForm />}
       </Sheet>
     </AdminScreen>
   );

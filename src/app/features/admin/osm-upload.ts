@@ -1,6 +1,6 @@
 import { retry } from 'es-toolkit';
 import { type Api, isTemporary } from '../../../contract/client.ts';
-import { OSM_PART_BYTES, osmImportApi, partsIn } from '../../../contract/osm-import.ts';
+import { OSM_PART_BYTES, osmImportApi, partsIn } from '../../../contract/map/osm-import.ts';
 
 const RETRIES = 5;
 const RETRY_MS = 3000;

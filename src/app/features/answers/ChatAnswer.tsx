@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { hasDanger } from '../../../contract/answers/danger.ts';
 import { isPleasantry } from '../../../contract/answers/everyday.ts';
 import { type Conversation, MAX_MESSAGE_LENGTH } from '../../../contract/chat.ts';
-import { shorten } from '../../../contract/text.ts';
+import { shorten } from '../../../contract/values/text.ts';
 import { AnswerCard } from './AnswerCard.tsx';
 import { useAnswering } from './answering.ts';
 import { HelpOffer } from './HelpOffer.tsx';

@@ -1,7 +1,7 @@
 import { medkitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui/Button.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
 import { useAskExpert } from '../chat/index.ts';
 import { EmergencyNumbers } from '../emergency/index.ts';
 

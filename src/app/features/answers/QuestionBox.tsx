@@ -6,9 +6,9 @@ import { useStore } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { hasStarted } from '../../runtime/started.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { Loading } from '../../ui/States.tsx';
-import '../../ui/Form.css';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { Loading } from '../../ui/feedback/States.tsx';
+import '../../ui/forms/Form.css';
 import './answers.css';
 
 const READY_AFTER_MS = 1000;

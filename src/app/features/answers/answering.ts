@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { Answerer, Asking, createAnswerer as CreateAnswerer } from '../../../contract/answers/answerer.ts';
 import type { createReadingIndex as CreateReadingIndex } from '../../../contract/answers/readings.ts';
 import type { Answer } from '../../../contract/answers.ts';
-import { MINUTE_MS } from '../../../contract/time.ts';
+import { MINUTE_MS } from '../../../contract/values/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
 import { usePosition } from '../../runtime/position.ts';

@@ -4,8 +4,8 @@ import { useEngine, useEvent, useSession } from '../../runtime/context.ts';
 import { draftKeyOf } from '../../runtime/draft.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import type { Session } from '../../runtime/session.ts';
-import { DRAFT_KEY, Draft } from './draft.ts';
 import { expireSavedRequests, forgetUnlisted } from './expiry.ts';
+import { DRAFT_KEY, Draft } from './form/draft.ts';
 import { useOwnRequests } from './own-requests.ts';
 import { createRequests } from './queries.ts';
 
@@ -13,7 +13,7 @@ async function resume(session: Session): Promise<void> {
   await expireSavedRequests(session);
   // The app was closed on an attempt that may have landed without the traveller's later changes.
   if ((await session.saved.get(draftKeyOf(DRAFT_KEY), Draft))?.sentAs) {
-    session.engine((await import('./sending.ts')).createSending);
+    session.engine((await import('./form/sending.ts')).createSending);
   }
 }
 

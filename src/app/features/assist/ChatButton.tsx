@@ -6,8 +6,8 @@ import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
 
 interface ChatButtonProps {
   /** Gives the chat that goes with the record `id`. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
 import { useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
 import { CallButton } from '../emergency/index.ts';
-import { MedicalTop } from './MedicalTop.tsx';
+import { MedicalTop } from './escalation/MedicalTop.tsx';
 import { useLiveRequestOf } from './queries.ts';
 import { STATUSES } from './words.ts';
 import './assist.css';

@@ -1,10 +1,10 @@
 import { escalationApi } from '../../../contract/assist/escalation.ts';
 import { type AssistRequest, assistApi } from '../../../contract/assist.ts';
-import { isPastRetention, LAPSES_AFTER_MS } from '../../../contract/retention.ts';
+import { isPastRetention, LAPSES_AFTER_MS } from '../../../contract/privacy/retention.ts';
 import { expireDrafts } from '../../runtime/draft.ts';
 import { reviseSavedReplies } from '../../runtime/queries.ts';
 import type { Session } from '../../runtime/session.ts';
-import { DRAFT_KEY, Draft, withoutIncident } from './draft.ts';
+import { DRAFT_KEY, Draft, withoutIncident } from './form/draft.ts';
 
 /** Erases from the device the requests that the server erases by now, and old escalations, which hold a position. */
 export async function expireSavedRequests(session: Session): Promise<void> {

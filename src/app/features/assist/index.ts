@@ -6,14 +6,14 @@ export { useHeldRequests } from './own-requests.ts';
 
 export const assist: AppFeature = {
   name: 'assist',
-  screens: [{ path: '/assist/:id', Screen: lazy(() => import('./RequestScreen.tsx')), hidesTabs: true }],
+  screens: [{ path: '/assist/:id', Screen: lazy(() => import('./status/RequestScreen.tsx')), hidesTabs: true }],
   slots: {
     background: part(() => import('./Background.tsx')),
-    banner: part(() => import('./CallAdvice.tsx')),
-    'assist.AskForHelp': part(() => import('./AskForHelp.tsx')),
-    askTop: part(() => import('./LiveRequest.tsx')),
+    banner: part(() => import('./escalation/CallAdvice.tsx')),
+    'assist.AskForHelp': part(() => import('./form/AskForHelp.tsx')),
+    askTop: part(() => import('./status/LiveRequest.tsx')),
     'assist.ChatTop': part(() => import('./ChatTop.tsx')),
     chatWaiting: part(() => import('./WaitingNumbers.tsx')),
-    staffWork: part(() => import('./OperatorDesk.tsx')),
+    staffWork: part(() => import('./operator/OperatorDesk.tsx')),
   },
 };

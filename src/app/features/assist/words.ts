@@ -1,7 +1,7 @@
 import { carOutline, discOutline, helpOutline, medkitOutline, warningOutline } from 'ionicons/icons';
 import type { Escalation } from '../../../contract/assist/escalation.ts';
 import type { AssistStatus, AssistType, Outcome } from '../../../contract/assist.ts';
-import type { Tone } from '../../ui/tone.ts';
+import type { Tone } from '../../ui/feedback/tone.ts';
 
 export const TYPES: Record<AssistType, { label: string; icon: string; tone: Tone }> = {
   breakdown: { label: 'Breakdown', icon: carOutline, tone: 'info' },

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { isStaff } from '../../../contract/account.ts';
 import { useEngine, useSession, useUser } from '../../runtime/context.ts';
-import { createChats } from './chats.ts';
+import { createChats } from './on-device/chats.ts';
 import { useConversations, useWaitingCount } from './queries.ts';
 
 /** Runs whichever screen is open: the outbox, the badge on the app's icon, and the sound for staff. */

@@ -1,6 +1,6 @@
 import { carOutline, chatbubblesOutline, medkitOutline } from 'ionicons/icons';
 import type { ChatCategory } from '../../../contract/chat.ts';
-import type { Tone } from '../../ui/tone.ts';
+import type { Tone } from '../../ui/feedback/tone.ts';
 
 export const CATEGORIES: Record<ChatCategory, { label: string; about: string; icon: string; tone: Tone }> = {
   local: {

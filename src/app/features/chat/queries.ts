@@ -5,10 +5,10 @@ import { type ConversationSummary, categoryAnsweredBy, chatApi, type QueueItem }
 import { type Action, useAction } from '../../runtime/action.ts';
 import { useEngine, useSession, useStore, useUser } from '../../runtime/context.ts';
 import { type FetchedPages, refetch, usePages } from '../../runtime/queries.ts';
-import { createChats } from './chats.ts';
-import { createDrafts, type Question } from './drafts.ts';
-import type { Unsent } from './outbox.ts';
-import type { Timeline, TimelineState } from './timeline.ts';
+import { createChats } from './on-device/chats.ts';
+import { createDrafts, type Question } from './on-device/drafts.ts';
+import type { Unsent } from './on-device/outbox.ts';
+import type { Timeline, TimelineState } from './on-device/timeline.ts';
 
 export function useConversations(): FetchedPages<ConversationSummary> {
   return usePages(chatApi.list, {}, { live: true, save: 'private' });

@@ -1,12 +1,12 @@
 import { arrowUndoOutline, trashOutline } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { Problem } from '../../../contract/problem.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Field } from '../../ui/Form.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
-import { Loaded } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../ui/feedback/States.tsx';
+import { Field } from '../../ui/forms/Form.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { AudioField } from '../walkabouts/index.ts';
 import type { Editor } from './editor.ts';
 import { ObstacleSheet } from './ObstacleSheet.tsx';

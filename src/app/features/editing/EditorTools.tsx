@@ -1,7 +1,7 @@
 import { bookOutline, storefrontOutline, swapVerticalOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useUser } from '../../runtime/context.ts';
-import { Row } from '../../ui/List.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 
 export default function EditorTools(): ReactNode {
   const { role, dutyRegionId } = useUser();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { FACILITIES, FACILITY_LABELS } from '../../../contract/explore/facilities.ts';
-import { Select } from '../../ui/Select.tsx';
+import { Select } from '../../ui/forms/Select.tsx';
 import type { Editor } from './editor.ts';
 import type { ListingValues } from './kinds.ts';
 

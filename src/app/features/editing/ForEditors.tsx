@@ -2,8 +2,8 @@ import { lockClosedOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Region } from '../../../contract/regions.ts';
 import { useUser } from '../../runtime/context.ts';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { useRegions } from '../regions/index.ts';
 import './editing.css';
 

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import type { ImportReport, RowRemark } from '../../../contract/editing.ts';
 import { typeLabel } from '../../../contract/explore/types.ts';
 import { formatPosition } from '../../../contract/geo.ts';
-import { List, Row, Section, ShowMore } from '../../ui/List.tsx';
-import { Badge } from '../../ui/Notice.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
+import { List, Row, Section, ShowMore } from '../../ui/layout/List.tsx';
 import { CATEGORY_ICONS } from '../explore/index.ts';
 import { LISTING } from './kinds.ts';
 

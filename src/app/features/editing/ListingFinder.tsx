@@ -1,8 +1,8 @@
 import { searchOutline } from 'ionicons/icons';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import type { Business, ListingCategory } from '../../../contract/explore.ts';
-import { List, ShowMore } from '../../ui/List.tsx';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
+import { List, ShowMore } from '../../ui/layout/List.tsx';
 import { useCatalogue, useListingSearch } from '../explore/index.ts';
 
 const PAGE_SIZE = 30;

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { formatPosition, Position } from '../../../contract/geo.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import type { Editor, Obstacle } from './editor.ts';
 import type { Kind } from './kinds.ts';
 import type { Choice } from './merge.ts';

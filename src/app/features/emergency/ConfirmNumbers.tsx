@@ -12,12 +12,12 @@ import {
 import { countryName, regionsApi } from '../../../contract/regions.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Card, Section } from '../../ui/List.tsx';
-import { Notice } from '../../ui/Notice.tsx';
-import { Loaded } from '../../ui/States.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../ui/feedback/States.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { Card, Section } from '../../ui/layout/List.tsx';
 import { refreshServiceAreas } from './areas.ts';
 
 const Typed = EmergencyLines.extend({ serviceRadiusKm: z.string().transform(Number) }).pipe(Confirmation);

@@ -5,9 +5,9 @@ import { countryName } from '../../../contract/regions.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Field } from '../../ui/Form.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Field } from '../../ui/forms/Form.tsx';
 import { chooseCountry, trustPosition } from './country.ts';
 
 export function CountrySelect({

@@ -1,8 +1,8 @@
 import { call } from 'ionicons/icons';
 import { Fragment, type ReactNode, useState } from 'react';
 import type { EmergencyNumber } from '../../../contract/emergency.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Badge } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
 import { CountrySelect } from './CountryChoice.tsx';
 import { chooseCountry } from './country.ts';
 import { groupsOf } from './groups.ts';

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { useServices, useStore } from '../../runtime/context.ts';
 import { hasStarted } from '../../runtime/started.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
 import { followDevice, thisMoment, whereabouts } from './country.ts';
 import { ifCurrent } from './evidence.ts';
 import { groupsOf } from './groups.ts';

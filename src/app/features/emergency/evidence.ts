@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { HOUR_MS, MINUTE_MS } from '../../../contract/time.ts';
+import { HOUR_MS, MINUTE_MS } from '../../../contract/values/time.ts';
 
 const TRUSTED_MS = 12 * HOUR_MS;
 /** Borders are approximate, and fixes keep coming. Without this, a correction would be undone within seconds. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '../../../contract/map.ts';
-import { Pressable } from '../../ui/Pressable.tsx';
+import { Pressable } from '../../ui/controls/Pressable.tsx';
 
 const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 

@@ -1,9 +1,9 @@
 import { compassOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useSession } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty, Loaded, Loading } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Empty, Loaded, Loading } from '../../ui/feedback/States.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { useRegion } from '../regions/index.ts';
 import { refreshCatalogue } from './catalogues.ts';
 import { useCatalogue, useRegionOf } from './queries.ts';

@@ -5,7 +5,7 @@ import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.t
 import type { Business, Guide } from '../../../contract/explore.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
-import { savePictures } from './pictures.ts';
+import { savePictures } from './guide/pictures.ts';
 
 /** A check for changes that takes longer counts as offline. The next try is patient, in case there is much to fetch. */
 const QUICK_MS = 6000;

@@ -7,11 +7,11 @@ import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useIsOnline, useServices, useSession } from '../../runtime/context.ts';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Field } from '../../ui/Form.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { Failure, Notice } from '../../ui/Notice.tsx';
-import { Pressable } from '../../ui/Pressable.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Icon } from '../../ui/controls/Icon.tsx';
+import { Pressable } from '../../ui/controls/Pressable.tsx';
+import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
+import { Field } from '../../ui/forms/Form.tsx';
 import { type Composition, createCompositions } from './compositions.ts';
 import { type Draft, NO_PHOTO, pickPhotoFor } from './drafts.ts';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { MAX_POST_LENGTH } from '../../../contract/feed.ts';
-import { countCharacters, fitsLength } from '../../../contract/text.ts';
-import { Field } from '../../ui/Form.tsx';
+import { countCharacters, fitsLength } from '../../../contract/values/text.ts';
+import { Field } from '../../ui/forms/Form.tsx';
 
 /** A pasted book is not counted to its end at every keystroke. */
 const COUNTED_AT_MOST = 9999;

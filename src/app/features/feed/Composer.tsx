@@ -3,10 +3,10 @@ import { cloudOfflineOutline, earthOutline, locationOutline, trashOutline } from
 import { type ReactNode, useId, useState } from 'react';
 import { postDeleted } from '../../../contract/feed.ts';
 import { useEngine, useIsOnline, useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Failure, Notice } from '../../ui/Notice.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { EmergencyNumbers } from '../emergency/index.ts';
 import { useRegion, useRegionId } from '../regions/index.ts';
 import { SuspensionNotice } from '../safety/index.ts';

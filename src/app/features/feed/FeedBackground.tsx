@@ -3,7 +3,7 @@ import { feedApi, MODERATION_NOTES, postModerated } from '../../../contract/feed
 import { useEngine, useEvent, useSession } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { refetch } from '../../runtime/queries.ts';
-import { hideToast, showToast } from '../../ui/toast.ts';
+import { hideToast, showToast } from '../../ui/feedback/toast.ts';
 import { createCompositions } from './compositions.ts';
 import { watchForRestoredPhoto } from './drafts.ts';
 import { createPosting, type Outcome } from './posting.ts';

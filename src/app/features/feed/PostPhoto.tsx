@@ -5,7 +5,7 @@ import { fitPhoto, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { useIsOnline, useServices, useUser } from '../../runtime/context.ts';
 import { useObjectUrl } from '../../runtime/object-url.ts';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
-import { Icon } from '../../ui/Icon.tsx';
+import { Icon } from '../../ui/controls/Icon.tsx';
 
 /** Taller or wider photos are cropped, and a tap shows them whole. */
 const SHAPE = { tallest: 4 / 5, widest: 2 };

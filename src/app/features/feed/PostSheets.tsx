@@ -2,8 +2,8 @@ import { banOutline, flagOutline, pencilOutline, personOutline, trashOutline } f
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
 import type { Post } from '../../../contract/feed.ts';
 import { useEngine, useUser } from '../../runtime/context.ts';
-import { List, Row } from '../../ui/List.tsx';
-import { Confirm, Sheet } from '../../ui/Sheet.tsx';
+import { List, Row } from '../../ui/layout/List.tsx';
+import { Confirm, Sheet } from '../../ui/layout/Sheet.tsx';
 import { BlockSheet, ReportSheet } from '../safety/index.ts';
 import { createCompositions } from './compositions.ts';
 import { screenOf } from './drafts.ts';

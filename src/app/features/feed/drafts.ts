@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { MAX_POST_LENGTH, PhotoAlt, type Post, PostText } from '../../../contract/feed.ts';
 import { isWithinReach, type Region } from '../../../contract/regions.ts';
-import { hasVisibleText } from '../../../contract/text.ts';
+import { hasVisibleText } from '../../../contract/values/text.ts';
 import type { Device } from '../../ports/device/port.ts';
 import type { Saved } from '../../runtime/saved.ts';
 

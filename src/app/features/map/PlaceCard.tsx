@@ -4,7 +4,7 @@ import { listingPath } from '../../../contract/explore.ts';
 import type { Position } from '../../../contract/geo.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
 import { PlaceList } from './PlaceList.tsx';
 import type { Place } from './places.ts';
 

@@ -3,8 +3,8 @@ import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { distanceM, formatDistance, type Position } from '../../../contract/geo.ts';
 import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
-import { List, Row, ShowMore } from '../../ui/List.tsx';
-import { Empty } from '../../ui/States.tsx';
+import { Empty } from '../../ui/feedback/States.tsx';
+import { List, Row, ShowMore } from '../../ui/layout/List.tsx';
 import { ListingRow, useHours } from '../explore/index.ts';
 import type { Place } from './places.ts';
 

@@ -6,13 +6,13 @@ import { centreOf, isWithinReach, type Region } from '../../../contract/regions.
 import { useAction } from '../../runtime/action.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import type { KnownPosition } from '../../runtime/position.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { type MapCamera, MapView } from '../../ui/MapView.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
 import { PlaceCard } from './PlaceCard.tsx';
 import type { Place } from './places.ts';
 import { useStreetMap } from './queries.ts';
 import { SaveMap } from './SaveMap.tsx';
+import { type MapCamera, MapView } from './view/MapView.tsx';
 
 const START_ZOOM = 14.2;
 const CLOSE_ZOOM = 17;

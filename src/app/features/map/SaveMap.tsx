@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { checkmarkCircle, downloadOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { formatBytes } from '../../../contract/bytes.ts';
 import type { StreetMap } from '../../../contract/map.ts';
+import { formatBytes } from '../../../contract/values/bytes.ts';
 import { useEngine, useIsOnline, useStore } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { Progress } from '../../ui/Progress.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Icon } from '../../ui/controls/Icon.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Progress } from '../../ui/feedback/Progress.tsx';
 import { createMapSaver } from './saving.ts';
 
 /** One tap saves the street map, and the button says how large it is. */

@@ -1,12 +1,12 @@
 import { mapOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { formatBytes } from '../../../contract/bytes.ts';
+import { formatBytes } from '../../../contract/values/bytes.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
-import type { SavedStreets } from '../../runtime/saved-streets.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { List, Row, Section } from '../../ui/List.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { List, Row, Section } from '../../ui/layout/List.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { useRegion } from '../regions/index.ts';
+import type { SavedStreets } from './saved-streets.ts';
 import { createMapSaver } from './saving.ts';
 
 function SavedMap({ regionId, sizeBytes, isWhole }: SavedStreets): ReactNode {

@@ -4,8 +4,8 @@ import { listingTitle } from '../../../contract/explore/types.ts';
 import type { Business, ListingCategory } from '../../../contract/explore.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useApi } from '../../runtime/queries.ts';
-import type { Pin } from '../../ui/MapView.tsx';
 import { iconOf } from '../explore/index.ts';
+import type { Pin } from './view/MapView.tsx';
 
 export type Place = Pin & ({ listing: Business } | { walkabout: WalkaboutSummary });
 export type Filter = ListingCategory | 'walkabout' | undefined;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { StreetMap } from '../../../contract/map.ts';
 import { useIsOnline, useSession } from '../../runtime/context.ts';
-import { describeStreets } from '../../runtime/streets.ts';
+import { describeStreets } from './streets.ts';
 
 /** Undefined while it is being looked up, and null where there is none. */
 export function useStreetMap(regionId: string): StreetMap | null | undefined {

@@ -1,12 +1,6 @@
-import {
-  listSavedStreets,
-  planStreets,
-  removeStreets,
-  type SavedStreets,
-  type StreetsPlan,
-} from '../../runtime/saved-streets.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
+import { listSavedStreets, planStreets, removeStreets, type SavedStreets, type StreetsPlan } from './saved-streets.ts';
 
 export interface SavingState {
   /** Undefined until the device has been read. */

@@ -3,11 +3,11 @@ import { notificationsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Switch } from '../../ui/Form.tsx';
-import { Card } from '../../ui/List.tsx';
-import { Failure, Notice } from '../../ui/Notice.tsx';
-import { OpenSettings } from '../../ui/OpenSettings.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { OpenSettings } from '../../ui/controls/OpenSettings.tsx';
+import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
+import { Switch } from '../../ui/forms/Form.tsx';
+import { Card } from '../../ui/layout/List.tsx';
 import { createSubscription } from './subscription.ts';
 
 const DETAILS = {

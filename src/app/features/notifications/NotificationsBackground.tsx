@@ -5,7 +5,7 @@ import { notified } from '../../../contract/notifications.ts';
 import { useEngine, useEvent, useSession, useUser } from '../../runtime/context.ts';
 import { useFollowLink } from '../../runtime/navigation.tsx';
 import { useIsShown } from '../../runtime/shown.ts';
-import { announce } from '../../ui/toast.ts';
+import { announce } from '../../ui/feedback/toast.ts';
 import { createSubscription } from './subscription.ts';
 
 export default function NotificationsBackground(): ReactNode {

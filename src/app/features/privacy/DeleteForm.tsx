@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { ORPHANED_CHAT_DAYS } from '../../../contract/privacy/retention.ts';
 import { privacyApi } from '../../../contract/privacy.ts';
-import { ORPHANED_CHAT_DAYS } from '../../../contract/retention.ts';
 import { useOptionalSession, useServices } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 
 /** Signed out, it asks for the e-mail address too, and opens no session. */
 export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {

@@ -1,7 +1,7 @@
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty } from '../../ui/States.tsx';
+import { Empty } from '../../ui/feedback/States.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { DeleteForm } from './DeleteForm.tsx';
 
 /** The page that app stores link to, for people who no longer have the app. */

@@ -5,8 +5,8 @@ import { EXPORT_FILE_NAME, privacyApi } from '../../../contract/privacy.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
-import { Row } from '../../ui/List.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { Row } from '../../ui/layout/List.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { DeleteForm } from './DeleteForm.tsx';
 
 export default function PrivacyRows(): ReactNode {

@@ -1,8 +1,8 @@
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type City, countryName, type Region, regionCovering } from '../../../contract/regions.ts';
-import { Card, List, Row, Section } from '../../ui/List.tsx';
-import { Badge } from '../../ui/Notice.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
+import { Card, List, Row, Section } from '../../ui/layout/List.tsx';
 import { UncoveredCity } from '../emergency/index.ts';
 
 export interface Found {

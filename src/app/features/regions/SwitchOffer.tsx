@@ -7,8 +7,8 @@ import { useEngine, useOptionalSession, useSession, useStore } from '../../runti
 import { messageOf } from '../../runtime/errors.ts';
 import { usePosition } from '../../runtime/position.ts';
 import { createStore, type WritableStore } from '../../runtime/store.ts';
-import { Button, IconButton } from '../../ui/Button.tsx';
-import { Notice } from '../../ui/Notice.tsx';
+import { Button, IconButton } from '../../ui/controls/Button.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
 import { switchRegion, useRegion, useRegions } from './queries.ts';
 
 const CHECK_EVERY_MS = 600_000;

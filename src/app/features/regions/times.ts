@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
-import { DAY_MS } from '../../../contract/time.ts';
+import { DAY_MS } from '../../../contract/values/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useRegion } from './queries.ts';
 

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useAction } from '../../runtime/action.ts';
 import { messageOf } from '../../runtime/errors.ts';
-import { Button } from '../../ui/Button.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
 
 /** For a row's own action, which has no room to show a failure beside it. */
 export function ActionButton({

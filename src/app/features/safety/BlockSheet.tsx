@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { safetyApi } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
-import { Confirm } from '../../ui/Sheet.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 
 interface BlockSheetProps {
   person: { id: string; displayName: string };

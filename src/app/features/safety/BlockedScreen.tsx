@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { safetyApi } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch, usePages } from '../../runtime/queries.ts';
-import { List, Row, ShowMore } from '../../ui/List.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
+import { List, Row, ShowMore } from '../../ui/layout/List.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { ActionButton } from './ActionButton.tsx';
 
 export default function BlockedScreen(): ReactNode {

@@ -4,9 +4,9 @@ import { DELETED_USER } from '../../../contract/account.ts';
 import type { Conversation } from '../../../contract/chat.ts';
 import { isQuotedInReports, QUOTED_MESSAGES } from '../../../contract/safety.ts';
 import { useUser } from '../../runtime/context.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { List, Row } from '../../ui/List.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { List, Row } from '../../ui/layout/List.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import BlockSheet from './BlockSheet.tsx';
 import ReportSheet from './ReportSheet.tsx';
 

@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
 import * as z from 'zod';
 import { safetyApi } from '../../../contract/safety.ts';
-import { textUpTo } from '../../../contract/text.ts';
+import { textUpTo } from '../../../contract/values/text.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import './safety.css';
 
 const REASONS = [

@@ -1,8 +1,8 @@
 import { flagOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useUser } from '../../runtime/context.ts';
-import { Row } from '../../ui/List.tsx';
-import { Count } from '../../ui/Notice.tsx';
+import { Count } from '../../ui/feedback/Notice.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 import { useReports } from './queue.ts';
 
 function QueueRow({ detail }: { detail: string }): ReactNode {

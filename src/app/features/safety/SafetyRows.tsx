@@ -1,6 +1,6 @@
 import { banOutline, helpBuoyOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { Row } from '../../ui/List.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 
 export default function SafetyRows(): ReactNode {
   return (

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { safetyApi, WithReason } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Badge } from '../../ui/Notice.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Badge } from '../../ui/feedback/Notice.tsx';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { refetchReports } from './queue.ts';
 
 export function Suspend({ id, name, isSuspended }: { id: string; name: string; isSuspended: boolean }): ReactNode {

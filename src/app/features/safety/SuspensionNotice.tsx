@@ -2,7 +2,7 @@ import { pauseCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { SUSPENSION_NOTE } from '../../../contract/account.ts';
 import { useUser } from '../../runtime/context.ts';
-import { Notice } from '../../ui/Notice.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
 import { useSupport } from './support.ts';
 
 export function SuspensionNotice(): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
-import { Pressable } from '../../ui/Pressable.tsx';
+import { Pressable } from '../../ui/controls/Pressable.tsx';
 
 export default function TermsNote(): ReactNode {
   const { termsUrl } = useServices().settings;

@@ -1,8 +1,8 @@
 import { documentTextOutline, helpBuoyOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useServices } from '../../runtime/context.ts';
-import { Card, List, Row, Section } from '../../ui/List.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Card, List, Row, Section } from '../../ui/layout/List.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { useSupport } from './support.ts';
 
 const RULES = {

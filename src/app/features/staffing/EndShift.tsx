@@ -3,9 +3,9 @@ import { type AssistRequest, assistApi } from '../../../contract/assist.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { Select } from '../../ui/Select.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Select } from '../../ui/forms/Select.tsx';
 
 const KEEP = 'keep';
 const QUEUE = 'queue';

@@ -1,7 +1,7 @@
 import { pencilOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { List, Row } from '../../ui/List.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { List, Row } from '../../ui/layout/List.tsx';
 import { useSavedReplies } from './queries.ts';
 import './staffing.css';
 

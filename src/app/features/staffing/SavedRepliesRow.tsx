@@ -2,7 +2,7 @@ import { flashOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { categoryAnsweredBy } from '../../../contract/chat.ts';
 import { useUser } from '../../runtime/context.ts';
-import { Row } from '../../ui/List.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 
 export default function SavedRepliesRow(): ReactNode {
   if (!categoryAnsweredBy(useUser().role)) return null;

@@ -2,7 +2,7 @@ import { moonOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
-import { Notice } from '../../ui/Notice.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
 import { useCover } from './queries.ts';
 import './staffing.css';
 

@@ -5,10 +5,10 @@ import type { Message } from '../../../contract/chat.ts';
 import { TipText, tipsApi } from '../../../contract/tips.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Form, TextField, useCheckedForm } from '../../ui/Form.tsx';
-import { Sheet } from '../../ui/Sheet.tsx';
-import { showToast } from '../../ui/toast.ts';
+import { Button } from '../../ui/controls/Button.tsx';
+import { showToast } from '../../ui/feedback/toast.ts';
+import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
+import { Sheet } from '../../ui/layout/Sheet.tsx';
 import './tips.css';
 
 /** Shorter replies are greetings and small talk. */

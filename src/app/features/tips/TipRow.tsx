@@ -1,7 +1,7 @@
 import { bulbOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Tip } from '../../../contract/tips.ts';
-import { Tile } from '../../ui/List.tsx';
+import { Tile } from '../../ui/layout/List.tsx';
 import { useTimes } from '../regions/index.ts';
 import './tips.css';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { tipsApi } from '../../../contract/tips.ts';
 import { useUser } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
-import { Row } from '../../ui/List.tsx';
-import { Count } from '../../ui/Notice.tsx';
+import { Count } from '../../ui/feedback/Notice.tsx';
+import { Row } from '../../ui/layout/List.tsx';
 
 export default function TipsRow(): ReactNode {
   const { role } = useUser();

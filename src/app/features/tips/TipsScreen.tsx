@@ -4,12 +4,12 @@ import { type Tip, tipsApi } from '../../../contract/tips.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
-import { Button } from '../../ui/Button.tsx';
-import { List, Section } from '../../ui/List.tsx';
-import { Failure } from '../../ui/Notice.tsx';
-import { Screen } from '../../ui/Screen.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
-import { Empty, Loaded } from '../../ui/States.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Empty, Loaded } from '../../ui/feedback/States.tsx';
+import { List, Section } from '../../ui/layout/List.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { TipRow } from './TipRow.tsx';
 
 const SECTIONS = { offered: 'Waiting for approval', approved: 'In instant answers', declined: 'Declined' };

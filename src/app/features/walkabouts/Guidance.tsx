@@ -1,16 +1,16 @@
 import { arrowUp, footstepsOutline, locateOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
-import { MINUTE_MS } from '../../../contract/time.ts';
+import { MINUTE_MS } from '../../../contract/values/time.ts';
 import { formatMinutes, type Stop } from '../../../contract/walkabouts.ts';
 import type { Fix } from '../../ports/device/port.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useNow } from '../../runtime/now.ts';
 import { type LivePosition, useLivePosition } from '../../runtime/position.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { Notice } from '../../ui/Notice.tsx';
-import { OpenSettings } from '../../ui/OpenSettings.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Icon } from '../../ui/controls/Icon.tsx';
+import { OpenSettings } from '../../ui/controls/OpenSettings.tsx';
+import { Notice } from '../../ui/feedback/Notice.tsx';
 import { directionTo, isAt, isRough } from './player/arrival.ts';
 
 /** A walker covers about 40 m in this time. */

@@ -1,13 +1,13 @@
 import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { countOf } from '../../../contract/text.ts';
+import { countOf } from '../../../contract/values/text.ts';
 import { type WalkaboutSummary, walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useEngine, useSession, useStore } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
 import { useIsShown } from '../../runtime/shown.ts';
-import { IconButton } from '../../ui/Button.tsx';
-import { List, Row, Section } from '../../ui/List.tsx';
-import { Confirm } from '../../ui/Sheet.tsx';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { List, Row, Section } from '../../ui/layout/List.tsx';
+import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { useRegion } from '../regions/index.ts';
 import { createDownloads } from './downloads/downloads.ts';
 

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import type { Position } from '../../../contract/geo.ts';
 import { boundsOf } from '../../../contract/map.ts';
 import { type Coordinates, toPositions } from '../../../contract/walkabouts.ts';
-import { MapView } from '../../ui/MapView.tsx';
+import { MapView } from '../map/index.ts';
 import './walk.css';
 
 const [WIDTH, HEIGHT, MARGIN] = [340, 260, 24];

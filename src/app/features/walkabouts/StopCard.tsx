@@ -6,9 +6,9 @@ import { mediaApi, mediaIdOf } from '../../../contract/media.ts';
 import { STOP_PICTURE_PX, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { useObjectUrl } from '../../runtime/object-url.ts';
-import { Button } from '../../ui/Button.tsx';
-import { Card } from '../../ui/List.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
+import { Card } from '../../ui/layout/List.tsx';
 import { useAskLocal } from '../chat/index.ts';
 
 /** From the device if it is downloaded. Otherwise through the client, since a draft's pictures need a token. */

@@ -5,13 +5,13 @@ import { formatDistance } from '../../../contract/geo.ts';
 import { formatMinutes, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { Switch } from '../../ui/Form.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { Card, List, Section } from '../../ui/List.tsx';
-import { Failure, Notice } from '../../ui/Notice.tsx';
-import { Pressable } from '../../ui/Pressable.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Icon } from '../../ui/controls/Icon.tsx';
+import { Pressable } from '../../ui/controls/Pressable.tsx';
+import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
+import { Switch } from '../../ui/forms/Form.tsx';
+import { Card, List, Section } from '../../ui/layout/List.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { Guidance, RoughPosition, useOwnPosition } from './Guidance.tsx';
 import { isAt } from './player/arrival.ts';
 import { Controls } from './player/Controls.tsx';
@@ -131,7 +131,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
           <Guidance position={position} stop={heading} isLast={heading.order === walk.stopCount} />
         )}
         <StraightLines to={walk.straightTo} />
-        {walk.isPrivate && <Slot name="plans.ClosedStops" walk={walk} fromOrder={stop.order} />}
+        {walk.isPrivate && <Slot name="private-walks.ClosedStops" walk={walk} fromOrder={stop.order} />}
         {children}
         {walk.stops.some(({ audioUrl }) => audioUrl) && (
           <Card>

@@ -13,7 +13,7 @@ import {
   updatePassword,
   verifyPasswordResetCode,
 } from 'firebase/auth';
-import type { FirebaseSettings } from '../../../contract/providers.ts';
+import type { FirebaseSettings } from '../../../contract/system/providers.ts';
 import type { Credentials } from './port.ts';
 import type { Tokens } from './tokens.ts';
 

@@ -11,7 +11,7 @@ import {
 } from '../../../contract/account.ts';
 import type { Api } from '../../../contract/client.ts';
 import { forbidden, invalid, Problem } from '../../../contract/problem.ts';
-import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
+import { type FirebaseSettings, firebaseUrl } from '../../../contract/system/providers.ts';
 import { systemApi } from '../../../contract/system.ts';
 import type { Secrets } from '../device/port.ts';
 import type { FirebaseSdk } from './firebase-sdk.ts';

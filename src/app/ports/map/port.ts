@@ -1,6 +1,6 @@
 import type { Position } from '../../../contract/geo.ts';
 import type { Bounds, StreetMap, Tile } from '../../../contract/map.ts';
-import type { EsriSettings } from '../../../contract/providers.ts';
+import type { EsriSettings } from '../../../contract/system/providers.ts';
 
 /** A region's own street map, from the device or the server. */
 export interface Streets {

@@ -6,7 +6,7 @@ import {
   TWILIO_SESSION_EVENT,
   TwilioAttributes,
   type TwilioSettings,
-} from '../../../contract/providers.ts';
+} from '../../../contract/system/providers.ts';
 import type { RealtimeListener } from './port.ts';
 import type { Ending } from './reconnect.ts';
 

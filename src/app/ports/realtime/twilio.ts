@@ -1,6 +1,6 @@
 import type { Api } from '../../../contract/client.ts';
-import type { TwilioSettings } from '../../../contract/providers.ts';
 import { realtimeApi } from '../../../contract/realtime.ts';
+import type { TwilioSettings } from '../../../contract/system/providers.ts';
 import type { Realtime } from './port.ts';
 import { stayConnected } from './reconnect.ts';
 import type { TwilioLine } from './twilio-client.ts';

@@ -1,4 +1,4 @@
-import type { OsmImport } from '../../../contract/osm-import.ts';
+import type { OsmImport } from '../../../contract/map/osm-import.ts';
 import type { EpochMs } from './core.ts';
 
 export interface MapTables {

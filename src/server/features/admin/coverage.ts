@@ -1,5 +1,5 @@
 import { chunk, memoize, range } from 'es-toolkit';
-import { wallTime } from '../../../contract/wall-time.ts';
+import { wallTime } from '../../../contract/values/wall-time.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.ts';
 
 /** Every time zone's hours and days begin on a quarter of an hour in UTC. */

@@ -8,9 +8,9 @@ import { addRegion, loadRegion, planRegion } from '../regions/index.ts';
 import { listAuditLog } from './audit-log.ts';
 import { listDuty } from './duty.ts';
 import { reportOn } from './report.ts';
-import { changeStaff, hasPost, listStaff } from './staff.ts';
+import { changeStaff, hasAppointment, listStaff } from './staff.ts';
 
-export { auditPost } from './staff.ts';
+export { auditRoleChange } from './staff.ts';
 
 export const admin: Feature = {
   routes: [
@@ -43,7 +43,7 @@ export const admin: Feature = {
   ],
 
   async userChanged({ realtime }, tx, before, after) {
-    if (before.displayName !== after.displayName && hasPost(after))
+    if (before.displayName !== after.displayName && hasAppointment(after))
       await realtime.publish(tx, await administrators(tx.sql), nameChanged, null);
   },
 };

@@ -30,17 +30,17 @@ export async function listStaff(sql: Sql, { email, cursor }: { email?: string; c
   return toPage(await query.execute(), PAGE_SIZE, (row) => [row.createdAt, row.id], toUser);
 }
 
-type Post = Pick<UserRow, 'role' | 'dutyRegionId' | 'admin' | 'available'>;
-const NO_POST: Post = { role: 'traveller', dutyRegionId: null, admin: 0, available: 0 };
-export const hasPost = (user: Post): boolean => isStaff(user) || user.admin === 1;
+type Appointment = Pick<UserRow, 'role' | 'dutyRegionId' | 'admin' | 'available'>;
+const NO_APPOINTMENT: Appointment = { role: 'traveller', dutyRegionId: null, admin: 0, available: 0 };
+export const hasAppointment = (user: Appointment): boolean => isStaff(user) || user.admin === 1;
 
 /** Logs what differs, if anything. A new account has no `before`. */
-export async function auditPost(
+export async function auditRoleChange(
   ctx: Context,
   tx: Transaction,
   actorId: string | null,
   after: UserRow,
-  before: Post = NO_POST,
+  before: Appointment = NO_APPOINTMENT,
 ): Promise<void> {
   const summary = [
     before.role !== after.role && `Role: ${ROLE_NAMES[before.role]} → ${ROLE_NAMES[after.role]}`,
@@ -70,10 +70,10 @@ export async function changeStaff(
   const before = await loadUser(tx.sql, id);
   const after = await changeUser(ctx, tx, id, changes);
   // Nobody checks that an address belongs to the one who signed up with it.
-  if (!hasPost(before) && hasPost(after)) {
+  if (!hasAppointment(before) && hasAppointment(after)) {
     throw conflict('invitation_needed', 'This account is not on the staff. Send the person an invitation.');
   }
   if (changes.role && isStaff(after) && !after.dutyRegionId) throw invalid('dutyRegionId', 'Choose a duty region.');
-  await auditPost(ctx, tx, actorId, after, before);
+  await auditRoleChange(ctx, tx, actorId, after, before);
   return after;
 }

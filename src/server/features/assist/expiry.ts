@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LAPSES_AFTER_MS, retentionCutoff } from '../../../contract/retention.ts';
+import { LAPSES_AFTER_MS, retentionCutoff } from '../../../contract/privacy/retention.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { CHAT_CATEGORIES, conversationLost, REMOVED_CONTENT } from '../../../contract/chat.ts';
-import { erasureCutoff, retentionCutoff } from '../../../contract/retention.ts';
+import { erasureCutoff, retentionCutoff } from '../../../contract/privacy/retention.ts';
 import { DAY_MS, HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';

@@ -27,7 +27,7 @@ import { isInUrgentChat } from './urgent.ts';
 
 export { assignRoadsideChat, closeRoadsideChat, lockRoadsideChat, returnRoadsideChat } from './assign.ts';
 export { type Attention, attentionOfOperator, lastWroteAt, settle } from './attention.ts';
-export { closeLocalChats } from './barriers.ts';
+export { closeLocalChats } from './blocks-and-suspensions.ts';
 export { expertsFor, keptApartFrom, listWaiting } from './call-experts.ts';
 export {
   loadOwnConversation,

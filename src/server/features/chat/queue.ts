@@ -18,7 +18,7 @@ import type { UserRow } from '../../db/tables/account.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import { blockedWith, lockUser, refuseSuspended } from '../account/index.ts';
 import { notifyOfChat } from './alerts.ts';
-import { refuseBarred } from './barriers.ts';
+import { refuseBarred } from './blocks-and-suspensions.ts';
 import { callForExperts } from './call-experts.ts';
 import {
   announceQueue,

@@ -1,4 +1,4 @@
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 
 /** Each column's usual names, best first. `group` and `location` are hints that may hold anything. */
 const COLUMN_NAMES = {

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { distanceM, formatDistance, formatPosition } from '../../../contract/geo.ts';
 import { isWithinReach, type Region } from '../../../contract/regions.ts';
-import { quote } from '../../../contract/text.ts';
+import { quote } from '../../../contract/values/text.ts';
 import { groupInMap } from './group.ts';
 import { type Known, placeInSheet, sheetOf } from './known.ts';
 import type { Entry, Matching } from './matching.ts';

@@ -1,6 +1,6 @@
 import { maxBy, uniq } from 'es-toolkit';
 import type { ListingCategory } from '../../../contract/explore.ts';
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 import { KIND_WORDS } from './kind-words.ts';
 
 export interface Kind {

@@ -1,5 +1,5 @@
 import { distanceM } from '../../../contract/geo.ts';
-import { quote } from '../../../contract/text.ts';
+import { quote } from '../../../contract/values/text.ts';
 import { groupInMap } from './group.ts';
 import { type Known, placeInSheet } from './known.ts';
 import type { Entry, Matching } from './matching.ts';

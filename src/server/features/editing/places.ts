@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { sortBy } from 'es-toolkit';
 import type { ListingFields } from '../../../contract/explore.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 
 /** Two sources rarely put one place further apart, and two branches of a chain are rarely closer. */
 export const SAME_PLACE_WITHIN_M = 40;

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { isMapLink } from '../../../contract/coordinates/links.ts';
+import { isMapLink } from '../../../contract/geo/links.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import type { Sheet, SheetRow } from '../../formats/xlsx.ts';
 import { type Column, type FileRow, findColumns, type ListingFile, toCells } from './columns.ts';

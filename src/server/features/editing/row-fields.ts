@@ -1,8 +1,8 @@
 import { stripVTControlCharacters } from 'node:util';
-import { isMapLink } from '../../../contract/coordinates/links.ts';
 import { FACILITIES, readFacility } from '../../../contract/explore/facilities.ts';
 import type { ListingFields } from '../../../contract/explore.ts';
-import { quote } from '../../../contract/text.ts';
+import { isMapLink } from '../../../contract/geo/links.ts';
+import { quote } from '../../../contract/values/text.ts';
 import { withoutHtml } from '../../formats/html.ts';
 import { BadRow } from './bad-row.ts';
 import type { Cells } from './columns.ts';

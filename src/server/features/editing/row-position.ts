@@ -1,11 +1,11 @@
-import { isMapLink } from '../../../contract/coordinates/links.ts';
 import {
   NO_POSITION_IN_LINK,
   positionInLink,
   type Reading,
   readCoordinates,
   readLatAndLon,
-} from '../../../contract/coordinates.ts';
+} from '../../../contract/geo/coordinates.ts';
+import { isMapLink } from '../../../contract/geo/links.ts';
 import type { Position } from '../../../contract/geo.ts';
 import { BadRow } from './bad-row.ts';
 import type { Cells } from './columns.ts';

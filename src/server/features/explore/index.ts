@@ -7,9 +7,9 @@ import { searchRoute } from './search.ts';
 import { changesSince } from './sync.ts';
 
 export type { Save } from './changes.ts';
-export { keptCurrent } from './derived.ts';
 export { favouritesOf } from './favourites.ts';
 export { deleteGuide, listGuides, loadGuide, saveGuide } from './guides.ts';
+export { keptCurrent } from './kept-indexes.ts';
 export {
   deleteListing,
   findListings,

@@ -9,7 +9,7 @@ import { centreOf } from '../../../contract/regions.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
-import { keptCurrent } from './derived.ts';
+import { keptCurrent } from './kept-indexes.ts';
 
 const PAGE_SIZE = 50;
 const HOURS_PER_STEP = 10;

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { coarsen, type NearbyPlace, type PostContent } from '../../../contract/feed.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import { invalid } from '../../../contract/problem.ts';
-import { hasVisibleText } from '../../../contract/text.ts';
+import { hasVisibleText } from '../../../contract/values/text.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { PostRow } from '../../db/tables/feed.ts';

@@ -1,6 +1,6 @@
 import { escape as escapeHtml } from 'es-toolkit';
 import { describeSmiles, type Post, publicPageOf } from '../../../contract/feed.ts';
-import { linesOf } from '../../../contract/lines.ts';
+import { linesOf } from '../../../contract/values/lines.ts';
 import type { Context } from '../../context.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import type { FileAnswer } from '../../http/route.ts';

@@ -1,7 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import { type feedApi, type Post, type PostContent, postDeleted } from '../../../contract/feed.ts';
 import { conflict, forbidden, notFound } from '../../../contract/problem.ts';
-import { hasVisibleText } from '../../../contract/text.ts';
+import { hasVisibleText } from '../../../contract/values/text.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { isOvertaken } from '../../db/call-order.ts';

@@ -1,11 +1,11 @@
+import { type InvitationOffer, invitationGone } from '../../../contract/account/invitations.ts';
 import { isStaff } from '../../../contract/account.ts';
-import { type InvitationOffer, invitationGone } from '../../../contract/invitations.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { Tables } from '../../db/tables.ts';
 import { changeUser, lockUser } from '../account/index.ts';
-import { auditPost } from '../admin/index.ts';
+import { auditRoleChange } from '../admin/index.ts';
 import { announceChange, hashOf, toInvitation } from './invitations.ts';
 
 /** One that is open, or that this user has accepted. */
@@ -49,7 +49,7 @@ export function acceptInvitation(ctx: Context, token: string, userId: string): P
       ...(isStaff({ role }) && { role, dutyRegionId, regionId: before.regionId ?? dutyRegionId }),
       ...(admin === 1 && { admin: true }),
     });
-    await auditPost(ctx, tx, invitedBy, after, before);
+    await auditRoleChange(ctx, tx, invitedBy, after, before);
     await announceChange(ctx, tx);
     return after;
   });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { invitationsApi } from '../../../contract/invitations.ts';
+import { invitationsApi } from '../../../contract/account/invitations.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';

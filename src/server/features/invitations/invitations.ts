@@ -1,13 +1,13 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import { isStaff } from '../../../contract/account.ts';
-import { toTimestamp } from '../../../contract/endpoint.ts';
 import {
   describePost,
   INVITATION_DAYS,
   type Invitation,
   type IssuedInvitation,
   type NewInvitation,
-} from '../../../contract/invitations.ts';
+} from '../../../contract/account/invitations.ts';
+import { isStaff } from '../../../contract/account.ts';
+import { toTimestamp } from '../../../contract/endpoint.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { DAY_MS } from '../../clock.ts';

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Updateable } from 'kysely';
 import * as z from 'zod';
-import { type OsmImport, OsmOrder } from '../../../contract/osm-import.ts';
+import { type OsmImport, OsmOrder } from '../../../contract/map/osm-import.ts';
 import { Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';

@@ -7,7 +7,7 @@ import {
   OsmOrder,
   osmImportApi,
   partsIn,
-} from '../../../contract/osm-import.ts';
+} from '../../../contract/map/osm-import.ts';
 import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';

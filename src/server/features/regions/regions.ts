@@ -3,7 +3,7 @@ import { mainNumberIn } from '../../../contract/emergency.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import { conflict, invalid, notFound } from '../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import { findCities } from '../../ports/geocoder/gazetteer.ts';

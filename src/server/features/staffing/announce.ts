@@ -7,7 +7,7 @@ import { EVERYONE } from '../../ports/realtime/port.ts';
 import { administrators, onDuty } from '../account/index.ts';
 import { alertUncovered, isAnyoneWaiting, keptApartFrom, listWaiting } from '../chat/index.ts';
 
-/** After someone has begun or ended a shift in this post. Whoever might now be told otherwise of its queue hears of it. */
+/** After someone has begun or ended a shift in this role and region. Whoever might now be told otherwise of its queue hears of it. */
 export async function announceDuty(
   ctx: Context,
   tx: Transaction,

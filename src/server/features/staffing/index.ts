@@ -35,8 +35,8 @@ export const staffing: Feature = {
   jobs: [lapseShift],
 
   async userChanged(ctx, tx, before, after) {
-    const isSamePost = before.role === after.role && before.dutyRegionId === after.dutyRegionId;
-    if (isSamePost && before.available === after.available) return;
+    const isSameDuty = before.role === after.role && before.dutyRegionId === after.dutyRegionId;
+    if (isSameDuty && before.available === after.available) return;
     await endShift(ctx, tx, before.id);
     if (after.available) await beginShift(ctx, tx, after);
   },

@@ -1,7 +1,7 @@
 import { windowed } from 'es-toolkit';
 import { conflict, fieldProblem, forbidden, notFound } from '../../../contract/problem.ts';
-import { fold } from '../../../contract/text.ts';
 import type { Tip, TipOffer, TipText } from '../../../contract/tips.ts';
+import { fold } from '../../../contract/values/text.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { spendQuota } from '../../db/quotas.ts';

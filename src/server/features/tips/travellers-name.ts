@@ -1,4 +1,4 @@
-import { fold, withoutInvisibles } from '../../../contract/text.ts';
+import { fold, withoutInvisibles } from '../../../contract/values/text.ts';
 
 const setOf = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
 

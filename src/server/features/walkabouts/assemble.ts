@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk, sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
 import { invalid } from '../../../contract/problem.ts';
-import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabout-drafts.ts';
+import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabouts/drafts.ts';
 import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import { readMedia } from '../media/index.ts';

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { AUDIO_TYPE } from '../../../contract/audio.ts';
 import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
-import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabout-drafts.ts';
+import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';

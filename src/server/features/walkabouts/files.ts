@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { invalid, Problem } from '../../../contract/problem.ts';
-import { type Draft, nameOfStop } from '../../../contract/walkabout-drafts.ts';
+import { type Draft, nameOfStop } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';

@@ -1,5 +1,5 @@
 import { forbidden, notFound } from '../../../contract/problem.ts';
-import { draftsApi, type ImportedDraft } from '../../../contract/walkabout-drafts.ts';
+import { draftsApi, type ImportedDraft } from '../../../contract/walkabouts/drafts.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';

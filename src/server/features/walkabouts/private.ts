@@ -1,6 +1,6 @@
 import type { Position } from '../../../contract/geo.ts';
 import { notFound, parseInput } from '../../../contract/problem.ts';
-import { Draft } from '../../../contract/walkabout-drafts.ts';
+import { Draft } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';

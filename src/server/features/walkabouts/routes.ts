@@ -1,7 +1,7 @@
 import type { Position } from '../../../contract/geo.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
-import { nameOfStop, routeAlong, whyOutside } from '../../../contract/walkabout-drafts.ts';
+import { nameOfStop, routeAlong, whyOutside } from '../../../contract/walkabouts/drafts.ts';
 import { type Coordinates, toCoordinates, toPositions, type WalkRoute } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';

@@ -1,6 +1,5 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 import { distanceM, type Position } from '../../../contract/geo.ts';
-import { stopsOffLine } from '../../../contract/off-line.ts';
 import type { Region } from '../../../contract/regions.ts';
 import {
   Draft,
@@ -9,7 +8,8 @@ import {
   MAX_LINE_POINTS,
   MAX_STOPS,
   TOO_MANY_STOPS,
-} from '../../../contract/walkabout-drafts.ts';
+} from '../../../contract/walkabouts/drafts.ts';
+import { stopsOffLine } from '../../../contract/walkabouts/off-line.ts';
 import { toCoordinates } from '../../../contract/walkabouts.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import type { GeoFile } from '../../formats/geo-features.ts';

@@ -1,4 +1,4 @@
-import { EsriMetadata, type EsriSettings, esriUrl } from '../../../contract/providers.ts';
+import { EsriMetadata, type EsriSettings, esriUrl } from '../../../contract/system/providers.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import type { Provider } from '../provider.ts';
 import { type AppAddresses, type TryKey, tryFromEachApp } from '../referrers.ts';

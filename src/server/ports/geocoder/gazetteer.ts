@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { maxBy, once, partition, range, uniqBy } from 'es-toolkit';
 import { distanceM, type Position } from '../../../contract/geo.ts';
 import type { City } from '../../../contract/regions.ts';
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 import { packagePath } from '../../paths.ts';
 import type { Geocoder } from './port.ts';
 import { liesIn } from './whereabouts.ts';

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { fold } from '../../../contract/text.ts';
+import { fold } from '../../../contract/values/text.ts';
 import { areaName } from './area-names.ts';
 
 const LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pt', 'ru', 'tr', 'ar', 'ja', 'ko', 'zh'];

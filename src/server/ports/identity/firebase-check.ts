@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Auth } from 'firebase-admin/auth';
 import * as z from 'zod';
 import { MIN_PASSWORD_LENGTH } from '../../../contract/account.ts';
-import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
+import { type FirebaseSettings, firebaseUrl } from '../../../contract/system/providers.ts';
 import { reasonOf, SetupError } from '../../setup-error.ts';
 import { type AppAddresses, type TryKey, tryFromEachApp } from '../referrers.ts';
 

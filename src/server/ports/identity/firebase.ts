@@ -3,7 +3,7 @@ import { type AppOptions, type Credential, cert, initializeApp } from 'firebase-
 import { getAuth } from 'firebase-admin/auth';
 import * as z from 'zod';
 import { fieldProblem, Problem } from '../../../contract/problem.ts';
-import { type FirebaseSettings, firebaseUrl } from '../../../contract/providers.ts';
+import { type FirebaseSettings, firebaseUrl } from '../../../contract/system/providers.ts';
 import type { Clock } from '../../clock.ts';
 import type { Db } from '../../db/db.ts';
 import { defineJob, type Jobs } from '../../jobs/jobs.ts';

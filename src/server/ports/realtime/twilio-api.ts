@@ -3,7 +3,7 @@ import twilio from 'twilio';
 import type RequestClient from 'twilio/lib/base/RequestClient.js';
 import type Response from 'twilio/lib/http/response.js';
 import type { ServiceContext } from 'twilio/lib/rest/conversations/v1/service.js';
-import { TWILIO_AUTHOR, type TwilioAttributes } from '../../../contract/providers.ts';
+import { TWILIO_AUTHOR, type TwilioAttributes } from '../../../contract/system/providers.ts';
 import { SECOND_MS } from '../../clock.ts';
 import { DeadlineError, withDeadline } from '../../deadline.ts';
 

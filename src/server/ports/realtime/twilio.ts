@@ -1,8 +1,8 @@
 import { compact, difference, once, uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
-import { TWILIO_SESSION_EVENT, TwilioAttributes } from '../../../contract/providers.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
+import { TWILIO_SESSION_EVENT, TwilioAttributes } from '../../../contract/system/providers.ts';
 import type { Db, Transaction } from '../../db/db.ts';
 import { defineJob, type Jobs } from '../../jobs/jobs.ts';
 import type { Log } from '../../log.ts';

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { checkmarkCircle, cloudDownloadOutline, refreshOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { formatBytes } from '../../../../contract/bytes.ts';
+import { formatBytes } from '../../../../contract/values/bytes.ts';
 import type { Walkabout } from '../../../../contract/walkabouts.ts';
 import { useEngine, useIsOnline, useSession, useStore } from '../../../runtime/context.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { Card } from '../../../ui/List.tsx';
-import { Failure, Notice } from '../../../ui/Notice.tsx';
-import { Progress } from '../../../ui/Progress.tsx';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
+import { Progress } from '../../../ui/feedback/Progress.tsx';
+import { Card } from '../../../ui/layout/List.tsx';
 import { createDownloads, sizeOfFiles } from './downloads.ts';
 import { planMap } from './walk-map.ts';
 

@@ -1,11 +1,11 @@
 import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { formatBytes } from '../../../../contract/bytes.ts';
+import { formatBytes } from '../../../../contract/values/bytes.ts';
 import { type Walkabout, walkaboutPath } from '../../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
-import { IconButton } from '../../../ui/Button.tsx';
-import { List, Row, Section } from '../../../ui/List.tsx';
-import { Confirm } from '../../../ui/Sheet.tsx';
+import { IconButton } from '../../../ui/controls/Button.tsx';
+import { List, Row, Section } from '../../../ui/layout/List.tsx';
+import { Confirm } from '../../../ui/layout/Sheet.tsx';
 import { useLatestWalk } from '../latest.ts';
 import { PrivateWalks } from '../PrivateWalks.tsx';
 import { createDownloads, type DownloadState } from './downloads.ts';

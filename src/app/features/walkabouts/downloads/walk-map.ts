@@ -1,6 +1,6 @@
 import { toPositions, type Walkabout } from '../../../../contract/walkabouts.ts';
-import { listSavedStreets, planStreets, removeStreets, type StreetsPlan } from '../../../runtime/saved-streets.ts';
 import type { Session } from '../../../runtime/session.ts';
+import { listSavedStreets, planStreets, removeStreets, type StreetsPlan } from '../../map/index.ts';
 
 const OWNER = 'walkabout ';
 

@@ -7,11 +7,11 @@ import { useSession } from '../../../runtime/context.ts';
 import type { FieldUpload } from '../../../runtime/form-uploads.ts';
 import { useObjectUrl } from '../../../runtime/object-url.ts';
 import { useIsOnTop } from '../../../runtime/shown.ts';
-import { Button, IconButton } from '../../../ui/Button.tsx';
-import { FileButton } from '../../../ui/FileButton.tsx';
-import { Failure, Notice } from '../../../ui/Notice.tsx';
-import { Confirm } from '../../../ui/Sheet.tsx';
-import { UploadState } from '../../../ui/UploadState.tsx';
+import { Button, IconButton } from '../../../ui/controls/Button.tsx';
+import { FileButton } from '../../../ui/controls/FileButton.tsx';
+import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
+import { UploadState } from '../../../ui/forms/UploadState.tsx';
+import { Confirm } from '../../../ui/layout/Sheet.tsx';
 import './editor.css';
 
 function Listen({ sound, label }: { sound: Blob | undefined; label: string }): ReactNode {

@@ -1,7 +1,7 @@
 import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useUser } from '../../../runtime/context.ts';
-import { Row } from '../../../ui/List.tsx';
+import { Row } from '../../../ui/layout/List.tsx';
 import { EDITOR_PATH } from './editing.ts';
 
 export default function EditorRow(): ReactNode {

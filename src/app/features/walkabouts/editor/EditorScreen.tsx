@@ -9,21 +9,21 @@ import {
   MAX_TITLE_LENGTH,
   type SavedDraft,
   whatIsMissing,
-} from '../../../../contract/walkabout-drafts.ts';
+} from '../../../../contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession, useUser } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
 import { refetch, useApi } from '../../../runtime/queries.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { Field } from '../../../ui/Form.tsx';
-import { List, Row } from '../../../ui/List.tsx';
-import { Failure, Notice } from '../../../ui/Notice.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { Confirm } from '../../../ui/Sheet.tsx';
-import { Loaded } from '../../../ui/States.tsx';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../../ui/feedback/States.tsx';
+import { showToast } from '../../../ui/feedback/toast.ts';
+import { Field } from '../../../ui/forms/Form.tsx';
+import { List, Row } from '../../../ui/layout/List.tsx';
+import { Screen } from '../../../ui/layout/Screen.tsx';
+import { Confirm } from '../../../ui/layout/Sheet.tsx';
 import { useTellIfGone } from '../../../ui/tell-if-gone.ts';
-import { showToast } from '../../../ui/toast.ts';
 import { useRegion } from '../../regions/index.ts';
 import { EDITOR_PATH, type Editing, receive, STATUS_NAMES, useEditing } from './editing.ts';
 import { RouteEditor } from './RouteEditor.tsx';

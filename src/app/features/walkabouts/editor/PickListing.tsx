@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import type { Business } from '../../../../contract/explore.ts';
 import type { Position } from '../../../../contract/geo.ts';
-import { List } from '../../../ui/List.tsx';
-import { SearchBox } from '../../../ui/SearchBox.tsx';
-import { Loaded } from '../../../ui/States.tsx';
+import { SearchBox } from '../../../ui/controls/SearchBox.tsx';
+import { Loaded } from '../../../ui/feedback/States.tsx';
+import { List } from '../../../ui/layout/List.tsx';
 import { ListingRow, useCatalogue, useListingSearch } from '../../explore/index.ts';
 
 const SHOWN = 8;

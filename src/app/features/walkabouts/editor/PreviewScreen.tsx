@@ -1,11 +1,11 @@
 import { eyeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
-import { draftsApi } from '../../../../contract/walkabout-drafts.ts';
+import { draftsApi } from '../../../../contract/walkabouts/drafts.ts';
 import { useApi } from '../../../runtime/queries.ts';
-import { Notice } from '../../../ui/Notice.tsx';
-import { Screen } from '../../../ui/Screen.tsx';
-import { Loaded } from '../../../ui/States.tsx';
+import { Notice } from '../../../ui/feedback/Notice.tsx';
+import { Loaded } from '../../../ui/feedback/States.tsx';
+import { Screen } from '../../../ui/layout/Screen.tsx';
 import { Walk } from '../Walk.tsx';
 import { EDITOR_PATH } from './editing.ts';
 

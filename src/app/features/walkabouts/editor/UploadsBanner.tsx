@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useLocation } from 'react-router-dom';
 import { useEngine, useOptionalSession, useStore, useUser } from '../../../runtime/context.ts';
 import { createUploads } from '../../../runtime/uploads.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { DiscardUpload } from '../../../ui/DiscardUpload.tsx';
-import { Notice } from '../../../ui/Notice.tsx';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { Notice } from '../../../ui/feedback/Notice.tsx';
+import { DiscardUpload } from '../../../ui/forms/DiscardUpload.tsx';
 
 const WORDS = {
   audio: { uploaded: 'Your recording is uploaded, but not saved yet.', failed: 'A recording has not been uploaded.' },

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
-import { Draft, DraftStop, draftsApi, nameOfStop, type SavedDraft } from '../../../../contract/walkabout-drafts.ts';
+import { Draft, DraftStop, draftsApi, nameOfStop, type SavedDraft } from '../../../../contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { useDraft } from '../../../runtime/draft.ts';

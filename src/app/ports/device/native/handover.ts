@@ -1,7 +1,7 @@
 import { AppLauncher } from '@capacitor/app-launcher';
 import { Share, type ShareOptions } from '@capacitor/share';
 import { AndroidSettings, IOSSettings, NativeSettings } from 'capacitor-native-settings';
-import { showToast } from '../../../ui/toast.ts';
+import { showToast } from '../../../ui/feedback/toast.ts';
 import { directionsUrl } from '../directions.ts';
 import { type Device, DeviceError } from '../port.ts';
 import { writePassingFile } from './files.ts';

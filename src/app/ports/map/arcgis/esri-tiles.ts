@@ -1,4 +1,4 @@
-import { EsriMetadata, type EsriSettings, esriUrl } from '../../../../contract/providers.ts';
+import { EsriMetadata, type EsriSettings, esriUrl } from '../../../../contract/system/providers.ts';
 import type { Sdk } from './load.ts';
 
 const TILE_PIXELS = 512;

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { EmergencyNumbers } from '../../emergency/index.ts';
+import '../assist.css';
+
+export function CallFirst(): ReactNode {
+  return (
+    <div className="assist-alarm stack">
+      <p role="alert">
+        <strong>If anyone is hurt or in danger, call first.</strong> A request reaches our operators, and does not call
+        an ambulance.
+      </p>
+      <EmergencyNumbers />
+    </div>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { formatPhone } from '../../../../contract/assist/phone.ts';
+import type { AssistRequest } from '../../../../contract/assist.ts';
+import { MINUTE_MS } from '../../../../contract/values/time.ts';
+import { useNow } from '../../../runtime/now.ts';
+import { Card } from '../../../ui/layout/List.tsx';
+import { useTimes } from '../../regions/index.ts';
+import { Coordinates, describeSource } from '../Coordinates.tsx';
+
+export function Details({ request }: { request: AssistRequest }): ReactNode {
+  const facts = [
+    ['Note', request.note],
+    ['Callback number', formatPhone(request.phone)],
+    ['Vehicle', request.vehicle],
+    ['Plate', request.plate],
+  ].filter(([, value]) => value);
+  return (
+    <Card>
+      <Coordinates of={request} note={describeSource(request.accuracyM)} />
+      <dl className="assist-facts">
+        {facts.map(([name, value]) => (
+          <div key={name}>
+            <dt className="soft">{name}</dt>
+            <dd dir="auto">{value}</dd>
+          </div>
+        ))}
+      </dl>
+    </Card>
+  );
+}
+
+export function ArrivalCode({ code, children }: { code: string; children: ReactNode }): ReactNode {
+  return (
+    <Card className="assist-code">
+      <h2>Arrival code</h2>
+      <p className="assist-digits">
+        {[...code].map((digit, place) => (
+          // biome-ignore lint/suspicious/noArrayIndexKey: a digit is known by its place
+          <span key={place}>{digit}</span>
+        ))}
+      </p>
+      <p className="soft">{children}</p>
+    </Card>
+  );
+}
+
+export function Estimate({ request: { arrivesAt, regionId } }: { request: AssistRequest }): ReactNode {
+  const now = useNow(10_000);
+  const times = useTimes(regionId);
+  if (!arrivesAt) return <p>No arrival estimate yet.</p>;
+  const minutes = Math.round((Date.parse(arrivesAt) - now) / MINUTE_MS);
+  if (minutes < 1) return <p>Was expected at {times.moment(arrivesAt)}.</p>;
+  return (
+    <p>
+      Expected in about <strong>{minutes} min</strong>, at {times.moment(arrivesAt)}.
+    </p>
+  );
+}

@@ -1,0 +1,79 @@
+import { checkmark, checkmarkDone, location } from 'ionicons/icons';
+import { lazy, memo, type ReactNode, Suspense } from 'react';
+import { isRemoved, type Message, REMOVED_NOTE } from '../../../../contract/chat.ts';
+import { formatPosition } from '../../../../contract/geo.ts';
+import { useServices } from '../../../runtime/context.ts';
+import { Slot } from '../../../runtime/slots.tsx';
+import { Icon } from '../../../ui/controls/Icon.tsx';
+import type { Times } from '../../regions/index.ts';
+import { ChatPhoto } from './ChatPhoto.tsx';
+
+const MAY_HOLD_LINK = /\p{Nd}{2}|\.\p{L}{2}/u;
+// The tables of phone numbers and domains are large, and the words must never wait for them.
+const LinkedText = lazy(() =>
+  import('./LinkedText.tsx').catch(() => ({ default: ({ text }: { text: string }): ReactNode => text })),
+);
+
+type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card'> &
+  Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string };
+
+export function Content({ conversationId, kind, body, lat, lon, card, regionId }: ContentProps): ReactNode {
+  const { device } = useServices();
+  if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE}</em>;
+  if (kind === 'image') return <ChatPhoto conversationId={conversationId} url={body} />;
+  if (lat == null || lon == null)
+    return (
+      <>
+        {card && <Slot name="private-walks.ChatCard" card={card} regionId={regionId} />}
+        {body && (
+          <p dir="auto">
+            <Suspense fallback={body}>
+              {MAY_HOLD_LINK.test(body) ? <LinkedText text={body} regionId={regionId} /> : body}
+            </Suspense>
+          </p>
+        )}
+      </>
+    );
+  return (
+    <button type="button" className="bubble-place tiled" onClick={() => device.openDirections({ lat, lon }, body)}>
+      <Icon icon={location} />
+      <span>
+        <strong dir="auto">{body || 'Shared location'}</strong>
+        <span>{formatPosition({ lat, lon })}</span>
+        <u>Directions</u>
+      </span>
+    </button>
+  );
+}
+
+interface SentProps {
+  message: Message;
+  regionId: string;
+  times: Times;
+  sender: string;
+  /** Labelled for all to see, lest whoever takes over read it as the traveller's words. */
+  isEarlierExpert: boolean;
+  /** Given for one's own messages. */
+  mark: 'Sent' | 'Read' | undefined;
+}
+
+export const SentBubble = memo(function SentBubble({
+  message,
+  regionId,
+  times,
+  sender,
+  isEarlierExpert,
+  mark,
+}: SentProps): ReactNode {
+  return (
+    <article className={`bubble ${mark ? 'bubble-mine' : ''}`}>
+      {isEarlierExpert ? <strong className="soft">Earlier expert</strong> : <span className="unseen">{sender}: </span>}
+      <Content {...message} regionId={regionId} />
+      <footer>
+        <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>
+        {mark && <Icon icon={mark === 'Read' ? checkmarkDone : checkmark} />}
+        {mark}
+      </footer>
+    </article>
+  );
+});

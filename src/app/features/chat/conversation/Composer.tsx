@@ -1,0 +1,148 @@
+import { throttle } from 'es-toolkit';
+import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline, storefrontOutline } from 'ionicons/icons';
+import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
+import {
+  type ChatCard,
+  type Conversation,
+  MAX_MESSAGE_LENGTH,
+  type MessageContent,
+  TYPING_INTERVAL_MS,
+} from '../../../../contract/chat.ts';
+import { fitsLength, hasVisibleText } from '../../../../contract/values/text.ts';
+import { useAction } from '../../../runtime/action.ts';
+import { useEngine, useSession, useUser } from '../../../runtime/context.ts';
+import { Slot } from '../../../runtime/slots.tsx';
+import { IconButton } from '../../../ui/controls/Button.tsx';
+import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
+import { List, Row } from '../../../ui/layout/List.tsx';
+import { Sheet } from '../../../ui/layout/Sheet.tsx';
+import { createChats } from '../on-device/chats.ts';
+import { createDrafts, type Question } from '../on-device/drafts.ts';
+import { useChatDraft } from '../queries.ts';
+import { ExpertTools } from '../staff/ExpertTools.tsx';
+import { type Attachment, useAttach } from './attachments.ts';
+
+const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
+
+export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
+  const conversationId = conversation.id;
+  const isExpert = conversation.expertId === useUser().id;
+  const pickerTitle = isExpert ? 'Recommend a place, guide or walk' : 'Attach a place';
+  const { live } = useSession();
+  const { outbox } = useEngine(createChats);
+  const drafts = useEngine(createDrafts);
+  const { text, place, card } = useChatDraft(conversationId);
+  const change = (changes: Partial<Question>): void => drafts.change(conversationId, changes);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
+  const box = useRef<HTMLTextAreaElement>(null);
+  const body = hasVisibleText(text) ? text.trim().toWellFormed() : '';
+  const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
+  const canSend = (body !== '' || card !== undefined) && !isTooLong;
+
+  const signalTyping = useMemo(
+    () => throttle(() => live.signalTyping(conversationId), TYPING_INTERVAL_MS, { edges: ['leading'] }),
+    [live, conversationId],
+  );
+
+  const send = useAction(async () => {
+    change({ text: '', card: undefined });
+    // An expert's words are the card's note. A traveller's stay a text, which the queue shows as their question.
+    const contents: MessageContent[] = [];
+    if (body && !(card && isExpert)) contents.push({ kind: 'text', body });
+    if (card) contents.push({ kind: 'card', body: isExpert ? body : '', card });
+    try {
+      for (const content of contents) await outbox.add(conversationId, { content });
+    } catch (error) {
+      change({ text, card });
+      throw error;
+    }
+    if (!place) return;
+    await outbox.add(conversationId, {
+      content: { kind: 'location', body: place.name, lat: place.lat, lon: place.lon },
+    });
+    change({ place: undefined });
+  });
+  const attach = useAttach(conversationId);
+
+  function choose(what: Attachment): void {
+    setIsChoosing(false);
+    attach.run(what);
+  }
+
+  function openPicker(): void {
+    setIsChoosing(false);
+    setIsPicking(true);
+  }
+
+  function pick(picked: ChatCard): void {
+    change({ card: picked });
+    setIsPicking(false);
+  }
+
+  function submit(event: FormEvent): void {
+    event.preventDefault();
+    if (canSend) send.run();
+    box.current?.focus();
+  }
+
+  function sendOnEnter(event: KeyboardEvent): void {
+    const hasKeyboard = matchMedia('(pointer: fine)').matches;
+    if (hasKeyboard && event.key === 'Enter' && !event.shiftKey) submit(event);
+  }
+
+  return (
+    <div className="chat-bottom">
+      <Failure error={isTooLong ? TOO_LONG : (send.error ?? attach.error)} />
+      {place && (
+        <Notice
+          icon={locationOutline}
+          action={<IconButton icon={close} label="Leave out the place" onClick={() => change({ place: undefined })} />}
+        >
+          With the place: {place.name}
+        </Notice>
+      )}
+      {card && (
+        <Notice
+          icon={storefrontOutline}
+          action={<IconButton icon={close} label="Leave out the card" onClick={() => change({ card: undefined })} />}
+        >
+          Attached: <bdi>{card.title}</bdi>
+        </Notice>
+      )}
+      <form className="composer" onSubmit={submit}>
+        <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
+        {isExpert && (
+          <ExpertTools conversation={conversation} insert={(reply) => change({ text: `${body} ${reply}`.trim() })} />
+        )}
+        <textarea
+          ref={box}
+          className="input"
+          rows={1}
+          dir="auto"
+          aria-label="Message"
+          aria-invalid={isTooLong}
+          placeholder={card && isExpert ? 'Add a note' : 'Write a message'}
+          value={text}
+          onKeyDown={sendOnEnter}
+          onChange={(event) => {
+            change({ text: event.target.value });
+            signalTyping();
+          }}
+        />
+        <IconButton look="main" type="submit" icon={arrowUp} label="Send" disabled={!canSend} />
+      </form>
+      <Sheet title="Add to the chat" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
+        <List>
+          <Row icon={storefrontOutline} title={pickerTitle} onClick={openPicker} />
+          <Row icon={cameraOutline} title="Take a photo" onClick={() => choose('camera')} />
+          <Row icon={imageOutline} title="Choose a photo" onClick={() => choose('gallery')} />
+          <Row icon={locationOutline} title="Share my location" onClick={() => choose('location')} />
+        </List>
+      </Sheet>
+      <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>
+        <Slot name="private-walks.CardPicker" regionId={conversation.regionId} placesOnly={!isExpert} onPick={pick} />
+      </Sheet>
+    </div>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Position } from '../geo.ts';
+import { quote } from '../values/text.ts';
+import { type Angle, type Axis, parseAngle, tidyAngles } from './angles.ts';
+import { linkIn, positionsInLink } from './links.ts';
+
+// The one reader of coordinates, for forms and files alike. What could be read two ways is refused.
+
+export type Reading<Value> = { value: Value; fault?: undefined } | { value?: undefined; fault: string };
+
+export const NO_POSITION_IN_LINK = 'The link holds no coordinates. Open it, and copy them from the map.';
+
+const MAX_LENGTH = 100;
+const MAX_LINK_LENGTH = 4000;
+const MOST_DEGREES: Record<Axis, number> = { latitude: 90, longitude: 180 };
+/** The surest first: a space may stand inside an angle, and a bare comma may be a decimal one. */
+const SEPARATORS = [/[;/|]/g, /, /g, / /g, /,/g, /(?<=[NSEW])(?=\d)|(?<=[\d'"°])(?=[NSEW]\d)/g];
+const EAST_OR_WEST = /[NS].*(?<!\p{L})O(?!\p{L})/iu;
+const LABEL = /"?\b(LAT|LO?NG?)(?:ITUDE)?\b"?[.:= ]*/g;
+
+function inRange(degrees: number, axis: Axis, text: string): Reading<number> {
+  const most = MOST_DEGREES[axis];
+  if (Math.abs(degrees) <= most) return { value: degrees };
+  return { fault: `The ${axis} ${quote(text)} is not between -${most} and ${most}.` };
+}
+
+function toPosition(lat: Reading<number>, lon: Reading<number>): Reading<Position> {
+  if (lat.fault !== undefined) return lat;
+  return lon.fault !== undefined ? lon : { value: { lat: lat.value, lon: lon.value } };
+}
+
+function readCell(cell: string, axis: Axis): Reading<number> {
+  if (cell.trim() === '') return { fault: `It has no ${axis}.` };
+  // A spreadsheet's ways to mark text, and to write a negative number.
+  const text = tidyAngles(cell.slice(0, MAX_LENGTH))
+    .replace(/^'/, '')
+    .replace(/^\((.*)\)$|^(.*\d)-$|^- (.*)/, '-$1$2$3');
+  const angle = parseAngle(text);
+  if (angle && (angle.axis ?? axis) === axis) return inRange(angle.degrees, axis, cell);
+  return { fault: `${quote(cell)} is not a ${axis}. Write it in degrees, such as 41.1457.` };
+}
+
+/** For a latitude and a longitude that are given apart: `-8.6109`, `-8,6109`, `8.6109° W` or `8°36'39"W`. */
+export function readLatAndLon(lat: string, lon: string): Reading<Position> {
+  return toPosition(readCell(lat, 'latitude'), readCell(lon, 'longitude'));
+}
+
+function splitInTwo(text: string): [Angle, Angle] | undefined {
+  // This is as likely to be one number as two.
+  if (/^[+-]?\d+,\d+$/.test(text)) return undefined;
+  for (const separator of SEPARATORS) {
+    const ways = Array.from(text.matchAll(separator)).flatMap(({ index, 0: mark }): [Angle, Angle][] => {
+      const [first, second] = [text.slice(0, index), text.slice(index + mark.length)].map(parseAngle);
+      return first && second ? [[first, second]] : [];
+    });
+    if (ways.length > 0) return ways.length === 1 ? ways[0] : undefined;
+  }
+  return undefined;
+}
+
+function readPair(typed: string): Reading<Position> | undefined {
+  const text = tidyAngles(typed);
+  if (text.length > MAX_LENGTH) return undefined;
+  const [, x, y] = /^(?:SRID=4326;)?POINT ?Z? ?\( ?(\S+) ([^\s)]+)/.exec(text) ?? [];
+  if (x && y) return readLatAndLon(y, x);
+  const labels = Array.from(text.matchAll(LABEL), ([, label]) => label);
+  const pair = splitInTwo(text.replace(LABEL, '').replace(/^[([{@] ?| ?[)\]}.]$/g, ''));
+  if (!pair) return undefined;
+  const isLonFirst = pair[0].axis === 'longitude' || pair[1].axis === 'latitude' || labels[1] === 'LAT';
+  const [lat, lon] = isLonFirst ? [pair[1], pair[0]] : pair;
+  if (lat.axis === 'longitude' || lon.axis === 'latitude') return undefined;
+  return toPosition(
+    inRange(lat.degrees, 'latitude', String(lat.degrees)),
+    inRange(lon.degrees, 'longitude', String(lon.degrees)),
+  );
+}
+
+/** The position that a map's link or a `geo:` address holds, if the text has one. Nothing is fetched. */
+export function positionInLink(text: string): Position | undefined {
+  const link = linkIn(text.slice(0, MAX_LINK_LENGTH));
+  return link ? positionsInLink(link).flatMap((part) => readPair(part)?.value ?? [])[0] : undefined;
+}
+
+/** For both in one text: decimal degrees, degrees and minutes, a WKT point, a map's link or a `geo:` address. */
+export function readCoordinates(typed: string, example = '41.1457, -8.6109'): Reading<Position> {
+  const text = typed.slice(0, MAX_LINK_LENGTH).replace(/^\s*geo: ?([^\s,]+), /i, 'geo:$1,');
+  if (!linkIn(text)) {
+    const advice = EAST_OR_WEST.test(text)
+      ? 'In place of O, write E for east or W for west.'
+      : `Write it like ${example}.`;
+    return readPair(text) ?? { fault: `${quote(text)} is not a position. ${advice}` };
+  }
+  const value = positionInLink(text);
+  return value ? { value } : { fault: NO_POSITION_IN_LINK };
+}
