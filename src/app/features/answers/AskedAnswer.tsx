@@ -3,8 +3,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { hasDanger } from '../../../contract/answers/danger.ts';
 import { useAction } from '../../runtime/action.ts';
 import { usePosition } from '../../runtime/position.ts';
-import { Button, IconButton } from '../../ui/Button.tsx';
-import { Failure } from '../../ui/Notice.tsx';
+import { Button, IconButton } from '../../ui/controls/Button.tsx';
+import { Failure } from '../../ui/feedback/Notice.tsx';
 import { useAskExpert } from '../chat/index.ts';
 import { useRegionId } from '../regions/index.ts';
 import { AnswerCard } from './AnswerCard.tsx';
@@ -36,7 +36,7 @@ export default function AskedAnswer({ q, onDismiss }: { q: string; onDismiss(): 
   const chatButton = CHAT_BUTTONS[chat];
   return (
     <>
-      {(isUrgent || isFalseAlarm || needsHelp(q)) && (
+      {(isUrgent || (data?.offerHelp ?? (isFalseAlarm || needsHelp(q)))) && (
         <HelpOffer isUrgent={isUrgent} text={q}>
           {isUrgent && (
             <Button look="quiet" small onClick={() => setCalmedQ(q)}>

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { countryName } from '../../../contract/regions.ts';
 import { Boundary } from '../../runtime/Boundary.tsx';
 import { Slot } from '../../runtime/slots.tsx';
-import { Button } from '../../ui/Button.tsx';
-import { Screen } from '../../ui/Screen.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
 import { CountryChoice } from './CountryChoice.tsx';
 import { CallButtons, MainNumbers, OffTheMap } from './Numbers.tsx';
 import { type CountryNumbers, useEmergencyNumbers } from './numbers.ts';
@@ -87,7 +87,7 @@ export function EmergencyScreen(): ReactNode {
           )}
         </div>
         <Boundary instead={<p>The request form did not load. Calls do not need it.</p>}>
-          <Slot name="emergencyHelp" />
+          <Slot name="assist.AskForHelp" />
         </Boundary>
         <p className="soft call-source">
           {countries.map((each) => (

@@ -1,0 +1,106 @@
+.screen-header {
+  padding: var(--ion-safe-area-top) var(--ion-safe-area-right) 0 var(--ion-safe-area-left);
+  border-bottom: 1px solid var(--line);
+  background: var(--ground);
+}
+
+.screen-bar {
+  display: flex;
+  align-items: center;
+  min-height: 60px;
+  /* On a desktop the title stands over the column. */
+  margin-left: max(0px, (100% - var(--column)) / 2);
+  padding: 0 12px 0 var(--gap);
+}
+
+.screen-bar-inner {
+  padding-left: 0;
+}
+
+[data-column="narrow"] {
+  --column: 36rem;
+}
+
+[data-column="whole"] {
+  --column: 100%;
+}
+
+.screen-title {
+  flex: 1;
+  min-width: 0;
+  padding: 3px 4px 4px 0;
+  container-type: inline-size;
+}
+
+.screen-title > * {
+  display: -webkit-box;
+  overflow: hidden;
+  text-align: left;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+/* The bar never scrolls away, so its text grows only as far as there is room. */
+.screen-title h1 {
+  font-size: min(var(--text-xl), 18cqi);
+  /* The box hides what overflows, so it holds the whole of each letter. */
+  line-height: 1.3;
+}
+
+.screen-bar-inner h1 {
+  font-size: clamp(16px, 10cqi + 0.375rem - 6px, var(--text-l));
+}
+
+.screen-title p {
+  font-size: clamp(13px, 9cqi, var(--text-s));
+  line-height: 1.3;
+  -webkit-line-clamp: 1;
+}
+
+.screen-bar .btn-quiet.btn-small {
+  padding-inline: 6px;
+  font-size: min(var(--text-s), 17px);
+}
+
+.screen-column,
+.screen-toolbar,
+.screen-actions {
+  display: flex;
+  flex-direction: column;
+  width: 100%;
+  max-width: var(--column);
+  margin-inline: auto;
+}
+
+.screen-column {
+  outline-offset: -3px;
+  gap: 24px;
+  min-height: 100%;
+  padding: var(--gap) var(--gap) 32px;
+}
+
+.screen-toolbar,
+.screen-actions {
+  gap: 8px;
+  padding: 8px var(--gap);
+}
+
+.screen-fill {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+}
+
+[data-rows-moved] :is(li, article, details, .card) button.btn:not(.btn-emergency) {
+  pointer-events: none;
+}
+
+.screen-footer {
+  padding-bottom: var(--bottom-inset, var(--ion-safe-area-bottom));
+  background: var(--ground);
+}
+
+.screen-footer:has(.screen-actions) {
+  border-top: 1px solid var(--line);
+}
