@@ -1,5 +1,6 @@
 import { type ComponentType, lazy, type ReactNode, Suspense } from 'react';
 import { useStore } from './context.ts';
+import { Translated } from './language/Translated.tsx';
 import { hasStarted } from './started.ts';
 
 /** Something that one feature shows on another's screen. Its code loads once the first screen has been painted. */
@@ -13,7 +14,9 @@ export function part<Props extends object>(
     return (
       useStore(hasStarted) && (
         <Suspense>
-          <Part {...props} />
+          <Translated>
+            <Part {...props} />
+          </Translated>
         </Suspense>
       )
     );
