@@ -44,11 +44,6 @@ export function invalid(field: string, message: Said): Problem {
   return fieldProblem(400, 'invalid_input', field, message);
 }
 
-/** Also the answer for a record that the caller may not see, so that its existence stays private. */
-export function notFound(what: string): Problem {
-  return new Problem(404, 'not_found', `That ${what} was not found.`);
-}
-
 export function forbidden(detail: Said = msg('Your account is not allowed to do that.')): Problem {
   return new Problem(403, 'forbidden', detail);
 }

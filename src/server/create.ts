@@ -10,6 +10,7 @@ import type { IfOlder } from './db/versions.ts';
 import { drainable } from './http/drain.ts';
 import { createJobs } from './jobs/jobs.ts';
 import { relayEvent } from './jobs/relay.ts';
+import './language.ts';
 import { createLog } from './log.ts';
 import { gazetteer } from './ports/geocoder/gazetteer.ts';
 import { createBuiltInIdentity } from './ports/identity/built-in.ts';

@@ -16,7 +16,12 @@ const voiceOf = memoize((language: Language): Voice => {
   return voice;
 });
 
-adoptVoice(voiceOf('en'));
+/** For a process that serves one person. */
+export function adoptLanguage(language: Language): void {
+  adoptVoice(voiceOf(language));
+}
+
+adoptLanguage('en');
 
 /** Outside of this, the server speaks English. `work` must not be asynchronous. */
 export function inLanguage<Result>(language: Language, work: () => Result): Result {

@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { Problem } from '../../contract/problem.ts';
 import { DAMAGE_ADVICE, isDamage } from '../db/damage.ts';
+import '../language.ts';
 import { reasonOf, SetupError } from '../setup-error.ts';
 import { VERSION } from '../version.ts';
 import { addBackupCommands } from './backup.ts';

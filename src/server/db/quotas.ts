@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { countBy } from 'es-toolkit';
 import { sql as raw } from 'kysely';
+import { t, type Words } from '../../contract/language/words.ts';
 import { Problem } from '../../contract/problem.ts';
 import { HOUR_MS, MINUTE_MS } from '../clock.ts';
 import type { Transaction } from './db.ts';
@@ -10,8 +11,8 @@ export interface Quota {
   name: string;
   max: number;
   windowMs: number;
-  /** The start of the refusal, such as "Too many wrong passwords". */
-  refusal: string;
+  /** Why, in whole sentences. When to try again is added. */
+  refusal: Words;
   /** In place of `too_many_requests`, for a refusal that the app must show rather than wait out. */
   code?: 'daily_limit';
 }
@@ -23,9 +24,11 @@ function keyOf(quota: Pick<Quota, 'name'>, subject: string): string {
   return `${quota.name}:${createHash('sha256').update(subject).digest('base64url')}`;
 }
 
-function describeWait(waitMs: number): string {
-  const [size, unit] = waitMs > 2 * HOUR_MS ? [HOUR_MS, 'hour' as const] : [MINUTE_MS, 'minute' as const];
-  return new Intl.RelativeTimeFormat('en').format(Math.ceil(waitMs / size), unit);
+function withWait(reason: string, waitMs: number): string {
+  const [hours, minutes] = [Math.ceil(waitMs / HOUR_MS), Math.ceil(waitMs / MINUTE_MS)];
+  return hours > 2
+    ? t('{reason} Try again in {hours, plural, one {# hour} other {# hours}}.', { reason, hours })
+    : t('{reason} Try again in {minutes, plural, one {# minute} other {# minutes}}.', { reason, minutes });
 }
 
 /** One statement, however many subjects there are. One that is listed twice is counted twice. */
@@ -88,11 +91,7 @@ export async function spendQuota(
 ): Promise<void> {
   const [count] = await countUses(tx, quota, [subject], now, amount);
   if (count && count.used > quota.max) {
-    throw new Problem(
-      429,
-      quota.code ?? 'too_many_requests',
-      `${quota.refusal}. Try again ${describeWait(count.resetsAt - now)}.`,
-    );
+    throw new Problem(429, quota.code ?? 'too_many_requests', () => withWait(quota.refusal(), count.resetsAt - now));
   }
 }
 

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { FileReply, NoReply } from '../../contract/endpoint.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
+import { languageOfRequest } from '../language.ts';
 import { admit } from './authenticate.ts';
 import { readInput } from './input.ts';
 import { callerOf, networkOf } from './network.ts';
@@ -48,6 +49,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
           body: readInput(endpoint.body, request.body),
           file: undefined,
           ip: networkOf(request),
+          language: languageOfRequest(request),
           headers: request.headers,
         };
         const answer = await (takeUpload?.(request, (file) => handle(ctx, { ...call, file })) ?? handle(ctx, call));

@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type * as z from 'zod';
 import type { Endpoint } from '../../contract/endpoint.ts';
+import type { Language } from '../../contract/language/languages.ts';
 import type { Context } from '../context.ts';
 import type { UserRow } from '../db/tables/account.ts';
 
@@ -25,6 +26,8 @@ export interface Call<E extends Endpoint> {
   file: E extends { upload: object } ? Upload : undefined;
   /** For limits: the caller's IPv4 address, or IPv6 network. */
   ip: string;
+  /** By the request's Accept-Language. */
+  language: Language;
   headers: Record<string, string | string[] | undefined>;
 }
 

@@ -1,7 +1,7 @@
 import { sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { notFound } from '../../contract/problem.ts';
+import { notFound } from '../not-found.ts';
 import { packagePath } from '../paths.ts';
 
 export async function serveWebApp(app: FastifyInstance): Promise<void> {

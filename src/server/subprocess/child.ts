@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { Problem } from '../../contract/problem.ts';
-import '../language.ts';
+import { adoptLanguage } from '../language.ts';
 import type { ChildMessage, Task } from './run.ts';
 
 function send(message: ChildMessage<unknown, unknown>): void {
@@ -11,7 +11,8 @@ function send(message: ChildMessage<unknown, unknown>): void {
 
 process.on('disconnect', () => process.exit());
 try {
-  const [{ input, isBackground }] = await once(process, 'message');
+  const [{ input, isBackground, language = 'en' }] = await once(process, 'message');
+  adoptLanguage(language);
   if (isBackground) setPriority(constants.priority.PRIORITY_LOW);
   const { run }: { run: Task<unknown, unknown, unknown> } = await import(process.argv[2] ?? '');
   send({ type: 'done', output: await run(input, (progress) => send({ type: 'progress', progress })) });

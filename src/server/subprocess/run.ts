@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import type { Language } from '../../contract/language/languages.ts';
 import { type FieldError, Problem } from '../../contract/problem.ts';
 
 /** The `run` export of a module that does heavy work. It throws a Problem for bad input. */
@@ -18,6 +19,8 @@ export type ChildMessage<Output, Progress> =
 interface SubprocessOptions<Progress> {
   onProgress?(progress: Progress): void;
   signal?: AbortSignal;
+  /** The task words its refusals and results in it. */
+  language?: Language;
   /** It gets only the time that nothing else wants, so no request may be waiting for it. */
   isBackground?: boolean;
   /** An open file, as the task's standard input. Inside the input it would take memory in both processes. */
@@ -53,6 +56,6 @@ export function runInSubprocess<Input, Output, Progress = never>(
     });
     child.on('error', reject);
     child.on('close', (code, signal) => reject(new Error(`A subprocess ended early (${signal ?? code})`)));
-    child.send({ input, isBackground: options.isBackground });
+    child.send({ input, isBackground: options.isBackground, language: options.language });
   });
 }

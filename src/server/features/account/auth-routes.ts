@@ -1,4 +1,5 @@
 import { accountApi, linkExpired, type SignedIn, wrongCredentials } from '../../../contract/account.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { Problem, unauthorised } from '../../../contract/problem.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -14,13 +15,13 @@ export const SIGN_UPS: Quota = {
   name: 'sign-up',
   max: 600,
   windowMs: HOUR_MS,
-  refusal: 'Too many new accounts from here',
+  refusal: msg('Too many new accounts from here.'),
 };
 const RESET_MAILS: Quota = {
   name: 'reset',
   max: 5,
   windowMs: HOUR_MS,
-  refusal: 'Several links were asked for already',
+  refusal: msg('Several links were asked for already.'),
 };
 
 async function signIn(ctx: Context, user: UserRow, deviceKey?: string): Promise<SignedIn> {

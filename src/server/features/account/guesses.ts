@@ -1,14 +1,20 @@
+import { msg } from '../../../contract/language/words.ts';
 import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { type Quota, resetQuota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { BuiltInIdentity } from '../../ports/identity/port.ts';
 
-const refusal = 'Too many wrong passwords';
+const refusal = msg('Too many wrong passwords.');
 const GUESSES_FROM_ONE_PLACE: Quota = { name: 'guess-here', max: 5, windowMs: 5 * MINUTE_MS, refusal };
 const GUESSES_FROM_ANYWHERE: Quota = { name: 'guess', max: 100, windowMs: HOUR_MS, refusal };
 /** Slows the trying of leaked passwords, one for each account, which the counts by account never see. */
-const SIGN_INS: Quota = { name: 'sign-in', max: 600, windowMs: 5 * MINUTE_MS, refusal: 'Too many sign-ins from here' };
+const SIGN_INS: Quota = {
+  name: 'sign-in',
+  max: 600,
+  windowMs: 5 * MINUTE_MS,
+  refusal: msg('Too many sign-ins from here.'),
+};
 
 /** A device or session that the account has used before has a count of its own, which no stranger can spend. */
 export type Guesser = { knownAs: string } | { email: string; ip: string };

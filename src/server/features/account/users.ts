@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { accountChanged, emailTaken, isStaff, type User } from '../../../contract/account.ts';
 import { type Role, toTimestamp } from '../../../contract/endpoint.ts';
-import { invalid, notFound } from '../../../contract/problem.ts';
+import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { toFlag } from '../../db/tables/core.ts';
+import { notFound } from '../../not-found.ts';
 import { refuseSuspended } from './standing.ts';
 
 export interface NewUser {

@@ -1,6 +1,7 @@
 import { isEqual, isUndefined, omitBy, pick } from 'es-toolkit';
 import { type AssistRequest, type Corrections, isUrgent } from '../../../contract/assist.ts';
 import type { CallOrder } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -19,7 +20,7 @@ const DAILY_CORRECTIONS: Quota = {
   name: 'assist-correction',
   max: 100,
   windowMs: DAY_MS,
-  refusal: 'Too many changes today. Tell the operator in the chat',
+  refusal: msg('Too many changes today. Tell the operator in the chat.'),
   code: 'daily_limit',
 };
 

@@ -1,11 +1,12 @@
 import { type AssistRequest, canMove, isLive, type StatusChange } from '../../../contract/assist.ts';
 import type { Conversation } from '../../../contract/chat.ts';
-import { conflict, forbidden, notFound } from '../../../contract/problem.ts';
+import { conflict, forbidden } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
+import { notFound } from '../../not-found.ts';
 import { lockUser } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { assignRoadsideChat, closeRoadsideChat } from '../chat/index.ts';

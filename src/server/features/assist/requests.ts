@@ -8,12 +8,13 @@ import {
   requestQueueChanged,
 } from '../../../contract/assist.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, notFound } from '../../../contract/problem.ts';
+import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
+import { notFound } from '../../not-found.ts';
 import { onDuty, staffOf } from '../account/index.ts';
 
 type NamedRequest = AssistRequestRow & { travellerName: string | null; operatorName: string | null };

@@ -8,6 +8,7 @@ import {
 } from '../../../contract/assist.ts';
 import { WAITING_NOTICE_MS } from '../../../contract/chat.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, Problem } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -26,7 +27,7 @@ const DAILY_REQUESTS: Quota = {
   name: 'assist',
   max: 20,
   windowMs: DAY_MS,
-  refusal: 'Too many requests today. In an emergency, call the emergency number',
+  refusal: msg('Too many requests today. In an emergency, call the emergency number.'),
 };
 
 const CONTENT = ['travellerId', 'type', 'note', 'phone', 'vehicle', 'plate', 'lat', 'lon', 'accuracyM'] as const;

@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { DAY_MS, MINUTE_MS } from '../../clock.ts';
 import type { Transaction } from '../../db/db.ts';
 import { findPastQuota, type Quota, spendQuota } from '../../db/quotas.ts';
@@ -11,7 +12,7 @@ export const BULKY_MESSAGES: Quota = {
   name: 'bulky-message',
   max: 1000,
   windowMs: DAY_MS,
-  refusal: 'You have reached today’s limit for long messages, but can still send short ones',
+  refusal: msg('You have reached today’s limit for long messages, but can still send short ones.'),
   code: 'daily_limit',
 };
 
@@ -20,7 +21,7 @@ export const LOCAL_MESSAGES: Quota = {
   name: 'local-message',
   max: 5000,
   windowMs: DAY_MS,
-  refusal: 'You have reached today’s limit for local advice, but Medical and Roadside/Emergency still work',
+  refusal: msg('You have reached today’s limit for local advice, but Medical and Roadside/Emergency still work.'),
   code: 'daily_limit',
 };
 
@@ -35,7 +36,7 @@ export const TRICKLE: Quota = {
   name: 'message-trickle',
   max: 10,
   windowMs: MINUTE_MS,
-  refusal: 'You are sending messages very fast',
+  refusal: msg('You are sending messages very fast.'),
 };
 
 function quotaOf({ category, travellerId }: ConversationRow, senderId: string): Quota {

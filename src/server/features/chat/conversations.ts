@@ -8,13 +8,14 @@ import {
   queueChanged,
 } from '../../../contract/chat.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, notFound } from '../../../contract/problem.ts';
+import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { prepare } from '../../db/prepared.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
 import type { Tables } from '../../db/tables.ts';
+import { notFound } from '../../not-found.ts';
 import type { Channel } from '../../ports/realtime/port.ts';
 import { staffOf } from '../account/index.ts';
 

@@ -7,12 +7,13 @@ import {
   messageAdded,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, notFound, Problem } from '../../../contract/problem.ts';
+import { conflict, Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { prepare } from '../../db/prepared.ts';
 import type { ConversationRow, MessageRow } from '../../db/tables/chat.ts';
+import { notFound } from '../../not-found.ts';
 import { attachMedia } from '../media/index.ts';
 import { spendCaps } from './caps.ts';
 import { announceQueue, channelOf } from './conversations.ts';

@@ -10,12 +10,13 @@ import {
   type QueueItem,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, notFound } from '../../../contract/problem.ts';
+import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { ConversationRow } from '../../db/tables/chat.ts';
+import { notFound } from '../../not-found.ts';
 import { blockedWith, lockUser, refuseSuspended } from '../account/index.ts';
 import { notifyOfChat } from './alerts.ts';
 import { refuseBarred } from './blocks-and-suspensions.ts';

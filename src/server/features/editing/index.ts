@@ -1,6 +1,7 @@
 import { limitAsync, throttle } from 'es-toolkit';
 import { editingApi, type ImportReport, type RowsSaved, rowsSaved } from '../../../contract/editing.ts';
 import { ClientId } from '../../../contract/endpoint.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -31,9 +32,9 @@ const PROGRESS_EVERY_MS = 1000;
 const FILES_AT_ONCE = 2;
 
 const transfer = limitAsync(
-  (input: Transfer, fd: number, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
+  (input: Transfer, fd: number, language: Language, onProgress: (rows: RowsSaved) => void): Promise<ImportReport> => {
     const task = new URL('./transfer-task', import.meta.url);
-    return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { fd, onProgress });
+    return runInSubprocess<Transfer, ImportReport, RowsSaved>(task, input, { fd, language, onProgress });
   },
   FILES_AT_ONCE,
 );
@@ -96,12 +97,12 @@ export const editing: Feature = {
       await ctx.db.write((tx) => deleteGuide(ctx, tx, params.id, query.version));
     }),
 
-    route(editingApi.importListings, async (ctx, { user, params, query, file }) => {
+    route(editingApi.importListings, async (ctx, { user, params, query, file, language }) => {
       const { regionId } = onDuty(user, { regionId: params.id });
       const options = { ...query, importerId: user.id };
       const tell = (rows: RowsSaved): void => ctx.realtime.signal([user.id], rowsSaved, rows);
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
-      const report = await transfer({ settings: ctx.settings, regionId, options }, file.fd, onSaved);
+      const report = await transfer({ settings: ctx.settings, regionId, options }, file.fd, language, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
         const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>

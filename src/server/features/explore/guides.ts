@@ -1,9 +1,10 @@
 import { isEqual, uniq } from 'es-toolkit';
 import type { Guide, GuideFields } from '../../../contract/explore.ts';
-import { invalid, notFound } from '../../../contract/problem.ts';
+import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { GuideRow } from '../../db/tables/explore.ts';
+import { notFound } from '../../not-found.ts';
 import { moveMedia, removeMedia } from '../media/index.ts';
 import { type Subject, setAttachments } from './attachments.ts';
 import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';

@@ -1,9 +1,9 @@
 import { identity, union } from 'es-toolkit';
 import type { Business, ListingFields } from '../../../contract/explore.ts';
-import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ListingRow } from '../../db/tables/explore.ts';
+import { notFound } from '../../not-found.ts';
 import { removeMedia } from '../media/index.ts';
 import { setAttachments } from './attachments.ts';
 import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './changes.ts';

@@ -2,12 +2,12 @@ import type { SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import { FEED_PAGE_SIZE, type Post } from '../../../contract/feed.ts';
-import { notFound } from '../../../contract/problem.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import { prepare } from '../../db/prepared.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import type { Tables } from '../../db/tables.ts';
+import { notFound } from '../../not-found.ts';
 import { blockedWith } from '../account/index.ts';
 
 /** Neither part ever changes, so paging by it repeats and skips nothing. */

@@ -1,6 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 import { type feedApi, type Post, type PostContent, postDeleted } from '../../../contract/feed.ts';
-import { conflict, forbidden, notFound } from '../../../contract/problem.ts';
+import { msg } from '../../../contract/language/words.ts';
+import { conflict, forbidden } from '../../../contract/problem.ts';
 import { hasVisibleText } from '../../../contract/values/text.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -10,6 +11,7 @@ import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
 import type { Call } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { refuseSuspended } from '../account/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { announceReports } from './moderators.ts';
@@ -17,7 +19,7 @@ import { attachPhoto, NO_PHOTO, prunePhotos } from './photos.ts';
 import { placeOf } from './places.ts';
 import { loadPost, lockPost, selectPosts } from './posts.ts';
 
-const POSTS: Quota = { name: 'post', max: 1000, windowMs: DAY_MS, refusal: 'Too many posts today' };
+const POSTS: Quota = { name: 'post', max: 1000, windowMs: DAY_MS, refusal: msg('Too many posts today.') };
 
 export async function lockOwnPost(tx: Transaction, user: UserRow, id: string): Promise<PostRow | undefined> {
   const post = await lockPost(tx, id);

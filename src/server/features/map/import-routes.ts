@@ -8,13 +8,14 @@ import {
   osmImportApi,
   partsIn,
 } from '../../../contract/map/osm-import.ts';
-import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
+import { conflict, invalid, type Problem } from '../../../contract/problem.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { OsmImportRow } from '../../db/tables/map.ts';
 import { hasRoom } from '../../disk.ts';
 import { type Route, route } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { audit } from '../audit/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { finishImport, partKey } from './import-job.ts';

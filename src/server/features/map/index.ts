@@ -1,8 +1,8 @@
 import { mapApi, tileName } from '../../../contract/map.ts';
-import { notFound } from '../../../contract/problem.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { loadRegion } from '../regions/index.ts';
 import { finishImport } from './import-job.ts';
 import { importRoutes } from './import-routes.ts';

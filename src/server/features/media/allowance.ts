@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { msg } from '../../../contract/language/words.ts';
 import type { Photo } from '../../../contract/media.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -10,7 +11,7 @@ export const DAILY_PHOTO_KB: Quota = {
   name: 'photo-kb',
   max: 1_000_000,
   windowMs: DAY_MS,
-  refusal: 'You have reached today’s limit for photos, but can still send text',
+  refusal: msg('You have reached today’s limit for photos, but can still send text.'),
   code: 'daily_limit',
 };
 /** Kept back so that a day of holiday pictures never stops the photo of an injury. */

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
 import { LARGEST_PHOTO_PX, mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
-import { invalid, notFound } from '../../../contract/problem.ts';
+import { invalid } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { MediaRow } from '../../db/tables/media.ts';
 import { defineJob, type Job } from '../../jobs/jobs.ts';
+import { notFound } from '../../not-found.ts';
 import type { EncodedPhoto } from './encode-photo.ts';
 import { areFilesHeld } from './holds.ts';
 

@@ -1,7 +1,8 @@
 import { mediaApi } from '../../../contract/media.ts';
-import { notFound, unauthorised } from '../../../contract/problem.ts';
+import { unauthorised } from '../../../contract/problem.ts';
 import type { Feature, MediaReaders } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { storeWithinAllowance } from './allowance.ts';
 import { keyOf, removeFiles } from './files.ts';
 import { personalData } from './personal-data.ts';

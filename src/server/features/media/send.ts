@@ -1,7 +1,7 @@
 import parseRange from 'range-parser';
-import { notFound } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { FileAnswer } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 
 /** Answers a single byte range too, which players need in order to seek. */
 export async function sendStoredFile(

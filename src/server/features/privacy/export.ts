@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { EXPORT_FILE_NAME } from '../../../contract/privacy.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -10,7 +11,12 @@ import type { ZipEntry } from '../../formats/write-zip.ts';
 import type { FileAnswer } from '../../http/route.ts';
 import { readUploads } from '../media/index.ts';
 
-const EXPORTS: Quota = { name: 'export', max: 10, windowMs: HOUR_MS, refusal: 'Your data was exported several times' };
+const EXPORTS: Quota = {
+  name: 'export',
+  max: 10,
+  windowMs: HOUR_MS,
+  refusal: msg('Your data was exported several times.'),
+};
 
 const ITEMS_PER_STEP = 500;
 

@@ -1,11 +1,12 @@
 import { minBy } from 'es-toolkit';
 import { mainNumberIn } from '../../../contract/emergency.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
-import { conflict, invalid, notFound } from '../../../contract/problem.ts';
+import { conflict, invalid } from '../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
 import { fold } from '../../../contract/values/text.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
+import { notFound } from '../../not-found.ts';
 import { findCities } from '../../ports/geocoder/gazetteer.ts';
 import { withSubdivision } from './subdivisions.ts';
 

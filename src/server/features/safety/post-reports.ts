@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { MODERATION_NOTES, type Moderation, postModerated } from '../../../contract/feed.ts';
-import { conflict, notFound, Problem } from '../../../contract/problem.ts';
+import { msg } from '../../../contract/language/words.ts';
+import { conflict, Problem } from '../../../contract/problem.ts';
 import { REPORTS_TO_HIDE, type Report } from '../../../contract/safety.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -9,12 +10,13 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
+import { notFound } from '../../not-found.ts';
 import { refuseSuspended } from '../account/index.ts';
 import { announceReports, hasEditor, lockPost, moderatePost } from '../feed/index.ts';
 import { notify } from '../notifications/index.ts';
 import { alertModerators } from './moderator.ts';
 
-export const REPORTS: Quota = { name: 'report', max: 100, windowMs: DAY_MS, refusal: 'Too many reports today' };
+export const REPORTS: Quota = { name: 'report', max: 100, windowMs: DAY_MS, refusal: msg('Too many reports today.') };
 
 export async function tellAuthor(ctx: Context, tx: Transaction, post: PostRow, outcome: Moderation): Promise<void> {
   await ctx.realtime.publish(tx, [post.authorId], postModerated, { postId: post.id, outcome });

@@ -2,12 +2,13 @@ import { groupBy } from 'es-toolkit';
 import * as z from 'zod';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import type { Post } from '../../../contract/feed.ts';
-import { conflict, notFound } from '../../../contract/problem.ts';
+import { conflict } from '../../../contract/problem.ts';
 import type { Decision, ReportedPost } from '../../../contract/safety.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { PostRow } from '../../db/tables/feed.ts';
+import { notFound } from '../../not-found.ts';
 import { audit } from '../audit/index.ts';
 import {
   announceReports,

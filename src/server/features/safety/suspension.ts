@@ -1,8 +1,9 @@
 import { accountChanged, SUSPENSION_NOTE } from '../../../contract/account.ts';
-import { forbidden, notFound } from '../../../contract/problem.ts';
+import { forbidden } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import { notFound } from '../../not-found.ts';
 import { changeUser, lockUser, type Suspension, toUser, writeSuspension } from '../account/index.ts';
 import { audit } from '../audit/index.ts';
 import { closeLocalChats } from '../chat/index.ts';

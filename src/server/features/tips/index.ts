@@ -1,7 +1,7 @@
-import { notFound } from '../../../contract/problem.ts';
 import { tipsApi } from '../../../contract/tips.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { audit } from '../audit/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { offerTip } from './offer.ts';

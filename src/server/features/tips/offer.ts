@@ -1,17 +1,19 @@
 import { windowed } from 'es-toolkit';
-import { conflict, fieldProblem, forbidden, notFound } from '../../../contract/problem.ts';
+import { msg } from '../../../contract/language/words.ts';
+import { conflict, fieldProblem, forbidden } from '../../../contract/problem.ts';
 import type { Tip, TipOffer, TipText } from '../../../contract/tips.ts';
 import { fold } from '../../../contract/values/text.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
+import { notFound } from '../../not-found.ts';
 import { loadOwnConversation } from '../chat/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { loadTip } from './tips.ts';
 import { findName } from './travellers-name.ts';
 
-const OFFERS = { name: 'tips', max: 50, windowMs: 24 * HOUR_MS, refusal: 'You have offered many tips today' };
+const OFFERS = { name: 'tips', max: 50, windowMs: 24 * HOUR_MS, refusal: msg('You have offered many tips today.') };
 /** Fewer words in a row may be shared by chance, or be the name of a place, unless they are a whole message. */
 const QUOTE_WORDS = 6;
 const WHOLE_MESSAGE_WORDS = 4;

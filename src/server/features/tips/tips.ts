@@ -1,9 +1,9 @@
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { toTimestamp } from '../../../contract/endpoint.ts';
-import { notFound } from '../../../contract/problem.ts';
 import type { Tip } from '../../../contract/tips.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Tables } from '../../db/tables.ts';
+import { notFound } from '../../not-found.ts';
 
 /** Newest first. */
 export async function findTips(sql: Sql, where: ExpressionOrFactory<Tables, 'tips', SqlBool>): Promise<Tip[]> {

@@ -1,12 +1,13 @@
 import { isEqual } from 'es-toolkit';
 import { AUDIO_TYPE } from '../../../contract/audio.ts';
-import { conflict, invalid, notFound, type Problem } from '../../../contract/problem.ts';
+import { conflict, invalid, type Problem } from '../../../contract/problem.ts';
 import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { WalkaboutRow } from '../../db/tables/walkabouts.ts';
+import { notFound } from '../../not-found.ts';
 import { attachMedia, storeFile } from '../media/index.ts';
 import { assemble, joinRecordings, publishedColumns } from './assemble.ts';
 import { attachFiles, DRAFT_FILES, publishedOf, removeFiles, retireTrack, sortFiles } from './files.ts';

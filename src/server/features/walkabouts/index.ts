@@ -1,9 +1,10 @@
-import { forbidden, notFound } from '../../../contract/problem.ts';
+import { forbidden } from '../../../contract/problem.ts';
 import { draftsApi, type ImportedDraft } from '../../../contract/walkabouts/drafts.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { notFound } from '../../not-found.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 import { loadRegion } from '../regions/index.ts';
 import {
@@ -88,10 +89,12 @@ export const walkabouts: Feature = {
       return routeThrough(ctx, region.id, body.stops);
     }),
 
-    route(draftsApi.readTrack, async ({ db }, { user, params, file }) => {
+    route(draftsApi.readTrack, async ({ db }, { user, params, file, language }) => {
       if (params.id !== user.dutyRegionId) throw forbidden('You can edit only your duty region.');
       const input = { bytes: await file.read(), region: await dutyRegionOf(db.sql, user) };
-      return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input);
+      return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input, {
+        language,
+      });
     }),
   ],
   jobs: [removeDroppedFiles, removeFormerTracks],

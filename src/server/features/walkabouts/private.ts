@@ -1,10 +1,11 @@
 import type { Position } from '../../../contract/geo.ts';
-import { notFound, parseInput } from '../../../contract/problem.ts';
+import { parseInput } from '../../../contract/problem.ts';
 import { Draft } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { PersonalData } from '../../feature.ts';
+import { notFound } from '../../not-found.ts';
 import { loadRegion } from '../regions/index.ts';
 import { assemble, publishedColumns } from './assemble.ts';
 import { refuseOutside } from './routes.ts';

@@ -1,6 +1,7 @@
 import { type Conversation, chatApi, MESSAGE_PAGE_SIZE, type Message } from '../../../../contract/chat.ts';
 import { isTemporary } from '../../../../contract/client.ts';
-import { notFound } from '../../../../contract/problem.ts';
+import { msg } from '../../../../contract/language/words.ts';
+import { Problem } from '../../../../contract/problem.ts';
 import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
 import { chatKeyOf, removeCopy, SavedTimeline } from './copies.ts';
@@ -155,7 +156,7 @@ export function createTimeline({ api, saved }: Pick<Session, 'api' | 'saved'>, i
     catchUp,
     lose() {
       forget();
-      show(notFound('conversation'));
+      show(new Problem(404, 'not_found', msg('That conversation was not found.')));
       // This also clears what a fetch that is under way brings back, and finds a chat that was accepted again.
       void catchUp();
     },

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { ESCALATION_LISTED_MS } from '../../../../contract/assist/escalation.ts';
 import type { Conversation } from '../../../../contract/chat.ts';
-import { conflict, notFound } from '../../../../contract/problem.ts';
+import { conflict } from '../../../../contract/problem.ts';
 import type { Context } from '../../../context.ts';
 import type { Transaction } from '../../../db/db.ts';
 import type { ConversationRow } from '../../../db/tables/chat.ts';
 import { defineJob } from '../../../jobs/jobs.ts';
+import { notFound } from '../../../not-found.ts';
 import { lockUser } from '../../account/index.ts';
 import { audit } from '../../audit/index.ts';
 import { assignRoadsideChat, lockConversation, lockRoadsideChat } from '../../chat/index.ts';

@@ -5,13 +5,14 @@ import {
   escalationApi,
 } from '../../../../contract/assist/escalation.ts';
 import { toTimestamp } from '../../../../contract/endpoint.ts';
-import { forbidden, notFound } from '../../../../contract/problem.ts';
+import { forbidden } from '../../../../contract/problem.ts';
 import { DAY_MS } from '../../../clock.ts';
 import type { Context } from '../../../context.ts';
 import type { Sql, Transaction } from '../../../db/db.ts';
 import type { UserRow } from '../../../db/tables/account.ts';
 import type { ConversationRow } from '../../../db/tables/chat.ts';
 import { type Route, route } from '../../../http/route.ts';
+import { notFound } from '../../../not-found.ts';
 import { audit } from '../../audit/index.ts';
 import { loadOwnConversation, lockAnsweredConversation, lockOwnConversation, settle } from '../../chat/index.ts';
 import { notify } from '../../notifications/index.ts';
