@@ -16,7 +16,7 @@ export default defineConfig({
     // A test that starts the app offline asks for `serviceWorkers: 'allow'`.
     serviceWorkers: 'block',
     reducedMotion: 'reduce',
-    locale: 'en-GB',
+    locale: 'en-IE',
     timezoneId: 'Europe/Lisbon',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },

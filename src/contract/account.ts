@@ -1,36 +1,48 @@
 import * as z from 'zod';
 import { endpoint, Id, NoReply, Role, Timestamp } from './endpoint.ts';
+import { LANGUAGE_CODES } from './language/languages.ts';
+import { msg, t, type Words } from './language/words.ts';
 import { fieldProblem, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
-import { fitsLength, fold, requiredText, textUpTo, withoutInvisibles } from './values/text.ts';
+import { fitsLength, fold, requiredText, textUpTo, tooLong, withoutInvisibles } from './values/text.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-export const ROLE_NAMES: Record<Role, string> = {
-  traveller: 'Traveller',
-  local_expert: 'Local expert',
-  medical_expert: 'Medical expert',
-  operator: 'Assistance operator',
-  editor: 'Content editor',
+export const ROLE_NAMES: Record<Role, Words> = {
+  traveller: msg('Traveller'),
+  local_expert: msg('Local expert'),
+  medical_expert: msg('Medical expert'),
+  operator: msg('Assistance operator'),
+  editor: msg('Content editor'),
 };
 
 /** Stands in for a deleted account in what outlives it. */
+// untranslated: the API gives this name, and `shownName` puts it into the reader's language
 export const DELETED_USER = { id: 'deleted', displayName: 'Deleted user' } as const;
 
-export const SUSPENSION_NOTE =
-  'Your account is suspended from posting and local advice. Medical, roadside and emergency help still work.';
+/** Nobody can take the name of a deleted account, so it is safe to go by. */
+export const shownName = (name: string): string => (name === DELETED_USER.displayName ? t('Deleted user') : name);
+
+export const SUSPENSION_NOTE = msg(
+  'Your account is suspended from posting and local advice. Medical, roadside and emergency help still work.',
+);
 
 export const Email = z
-  .string('Enter your e-mail address.')
+  .string({ error: msg('Enter your e-mail address.') })
   .trim()
   .toLowerCase()
   .max(254)
-  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.org.');
+  .regex(z.regexes.html5Email, { error: msg('Enter an e-mail address such as name@example.org.') });
 export const NewPassword = z
-  .string('Choose a password.')
-  .max(256, 'Use at most 256 characters.')
-  .refine((text) => !fitsLength(text, MIN_PASSWORD_LENGTH - 1), `Use at least ${MIN_PASSWORD_LENGTH} characters.`);
-const CurrentPassword = z.string('Enter your password.').min(1, 'Enter your password.').max(256);
+  .string({ error: msg('Choose a password.') })
+  .max(256, { error: tooLong(256) })
+  .refine((text) => !fitsLength(text, MIN_PASSWORD_LENGTH - 1), {
+    error: msg('Use at least {count, plural, one {# character} other {# characters}}.', { count: MIN_PASSWORD_LENGTH }),
+  });
+const CurrentPassword = z
+  .string({ error: msg('Enter your password.') })
+  .min(1, { error: msg('Enter your password.') })
+  .max(256);
 
 /** Ignores case, accents, punctuation and spacing, and knows the Cyrillic letters and the digits that pass for these. */
 const LIKE_DELETED_USER = /^[dԁ][eе][l1iӏ][eе][tт][eе][dԁ]u[sѕ][eе]r$/;
@@ -38,18 +50,20 @@ const looksDeleted = (name: string): boolean =>
   LIKE_DELETED_USER.test(fold(withoutInvisibles(name)).replace(/[ \p{M}]/gu, ''));
 
 /** One line, without the controls that would turn the text around it backwards. */
-export const DisplayName = requiredText(60, 'Enter the name that others will see.')
+export const DisplayName = requiredText(60, msg('Enter the name that others will see.'))
   .overwrite((name) =>
     name
       .replace(/[\u202A-\u202E\u2066-\u2069]/g, '')
       .replace(/\s+/g, ' ')
       .trim(),
   )
-  .refine((name) => !looksDeleted(name), 'That name stands for deleted accounts. Choose another.');
+  .refine((name) => !looksDeleted(name), { error: msg('That name stands for deleted accounts. Choose another.') });
 
 /** Shows that the caller owns the account. With Firebase it is empty, and the token must come from a fresh sign-in. */
 export const Proof = z.object({ password: CurrentPassword.optional() });
 export type Proof = z.infer<typeof Proof>;
+
+export const LanguageCode = z.enum(LANGUAGE_CODES);
 
 export const User = z.object({
   id: Id,
@@ -64,6 +78,10 @@ export const User = z.object({
   available: z.boolean(),
   /** Set while an editor has suspended the account. */
   suspensionReason: z.string().nullable(),
+  /** What notifications and e-mail are written in. Null until one of the user's devices has said. */
+  language: LanguageCode.nullable().default(null),
+  /** A chosen language holds on every device. Otherwise each follows its own, and `language` is that of the last one used. */
+  languageChosen: z.boolean().default(false),
   createdAt: Timestamp,
 });
 export type User = z.infer<typeof User>;
@@ -83,23 +101,23 @@ export function isStaff(user: Pick<User, 'role'>): boolean {
 }
 
 export function emailTaken(): Problem {
-  return fieldProblem(409, 'email_taken', 'email', 'There is already an account with this address.');
+  return fieldProblem(409, 'email_taken', 'email', msg('There is already an account with this address.'));
 }
 
 export function wrongCredentials(): Problem {
-  return fieldProblem(401, 'wrong_password', 'password', 'The e-mail address or password is wrong.');
+  return fieldProblem(401, 'wrong_password', 'password', msg('The e-mail address or password is wrong.'));
 }
 
 export function notCurrentPassword(field: string): Problem {
-  return fieldProblem(403, 'wrong_password', field, 'That is not your current password.');
+  return fieldProblem(403, 'wrong_password', field, msg('That is not your current password.'));
 }
 
 export function linkExpired(): Problem {
-  return new Problem(400, 'link_expired', 'This link has expired or was used. Ask for a new one.');
+  return new Problem(400, 'link_expired', msg('This link has expired or was used. Ask for a new one.'));
 }
 
 export function signInUnreachable(): Problem {
-  return new Problem(503, 'sign_in_unreachable', "Can't reach sign-in, try again");
+  return new Problem(503, 'sign_in_unreachable', msg("Can't reach sign-in, try again"));
 }
 
 export const accountChanged = eventKind('account', User);
@@ -153,7 +171,7 @@ export const accountApi = {
       .partial()
       .refine((body) => body.refreshToken !== undefined || body.token !== undefined, {
         path: ['token'],
-        error: 'Give a token or a refresh token.',
+        error: msg('Give a token or a refresh token.'),
       }),
     reply: NoReply,
   }),
@@ -193,9 +211,19 @@ export const accountApi = {
   updateMe: endpoint({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change one’s name, region or availability',
+    summary: 'Change one’s name, region, availability or language',
     access: 'user',
-    body: z.object({ displayName: DisplayName, regionId: Id, available: z.boolean() }).partial(),
+    body: z
+      .object({
+        displayName: DisplayName,
+        regionId: Id,
+        available: z.boolean(),
+        language: LanguageCode.nullable(),
+        languageChosen: z
+          .boolean()
+          .meta({ description: 'False if `language` is only the device’s. Left out, a language counts as chosen' }),
+      })
+      .partial(),
     reply: User,
   }),
 };

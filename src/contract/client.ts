@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { type Endpoint, FileReply } from './endpoint.ts';
-import { currentVoice } from './language/words.ts';
+import { currentVoice, t } from './language/words.ts';
 import { Problem, ProblemBody } from './problem.ts';
 
 export const SERVER_TIME_HEADER = 'x-server-time';
@@ -38,7 +38,7 @@ export interface AnyInput {
 /** No answer came from our server. What was sent may or may not have been stored. */
 export class Unreachable extends Error {
   constructor(cause?: unknown) {
-    super('Can’t reach the server. Check your connection and try again.', { cause });
+    super(t('Can’t reach the server. Check your connection and try again.'), { cause });
   }
 }
 
@@ -66,6 +66,7 @@ export function addressOf(endpoint: Endpoint, { params = {}, query = {} }: AnyIn
 
 function requestFor(endpoint: Endpoint, input: AnyInput, token: string | undefined): RequestInit {
   const headers: Record<string, string> = { 'accept-language': currentVoice().language };
+  // untranslated: a header
   if (token) headers.authorization = `Bearer ${token}`;
   let body: string | FormData | undefined;
   if (input.file) {

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { LABELLED, SOURCES, UNLABELLED } from './emergency/table.ts';
 import { ById, endpoint, pageOf, Timestamp } from './endpoint.ts';
+import { formatDate, formatList } from './language/formats.ts';
+import { msg, t, type Words } from './language/words.ts';
 import { Region } from './regions.ts';
 
 export const DEFAULT_SERVICE_RADIUS_KM = 100;
@@ -10,16 +12,16 @@ const SERVICES = ['police', 'ambulance', 'fire'] as const;
 const Line = z
   .string()
   .trim()
-  .regex(/^(\+?\d{2,15})?$/, 'Use digits only, such as 112.');
+  .regex(/^(\+?\d{2,15})?$/, { error: msg('Use digits only, such as 112.') });
 export const EmergencyLines = z.object({ general: Line, police: Line, ambulance: Line, fire: Line });
 export type EmergencyLines = z.infer<typeof EmergencyLines>;
 
-const RADIUS_RULE = 'Use a whole number from 1 to 2,000.';
+const RADIUS_RULE = { error: msg('Use a whole number from 1 to 2,000.') };
 export const Confirmation = EmergencyLines.extend({
   serviceRadiusKm: z.int(RADIUS_RULE).min(1, RADIUS_RULE).max(2000, RADIUS_RULE),
 }).refine((lines) => lines.general !== '' || SERVICES.every((service) => lines[service] !== ''), {
   path: ['general'],
-  message: 'Give a general number, or all three of police, ambulance and fire.',
+  error: msg('Give a general number, or all three of police, ambulance and fire.'),
 });
 
 /** A region with how far its operators go, and its numbers once an administrator has confirmed them. */
@@ -43,7 +45,16 @@ export interface EmergencyNumbers {
   source: string;
 }
 
-const listFormat = (items: string[]): string => new Intl.ListFormat('en-GB').format(items);
+/** By the services that share a number. */
+const WHO_ANSWERS: Record<string, Words> = {
+  police: msg('Police'),
+  ambulance: msg('Ambulance'),
+  fire: msg('Fire [the fire brigade]'),
+  'police,ambulance': msg('Police and ambulance'),
+  'police,fire': msg('Police and fire'),
+  'ambulance,fire': msg('Ambulance and fire'),
+  'police,ambulance,fire': msg('Police, ambulance and fire'),
+};
 
 const unlabelled = new Map(
   UNLABELLED.split(',').flatMap((row) => {
@@ -64,8 +75,8 @@ function labelLines(lines: EmergencyLines): Pick<EmergencyNumbers, 'first' | 'ot
   const own = [...new Set(SERVICES.map((service) => lines[service]))]
     .filter((number) => number !== '' && number !== lines.general)
     .map((number) => {
-      const names = listFormat(SERVICES.filter((service) => lines[service] === number));
-      return { number, label: names.charAt(0).toUpperCase() + names.slice(1) };
+      const services = SERVICES.filter((service) => lines[service] === number);
+      return { number, label: WHO_ANSWERS[services.join()]?.() ?? '' };
     });
   return lines.general ? { first: [{ number: lines.general, label: '' }], others: own } : { first: own, others: [] };
 }
@@ -79,20 +90,24 @@ export function emergencyNumbersIn(
   const checked = areas.filter((area) => area.countryCode === countryCode && area.confirmed);
   const area = checked.find(({ id }) => id === regionId) ?? checked[0];
   if (area?.confirmed) {
-    const date = new Date(area.confirmed.at).toLocaleDateString('en-GB', { dateStyle: 'medium' });
-    return { ...labelLines(area.confirmed), standing: 'confirmed', source: `the team in ${area.name} (${date})` };
+    const date = formatDate(new Date(area.confirmed.at), { dateStyle: 'medium' });
+    return {
+      ...labelLines(area.confirmed),
+      standing: 'confirmed',
+      source: t('the team in {city} ({date}) [who confirmed an emergency number]', { city: area.name, date }),
+    };
   }
   const lines = listedLines(countryCode);
   if (lines) {
     const sources = Object.entries(SOURCES).filter(([letter]) => LABELLED[countryCode]?.includes(letter));
-    return { ...labelLines(lines), standing: 'listed', source: listFormat(sources.map(([, name]) => name)) };
+    return { ...labelLines(lines), standing: 'listed', source: formatList(sources.map(([, name]) => name())) };
   }
   const numbers = unlabelled.get(countryCode)?.map((number) => ({ number, label: '' }));
   if (!numbers) return undefined;
   // Without 112 or 911 there is no reason to put one of them above the rest.
   const leading = ['112', '911'].includes(numbers[0]?.number ?? '') ? 1 : numbers.length;
   const [first, others] = [numbers.slice(0, leading), numbers.slice(leading)];
-  return { first, others, standing: 'unconfirmed', source: SOURCES.L ?? '' };
+  return { first, others, standing: 'unconfirmed', source: SOURCES.L() };
 }
 
 /** For `Region.emergencyNumber`, which holds one: the general number, else the ambulance. */

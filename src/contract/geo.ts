@@ -1,11 +1,21 @@
 import * as z from 'zod';
 import { queryNumber } from './endpoint.ts';
+import { formatUnit, usesMiles } from './language/formats.ts';
+import { msg } from './language/words.ts';
 
 const EARTH_RADIUS_M = 6_371_009;
+const MILE_M = 1609.344;
+const FOOT_M = 0.3048;
 const RADIANS = Math.PI / 180;
 
-export const Lat = z.number('Give a latitude.').min(-90).max(90);
-export const Lon = z.number('Give a longitude.').min(-180).max(180);
+export const Lat = z
+  .number({ error: msg('Give a latitude.') })
+  .min(-90)
+  .max(90);
+export const Lon = z
+  .number({ error: msg('Give a longitude.') })
+  .min(-180)
+  .max(180);
 export const Position = z.object({ lat: Lat, lon: Lon });
 export type Position = z.infer<typeof Position>;
 export const PositionQuery = z.object({ lat: queryNumber(Lat), lon: queryNumber(Lon) });
@@ -17,10 +27,13 @@ export function distanceM(from: Position, to: Position): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
+/** No more exact than a position is: to 10 metres or 50 feet, then to a tenth, then whole. */
 export function formatDistance(metres: number): string {
-  if (metres < 995) return `${Math.max(10, Math.round(metres / 10) * 10)} m`;
-  const km = metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000);
-  return `${km.toLocaleString('en')} km`;
+  const rounded = (value: number, step: number): number => Math.max(step, Math.round(value / step) * step);
+  const long = (value: number, unit: string): string => formatUnit(value, unit, value < 10 ? 1 : 0);
+  if (!usesMiles()) return metres < 995 ? formatUnit(rounded(metres, 10), 'meter') : long(metres / 1000, 'kilometer');
+  const miles = metres / MILE_M;
+  return miles < 0.1 ? formatUnit(rounded(metres / FOOT_M, 50), 'foot') : long(miles, 'mile');
 }
 
 export function formatPosition({ lat, lon }: Position): string {

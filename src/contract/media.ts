@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, queryNumber } from './endpoint.ts';
+import { msg } from './language/words.ts';
 import { invalid } from './problem.ts';
 
 const MAX_PHOTO_BYTES = 25_000_000;
@@ -24,7 +25,9 @@ export function fitPhoto({ width, height }: PhotoSize, px: number): PhotoSize {
 }
 
 const MEDIA_PREFIX = '/api/media/';
-export const MediaUrl = z.string().regex(/^\/api\/media\/[\w-]{1,64}$/, 'Use the address that the upload returned.');
+export const MediaUrl = z
+  .string()
+  .regex(/^\/api\/media\/[\w-]{1,64}$/, { error: msg('Use the address that the upload returned.') });
 
 export function mediaUrl(id: string): string {
   return MEDIA_PREFIX + id;
@@ -36,7 +39,8 @@ export function mediaIdOf(url: string): string {
 
 /** Spares an upload that the server would refuse. */
 export function checkPhotoSize({ size }: Blob): void {
-  if (size > MAX_PHOTO_BYTES) throw invalid('file', `A photo can be at most ${MAX_PHOTO_BYTES / 1e6} MB.`);
+  if (size > MAX_PHOTO_BYTES)
+    throw invalid('file', msg('A photo can be at most {megabytes} MB.', { megabytes: MAX_PHOTO_BYTES / 1e6 }));
 }
 
 export const Photo = z.object({

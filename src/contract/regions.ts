@@ -2,6 +2,8 @@ import { minBy } from 'es-toolkit';
 import * as z from 'zod';
 import { endpoint, Id, pageOf } from './endpoint.ts';
 import { distanceM, Lat, Lon, type Position, PositionQuery } from './geo.ts';
+import { displayName } from './language/formats.ts';
+import { msg } from './language/words.ts';
 import { requiredText } from './values/text.ts';
 
 export const REGION_REACH_M = 50_000;
@@ -10,7 +12,7 @@ export const CountryCode = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{2}$/, 'Use a two-letter country code such as PT.');
+  .regex(/^[A-Z]{2}$/, { error: msg('Use a two-letter country code such as PT.') });
 
 export const Region = z.object({
   id: Id,
@@ -47,7 +49,7 @@ export function regionCovering(regions: readonly Region[], position: Position): 
 }
 
 export function countryName(countryCode: string): string {
-  return countryCode && (new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? countryCode);
+  return countryCode && displayName('region', countryCode);
 }
 
 const Cities = pageOf(City).extend({ attribution: z.string() });
@@ -65,7 +67,7 @@ export const regionsApi = {
     path: '/cities',
     summary: 'Find cities by any of their names',
     access: 'user',
-    query: z.object({ q: requiredText(100, 'Type the name of a city.') }),
+    query: z.object({ q: requiredText(100, msg('Type the name of a city.')) }),
     reply: Cities,
   }),
   cityAt: endpoint({

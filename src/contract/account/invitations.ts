@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { isStaff, LinkToken, ROLE_NAMES, User } from '../account.ts';
 import { ById, endpoint, Id, NoReply, pageOf, Role, Timestamp } from '../endpoint.ts';
+import { msg, t } from '../language/words.ts';
 import { Problem } from '../problem.ts';
 import { textUpTo } from '../values/text.ts';
 
@@ -16,11 +17,11 @@ export const NewInvitation = z
   })
   .refine((appointment) => isStaff(appointment) || appointment.admin, {
     path: ['role'],
-    error: 'Choose a staff role, or make them an administrator.',
+    error: msg('Choose a staff role, or make them an administrator.'),
   })
   .refine((appointment) => !isStaff(appointment) || appointment.dutyRegionId, {
     path: ['dutyRegionId'],
-    error: 'Choose a duty region.',
+    error: msg('Choose a duty region.'),
   });
 export type NewInvitation = z.infer<typeof NewInvitation>;
 
@@ -41,12 +42,17 @@ export type InvitationOffer = z.infer<typeof InvitationOffer>;
 
 /** Such as "Medical expert in Porto". */
 export function describePost({ role, regionName, admin }: Pick<Invitation, 'role' | 'regionName' | 'admin'>): string {
-  if (!isStaff({ role })) return 'Administrator';
-  return admin ? `${ROLE_NAMES[role]} in ${regionName}, and administrator` : `${ROLE_NAMES[role]} in ${regionName}`;
+  if (!isStaff({ role })) return t('Administrator');
+  const post = { role: ROLE_NAMES[role](), city: regionName ?? '' };
+  return admin ? t('{role} in {city}, and administrator', post) : t('{role} in {city}', post);
 }
 
 export function invitationGone(): Problem {
-  return new Problem(400, 'link_expired', 'This invitation has expired, or was used or withdrawn. Ask for a new one.');
+  return new Problem(
+    400,
+    'link_expired',
+    msg('This invitation has expired, or was used or withdrawn. Ask for a new one.'),
+  );
 }
 
 const WithToken = z.object({ token: LinkToken });

@@ -1,8 +1,10 @@
+import { msg, type Words } from '../language/words.ts';
+
 /** Where the numbers come from, and the date of each copy. No row was checked against a government's own list. */
-export const SOURCES: Record<string, string> = {
-  A: 'Android’s emergency number table (revision 1)',
-  W: 'Wikipedia (June 2023)',
-  L: 'libphonenumber (October 2026)',
+export const SOURCES: Record<'A' | 'W' | 'L', Words> = {
+  A: msg('Android’s emergency number table (revision 1)'),
+  W: msg('Wikipedia (June 2023)'),
+  L: msg('libphonenumber (October 2026)'),
 };
 
 /**

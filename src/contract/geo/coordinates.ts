@@ -1,13 +1,14 @@
 import type { Position } from '../geo.ts';
+import { msg, type Values, type Words } from '../language/words.ts';
 import { quote } from '../values/text.ts';
 import { type Angle, type Axis, parseAngle, tidyAngles } from './angles.ts';
 import { linkIn, positionsInLink } from './links.ts';
 
 // The one reader of coordinates, for forms and files alike. What could be read two ways is refused.
 
-export type Reading<Value> = { value: Value; fault?: undefined } | { value?: undefined; fault: string };
+export type Reading<Value> = { value: Value; fault?: undefined } | { value?: undefined; fault: Words };
 
-export const NO_POSITION_IN_LINK = 'The link holds no coordinates. Open it, and copy them from the map.';
+export const NO_POSITION_IN_LINK = msg('The link holds no coordinates. Open it, and copy them from the map.');
 
 const MAX_LENGTH = 100;
 const MAX_LINK_LENGTH = 4000;
@@ -17,10 +18,26 @@ const SEPARATORS = [/[;/|]/g, /, /g, / /g, /,/g, /(?<=[NSEW])(?=\d)|(?<=[\d'"°]
 const EAST_OR_WEST = /[NS].*(?<!\p{L})O(?!\p{L})/iu;
 const LABEL = /"?\b(LAT|LO?NG?)(?:ITUDE)?\b"?[.:= ]*/g;
 
+type Faults = Record<'missing' | 'unreadable' | 'outOfRange', Words>;
+
+function faultsOf(axis: Axis, typed: string): Faults {
+  const values = (): Values => ({ text: quote(typed) });
+  return axis === 'latitude'
+    ? {
+        missing: msg('It has no latitude.'),
+        unreadable: msg('{text} is not a latitude. Write it in degrees, such as 41.1457.', values),
+        outOfRange: msg('The latitude {text} is not between -90 and 90.', values),
+      }
+    : {
+        missing: msg('It has no longitude.'),
+        unreadable: msg('{text} is not a longitude. Write it in degrees, such as 41.1457.', values),
+        outOfRange: msg('The longitude {text} is not between -180 and 180.', values),
+      };
+}
+
 function inRange(degrees: number, axis: Axis, text: string): Reading<number> {
-  const most = MOST_DEGREES[axis];
-  if (Math.abs(degrees) <= most) return { value: degrees };
-  return { fault: `The ${axis} ${quote(text)} is not between -${most} and ${most}.` };
+  if (Math.abs(degrees) <= MOST_DEGREES[axis]) return { value: degrees };
+  return { fault: faultsOf(axis, text).outOfRange };
 }
 
 function toPosition(lat: Reading<number>, lon: Reading<number>): Reading<Position> {
@@ -29,14 +46,14 @@ function toPosition(lat: Reading<number>, lon: Reading<number>): Reading<Positio
 }
 
 function readCell(cell: string, axis: Axis): Reading<number> {
-  if (cell.trim() === '') return { fault: `It has no ${axis}.` };
+  if (cell.trim() === '') return { fault: faultsOf(axis, cell).missing };
   // A spreadsheet's ways to mark text, and to write a negative number.
   const text = tidyAngles(cell.slice(0, MAX_LENGTH))
     .replace(/^'/, '')
     .replace(/^\((.*)\)$|^(.*\d)-$|^- (.*)/, '-$1$2$3');
   const angle = parseAngle(text);
   if (angle && (angle.axis ?? axis) === axis) return inRange(angle.degrees, axis, cell);
-  return { fault: `${quote(cell)} is not a ${axis}. Write it in degrees, such as 41.1457.` };
+  return { fault: faultsOf(axis, cell).unreadable };
 }
 
 /** For a latitude and a longitude that are given apart: `-8.6109`, `-8,6109`, `8.6109° W` or `8°36'39"W`. */
@@ -84,10 +101,10 @@ export function positionInLink(text: string): Position | undefined {
 export function readCoordinates(typed: string, example = '41.1457, -8.6109'): Reading<Position> {
   const text = typed.slice(0, MAX_LINK_LENGTH).replace(/^\s*geo: ?([^\s,]+), /i, 'geo:$1,');
   if (!linkIn(text)) {
-    const advice = EAST_OR_WEST.test(text)
-      ? 'In place of O, write E for east or W for west.'
-      : `Write it like ${example}.`;
-    return readPair(text) ?? { fault: `${quote(text)} is not a position. ${advice}` };
+    const fault = EAST_OR_WEST.test(text)
+      ? msg('{text} is not a position. In place of O, write E for east or W for west.', () => ({ text: quote(text) }))
+      : msg('{text} is not a position. Write it like {example}.', () => ({ text: quote(text), example }));
+    return readPair(text) ?? { fault };
   }
   const value = positionInLink(text);
   return value ? { value } : { fault: NO_POSITION_IN_LINK };

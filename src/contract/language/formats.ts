@@ -24,3 +24,13 @@ export const formatList = (items: string[], type: Intl.ListFormatType = 'conjunc
 
 /** The name of a country or a language, by its code. */
 export const displayName = (type: 'region' | 'language', code: string): string => names({ type }).of(code) ?? code;
+
+/** Such as "350 m". `unit` is one that `Intl.NumberFormat` knows. */
+export const formatUnit = (value: number, unit: string, maximumFractionDigits = 0): string =>
+  formatNumber(value, { style: 'unit', unit, maximumFractionDigits });
+
+/** "14:05" or "2:05 PM", in the device's zone unless another is given. */
+export const formatClock = (at: number | Date, timeZone?: string): string =>
+  formatDate(at, { timeStyle: 'short', timeZone });
+
+export const usesMiles = (): boolean => /-(US|GB|LR|MM)\b/.test(currentVoice().locale);

@@ -1,6 +1,8 @@
 /** Each language's name for itself, and whose conventions apply where the device has no variant of it. */
+// untranslated: a language goes by its own name
 export const LANGUAGES = {
-  en: { name: 'English', locale: 'en-GB' },
+  // Ireland spells as the app does, and has kilometres and a 24-hour clock.
+  en: { name: 'English', locale: 'en-IE' },
   de: { name: 'Deutsch', locale: 'de-DE' },
   es: { name: 'Español', locale: 'es-ES' },
   fr: { name: 'Français', locale: 'fr-FR' },

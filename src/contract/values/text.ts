@@ -1,5 +1,6 @@
 import { deburr, once } from 'es-toolkit';
 import * as z from 'zod';
+import { msg, t, type Words } from '../language/words.ts';
 
 /** The longest emoji sequences are about half this; more is a pile of combining marks. */
 const MAX_UNITS_PER_CHARACTER = 32;
@@ -35,12 +36,15 @@ export function fitsLength(text: string, max: number): boolean {
   return text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text, max) <= max;
 }
 
+export const tooLong = (count: number): Words =>
+  msg('Use at most {count, plural, one {# character} other {# characters}}.', { count });
+
 /** Trimmed text of at most `max` characters, which may be empty. */
 export function textUpTo(max: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => fitsLength(text, max), { error: () => `Use at most ${countOf(max, 'character')}.` })
+    .refine((text) => fitsLength(text, max), { error: tooLong(max) })
     .meta({ description: `At most ${max} characters, counted as graphemes` });
 }
 
@@ -54,10 +58,10 @@ export function hasVisibleText(text: string): boolean {
   return /[^\s\p{Cc}\p{M}]/u.test(withoutInvisibles(text));
 }
 
-export function requiredText(max: number, whenEmpty: string): z.ZodString {
+export function requiredText(max: number, whenEmpty: string | Words): z.ZodString {
   return textUpTo(max)
-    .min(1, whenEmpty)
-    .refine((text) => text === '' || hasVisibleText(text), whenEmpty);
+    .min(1, { error: whenEmpty })
+    .refine((text) => text === '' || hasVisibleText(text), { error: whenEmpty });
 }
 
 /** Lower case with no accents or punctuation, so that Łódź, lodz and LODZ compare equal. */
@@ -82,5 +86,5 @@ export function countOf(count: number, noun: string): string {
 
 /** The start of what someone wrote, for a message about it. */
 export function quote(text: string): string {
-  return `“${shorten(text, 60)}”`;
+  return t('“{text}” [quotation marks]', { text: shorten(text, 60) });
 }

@@ -46,7 +46,7 @@ async function loadByEmail({ db }: Context, email: string): Promise<UserRow> {
 function describe({ displayName, email, role, admin, dutyRegionId }: User): string {
   const duty =
     role === 'traveller' ? '' : dutyRegionId ? ` in ${dutyRegionId}` : ' with no duty region (give --region)';
-  return `${displayName} <${email}>: ${ROLE_NAMES[role].toLowerCase()}${duty}${admin ? ', administrator' : ''}.`;
+  return `${displayName} <${email}>: ${ROLE_NAMES[role]().toLowerCase()}${duty}${admin ? ', administrator' : ''}.`;
 }
 
 function withAccountOptions(command: Command): Command {

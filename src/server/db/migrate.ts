@@ -19,6 +19,7 @@ import * as facilities from './migrations/017-facilities.ts';
 import * as imports from './migrations/018-imports.ts';
 import * as moderation from './migrations/019-moderation.ts';
 import * as jobs from './migrations/021-jobs.ts';
+import * as language from './migrations/022-language.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -43,6 +44,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '018-imports': imports,
   '019-moderation': moderation,
   '021-jobs': jobs,
+  '022-language': language,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

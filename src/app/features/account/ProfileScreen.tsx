@@ -20,7 +20,7 @@ export default function ProfileScreen(): ReactNode {
       <div className="panel tiled">
         <h2 dir="auto">{user.displayName}</h2>
         <p>
-          {ROLE_NAMES[user.role]}
+          {ROLE_NAMES[user.role]()}
           <br />
           {user.email}
         </p>

@@ -26,7 +26,7 @@ function QueueRow({ queue }: { queue: QueueDuty }): ReactNode {
   ));
   return (
     <Row
-      title={`${ROLE_NAMES[ANSWERING_ROLE[category]]}s`}
+      title={`${ROLE_NAMES[ANSWERING_ROLE[category]]()}s`}
       detail={staff.length > 0 && people}
       end={
         <>

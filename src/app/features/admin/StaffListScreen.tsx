@@ -25,7 +25,7 @@ function StaffRow({ member, onClick }: { member: User; onClick(): void }): React
       {admin && <Badge tone="info">Administrator</Badge>}
     </>
   );
-  return <Row title={displayName} detail={`${ROLE_NAMES[role]} · ${email}`} end={badges} onClick={onClick} />;
+  return <Row title={displayName} detail={`${ROLE_NAMES[role]()} · ${email}`} end={badges} onClick={onClick} />;
 }
 
 export default function StaffListScreen(): ReactNode {

@@ -1,18 +1,13 @@
-import { memoize } from 'es-toolkit';
 import { useMemo } from 'react';
+import { formatClock, formatDate } from '../../../contract/language/formats.ts';
+import { t } from '../../../contract/language/words.ts';
 import { DAY_MS } from '../../../contract/values/time.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useRegion } from './queries.ts';
 
-/** A formatter is slow to make, and every row of a list asks for one. */
-const formatsIn = memoize((timeZone: string | undefined) => ({
-  clocks: new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }),
-  days: new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium' }),
-}));
-
 /** Formats instants in a region's zone. */
 export interface Times {
-  /** "14:05" */
+  /** "14:05" or "2:05 PM" */
   clock(at: string): string;
   /** "Today", "Yesterday" or "5 Jan 2027" */
   day(at: string): string;
@@ -26,17 +21,19 @@ export function useTimes(regionId?: string): Times {
   const { now } = useServices().connection;
   const { timezone: timeZone, name } = useRegion(regionId) ?? {};
   return useMemo(() => {
-    const { clocks, days } = formatsIn(timeZone);
-    const isForeign = clocks.format(now()) !== new Date(now()).toTimeString().slice(0, 5);
-    const zoneNote = isForeign ? `${name} time` : '';
-    const clock = (at: string): string => clocks.format(new Date(at));
+    const isForeign = formatClock(now(), timeZone) !== formatClock(now());
+    const zoneNote = isForeign ? t('{city} time [its time zone]', { city: name ?? '' }) : '';
+    const clock = (at: string): string => formatClock(new Date(at), timeZone);
+    const dateOf = (at: number | string): string => formatDate(new Date(at), { dateStyle: 'medium', timeZone });
+    const isToday = (at: string): boolean => dateOf(at) === dateOf(now());
     function day(at: string): string {
-      const date = days.format(new Date(at));
-      if (date === days.format(now())) return 'Today';
-      return date === days.format(now() - DAY_MS) ? 'Yesterday' : date;
+      if (isToday(at)) return t('Today');
+      return dateOf(at) === dateOf(now() - DAY_MS) ? t('Yesterday') : dateOf(at);
     }
-    const moment = (at: string): string =>
-      `${day(at) === 'Today' ? '' : `${day(at)}, `}${clock(at)} ${zoneNote}`.trim();
+    function moment(at: string): string {
+      const time = isToday(at) ? clock(at) : t('{day}, {time}', { day: day(at), time: clock(at) });
+      return isForeign ? t('{time} {city} time [by the clock of that city]', { time, city: name ?? '' }) : time;
+    }
     return { clock, day, moment, zoneNote };
   }, [timeZone, name, now]);
 }

@@ -11,7 +11,7 @@ export function SuspensionNotice(): ReactNode {
   if (reason === null) return null;
   return (
     <Notice tone="caution" icon={pauseCircleOutline}>
-      <p>{SUSPENSION_NOTE}</p>
+      <p>{SUSPENSION_NOTE()}</p>
       <p>
         <strong>Reason:</strong> <bdi>{reason}</bdi>
       </p>

@@ -21,7 +21,7 @@ export function CoordinatesField({ example, value, onChange, error }: Coordinate
   const [typed, setTyped] = useState<string>();
   const [isTyping, setIsTyping] = useState(false);
   const reading = typed?.trim() ? readCoordinates(typed, formatPosition(example)) : undefined;
-  const fault = reading?.fault ?? '';
+  const fault = reading?.fault?.() ?? '';
   const shown = textOf(value);
 
   useEffect(() => input.current?.setCustomValidity(fault), [fault]);

@@ -1,5 +1,6 @@
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { Role } from '../../../contract/endpoint.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import type { EpochMs, Flag } from './core.ts';
 
 export interface AccountTables {
@@ -18,6 +19,8 @@ export interface AccountTables {
     /** The region whose editor suspended the account. */
     suspendedIn: string | null;
     suspensionReason: string | null;
+    language: Language | null;
+    languageChosen: Generated<Flag>;
     createdAt: EpochMs;
   };
   passwords: { userId: string; hash: string };

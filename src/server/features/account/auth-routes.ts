@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { type Route, route } from '../../http/route.ts';
+import { languageOfRequest } from '../../language.ts';
 import { rememberDevice } from './known-devices.ts';
 import { builtInIdentity, checkPassword, confirmPassword, mailResetLink, setPassword } from './passwords.ts';
 import { signOut, startSession } from './sessions.ts';
@@ -37,10 +38,10 @@ async function ownerOfResetLink(ctx: Context, token: string): Promise<UserRow> {
 }
 
 export const authRoutes: Route[] = [
-  route(accountApi.signUp, async (ctx, { body, ip }) => {
+  route(accountApi.signUp, async (ctx, { body, ip, headers }) => {
     builtInIdentity(ctx);
     await ctx.db.write((tx) => spendQuota(tx, SIGN_UPS, ip, ctx.clock.now()));
-    return signIn(ctx, await createUser(ctx, body), body.deviceKey);
+    return signIn(ctx, await createUser(ctx, { ...body, language: languageOfRequest({ headers }) }), body.deviceKey);
   }),
 
   route(accountApi.signIn, async (ctx, { body, ip }) => {

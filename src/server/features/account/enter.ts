@@ -2,6 +2,7 @@ import { accountApi, DisplayName, wrongCredentials } from '../../../contract/acc
 import { fieldProblem, Problem, unauthorised } from '../../../contract/problem.ts';
 import { spendQuota } from '../../db/quotas.ts';
 import { type Route, route } from '../../http/route.ts';
+import { languageOfRequest } from '../../language.ts';
 import { SIGN_UPS } from './auth-routes.ts';
 import { signOut, signOutRevoked } from './sessions.ts';
 import { insertUser, loadUser, toUser } from './users.ts';
@@ -9,7 +10,7 @@ import { insertUser, loadUser, toUser } from './users.ts';
 const FROM_BEFORE_FIREBASE = 'This address has an older account here. Ask support for a link to reset its password.';
 
 /** An address is never enough to reach an account, since Firebase does not verify it. */
-export const enterRoute: Route = route(accountApi.enter, async (ctx, { body, ip }) => {
+export const enterRoute: Route = route(accountApi.enter, async (ctx, { body, ip, headers }) => {
   const { identity, db, clock } = ctx;
   if (identity.kind !== 'hosted')
     throw new Problem(404, 'no_provider', 'This service has its own sign-in. Reload the app.');
@@ -17,7 +18,7 @@ export const enterRoute: Route = route(accountApi.enter, async (ctx, { body, ip 
   const { id, sessionId, email, name } = signIn;
   const displayName = body.displayName ?? DisplayName.safeParse(name).data ?? 'Traveller';
   await db.write(async (tx) => {
-    if (await insertUser(ctx, tx, id, { email, displayName })) {
+    if (await insertUser(ctx, tx, id, { email, displayName, language: languageOfRequest({ headers }) })) {
       await spendQuota(tx, SIGN_UPS, ip, clock.now());
       await identity.shareRole(tx, id);
     }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { accountChanged, emailTaken, isStaff, type User } from '../../../contract/account.ts';
 import { type Role, toTimestamp } from '../../../contract/endpoint.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -16,10 +17,14 @@ export interface NewUser {
   role?: Role;
   admin?: boolean;
   dutyRegionId?: string;
+  language?: Language;
 }
 
 export type UserChanges = Partial<
-  Pick<User, 'displayName' | 'role' | 'admin' | 'regionId' | 'dutyRegionId' | 'available'>
+  Pick<
+    User,
+    'displayName' | 'role' | 'admin' | 'regionId' | 'dutyRegionId' | 'available' | 'language' | 'languageChosen'
+  >
 >;
 
 export function toUser(row: UserRow): User {
@@ -33,6 +38,8 @@ export function toUser(row: UserRow): User {
     dutyRegionId: row.dutyRegionId,
     available: row.available === 1,
     suspensionReason: row.suspensionReason,
+    language: row.language,
+    languageChosen: row.languageChosen === 1,
     createdAt: toTimestamp(row.createdAt),
   };
 }
@@ -82,7 +89,7 @@ export async function insertUser(
   ctx: Context,
   tx: Transaction,
   id: string,
-  { email, displayName, role = 'traveller', admin = false, dutyRegionId }: Omit<NewUser, 'password'>,
+  { email, displayName, role = 'traveller', admin = false, dutyRegionId, language }: Omit<NewUser, 'password'>,
 ): Promise<UserRow | undefined> {
   const added = await tx.sql
     .insertInto('users')
@@ -95,6 +102,7 @@ export async function insertUser(
       regionId: dutyRegionId ?? null,
       dutyRegionId: isStaff({ role }) ? (dutyRegionId ?? null) : null,
       available: 0,
+      language,
       tokensValidFrom: 0,
       createdAt: ctx.clock.now(),
     })
@@ -144,12 +152,22 @@ export async function changeUser(ctx: Context, tx: Transaction, id: string, chan
   await checkRegion(tx.sql, 'regionId', changes.regionId);
   await checkRegion(tx.sql, 'dutyRegionId', changes.dutyRegionId);
   const before = await lockUser(tx, id);
-  const { role = before.role, dutyRegionId: region = before.dutyRegionId, admin, available, ...plain } = changes;
+  const {
+    role = before.role,
+    dutyRegionId: region = before.dutyRegionId,
+    admin,
+    available,
+    languageChosen,
+    ...plain
+  } = changes;
   if (available && !isStaff({ role })) throw invalid('available', 'Only staff can go on duty.');
   // They could accept nothing, so travellers must not be told that someone is there.
   if (available && role === 'local_expert') refuseSuspended(before);
   const dutyRegionId = isStaff({ role }) ? region : null;
   const hasMoved = role !== before.role || dutyRegionId !== before.dutyRegionId;
+  const { language = before.language } = changes;
+  const isChosen =
+    language !== null && (languageChosen ?? (changes.language !== undefined || before.languageChosen === 1));
   const user = await tx.sql
     .updateTable('users')
     .set({
@@ -157,6 +175,7 @@ export async function changeUser(ctx: Context, tx: Transaction, id: string, chan
       role,
       dutyRegionId,
       admin: toFlag(admin ?? before.admin === 1),
+      languageChosen: toFlag(isChosen),
       // A shift is for one role and region.
       available: toFlag(available ?? (before.available === 1 && !hasMoved)),
     })

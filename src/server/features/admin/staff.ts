@@ -43,7 +43,7 @@ export async function auditRoleChange(
   before: Appointment = NO_APPOINTMENT,
 ): Promise<void> {
   const summary = [
-    before.role !== after.role && `Role: ${ROLE_NAMES[before.role]} → ${ROLE_NAMES[after.role]}`,
+    before.role !== after.role && `Role: ${ROLE_NAMES[before.role]()} → ${ROLE_NAMES[after.role]()}`,
     before.dutyRegionId !== after.dutyRegionId &&
       `Duty region: ${before.dutyRegionId ?? 'none'} → ${after.dutyRegionId ?? 'none'}`,
     before.admin !== after.admin && (after.admin ? 'Made an administrator' : 'No longer an administrator'),

@@ -36,7 +36,7 @@ export async function isAnyoneWaiting(
 async function tellAdministrators(ctx: Context, tx: Transaction, queue: Queue, hasStaff: boolean): Promise<void> {
   const { regionId, category } = queue;
   const { name } = await loadRegion(tx.sql, regionId);
-  const role = ROLE_NAMES[ANSWERING_ROLE[category]].toLowerCase();
+  const role = ROLE_NAMES[ANSWERING_ROLE[category]]().toLowerCase();
   const [action, summary, title] = hasStaff
     ? [
         'queue.unanswered',

@@ -28,10 +28,10 @@ function findPosition(cells: Cells): Reading<Position> | undefined {
 /** Undefined when the row gives none. */
 export function readPosition(cells: Cells): Position | undefined {
   const reading = findPosition(cells);
-  if (reading?.fault !== undefined) throw new BadRow(reading.fault);
+  if (reading?.fault !== undefined) throw new BadRow(reading.fault());
   return reading?.value;
 }
 
 export function whyNoPosition({ mapLink = '', website = '', location = '' }: Cells): string {
-  return [mapLink, website, location].some(isMapLink) ? NO_POSITION_IN_LINK : 'It has no position.';
+  return [mapLink, website, location].some(isMapLink) ? NO_POSITION_IN_LINK() : 'It has no position.';
 }

@@ -42,7 +42,7 @@ async function setSuspension(
     reason ? { suspendedIn: by.regionId, suspensionReason: reason } : NOT_SUSPENDED,
   );
   const [action, summary, body] = reason
-    ? ['user.suspended', 'Suspended a user', SUSPENSION_NOTE]
+    ? ['user.suspended', 'Suspended a user', SUSPENSION_NOTE()]
     : ['user.reinstated', 'Ended a suspension', 'Your suspension has ended.'];
   await ctx.realtime.publish(tx, [userId], accountChanged, toUser(user));
   await notify(ctx, tx, [userId], { title: 'About your account', body, path: '/profile' });

@@ -53,7 +53,7 @@ export default function StaffScreen(): ReactNode {
   return (
     <Screen
       title="Staff"
-      subtitle={[ROLE_NAMES[role], region?.name].filter(Boolean).join(' · ')}
+      subtitle={[ROLE_NAMES[role](), region?.name].filter(Boolean).join(' · ')}
       fill={isSplit}
       column={isSplit ? 'whole' : 'usual'}
     >
