@@ -3,6 +3,7 @@ import { Conversation, ReturnReason } from './chat.ts';
 import type { ServiceArea } from './emergency.ts';
 import { ById, CallOrder, ClientId, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { distanceM, Lat, Lon, type Position } from './geo.ts';
+import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 import { centreOf, nearestRegion } from './regions.ts';
 import { requiredText, textUpTo } from './values/text.ts';
@@ -12,9 +13,11 @@ const MAX_FIX_ACCURACY_M = 100;
 const MAX_FIX_AGE_MS = 120_000;
 /** Stands in for an arrival estimate that was not given. */
 export const USUAL_DRIVE_MS = 30 * MINUTE_MS;
-export const OUT_OF_AREA = 'No operator covers this position, so nobody would come. Call the emergency number.';
+export const OUT_OF_AREA = msg('No operator covers this position, so nobody would come. Call the emergency number.');
 
-export const AssistType = z.enum(['breakdown', 'flat_tyre', 'accident', 'medical', 'other'], 'Choose what happened.');
+export const AssistType = z.enum(['breakdown', 'flat_tyre', 'accident', 'medical', 'other'], {
+  error: msg('Choose what happened.'),
+});
 export type AssistType = z.infer<typeof AssistType>;
 export const AssistStatus = z.enum(['open', 'accepted', 'en_route', 'resolved', 'cancelled']);
 export type AssistStatus = z.infer<typeof AssistStatus>;
@@ -61,7 +64,7 @@ export function areaServing(areas: readonly ServiceArea[], position: Position): 
 const Details = z.object({
   type: AssistType,
   note: textUpTo(1000),
-  phone: requiredText(40, 'Give a number on which we can call you.'),
+  phone: requiredText(40, msg('Give a number on which we can call you.')),
   vehicle: textUpTo(100),
   plate: textUpTo(20),
 });
@@ -71,8 +74,10 @@ export const AssistDetails = Details.extend({
   plate: Details.shape.plate.default(''),
 });
 
-const FIX_RULE = `A fix must be accurate to ${MAX_FIX_ACCURACY_M} m. Otherwise place the position by hand.`;
-const Accuracy = z.number().min(0).max(MAX_FIX_ACCURACY_M, FIX_RULE);
+const FIX_RULE = msg('A fix must be accurate to {max} m. Otherwise place the position by hand.', {
+  max: MAX_FIX_ACCURACY_M,
+});
+const Accuracy = z.number().min(0).max(MAX_FIX_ACCURACY_M, { error: FIX_RULE });
 export const NewAssistRequest = AssistDetails.extend({
   lat: Lat,
   lon: Lon,
@@ -80,7 +85,7 @@ export const NewAssistRequest = AssistDetails.extend({
   placedByHand: z.boolean().default(false),
 }).refine(({ accuracyM, placedByHand }) => placedByHand || typeof accuracyM === 'number', {
   path: ['accuracyM'],
-  message: FIX_RULE,
+  error: FIX_RULE,
 });
 export type NewAssistRequest = z.infer<typeof NewAssistRequest>;
 
@@ -150,10 +155,10 @@ export const WaitingRequest = AssistRequest.pick({
 });
 export type WaitingRequest = z.infer<typeof WaitingRequest>;
 
-const ETA_RULE = 'Use a whole number of minutes, from 1 to 300.';
+const ETA_RULE = msg('Use a whole number of minutes, from 1 to 300.');
 export const StatusChange = z.object({
   status: AssistStatus,
-  etaMinutes: z.int(ETA_RULE).min(1, ETA_RULE).max(300, ETA_RULE).optional(),
+  etaMinutes: z.int({ error: ETA_RULE }).min(1, { error: ETA_RULE }).max(300, { error: ETA_RULE }).optional(),
   helperName: textUpTo(80).optional(),
   outcome: Outcome.optional(),
 });

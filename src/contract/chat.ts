@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, queryNumber, type Role, Timestamp } from './endpoint.ts';
 import { Lat, Lon } from './geo.ts';
+import { msg } from './language/words.ts';
 import { MediaUrl } from './media.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText, textUpTo } from './values/text.ts';
@@ -37,7 +38,11 @@ export function isReadingEnough(category: ChatCategory): boolean {
 }
 
 const Seq = z.number().int().min(0).max(2_000_000_000);
-const Rating = z.number().int().min(1, 'Rate from 1 to 5.').max(5, 'Rate from 1 to 5.');
+const Rating = z
+  .number()
+  .int()
+  .min(1, { error: msg('Rate from 1 to 5.') })
+  .max(5, { error: msg('Rate from 1 to 5.') });
 
 export const ReturnReason = z.enum(['silent', 'left', 'handed_back']);
 export type ReturnReason = z.infer<typeof ReturnReason>;
@@ -85,7 +90,7 @@ const NoCoordinate = z.null().optional();
 export const MessageContent = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('text'),
-    body: requiredText(MAX_MESSAGE_LENGTH, 'Type a message.'),
+    body: requiredText(MAX_MESSAGE_LENGTH, msg('Type a message.')),
     lat: NoCoordinate,
     lon: NoCoordinate,
   }),
@@ -120,7 +125,7 @@ export type Message = z.infer<typeof Message>;
 
 /** What is left of an erased message. No message that was sent is an empty text. */
 export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null, card: null } as const;
-export const REMOVED_NOTE = 'This message was removed';
+export const REMOVED_NOTE = msg('This message was removed');
 
 export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boolean {
   return kind === REMOVED_CONTENT.kind && body === REMOVED_CONTENT.body;

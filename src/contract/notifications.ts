@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { endpoint, NoReply } from './endpoint.ts';
+import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 
 /** Shown on a lock screen and carried by an outside service, so it never holds medical text. */
@@ -19,14 +20,16 @@ export type Notification = z.infer<typeof Notification>;
 export const notified = eventKind('notification', Notification.partial(), ['urgent']);
 
 export const ANDROID_CHANNELS = {
-  usual: { id: 'answers', name: 'Answers and updates' },
-  urgent: { id: 'urgent', name: 'Urgent' },
+  usual: { id: 'answers', name: msg('Answers and updates') },
+  urgent: { id: 'urgent', name: msg('Urgent') },
 };
 
 const Address = z.string().min(1).max(2000);
 
 function base64UrlOf(bytes: number): z.ZodString {
-  return z.string().regex(new RegExp(`^[\\w-]{${Math.ceil((bytes * 4) / 3)}}=*$`), `Give ${bytes} bytes in base64url.`);
+  return z.string().regex(new RegExp(`^[\\w-]{${Math.ceil((bytes * 4) / 3)}}=*$`), {
+    error: msg('Give {bytes} bytes in base64url.', { bytes }),
+  });
 }
 
 /** Where one device is reached. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ANSWERING_ROLES, ChatCategory } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './values/text.ts';
 import { MINUTE_MS } from './values/time.ts';
@@ -19,7 +20,7 @@ export type Cover = z.infer<typeof Cover>;
 
 const Shift = z.object({ endsAt: Timestamp.nullable() });
 
-export const SavedReplyText = z.object({ text: requiredText(MAX_SAVED_REPLY_LENGTH, 'Type the reply.') });
+export const SavedReplyText = z.object({ text: requiredText(MAX_SAVED_REPLY_LENGTH, msg('Type the reply.')) });
 export const SavedReply = z.object({ id: Id, text: z.string() });
 export type SavedReply = z.infer<typeof SavedReply>;
 

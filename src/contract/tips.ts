@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
+import { msg } from './language/words.ts';
 import { requiredText } from './values/text.ts';
 
 const MAX_TIP_TITLE_LENGTH = 80;
@@ -19,8 +20,8 @@ export const Tip = z.object({
 export type Tip = z.infer<typeof Tip>;
 
 export const TipText = z.object({
-  title: requiredText(MAX_TIP_TITLE_LENGTH, 'Say what the tip is about.'),
-  body: requiredText(MAX_MESSAGE_LENGTH, 'A tip cannot be empty.'),
+  title: requiredText(MAX_TIP_TITLE_LENGTH, msg('Say what the tip is about.')),
+  body: requiredText(MAX_MESSAGE_LENGTH, msg('A tip cannot be empty.')),
 });
 export type TipText = z.infer<typeof TipText>;
 

@@ -17,6 +17,12 @@ test.for([
   ['Phone (212) 555-0123', 'us', '(212) 555-0123', 'tel:+12125550123'],
   ['Au 01.42.68.53.00', 'fr', '01.42.68.53.00', 'tel:+33142685300'],
   ['Call 112 now!', 'pt', '112', 'tel:112'],
+  ['اتصل بالرقم 112 الآن', 'de', '112', 'tel:112'],
+  ['请拨打112。', 'de', '112', 'tel:112'],
+  ['すぐに112番に電話してください', 'de', '112', 'tel:112'],
+  ['Ring 112 now!', 'de', '112', 'tel:112'],
+  ['If it hurts, ring 112.', 'de', '112', 'tel:112'],
+  ['Please ring 110.', 'de', '110', 'tel:110'],
   ['Call an ambulance on 112.', 'pt', '112', 'tel:112'],
   ['Rufen Sie die Polizei: 110', 'de', '110', 'tel:110'],
   ['Rufen Sie die 116 117 an', 'de', '116 117', 'tel:116117'],
@@ -41,6 +47,9 @@ test.for([
   'I am at 48.137154, 11.576124',
   'It costs 1,250.00 or 12500 yen, e.g. at 5 p.m.',
   'Flight LH 1234, seat 23',
+  'Frankfurter Ring 227',
+  'bin am innsbrucker ring 112',
+  'Karl-Marx-Ring 110, München',
 ])('“%s” has none', (text) => {
   for (const country of ['pt', 'de', 'us', 'dk', 'xx']) expect(linksIn(text, country), country).toEqual([]);
 });

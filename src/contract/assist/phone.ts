@@ -1,6 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { msg } from '../language/words.ts';
 
-export const PHONE_RULE = 'Give the whole number with its country code, such as +351 912 345 678.';
+export const PHONE_RULE = msg('Give the whole number with its country code, such as {example}.', {
+  example: '+351 912 345 678',
+});
 
 /**
  * No country is assumed, since a traveller's phone is seldom a local one. Only the length is checked:

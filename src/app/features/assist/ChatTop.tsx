@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { CallButton } from '../emergency/index.ts';
@@ -16,11 +17,11 @@ function RoadsideTop({ conversation: { travellerId } }: { conversation: Conversa
     <div className="assist-bar assist-pair">
       {request ? (
         <Button look="outline" small to={`/assist/${request.id}`}>
-          Request: {STATUSES[request.status].label.toLowerCase()}
+          {STATUSES[request.status].link()}
         </Button>
       ) : (
         <Button small to="/emergency">
-          Request assistance
+          {t('Request assistance')}
         </Button>
       )}
       {isTraveller && <CallButton />}

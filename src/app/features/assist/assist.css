@@ -180,7 +180,8 @@
   flex-wrap: wrap;
   justify-content: space-between;
   gap: 0 12px;
-  padding: 8px 0 8px 28px;
+  padding-block: 8px;
+  padding-inline: 28px 0;
   color: var(--ink-soft);
 }
 
@@ -196,7 +197,7 @@
 }
 
 .assist-steps li::before {
-  left: 0;
+  inset-inline-start: 0;
   z-index: 1;
   width: 10px;
   height: 10px;
@@ -206,7 +207,7 @@
 }
 
 .assist-steps li:not(:last-child)::after {
-  left: 6px;
+  inset-inline-start: 6px;
   width: 2px;
   height: 100%;
   margin-top: 6px;

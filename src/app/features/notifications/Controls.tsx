@@ -1,6 +1,7 @@
 import { isPlatform } from '@ionic/react';
 import { notificationsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { msg, t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useStore, useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -11,13 +12,13 @@ import { Card } from '../../ui/layout/List.tsx';
 import { createSubscription } from './subscription.ts';
 
 const DETAILS = {
-  unknown: '',
+  unknown: () => '',
   unsupported: isPlatform('hybrid')
-    ? 'This edition of the app has none.'
-    : 'This browser has none. On an iPhone, add the app to the Home Screen first.',
-  denied: 'They are blocked for this app in your device’s settings.',
-  off: 'Hear of new messages while the app is closed.',
-  on: 'They never show what a message says.',
+    ? msg('This edition of the app has none. [about notifications]')
+    : msg('This browser has none. On an iPhone, add the app to the Home Screen first. [about notifications]'),
+  denied: msg('They are blocked for this app in your device’s settings. [about notifications]'),
+  off: msg('Hear of new messages while the app is closed.'),
+  on: msg('They never show what a message says. [about notifications]'),
 };
 
 export function NotificationsSwitch(): ReactNode {
@@ -28,11 +29,11 @@ export function NotificationsSwitch(): ReactNode {
   return (
     <Card>
       {isPossible ? (
-        <Switch label="Notifications" detail={DETAILS[state]} checked={state === 'on'} onChange={change.run} />
+        <Switch label={t('Notifications')} detail={DETAILS[state]()} checked={state === 'on'} onChange={change.run} />
       ) : (
         <div>
-          <strong>Notifications</strong>
-          <p className="soft">{DETAILS[state]}</p>
+          <strong>{t('Notifications')}</strong>
+          <p className="soft">{DETAILS[state]()}</p>
           {state === 'denied' && <OpenSettings />}
         </div>
       )}
@@ -47,7 +48,7 @@ function Offer({ children }: { children: ReactNode }): ReactNode {
   if (useStore(subscription.state) !== 'off') return null;
   const action = (
     <Button small look="quiet" busy={turnOn.isBusy} onClick={turnOn.run}>
-      Notify me
+      {t('Notify me')}
     </Button>
   );
   if (turnOn.error) return <Failure error={turnOn.error} action={action} />;
@@ -59,9 +60,9 @@ function Offer({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function OfferWhileWaiting(): ReactNode {
-  return <Offer>No need to watch this screen.</Offer>;
+  return <Offer>{t('No need to watch this screen.')}</Offer>;
 }
 
 export function OfferOnDuty(): ReactNode {
-  return useUser().available && <Offer>Hear of new work while the app is closed.</Offer>;
+  return useUser().available && <Offer>{t('Hear of new work while the app is closed.')}</Offer>;
 }

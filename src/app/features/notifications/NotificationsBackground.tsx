@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useLocation } from 'react-router-dom';
 import { isStaff } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { notified } from '../../../contract/notifications.ts';
 import { useEngine, useEvent, useSession, useUser } from '../../runtime/context.ts';
 import { useFollowLink } from '../../runtime/navigation.tsx';
@@ -30,7 +31,7 @@ export default function NotificationsBackground(): ReactNode {
         .catch(() => undefined);
   }, [device, isShown, pathname]);
 
-  useEvent(notified, ({ urgent, title = 'There is news in the app', path }) => {
+  useEvent(notified, ({ urgent, title = t('There is news in the app'), path }) => {
     // The screen that it is about announces its own changes.
     if (path !== pathname) announce(title);
     if (urgent && (isStaff(user) || user.admin)) void device.notifier().then((notifier) => notifier.chime());

@@ -2,6 +2,7 @@ import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isStaff } from '../../../contract/account.ts';
 import type { Business } from '../../../contract/explore.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure } from '../../ui/feedback/Notice.tsx';
@@ -22,7 +23,7 @@ export default function AskAboutPlace({ listing }: { listing: Business }): React
         busy={ask.isBusy}
         onClick={() => ask.run({ text: '', card: cardOf(listing) })}
       >
-        Ask a local about this place
+        {t('Ask a local about this place')}
       </Button>
     </div>
   );

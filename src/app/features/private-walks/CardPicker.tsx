@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import type { ChatCard } from '../../../contract/chat.ts';
 import { createTextIndex, searchAmong } from '../../../contract/explore/text-index.ts';
+import { t } from '../../../contract/language/words.ts';
 import { SearchBox } from '../../ui/controls/SearchBox.tsx';
 import { Loaded } from '../../ui/feedback/States.tsx';
 import { List, Row } from '../../ui/layout/List.tsx';
@@ -29,7 +30,7 @@ function ReadingRows({ regionId, q, onPick }: Omit<CardPickerProps, 'placesOnly'
   return searchAmong(cards, index, q, false).map((card) => {
     const { icon, label } = CARD_KINDS[card.kind];
     return (
-      <Row key={card.id} icon={icon} tone="caution" title={card.title} detail={label} onClick={() => onPick(card)} />
+      <Row key={card.id} icon={icon} tone="caution" title={card.title} detail={label()} onClick={() => onPick(card)} />
     );
   });
 }
@@ -44,7 +45,7 @@ export default function CardPicker({ regionId, placesOnly, onPick }: CardPickerP
   return (
     <div className="stack card-picker">
       <SearchBox
-        label={placesOnly ? 'Search places' : 'Search places, guides and walks'}
+        label={placesOnly ? t('Search places') : t('Search places, guides and walks')}
         value={typed}
         onChange={setTyped}
       />
@@ -57,7 +58,7 @@ export default function CardPicker({ regionId, placesOnly, onPick }: CardPickerP
                 <ListingRow key={listing.id} listing={listing} hours={hours} onClick={() => onPick(cardOf(listing))} />
               ))}
             </List>
-            {listings.length === 0 && <p className="soft">No place matches. Try fewer words.</p>}
+            {listings.length === 0 && <p className="soft">{t('No place matches. Try fewer words.')}</p>}
           </>
         )}
       </Loaded>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ChatCard as Card } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { List, Row } from '../../ui/layout/List.tsx';
 import { ListingRow, useCatalogue, useHours, useWalkabouts } from '../explore/index.ts';
 import { CARD_KINDS } from './cards.ts';
@@ -14,7 +15,7 @@ export default function ChatCard({ card: { kind, id, title }, regionId }: { card
   const listing = kind === 'listing' ? catalogue?.listing(id) : undefined;
   const readings = { listing: catalogue && [], guide: catalogue?.guides, walkabout: walkabouts }[kind];
   const reading = readings?.find((each) => each.id === id);
-  const detail = readings && !reading ? `${label} · not listed now` : label;
+  const detail = readings && !reading ? t('{kind} · not listed now', { kind: label() }) : label();
   return (
     <div className="chat-card">
       <List>

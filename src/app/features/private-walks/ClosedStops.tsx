@@ -2,8 +2,10 @@ import { timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { openStateAt } from '../../../contract/explore/hours.ts';
+import { t } from '../../../contract/language/words.ts';
 import { closedStops, MINUTES_AT_A_STOP } from '../../../contract/private-walks.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { useNow } from '../../runtime/now.ts';
 import { Notice } from '../../ui/feedback/Notice.tsx';
 import { useRegion, useTimes } from '../regions/index.ts';
@@ -21,11 +23,22 @@ export default function ClosedStops({ walk, fromOrder }: { walk: Walkabout; from
     <Notice tone="caution" icon={timeOutline} role="note">
       {closed.map(({ stop, at, state }) => (
         <p key={stop.order}>
-          <strong dir="auto">{stop.title}</strong> will be closed when you get there, at about {clock(toTimestamp(at))}
-          {zoneNote && ` ${zoneNote}`}. {state.next && `${state.next}.`}
+          {withPart(
+            t('{place} will be closed when you get there, at about {time}.', {
+              place: PART,
+              time: [clock(toTimestamp(at)), zoneNote].filter(Boolean).join(' '),
+            }),
+            <strong dir="auto">{stop.title}</strong>,
+          )}{' '}
+          {state.next && t('{statement}. [ends a statement with a full stop]', { statement: state.next })}
         </p>
       ))}
-      <p>This is if you go now and stay {MINUTES_AT_A_STOP} minutes at each stop.</p>
+      <p>
+        {t(
+          '{minutes, plural, one {This is if you go now and stay # minute at each stop.} other {This is if you go now and stay # minutes at each stop.}}',
+          { minutes: MINUTES_AT_A_STOP },
+        )}
+      </p>
     </Notice>
   );
 }

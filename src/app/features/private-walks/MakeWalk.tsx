@@ -1,5 +1,6 @@
 import { footstepsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { MIN_WALK_STOPS, type privateWalksApi } from '../../../contract/private-walks.ts';
 import { MINUTE_MS } from '../../../contract/values/time.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
@@ -37,9 +38,11 @@ export function MakeWalk({ endpoint, id, placeCount }: MakeWalkProps): ReactNode
   return (
     <>
       <Button look="outline" icon={footstepsOutline} disabled={!isOnline} busy={make.isBusy} onClick={make.run}>
-        Make a walk of these {placeCount} places
+        {t('{count, plural, one {Make a walk of this place} other {Make a walk of these # places}}', {
+          count: placeCount,
+        })}
       </Button>
-      {!isOnline && <p className="soft">Making a walk needs a connection. Those made before are in Profile.</p>}
+      {!isOnline && <p className="soft">{t('Making a walk needs a connection. Those made before are in Profile.')}</p>}
       <Failure error={make.error} />
     </>
   );

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import type { ChatCategory } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { type Cover, describeDuration } from '../../../contract/staffing.ts';
 import { useRegionId } from '../regions/index.ts';
 import { useCover } from './queries.ts';
 import './staffing.css';
 
 function describe({ isOnDuty, usualWaitMs }: Cover): string {
-  if (!isOnDuty) return 'Nobody on duty now';
-  return usualWaitMs === null ? 'On duty now' : `On duty · usual wait ${describeDuration(usualWaitMs)}`;
+  if (!isOnDuty) return t('Nobody on duty now');
+  return usualWaitMs === null
+    ? t('On duty now')
+    : t('On duty · usual wait {duration}', { duration: describeDuration(usualWaitMs) });
 }
 
 export default function CoverLine({ category }: { category: ChatCategory }): ReactNode {

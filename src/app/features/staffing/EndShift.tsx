@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type AssistRequest, assistApi } from '../../../contract/assist.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
@@ -24,9 +25,11 @@ export function EndShift({ hasChats, requests, onEnd, onCancel }: EndShiftProps)
   const colleagues = useApi(assistApi.colleagues, {}, { live: true, enabled: hasRequests }).data?.items ?? [];
   const [to, setTo] = useState(KEEP);
   const options = {
-    [KEEP]: 'Keep them and see them through',
-    ...Object.fromEntries(colleagues.map(({ id, displayName }) => [id, `Hand over to ${displayName}`])),
-    [QUEUE]: 'Return them to the queue',
+    [KEEP]: t('Keep them and see them through'),
+    ...Object.fromEntries(
+      colleagues.map(({ id, displayName }) => [id, t('Hand over to {name}', { name: displayName })]),
+    ),
+    [QUEUE]: t('Return them to the queue'),
   };
   const end = useAction(async () => {
     for (const { id } of to === KEEP ? [] : requests) {
@@ -42,26 +45,27 @@ export function EndShift({ hasChats, requests, onEnd, onCancel }: EndShiftProps)
       {hasRequests && (
         <>
           <p>
-            {requests.length === 1
-              ? 'You still have a request. It stays with you, with its chat, unless you pass it on.'
-              : `You still have ${requests.length} requests. They stay with you, with their chats, unless you pass them on.`}
+            {t(
+              '{count, plural, one {You still have a request. It stays with you, with its chat, unless you pass it on.} other {You still have # requests. They stay with you, with their chats, unless you pass them on.}}',
+              { count: requests.length },
+            )}
           </p>
-          <Select<string> label="Your requests" options={options} value={to} onChange={setTo} />
+          <Select<string> label={t('Your requests')} options={options} value={to} onChange={setTo} />
         </>
       )}
       {hasChats && (
         <p>
           {hasRequests
-            ? 'Your other open chats go back to the head of the queue.'
-            : 'Your open chats go back to the head of the queue. Close the finished ones first.'}
+            ? t('Your other open chats go back to the head of the queue.')
+            : t('Your open chats go back to the head of the queue. Close the finished ones first.')}
         </p>
       )}
       <Failure error={end.error} />
       <Button busy={end.isBusy} onClick={end.run}>
-        End shift
+        {t('End shift')}
       </Button>
       <Button look="quiet" onClick={onCancel}>
-        Cancel
+        {t('Cancel')}
       </Button>
     </>
   );

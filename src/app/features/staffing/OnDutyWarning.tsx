@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { categoryAnsweredBy } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { useHeldRequests } from '../assist/index.ts';
 
@@ -10,8 +11,8 @@ export default function OnDutyWarning(): ReactNode {
     <strong>
       {available &&
         categoryAnsweredBy(role) &&
-        ' Unless you are signed in on another device, your shift ends and your open chats go back to the queue.'}
-      {hasRequests && ' A traveller is still relying on you: hand over your requests first.'}
+        ` ${t('Unless you are signed in on another device, your shift ends and your open chats go back to the queue.')}`}
+      {hasRequests && ` ${t('A traveller is still relying on you: hand over your requests first.')}`}
     </strong>
   );
 }

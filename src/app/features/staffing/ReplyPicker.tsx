@@ -1,5 +1,6 @@
 import { pencilOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Failure } from '../../ui/feedback/Notice.tsx';
 import { List, Row } from '../../ui/layout/List.tsx';
 import { useSavedReplies } from './queries.ts';
@@ -9,7 +10,7 @@ export default function ReplyPicker({ insert }: { insert(text: string): void }):
   const { data: replies, error } = useSavedReplies();
   return (
     <>
-      <h3>Saved replies</h3>
+      <h3>{t('Saved replies')}</h3>
       <Failure error={!replies && error} />
       <List>
         {replies?.map(({ id, text }) => (
@@ -18,7 +19,7 @@ export default function ReplyPicker({ insert }: { insert(text: string): void }):
         <Row
           icon={pencilOutline}
           tone="plain"
-          title={replies?.length ? 'Edit saved replies' : 'Add a saved reply'}
+          title={replies?.length ? t('Edit saved replies') : t('Add a saved reply')}
           to="/saved-replies"
         />
       </List>

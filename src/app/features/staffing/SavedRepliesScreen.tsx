@@ -1,6 +1,7 @@
 import { add, flashOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
+import { t } from '../../../contract/language/words.ts';
 import { SavedReply, SavedReplyText, staffingApi } from '../../../contract/staffing.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
@@ -31,7 +32,7 @@ function ReplyForm({ reply, onDone }: { reply: SavedReply | 'new'; onDone(): voi
   });
   return (
     <>
-      <Field label="Reply" error={draft.text ? checked.error?.issues[0]?.message : undefined}>
+      <Field label={t('Reply [noun]')} error={draft.text ? checked.error?.issues[0]?.message : undefined}>
         {(control) => (
           <textarea
             {...control}
@@ -44,7 +45,7 @@ function ReplyForm({ reply, onDone }: { reply: SavedReply | 'new'; onDone(): voi
       </Field>
       <Failure error={save.error} />
       <Button disabled={!checked.success} busy={save.isBusy} onClick={save.run}>
-        Save
+        {t('Save')}
       </Button>
     </>
   );
@@ -61,17 +62,17 @@ export default function SavedRepliesScreen(): ReactNode {
   }
   const footer = (
     <Button icon={add} onClick={() => setEditing('new')}>
-      Add a reply
+      {t('Add a reply')}
     </Button>
   );
   return (
-    <Screen title="Saved replies" back="/staff" footer={footer}>
+    <Screen title={t('Saved replies')} back="/staff" footer={footer}>
       <Loaded from={replies}>
         {(items) => (
           <>
             {items.length === 0 && (
-              <Empty icon={flashOutline} title="No saved replies yet">
-                Keep what you write often, and put it into any chat with two taps.
+              <Empty icon={flashOutline} title={t('No saved replies yet')}>
+                {t('Keep what you write often, and put it into any chat with two taps.')}
               </Empty>
             )}
             <List>
@@ -80,24 +81,26 @@ export default function SavedRepliesScreen(): ReactNode {
                   key={reply.id}
                   title={<span className="saved-reply">{reply.text}</span>}
                   onClick={() => setEditing(reply)}
-                  action={<IconButton icon={trashOutline} label="Remove reply" onClick={() => setRemoving(reply)} />}
+                  action={
+                    <IconButton icon={trashOutline} label={t('Remove reply')} onClick={() => setRemoving(reply)} />
+                  }
                 />
               ))}
             </List>
           </>
         )}
       </Loaded>
-      <Sheet title="Saved reply" isOpen={editing !== undefined} onClose={() => setEditing(undefined)}>
+      <Sheet title={t('Saved reply')} isOpen={editing !== undefined} onClose={() => setEditing(undefined)}>
         {editing && <ReplyForm reply={editing} onDone={() => setEditing(undefined)} />}
       </Sheet>
       <Confirm
-        title="Remove this reply?"
-        action="Remove"
+        title={t('Remove this reply?')}
+        action={t('Remove')}
         isOpen={removing !== undefined}
         onClose={() => setRemoving(undefined)}
         onConfirm={remove}
       >
-        {removing?.text}
+        <bdi>{removing?.text}</bdi>
       </Confirm>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { hourglassOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { accountApi, accountChanged } from '../../../contract/account.ts';
 import { categoryAnsweredBy, chatApi } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { staffingApi } from '../../../contract/staffing.ts';
 import { MINUTE_MS } from '../../../contract/values/time.ts';
 import { useAction } from '../../runtime/action.ts';
@@ -25,13 +26,13 @@ function EndsSoon({ endsAt }: { endsAt: string }): ReactNode {
   if (Date.parse(endsAt) - useNow(30_000) > ENDS_SOON_MS) return null;
   const action = (
     <Button small look="quiet" busy={renew.isBusy} onClick={renew.run}>
-      Stay on
+      {t('Stay on [extend a shift]')}
     </Button>
   );
   if (renew.error) return <Failure error={renew.error} action={action} />;
   return (
     <Notice tone="caution" icon={hourglassOutline} action={action}>
-      Your shift ends soon.
+      {t('Your shift ends soon.')}
     </Notice>
   );
 }
@@ -61,18 +62,18 @@ function Availability(): ReactNode {
   const change = useAction(setAvailable);
 
   const endsAt = available ? shift.data?.endsAt : undefined;
-  const onDuty = endsAt ? `On duty until ${times.moment(endsAt)}.` : 'You are on duty.';
+  const onDuty = endsAt ? t('On duty until {time}.', { time: times.moment(endsAt) }) : t('You are on duty.');
   return (
     <Card>
       <Switch
-        label="Available"
-        detail={available ? onDuty : 'Switch on to accept from the queue.'}
+        label={t('Available')}
+        detail={available ? onDuty : t('Switch on to accept from the queue.')}
         checked={change.isBusy ? wanted : available}
         onChange={(checked) => (!checked && hasWork ? setIsAsking(true) : change.run(checked))}
       />
       {endsAt && <EndsSoon endsAt={endsAt} />}
       <Failure error={change.error} />
-      <Sheet title="End your shift?" isOpen={isAsking} onClose={close}>
+      <Sheet title={t('End your shift?')} isOpen={isAsking} onClose={close}>
         <EndShift
           hasChats={hasChats}
           requests={requests}

@@ -1,6 +1,7 @@
 import { moonOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
 import { Notice } from '../../ui/feedback/Notice.tsx';
 import { useCover } from './queries.ts';
@@ -11,11 +12,16 @@ export default function WaitingCover({ conversation }: { conversation: Conversat
   if (cover?.isOnDuty === false) {
     return (
       <Notice tone="caution" icon={moonOutline}>
-        <strong>Nobody is on duty right now.</strong> Your question is kept for the next person who comes on.
-        {conversation.category !== 'local' && ' If it cannot wait, call the emergency number.'}
+        <strong>{t('Nobody is on duty right now.')}</strong>{' '}
+        {t('Your question is kept for the next person who comes on.')}
+        {conversation.category !== 'local' && ` ${t('If it cannot wait, call the emergency number.')}`}
       </Notice>
     );
   }
   if (cover?.usualWaitMs == null) return null;
-  return <p className="cover-wait soft">The usual wait is {describeDuration(cover.usualWaitMs)}.</p>;
+  return (
+    <p className="cover-wait soft">
+      {t('The usual wait is {duration}.', { duration: describeDuration(cover.usualWaitMs) })}
+    </p>
+  );
 }

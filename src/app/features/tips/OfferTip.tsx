@@ -2,6 +2,7 @@ import { bulbOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v5 as idFrom } from 'uuid';
 import type { Message } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { TipText, tipsApi } from '../../../contract/tips.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
@@ -25,7 +26,7 @@ function Offer({ message }: { message: Message }): ReactNode {
     const body = { ...text, conversationId: message.conversationId, messageId: message.id };
     await session.api(tipsApi.offer, { params: { id }, body });
     setIsOpen(false);
-    showToast('Sent to the editors');
+    showToast(t('Sent to the editors'));
     await refetch(session, tipsApi.list);
   });
   return (
@@ -38,22 +39,30 @@ function Offer({ message }: { message: Message }): ReactNode {
         disabled={isOffered}
         onClick={() => setIsOpen(true)}
       >
-        {isOffered ? 'Offered as a tip' : 'Offer as a tip'}
+        {isOffered ? t('Offered as a tip') : t('Offer as a tip')}
       </Button>
-      <Sheet title="Offer as a tip" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={t('Offer as a tip')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <p className="soft">
-          Once an editor approves it, anyone who asks about this sees it, with its date and the name {displayName}.
+          {t('Once an editor approves it, anyone who asks about this sees it, with its date and the name {name}.', {
+            name: displayName,
+          })}
         </p>
         <Form form={form}>
           <TextField
             form={form}
             name="title"
-            label="What it is about"
-            hint="In your own words, such as “Metro tickets”"
+            label={t('What it is about')}
+            hint={t('In your own words, such as “Metro tickets”')}
           />
-          <TextField form={form} name="body" label="Tip" rows={5} hint="Take out anything about the traveller." />
+          <TextField
+            form={form}
+            name="body"
+            label={t('Tip [a piece of advice]')}
+            rows={5}
+            hint={t('Take out anything about the traveller.')}
+          />
           <Button type="submit" busy={form.isBusy}>
-            Send to the editors
+            {t('Send to the editors')}
           </Button>
         </Form>
       </Sheet>

@@ -1,6 +1,9 @@
 import { bulbOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { shownName } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import type { Tip } from '../../../contract/tips.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { Tile } from '../../ui/layout/List.tsx';
 import { useTimes } from '../regions/index.ts';
 import './tips.css';
@@ -15,7 +18,8 @@ export function TipRow({ tip, children }: { tip: Omit<Tip, 'status'>; children?:
         <strong dir="auto">{tip.title}</strong>
         <p dir="auto">{tip.body}</p>
         <p className="soft">
-          Tip from <bdi>{tip.authorName}</bdi> · <time dateTime={tip.writtenAt}>{times.day(tip.writtenAt)}</time>
+          {withPart(t('Tip from {name}', { name: PART }), <bdi>{shownName(tip.authorName)}</bdi>)} ·{' '}
+          <time dateTime={tip.writtenAt}>{times.day(tip.writtenAt)}</time>
         </p>
         {children}
       </div>

@@ -1,5 +1,6 @@
 import { bulbOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { msg, t } from '../../../contract/language/words.ts';
 import { type Tip, tipsApi } from '../../../contract/tips.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
@@ -12,7 +13,17 @@ import { Screen } from '../../ui/layout/Screen.tsx';
 import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { TipRow } from './TipRow.tsx';
 
-const SECTIONS = { offered: 'Waiting for approval', approved: 'In instant answers', declined: 'Declined' };
+const SECTIONS = {
+  offered: msg('Waiting for approval'),
+  approved: msg('In instant answers'),
+  declined: msg('Declined'),
+};
+
+const REMOVALS = {
+  decline: { button: msg('Decline [a tip]'), question: msg('Decline this tip?'), action: msg('Decline tip') },
+  takeDown: { button: msg('Take down [a tip]'), question: msg('Take down this tip?'), action: msg('Take down tip') },
+  withdraw: { button: msg('Withdraw [a tip]'), question: msg('Withdraw this tip?'), action: msg('Withdraw tip') },
+};
 
 function Decisions({ tip: { id, status }, isEditor }: { tip: Tip; isEditor: boolean }): ReactNode {
   const session = useSession();
@@ -24,28 +35,28 @@ function Decisions({ tip: { id, status }, isEditor }: { tip: Tip; isEditor: bool
   const approve = useAction(() => review('approved'));
   const remove = (): Promise<unknown> =>
     isEditor ? review('declined') : session.api(tipsApi.withdraw, { params }).then(refresh);
-  const removal = isEditor ? (status === 'offered' ? 'Decline' : 'Take down') : 'Withdraw';
+  const removal = REMOVALS[isEditor ? (status === 'offered' ? 'decline' : 'takeDown') : 'withdraw'];
   return (
     <>
       <Failure error={approve.error} />
       <div className="cluster">
         {isEditor && status === 'offered' && (
           <Button small busy={approve.isBusy} onClick={approve.run}>
-            Approve
+            {t('Approve')}
           </Button>
         )}
         <Button small look="outline" onClick={() => setIsAsking(true)}>
-          {removal}
+          {removal.button()}
         </Button>
       </div>
       <Confirm
-        title={`${removal} this tip?`}
-        action={`${removal} tip`}
+        title={removal.question()}
+        action={removal.action()}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={remove}
       >
-        Travellers will not see it.
+        {t('Travellers will not see it.')}
       </Confirm>
     </>
   );
@@ -55,14 +66,14 @@ export default function TipsScreen(): ReactNode {
   const isEditor = useUser().role === 'editor';
   const tips = useApi(tipsApi.list, {}, { live: true });
   const none = (
-    <Empty icon={bulbOutline} title="No tips yet">
+    <Empty icon={bulbOutline} title={t('No tips yet')}>
       {isEditor
-        ? 'Local experts can offer their replies as tips. Those that you approve appear in instant answers.'
-        : 'Tap “Offer as a tip” under a reply of yours that would help other travellers.'}
+        ? t('Local experts can offer their replies as tips. Those that you approve appear in instant answers.')
+        : t('Tap “Offer as a tip” under a reply of yours that would help other travellers.')}
     </Empty>
   );
   return (
-    <Screen title={isEditor ? 'Tips' : 'Your tips'} back="/staff">
+    <Screen title={isEditor ? t('Tips [pieces of advice]') : t('Your tips')} back="/staff">
       <Loaded from={tips}>
         {({ items }) =>
           items.length === 0
@@ -77,7 +88,7 @@ export default function TipsScreen(): ReactNode {
                   ));
                 return (
                   rows.length > 0 && (
-                    <Section key={status} title={title}>
+                    <Section key={status} title={title()}>
                       <List>{rows}</List>
                     </Section>
                   )

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLocation } from 'react-router-dom';
 import { escalationApi } from '../../../../contract/assist/escalation.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useOptionalSession, useSession } from '../../../runtime/context.ts';
 import { refetch } from '../../../runtime/queries.ts';
@@ -25,25 +26,25 @@ function Card({ isTab }: { isTab: boolean }): ReactNode {
     // Such a screen may need its room for a keyboard, as the chat with an operator does.
     return (
       <div className="assist-bar assist-urge">
-        <strong role="alert">Call emergency services now</strong>
+        <strong role="alert">{t('Call emergency services now')}</strong>
         <CallButton />
       </div>
     );
   }
   return (
     <div className="assist-alarm assist-band assist-advice stack">
-      <h2 role="alert">Call emergency services now</h2>
+      <h2 role="alert">{t('Call emergency services now')}</h2>
       <EmergencyNumbers />
       <Failure error={dismiss.error} />
       <div className="assist-pair">
         <Button look="outline" small to={`/chat/${id}`}>
-          Open the chat
+          {t('Open the chat')}
         </Button>
         <Button look="quiet" small busy={dismiss.isBusy} onClick={() => dismiss.run(id)}>
-          I have called
+          {t('I have called')}
         </Button>
       </div>
-      <p className="soft">Your expert asks you to call. This app has not called an ambulance.</p>
+      <p className="soft">{t('Your expert asks you to call. This app has not called an ambulance.')}</p>
     </div>
   );
 }

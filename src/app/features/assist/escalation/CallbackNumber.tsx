@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type Escalation, escalationApi } from '../../../../contract/assist/escalation.ts';
 import { formatPhone } from '../../../../contract/assist/phone.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { refetch } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -20,10 +21,10 @@ function NumberForm({ escalation, onDone }: { escalation: Escalation; onDone(): 
   });
   return (
     <Form form={form}>
-      <p>Call the emergency number first. Only the operator who follows up will see your number.</p>
+      <p>{t('Call the emergency number first. Only the operator who follows up will see your number.')}</p>
       <PhoneField form={form} />
       <Button type="submit" busy={form.isBusy}>
-        Give this number
+        {t('Give this number')}
       </Button>
     </Form>
   );
@@ -36,12 +37,14 @@ export default function CallbackNumber({ escalation }: { escalation: Escalation 
   return (
     <div className="assist-spread">
       <p className="soft">
-        {phone ? `An operator may call you on ${formatPhone(phone)}.` : 'An operator can call you back.'}
+        {phone
+          ? t('An operator may call you on {phone}.', { phone: formatPhone(phone) })
+          : t('An operator can call you back.')}
       </p>
       <Button look="quiet" small onClick={() => setIsOpen(true)}>
-        {phone ? 'Change number' : 'Give a number'}
+        {phone ? t('Change number') : t('Give a number')}
       </Button>
-      <Sheet title="Where can we call you?" isOpen={isOpen} onClose={close}>
+      <Sheet title={t('Where can we call you?')} isOpen={isOpen} onClose={close}>
         <NumberForm escalation={escalation} onDone={close} />
       </Sheet>
     </div>

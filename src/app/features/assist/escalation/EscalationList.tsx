@@ -1,9 +1,12 @@
 import { callOutline, navigateOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { shownName } from '../../../../contract/account.ts';
 import { type Escalation, escalationApi } from '../../../../contract/assist/escalation.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { POLL_INTERVAL_MS } from '../../../../contract/realtime.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useServices, useSession, useUser } from '../../../runtime/context.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { useApi } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure } from '../../../ui/feedback/Notice.tsx';
@@ -24,14 +27,18 @@ export function Whereabouts({ escalation: { position, regionId } }: { escalation
         <div className="assist-spread">
           <Coordinates
             of={position}
-            note={`${position.isExact ? 'Shared' : 'Not exact. Shared'} at ${times.moment(position.sharedAt)}`}
+            note={
+              position.isExact
+                ? t('Shared at {time}', { time: times.moment(position.sharedAt) })
+                : t('Not exact. Shared at {time}', { time: times.moment(position.sharedAt) })
+            }
           />
           <Button look="quiet" small icon={navigateOutline} onClick={() => device.openDirections(position)}>
-            Directions
+            {t('Directions')}
           </Button>
         </div>
       ) : (
-        <p className="soft">The traveller has not shared a position.</p>
+        <p className="soft">{t('The traveller has not shared a position.')}</p>
       )}
       <EmergencyNumbers of={{ regionId, position: position ?? undefined }} />
     </>
@@ -44,14 +51,14 @@ function Reach({ escalation: { conversationId, phone } }: { escalation: Escalati
       <div className="assist-tools">
         {phone && (
           <Button look="outline" small icon={callOutline} href={`tel:${phone}`}>
-            Call back
+            {t('Call back')}
           </Button>
         )}
         <ChatButton of={escalationApi.chat} id={conversationId} small>
-          Chat with them
+          {t('Chat with them')}
         </ChatButton>
       </div>
-      <p className="soft">{phone ? `Their number is ${phone}.` : 'They have given no number yet.'}</p>
+      <p className="soft">{phone ? t('Their number is {phone}.', { phone }) : t('They have given no number yet.')}</p>
     </>
   );
 }
@@ -64,15 +71,18 @@ function Alert({ escalation, onChange }: { escalation: Escalation; onChange(): v
   const followUp = useAction(() =>
     api(operatorId ? escalationApi.takeOver : escalationApi.followUp, { params: { id } }).finally(onChange),
   );
-  const follower = isMine ? 'You are following up' : describeFollower(escalation);
+  const follower = isMine ? t('You are following up') : describeFollower(escalation);
   return (
     <details
       className={operatorId ? 'card assist-alert' : 'assist-alarm assist-alert'}
       open={!operatorId || isMine || undefined}
     >
       <summary>
-        <strong>{travellerName}</strong> was told to call emergency services
-        <span className="soft">{[expertName, at, follower].filter(Boolean).join(' · ')}</span>
+        {withPart(
+          t('{name} was told to call emergency services', { name: PART }),
+          <strong dir="auto">{shownName(travellerName)}</strong>,
+        )}
+        <span className="soft">{[expertName && shownName(expertName), at, follower].filter(Boolean).join(' · ')}</span>
       </summary>
       <div className="stack">
         {isMine && <Reach escalation={escalation} />}
@@ -80,7 +90,7 @@ function Alert({ escalation, onChange }: { escalation: Escalation; onChange(): v
         <Failure error={followUp.error} />
         {!isMine && (
           <Button look={operatorId ? 'outline' : 'main'} busy={followUp.isBusy} onClick={followUp.run}>
-            {operatorId ? 'Take over' : 'I’ll follow up'}
+            {operatorId ? t('Take over') : t('I’ll follow up')}
           </Button>
         )}
       </div>
@@ -99,7 +109,7 @@ export function EscalationList(): ReactNode {
   }, [hasAny]);
   if (!hasAny) return null;
   return (
-    <Section title="Medical escalations">
+    <Section title={t('Medical escalations')}>
       {data?.items.map((escalation) => (
         <Alert key={escalation.conversationId} escalation={escalation} onChange={retry} />
       ))}

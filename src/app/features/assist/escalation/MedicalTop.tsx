@@ -1,6 +1,7 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { type Escalation, escalationApi } from '../../../../contract/assist/escalation.ts';
 import { type Conversation, messageAdded } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { Boundary } from '../../../runtime/Boundary.tsx';
 import { useEvent, useSession, useUser } from '../../../runtime/context.ts';
 import { useApi } from '../../../runtime/queries.ts';
@@ -18,12 +19,12 @@ function CallCard({ escalation }: { escalation: Escalation }): ReactNode {
   const { position } = escalation;
   return (
     <div className="assist-alarm assist-band stack">
-      <h2 role="alert">Call emergency services now</h2>
+      <h2 role="alert">{t('Call emergency services now')}</h2>
       <EmergencyNumbers />
       {position && (
         <Coordinates
           of={position}
-          note={position.isExact ? 'The position that you shared, to read out' : 'Only roughly where you are'}
+          note={position.isExact ? t('The position that you shared, to read out') : t('Only roughly where you are')}
         />
       )}
       <Boundary>
@@ -32,8 +33,9 @@ function CallCard({ escalation }: { escalation: Escalation }): ReactNode {
         </Suspense>
       </Boundary>
       <p className="soft">
-        Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a
-        position that you share here.
+        {t(
+          'Your expert asks you to call. This app has not called an ambulance. Our operators can see your name and a position that you share here.',
+        )}
       </p>
     </div>
   );
@@ -41,11 +43,12 @@ function CallCard({ escalation }: { escalation: Escalation }): ReactNode {
 
 function Escalated({ escalation }: { escalation: Escalation }): ReactNode {
   const follower = describeFollower(escalation);
-  const operators = escalation.isAnyoneOnDuty ? 'The operators have been alerted.' : 'No operator is on duty.';
+  const operators = escalation.isAnyoneOnDuty ? t('The operators have been alerted.') : t('No operator is on duty.');
   return (
     <div className="assist-alarm assist-band stack">
       <p role="status">
-        <strong>Escalated.</strong> The traveller is told to call. {follower ? `${follower}.` : operators}
+        <strong>{t('Escalated.')}</strong> {t('The traveller is told to call.')}{' '}
+        {follower ? t('{statement}. [ends a statement with a full stop]', { statement: follower }) : operators}
       </p>
       <Whereabouts escalation={escalation} />
     </div>
@@ -69,18 +72,20 @@ export function MedicalTop({ conversation: { id, travellerId, status } }: { conv
   if (isTraveller || status !== 'active') return null;
   return (
     <div className="assist-bar">
-      <p className="soft">Is a life at risk?</p>
+      <p className="soft">{t('Is a life at risk?')}</p>
       <Button look="emergency" small onClick={() => setIsAsking(true)}>
-        Escalate
+        {t('Escalate')}
       </Button>
       <Confirm
-        title="Escalate this chat?"
-        action="Escalate now"
+        title={t('Escalate this chat?')}
+        action={t('Escalate now')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={() => api(escalationApi.escalate, { params: { id } }).then(retry)}
       >
-        The traveller is told to call emergency services, and the operators are alerted. It does not call an ambulance.
+        {t(
+          'The traveller is told to call emergency services, and the operators are alerted. It does not call an ambulance.',
+        )}
       </Confirm>
     </div>
   );

@@ -1,5 +1,6 @@
 import { locateOutline } from 'ionicons/icons';
 import { lazy, type ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { useOptionalSession, useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Card, Section } from '../../../ui/layout/List.tsx';
@@ -12,16 +13,16 @@ const FormOrRequest = lazy(() => import('./FormOrRequest.tsx'));
 function OwnPosition(): ReactNode {
   const { fix, rough, trouble, isSearching, search } = useLocating();
   return (
-    <Section title="Where you are">
+    <Section title={t('Where you are')}>
       <Card>
         {rough ? (
           <Coordinates of={rough} note={trouble ?? describeSource(rough.accuracyM)} />
         ) : (
-          <p role="status">{trouble ?? 'Get your coordinates, to read out on the call.'}</p>
+          <p role="status">{trouble ?? t('Get your coordinates, to read out on the call.')}</p>
         )}
         {!fix && (
           <Button look="outline" small icon={locateOutline} busy={isSearching} onClick={search}>
-            Find my coordinates
+            {t('Find my coordinates')}
           </Button>
         )}
       </Card>
@@ -39,7 +40,7 @@ export default function AskForHelp(): ReactNode {
   return (
     <>
       <OwnPosition />
-      <p className="soft">Signed-in travellers can also ask our operators for roadside assistance here.</p>
+      <p className="soft">{t('Signed-in travellers can also ask our operators for roadside assistance here.')}</p>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { EmergencyNumbers } from '../../emergency/index.ts';
 import '../assist.css';
 
@@ -6,8 +7,8 @@ export function CallFirst(): ReactNode {
   return (
     <div className="assist-alarm stack">
       <p role="alert">
-        <strong>If anyone is hurt or in danger, call first.</strong> A request reaches our operators, and does not call
-        an ambulance.
+        <strong>{t('If anyone is hurt or in danger, call first.')}</strong>{' '}
+        {t('A request reaches our operators, and does not call an ambulance.')}
       </p>
       <EmergencyNumbers />
     </div>

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import type { AssistRequest } from '../../../../contract/assist.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useEngine } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Form, useCheckedForm } from '../../../ui/forms/Form.tsx';
@@ -22,7 +23,7 @@ function DetailsForm({ request, onDone }: { request: AssistRequest; onDone(): vo
       <TypeField form={form} />
       <TextFields form={form} />
       <Button type="submit" busy={form.isBusy}>
-        Send changes
+        {t('Send changes')}
       </Button>
     </Form>
   );
@@ -34,9 +35,9 @@ export function ChangeDetails({ request }: { request: AssistRequest }): ReactNod
   return (
     <>
       <Button look="quiet" small onClick={() => setIsOpen(true)}>
-        Change details
+        {t('Change details')}
       </Button>
-      <Sheet title="Change your request" isOpen={isOpen} onClose={close}>
+      <Sheet title={t('Change your request')} isOpen={isOpen} onClose={close}>
         <DetailsForm request={request} onDone={close} />
       </Sheet>
     </>

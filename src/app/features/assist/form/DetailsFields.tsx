@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { type Path, useController } from 'react-hook-form';
 import type * as z from 'zod';
 import { AssistType } from '../../../../contract/assist.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { type CheckedForm, TextField } from '../../../ui/forms/Form.tsx';
 import { TYPES } from '../words.ts';
 import { Choice } from './Choice.tsx';
 import type { Typed } from './corrections.ts';
-
-const OPTIONS = AssistType.options.map((value) => ({ value, ...TYPES[value] }));
 
 type DetailsForm = CheckedForm<z.input<typeof Typed>, z.output<typeof Typed>>;
 
@@ -20,8 +19,8 @@ export function TypeField({ form, onChoose }: { form: DetailsForm; onChoose?(typ
   return (
     <Choice
       ref={field.ref}
-      label="What happened?"
-      options={OPTIONS}
+      label={t('What happened?')}
+      options={AssistType.options.map((value) => ({ value, icon: TYPES[value].icon, label: TYPES[value].label() }))}
       value={field.value}
       onChange={choose}
       error={fieldState.error?.message}
@@ -38,8 +37,8 @@ export function PhoneField<Input extends { phone: string }, Output>({
     <TextField
       form={form}
       name={'phone' as Path<Input>}
-      label="Callback number"
-      hint="With its country code, such as +44."
+      label={t('Callback number')}
+      hint={t('With its country code, such as {example}.', { example: '+44' })}
       type="tel"
       autoComplete="tel"
     />
@@ -53,13 +52,24 @@ export function TextFields({ form }: { form: DetailsForm }): ReactNode {
       <TextField
         form={form}
         name="note"
-        label="Note (optional)"
-        hint="The road, the direction, who is with you."
+        label={t('Note (optional)')}
+        hint={t('The road, the direction, who is with you.')}
         rows={2}
       />
       <div className="assist-pair">
-        <TextField form={form} name="vehicle" label="Vehicle (optional)" placeholder="Blue Clio" />
-        <TextField form={form} name="plate" label="Plate (optional)" autoCapitalize="characters" autoComplete="off" />
+        <TextField
+          form={form}
+          name="vehicle"
+          label={t('Vehicle (optional)')}
+          placeholder={t('Blue Clio [an example of a car]')}
+        />
+        <TextField
+          form={form}
+          name="plate"
+          label={t('Plate (optional)')}
+          autoCapitalize="characters"
+          autoComplete="off"
+        />
       </div>
     </>
   );

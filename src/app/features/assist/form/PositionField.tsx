@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { areaServing } from '../../../../contract/assist.ts';
 import type { ServiceArea } from '../../../../contract/emergency.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { centreOf } from '../../../../contract/regions.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -44,18 +45,18 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
 
   return (
     <fieldset className="assist-group">
-      <legend>Where are you?</legend>
+      <legend>{t('Where are you?')}</legend>
       <Card>
         {pin ? (
           <Coordinates of={pin} note={describeSource(null)} />
         ) : (
           <>
             {rough && (
-              <Coordinates of={rough} note={fix ? describeSource(fix.accuracyM) : 'Not exact enough to send'} />
+              <Coordinates of={rough} note={fix ? describeSource(fix.accuracyM) : t('Not exact enough to send')} />
             )}
             <p role="status" className="assist-status-line">
-              {isSearching && 'Finding your position…'}
-              {trouble && `${trouble} Place a pin where you are.`}
+              {isSearching && t('Finding your position…')}
+              {trouble && `${trouble} ${t('Place a pin where you are.')}`}
             </p>
             {locating.isDenied && <OpenSettings />}
           </>
@@ -63,12 +64,12 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
         <div className="assist-pair">
           {!view && (
             <Button look={trouble && !pin ? 'main' : 'outline'} small icon={pinOutline} onClick={openMap}>
-              Place a pin on the map
+              {t('Place a pin on the map')}
             </Button>
           )}
           {(pin || !fix) && (
             <Button look="outline" small icon={locateOutline} busy={isSearching} onClick={locate}>
-              Use my position
+              {t('Use my position')}
             </Button>
           )}
         </div>

@@ -2,6 +2,7 @@ import { cloudOfflineOutline, helpCircleOutline, syncOutline } from 'ionicons/ic
 import { type ReactNode, useEffect, useState } from 'react';
 import { type AssistType, areaServing, isUrgent, OUT_OF_AREA } from '../../../../contract/assist.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useStore, useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
@@ -20,15 +21,15 @@ function Unconfirmed({ landed, isRetrying }: SendingState): ReactNode {
   if (landed) {
     return (
       <Notice tone="caution" icon={syncOutline} role="alert">
-        <strong>Your request has reached us, but not all of your changes.</strong> They are sent as soon as they are
-        complete.
+        <strong>{t('Your request has reached us, but not all of your changes.')}</strong>{' '}
+        {t('They are sent as soon as they are complete.')}
       </Notice>
     );
   }
   return (
     <Notice tone="caution" icon={helpCircleOutline} role="alert">
-      <strong>Your request is not confirmed.</strong> It may not have reached us.{' '}
-      {isRetrying ? 'Trying again…' : 'Send it again, or call the emergency number.'}
+      <strong>{t('Your request is not confirmed.')}</strong> {t('It may not have reached us.')}{' '}
+      {isRetrying ? t('Trying again…') : t('Send it again, or call the emergency number.')}
     </Notice>
   );
 }
@@ -77,28 +78,29 @@ export function RequestForm({ draft }: { draft: Draft }): ReactNode {
 
   const isUnconfirmed = draft.sentAs !== undefined && !form.isBusy;
   return (
-    <Section title="Request assistance">
+    <Section title={t('Request assistance')}>
       <Form form={form}>
         {!isOnline && !isUnconfirmed && (
           <Notice tone="caution" icon={cloudOfflineOutline}>
-            A request can’t be sent offline. What you typed is kept. In danger, call the number above and read out your
-            position.
+            {t(
+              'A request can’t be sent offline. What you typed is kept. In danger, call the number above and read out your position.',
+            )}
           </Notice>
         )}
         <TypeField form={form} onChoose={prepareFor} />
         {type && isUrgent(type) && <CallFirst />}
         <PositionField areas={areas ?? []} locating={{ ...locating, search: locate }} pin={pin} onPin={place} />
-        <Failure error={isOutOfArea && OUT_OF_AREA} />
+        <Failure error={isOutOfArea && OUT_OF_AREA()} />
         <TextFields form={form} />
         <Failure error={!isOutOfArea && state.error} />
         {isUnconfirmed && <Unconfirmed {...state} />}
         <Button type="submit" busy={form.isBusy} disabled={!isOnline || !position || Boolean(isOutOfArea)}>
-          {state.landed ? 'Send changes' : 'Send request'}
+          {state.landed ? t('Send changes') : t('Send request')}
         </Button>
-        {!position && <p className="soft">To send, use your position or place a pin.</p>}
+        {!position && <p className="soft">{t('To send, use your position or place a pin.')}</p>}
         {state.landed && (
           <Button look="quiet" to={`/assist/${state.landed.id}`}>
-            See your request
+            {t('See your request')}
           </Button>
         )}
       </Form>

@@ -3,7 +3,9 @@ import { PHONE_RULE, toInternational } from '../../../../contract/assist/phone.t
 import { AssistDetails, type AssistRequest, type Corrections } from '../../../../contract/assist.ts';
 import { type Draft, pinOf } from './draft.ts';
 
-export const Typed = AssistDetails.extend({ phone: AssistDetails.shape.phone.refine(toInternational, PHONE_RULE) });
+export const Typed = AssistDetails.extend({
+  phone: AssistDetails.shape.phone.refine(toInternational, { error: PHONE_RULE }),
+});
 
 export interface Difference {
   /** The next changes to send. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { faultOfFix } from '../../../../contract/assist.ts';
 import { formatDistance } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { DeviceError, type Fix } from '../../../ports/device/port.ts';
 import { useServices } from '../../../runtime/context.ts';
 import { messageOf } from '../../../runtime/errors.ts';
@@ -26,8 +27,10 @@ export interface Locating {
 function describeFault(fix: Fix): string | undefined {
   const fault = faultOfFix(fix, Date.now());
   if (fault === 'vague')
-    return `Your position is only known to about ${formatDistance(Math.ceil(fix.accuracyM / 10) * 10)}.`;
-  return fault && 'Your phone’s last position is too old.';
+    return t('Your position is only known to about {distance}.', {
+      distance: formatDistance(Math.ceil(fix.accuracyM / 10) * 10),
+    });
+  return fault && t('Your phone’s last position is too old.');
 }
 
 /** Never asks for the permission unprompted, since that question would cover the call button. */

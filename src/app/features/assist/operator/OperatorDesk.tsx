@@ -1,7 +1,9 @@
 import { mapOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
+import { shownName } from '../../../../contract/account.ts';
 import { assistApi, isLive, type WaitingRequest } from '../../../../contract/assist.ts';
 import { distanceM, formatDistance } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useUser } from '../../../runtime/context.ts';
@@ -29,6 +31,7 @@ function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest
         lat,
         lon,
         ...TYPES[type],
+        label: TYPES[type].label(),
         category: 'pin',
       })),
     [waiting, own],
@@ -36,14 +39,14 @@ function QueueMap({ region, waiting }: { region: Region; waiting: WaitingRequest
   return (
     <>
       <MapView
-        label="Waiting requests, and yours"
+        label={t('Waiting requests, and yours')}
         regionId={region.id}
         centre={centreOf(region)}
         fit={[centreOf(region), ...pins]}
         pins={pins}
-        fallback={<p>The map can’t be shown here. The list gives each request’s distance.</p>}
+        fallback={<p>{t('The map can’t be shown here. The list gives each request’s distance.')}</p>}
       />
-      <p className="soft">A waiting request shows to about a kilometre, until you accept it.</p>
+      <p className="soft">{t('A waiting request shows to about a kilometre, until you accept it.')}</p>
     </>
   );
 }
@@ -59,11 +62,11 @@ function Waiting({ region }: { region: Region }): ReactNode {
   });
   const toggle = (
     <Button look="quiet" small icon={mapOutline} aria-expanded={hasMap} onClick={() => setHasMap(!hasMap)}>
-      {hasMap ? 'Hide map' : 'Show map'}
+      {hasMap ? t('Hide map') : t('Show map')}
     </Button>
   );
   return (
-    <Section title="Requests" action={toggle}>
+    <Section title={t('Requests')} action={toggle}>
       {hasMap && queue.data && <QueueMap region={region} waiting={queue.data} />}
       <WaitingList
         queue={queue}
@@ -71,13 +74,15 @@ function Waiting({ region }: { region: Region }): ReactNode {
         describe={({ type, createdAt, isOverdue, ...position }) => ({
           icon: TYPES[type].icon,
           tone: TYPES[type].tone,
-          title: TYPES[type].label,
+          title: TYPES[type].label(),
           since: createdAt,
           note: isOverdue
-            ? 'its operator is not answering'
-            : `about ${formatDistance(Math.max(1000, distanceM(centreOf(region), position)))} from the centre`,
+            ? t('its operator is not answering [said of a request]')
+            : t('about {distance} from the centre', {
+                distance: formatDistance(Math.max(1000, distanceM(centreOf(region), position))),
+              }),
         })}
-        whenEmpty={<p className="soft">No request is waiting. New ones appear here by themselves.</p>}
+        whenEmpty={<p className="soft">{t('No request is waiting. New ones appear here by themselves.')}</p>}
       />
     </Section>
   );
@@ -88,13 +93,13 @@ function Handled({ region }: { region: Region }): ReactNode {
   const shown = useOwnRequests().data?.filter((request, index) => isLive(request) || index < RECENT_SHOWN);
   if (!shown?.length) return null;
   return (
-    <Section title="Your requests">
+    <Section title={t('Your requests')}>
       <List>
         {shown.map((request) => (
           <RequestRow
             key={request.id}
             request={request}
-            detail={`${request.travellerName} · ${times.moment(request.createdAt)}`}
+            detail={`${shownName(request.travellerName)} · ${times.moment(request.createdAt)}`}
           />
         ))}
       </List>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import * as z from 'zod';
 import { type AssistRequest, assistApi, Outcome, StatusChange } from '../../../../contract/assist.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -37,19 +38,19 @@ export function EnRoute({ request, onDone }: SheetProps): ReactNode {
       <TextField
         form={form}
         name="etaMinutes"
-        label="Minutes until arrival"
-        hint="Leave it empty if you don’t know yet."
+        label={t('Minutes until arrival')}
+        hint={t('Leave it empty if you don’t know yet.')}
         inputMode="numeric"
       />
       <TextField
         form={form}
         name="helperName"
-        label="Helper’s name"
-        hint="Leave it empty if you are going yourself."
+        label={t('Helper’s name')}
+        hint={t('Leave it empty if you are going yourself.')}
         autoComplete="off"
       />
       <Button type="submit" busy={form.isBusy}>
-        Tell the traveller
+        {t('Tell the traveller')}
       </Button>
     </Form>
   );
@@ -59,13 +60,13 @@ export function Resolve({ request, onDone }: SheetProps): ReactNode {
   const requests = useEngine(createRequests);
   const [outcome, setOutcome] = useState<Outcome>();
   const resolve = useAction(() => requests.setStatus(request.id, { status: 'resolved', outcome }).then(onDone));
-  const options = Outcome.options.map((value) => ({ value, label: OUTCOMES[value] }));
+  const options = Outcome.options.map((value) => ({ value, label: OUTCOMES[value]() }));
   return (
     <>
-      <Choice<Outcome> label="Outcome" options={options} value={outcome} onChange={setOutcome} />
+      <Choice<Outcome> label={t('Outcome')} options={options} value={outcome} onChange={setOutcome} />
       <Failure error={resolve.error} />
       <Button disabled={!outcome} busy={resolve.isBusy} onClick={resolve.run}>
-        Mark as resolved
+        {t('Mark as resolved')}
       </Button>
     </>
   );
@@ -83,26 +84,26 @@ export function HandOver({ request, onDone }: SheetProps): ReactNode {
     if (operatorId === QUEUE) await api(assistApi.handBack, { params });
     else await api(assistApi.handOver, { params, body: { operatorId } });
     onDone();
-    showToast(operatorId === QUEUE ? 'The request is back in the queue' : 'The request was handed over');
+    showToast(operatorId === QUEUE ? t('The request is back in the queue') : t('The request was handed over'));
     navigation.backTo('/staff');
   });
   return (
     <Loaded from={colleagues}>
       {({ items }) => (
         <>
-          {items.length === 0 && <p>No other operator is on duty.</p>}
+          {items.length === 0 && <p>{t('No other operator is on duty.')}</p>}
           <Choice
-            label="They get the request and its chat, and you lose both"
+            label={t('They get the request and its chat, and you lose both')}
             options={[
               ...items.map(({ id, displayName }) => ({ value: id, label: displayName })),
-              { value: QUEUE, label: 'Whoever accepts it next' },
+              { value: QUEUE, label: t('Whoever accepts it next') },
             ]}
             value={operatorId}
             onChange={setOperatorId}
           />
           <Failure error={handOver.error} />
           <Button disabled={!operatorId} busy={handOver.isBusy} onClick={handOver.run}>
-            Hand over
+            {t('Hand over')}
           </Button>
         </>
       )}

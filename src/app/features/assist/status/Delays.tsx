@@ -2,6 +2,8 @@ import { arrowUndoOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { type AssistRequest, estimateEndsAt } from '../../../../contract/assist.ts';
 import { type ReturnReason, WAITING_NOTICE_MS } from '../../../../contract/chat.ts';
+import type { Words } from '../../../../contract/language/words.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine } from '../../../runtime/context.ts';
 import { useNow } from '../../../runtime/now.ts';
@@ -10,10 +12,10 @@ import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
 import { Card } from '../../../ui/layout/List.tsx';
 import { createRequests } from '../queries.ts';
 
-const RETURNED: Record<ReturnReason, string> = {
-  silent: 'Your operator stopped answering.',
-  left: 'Your operator had to leave.',
-  handed_back: 'Your operator has passed your request on.',
+const RETURNED: Record<ReturnReason, Words> = {
+  silent: msg('Your operator stopped answering.'),
+  left: msg('Your operator had to leave.'),
+  handed_back: msg('Your operator has passed your request on.'),
 };
 
 interface Props {
@@ -31,10 +33,10 @@ export function Unaccepted({ request: { createdAt, isAnyoneOnDuty, returnReason 
   return (
     <Notice tone="caution" icon={timeOutline} role="alert">
       <strong>
-        {isOverdue && 'Nobody has accepted your request yet. '}
-        {!isAnyoneOnDuty && 'No operator is on duty right now. '}
+        {isOverdue && `${t('Nobody has accepted your request yet.')} `}
+        {!isAnyoneOnDuty && `${t('No operator is on duty right now.')} `}
       </strong>
-      It stays in the queue. If you are in danger, call the emergency number.
+      {t('It stays in the queue. If you are in danger, call the emergency number.')}
     </Notice>
   );
 }
@@ -42,7 +44,8 @@ export function Unaccepted({ request: { createdAt, isAnyoneOnDuty, returnReason 
 export function Returned({ reason }: { reason: ReturnReason }): ReactNode {
   return (
     <Notice tone="caution" icon={arrowUndoOutline} role="alert">
-      <strong>{RETURNED[reason]}</strong> Your request is back in the queue, and the old arrival code no longer counts.
+      <strong>{RETURNED[reason]()}</strong>{' '}
+      {t('Your request is back in the queue, and the old arrival code no longer counts.')}
     </Notice>
   );
 }
@@ -50,8 +53,8 @@ export function Returned({ reason }: { reason: ReturnReason }): ReactNode {
 export function SilentOperator(): ReactNode {
   return (
     <Notice tone="caution" icon={timeOutline} role="alert">
-      <strong>Your operator has not answered.</strong> We are looking for a colleague to take over. If you are in
-      danger, call the emergency number.
+      <strong>{t('Your operator has not answered.')}</strong>{' '}
+      {t('We are looking for a colleague to take over. If you are in danger, call the emergency number.')}
     </Notice>
   );
 }
@@ -66,7 +69,7 @@ export function ArrivalQuestion({ request }: Props): ReactNode {
       <>
         <Failure error={report.error} />
         <Button look="quiet" busy={report.isBusy} onClick={() => report.run(false)}>
-          They are not here after all
+          {t('They are not here after all')}
         </Button>
       </>
     );
@@ -74,16 +77,16 @@ export function ArrivalQuestion({ request }: Props): ReactNode {
   if (!isLate) return null;
   return (
     <Card>
-      <h2>Has help arrived?</h2>
-      {hasArrived === false && <p role="status">We have asked your operator for news.</p>}
+      <h2>{t('Has help arrived?')}</h2>
+      {hasArrived === false && <p role="status">{t('We have asked your operator for news.')}</p>}
       <Failure error={report.error} />
       <div className="assist-pair">
         <Button look="outline" small disabled={report.isBusy} onClick={() => report.run(true)}>
-          Yes, they are here
+          {t('Yes, they are here')}
         </Button>
         {hasArrived === null && (
           <Button look="outline" small disabled={report.isBusy} onClick={() => report.run(false)}>
-            Not yet
+            {t('Not yet')}
           </Button>
         )}
       </div>
@@ -96,13 +99,13 @@ export function Owed({ request }: Props): ReactNode {
   const { hasArrived, isOverdue } = request;
   const isLate = useIsLate(request);
   const owed =
-    (hasArrived === false && 'The traveller says that nobody has come. Give a new estimate.') ||
-    (isLate && !hasArrived && 'Has help arrived? Give a new estimate, or resolve the request.') ||
-    (isOverdue && 'The traveller is waiting for news. Update the request or write to them.');
+    (hasArrived === false && t('The traveller says that nobody has come. Give a new estimate.')) ||
+    (isLate && !hasArrived && t('Has help arrived? Give a new estimate, or resolve the request.')) ||
+    (isOverdue && t('The traveller is waiting for news. Update the request or write to them.'));
   return (
     owed && (
       <Notice tone="caution" icon={timeOutline} role="alert">
-        {owed} {isOverdue && 'Until then a colleague may take it over.'}
+        {owed} {isOverdue && t('Until then a colleague may take it over.')}
       </Notice>
     )
   );

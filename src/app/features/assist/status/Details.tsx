@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { formatPhone } from '../../../../contract/assist/phone.ts';
 import type { AssistRequest } from '../../../../contract/assist.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { MINUTE_MS } from '../../../../contract/values/time.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { useNow } from '../../../runtime/now.ts';
 import { Card } from '../../../ui/layout/List.tsx';
 import { useTimes } from '../../regions/index.ts';
@@ -9,19 +11,21 @@ import { Coordinates, describeSource } from '../Coordinates.tsx';
 
 export function Details({ request }: { request: AssistRequest }): ReactNode {
   const facts = [
-    ['Note', request.note],
-    ['Callback number', formatPhone(request.phone)],
-    ['Vehicle', request.vehicle],
-    ['Plate', request.plate],
+    [t('Note'), request.note],
+    [t('Callback number'), formatPhone(request.phone), 'ltr'],
+    [t('Vehicle'), request.vehicle],
+    [t('Plate [number plate of a vehicle]'), request.plate],
   ].filter(([, value]) => value);
   return (
     <Card>
       <Coordinates of={request} note={describeSource(request.accuracyM)} />
       <dl className="assist-facts">
-        {facts.map(([name, value]) => (
+        {facts.map(([name, value, dir]) => (
           <div key={name}>
             <dt className="soft">{name}</dt>
-            <dd dir="auto">{value}</dd>
+            <dd>
+              <bdi dir={dir}>{value}</bdi>
+            </dd>
           </div>
         ))}
       </dl>
@@ -32,8 +36,8 @@ export function Details({ request }: { request: AssistRequest }): ReactNode {
 export function ArrivalCode({ code, children }: { code: string; children: ReactNode }): ReactNode {
   return (
     <Card className="assist-code">
-      <h2>Arrival code</h2>
-      <p className="assist-digits">
+      <h2>{t('Arrival code')}</h2>
+      <p className="assist-digits" dir="ltr">
         {[...code].map((digit, place) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a digit is known by its place
           <span key={place}>{digit}</span>
@@ -47,12 +51,15 @@ export function ArrivalCode({ code, children }: { code: string; children: ReactN
 export function Estimate({ request: { arrivesAt, regionId } }: { request: AssistRequest }): ReactNode {
   const now = useNow(10_000);
   const times = useTimes(regionId);
-  if (!arrivesAt) return <p>No arrival estimate yet.</p>;
+  if (!arrivesAt) return <p>{t('No arrival estimate yet.')}</p>;
   const minutes = Math.round((Date.parse(arrivesAt) - now) / MINUTE_MS);
-  if (minutes < 1) return <p>Was expected at {times.moment(arrivesAt)}.</p>;
+  if (minutes < 1) return <p>{t('Was expected at {time}.', { time: times.moment(arrivesAt) })}</p>;
   return (
     <p>
-      Expected in about <strong>{minutes} min</strong>, at {times.moment(arrivesAt)}.
+      {withPart(
+        t('Expected in about {duration}, at {time}.', { duration: PART, time: times.moment(arrivesAt) }),
+        <strong>{t('{minutes} min', { minutes })}</strong>,
+      )}
     </p>
   );
 }

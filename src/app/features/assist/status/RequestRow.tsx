@@ -12,9 +12,9 @@ export function RequestRow({ request, detail }: { request: AssistRequest; detail
       to={`/assist/${request.id}`}
       icon={type.icon}
       tone={isLive(request) ? type.tone : 'plain'}
-      title={type.label}
+      title={type.label()}
       detail={detail}
-      end={<Badge tone={status.tone}>{status.label}</Badge>}
+      end={<Badge tone={status.tone}>{status.label()}</Badge>}
     />
   );
 }

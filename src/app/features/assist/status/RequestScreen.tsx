@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Loaded } from '../../../ui/feedback/States.tsx';
 import { Screen } from '../../../ui/layout/Screen.tsx';
@@ -15,7 +16,7 @@ export default function RequestScreen(): ReactNode {
   if (request)
     return request.travellerId === me ? <StatusView request={request} /> : <OperatorView request={request} />;
   return (
-    <Screen title="Request" back="/">
+    <Screen title={t('Request [a request for help]')} back="/">
       <Loaded from={fetched}>{() => null}</Loaded>
     </Screen>
   );

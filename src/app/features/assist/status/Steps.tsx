@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { shownName } from '../../../../contract/account.ts';
 import type { AssistRequest, AssistStatus } from '../../../../contract/assist.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useTimes } from '../../regions/index.ts';
 import { OUTCOMES, STATUSES } from '../words.ts';
 
@@ -17,12 +19,12 @@ function stepsOf(request: AssistRequest): [AssistStatus, string | null][] {
 export function Steps({ request }: { request: AssistRequest }): ReactNode {
   const times = useTimes(request.regionId);
   const details: Partial<Record<AssistStatus, string | null>> = {
-    accepted: request.operatorName,
+    accepted: request.operatorName && shownName(request.operatorName),
     en_route: request.helperName,
-    resolved: request.outcome && OUTCOMES[request.outcome],
+    resolved: request.outcome && OUTCOMES[request.outcome](),
   };
   return (
-    <ol className="card assist-steps" aria-label="Progress">
+    <ol className="card assist-steps" aria-label={t('Progress')}>
       {stepsOf(request).map(([status, at]) => (
         <li
           key={status}
@@ -30,10 +32,10 @@ export function Steps({ request }: { request: AssistRequest }): ReactNode {
           aria-current={status === request.status ? 'step' : undefined}
         >
           <span>
-            <strong>{STATUSES[status].label}</strong>
+            <strong>{STATUSES[status].label()}</strong>
             {at && details[status] && (
-              <span className="soft" dir="auto">
-                {details[status]}
+              <span className="soft">
+                <bdi>{details[status]}</bdi>
               </span>
             )}
           </span>

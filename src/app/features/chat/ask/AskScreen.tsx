@@ -2,6 +2,7 @@ import { IonSpinner } from '@ionic/react';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { CHAT_CATEGORIES } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useStore } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -37,7 +38,7 @@ export function AskScreen(): ReactNode {
   const open = (id: string): void => navigation.open(`/chat/${id}`);
   const ask = useAsk();
   return (
-    <Screen title="Ask" subtitle={useRegion()?.name}>
+    <Screen title={t('Ask')} subtitle={useRegion()?.name}>
       <Slot name="askTop" />
       <div className="ask-buttons">
         {CHAT_CATEGORIES.map((category) => {
@@ -53,9 +54,9 @@ export function AskScreen(): ReactNode {
               {ask.opening === category ? <IonSpinner name="crescent" aria-hidden="true" /> : <Icon icon={icon} />}
               <span className="ask-text">
                 <strong>
-                  <Breakable text={label} />
+                  <Breakable text={label()} />
                 </strong>
-                <span>{about}</span>
+                <span>{about()}</span>
                 <Slot name="staffing.CoverLine" category={category} />
               </span>
             </button>
@@ -63,12 +64,12 @@ export function AskScreen(): ReactNode {
         })}
         <Failure error={ask.error} />
       </div>
-      <Section title="Your chats">
+      <Section title={t('Your chats')}>
         <Suspense>
           {isStarted && (
             <ConversationList
               onOpen={open}
-              whenEmpty={<Empty icon={chatbubbleEllipsesOutline} title="No chats yet – ask anything" />}
+              whenEmpty={<Empty icon={chatbubbleEllipsesOutline} title={t('No chats yet – ask anything')} />}
             />
           )}
         </Suspense>

@@ -1,9 +1,12 @@
 import { groupBy, partition } from 'es-toolkit';
 import { chatbubbleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { shownName } from '../../../../contract/account.ts';
 import type { ConversationSummary, Message } from '../../../../contract/chat.ts';
 import { isRemoved, REMOVED_NOTE } from '../../../../contract/chat.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useEngine, useStore, useUser } from '../../../runtime/context.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { Badge, Count } from '../../../ui/feedback/Notice.tsx';
 import { Loaded } from '../../../ui/feedback/States.tsx';
 import { List, Row, ShowMore } from '../../../ui/layout/List.tsx';
@@ -16,14 +19,14 @@ import { useChatDraft, useConversations, useUnsent } from '../queries.ts';
 import { useOtherRegion } from './OtherRegion.tsx';
 
 const STATUS_BADGES = {
-  queued: <Badge tone="caution">Waiting</Badge>,
-  active: <Badge tone="good">Active</Badge>,
-  closed: <Badge>Closed</Badge>,
-};
+  queued: { tone: 'caution', label: msg('Waiting [a chat is in the queue]') },
+  active: { tone: 'good', label: msg('Active [a chat is going on]') },
+  closed: { tone: 'plain', label: msg('Closed [a chat has ended]') },
+} as const;
 
 function previewOf({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
-  if (isRemoved({ kind, body })) return REMOVED_NOTE;
-  return { text: body, image: 'Photo', location: 'Location', card: body || 'A recommendation' }[kind];
+  if (isRemoved({ kind, body })) return REMOVED_NOTE();
+  return { text: body, image: t('Photo'), location: t('Location'), card: body || t('A recommendation') }[kind];
 }
 
 function Flagged({ flag, children }: { flag: string; children: string | undefined }): ReactNode {
@@ -38,7 +41,9 @@ function Flagged({ flag, children }: { flag: string; children: string | undefine
 function UnsentPreview({ unsent }: { unsent: Unsent[] }): ReactNode {
   const { content, failure } = unsent.findLast((each) => each.failure) ?? unsent.at(-1) ?? {};
   return (
-    <Flagged flag={failure ? 'Not sent:' : 'Pending:'}>{previewOf(content ?? { kind: 'image', body: '' })}</Flagged>
+    <Flagged flag={failure ? t('Not sent:') : t('Pending:')}>
+      {previewOf(content ?? { kind: 'image', body: '' })}
+    </Flagged>
   );
 }
 
@@ -46,9 +51,11 @@ function Preview({ conversation: { id, lastMessage, unread } }: { conversation: 
   const me = useUser().id;
   const [unsent, draft] = [useUnsent(id), useChatDraft(id)];
   if (unsent.length > 0) return <UnsentPreview unsent={unsent} />;
-  if (unread === 0 && isWorthKeeping(draft)) return <Flagged flag="Draft:">{draft.text || draft.card?.title}</Flagged>;
-  if (!lastMessage) return 'No messages yet';
-  return <bdi>{(lastMessage.senderId === me ? 'You: ' : '') + previewOf(lastMessage)}</bdi>;
+  if (unread === 0 && isWorthKeeping(draft))
+    return <Flagged flag={t('Draft:')}>{draft.text || draft.card?.title}</Flagged>;
+  if (!lastMessage) return t('No messages yet');
+  const preview = <bdi>{previewOf(lastMessage)}</bdi>;
+  return lastMessage.senderId === me ? withPart(t('You: {message}', { message: PART }), preview) : preview;
 }
 
 interface Opening {
@@ -60,7 +67,7 @@ function ConversationRow({ conversation, openId, onOpen }: Opening & { conversat
   const { id, category, travellerId, travellerName, expertName, lastMessageAt, status, unread } = conversation;
   const times = useTimes(conversation.regionId);
   const { label, icon, tone } = CATEGORIES[category];
-  const name = travellerId === useUser().id ? (expertName ?? label) : travellerName;
+  const name = shownName(travellerId === useUser().id ? (expertName ?? label()) : travellerName);
   const region = useOtherRegion(conversation);
   return (
     <Row
@@ -74,8 +81,8 @@ function ConversationRow({ conversation, openId, onOpen }: Opening & { conversat
         <>
           <time dateTime={lastMessageAt}>{times.moment(lastMessageAt)}</time>
           <span className="cluster">
-            <Count value={unread} of="unread" />
-            {STATUS_BADGES[status]}
+            <Count value={unread} of={t('unread [after a number of messages]')} />
+            <Badge tone={STATUS_BADGES[status].tone}>{STATUS_BADGES[status].label()}</Badge>
           </span>
         </>
       }
@@ -100,7 +107,7 @@ export function ConversationList({ whenEmpty, ...opening }: Opening & { whenEmpt
                   key={id}
                   icon={chatbubbleOutline}
                   tone="caution"
-                  title="An earlier chat"
+                  title={t('An earlier chat')}
                   detail={<UnsentPreview unsent={messages} />}
                   aria-current={id === opening.openId}
                   onClick={() => opening.onOpen(id)}

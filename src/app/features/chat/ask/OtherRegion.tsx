@@ -1,6 +1,7 @@
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type Conversation, chatApi } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import type { Region } from '../../../../contract/regions.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../../runtime/context.ts';
@@ -36,7 +37,7 @@ export function OtherRegion({ conversation }: { conversation: Conversation }): R
       navigation.replace(`/chat/${(await chats.continueAnew(closed)).id}`);
     } catch (error) {
       // The sheet that would show this went when the chat closed.
-      showToast(`The new chat was not started. ${messageOf(error)}`);
+      showToast(t('The new chat was not started. {reason}', { reason: messageOf(error) }));
     }
   }
   if (!there || !here || status === 'closed') return null;
@@ -44,24 +45,27 @@ export function OtherRegion({ conversation }: { conversation: Conversation }): R
   // A roadside chat may go with a request, which belongs to where the traveller is and not to what they browse.
   const action = category !== 'roadside' && (
     <Button small look="quiet" busy={move.isBusy} onClick={status === 'queued' ? move.run : () => setIsAsking(true)}>
-      Ask in {here.name}
+      {t('Ask in {region}', { region: here.name })}
     </Button>
   );
   return (
     <>
       <Notice banner tone="caution" icon={locationOutline} action={action}>
-        This chat is with the team in {there.name}, not {here.name}.
+        {t('This chat is with the team in {chatRegion}, not {currentRegion}.', {
+          chatRegion: there.name,
+          currentRegion: here.name,
+        })}
       </Notice>
       <Failure error={move.error} />
       <Confirm
-        title={`Ask in ${here.name} instead?`}
-        action="Close it and start a new chat"
+        title={t('Ask in {region} instead?', { region: here.name })}
+        action={t('Close it and start a new chat')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={startAnew}
       >
         <UnsentInChat id={id} />
-        This chat in {there.name} will be closed. Its messages stay readable.
+        {t('This chat in {region} will be closed. Its messages stay readable.', { region: there.name })}
       </Confirm>
     </>
   );

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import type { ChatCategory } from '../../../../contract/chat.ts';
 import { isTemporary } from '../../../../contract/client.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { type Action, useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -28,7 +29,7 @@ export function useAsk(): Action<[ChatCategory]> & { opening: ChatCategory | und
       if (wanted.current !== category) return;
       if (category === 'local' || !isTemporary(error)) throw error;
       // The number and the coordinates need no server.
-      showToast('The chat can’t be reached. In an emergency, call.');
+      showToast(t('The chat can’t be reached. In an emergency, call.'));
       navigation.open('/emergency');
     } finally {
       if (wanted.current === category) want(undefined);

@@ -2,11 +2,13 @@ import { checkmark, checkmarkDone, location } from 'ionicons/icons';
 import { lazy, memo, type ReactNode, Suspense } from 'react';
 import { isRemoved, type Message, REMOVED_NOTE } from '../../../../contract/chat.ts';
 import { formatPosition } from '../../../../contract/geo.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useServices } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
 import { Icon } from '../../../ui/controls/Icon.tsx';
 import type { Times } from '../../regions/index.ts';
 import { ChatPhoto } from './ChatPhoto.tsx';
+import { describeLocation } from './location-label.ts';
 
 const MAY_HOLD_LINK = /\p{Nd}{2}|\.\p{L}{2}/u;
 // The tables of phone numbers and domains are large, and the words must never wait for them.
@@ -19,7 +21,7 @@ type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card'> &
 
 export function Content({ conversationId, kind, body, lat, lon, card, regionId }: ContentProps): ReactNode {
   const { device } = useServices();
-  if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE}</em>;
+  if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE()}</em>;
   if (kind === 'image') return <ChatPhoto conversationId={conversationId} url={body} />;
   if (lat == null || lon == null)
     return (
@@ -38,13 +40,20 @@ export function Content({ conversationId, kind, body, lat, lon, card, regionId }
     <button type="button" className="bubble-place tiled" onClick={() => device.openDirections({ lat, lon }, body)}>
       <Icon icon={location} />
       <span>
-        <strong dir="auto">{body || 'Shared location'}</strong>
-        <span>{formatPosition({ lat, lon })}</span>
-        <u>Directions</u>
+        <strong dir="auto">{describeLocation(body)}</strong>
+        <span>
+          <bdi dir="ltr">{formatPosition({ lat, lon })}</bdi>
+        </span>
+        <u>{t('Directions')}</u>
       </span>
     </button>
   );
 }
+
+const MARKS = {
+  sent: { icon: checkmark, label: msg('Sent [a message was sent]') },
+  read: { icon: checkmarkDone, label: msg('Read [a message was read]') },
+};
 
 interface SentProps {
   message: Message;
@@ -54,7 +63,7 @@ interface SentProps {
   /** Labelled for all to see, lest whoever takes over read it as the traveller's words. */
   isEarlierExpert: boolean;
   /** Given for one's own messages. */
-  mark: 'Sent' | 'Read' | undefined;
+  mark: keyof typeof MARKS | undefined;
 }
 
 export const SentBubble = memo(function SentBubble({
@@ -67,12 +76,16 @@ export const SentBubble = memo(function SentBubble({
 }: SentProps): ReactNode {
   return (
     <article className={`bubble ${mark ? 'bubble-mine' : ''}`}>
-      {isEarlierExpert ? <strong className="soft">Earlier expert</strong> : <span className="unseen">{sender}: </span>}
+      {isEarlierExpert ? (
+        <strong className="soft">{t('Earlier expert')}</strong>
+      ) : (
+        <span className="unseen">{sender}: </span>
+      )}
       <Content {...message} regionId={regionId} />
       <footer>
         <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>
-        {mark && <Icon icon={mark === 'Read' ? checkmarkDone : checkmark} />}
-        {mark}
+        {mark && <Icon icon={MARKS[mark].icon} />}
+        {mark && MARKS[mark].label()}
       </footer>
     </article>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { type Conversation, chatApi } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useSession } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Confirm } from '../../../ui/layout/Sheet.tsx';
@@ -17,19 +18,19 @@ export function ChatActions({ conversation }: { conversation: Conversation }): R
     <div className="chat-actions">
       {conversation.status !== 'closed' && (
         <Button small look="quiet" onClick={() => setIsAsking(true)}>
-          Close
+          {t('Close [end a chat]')}
         </Button>
       )}
       <ChatSafety conversation={conversation} />
       <Confirm
-        title="Close this chat?"
-        action="Close chat"
+        title={t('Close this chat?')}
+        action={t('Close chat')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={close}
       >
         <UnsentInChat id={conversation.id} />
-        Neither of you can write in it afterwards. Its messages stay readable.
+        {t('Neither of you can write in it afterwards. Its messages stay readable.')}
       </Confirm>
     </div>
   );

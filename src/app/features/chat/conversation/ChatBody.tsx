@@ -1,5 +1,6 @@
 import { cloudOfflineOutline, medkitOutline, syncOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { Problem } from '../../../../contract/problem.ts';
 import { useIsOnline, useSession, useStore } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -30,8 +31,8 @@ function Reconnecting(): ReactNode {
   if (isOnline && !isOverdue) return null;
   return (
     <Notice banner tone={isOnline ? 'plain' : 'caution'} icon={isOnline ? syncOutline : cloudOfflineOutline}>
-      {!isOnline && <strong>Offline · </strong>}
-      Reconnecting…
+      {!isOnline && <strong>{t('Offline')} · </strong>}
+      {t('Reconnecting…')}
     </Notice>
   );
 }
@@ -47,7 +48,7 @@ export function ChatBody({ timeline, ...state }: TimelineState & { timeline: Tim
             <Reconnecting />
             {conversation.category === 'medical' && (
               <Notice banner tone="good" icon={medkitOutline} role="note">
-                Experts advise only and do not diagnose. When life is at risk, call the emergency number.
+                {t('Experts advise only and do not diagnose. When life is at risk, call the emergency number.')}
               </Notice>
             )}
             <OtherRegion conversation={conversation} />

@@ -1,5 +1,6 @@
 import { imageOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { PHOTO_SIZES_PX } from '../../../../contract/media.ts';
 import { useObjectUrl } from '../../../runtime/object-url.ts';
 import { Icon } from '../../../ui/controls/Icon.tsx';
@@ -12,11 +13,11 @@ function Frame({ source, isError }: { source: string | undefined; isError?: bool
   return (
     <span className="bubble-photo">
       {source && source !== undrawable ? (
-        <img src={source} alt="Shared in the chat" onError={() => setUndrawable(source)} />
+        <img src={source} alt={t('Shared in the chat')} onError={() => setUndrawable(source)} />
       ) : (
         <>
           <Icon icon={imageOutline} />
-          {isError ? 'Photo not loaded yet' : 'Photo'}
+          {isError ? t('Photo not loaded yet') : t('Photo')}
         </>
       )}
     </span>
@@ -29,10 +30,10 @@ function Whole({ source }: { source: string | undefined }): ReactNode {
   const shape = (ratio > 2 && 'wide') || (ratio < 1 / 2 && 'tall') || 'usual';
   return (
     // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it
-    <section className="chat-photo-whole" data-shape={shape} aria-label="The whole photo" tabIndex={0}>
+    <section className="chat-photo-whole" data-shape={shape} aria-label={t('The whole photo')} tabIndex={0}>
       <img
         src={source}
-        alt="Shared in the chat, at full size"
+        alt={t('Shared in the chat, at full size')}
         onLoad={({ currentTarget: image }) => setRatio(image.naturalWidth / image.naturalHeight)}
       />
     </section>
@@ -52,7 +53,7 @@ export function ChatPhoto({ conversationId, url }: { conversationId: string; url
       <button type="button" className="bubble-photo-button" disabled={!small.source} onClick={() => setIsOpen(true)}>
         <Frame {...small} />
       </button>
-      <Sheet title="Photo" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={t('Photo')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Whole source={large.source ?? small.source} />
       </Sheet>
     </>

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { shownName } from '../../../../contract/account.ts';
 import type { Conversation } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Screen } from '../../../ui/layout/Screen.tsx';
 import { useOtherRegion } from '../ask/OtherRegion.tsx';
@@ -12,11 +14,11 @@ import { ChatBody } from './ChatBody.tsx';
 function useHeading(conversation: Conversation | undefined): { title: string; subtitle?: string } {
   const me = useUser().id;
   const region = useOtherRegion(conversation);
-  if (!conversation) return { title: 'Chat' };
-  const { label } = CATEGORIES[conversation.category];
+  if (!conversation) return { title: t('Chat') };
+  const label = CATEGORIES[conversation.category].label();
   const other = conversation.travellerId === me ? conversation.expertName : conversation.travellerName;
   return other
-    ? { title: other, subtitle: region ? `${label} · ${region.name}` : label }
+    ? { title: shownName(other), subtitle: region ? `${label} · ${region.name}` : label }
     : { title: label, subtitle: region?.name };
 }
 

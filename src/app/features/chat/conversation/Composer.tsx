@@ -8,9 +8,11 @@ import {
   type MessageContent,
   TYPING_INTERVAL_MS,
 } from '../../../../contract/chat.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { fitsLength, hasVisibleText } from '../../../../contract/values/text.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../../runtime/context.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { Slot } from '../../../runtime/slots.tsx';
 import { IconButton } from '../../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
@@ -22,12 +24,12 @@ import { useChatDraft } from '../queries.ts';
 import { ExpertTools } from '../staff/ExpertTools.tsx';
 import { type Attachment, useAttach } from './attachments.ts';
 
-const TOO_LONG = `A message holds at most ${MAX_MESSAGE_LENGTH.toLocaleString('en')} characters.`;
+const TOO_LONG = msg('A message holds at most {max, number} characters.', { max: MAX_MESSAGE_LENGTH });
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const conversationId = conversation.id;
   const isExpert = conversation.expertId === useUser().id;
-  const pickerTitle = isExpert ? 'Recommend a place, guide or walk' : 'Attach a place';
+  const pickerTitle = isExpert ? t('Recommend a place, guide or walk') : t('Attach a place');
   const { live } = useSession();
   const { outbox } = useEngine(createChats);
   const drafts = useEngine(createDrafts);
@@ -88,30 +90,36 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   function sendOnEnter(event: KeyboardEvent): void {
     const hasKeyboard = matchMedia('(pointer: fine)').matches;
+    // In Japanese and Chinese, Enter also picks a word from the keyboard's suggestions.
+    if (event.nativeEvent.isComposing) return;
     if (hasKeyboard && event.key === 'Enter' && !event.shiftKey) submit(event);
   }
 
   return (
     <div className="chat-bottom">
-      <Failure error={isTooLong ? TOO_LONG : (send.error ?? attach.error)} />
+      <Failure error={isTooLong ? TOO_LONG() : (send.error ?? attach.error)} />
       {place && (
         <Notice
           icon={locationOutline}
-          action={<IconButton icon={close} label="Leave out the place" onClick={() => change({ place: undefined })} />}
+          action={
+            <IconButton icon={close} label={t('Leave out the place')} onClick={() => change({ place: undefined })} />
+          }
         >
-          With the place: {place.name}
+          {t('With the place: {name}', { name: place.name })}
         </Notice>
       )}
       {card && (
         <Notice
           icon={storefrontOutline}
-          action={<IconButton icon={close} label="Leave out the card" onClick={() => change({ card: undefined })} />}
+          action={
+            <IconButton icon={close} label={t('Leave out the card')} onClick={() => change({ card: undefined })} />
+          }
         >
-          Attached: <bdi>{card.title}</bdi>
+          {withPart(t('Attached: {title}', { title: PART }), <bdi>{card.title}</bdi>)}
         </Notice>
       )}
       <form className="composer" onSubmit={submit}>
-        <IconButton icon={add} label="Attach" busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
+        <IconButton icon={add} label={t('Attach')} busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
         {isExpert && (
           <ExpertTools conversation={conversation} insert={(reply) => change({ text: `${body} ${reply}`.trim() })} />
         )}
@@ -119,10 +127,10 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           ref={box}
           className="input"
           rows={1}
-          dir="auto"
-          aria-label="Message"
+          dir={text ? 'auto' : undefined}
+          aria-label={t('Message')}
           aria-invalid={isTooLong}
-          placeholder={card && isExpert ? 'Add a note' : 'Write a message'}
+          placeholder={card && isExpert ? t('Add a note') : t('Write a message')}
           value={text}
           onKeyDown={sendOnEnter}
           onChange={(event) => {
@@ -130,14 +138,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
             signalTyping();
           }}
         />
-        <IconButton look="main" type="submit" icon={arrowUp} label="Send" disabled={!canSend} />
+        <IconButton look="main" type="submit" icon={arrowUp} label={t('Send')} disabled={!canSend} />
       </form>
-      <Sheet title="Add to the chat" isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
+      <Sheet title={t('Add to the chat')} isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
         <List>
           <Row icon={storefrontOutline} title={pickerTitle} onClick={openPicker} />
-          <Row icon={cameraOutline} title="Take a photo" onClick={() => choose('camera')} />
-          <Row icon={imageOutline} title="Choose a photo" onClick={() => choose('gallery')} />
-          <Row icon={locationOutline} title="Share my location" onClick={() => choose('location')} />
+          <Row icon={cameraOutline} title={t('Take a photo')} onClick={() => choose('camera')} />
+          <Row icon={imageOutline} title={t('Choose a photo')} onClick={() => choose('gallery')} />
+          <Row icon={locationOutline} title={t('Share my location')} onClick={() => choose('location')} />
         </List>
       </Sheet>
       <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>

@@ -1,6 +1,7 @@
 import { medkitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession, useUser } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -15,13 +16,15 @@ export function MedicalOffer({ conversation }: { conversation: Conversation }): 
   const start = useAction(async () => navigation.open(`/chat/${await openChat(session, 'medical')}`));
   const action = isTraveller && (
     <Button small look="quiet" busy={start.isBusy} onClick={start.run}>
-      Open a medical chat
+      {t('Open a medical chat')}
     </Button>
   );
   return (
     <>
       <Notice banner tone="good" icon={medkitOutline} action={action}>
-        {isTraveller ? 'A medical expert can help you better with this.' : 'The traveller was offered a medical chat.'}
+        {isTraveller
+          ? t('A medical expert can help you better with this.')
+          : t('The traveller was offered a medical chat.')}
       </Notice>
       <Failure error={start.error} />
     </>

@@ -1,7 +1,8 @@
 import { arrowDown } from 'ionicons/icons';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
+import { shownName } from '../../../../contract/account.ts';
 import { type Conversation, isParticipant } from '../../../../contract/chat.ts';
-import { countOf } from '../../../../contract/values/text.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -40,7 +41,7 @@ export function Messages({
   const earlier = useAction(loadEarlier);
   const isTraveller = conversation.travellerId === me;
   const readByOther = isTraveller ? conversation.expertReadSeq : conversation.travellerReadSeq;
-  const otherName = (isTraveller ? conversation.expertName : conversation.travellerName) ?? 'Expert';
+  const otherName = shownName((isTraveller ? conversation.expertName : conversation.travellerName) ?? t('Expert'));
   // The echo can arrive before the reply, while the message is still in the outbox.
   const unsent = useUnsent(conversation.id).filter(({ id }) => !messages.some((message) => message.id === id));
   const missingCount = error ? countMissing(conversation, messages) : 0;
@@ -66,13 +67,19 @@ export function Messages({
 
   return (
     <>
-      {/* biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it */}
-      <section ref={setScroller} className="chat-scroller" data-at-end={isAtEnd} aria-label="Messages" tabIndex={0}>
+      <section
+        ref={setScroller}
+        className="chat-scroller"
+        data-at-end={isAtEnd}
+        aria-label={t('Messages')}
+        // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll it
+        tabIndex={0}
+      >
         <div className="chat-column">
           <div ref={top} className="stack">
             {hasEarlier && (
               <Button small look="quiet" busy={earlier.isBusy} onClick={earlier.run}>
-                Show earlier messages
+                {t('Show earlier messages')}
               </Button>
             )}
           </div>
@@ -98,9 +105,9 @@ export function Messages({
                       message={message}
                       regionId={conversation.regionId}
                       times={times}
-                      sender={isMine ? 'You' : otherName}
+                      sender={isMine ? t('You') : otherName}
                       isEarlierExpert={isEarlierExpert}
-                      mark={isMine ? (message.seq <= readByOther ? 'Read' : 'Sent') : undefined}
+                      mark={isMine ? (message.seq <= readByOther ? 'read' : 'sent') : undefined}
                     />
                     {isMine && isAdviser && message.kind === 'text' && <OfferTip message={message} />}
                   </Fragment>
@@ -109,7 +116,12 @@ export function Messages({
             </LongList>
             <div ref={end} className="chat-end" />
             {missingCount > 0 && (
-              <p className="chat-day">{countOf(missingCount, 'message')} will load when there is a connection.</p>
+              <p className="chat-day">
+                {t(
+                  '{count, plural, one {# message will load when there is a connection.} other {# messages will load when there is a connection.}}',
+                  { count: missingCount },
+                )}
+              </p>
             )}
             {unsent.map((message) => (
               <UnsentBubble key={message.id} message={message} conversation={conversation} />
@@ -126,7 +138,7 @@ export function Messages({
       <div className="chat-news">
         {unseenCount > 0 && (
           <Button small icon={arrowDown} onClick={() => end.current?.scrollIntoView({ block: 'nearest' })}>
-            {countOf(unseenCount, 'new message')}
+            {t('{count, plural, one {# new message} other {# new messages}}', { count: unseenCount })}
           </Button>
         )}
       </div>

@@ -1,6 +1,7 @@
 import { lockClosedOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isStaff } from '../../../../contract/account.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure } from '../../../ui/feedback/Notice.tsx';
@@ -17,28 +18,28 @@ function ForStaff({ id, wasTheirs }: { id: string; wasTheirs: boolean }): ReactN
     <>
       <Failure error={accept.error} />
       <Button disabled={!available} busy={accept.isBusy} onClick={() => accept.run(id)}>
-        {wasTheirs ? 'Accept again' : 'Accept'}
+        {wasTheirs ? t('Accept again') : t('Accept')}
       </Button>
-      {!available && <p className="soft">Switch on “Available” before accepting.</p>}
+      {!available && <p className="soft">{t('Switch on “Available” before accepting.')}</p>}
     </>
   );
   if (wasTheirs) {
     return (
-      <Empty icon={lockClosedOutline} title="This chat is no longer yours" action={action}>
-        It has been passed on, and removed from this device.
+      <Empty icon={lockClosedOutline} title={t('This chat is no longer yours')} action={action}>
+        {t('It has been passed on, and removed from this device.')}
       </Empty>
     );
   }
   if (!item) {
     return (
-      <Empty icon={lockClosedOutline} title="This chat is not waiting for you">
-        Someone else has taken it, or it was closed.
+      <Empty icon={lockClosedOutline} title={t('This chat is not waiting for you')}>
+        {t('Someone else has taken it, or it was closed.')}
       </Empty>
     );
   }
   return (
-    <Empty icon={timeOutline} title="A traveller is waiting" action={action}>
-      {item.question}
+    <Empty icon={timeOutline} title={t('A traveller is waiting')} action={action}>
+      {item.question && <bdi>{item.question}</bdi>}
     </Empty>
   );
 }
@@ -52,13 +53,13 @@ export function NotYours({ id, wasTheirs, error }: { id: string; wasTheirs: bool
       {isStaff(user) ? (
         <ForStaff id={id} wasTheirs={wasTheirs || unsent.length > 0} />
       ) : (
-        <Empty icon={lockClosedOutline} title="This chat can’t be opened">
+        <Empty icon={lockClosedOutline} title={t('This chat can’t be opened')}>
           {error.message}
         </Empty>
       )}
       <div className="chat-column">
         {isStaff(user) && unsent.length > 0 && (
-          <p className="chat-day">If you take it again, you can send what you wrote.</p>
+          <p className="chat-day">{t('If you take it again, you can send what you wrote.')}</p>
         )}
         {unsent.map((message) => (
           <UnsentBubble key={message.id} message={message} />

@@ -9,15 +9,17 @@ import {
   typingStarted,
   WAITING_NOTICE_MS,
 } from '../../../../contract/chat.ts';
+import type { Words } from '../../../../contract/language/words.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useEvent, useUser } from '../../../runtime/context.ts';
 import { useNow } from '../../../runtime/now.ts';
 import { Slot } from '../../../runtime/slots.tsx';
 import { Notice } from '../../../ui/feedback/Notice.tsx';
 
-const RETURN_NOTICES: Record<ReturnReason, string> = {
-  silent: 'Your expert did not answer.',
-  left: 'Your expert had to leave.',
-  handed_back: 'Your expert has passed this chat on.',
+const RETURN_NOTICES: Record<ReturnReason, Words> = {
+  silent: msg('Your expert did not answer.'),
+  left: msg('Your expert had to leave.'),
+  handed_back: msg('Your expert has passed this chat on.'),
 };
 
 export function Waiting({ conversation, texts }: { conversation: Conversation; texts: string[] }): ReactNode {
@@ -27,17 +29,17 @@ export function Waiting({ conversation, texts }: { conversation: Conversation; t
       {texts.length > 0 && <Slot name="answers.ChatAnswer" conversation={conversation} texts={texts} />}
       <div className="chat-waiting-line" role="status">
         <IonSpinner name="dots" aria-hidden="true" />
-        <strong>Waiting for an expert…</strong>
-        <span className="soft">They will see all that you write meanwhile.</span>
+        <strong>{t('Waiting for an expert…')}</strong>
+        <span className="soft">{t('They will see all that you write meanwhile.')}</span>
       </div>
       {conversation.returnReason && (
         <Notice icon={arrowUndoOutline}>
-          {RETURN_NOTICES[conversation.returnReason]} You are back at the head of the queue.
+          {RETURN_NOTICES[conversation.returnReason]()} {t('You are back at the head of the queue.')}
         </Notice>
       )}
       {waitedMs >= WAITING_NOTICE_MS && (
         <Notice tone="caution" icon={timeOutline}>
-          Still finding an expert – for emergencies call the emergency number
+          {t('Still finding an expert – for emergencies call the emergency number')}
         </Notice>
       )}
       <Slot name="chatWaiting" conversation={conversation} />
@@ -57,5 +59,5 @@ export function Typing({ conversationId, name }: { conversationId: string; name:
     const timer = signal && setTimeout(() => setSignal(undefined), 2 * TYPING_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [signal]);
-  return <p className="chat-typing soft">{signal && `${name} is typing…`}</p>;
+  return <p className="chat-typing soft">{signal && t('{name} is typing…', { name })}</p>;
 }

@@ -1,6 +1,7 @@
 import { timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useUser } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -44,18 +45,18 @@ function Refused({ message, conversation }: InChat & { message: Unsent }): React
   return (
     <div className="bubble-refusal">
       <p role="alert">
-        <strong>Not sent.</strong> {code === 'not_found' ? 'The chat was no longer yours.' : reason}
+        <strong>{t('Not sent.')}</strong> {code === 'not_found' ? t('The chat was no longer yours.') : reason}
       </p>
       <div className="cluster">
         <Button small look="quiet" onClick={() => void outbox.discard(message.id)}>
-          Remove
+          {t('Remove')}
         </Button>
         {conversation && conversation.status !== 'closed' && (
           <Button small look="outline" busy={resend.isBusy} onClick={resend.run}>
-            Try again
+            {t('Try again')}
           </Button>
         )}
-        <NewChatButton conversation={conversation}>Send in a new chat</NewChatButton>
+        <NewChatButton conversation={conversation}>{t('Send in a new chat')}</NewChatButton>
       </div>
       <Failure error={resend.error} />
     </div>
@@ -78,7 +79,7 @@ export function UnsentBubble({ message, conversation }: InChat & { message: Unse
         {!failure && (
           <footer>
             <Icon icon={timeOutline} />
-            Pending
+            {t('Pending [a message is not sent yet]')}
           </footer>
         )}
       </article>
@@ -86,7 +87,7 @@ export function UnsentBubble({ message, conversation }: InChat & { message: Unse
       {!failure && !content && (
         <div className="bubble-refusal">
           <Button small look="quiet" onClick={() => void outbox.discard(id)}>
-            Don’t send this photo
+            {t('Don’t send this photo')}
           </Button>
         </div>
       )}
@@ -103,14 +104,14 @@ export function LeftDraft({ id, conversation }: InChat & { id: string }): ReactN
     <>
       <article className="bubble bubble-mine bubble-unsent">
         <p dir="auto">{draft.text.trim() || draft.card?.title}</p>
-        <footer>Draft</footer>
+        <footer>{t('Draft [a message that was typed and not sent]')}</footer>
       </article>
       <div className="bubble-refusal">
         <div className="cluster">
           <Button small look="quiet" onClick={() => drafts.change(id, NO_DRAFT)}>
-            Discard
+            {t('Discard')}
           </Button>
-          <NewChatButton conversation={conversation}>Continue in a new chat</NewChatButton>
+          <NewChatButton conversation={conversation}>{t('Continue in a new chat')}</NewChatButton>
         </div>
       </div>
     </>

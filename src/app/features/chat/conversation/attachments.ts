@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { faultOfFix } from '../../../../contract/assist.ts';
 import type { MessageContent } from '../../../../contract/chat.ts';
-import { formatDistance } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { checkPhotoSize, fitPhoto, LARGEST_PHOTO_PX } from '../../../../contract/media.ts';
 import type { Fix } from '../../../ports/device/port.ts';
 import { type Action, useAction } from '../../../runtime/action.ts';
@@ -10,6 +10,7 @@ import { messageOf } from '../../../runtime/errors.ts';
 import { useIsOnTop } from '../../../runtime/shown.ts';
 import { showToast } from '../../../ui/feedback/toast.ts';
 import { createChats } from '../on-device/chats.ts';
+import { storedLabelOf } from './location-label.ts';
 
 const SHRINK_FROM_BYTES = 500_000;
 
@@ -39,8 +40,7 @@ async function photoToSend(photo: Blob): Promise<Blob> {
 /** A poor fix says so, since its coordinates look as exact as any. */
 function locationToSend(fix: Fix): MessageContent {
   const fault = faultOfFix(fix, Date.now());
-  const labels = { stale: 'An earlier location', vague: `Rough location, to about ${formatDistance(fix.accuracyM)}` };
-  return { kind: 'location', body: fault ? labels[fault] : '', lat: fix.lat, lon: fix.lon };
+  return { kind: 'location', body: fault ? storedLabelOf(fault, fix.accuracyM) : '', lat: fix.lat, lon: fix.lon };
 }
 
 export type Attachment = 'camera' | 'gallery' | 'location';
@@ -67,7 +67,7 @@ export function useAttach(conversationId: string): Action<[Attachment]> {
 
   return useAction((what: Attachment) =>
     add(what).catch((error: unknown) => {
-      const unsent = what === 'location' ? 'Your location was not sent.' : 'Your photo was not sent.';
+      const unsent = what === 'location' ? t('Your location was not sent.') : t('Your photo was not sent.');
       if (!isInSight.current) showToast(`${unsent} ${messageOf(error)}`);
       throw error;
     }),

@@ -56,9 +56,9 @@
 .chat-news > .btn {
   position: absolute;
   bottom: 8px;
-  left: 50%;
-  width: max-content;
-  translate: -50%;
+  inset-inline: 0;
+  width: fit-content;
+  margin-inline: auto;
 }
 
 .chat-lost {
@@ -101,7 +101,8 @@
   max-width: min(85%, 30rem);
   padding: 8px 12px 5px;
   border: 1px solid var(--line);
-  border-radius: 12px 12px 12px 2px;
+  border-radius: 12px;
+  border-end-start-radius: 2px;
   background: var(--surface);
   white-space: pre-wrap;
   user-select: text;
@@ -125,7 +126,8 @@
 .bubble-mine {
   align-self: flex-end;
   border-color: transparent;
-  border-radius: 12px 12px 2px;
+  border-radius: 12px;
+  border-end-end-radius: 2px;
   background: var(--panel);
   color: var(--on-panel);
 }
@@ -202,7 +204,8 @@
   align-items: center;
   gap: 10px;
   margin: -4px -8px 0;
-  padding: 10px 28px 10px 8px;
+  padding-block: 10px;
+  padding-inline: 8px 28px;
   border-radius: 8px;
   line-height: 1.35;
   text-align: start;

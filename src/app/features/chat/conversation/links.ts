@@ -17,6 +17,14 @@ const OTHER_FIGURES =
 const CALLED_NUMBERS =
   /(?<=(?<!\p{L})(?:call|dial|ring|phone|tel|emergency number|notruf|ruf|wähl|lig[au]|llam|marqu|appel|compos|chiam)(?:e[nrz]?|ar?|r|re)?(?:(?: \p{L}+){1,3}(?: (?:on|unter|au)|:))?(?:[\s.:]+(?:the|on|is|sie|die|den|para|o|al|le|il))*[\s.:]+)\d{2,6}(?: \d{3})?(?:(?:\s+(?:or|oder|ou|o)\s+|\s*\/\s*)\d{2,6})*(?![\p{L}\d]|[.,:-]\d| \d)/giu;
 
+/** The same in Arabic and Chinese, and in Japanese, where the word follows the number. */
+const CALLED_IN_OTHER_SCRIPTS =
+  /(?<=(?:اتصل(?:ي|وا)?|الاتصال)(?: (?:بالرقم|على الرقم|على|بـ?))? ?|(?:拨打|致电|请打) ?)\d{2,6}(?![\d.,:-]?\d| \d)|(?<![\d-])\d{2,6}(?=番?[にへ](?:電話|通報|かけ))/gu;
+
+/** After a name, as in "Frankfurter Ring 227", it is a street. The verb starts a clause or follows one of these words. */
+const RING_ROAD =
+  /(?<=[\p{L}\d](?: +|-))(?<!\b(?:please|just|to|and|or|then|so|you|can|could|should|must|always|now|emergency|help|doubt|worse|not) +)ring +$/iu;
+
 function findAddresses(text: string): Link[] {
   return find(text, { defaultProtocol: 'https' }).filter(({ href }) => SAFE_ADDRESS.test(href));
 }
@@ -35,7 +43,8 @@ function findPhones(text: string, countryCode: string): Link[] {
 }
 
 function findShortNumbers(text: string, emergencyNumber: string): Link[] {
-  return [...text.matchAll(CALLED_NUMBERS)]
+  return [...text.matchAll(CALLED_NUMBERS), ...text.matchAll(CALLED_IN_OTHER_SCRIPTS)]
+    .filter(({ index }) => !RING_ROAD.test(text.slice(0, index)))
     .flatMap((called) =>
       [...called[0].matchAll(/\d+(?: \d{3})?/g)].map(({ 0: digits, index }) => ({
         digits,

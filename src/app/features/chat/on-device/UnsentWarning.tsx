@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { useUnsent } from '../queries.ts';
 import { createChats } from './chats.ts';
@@ -9,9 +10,10 @@ export function UnsentInChat({ id }: { id: string }): ReactNode {
   if (length === 0) return null;
   return (
     <strong>
-      {length === 1
-        ? '1 message of yours has not been sent yet, and will not reach this chat. '
-        : `${length} messages of yours have not been sent yet, and will not reach this chat. `}
+      {t(
+        '{count, plural, one {# message of yours has not been sent yet, and will not reach this chat.} other {# messages of yours have not been sent yet, and will not reach this chat.}}',
+        { count: length },
+      )}{' '}
     </strong>
   );
 }
@@ -19,5 +21,12 @@ export function UnsentInChat({ id }: { id: string }): ReactNode {
 export default function UnsentWarning(): ReactNode {
   const { length } = useStore(useEngine(createChats).outbox.unsent);
   if (length === 0) return null;
-  return <strong>{length === 1 ? '1 message has' : `${length} messages have`} not been sent and will be lost.</strong>;
+  return (
+    <strong>
+      {t(
+        '{count, plural, one {# message has not been sent and will be lost.} other {# messages have not been sent and will be lost.}}',
+        { count: length },
+      )}
+    </strong>
+  );
 }

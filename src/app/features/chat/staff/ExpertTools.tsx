@@ -1,6 +1,7 @@
 import { arrowUndoOutline, flashOutline, medkitOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { type Conversation, chatApi } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -33,7 +34,7 @@ export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNo
   async function handBack(): Promise<void> {
     await api(chatApi.handBack, { params });
     chats.lose(conversation.id);
-    showToast('Handed back to the queue');
+    showToast(t('Handed back to the queue'));
     navigation.backTo('/staff');
   }
   function pick(text: string): void {
@@ -43,37 +44,37 @@ export function ExpertTools({ conversation, insert }: ExpertToolsProps): ReactNo
 
   return (
     <>
-      <IconButton icon={flashOutline} label="Expert tools" onClick={() => setSheet('tools')} />
-      <Sheet title="Expert tools" isOpen={sheet === 'tools'} onClose={onClose}>
+      <IconButton icon={flashOutline} label={t('Expert tools')} onClick={() => setSheet('tools')} />
+      <Sheet title={t('Expert tools')} isOpen={sheet === 'tools'} onClose={onClose}>
         <Failure error={offer.error} />
         <List>
           {conversation.category !== 'medical' && !conversation.isMedicalOffered && (
             <Row
               icon={medkitOutline}
               tone="good"
-              title="Offer a medical chat"
-              detail="For a question about health"
+              title={t('Offer a medical chat')}
+              detail={t('For a question about health')}
               onClick={offer.run}
             />
           )}
           <Row
             icon={arrowUndoOutline}
-            title="Hand back"
-            detail="Let a colleague take over"
+            title={t('Hand back')}
+            detail={t('Let a colleague take over')}
             onClick={() => setSheet('handBack')}
           />
         </List>
         <Slot name="staffing.ReplyPicker" insert={pick} />
       </Sheet>
       <Confirm
-        title="Hand this chat back?"
-        action="Hand back"
+        title={t('Hand this chat back?')}
+        action={t('Hand back')}
         isOpen={sheet === 'handBack'}
         onClose={onClose}
         onConfirm={handBack}
       >
         <UnsentInChat id={conversation.id} />
-        It goes to the head of the queue, and you can no longer read it.
+        {t('It goes to the head of the queue, and you can no longer read it.')}
       </Confirm>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type Conversation, chatApi, isReadingEnough, type Message } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -16,13 +17,13 @@ export function NoReplyNeeded({ conversation, last }: { conversation: Conversati
   if (!isTheirs || last?.senderId !== travellerId || last.seq <= settledSeq) return null;
   const action = (
     <Button small look="quiet" busy={settle.isBusy} onClick={() => settle.run(last.seq)}>
-      No reply needed
+      {t('No reply needed')}
     </Button>
   );
   if (settle.error) return <Failure error={settle.error} action={action} />;
   return (
     <Notice banner tone="plain" role="note" action={action}>
-      Waiting for your reply
+      {t('Waiting for your reply')}
     </Notice>
   );
 }

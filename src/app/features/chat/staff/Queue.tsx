@@ -1,5 +1,6 @@
 import { cafeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Empty } from '../../../ui/feedback/States.tsx';
 import { Section } from '../../../ui/layout/List.tsx';
@@ -11,20 +12,20 @@ export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
   // Operators have a queue of requests above this one.
   const isOneOfTwo = useUser().role === 'operator';
   return (
-    <Section title={isOneOfTwo ? 'Chat queue' : 'Queue'}>
+    <Section title={isOneOfTwo ? t('Chat queue') : t('Queue')}>
       <WaitingList
         queue={useQueue()}
         accept={useAccept(onOpen)}
         describe={({ category, question, queuedAt, returnReason }) => ({
           icon: CATEGORIES[category].icon,
           tone: CATEGORIES[category].tone,
-          title: <span className="queue-question">{question ?? CATEGORIES[category].label}</span>,
+          title: <span className="queue-question">{question ?? CATEGORIES[category].label()}</span>,
           since: queuedAt,
-          note: returnReason && 'back in the queue',
+          note: returnReason && t('back in the queue [said of a chat]'),
         })}
         whenEmpty={
-          <Empty icon={cafeOutline} title={isOneOfTwo ? 'No chat is waiting' : 'Nobody is waiting'}>
-            New chats appear here by themselves.
+          <Empty icon={cafeOutline} title={isOneOfTwo ? t('No chat is waiting') : t('Nobody is waiting')}>
+            {t('New chats appear here by themselves.')}
           </Empty>
         }
       />

@@ -2,6 +2,7 @@ import { chatbubblesOutline, locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { ROLE_NAMES } from '../../../../contract/account.ts';
 import { categoryAnsweredBy } from '../../../../contract/chat.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -29,18 +30,18 @@ export default function StaffScreen(): ReactNode {
     <>
       {!dutyRegionId && (
         <Notice tone="caution" icon={locationOutline}>
-          You have no duty region yet. Ask an administrator to set one.
+          {t('You have no duty region yet. Ask an administrator to set one.')}
         </Notice>
       )}
       <Slot name="staffWork" />
       {answersChats && (
         <>
           <Queue onOpen={open} />
-          <Section title="Your chats">
+          <Section title={t('Your chats')}>
             <ConversationList
               openId={openId}
               onOpen={open}
-              whenEmpty={<p className="soft">Chats that you accept are kept here.</p>}
+              whenEmpty={<p className="soft">{t('Chats that you accept are kept here.')}</p>}
             />
           </Section>
         </>
@@ -52,7 +53,7 @@ export default function StaffScreen(): ReactNode {
   );
   return (
     <Screen
-      title="Staff"
+      title={t('Staff')}
       subtitle={[ROLE_NAMES[role](), region?.name].filter(Boolean).join(' · ')}
       fill={isSplit}
       column={isSplit ? 'whole' : 'usual'}
@@ -64,7 +65,7 @@ export default function StaffScreen(): ReactNode {
             {openId ? (
               <ChatPane key={openId} id={openId} />
             ) : (
-              <Empty icon={chatbubblesOutline} title="Accept or open a chat" />
+              <Empty icon={chatbubblesOutline} title={t('Accept or open a chat')} />
             )}
           </div>
         </div>

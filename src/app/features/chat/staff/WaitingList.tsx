@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { describeDuration } from '../../../../contract/staffing.ts';
 import type { Action } from '../../../runtime/action.ts';
 import { useUser } from '../../../runtime/context.ts';
@@ -34,10 +35,12 @@ export function WaitingList<Item extends { id: string }>({
       <Row
         key={item.id}
         {...look}
-        detail={[`Waiting ${describeDuration(now - Date.parse(since))}`, note].filter(Boolean).join(' · ')}
+        detail={[t('Waiting {duration}', { duration: describeDuration(now - Date.parse(since)) }), note]
+          .filter(Boolean)
+          .join(' · ')}
         action={
           <Button small disabled={!available || accept.isBusy} onClick={() => accept.run(item.id)}>
-            Accept
+            {t('Accept')}
           </Button>
         }
       />

@@ -9,7 +9,7 @@
   flex-direction: column;
   gap: 24px;
   padding: var(--gap);
-  border-right: 1px solid var(--line);
+  border-inline-end: 1px solid var(--line);
   overflow-y: auto;
 }
 

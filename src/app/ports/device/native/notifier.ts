@@ -21,7 +21,12 @@ const Data = z.object({ path: z.string().regex(/^\/(?!\/)/) });
 async function createChannels(): Promise<void> {
   if (Capacitor.getPlatform() !== 'android') return;
   for (const channel of Object.values(ANDROID_CHANNELS))
-    await Messaging.createChannel({ ...channel, importance: HIGH_IMPORTANCE, vibration: true }).catch(() => undefined);
+    await Messaging.createChannel({
+      id: channel.id,
+      name: channel.name(),
+      importance: HIGH_IMPORTANCE,
+      vibration: true,
+    }).catch(() => undefined);
 }
 
 /** `hasPush` is whether the app was built with its Firebase project's file. */
