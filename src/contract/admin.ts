@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { User } from './account.ts';
 import { ChatCategory } from './chat.ts';
 import { ById, Cursor, endpoint, Id, Paged, pageOf, queryNumber, Role, Timestamp } from './endpoint.ts';
+import { msg } from './language/words.ts';
 import { City, CountryCode, Region } from './regions.ts';
 import { requiredText, textUpTo } from './values/text.ts';
 
@@ -82,7 +83,7 @@ export const adminApi = {
     path: '/admin/regions',
     summary: 'Serve a city, as found by the city search',
     access: 'admin',
-    body: City.extend({ name: requiredText(100, 'Give the name of a city.'), countryCode: CountryCode }),
+    body: City.extend({ name: requiredText(100, msg('Give the name of a city.')), countryCode: CountryCode }),
     reply: Region,
   }),
   report: endpoint({

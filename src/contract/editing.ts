@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, NoReply, pageOf, queryNumber } from './endpoint.ts';
 import { Business, Guide, GuideFields, ListingCategory, ListingFields, Version } from './explore.ts';
+import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 
 export const MAX_LISTING_FILE_BYTES = 50_000_000;
@@ -9,32 +10,32 @@ export const MAX_LISTING_FILE_ROWS = 200_000;
 /** A cash machine or a fountain goes by its type, but a listing needs one or the other. */
 const NamedListing = ListingFields.refine(({ name, type }) => name !== '' || type !== '', {
   path: ['name'],
-  message: 'Give a name.',
+  error: msg('Give a name.'),
 });
 
 const PublishableGuide = GuideFields.refine(({ status, body }) => status === 'draft' || body !== '', {
   path: ['body'],
-  message: 'Write the guide before you publish it.',
+  error: msg('Write the guide before you publish it.'),
 });
 
 /** What Excel’s plain “CSV” is saved in, by the language of the computer. */
 export const FILE_ENCODINGS = {
-  'utf-8': 'Unicode (UTF-8)',
-  'windows-1252': 'Western European',
-  'windows-1250': 'Central European',
-  'windows-1251': 'Cyrillic',
-  'windows-1253': 'Greek',
-  'windows-1254': 'Turkish',
-  'windows-1255': 'Hebrew',
-  'windows-1256': 'Arabic',
-  'windows-1257': 'Baltic',
-  'windows-1258': 'Vietnamese',
-  'windows-874': 'Thai',
-  shift_jis: 'Japanese',
-  'euc-kr': 'Korean',
-  gbk: 'Simplified Chinese',
-  big5: 'Traditional Chinese',
-  macintosh: 'Western European (Mac)',
+  'utf-8': msg('Unicode (UTF-8)'),
+  'windows-1252': msg('Western European [text encoding]'),
+  'windows-1250': msg('Central European [text encoding]'),
+  'windows-1251': msg('Cyrillic [text encoding]'),
+  'windows-1253': msg('Greek [text encoding]'),
+  'windows-1254': msg('Turkish [text encoding]'),
+  'windows-1255': msg('Hebrew [text encoding]'),
+  'windows-1256': msg('Arabic [text encoding]'),
+  'windows-1257': msg('Baltic [text encoding]'),
+  'windows-1258': msg('Vietnamese [text encoding]'),
+  'windows-874': msg('Thai [text encoding]'),
+  shift_jis: msg('Japanese [text encoding]'),
+  'euc-kr': msg('Korean [text encoding]'),
+  gbk: msg('Simplified Chinese [text encoding]'),
+  big5: msg('Traditional Chinese [text encoding]'),
+  macintosh: msg('Western European (Mac) [text encoding]'),
 } as const;
 
 const Flag = z.union([z.boolean(), z.stringbool()]);

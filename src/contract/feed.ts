@@ -2,16 +2,17 @@ import { round } from 'es-toolkit';
 import * as z from 'zod';
 import { ById, CallOrder, ClientId, endpoint, FileReply, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Lat, Lon, type Position, PositionQuery } from './geo.ts';
+import { msg, t } from './language/words.ts';
 import { MediaUrl, Photo } from './media.ts';
 import { conflict, Problem } from './problem.ts';
 import { eventKind } from './realtime.ts';
-import { countOf, requiredText, textUpTo } from './values/text.ts';
+import { requiredText, textUpTo } from './values/text.ts';
 
 export const MAX_POST_LENGTH = 500;
 export const FEED_PAGE_SIZE = 20;
 export const MAX_POSTS_LOOKED_UP = 100;
 
-export const PostText = requiredText(MAX_POST_LENGTH, 'Write something about it.');
+export const PostText = requiredText(MAX_POST_LENGTH, msg('Write something about it.'));
 export const PhotoAlt = textUpTo(300);
 export const PlaceName = textUpTo(120);
 
@@ -28,7 +29,7 @@ export const PostContent = z
     /** Where a new post goes, if not to its author's current region. */
     regionId: Id.nullish(),
   })
-  .refine(({ lat, lon }) => (lat == null) === (lon == null), { path: ['lat'], error: 'Give both lat and lon.' });
+  .refine(({ lat, lon }) => (lat == null) === (lon == null), { path: ['lat'], error: msg('Give both lat and lon.') });
 export type PostContent = z.infer<typeof PostContent>;
 
 export const Post = z.object({
@@ -65,7 +66,7 @@ export function canSmile(post: Pick<Post, 'authorId'>, userId: string): boolean 
 }
 
 export function postDeleted(): Problem {
-  return conflict('deleted', 'This post was deleted.');
+  return conflict('deleted', msg('This post was deleted.'));
 }
 
 export function isPostDeleted(error: unknown): boolean {
@@ -73,7 +74,7 @@ export function isPostDeleted(error: unknown): boolean {
 }
 
 export function describeSmiles(count: number): string {
-  return countOf(count, 'smile');
+  return t('{count, plural, one {# smile} other {# smiles}}', { count });
 }
 
 /** To about a kilometre: enough for a neighbourhood, too little for a front door. */
@@ -82,9 +83,9 @@ export function coarsen({ lat, lon }: Position): Position {
 }
 
 export const MODERATION_NOTES = {
-  hidden: 'Your post was reported, and is hidden until an editor has looked at it.',
-  kept: 'An editor has looked at your post, and it is back in the feed.',
-  removed: 'An editor removed your post, because it broke the rules.',
+  hidden: msg('Your post was reported, and is hidden until an editor has looked at it.'),
+  kept: msg('An editor has looked at your post, and it is back in the feed.'),
+  removed: msg('An editor removed your post, because it broke the rules.'),
 };
 export const Moderation = z.enum(['hidden', 'kept', 'removed']);
 export type Moderation = z.infer<typeof Moderation>;

@@ -2,6 +2,7 @@ import { clamp, range } from 'es-toolkit';
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, queryNumber } from './endpoint.ts';
 import type { Position } from './geo.ts';
+import { msg } from './language/words.ts';
 
 export const MIN_TILE_ZOOM = 8;
 /** Closer views enlarge these tiles, which are exact to about 30 cm. */
@@ -82,10 +83,10 @@ export function formatDataDate(date: string): string {
 }
 
 export const IMPORT_STAGES = {
-  downloading: 'Downloading',
-  reading: 'Reading the data',
-  drawing: 'Drawing the street map',
-  saving: 'Saving',
+  downloading: msg('Downloading'),
+  reading: msg('Reading the data'),
+  drawing: msg('Drawing the street map'),
+  saving: msg('Saving'),
 };
 
 export interface ImportProgress {

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { ChatCategory } from './chat.ts';
 import { ById, endpoint, Id, NoReply, Paged, pageOf, Timestamp } from './endpoint.ts';
 import { Post } from './feed.ts';
+import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './values/text.ts';
 
@@ -14,7 +15,7 @@ export function isQuotedInReports(category: ChatCategory): boolean {
   return category === 'local';
 }
 
-const Reason = requiredText(400, 'Say what is wrong.');
+const Reason = requiredText(400, msg('Say what is wrong.'));
 export const WithReason = z.object({ reason: Reason });
 export const Decision = z.enum(['kept', 'removed']);
 export type Decision = z.infer<typeof Decision>;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { applyMarkup, FORMATS, imageOf, linkTo } from '../../src/app/features/editing/markdown.ts';
+import { applyMarkup, formats, imageOf, linkTo } from '../../src/app/features/editing/markdown.ts';
 
-const { Heading, Bold, List } = FORMATS;
+const { heading: Heading, bold: Bold, list: List } = formats();
 const [one, two] = [imageOf('/1'), imageOf('/2')];
 const picture = (url) => `![What the picture shows](${url})`;
 

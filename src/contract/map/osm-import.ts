@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ById, endpoint, Id, NoReply, queryNumber } from '../endpoint.ts';
+import { msg } from '../language/words.ts';
 import { MAX_OSM_BYTES } from '../map.ts';
 
 /** A file is sent in parts of this size. The last may be shorter. */
@@ -11,7 +12,7 @@ export function partsIn(sizeBytes: number): number {
 
 export const FromAddress = z.object({
   from: z.literal('address'),
-  url: z.url({ protocol: /^https$/, error: 'Use an address that starts with https://.' }).max(2000),
+  url: z.url({ protocol: /^https$/, error: msg('Use an address that starts with https://.') }).max(2000),
 });
 
 export const OsmOrder = z.discriminatedUnion('from', [
@@ -19,8 +20,10 @@ export const OsmOrder = z.discriminatedUnion('from', [
     from: z.literal('file'),
     sizeBytes: z
       .int()
-      .min(1, 'The file is empty.')
-      .max(MAX_OSM_BYTES, `The file is larger than the limit of ${MAX_OSM_BYTES / 1e9} GB.`),
+      .min(1, { error: msg('The file is empty.') })
+      .max(MAX_OSM_BYTES, {
+        error: msg('The file is larger than the limit of {gigabytes} GB.', { gigabytes: MAX_OSM_BYTES / 1e9 }),
+      }),
   }),
   FromAddress,
   z.object({ from: z.literal('overpass') }),

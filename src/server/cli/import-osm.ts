@@ -18,8 +18,8 @@ function createProgressLine(): { show(progress: ImportProgress): void; clear(): 
   function show({ stage, share, bytes }: ImportProgress): void {
     const amount = share === null ? (bytes ? formatBytes(bytes) : '') : `${Math.round(share * 100)}%`;
     clear();
-    if (stderr.isTTY) stderr.write(`${IMPORT_STAGES[stage]}… ${amount}`);
-    else if (stage !== shown) stderr.write(`${IMPORT_STAGES[stage]}…\n`);
+    if (stderr.isTTY) stderr.write(`${IMPORT_STAGES[stage]()}… ${amount}`);
+    else if (stage !== shown) stderr.write(`${IMPORT_STAGES[stage]()}…\n`);
     shown = stage;
   }
   return { show, clear };

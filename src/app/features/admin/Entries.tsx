@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { moonOutline, optionsOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Notice } from '../../ui/feedback/Notice.tsx';
@@ -9,7 +10,14 @@ import { isUncovered, useDuty } from './queries.ts';
 
 export function AdminRow(): ReactNode {
   if (!useUser().admin) return null;
-  return <Row icon={optionsOutline} title="Administration" detail="Regions, staff and reports" to="/admin" />;
+  return (
+    <Row
+      icon={optionsOutline}
+      title={t('Administration')}
+      detail={t('Regions, staff and reports [statistics]')}
+      to="/admin"
+    />
+  );
 }
 
 export function UncoveredAlert(): ReactNode {
@@ -17,12 +25,15 @@ export function UncoveredAlert(): ReactNode {
   if (waiting === 0) return null;
   const action = (
     <Button small look="quiet" to="/admin">
-      See where
+      {t('See where')}
     </Button>
   );
   return (
     <Notice tone="caution" icon={moonOutline} action={action}>
-      {waiting === 1 ? '1 chat is' : `${waiting} chats are`} waiting with nobody on duty.
+      {t(
+        '{count, plural, one {# chat is waiting with nobody on duty.} other {# chats are waiting with nobody on duty.}}',
+        { count: waiting },
+      )}
     </Notice>
   );
 }

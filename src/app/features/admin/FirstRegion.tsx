@@ -1,5 +1,6 @@
 import { add } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Sheet } from '../../ui/layout/Sheet.tsx';
@@ -12,9 +13,9 @@ export default function FirstRegion(): ReactNode {
   return (
     <>
       <Button look="outline" icon={add} onClick={() => setIsOpen(true)}>
-        Add a region
+        {t('Add a region')}
       </Button>
-      <Sheet title="Add a region" isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={t('Add a region')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <AddRegion onAdded={() => setIsOpen(false)} />
       </Sheet>
     </>

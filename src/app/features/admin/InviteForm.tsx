@@ -8,6 +8,7 @@ import {
   invitationsApi,
   NewInvitation,
 } from '../../../contract/account/invitations.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
@@ -24,21 +25,28 @@ function SendLink({ invitation }: { invitation: IssuedInvitation }): ReactNode {
   const { device } = useSession();
   const { url } = invitation;
   const share = useAction(async () => {
-    if ((await device.share({ title: describePost(invitation), url })) === 'copied') showToast('Link copied');
+    if ((await device.share({ title: describePost(invitation), url })) === 'copied') showToast(t('Link copied'));
   });
   return (
     <>
       <p>
         <strong>{describePost(invitation)}</strong>
         <br />
-        Whoever uses this link first gets the role, so send it to that person alone.
+        {t('Whoever uses this link first gets the role, so send it to that person alone.')}
       </p>
-      <Field label="Invitation link" hint={`It works for ${INVITATION_DAYS} days, and is shown only now.`}>
-        {(control) => <textarea {...control} readOnly rows={2} value={url} onFocus={({ target }) => target.select()} />}
+      <Field
+        label={t('Invitation link')}
+        hint={t('It works for {count, plural, one {# day} other {# days}}, and is shown only now.', {
+          count: INVITATION_DAYS,
+        })}
+      >
+        {(control) => (
+          <textarea {...control} readOnly dir="ltr" rows={2} value={url} onFocus={({ target }) => target.select()} />
+        )}
       </Field>
       <Failure error={share.error} />
       <Button icon={shareOutline} onClick={share.run}>
-        Share the link
+        {t('Share the link')}
       </Button>
     </>
   );
@@ -59,10 +67,15 @@ export function InviteForm(): ReactNode {
   if (issued) return <SendLink invitation={issued} />;
   return (
     <Form form={form}>
-      <TextField form={form} name="note" label="Who it is for" hint="Optional. Only administrators see this." />
+      <TextField
+        form={form}
+        name="note"
+        label={t('Who it is for')}
+        hint={t('Optional. Only administrators see this.')}
+      />
       <RoleFields appointment={appointment} onChange={setAppointment} />
       <Button type="submit" busy={form.isBusy}>
-        Make the link
+        {t('Make the link')}
       </Button>
     </Form>
   );

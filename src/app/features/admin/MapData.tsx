@@ -1,5 +1,7 @@
 import { checkmarkCircleOutline, cloudDownloadOutline, documentOutline, linkOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { formatNumber } from '../../../contract/language/formats.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { FromAddress, isUnderWay, type OsmImport, OsmOrder, osmImportApi } from '../../../contract/map/osm-import.ts';
 import { formatDataDate, IMPORT_STAGES, mapApi, OSM_CREDIT } from '../../../contract/map.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
@@ -18,7 +20,14 @@ import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { uploadParts } from './osm-upload.ts';
 
 const POLL_MS = 1000;
-const STAGES = { uploading: 'Uploading', ...IMPORT_STAGES };
+const STAGES = { uploading: msg('Uploading'), ...IMPORT_STAGES };
+
+function describeMap({ sizeBytes, dataDate }: { sizeBytes: number; dataDate: string | null }): string {
+  const facts = { size: formatBytes(sizeBytes), credit: OSM_CREDIT };
+  return dataDate
+    ? t('The street map is {size}. Data {credit}, as of {date}.', { ...facts, date: formatDataDate(dataDate) })
+    : t('The street map is {size}. Data {credit}.', facts);
+}
 
 function Running({ osmImport: { id, status, progress } }: { osmImport: OsmImport }): ReactNode {
   const session = useSession();
@@ -26,18 +35,18 @@ function Running({ osmImport: { id, status, progress } }: { osmImport: OsmImport
     session.api(osmImportApi.cancel, { params: { id } }).then(() => refetch(session, osmImportApi.latest)),
   );
   const { stage, share, bytes } = progress;
-  const amount = share === null ? (bytes ? formatBytes(bytes) : '') : `${Math.round(share * 100)}%`;
+  const amount = share === null ? (bytes ? formatBytes(bytes) : '') : formatNumber(share, { style: 'percent' });
   return (
     <>
-      <Progress label={`${STAGES[stage]}… ${amount}`} value={share ?? undefined} max={1} />
+      <Progress label={`${STAGES[stage]()}… ${amount}`} value={share ?? undefined} max={1} />
       <p className="soft">
         {status === 'uploading'
-          ? 'Keep the app open until the upload ends.'
-          : 'You can leave. It carries on without you.'}
+          ? t('Keep the app open until the upload ends.')
+          : t('You can leave. It carries on without you.')}
       </p>
       <Failure error={cancel.error} />
       <Button look="outline" busy={cancel.isBusy} onClick={cancel.run}>
-        Cancel the import
+        {t('Cancel the import')}
       </Button>
     </>
   );
@@ -47,9 +56,15 @@ function AddressForm({ start }: { start(order: OsmOrder): Promise<unknown> }): R
   const form = useCheckedForm(FromAddress, { from: 'address', url: '' }, start);
   return (
     <Form form={form}>
-      <TextField form={form} name="url" label="Address" type="url" hint="Of a .osm.pbf or .osm file, up to 2 GB." />
+      <TextField
+        form={form}
+        name="url"
+        label={t('Address [on the web]')}
+        type="url"
+        hint={t('Of a .osm.pbf or .osm file, up to 2 GB.')}
+      />
       <Button type="submit" busy={form.isBusy}>
-        Import
+        {t('Import [verb]')}
       </Button>
     </Form>
   );
@@ -90,18 +105,18 @@ function Importer({ regionId, latest }: { regionId: string; latest: OsmImport | 
       )}
       <Failure error={begin.error ?? (latest?.status === 'failed' && latest.outcome)} />
       <Button icon={cloudDownloadOutline} disabled={begin.isBusy} onClick={() => begin.run()}>
-        Download from OpenStreetMap
+        {t('Download from OpenStreetMap')}
       </Button>
       <FileButton look="outline" icon={documentOutline} disabled={begin.isBusy} onPick={begin.run}>
-        Upload a file
+        {t('Upload a file')}
       </FileButton>
       <Button look="outline" icon={linkOutline} disabled={begin.isBusy} onClick={() => setIsTyping(true)}>
-        Import from an address
+        {t('Import from an address [on the web]')}
       </Button>
       <p className="soft">
-        An import brings listings, the street map and walking routes. Your editors’ changes are kept.
+        {t('An import brings listings, the street map and walking routes. Your editors’ changes are kept.')}
       </p>
-      <Sheet title="Import from an address" isOpen={isTyping} onClose={() => setIsTyping(false)}>
+      <Sheet title={t('Import from an address [on the web]')} isOpen={isTyping} onClose={() => setIsTyping(false)}>
         <AddressForm start={start} />
       </Sheet>
     </>
@@ -126,17 +141,11 @@ export function MapData({ regionId }: { regionId: string }): ReactNode {
 
   const map = streets.data?.map;
   return (
-    <Section title="Map data">
+    <Section title={t('Map data')}>
       <Loaded from={imports}>
         {({ latest }) => (
           <Card>
-            {streets.data && (
-              <p>
-                {map
-                  ? `The street map is ${formatBytes(map.sizeBytes)}. Data ${OSM_CREDIT}${map.dataDate ? `, as of ${formatDataDate(map.dataDate)}` : ''}.`
-                  : 'This region has no street map yet.'}
-              </p>
-            )}
+            {streets.data && <p>{map ? describeMap(map) : t('This region has no street map yet.')}</p>}
             <Importer regionId={regionId} latest={latest} />
           </Card>
         )}

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { describePost, type Invitation, invitationsApi } from '../../../contract/account/invitations.ts';
+import { t } from '../../../contract/language/words.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { useEvent, useSession } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
@@ -21,43 +22,45 @@ export function OpenInvitations(): ReactNode {
   return (
     <>
       {data && data.items.length > 0 && (
-        <Section title="Invited">
-          <List>
-            {data.items.map((each) => (
-              <Row
-                key={each.id}
-                title={each.note || describePost(each)}
-                detail={
-                  <>
-                    {each.note && (
-                      <>
-                        {describePost(each)}
-                        <br />
-                      </>
-                    )}
-                    Works until {times.day(each.expiresAt)}
-                  </>
-                }
-                action={
-                  <Button look="quiet" small onClick={() => setChosen(each)}>
-                    Withdraw
-                  </Button>
-                }
-              />
-            ))}
-          </List>
+        <Section title={t('Invited [heading of a list of people]')}>
+          <div className="invitations">
+            <List>
+              {data.items.map((each) => (
+                <Row
+                  key={each.id}
+                  title={each.note || describePost(each)}
+                  detail={
+                    <>
+                      {each.note && (
+                        <>
+                          {describePost(each)}
+                          <br />
+                        </>
+                      )}
+                      {t('Works until {day} [an invitation]', { day: times.day(each.expiresAt) })}
+                    </>
+                  }
+                  action={
+                    <Button look="quiet" small onClick={() => setChosen(each)}>
+                      {t('Withdraw [an invitation]')}
+                    </Button>
+                  }
+                />
+              ))}
+            </List>
+          </div>
         </Section>
       )}
       <Confirm
-        title="Withdraw the invitation?"
-        action="Withdraw it"
+        title={t('Withdraw the invitation?')}
+        action={t('Withdraw it [an invitation]')}
         isOpen={chosen !== undefined}
         onClose={() => setChosen(undefined)}
         onConfirm={withdraw}
       >
         <strong>{chosen && (chosen.note || describePost(chosen))}</strong>
         <br />
-        Its link stops working at once.
+        {t('Its link stops working at once.')}
       </Confirm>
     </>
   );

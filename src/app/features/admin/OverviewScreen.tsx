@@ -1,10 +1,10 @@
 import { sortBy } from 'es-toolkit';
 import { alertCircleOutline, barChartOutline, documentTextOutline, earthOutline, peopleOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
-import { ROLE_NAMES } from '../../../contract/account.ts';
 import type { QueueDuty } from '../../../contract/admin.ts';
-import { ANSWERING_ROLE } from '../../../contract/chat.ts';
+import type { ChatCategory } from '../../../contract/chat.ts';
 import { emergencyApi } from '../../../contract/emergency.ts';
+import { msg, t, type Words } from '../../../contract/language/words.ts';
 import { POLL_INTERVAL_MS } from '../../../contract/realtime.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { useIsShown } from '../../runtime/shown.ts';
@@ -16,27 +16,35 @@ import { useRegions, useTimes } from '../regions/index.ts';
 import { AdminScreen } from './AdminScreen.tsx';
 import { isUncovered, useDuty } from './queries.ts';
 
+const ANSWERERS: Record<ChatCategory, Words> = {
+  local: msg('Local experts'),
+  medical: msg('Medical experts'),
+  roadside: msg('Assistance operators'),
+};
+
 function QueueRow({ queue }: { queue: QueueDuty }): ReactNode {
   const { regionId, category, staff, waiting } = queue;
   const { clock, zoneNote } = useTimes(regionId);
+  const queued = t('{count, plural, one {# waiting} other {# waiting}}', { count: waiting });
   const people = staff.map(({ id, displayName, endsAt }) => (
     <span key={id} className="duty-person">
-      <bdi>{displayName}</bdi> · until {clock(endsAt)} {zoneNote}
+      <bdi>{displayName}</bdi> · {t('until {time} [end of a shift]', { time: clock(endsAt) })} {zoneNote}
     </span>
   ));
   return (
     <Row
-      title={`${ROLE_NAMES[ANSWERING_ROLE[category]]()}s`}
+      title={ANSWERERS[category]()}
       detail={staff.length > 0 && people}
       end={
         <>
           {staff.length > 0 ? (
-            <Badge tone="good">{staff.length} on duty</Badge>
+            <Badge tone="good">
+              {t('{count, plural, one {# on duty} other {# on duty}}', { count: staff.length })}
+            </Badge>
           ) : (
-            <Badge tone="caution">Nobody on duty</Badge>
+            <Badge tone="caution">{t('Nobody on duty')}</Badge>
           )}
-          {waiting > 0 &&
-            (isUncovered(queue) ? <strong className="duty-uncovered">{waiting} waiting</strong> : `${waiting} waiting`)}
+          {waiting > 0 && (isUncovered(queue) ? <strong className="duty-uncovered">{queued}</strong> : queued)}
         </>
       }
     />
@@ -56,7 +64,7 @@ function OnDutyNow(): ReactNode {
     return () => clearInterval(timer);
   }, [isShown]);
   return (
-    <Section title="On duty now">
+    <Section title={t('On duty now')}>
       <Failure error={duty.data && duty.error} />
       <Loaded from={duty}>
         {(queues) =>
@@ -79,26 +87,40 @@ function Unconfirmed(): ReactNode {
   if (!area) return null;
   const action = (
     <Button small look="quiet" to={`/admin/regions/${area.id}`}>
-      Check
+      {t('Check [verb]')}
     </Button>
   );
   return (
     <Notice tone="caution" icon={alertCircleOutline} action={action}>
-      Please confirm the emergency numbers for {area.name}
-      {others.length > 0 && ` and ${others.length} more`}.
+      {others.length > 0
+        ? t('Please confirm the emergency numbers for {city} and {count, plural, one {# more} other {# more}}.', {
+            city: area.name,
+            count: others.length,
+          })
+        : t('Please confirm the emergency numbers for {city}.', { city: area.name })}
     </Notice>
   );
 }
 
 export default function OverviewScreen(): ReactNode {
   return (
-    <AdminScreen title="Administration" back="/profile">
+    <AdminScreen title={t('Administration')} back="/profile">
       <Unconfirmed />
       <List>
-        <Row icon={peopleOutline} title="Staff" detail="Roles and duty regions" to="/admin/staff" />
-        <Row icon={earthOutline} title="Regions" detail="Map data and emergency numbers" to="/admin/regions" />
-        <Row icon={barChartOutline} title="Reports" detail="Waits, ratings and uncovered hours" to="/admin/report" />
-        <Row icon={documentTextOutline} title="Audit log" detail="Who changed what" to="/admin/audit-log" />
+        <Row icon={peopleOutline} title={t('Staff')} detail={t('Roles and duty regions')} to="/admin/staff" />
+        <Row
+          icon={earthOutline}
+          title={t('Regions')}
+          detail={t('Map data and emergency numbers')}
+          to="/admin/regions"
+        />
+        <Row
+          icon={barChartOutline}
+          title={t('Reports [statistics]')}
+          detail={t('Waits, ratings and uncovered hours')}
+          to="/admin/report"
+        />
+        <Row icon={documentTextOutline} title={t('Audit log')} detail={t('Who changed what')} to="/admin/audit-log" />
       </List>
       <OnDutyNow />
     </AdminScreen>

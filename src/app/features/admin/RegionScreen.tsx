@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { t } from '../../../contract/language/words.ts';
 import { countryName } from '../../../contract/regions.ts';
 import { ConfirmNumbers } from '../emergency/index.ts';
 import { useRegion } from '../regions/index.ts';
@@ -11,7 +12,7 @@ export default function RegionScreen(): ReactNode {
   const region = useRegion(id);
   return (
     <AdminScreen
-      title={region?.name ?? 'Region'}
+      title={region?.name ?? t('Region')}
       subtitle={region && `${countryName(region.countryCode)} · ${region.timezone}`}
       back="/admin/regions"
     >

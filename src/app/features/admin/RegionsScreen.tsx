@@ -1,6 +1,7 @@
 import { add, locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { emergencyApi } from '../../../contract/emergency.ts';
+import { t } from '../../../contract/language/words.ts';
 import { countryName, type Region } from '../../../contract/regions.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { useApi } from '../../runtime/queries.ts';
@@ -22,11 +23,11 @@ export default function RegionsScreen(): ReactNode {
   }
   const footer = (
     <Button icon={add} onClick={() => setIsAdding(true)}>
-      Add a region
+      {t('Add a region')}
     </Button>
   );
   return (
-    <AdminScreen title="Regions" footer={footer}>
+    <AdminScreen title={t('Regions')} footer={footer}>
       <Loaded from={areas}>
         {({ items }) => (
           <List>
@@ -36,14 +37,14 @@ export default function RegionsScreen(): ReactNode {
                 icon={locationOutline}
                 title={name}
                 detail={countryName(countryCode)}
-                end={!confirmed && <Badge tone="caution">Check numbers</Badge>}
+                end={!confirmed && <Badge tone="caution">{t('Check numbers [emergency phone numbers]')}</Badge>}
                 to={`/admin/regions/${id}`}
               />
             ))}
           </List>
         )}
       </Loaded>
-      <Sheet title="Add a region" isOpen={isAdding} onClose={() => setIsAdding(false)}>
+      <Sheet title={t('Add a region')} isOpen={isAdding} onClose={() => setIsAdding(false)}>
         <AddRegion onAdded={open} />
       </Sheet>
     </AdminScreen>

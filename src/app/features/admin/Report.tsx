@@ -1,6 +1,8 @@
-import { sum } from 'es-toolkit';
+import { round, sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import type { ServiceReport } from '../../../contract/admin.ts';
+import { formatDate, formatNumber } from '../../../contract/language/formats.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
 import { HOUR_MS, MINUTE_MS } from '../../../contract/values/time.ts';
 import { Card, Section } from '../../ui/layout/List.tsx';
@@ -8,17 +10,27 @@ import { type Column, Columns, evenTop } from './Columns.tsx';
 
 type Day = ServiceReport['days'][number];
 
+const inHours = (hours: number): string => t('{hours, number} h [short for hours]', { hours });
+const percent = (value: number): string => formatNumber(value / 100, { style: 'percent' });
+
 function hours(ms: number): string {
-  return `${(ms / HOUR_MS).toLocaleString('en', { maximumFractionDigits: ms < 10 * HOUR_MS ? 1 : 0 })} h`;
+  return inHours(round(ms / HOUR_MS, ms < 10 * HOUR_MS ? 1 : 0));
 }
 
 function byDay(days: Day[], measure: (day: Day) => [value: number, text: string]): Column[] {
   const format = (day: string, options: Intl.DateTimeFormatOptions): string =>
-    new Date(day).toLocaleDateString('en-GB', { timeZone: 'UTC', ...options });
+    formatDate(new Date(day), { timeZone: 'UTC', ...options });
   return days.map((each) => {
     const [value, text] = measure(each);
     const label = format(each.day, days.length > 7 ? { day: 'numeric' } : { weekday: 'short' });
-    return { label, value, description: `${format(each.day, { dateStyle: 'medium' })}: ${text}` };
+    return {
+      label,
+      value,
+      description: t('{day}: {value} [a column of a chart]', {
+        day: format(each.day, { dateStyle: 'medium' }),
+        value: text,
+      }),
+    };
   });
 }
 
@@ -37,18 +49,22 @@ function Figures({ figures }: { figures: Record<string, ReactNode> }): ReactNode
 
 function Waits({ chats, unanswered, medianWaitMs, days }: ServiceReport): ReactNode {
   const columns = byDay(days, ({ medianWaitMs: ms }) =>
-    ms === null ? [0, 'no chat accepted'] : [ms / MINUTE_MS, describeDuration(ms)],
+    ms === null ? [0, t('no chat accepted')] : [ms / MINUTE_MS, describeDuration(ms)],
   );
-  if (medianWaitMs === null) return <Figures figures={{ Chats: chats, 'Never accepted': unanswered }} />;
-  const usual = medianWaitMs < MINUTE_MS ? `${Math.round(medianWaitMs / 1000)} s` : describeDuration(medianWaitMs);
+  const counts = { [t('Chats')]: formatNumber(chats), [t('Never accepted [chats]')]: formatNumber(unanswered) };
+  if (medianWaitMs === null) return <Figures figures={counts} />;
+  const usual =
+    medianWaitMs < MINUTE_MS
+      ? t('{seconds} s [short for seconds]', { seconds: Math.round(medianWaitMs / 1000) })
+      : describeDuration(medianWaitMs);
   return (
     <>
-      <Figures figures={{ 'Median wait': usual, Chats: chats, 'Never accepted': unanswered }} />
+      <Figures figures={{ [t('Median wait')]: usual, ...counts }} />
       <Columns
-        title="Median wait by day"
+        title={t('Median wait by day')}
         columns={columns}
         top={evenTop(columns.map(({ value }) => value))}
-        format={(minutes) => `${minutes} min`}
+        format={(minutes) => t('{minutes} min', { minutes })}
       />
     </>
   );
@@ -56,17 +72,24 @@ function Waits({ chats, unanswered, medianWaitMs, days }: ServiceReport): ReactN
 
 function Ratings({ ratings }: ServiceReport): ReactNode {
   const count = sum(ratings);
-  if (count === 0) return <p className="soft">No chat was rated in this time.</p>;
+  if (count === 0) return <p className="soft">{t('No chat was rated in this time.')}</p>;
   const mean = sum(ratings.map((chats, index) => chats * (index + 1))) / count;
   const columns = ratings.map((value, index) => ({
     value,
     label: `${index + 1} ★`,
-    description: `Rated ${index + 1}: ${value} of ${count}`,
+    description: t('Rated {stars}: {chats} of {count}', { stars: index + 1, chats: value, count }),
   }));
   return (
     <>
-      <Figures figures={{ Average: `${mean.toFixed(1)} of 5`, Ratings: count }} />
-      <Columns title="Chats by rating" tone="good" columns={columns} top={evenTop(ratings)} format={String} />
+      <Figures
+        figures={{
+          [t('Average')]: t('{rating} of 5', {
+            rating: formatNumber(mean, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+          }),
+          [t('Ratings')]: formatNumber(count),
+        }}
+      />
+      <Columns title={t('Chats by rating')} tone="good" columns={columns} top={evenTop(ratings)} format={String} />
     </>
   );
 }
@@ -75,20 +98,33 @@ function Uncovered({ uncoveredMs, days, uncoveredByHour }: ServiceReport): React
   const daily = byDay(days, (day) => [day.uncoveredMs / HOUR_MS, hours(day.uncoveredMs)]);
   const hourly = uncoveredByHour.map((share, hour) => {
     const label = String(hour).padStart(2, '0');
-    return { label, value: share * 100, description: `From ${label}:00: ${Math.round(share * 100)}%` };
+    return {
+      label,
+      value: share * 100,
+      description: t('From {time}: {share} [of an hour, with nobody on duty]', {
+        time: `${label}:00`,
+        share: percent(share * 100),
+      }),
+    };
   });
   return (
     <>
-      <Figures figures={{ 'With nobody on duty': hours(uncoveredMs) }} />
-      <Columns title="By day" tone="caution" columns={daily} top={24} format={(value) => `${value} h`} />
-      <Columns title="By hour of the day" tone="caution" columns={hourly} top={100} format={(value) => `${value}%`} />
+      <Figures figures={{ [t('With nobody on duty')]: hours(uncoveredMs) }} />
+      <Columns title={t('By day [for each day]')} tone="caution" columns={daily} top={24} format={inHours} />
+      <Columns title={t('By hour of the day')} tone="caution" columns={hourly} top={100} format={percent} />
     </>
   );
 }
 
+const PARTS = [
+  [msg('Waiting times'), Waits],
+  [msg('Ratings'), Ratings],
+  [msg('Uncovered hours [with nobody on duty]'), Uncovered],
+] as const;
+
 export function Report({ report }: { report: ServiceReport }): ReactNode {
-  return Object.entries({ 'Waiting times': Waits, Ratings, 'Uncovered hours': Uncovered }).map(([title, Part]) => (
-    <Section key={title} title={title}>
+  return PARTS.map(([title, Part]) => (
+    <Section key={title()} title={title()}>
       <Card>
         <Part {...report} />
       </Card>

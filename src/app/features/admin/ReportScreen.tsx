@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { adminApi } from '../../../contract/admin.ts';
 import { CHAT_CATEGORIES, type ChatCategory } from '../../../contract/chat.ts';
+import { msg, t, type Words } from '../../../contract/language/words.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { Chip, Chips } from '../../ui/controls/Chips.tsx';
 import { Loaded } from '../../ui/feedback/States.tsx';
@@ -9,8 +10,12 @@ import { useRegionId, useRegions } from '../regions/index.ts';
 import { AdminScreen } from './AdminScreen.tsx';
 import { Report } from './Report.tsx';
 
-const QUEUES: Record<ChatCategory, string> = { local: 'Local advice', medical: 'Medical', roadside: 'Roadside' };
-const PERIODS = { 7: 'Last 7 days', 30: 'Last 30 days', 90: 'Last 90 days' };
+const QUEUES: Record<ChatCategory, Words> = {
+  local: msg('Local advice'),
+  medical: msg('Medical'),
+  roadside: msg('Roadside'),
+};
+const PERIODS = { 7: msg('Last 7 days'), 30: msg('Last 30 days'), 90: msg('Last 90 days') };
 
 export default function ReportScreen(): ReactNode {
   const regionNames = Object.fromEntries(useRegions().data?.map(({ id, name }) => [id, name]) ?? []);
@@ -19,16 +24,19 @@ export default function ReportScreen(): ReactNode {
   const [days, setDays] = useState('7');
   const report = useApi(adminApi.report, { params: { id }, query: { category, days } });
   return (
-    <AdminScreen title="Reports" subtitle={regionNames[id] && `In ${regionNames[id]} time`}>
+    <AdminScreen
+      title={t('Reports [statistics]')}
+      subtitle={regionNames[id] && t('In {city} time', { city: regionNames[id] })}
+    >
       <div className="stack">
         <div className="report-choices">
-          <Select label="Region" options={regionNames} value={id} onChange={setId} />
-          <Select<string> label="Period" options={PERIODS} value={days} onChange={setDays} />
+          <Select label={t('Region')} options={regionNames} value={id} onChange={setId} />
+          <Select<string> label={t('Period [of time]')} options={PERIODS} value={days} onChange={setDays} />
         </div>
-        <Chips label="Queue">
+        <Chips label={t('Queue')}>
           {CHAT_CATEGORIES.map((each) => (
             <Chip key={each} isOn={each === category} onChange={() => setCategory(each)}>
-              {QUEUES[each]}
+              {QUEUES[each]()}
             </Chip>
           ))}
         </Chips>

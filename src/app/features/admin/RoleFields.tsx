@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isStaff, ROLE_NAMES, type User } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Switch } from '../../ui/forms/Form.tsx';
 import { Select } from '../../ui/forms/Select.tsx';
 import { useRegionId, useRegions } from '../regions/index.ts';
@@ -22,10 +23,10 @@ export function RoleFields({ appointment, onChange, isOwn }: RoleFieldsProps): R
   }
   return (
     <>
-      <Select label="Role" options={ROLE_NAMES} value={appointment.role} onChange={(role) => change({ role })} />
+      <Select label={t('Role')} options={ROLE_NAMES} value={appointment.role} onChange={(role) => change({ role })} />
       {appointment.dutyRegionId !== null && (
         <Select
-          label="Duty region"
+          label={t('Duty region')}
           options={regionNames}
           value={appointment.dutyRegionId}
           onChange={(dutyRegionId) => change({ dutyRegionId })}
@@ -33,8 +34,8 @@ export function RoleFields({ appointment, onChange, isOwn }: RoleFieldsProps): R
       )}
       {!isOwn && (
         <Switch
-          label="Administrator"
-          detail="Manages regions and staff, and reads no chats."
+          label={t('Administrator')}
+          detail={t('Manages regions and staff, and reads no chats.')}
           checked={appointment.admin}
           onChange={(admin) => change({ admin })}
         />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { isStaff, type User } from '../../../contract/account.ts';
 import { adminApi, type StaffChanges } from '../../../contract/admin.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
@@ -29,21 +30,23 @@ export function RoleForm({ member, onDone }: { member: User; onDone(): void }): 
 
   return (
     <>
-      <p className="soft">{member.email}</p>
+      <p className="soft">
+        <bdi dir="ltr">{member.email}</bdi>
+      </p>
       <RoleFields appointment={appointment} onChange={setAppointment} isOwn={isMe} />
       {!isStaff(appointment) && !appointment.admin && (
-        <Notice>To come back to the staff, they will need an invitation.</Notice>
+        <Notice>{t('To come back to the staff, they will need an invitation.')}</Notice>
       )}
       {isMoving && (
-        <Notice tone="caution">Their shift ends at once, and their open work goes back to the queue.</Notice>
+        <Notice tone="caution">{t('Their shift ends at once, and their open work goes back to the queue.')}</Notice>
       )}
       <Failure error={save.error} />
       <Button busy={save.isBusy} onClick={() => save.run(appointment)}>
-        Save
+        {t('Save')}
       </Button>
       {member.available && !isMoving && (
         <Button look="quiet" disabled={save.isBusy} onClick={() => save.run({ available: false })}>
-          End their shift and return their chats
+          {t('End their shift and return their chats')}
         </Button>
       )}
     </>

@@ -3,6 +3,7 @@ import { personAddOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { ROLE_NAMES, type User } from '../../../contract/account.ts';
 import { adminApi } from '../../../contract/admin.ts';
+import { t } from '../../../contract/language/words.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { useEvent } from '../../runtime/context.ts';
 import { usePages } from '../../runtime/queries.ts';
@@ -21,11 +22,22 @@ function StaffRow({ member, onClick }: { member: User; onClick(): void }): React
   const { displayName, role, email, admin, available } = member;
   const badges = (admin || available) && (
     <>
-      {available && <Badge tone="good">On duty</Badge>}
-      {admin && <Badge tone="info">Administrator</Badge>}
+      {available && <Badge tone="good">{t('On duty')}</Badge>}
+      {admin && <Badge tone="info">{t('Administrator')}</Badge>}
     </>
   );
-  return <Row title={displayName} detail={`${ROLE_NAMES[role]()} · ${email}`} end={badges} onClick={onClick} />;
+  return (
+    <Row
+      title={displayName}
+      detail={
+        <>
+          {ROLE_NAMES[role]()} · <bdi dir="ltr">{email}</bdi>
+        </>
+      }
+      end={badges}
+      onClick={onClick}
+    />
+  );
 }
 
 export default function StaffListScreen(): ReactNode {
@@ -36,16 +48,16 @@ export default function StaffListScreen(): ReactNode {
   const onClose = (): void => setEditing(undefined);
   const footer = (
     <Button icon={personAddOutline} onClick={() => setEditing('new')}>
-      Invite staff
+      {t('Invite staff')}
     </Button>
   );
   return (
-    <AdminScreen title="Staff" footer={footer}>
+    <AdminScreen title={t('Staff')} footer={footer}>
       <OpenInvitations />
       <Loaded from={staff}>
         {(members) =>
           Object.entries(groupBy(members, ({ dutyRegionId }) => dutyRegionId ?? '')).map(([regionId, some]) => (
-            <Section key={regionId} title={regions?.find(({ id }) => id === regionId)?.name ?? 'No duty region'}>
+            <Section key={regionId} title={regions?.find(({ id }) => id === regionId)?.name ?? t('No duty region')}>
               <List>
                 {some.map((member) => (
                   <StaffRow key={member.id} member={member} onClick={() => setEditing(member)} />
@@ -57,7 +69,7 @@ export default function StaffListScreen(): ReactNode {
       </Loaded>
       <ShowMore of={staff} />
       <Sheet
-        title={typeof editing === 'object' ? editing.displayName : 'Invite staff'}
+        title={typeof editing === 'object' ? editing.displayName : t('Invite staff')}
         isOpen={editing !== undefined}
         onClose={onClose}
       >

@@ -1,4 +1,5 @@
 .duty .row-detail,
+.invitations .row-detail,
 .duty-person,
 .audit-subject {
   display: block;

@@ -1,5 +1,6 @@
 import { arrowUndoOutline, trashOutline } from 'ionicons/icons';
 import { type ComponentProps, type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure } from '../../ui/feedback/Notice.tsx';
@@ -44,14 +45,14 @@ export function EditorScreen<Values>({
 
   const footer = (
     <>
-      <Failure error={isRefused ? 'Not saved yet. Correct the marked fields.' : failure} />
+      <Failure error={isRefused ? t('Not saved yet. Correct the marked fields.') : failure} />
       <div className="editor-buttons">{buttons}</div>
     </>
   );
   return (
     <Screen
-      title={`${isNew ? 'New' : 'Edit'} ${kind.noun}`}
-      subtitle={isChanged ? 'Not saved yet' : subtitle}
+      title={isNew ? kind.texts.create() : kind.texts.edit()}
+      subtitle={isChanged ? t('Not saved yet') : subtitle}
       back={kind.listPath}
       contentRef={content}
       toolbar={editor.data && toolbar}
@@ -64,12 +65,12 @@ export function EditorScreen<Values>({
             <div className="cluster">
               {isChanged && (
                 <Button look="quiet" icon={arrowUndoOutline} onClick={() => setAsking('discard')}>
-                  Discard changes
+                  {t('Discard changes')}
                 </Button>
               )}
               {!isNew && (
                 <Button look="quiet" icon={trashOutline} onClick={() => setAsking('delete')}>
-                  Delete {kind.noun}
+                  {kind.texts.remove()}
                 </Button>
               )}
             </div>
@@ -78,22 +79,22 @@ export function EditorScreen<Values>({
       </Loaded>
       <ObstacleSheet editor={editor} />
       <Confirm
-        title="Discard your changes?"
-        action="Discard"
+        title={t('Discard your changes?')}
+        action={t('Discard')}
         isOpen={asking === 'discard'}
         onClose={close}
         onConfirm={async () => editor.discard()}
       >
-        What you typed since the last save is lost.
+        {t('What you typed since the last save is lost.')}
       </Confirm>
       <Confirm
-        title={`Delete this ${kind.noun}?`}
-        action="Delete"
+        title={kind.texts.askToRemove()}
+        action={t('Delete')}
         isOpen={asking === 'delete'}
         onClose={close}
         onConfirm={editor.remove}
       >
-        Travellers will no longer see it. This cannot be undone.
+        {t('Travellers will no longer see it. This cannot be undone.')}
       </Confirm>
     </Screen>
   );
@@ -129,14 +130,14 @@ interface TextProps<Values> extends Pick<ComponentProps<'input'>, 'type' | 'plac
 
 export function Text<Values>({ editor, name, hint, rows, areaRef, ...rest }: TextProps<Values>): ReactNode {
   const typing = {
-    dir: 'auto',
+    dir: rest.type === 'tel' || rest.type === 'url' ? 'ltr' : 'auto',
     autoComplete: 'off',
     value: String(editor.data?.[name] ?? ''),
     onChange: ({ target }: { target: { value: string } }) => editor.change({ [name]: target.value } as Partial<Values>),
     ...rest,
   };
   return (
-    <Field label={editor.kind.labels[name]} hint={hint} error={editor.errorOf(name)}>
+    <Field label={editor.kind.labels[name]()} hint={hint} error={editor.errorOf(name)}>
       {(control) =>
         rows ? <textarea ref={areaRef} rows={rows} {...control} {...typing} /> : <input {...control} {...typing} />
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FACILITIES, FACILITY_LABELS } from '../../../contract/explore/facilities.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Select } from '../../ui/forms/Select.tsx';
 import type { Editor } from './editor.ts';
 import type { ListingValues } from './kinds.ts';
@@ -15,8 +16,8 @@ export function FacilityFields({
   return FACILITIES.filter((name) => name !== 'emergency' || isForCare).map((name) => (
     <Select<string>
       key={name}
-      label={editor.kind.labels[name]}
-      options={{ '': 'Not known', ...FACILITY_LABELS[name] }}
+      label={editor.kind.labels[name]()}
+      options={{ '': t('Not known'), ...FACILITY_LABELS[name] }}
       value={values[name]}
       onChange={(value) => editor.change({ [name]: value })}
     />

@@ -1,5 +1,6 @@
 import { lockClosedOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Empty, Loaded } from '../../ui/feedback/States.tsx';
@@ -17,8 +18,8 @@ export function ForEditors({ title, children }: { title: string; children: (regi
     <Screen title={title} back="/">
       <Loaded from={regions}>
         {() => (
-          <Empty icon={lockClosedOutline} title="For content editors">
-            An administrator can make you an editor and set your duty region.
+          <Empty icon={lockClosedOutline} title={t('For content editors')}>
+            {t('An administrator can make you an editor and set your duty region.')}
           </Empty>
         )}
       </Loaded>

@@ -5,6 +5,7 @@ import { flushSync } from 'react-dom';
 import { useParams } from 'react-router-dom';
 import { listingTitle } from '../../../contract/explore/types.ts';
 import { type Business, type GuideStatus, listingPath } from '../../../contract/explore.ts';
+import { t } from '../../../contract/language/words.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Chip, Chips } from '../../ui/controls/Chips.tsx';
@@ -15,7 +16,7 @@ import { type Editor, NEW, useEditor } from './editor.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { GuideImages, GuidePlaces, PlacePicker } from './GuideParts.tsx';
 import { GUIDE, type GuideValues } from './kinds.ts';
-import { applyMarkup, FORMATS, imageOf, linkTo, type Markup } from './markdown.ts';
+import { applyMarkup, formats, imageOf, linkTo, type Markup } from './markdown.ts';
 
 interface PartProps {
   values: GuideValues;
@@ -44,17 +45,17 @@ function GuideForm({ editor, values, regionId }: PartProps & { editor: Editor<Gu
     <>
       <div className="form">
         <Text editor={editor} name="title" />
-        <Text editor={editor} name="summary" rows={2} hint="One or two sentences, shown in Explore." />
+        <Text editor={editor} name="summary" rows={2} hint={t('One or two sentences, shown in Explore.')} />
         <div>
           <Text editor={editor} name="body" rows={12} areaRef={area} />
-          <fieldset className="editor-formats" aria-label="Format the text">
-            {Object.entries(FORMATS).map(([name, markup]) => (
+          <fieldset className="editor-formats" aria-label={t('Format the text')}>
+            {Object.entries(formats()).map(([name, markup]) => (
               <Button key={name} small look="quiet" onClick={() => format(markup)}>
-                {name}
+                {markup.label}
               </Button>
             ))}
             <Button small look="quiet" onClick={() => setPicking('link')}>
-              Place link
+              {t('Place link [a link to a place]')}
             </Button>
           </fieldset>
         </div>
@@ -76,7 +77,7 @@ function GuidePreview({ values, regionId }: PartProps): ReactNode {
     <>
       <div className="stack guide-heading">
         {values.imageUrls[0] && <GuidePicture url={values.imageUrls[0]} />}
-        <h2 dir="auto">{values.title || 'Untitled guide'}</h2>
+        <h2 dir="auto">{values.title || t('Untitled guide')}</h2>
         {values.summary !== '' && <p dir="auto">{values.summary}</p>}
       </div>
       <Suspense fallback={<Loading />}>
@@ -101,27 +102,27 @@ function GuideEditor({ region, id }: { region: Region; id: string }): ReactNode 
   const buttons = (
     <>
       <Button look="outline" disabled={editor.isSaving} onClick={() => save(isPublished ? 'draft' : undefined)}>
-        {isPublished ? 'Unpublish' : 'Save draft'}
+        {isPublished ? t('Unpublish') : t('Save draft')}
       </Button>
       <Button busy={editor.isSaving} onClick={() => save(isPublished ? undefined : 'published')}>
-        {isPublished ? 'Save' : 'Publish'}
+        {isPublished ? t('Save') : t('Publish')}
       </Button>
     </>
   );
   const toolbar = (
-    <Chips label="View">
+    <Chips label={t('View [noun]')}>
       <Chip icon={createOutline} isOn={!isPreview} onChange={() => setIsPreview(false)}>
-        Write
+        {t('Write')}
       </Chip>
       <Chip icon={eyeOutline} isOn={isPreview} onChange={() => setIsPreview(true)}>
-        Preview
+        {t('Preview')}
       </Chip>
     </Chips>
   );
   return (
     <EditorScreen
       editor={editor}
-      subtitle={isPublished ? 'Published' : 'Draft'}
+      subtitle={isPublished ? t('Published') : t('Draft')}
       toolbar={toolbar}
       view={isPreview ? 'preview' : 'write'}
       buttons={buttons}
@@ -139,5 +140,9 @@ function GuideEditor({ region, id }: { region: Region; id: string }): ReactNode 
 
 export default function GuideEditorScreen(): ReactNode {
   const { id = NEW } = useParams();
-  return <ForEditors title="Guide">{(region) => <GuideEditor key={id} region={region} id={id} />}</ForEditors>;
+  return (
+    <ForEditors title={t('Guide [an article]')}>
+      {(region) => <GuideEditor key={id} region={region} id={id} />}
+    </ForEditors>
+  );
 }

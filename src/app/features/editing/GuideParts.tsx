@@ -1,6 +1,8 @@
 import { add, close, enterOutline, imageOutline, starOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { listingTitle } from '../../../contract/explore/types.ts';
 import { type Business, MAX_GUIDE_IMAGES } from '../../../contract/explore.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button, IconButton } from '../../ui/controls/Button.tsx';
@@ -42,34 +44,38 @@ export function GuideImages({ editor, urls, onInsert }: GuideImagesProps): React
       disabled={isWaiting || urls.length >= MAX_GUIDE_IMAGES}
       onClick={pick.run}
     >
-      Add an image
+      {t('Add an image')}
     </Button>
   );
   return (
-    <Section title="Images" action={addButton}>
+    <Section title={t('Images')} action={addButton}>
       <UploadState upload={picture} />
       <Failure error={pick.error ?? editor.errorOf('imageUrls')} />
-      <p className="soft">The first is the cover. Those that you don’t place in the text follow it.</p>
+      <p className="soft">{t('The first is the cover. Those that you don’t place in the text follow it.')}</p>
       <div className="editor-images">
         {urls.map((url, index) => (
           <figure key={url}>
-            <GuidePicture url={url} alt={`Image ${index + 1}`} />
+            <GuidePicture url={url} alt={t('Image {number}', { number: index + 1 })} />
             <figcaption>
               {index === 0 ? (
-                <b>Cover</b>
+                <b>{t('Cover [the first image]')}</b>
               ) : (
                 <IconButton
                   icon={starOutline}
-                  label={`Make image ${index + 1} the cover`}
+                  label={t('Make image {number} the cover', { number: index + 1 })}
                   onClick={() => editor.change({ imageUrls: [url, ...others(url)] })}
                 />
               )}
               <IconButton
                 icon={enterOutline}
-                label={`Place image ${index + 1} in the text`}
+                label={t('Place image {number} in the text', { number: index + 1 })}
                 onClick={() => onInsert(url)}
               />
-              <IconButton icon={trashOutline} label={`Remove image ${index + 1}`} onClick={() => remove(url)} />
+              <IconButton
+                icon={trashOutline}
+                label={t('Remove image {number}', { number: index + 1 })}
+                onClick={() => remove(url)}
+              />
             </figcaption>
           </figure>
         ))}
@@ -87,8 +93,8 @@ interface PlacePickerProps {
 export function PlacePicker({ regionId, onPick, onClose }: PlacePickerProps): ReactNode {
   const [q, setQ] = useState('');
   return (
-    <Sheet title="Choose a place" isOpen onClose={onClose}>
-      <SearchBox label="Find a listing" value={q} onChange={setQ} />
+    <Sheet title={t('Choose a place')} isOpen onClose={onClose}>
+      <SearchBox label={t('Find a listing')} value={q} onChange={setQ} />
       <div className="editor-picker stack">
         <ListingFinder regionId={regionId} q={q}>
           {(listing) => <ListingRow key={listing.id} listing={listing} onClick={() => onPick(listing)} />}
@@ -111,22 +117,22 @@ export function GuidePlaces({ regionId, ids, editing }: GuidePlacesProps): React
   if (!editing && listings.length === 0) return null;
   const addButton = editing && (
     <Button small look="quiet" icon={add} onClick={editing.onAdd}>
-      Add a place
+      {t('Add a place')}
     </Button>
   );
-  const removeButton = ({ id, name, type }: Business): ReactNode =>
+  const removeButton = (listing: Business): ReactNode =>
     editing && (
       <IconButton
         icon={close}
-        label={`Remove ${name || type}`}
-        onClick={() => editing.editor.change({ businessIds: ids.filter((each) => each !== id) })}
+        label={t('Remove {name}', { name: listingTitle(listing) })}
+        onClick={() => editing.editor.change({ businessIds: ids.filter((each) => each !== listing.id) })}
       />
     );
   return (
-    <Section title="Places" action={addButton}>
+    <Section title={t('Places')} action={addButton}>
       <Failure error={editing?.editor.errorOf('businessIds')} />
       {listings.length === 0 ? (
-        <p className="soft">Places that you add are listed under the guide.</p>
+        <p className="soft">{t('Places that you add are listed under the guide.')}</p>
       ) : (
         <List>
           {listings.map((listing) => (

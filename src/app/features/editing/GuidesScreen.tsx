@@ -1,6 +1,7 @@
 import { add, bookOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { editingApi } from '../../../contract/editing.ts';
+import { t } from '../../../contract/language/words.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { useApi } from '../../runtime/queries.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -16,16 +17,16 @@ function Guides({ region }: { region: Region }): ReactNode {
   const guides = useApi(editingApi.listGuides, { params: { id: region.id } }, { live: true, save: 'private' });
   const footer = (
     <Button icon={add} to={`${GUIDE.listPath}/${NEW}`}>
-      New guide
+      {t('New guide')}
     </Button>
   );
   return (
-    <Screen title="Guides" subtitle={region.name} back="/staff" footer={footer}>
+    <Screen title={t('Guides')} subtitle={region.name} back="/staff" footer={footer}>
       <Loaded from={guides}>
         {({ items }) =>
           items.length === 0 ? (
-            <Empty icon={bookOutline} title="No guides yet">
-              Write what you would tell a friend who is visiting {region.name}.
+            <Empty icon={bookOutline} title={t('No guides yet')}>
+              {t('Write what you would tell a friend who is visiting {city}.', { city: region.name })}
             </Empty>
           ) : (
             <List>
@@ -34,8 +35,10 @@ function Guides({ region }: { region: Region }): ReactNode {
                   key={id}
                   icon={bookOutline}
                   title={title}
-                  detail={summary}
-                  end={status === 'published' ? <Badge tone="good">Published</Badge> : <Badge>Draft</Badge>}
+                  detail={summary && <bdi>{summary}</bdi>}
+                  end={
+                    status === 'published' ? <Badge tone="good">{t('Published')}</Badge> : <Badge>{t('Draft')}</Badge>
+                  }
                   to={`${GUIDE.listPath}/${encodeURIComponent(id)}`}
                 />
               ))}
@@ -48,5 +51,5 @@ function Guides({ region }: { region: Region }): ReactNode {
 }
 
 export default function GuidesScreen(): ReactNode {
-  return <ForEditors title="Guides">{(region) => <Guides region={region} />}</ForEditors>;
+  return <ForEditors title={t('Guides')}>{(region) => <Guides region={region} />}</ForEditors>;
 }

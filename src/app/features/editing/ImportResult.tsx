@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import type { ImportReport, RowRemark } from '../../../contract/editing.ts';
 import { typeLabel } from '../../../contract/explore/types.ts';
 import { formatPosition } from '../../../contract/geo.ts';
+import { formatList, formatNumber } from '../../../contract/language/formats.ts';
+import { currentVoice, t, type Words } from '../../../contract/language/words.ts';
 import { Badge } from '../../ui/feedback/Notice.tsx';
 import { List, Row, Section, ShowMore } from '../../ui/layout/List.tsx';
 import { CATEGORY_ICONS } from '../explore/index.ts';
@@ -19,7 +21,7 @@ function Remarks({ title, remarks }: { title: string; remarks: RowRemark[] }): R
         {shown.map(({ where, name, reason }, index) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: places may share a line, and the list never changes
           <li key={index} className="row">
-            <b dir="auto">{name ? `${where}: ${name}` : where}</b>
+            <b>{name ? t('{row}: {name} [a row of a file]', { row: where, name }) : where}</b>
             <span className="soft">{reason}</span>
           </li>
         ))}
@@ -32,18 +34,30 @@ function Remarks({ title, remarks }: { title: string; remarks: RowRemark[] }): R
 }
 
 function describeChanges(fields: string[]): string {
-  const labels: Record<string, string> = LISTING.labels;
-  const names = fields.map((field) => (labels[field] ?? LISTING.labels.position).toLowerCase());
-  return `Changes ${[...new Set(names)].join(', ')}`;
+  const labels: Record<string, Words> = LISTING.labels;
+  const names = fields.map((field) => (labels[field] ?? LISTING.labels.position)());
+  const list = formatList([...new Set(names)], 'unit');
+  // Only English is known to write these labels in lower case within a sentence.
+  return t('Changes {fields} [a row changes these fields of a listing]', {
+    fields: currentVoice().language === 'en' ? list.toLowerCase() : list,
+  });
+}
+
+function Facts(row: ImportReport['preview'][number]): ReactNode {
+  return (
+    <>
+      {typeLabel(row)} · <bdi dir="ltr">{[formatPosition(row), row.hours, row.phone].filter(Boolean).join(' · ')}</bdi>
+    </>
+  );
 }
 
 export function ImportResult({ report }: { report: ImportReport }): ReactNode {
   const { dryRun, added, updated, unchanged, skipped, problems, preview } = report;
   const counts = [
-    [dryRun ? 'To add' : 'Added', added],
-    [dryRun ? 'To update' : 'Updated', updated],
-    ['Unchanged', unchanged],
-    ['Skipped', skipped],
+    [dryRun ? t('To add [heading of a number of rows]') : t('Added [heading of a number of rows]'), added],
+    [dryRun ? t('To update [heading of a number of rows]') : t('Updated [heading of a number of rows]'), updated],
+    [t('Unchanged [heading of a number of rows]'), unchanged],
+    [t('Skipped [heading of a number of rows]'), skipped],
   ] as const;
   return (
     <>
@@ -51,29 +65,43 @@ export function ImportResult({ report }: { report: ImportReport }): ReactNode {
         {counts.map(([label, count]) => (
           <div key={label}>
             <dt className="soft">{label}</dt>
-            <dd>{count.toLocaleString('en')}</dd>
+            <dd>{formatNumber(count)}</dd>
           </div>
         ))}
       </dl>
       <Remarks
-        title={problems.length < skipped ? `The first ${problems.length} skipped rows` : 'Skipped rows'}
+        title={
+          problems.length < skipped
+            ? t('{count, plural, one {The first skipped row} other {The first # skipped rows}}', {
+                count: problems.length,
+              })
+            : t('Skipped rows')
+        }
         remarks={problems}
       />
-      <Remarks title="Worth checking" remarks={report.warnings} />
+      <Remarks title={t('Worth checking')} remarks={report.warnings} />
       {dryRun && preview.length > 0 && (
-        <Section title={preview.length < added + updated ? `Preview of the first ${preview.length}` : 'Preview'}>
+        <Section
+          title={
+            preview.length < added + updated
+              ? t('Preview of the first {count} [rows]', { count: preview.length })
+              : t('Preview')
+          }
+        >
           <List>
             {preview.map((row) => (
               <Row
                 key={`${row.where} ${row.name} ${formatPosition(row)}`}
                 icon={CATEGORY_ICONS[row.category]}
                 title={row.name}
-                detail={
-                  row.outcome === 'updated'
-                    ? describeChanges(row.changes)
-                    : [typeLabel(row), formatPosition(row), row.hours, row.phone].filter(Boolean).join(' · ')
+                detail={row.outcome === 'updated' ? describeChanges(row.changes) : <Facts {...row} />}
+                end={
+                  row.outcome === 'added' ? (
+                    <Badge tone="good">{t('New [a listing]')}</Badge>
+                  ) : (
+                    <Badge tone="info">{t('Update [noun: a changed listing]')}</Badge>
+                  )
                 }
-                end={row.outcome === 'added' ? <Badge tone="good">New</Badge> : <Badge tone="info">Update</Badge>}
               />
             ))}
           </List>

@@ -11,11 +11,13 @@ import {
   rowsSaved,
 } from '../../../contract/editing.ts';
 import { LISTING_CATEGORY_LABELS, ListingCategory } from '../../../contract/explore.ts';
+import { formatList } from '../../../contract/language/formats.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
-import { countOf } from '../../../contract/values/text.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEvent, useServices, useSession } from '../../runtime/context.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { FileButton } from '../../ui/controls/FileButton.tsx';
 import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
@@ -29,7 +31,9 @@ import { refreshCatalogue } from '../explore/index.ts';
 import { ForEditors } from './ForEditors.tsx';
 import { ImportResult } from './ImportResult.tsx';
 
-const TITLE = 'Import and export';
+const TITLE = msg('Import and export');
+const NEEDED_COLUMNS = ['name', 'lat', 'lon'];
+const OPTIONAL_COLUMNS = ['id', 'category', 'type', 'hours', 'phone', 'website', 'address', 'description'];
 
 interface Chosen extends Partial<Omit<ImportOptions, 'dryRun'>> {
   file: File;
@@ -46,24 +50,34 @@ function Introduction({ region }: { region: Region }): ReactNode {
   });
   return (
     <>
-      <Section title="Import">
+      <Section title={t('Import [heading]')}>
         <Card>
           <p>
-            Add many places at once from a CSV, Excel, KML, GPX or GeoJSON file. You see a preview before anything is
-            saved.
+            {t(
+              'Add many places at once from a CSV, Excel, KML, GPX or GeoJSON file. You see a preview before anything is saved.',
+            )}
           </p>
           <p className="soft">
-            A spreadsheet needs the columns <b>name</b>, <b>lat</b> and <b>lon</b>, or a map’s link in place of those
-            two. It may also have id, category, type, hours, phone, website, address and description.
+            {withPart(
+              t(
+                'A spreadsheet needs the columns {needed}, or a map’s link in place of those two. It may also have {optional}. [those two: lat and lon]',
+                { needed: PART, optional: formatList(OPTIONAL_COLUMNS) },
+              ),
+              <b>{formatList(NEEDED_COLUMNS)}</b>,
+            )}
           </p>
         </Card>
       </Section>
-      <Section title="Export">
+      <Section title={t('Export [heading]')}>
         <Card>
-          <p>All of {region.name}’s listings, for a spreadsheet. Change them there, then import the file again.</p>
+          <p>
+            {t('All of {city}’s listings, for a spreadsheet. Change them there, then import the file again.', {
+              city: region.name,
+            })}
+          </p>
           <Failure error={download.error} />
           <Button look="outline" icon={downloadOutline} busy={download.isBusy} onClick={download.run}>
-            Export as CSV
+            {t('Export as CSV')}
           </Button>
         </Card>
       </Section>
@@ -74,8 +88,8 @@ function Introduction({ region }: { region: Region }): ReactNode {
 function Saving(): ReactNode {
   const [rows, setRows] = useState<RowsSaved>();
   useEvent(rowsSaved, setRows);
-  if (!rows) return <Progress label="Starting the import…" max={1} />;
-  const label = `Saved ${rows.saved.toLocaleString('en')} of ${rows.total.toLocaleString('en')}`;
+  if (!rows) return <Progress label={t('Starting the import…')} max={1} />;
+  const label = t('Saved {saved, number} of {total, number} [rows]', rows);
   return <Progress label={label} value={rows.saved} max={rows.total} />;
 }
 
@@ -92,7 +106,10 @@ function Transfer({ region }: { region: Region }): ReactNode {
     signal?: AbortSignal,
   ): Promise<ImportReport> {
     if (file.size > MAX_LISTING_FILE_BYTES) {
-      throw invalid('file', `The file is larger than the limit of ${MAX_LISTING_FILE_BYTES / 1e6} MB.`);
+      throw invalid(
+        'file',
+        msg('The file is larger than the limit of {megabytes} MB.', { megabytes: MAX_LISTING_FILE_BYTES / 1e6 }),
+      );
     }
     const query = { dryRun, category, encoding, overwrite };
     return session.api(editingApi.importListings, { params: { id: region.id }, query, file, signal });
@@ -107,11 +124,13 @@ function Transfer({ region }: { region: Region }): ReactNode {
   const save = useAction(async (what: Chosen) => {
     setTried(what);
     const report = await send(what, false).catch((error: unknown) => {
-      tellIfGone('The import broke off. Import the file again to add the rest.');
+      tellIfGone(t('The import broke off. Import the file again to add the rest.'));
       throw error;
     });
     setDone(report);
-    tellIfGone(`Imported ${countOf(report.added + report.updated, 'listing')}.`);
+    tellIfGone(
+      t('Imported {count, plural, one {# listing} other {# listings}}.', { count: report.added + report.updated }),
+    );
     setChosen(undefined);
     void refreshCatalogue(session, region.id);
   });
@@ -124,9 +143,9 @@ function Transfer({ region }: { region: Region }): ReactNode {
   const count = (preview.data?.added ?? 0) + (preview.data?.updated ?? 0);
   const saveError = chosen && chosen.pickedAt === tried?.pickedAt ? save.error : undefined;
   // Rows are saved in batches, so an import that broke off may have saved some.
-  const untouched = preview.data && count === 0 ? 'It adds and changes nothing.' : 'Nothing is saved yet.';
-  const broken = 'Some rows may be saved already. Importing again adds only the rest.';
-  const status = save.isBusy ? 'Importing…' : saveError ? broken : untouched;
+  const untouched = preview.data && count === 0 ? t('It adds and changes nothing.') : t('Nothing is saved yet.');
+  const broken = t('Some rows may be saved already. Importing again adds only the rest.');
+  const status = save.isBusy ? t('Importing…') : saveError ? broken : untouched;
   const isMisread = preview.error instanceof Problem && preview.error.code === 'bad_encoding';
   const footer = (
     <>
@@ -134,17 +153,17 @@ function Transfer({ region }: { region: Region }): ReactNode {
       {save.isBusy && <Saving />}
       {chosen && count > 0 ? (
         <Button disabled={save.isBusy} onClick={() => save.run(chosen)}>
-          Import {countOf(count, 'listing')}
+          {t('Import {count, plural, one {# listing} other {# listings}}', { count })}
         </Button>
       ) : (
         <FileButton icon={documentOutline} onPick={choose}>
-          {chosen || done ? 'Choose another file' : 'Choose a file'}
+          {chosen || done ? t('Choose another file') : t('Choose a file')}
         </FileButton>
       )}
     </>
   );
   return (
-    <Screen title={TITLE} subtitle={region.name} back="/staff" footer={footer}>
+    <Screen title={TITLE()} subtitle={region.name} back="/staff" footer={footer}>
       {!chosen && !done && <Introduction region={region} />}
       {chosen && (
         <fieldset className="editor-form" disabled={save.isBusy}>
@@ -152,7 +171,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
             icon={documentOutline}
             action={
               <Button small look="quiet" onClick={() => setChosen(undefined)}>
-                Cancel
+                {t('Cancel')}
               </Button>
             }
           >
@@ -163,7 +182,7 @@ function Transfer({ region }: { region: Region }): ReactNode {
           <Failure error={preview.error} />
           {(isMisread || chosen.encoding) && (
             <Select
-              label="Text encoding"
+              label={t('Text encoding')}
               options={FILE_ENCODINGS}
               value={chosen.encoding ?? 'utf-8'}
               onChange={(encoding) => setChosen({ ...chosen, encoding })}
@@ -171,18 +190,18 @@ function Transfer({ region }: { region: Region }): ReactNode {
           )}
           {(Boolean(preview.data?.heldBack) || chosen.overwrite !== undefined) && (
             <Switch
-              label="Overwrite editors’ changes"
-              detail="The file wins over later edits, and deleted listings come back."
+              label={t('Overwrite editors’ changes')}
+              detail={t('The file wins over later edits, and deleted listings come back.')}
               checked={chosen.overwrite ?? false}
               onChange={(overwrite) => setChosen({ ...chosen, overwrite })}
             />
           )}
-          {preview.isPending && <Progress label="Reading the file and checking its rows…" max={1} />}
+          {preview.isPending && <Progress label={t('Reading the file and checking its rows…')} max={1} />}
           {preview.data && <ImportResult report={preview.data} />}
           {!preview.error && (
             <Select
-              label="Category for rows without one"
-              options={{ '': 'Guess from the name', ...LISTING_CATEGORY_LABELS }}
+              label={t('Category for rows without one')}
+              options={{ '': t('Guess from the name'), ...LISTING_CATEGORY_LABELS }}
               value={chosen.category ?? ''}
               onChange={(value) => setChosen({ ...chosen, category: ListingCategory.safeParse(value).data })}
             />
@@ -196,11 +215,11 @@ function Transfer({ region }: { region: Region }): ReactNode {
             icon={checkmarkCircleOutline}
             action={
               <Button small look="quiet" onClick={() => setDone(undefined)}>
-                Done
+                {t('Done')}
               </Button>
             }
           >
-            Imported. Travellers can see these places now.
+            {t('Imported. Travellers can see these places now.')}
           </Notice>
           <ImportResult report={done} />
         </>
@@ -210,5 +229,5 @@ function Transfer({ region }: { region: Region }): ReactNode {
 }
 
 export default function ImportScreen(): ReactNode {
-  return <ForEditors title={TITLE}>{(region) => <Transfer region={region} />}</ForEditors>;
+  return <ForEditors title={TITLE()}>{(region) => <Transfer region={region} />}</ForEditors>;
 }

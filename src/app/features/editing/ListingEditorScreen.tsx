@@ -2,6 +2,7 @@ import { alertCircleOutline } from 'ionicons/icons';
 import { type ReactNode, useDeferredValue, useId, useMemo } from 'react';
 import { useParams } from 'react-router-dom';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Notice } from '../../ui/feedback/Notice.tsx';
@@ -13,6 +14,9 @@ import { type Editor, NEW, useEditor } from './editor.ts';
 import { FacilityFields } from './FacilityFields.tsx';
 import { ForEditors } from './ForEditors.tsx';
 import { LISTING, type ListingValues } from './kinds.ts';
+
+// untranslated: OpenStreetMap's notation, which is the same in every language
+const HOURS_EXAMPLE = 'Mo-Fr 09:00-18:00; Sa 10:00-14:00';
 
 interface PartProps {
   editor: Editor<ListingValues>;
@@ -27,14 +31,14 @@ function HoursPreview({ text: typed, regionId }: { text: string; regionId: strin
   if (!hours.weekOf(text)) {
     return (
       <Notice tone="caution" icon={alertCircleOutline}>
-        These can’t be read as times. Travellers will see them as typed, with no open or closed badge.
+        {t('These can’t be read as times. Travellers will see them as typed, with no open or closed badge.')}
       </Notice>
     );
   }
   return (
     <Card>
       <p role="status">
-        <b>Now:</b> {hours.stateOf(text)?.summary ?? 'Not known'}
+        <b>{t('Now:')}</b> {hours.stateOf(text)?.summary ?? t('Not known')}
       </p>
       <WeekHours text={text} regionId={regionId} />
     </Card>
@@ -51,14 +55,14 @@ function About({ editor, values: { category }, region }: PartProps): ReactNode {
   const error = editor.errorOf('category');
   return (
     <div className="form">
-      <Text editor={editor} name="name" hint="As on the sign." />
+      <Text editor={editor} name="name" hint={t('As on the sign.')} />
       <fieldset
         className="editor-group"
         tabIndex={-1}
         aria-invalid={error !== undefined}
         aria-describedby={`${id}-error`}
       >
-        <legend>Category</legend>
+        <legend>{t('Category')}</legend>
         <div className="editor-chips">
           <CategoryChips
             value={category ?? undefined}
@@ -69,7 +73,13 @@ function About({ editor, values: { category }, region }: PartProps): ReactNode {
           {error}
         </p>
       </fieldset>
-      <Text editor={editor} name="type" list={id} autoCapitalize="none" hint="Such as cafe, museum or pharmacy." />
+      <Text
+        editor={editor}
+        name="type"
+        list={id}
+        autoCapitalize="none"
+        hint={t('Such as cafe, museum or pharmacy. [the three examples are typed in English]')}
+      />
       <datalist id={id}>
         {types.map((type) => (
           <option key={type} value={type} />
@@ -82,17 +92,20 @@ function About({ editor, values: { category }, region }: PartProps): ReactNode {
 
 function Where({ editor, values: { position }, region }: PartProps): ReactNode {
   return (
-    <Section title="Where">
+    <Section title={t('Where')}>
       <PositionPicker
         regionId={region.id}
         centre={centreOf(region)}
         value={position ?? undefined}
         onChange={(at) => editor.change({ position: at ? { lat: at.lat, lon: at.lon } : null })}
-        error={editor.errorOf('lat') && 'Place the pin on the map.'}
+        error={editor.errorOf('lat') && t('Place the pin on the map.')}
       />
       {position && !isWithinReach(region, position) && (
         <Notice tone="caution" icon={alertCircleOutline}>
-          The pin is {formatDistance(distanceM(centreOf(region), position))} from {region.name}.
+          {t('The pin is {distance} from {city}.', {
+            distance: formatDistance(distanceM(centreOf(region), position)),
+            city: region.name,
+          })}
         </Notice>
       )}
       <Text editor={editor} name="address" />
@@ -104,7 +117,7 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
   const editor = useEditor(LISTING, region.id, id);
   const save = (
     <Button busy={editor.isSaving} onClick={editor.save}>
-      Save
+      {t('Save')}
     </Button>
   );
   return (
@@ -113,18 +126,26 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
         <>
           <About editor={editor} values={values} region={region} />
           <Where editor={editor} values={values} region={region} />
-          <Section title="When">
-            <Text editor={editor} name="hours" hint="Such as Mo-Fr 09:00-18:00; Sa 10:00-14:00, or 24/7." />
+          <Section title={t('When')}>
+            <Text editor={editor} name="hours" hint={t('Such as {example}, or 24/7.', { example: HOURS_EXAMPLE })} />
             <HoursPreview text={values.hours} regionId={region.id} />
           </Section>
-          <Section title="More">
-            <Text editor={editor} name="phone" type="tel" hint="With the country code, for foreign phones." />
+          <Section title={t('More [heading of further details]')}>
+            <Text editor={editor} name="phone" type="tel" hint={t('With the country code, for foreign phones.')} />
             <Text editor={editor} name="website" type="url" />
-            <Text editor={editor} name="nameEn" hint="Where it differs from the name on the sign." />
+            <Text editor={editor} name="nameEn" hint={t('Where it differs from the name on the sign.')} />
             {values.category === 'food' && (
               <>
-                <Text editor={editor} name="cuisine" hint="Such as Portuguese, seafood." />
-                <Text editor={editor} name="diet" hint="Such as vegan, gluten free." />
+                <Text
+                  editor={editor}
+                  name="cuisine"
+                  hint={t('Such as Portuguese, seafood. [the examples are typed in English]')}
+                />
+                <Text
+                  editor={editor}
+                  name="diet"
+                  hint={t('Such as vegan, gluten free. [the examples are typed in English]')}
+                />
               </>
             )}
             <FacilityFields editor={editor} values={values} />
@@ -138,5 +159,5 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
 
 export default function ListingEditorScreen(): ReactNode {
   const { id = NEW } = useParams();
-  return <ForEditors title="Listing">{(region) => <ListingEditor key={id} region={region} id={id} />}</ForEditors>;
+  return <ForEditors title={t('Listing')}>{(region) => <ListingEditor key={id} region={region} id={id} />}</ForEditors>;
 }

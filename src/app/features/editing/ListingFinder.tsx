@@ -1,6 +1,7 @@
 import { searchOutline } from 'ionicons/icons';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import type { Business, ListingCategory } from '../../../contract/explore.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Empty, Loaded } from '../../ui/feedback/States.tsx';
 import { List, ShowMore } from '../../ui/layout/List.tsx';
 import { useCatalogue, useListingSearch } from '../explore/index.ts';
@@ -28,8 +29,8 @@ export function ListingFinder({ regionId, q: typed, category, children }: Listin
     <Loaded from={{ ...catalogue, data: found }}>
       {(listings) =>
         listings.length === 0 ? (
-          <Empty icon={searchOutline} title={isFiltered ? 'No listing matches' : 'No listings yet'}>
-            {isFiltered ? 'Try fewer words.' : 'Add one, or import a file.'}
+          <Empty icon={searchOutline} title={isFiltered ? t('No listing matches') : t('No listings yet')}>
+            {isFiltered ? t('Try fewer words.') : t('Add one, or import a file.')}
           </Empty>
         ) : (
           <>

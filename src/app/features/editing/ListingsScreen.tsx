@@ -1,6 +1,7 @@
 import { add } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import type { ListingCategory } from '../../../contract/explore.ts';
+import { t } from '../../../contract/language/words.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -21,20 +22,22 @@ function Listings({ region }: { region: Region }): ReactNode {
   useEffect(() => void refreshCatalogue(session, region.id), [session, region.id]);
   return (
     <Screen
-      title="Listings"
-      subtitle={count === undefined ? region.name : `${count.toLocaleString('en')} in ${region.name}`}
+      title={t('Listings')}
+      subtitle={
+        count === undefined ? region.name : t('{count, number} in {city} [listings]', { count, city: region.name })
+      }
       back="/staff"
       toolbar={
         <>
-          <SearchBox label="Find a listing" value={q} onChange={setQ} />
-          <Chips label="Category">
+          <SearchBox label={t('Find a listing')} value={q} onChange={setQ} />
+          <Chips label={t('Category')}>
             <CategoryChips value={category} onChange={setCategory} />
           </Chips>
         </>
       }
       footer={
         <Button icon={add} to={`${LISTING.listPath}/${NEW}`}>
-          New listing
+          {t('New listing')}
         </Button>
       }
     >
@@ -48,5 +51,5 @@ function Listings({ region }: { region: Region }): ReactNode {
 }
 
 export default function ListingsScreen(): ReactNode {
-  return <ForEditors title="Listings">{(region) => <Listings region={region} />}</ForEditors>;
+  return <ForEditors title={t('Listings')}>{(region) => <Listings region={region} />}</ForEditors>;
 }

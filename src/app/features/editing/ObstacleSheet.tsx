@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { formatPosition, Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Sheet } from '../../ui/layout/Sheet.tsx';
 import type { Editor, Obstacle } from './editor.ts';
@@ -8,7 +9,7 @@ import type { Choice } from './merge.ts';
 
 function describe(value: unknown): string {
   const position = Position.safeParse(value).data;
-  return position ? formatPosition(position) : String(value ?? '') || 'Nothing';
+  return position ? formatPosition(position) : String(value ?? '') || t('Nothing [an empty field]');
 }
 
 interface ClashesProps<Values> {
@@ -20,16 +21,17 @@ function Clashes<Values>({ kind, obstacle: { clashes, settle } }: ClashesProps<V
   const [choices, setChoices] = useState<Partial<Record<keyof Values, Choice>>>({});
   return (
     <>
-      <p>You both changed the same thing. Choose what to keep; all other changes, theirs and yours, are kept.</p>
+      <p>{t('You both changed the same thing. Choose what to keep; all other changes, theirs and yours, are kept.')}</p>
       {clashes.map(({ field, mine, theirs }) => {
         const options: [Choice, string, string][] = [
-          ['mine', 'Yours', describe(mine)],
-          ['theirs', 'Theirs', describe(theirs)],
+          ['mine', t('Yours [version of a text]'), describe(mine)],
+          ['theirs', t('Theirs [version of a text]'), describe(theirs)],
         ];
-        if (kind.prose.includes(field)) options.push(['both', 'Both', 'Yours, then theirs']);
+        if (kind.prose.includes(field))
+          options.push(['both', t('Both [version of a text]'), t('Yours, then theirs [version of a text]')]);
         return (
           <fieldset key={String(field)} className="editor-group">
-            <legend>{kind.labels[field]}</legend>
+            <legend>{kind.labels[field]()}</legend>
             {options.map(([choice, title, text]) => (
               <label key={choice} className="editor-choice">
                 <input
@@ -47,7 +49,7 @@ function Clashes<Values>({ kind, obstacle: { clashes, settle } }: ClashesProps<V
         );
       })}
       <Button disabled={clashes.some(({ field }) => !choices[field])} onClick={() => settle(choices)}>
-        Save these choices
+        {t('Save these choices')}
       </Button>
     </>
   );
@@ -55,15 +57,15 @@ function Clashes<Values>({ kind, obstacle: { clashes, settle } }: ClashesProps<V
 
 export function ObstacleSheet<Values>({ editor: { kind, obstacle, dismiss } }: { editor: Editor<Values> }): ReactNode {
   if (!obstacle) return null;
-  const happened = obstacle.type === 'clash' ? 'changed' : 'deleted';
+  const title = obstacle.type === 'clash' ? kind.texts.changedByAnother : kind.texts.deletedByAnother;
   return (
-    <Sheet title={`Another editor ${happened} this ${kind.noun}`} isOpen onClose={dismiss}>
+    <Sheet title={title()} isOpen onClose={dismiss}>
       {obstacle.type === 'clash' ? (
         <Clashes kind={kind} obstacle={obstacle} />
       ) : (
         <>
-          <p>What you typed is still here. Its images and audio went with it.</p>
-          <Button onClick={obstacle.saveAsNew}>Save as a new {kind.noun}</Button>
+          <p>{t('What you typed is still here. Its images and audio went with it.')}</p>
+          <Button onClick={obstacle.saveAsNew}>{kind.texts.saveAsNew()}</Button>
         </>
       )}
     </Sheet>

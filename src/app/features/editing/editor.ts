@@ -4,6 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import * as z from 'zod';
 import { editingApi } from '../../../contract/editing.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { conflict, type FieldError, Problem } from '../../../contract/problem.ts';
 import { useSession } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
@@ -69,7 +70,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     () => z.object({ id: z.string(), version: z.number().nullable(), base: kind.schema, values: kind.schema }),
     [kind],
   );
-  const key = `${kind.noun} ${regionId} ${id}`;
+  const key = `${kind.name} ${regionId} ${id}`;
   const [typed, setTyped] = useDraft<Draft<Values> | null>(key, schema as z.ZodType<Draft<Values>>, null);
   const stored = useQuery<Pick<Draft<Values>, 'version' | 'values'>>({
     queryKey: ['editor', key],
@@ -118,7 +119,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     }
     const { clashes } = mergeEdits(mine.base, mine.values, theirs.values);
     if (clashes.length === 0) return rebase();
-    tellIfGone(kind.notSaved);
+    tellIfGone(kind.texts.notSaved());
     setState({ obstacle: { type: 'clash', clashes, settle: (choices) => run(() => rebase(choices)) } });
   }
 
@@ -130,17 +131,17 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
       if (isCode(error, 'changed_elsewhere')) return joinWith(await kind.read(session.api, mine.id), mine, extra);
       if (!isCode(error, 'deleted_elsewhere')) throw error;
       const copy = { id: uuid(), version: null, base: kind.empty, values: { ...mine.values, ...kind.noFiles } };
-      tellIfGone(kind.notSaved);
+      tellIfGone(kind.texts.notSaved());
       return setState({ obstacle: { type: 'deleted', saveAsNew: () => run(() => send(copy, extra)) } });
     }
-    await leave(isJoined ? 'Saved, together with another editor’s changes.' : 'Saved.');
+    await leave(isJoined ? t('Saved, together with another editor’s changes.') : t('Saved.'));
   }
 
   async function save(extra: Partial<Values>): Promise<void> {
     if ((await uploads.settle()).length > 0)
       throw conflict(
         'not_uploaded',
-        'Not saved yet, as a recording or an image has not been uploaded. Try it again, or discard it.',
+        msg('Not saved yet, as a recording or an image has not been uploaded. Try it again, or discard it.'),
       );
     if (latest.current) await send(latest.current, extra);
   }
@@ -149,7 +150,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     setState({ isSaving: true });
     work().catch((failure: unknown) => {
       setState({ failure, errors: failure instanceof Problem ? failure.errors : [] });
-      tellIfGone(kind.notSaved);
+      tellIfGone(kind.texts.notSaved());
     });
   }
 
@@ -161,7 +162,7 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
       if (isCode(error, 'changed_elsewhere')) await stored.refetch();
       throw error;
     });
-    await leave('Deleted.');
+    await leave(t('Deleted.'));
   }
 
   const { errors = [] } = state;

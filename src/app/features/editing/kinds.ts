@@ -4,6 +4,7 @@ import { editingApi } from '../../../contract/editing.ts';
 import { tagLabel } from '../../../contract/explore/types.ts';
 import { Business, Guide, ListingCategory } from '../../../contract/explore.ts';
 import { Position } from '../../../contract/geo.ts';
+import { msg, type Words } from '../../../contract/language/words.ts';
 import { parseInput } from '../../../contract/problem.ts';
 
 export interface Stored<Values> {
@@ -19,18 +20,28 @@ interface Start {
 
 /** What the editor's screen needs to know of listings, or of guides. */
 export interface Kind<Values> {
-  noun: string;
+  /** Part of the key of a saved draft. */
+  name: string;
   listPath: string;
   /** The form's values, which may be incomplete. */
   schema: z.ZodType<Values>;
   empty: Values;
-  labels: Record<keyof Values, string>;
+  labels: Record<keyof Values, Words>;
   /** Long texts, of which two editors' versions can both be kept. */
   prose: (keyof Values)[];
   /** Files are erased with their record, so one that is added again starts without them. */
   noFiles: Partial<Values>;
-  /** For someone who left the screen before their save failed. */
-  notSaved: string;
+  texts: {
+    create: Words;
+    edit: Words;
+    remove: Words;
+    askToRemove: Words;
+    changedByAnother: Words;
+    deletedByAnother: Words;
+    saveAsNew: Words;
+    /** For someone who left the screen before their save failed. */
+    notSaved: Words;
+  };
   withPicture?(values: Values, url: string): Partial<Values>;
   read(api: Api, id: string): Promise<Stored<Values>>;
   /** Refuses wrong values before they are sent, as the server would. */
@@ -54,7 +65,7 @@ const toTags = (text: string): string[] => text.split(/[,;]/).map(toTag).filter(
 const fromTags = (tags: string[]): string => tags.map(tagLabel).join(', ');
 
 export const LISTING: Kind<ListingValues> = {
-  noun: 'listing',
+  name: 'listing',
   listPath: '/staff/listings',
   schema: ListingValues,
   empty: {
@@ -63,26 +74,35 @@ export const LISTING: Kind<ListingValues> = {
     ...{ cuisine: '', diet: '', category: null, audioUrl: null, position: null },
   },
   labels: {
-    name: 'Name',
-    nameEn: 'English name',
-    category: 'Category',
-    type: 'Type',
-    description: 'Description',
-    address: 'Address',
-    phone: 'Phone',
-    website: 'Website',
-    hours: 'Opening hours',
-    cuisine: 'Cuisines',
-    diet: 'Diets',
-    wheelchair: 'Wheelchairs',
-    emergency: 'Emergencies',
-    access: 'Who may go in',
-    audioUrl: 'Audio',
-    position: 'Position',
+    name: msg('Name [of a place]'),
+    nameEn: msg('English name'),
+    category: msg('Category'),
+    type: msg('Type [kind of place]'),
+    description: msg('Description'),
+    address: msg('Address'),
+    phone: msg('Phone'),
+    website: msg('Website'),
+    hours: msg('Opening hours'),
+    cuisine: msg('Cuisines'),
+    diet: msg('Diets'),
+    wheelchair: msg('Wheelchairs'),
+    emergency: msg('Emergencies'),
+    access: msg('Who may go in'),
+    audioUrl: msg('Audio'),
+    position: msg('Position'),
   },
   prose: ['description'],
   noFiles: { audioUrl: null },
-  notSaved: 'The listing was not saved. Open it again to find your changes.',
+  texts: {
+    create: msg('New listing'),
+    edit: msg('Edit listing'),
+    remove: msg('Delete listing'),
+    askToRemove: msg('Delete this listing?'),
+    changedByAnother: msg('Another editor changed this listing'),
+    deletedByAnother: msg('Another editor deleted this listing'),
+    saveAsNew: msg('Save as a new listing'),
+    notSaved: msg('The listing was not saved. Open it again to find your changes.'),
+  },
   async read(api, id) {
     const { version, lat, lon, cuisine, diet, ...rest } = await api(editingApi.readListing, { params: { id } });
     const values = { ...rest, position: { lat, lon }, cuisine: fromTags(cuisine), diet: fromTags(diet) };
@@ -101,22 +121,31 @@ const GuideValues = Guide.omit(RECORD);
 export type GuideValues = z.infer<typeof GuideValues>;
 
 export const GUIDE: Kind<GuideValues> = {
-  noun: 'guide',
+  name: 'guide',
   listPath: '/staff/guides',
   schema: GuideValues,
   empty: { title: '', summary: '', body: '', imageUrls: [], businessIds: [], audioUrl: null, status: 'draft' },
   labels: {
-    title: 'Title',
-    summary: 'Summary',
-    body: 'Text',
-    imageUrls: 'Images',
-    businessIds: 'Places',
-    audioUrl: 'Audio',
-    status: 'Status',
+    title: msg('Title'),
+    summary: msg('Summary'),
+    body: msg('Text'),
+    imageUrls: msg('Images'),
+    businessIds: msg('Places'),
+    audioUrl: msg('Audio'),
+    status: msg('Status'),
   },
   prose: ['body'],
   noFiles: { audioUrl: null, imageUrls: [] },
-  notSaved: 'The guide was not saved. Open it again to find your changes.',
+  texts: {
+    create: msg('New guide'),
+    edit: msg('Edit guide'),
+    remove: msg('Delete guide'),
+    askToRemove: msg('Delete this guide?'),
+    changedByAnother: msg('Another editor changed this guide'),
+    deletedByAnother: msg('Another editor deleted this guide'),
+    saveAsNew: msg('Save as a new guide'),
+    notSaved: msg('The guide was not saved. Open it again to find your changes.'),
+  },
   withPicture: ({ imageUrls }, url) => ({ imageUrls: [...imageUrls, url] }),
   async read(api, id) {
     const guide = await api(editingApi.readGuide, { params: { id } });

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit';
+import { t } from '../../../contract/language/words.ts';
 
 /** Puts Markdown around a selection. The words end up selected, ready to be typed over. */
 export interface Markup {
@@ -70,15 +71,23 @@ export function linkTo(address: string, words: string): Markup {
 }
 
 export function imageOf(url: string): Markup {
-  return { before: IMAGE, words: 'What the picture shows', after: `](${url})`, isBlock: true };
+  return { before: IMAGE, words: t('What the picture shows'), after: `](${url})`, isBlock: true };
 }
 
-export const FORMATS: Record<string, Markup> = {
-  Heading: { before: '## ', words: 'Heading', after: '', isBlock: true },
-  Bold: { before: '**', words: 'bold words', after: '**' },
-  List: { before: '- ', words: 'First item', after: '', isBlock: true },
-  'Web link': linkTo('https://', 'words to tap'),
-};
+export function formats(): Record<'heading' | 'bold' | 'list' | 'link', Markup & { label: string }> {
+  return {
+    heading: {
+      label: t('Heading [in a text]'),
+      before: '## ',
+      words: t('Heading [in a text]'),
+      after: '',
+      isBlock: true,
+    },
+    bold: { label: t('Bold'), before: '**', words: t('bold words'), after: '**' },
+    list: { label: t('List [with bullets]'), before: '- ', words: t('First item'), after: '', isBlock: true },
+    link: { label: t('Web link'), ...linkTo('https://', t('words to tap')) },
+  };
+}
 
 export function withoutImage(text: string, url: string): string {
   return text.replace(/!\[[^\]\n]*\]\(([^)\s]*)\)\n{0,2}/g, (image, address) => (address === url ? '' : image));

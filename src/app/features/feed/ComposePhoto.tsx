@@ -2,6 +2,7 @@ import { IonSpinner } from '@ionic/react';
 import { cameraOutline, imageOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { PhotoAlt } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { checkPhotoSize, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
@@ -27,14 +28,14 @@ function CameraDenied(): ReactNode {
   const [cannotOpen, setCannotOpen] = useState(false);
   const open = (
     <Button small look="quiet" onClick={() => void device.openSettings().then((opened) => setCannotOpen(!opened))}>
-      Open settings
+      {t('Open settings')}
     </Button>
   );
   return (
     <Notice tone="caution" icon={cameraOutline} role="alert" action={!cannotOpen && open}>
       {cannotOpen
-        ? 'In your browser, tap the icon beside this page’s address, open its permissions and allow the camera.'
-        : 'The camera is switched off for this app. You can still choose a photo, or post without one.'}
+        ? t('In your browser, tap the icon beside this page’s address, open its permissions and allow the camera.')
+        : t('The camera is switched off for this app. You can still choose a photo, or post without one.')}
     </Notice>
   );
 }
@@ -48,14 +49,14 @@ function Uploaded({
   return (
     <>
       <div className="compose-photo">
-        {source ? <img src={source} alt="Attached to this post" /> : <Icon icon={imageOutline} />}
+        {source ? <img src={source} alt={t('Attached to this post')} /> : <Icon icon={imageOutline} />}
         <Button small icon={trashOutline} onClick={() => onChange(NO_PHOTO)}>
-          Remove photo
+          {t('Remove photo')}
         </Button>
       </div>
       <Field
-        label="Describe the photo"
-        hint="Optional. Read aloud to people who can’t see it."
+        label={t('Describe the photo')}
+        hint={t('Optional. Read aloud to people who can’t see it.')}
         error={PhotoAlt.safeParse(draft.photoAlt).error?.issues[0]?.message}
       >
         {(control) => (
@@ -88,16 +89,16 @@ export function ComposePhoto({ screen, composition, draft, onChange }: ComposePh
     const isStuck = !isOnline || failure !== undefined;
     const again = (
       <Button small look="quiet" onClick={() => setWaiting(waiting)}>
-        Try again
+        {t('Try again')}
       </Button>
     );
     return (
       <>
         <div className="compose-photo" role="status">
           {isStuck ? <Icon icon={imageOutline} /> : <IonSpinner name="crescent" aria-hidden="true" />}
-          <p className="soft">{isStuck ? 'Your photo is saved on this device.' : 'Adding your photo…'}</p>
+          <p className="soft">{isStuck ? t('Your photo is saved on this device.') : t('Adding your photo…')}</p>
           <Button small icon={trashOutline} onClick={() => setWaiting(null)}>
-            Remove photo
+            {t('Remove photo')}
           </Button>
         </div>
         {isOnline && <Failure error={failure} action={again} />}
@@ -111,11 +112,11 @@ export function ComposePhoto({ screen, composition, draft, onChange }: ComposePh
       <div className="compose-sources">
         <Pressable className="tiled" onClick={() => pick.run('camera')}>
           <Icon icon={cameraOutline} />
-          Take a photo
+          {t('Take a photo')}
         </Pressable>
         <Pressable className="tiled" onClick={() => pick.run('gallery')}>
           <Icon icon={imageOutline} />
-          Choose a photo
+          {t('Choose a photo')}
         </Pressable>
       </div>
       {isDenied ? <CameraDenied /> : <Failure error={pick.error ?? failure} />}

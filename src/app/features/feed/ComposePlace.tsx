@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import * as z from 'zod';
 import { coarsen, feedApi, PlaceName } from '../../../contract/feed.ts';
 import { formatDistance, type Position } from '../../../contract/geo.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { hasVisibleText } from '../../../contract/values/text.ts';
 import { useServices } from '../../runtime/context.ts';
 import { useApi } from '../../runtime/queries.ts';
@@ -14,7 +15,7 @@ import { List, Row } from '../../ui/layout/List.tsx';
 import { Sheet } from '../../ui/layout/Sheet.tsx';
 import { type Draft, NO_PLACE } from './drafts.ts';
 
-const Typed = z.object({ placeName: PlaceName.refine(hasVisibleText, 'Type the name of a place.') });
+const Typed = z.object({ placeName: PlaceName.refine(hasVisibleText, { error: msg('Type the name of a place.') }) });
 
 type OnPick = (place: Partial<Draft>) => void;
 
@@ -26,7 +27,7 @@ interface PickerProps {
 function Searching(): ReactNode {
   return (
     <p className="cluster soft" role="status">
-      <IonSpinner name="crescent" aria-hidden="true" /> Looking for places near you…
+      <IonSpinner name="crescent" aria-hidden="true" /> {t('Looking for places near you…')}
     </p>
   );
 }
@@ -62,7 +63,7 @@ function Nearby({ at, regionId, onPick }: PickerProps & { at: Position }): React
       {isSearching ? (
         <Searching />
       ) : (
-        places.length === 0 && !areaName && <p className="soft">No name was found for where you are.</p>
+        places.length === 0 && !areaName && <p className="soft">{t('No name was found for where you are.')}</p>
       )}
     </>
   );
@@ -83,9 +84,14 @@ function PlacePicker({ regionId, onPick }: PickerProps): ReactNode {
       {found ? found.at && <Nearby at={found.at} regionId={regionId} onPick={onPick} /> : <Searching />}
       <Failure error={found?.error} />
       <Form form={form}>
-        <TextField form={form} name="placeName" label="Or type a place" hint="Leave out where you are staying." />
+        <TextField
+          form={form}
+          name="placeName"
+          label={t('Or type a place')}
+          hint={t('Leave out where you are staying.')}
+        />
         <Button type="submit" look="outline">
-          Use this name
+          {t('Use this name')}
         </Button>
       </Form>
     </>
@@ -111,13 +117,13 @@ export function ComposePlace({
       <List>
         <Row
           icon={locationOutline}
-          title={draft.placeName ?? 'Add a place'}
-          detail={draft.placeName ? undefined : 'Optional'}
+          title={draft.placeName ?? t('Add a place')}
+          detail={draft.placeName ? undefined : t('Optional')}
           onClick={() => setIsPicking(true)}
-          action={draft.placeName && <IconButton icon={close} label="Remove place" onClick={() => pick({})} />}
+          action={draft.placeName && <IconButton icon={close} label={t('Remove place')} onClick={() => pick({})} />}
         />
       </List>
-      <Sheet title="Where is it?" isOpen={isPicking} onClose={() => setIsPicking(false)}>
+      <Sheet title={t('Where is it?')} isOpen={isPicking} onClose={() => setIsPicking(false)}>
         <PlacePicker regionId={regionId} onPick={pick} />
       </Sheet>
     </>

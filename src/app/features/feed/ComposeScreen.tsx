@@ -2,6 +2,7 @@ import { trashOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useParams } from 'react-router-dom';
 import { feedApi, isPostDeleted, postDeleted } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
@@ -43,7 +44,7 @@ export function EditScreen(): ReactNode {
     );
   }
   return (
-    <Screen title="Edit post" back="/feed">
+    <Screen title={t('Edit post')} back="/feed">
       {isMissing ? (
         composition && !isDone && <Empty icon={trashOutline} title={postDeleted().message} />
       ) : (
@@ -58,7 +59,7 @@ export default function ComposeScreen(): ReactNode {
   const composition = useComposition(NEW_POST);
   if (!composition)
     return (
-      <Screen title="New post" back="/feed">
+      <Screen title={t('New post')} back="/feed">
         {null}
       </Screen>
     );

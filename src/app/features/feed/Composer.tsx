@@ -2,7 +2,9 @@ import { isEqual } from 'es-toolkit';
 import { cloudOfflineOutline, earthOutline, locationOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useId, useState } from 'react';
 import { postDeleted } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useUser } from '../../runtime/context.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
@@ -62,23 +64,23 @@ export function Composer({ screen, composition, untouched, isDeleted, onDone }: 
         {reason}
       </p>
       <Button disabled={reason !== undefined} busy={composition.isSending} aria-describedby={reasonId} onClick={submit}>
-        {isDeleted ? 'Post as new' : isNew ? 'Post' : 'Save'}
+        {isDeleted ? t('Post as new') : isNew ? t('Post [verb]') : t('Save')}
       </Button>
     </>
   );
   return (
-    <Screen title={isNew ? 'New post' : 'Edit post'} subtitle={region?.name} back="/feed" footer={footer}>
+    <Screen title={isNew ? t('New post') : t('Edit post')} subtitle={region?.name} back="/feed" footer={footer}>
       <fieldset className="form compose" disabled={composition.isSending}>
         <SuspensionNotice />
         {isDeleted && (
           <Notice tone="caution" icon={trashOutline} role="alert">
-            <strong>{postDeleted().message}</strong> What you wrote is still here.
+            <strong>{postDeleted().message}</strong> {t('What you wrote is still here.')}
           </Notice>
         )}
         {!isOnline && (
           <>
             <Notice tone="caution" icon={cloudOfflineOutline}>
-              You can’t post while offline. Your draft is kept on this device.
+              {t('You can’t post while offline. Your draft is kept on this device.')}
             </Notice>
             <EmergencyNumbers />
           </>
@@ -87,27 +89,30 @@ export function Composer({ screen, composition, untouched, isDeleted, onDone }: 
         <ComposeText text={draft.text} onChange={(text) => change({ text })} />
         {isElsewhere && (
           <Notice icon={locationOutline}>
-            “<bdi>{typed.placeName}</bdi>” is left out, because this post goes to {region.name}.
+            {withPart(
+              t('“{place}” is left out, because this post goes to {city}.', { place: PART, city: region.name }),
+              <bdi>{typed.placeName}</bdi>,
+            )}
           </Notice>
         )}
         <ComposePlace draft={draft} regionId={regionId} onChange={change} />
         <Notice icon={earthOutline} role="note">
-          Posts are public: anyone with the link can see this one and your name.
+          {t('Posts are public: anyone with the link can see this one and your name.')}
         </Notice>
         {(composition.photo || !isEqual(typed, untouched)) && (
           <Button look="quiet" onClick={() => setIsDiscarding(true)}>
-            {isNew ? 'Discard draft' : 'Discard changes'}
+            {isNew ? t('Discard draft') : t('Discard changes')}
           </Button>
         )}
       </fieldset>
       <Confirm
-        title="Discard what you wrote?"
-        action="Discard"
+        title={t('Discard what you wrote?')}
+        action={t('Discard')}
         isOpen={isDiscarding}
         onClose={() => setIsDiscarding(false)}
         onConfirm={discard}
       >
-        This cannot be undone. To keep it for later, go back instead.
+        {t('This cannot be undone. To keep it for later, go back instead.')}
       </Confirm>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { feedApi, MODERATION_NOTES, postModerated } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useEngine, useEvent, useSession } from '../../runtime/context.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { refetch } from '../../runtime/queries.ts';
@@ -9,10 +10,10 @@ import { watchForRestoredPhoto } from './drafts.ts';
 import { createPosting, type Outcome } from './posting.ts';
 
 function tell({ draft, isStored }: Outcome): void {
-  if (isStored) showToast(draft.isNew ? 'Posted' : 'Post saved');
+  if (isStored) showToast(draft.isNew ? t('Posted') : t('Post saved'));
   // These two screens say so themselves.
   else if (['/feed', '/my-posts'].includes(location.pathname)) hideToast();
-  else showToast('Your post may not have gone through. It is kept in Feed.');
+  else showToast(t('Your post may not have gone through. It is kept in Feed.'));
 }
 
 export default function FeedBackground(): ReactNode {
@@ -31,7 +32,7 @@ export default function FeedBackground(): ReactNode {
     [session, compositions, navigation],
   );
   useEvent(postModerated, ({ outcome }) => {
-    showToast(MODERATION_NOTES[outcome]);
+    showToast(MODERATION_NOTES[outcome]());
     void refetch(session, feedApi.own);
   });
   return null;

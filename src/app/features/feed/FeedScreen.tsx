@@ -1,6 +1,7 @@
 import { IonSpinner } from '@ionic/react';
 import { arrowUp, cameraOutline, imagesOutline, refreshOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useIsOnline, useSession, useStore } from '../../runtime/context.ts';
 import { useIsShown } from '../../runtime/shown.ts';
@@ -31,13 +32,14 @@ function End({ feed, scroller }: { feed: Feed; scroller: HTMLElement | undefined
 
   const again = (
     <Button small look="quiet" onClick={() => void feed.loadMore()}>
-      Try again
+      {t('Try again')}
     </Button>
   );
   return (
     <div ref={end} className="feed-end soft">
-      {!next && (isCopy ? 'That is all that is saved on this device.' : 'You’re all caught up.')}
-      {next && (error ? <Failure error={error} action={again} /> : <IonSpinner name="crescent" aria-label="Loading" />)}
+      {!next && (isCopy ? t('That is all that is saved on this device.') : t('You’re all caught up.'))}
+      {next &&
+        (error ? <Failure error={error} action={again} /> : <IonSpinner name="crescent" aria-label={t('Loading')} />)}
     </div>
   );
 }
@@ -95,16 +97,16 @@ export default function FeedScreen(): ReactNode {
 
   return (
     <Screen
-      title="Feed"
+      title={t('Feed')}
       column="narrow"
       subtitle={region?.name}
       contentRef={content}
-      actions={<IconButton icon={refreshOutline} label="Refresh" busy={refresh.isBusy} onClick={refresh.run} />}
+      actions={<IconButton icon={refreshOutline} label={t('Refresh')} busy={refresh.isBusy} onClick={refresh.run} />}
       footer={
         <>
           {unconfirmed}
           <Button icon={cameraOutline} to="/compose">
-            New post
+            {t('New post')}
           </Button>
         </>
       }
@@ -113,13 +115,13 @@ export default function FeedScreen(): ReactNode {
         <div className="feed-hint" role="status">
           {hasNewer && (
             <Button small icon={arrowUp} onClick={refresh.run}>
-              New posts
+              {t('New posts')}
             </Button>
           )}
         </div>
         {pulledPx > 0 && (
           <p className="feed-pull soft" style={{ height: pulledPx }}>
-            {pulledPx < PULL_PX ? 'Pull to refresh' : 'Let go to refresh'}
+            {pulledPx < PULL_PX ? t('Pull to refresh') : t('Let go to refresh')}
           </p>
         )}
         <SuspensionNotice />
@@ -127,8 +129,10 @@ export default function FeedScreen(): ReactNode {
         <Loaded from={{ data: posts, error, retry: refresh.run }}>
           {(items) =>
             items.length === 0 ? (
-              <Empty icon={imagesOutline} title="No posts yet">
-                Be the first to share something from {region?.name ?? 'here'}.
+              <Empty icon={imagesOutline} title={t('No posts yet')}>
+                {region
+                  ? t('Be the first to share something from {city}.', { city: region.name })
+                  : t('Be the first to share something from here.')}
               </Empty>
             ) : (
               <>

@@ -1,6 +1,7 @@
 import { chatboxOutline, imagesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { describeSmiles, feedApi, type Post } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { type FetchedPages, usePages } from '../../runtime/queries.ts';
 import { useIsShown } from '../../runtime/shown.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -36,7 +37,7 @@ function PostRow({ post }: { post: Post }): ReactNode {
             {times.day(post.createdAt)} · {describeSmiles(post.smileCount)}
           </span>
         </span>
-        {post.hidden && <Badge tone="caution">{post.removed ? 'Removed' : 'Hidden'}</Badge>}
+        {post.hidden && <Badge tone="caution">{post.removed ? t('Removed [a post]') : t('Hidden [a post]')}</Badge>}
       </Pressable>
     </li>
   );
@@ -45,16 +46,16 @@ function PostRow({ post }: { post: Post }): ReactNode {
 export function OwnPostsSection(): ReactNode {
   const own = useOwnPosts();
   const seeAll = (
-    <Button small look="quiet" to="/my-posts" aria-label="See all your posts">
-      See all
+    <Button small look="quiet" to="/my-posts" aria-label={t('See all your posts')}>
+      {t('See all')}
     </Button>
   );
   return (
-    <Section title="Your posts" action={Boolean(own.data?.length) && seeAll}>
+    <Section title={t('Your posts')} action={Boolean(own.data?.length) && seeAll}>
       <Loaded from={own}>
         {(posts) => (
           <>
-            {posts.length === 0 && <p className="soft">What you share in the feed is kept here.</p>}
+            {posts.length === 0 && <p className="soft">{t('What you share in the feed is kept here.')}</p>}
             <List>
               {posts.slice(0, SHOWN_ON_PROFILE).map((post) => (
                 <PostRow key={post.id} post={post} />
@@ -76,14 +77,18 @@ export default function OwnPostsScreen(): ReactNode {
   const [sheets, openSheet] = usePostSheets();
   const unconfirmed = useUnconfirmed();
   return (
-    <Screen title="Your posts" column="narrow" back="/profile" footer={unconfirmed}>
+    <Screen title={t('Your posts')} column="narrow" back="/profile" footer={unconfirmed}>
       <div className="feed">
         <SuspensionNotice />
         <Loaded from={own}>
           {(posts) => (
             <>
               {posts.length === 0 && (
-                <Empty icon={imagesOutline} title="No posts yet" action={<Button to="/compose">New post</Button>} />
+                <Empty
+                  icon={imagesOutline}
+                  title={t('No posts yet')}
+                  action={<Button to="/compose">{t('New post')}</Button>}
+                />
               )}
               {posts.map((post) => (
                 <OwnCard key={post.id} post={post} onOpen={openSheet} />

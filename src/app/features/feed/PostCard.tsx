@@ -8,6 +8,8 @@ import {
 } from 'ionicons/icons';
 import { memo, type ReactNode, useSyncExternalStore } from 'react';
 import { canSmile, describeSmiles, MODERATION_NOTES, type Post, publicPageOf } from '../../../contract/feed.ts';
+import { formatNumber } from '../../../contract/language/formats.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useEngine, useServices, useUser } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import { Button, IconButton } from '../../ui/controls/Button.tsx';
@@ -49,7 +51,7 @@ function Smile({ post }: { post: Post }): ReactNode {
       onClick={() => void want(post.id, !smiled).catch(onRefused)}
     >
       <Icon icon={smiled ? happy : happyOutline} />
-      Smile <span className="post-count">{smileCount}</span>
+      {t('Smile [verb: like a post]')} <span className="post-count">{formatNumber(smileCount)}</span>
     </Pressable>
   );
 }
@@ -57,12 +59,15 @@ function Smile({ post }: { post: Post }): ReactNode {
 function Share({ post }: { post: Post }): ReactNode {
   const { device, serverUrl } = useServices();
   async function share(): Promise<void> {
-    const link = { title: `${post.authorName} on Travel Assistant`, url: serverUrl + publicPageOf(post.id) };
-    if ((await device.share(link)) === 'copied') showToast('Link copied');
+    const link = {
+      title: t('{name} on Travel Assistant', { name: post.authorName }),
+      url: serverUrl + publicPageOf(post.id),
+    };
+    if ((await device.share(link)) === 'copied') showToast(t('Link copied'));
   }
   return (
     <Button small look="quiet" icon={shareSocialOutline} onClick={() => void share().catch(showFailure)}>
-      Share
+      {t('Share')}
     </Button>
   );
 }
@@ -77,7 +82,7 @@ export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCard
   const { id, suspensionReason } = useUser();
   const hasPublicPage = !post.hidden && (post.authorId !== id || suspensionReason === null);
   return (
-    <article className="post" aria-label={`Post by ${post.authorName}`}>
+    <article className="post" aria-label={t('Post by {authorName}', { authorName: post.authorName })}>
       <header className="post-head">
         <span className="post-initial tiled" aria-hidden="true">
           {post.authorName.match(/[\p{L}\p{N}]/u)?.[0]}
@@ -88,17 +93,17 @@ export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCard
           </h2>
           <p className="soft">
             <time dateTime={post.createdAt}>{times.moment(post.createdAt)}</time>
-            {post.edited && ' · edited'}
+            {post.edited && ` · ${t('edited [a post]')}`}
           </p>
         </div>
-        {post.sample && <Badge>Sample</Badge>}
-        <IconButton icon={ellipsisHorizontal} label="Post options" onClick={() => onOpen(post, 'menu')} />
+        {post.sample && <Badge>{t('Sample [made-up content]')}</Badge>}
+        <IconButton icon={ellipsisHorizontal} label={t('Post options')} onClick={() => onOpen(post, 'menu')} />
       </header>
       {post.photo && (
         <Pressable
           className="post-enlarge"
           aria-haspopup="dialog"
-          aria-label={`Enlarge: ${post.photoAlt || 'photo'}`}
+          aria-label={post.photoAlt ? t('Enlarge: {description}', { description: post.photoAlt }) : t('Enlarge: photo')}
           onClick={() => onOpen(post, 'photo')}
         >
           <PostPhoto post={post} fit="card" />
@@ -107,7 +112,7 @@ export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCard
       <div className="post-body">
         {post.hidden && (
           <Notice tone="caution" icon={eyeOffOutline}>
-            {MODERATION_NOTES[post.removed ? 'removed' : 'hidden']}
+            {MODERATION_NOTES[post.removed ? 'removed' : 'hidden']()}
           </Notice>
         )}
         <FoldedText className="post-text" text={post.text} />

@@ -1,6 +1,7 @@
 import { imageOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import type { Post } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { fitPhoto, PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { useIsOnline, useServices, useUser } from '../../runtime/context.ts';
 import { useObjectUrl } from '../../runtime/object-url.ts';
@@ -58,7 +59,7 @@ export function PostPhoto({ post, fit }: PostPhotoProps): ReactNode {
   const isSuspended = useUser().suspensionReason !== null;
   const { photo, photoUrl } = post;
   if (!photo || !photoUrl) return null;
-  const alt = fit === 'thumbnail' ? '' : post.photoAlt || `Photo by ${post.authorName}`;
+  const alt = fit === 'thumbnail' ? '' : post.photoAlt || t('Photo by {authorName}', { authorName: post.authorName });
   const ratio = photo.width / photo.height;
   const aspectRatio = { whole: ratio, thumbnail: 1, card: Math.min(SHAPE.widest, Math.max(SHAPE.tallest, ratio)) }[fit];
   return (

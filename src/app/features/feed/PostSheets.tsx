@@ -1,6 +1,7 @@
 import { banOutline, flagOutline, pencilOutline, personOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, Suspense, useCallback, useState } from 'react';
 import type { Post } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useEngine, useUser } from '../../runtime/context.ts';
 import { List, Row } from '../../ui/layout/List.tsx';
 import { Confirm, Sheet } from '../../ui/layout/Sheet.tsx';
@@ -30,31 +31,35 @@ function PostSheets({
   const author = { id: post.authorId, displayName: post.authorName };
   return (
     <>
-      <Sheet title="Photo" isOpen={sheet === 'photo'} onClose={onClose}>
+      <Sheet title={t('Photo')} isOpen={sheet === 'photo'} onClose={onClose}>
         <PostPhoto post={post} fit="whole" />
       </Sheet>
-      <Sheet title={isOwn ? 'Your post' : `Post by ${post.authorName}`} isOpen={sheet === 'menu'} onClose={onClose}>
+      <Sheet
+        title={isOwn ? t('Your post') : t('Post by {authorName}', { authorName: post.authorName })}
+        isOpen={sheet === 'menu'}
+        onClose={onClose}
+      >
         {isOwn ? (
           <List>
-            {!post.removed && <Row icon={pencilOutline} title="Edit" to={screenOf(post.id)} onClick={onClose} />}
-            <Row icon={trashOutline} tone="caution" title="Delete" onClick={() => setSheet('delete')} />
+            {!post.removed && <Row icon={pencilOutline} title={t('Edit')} to={screenOf(post.id)} onClick={onClose} />}
+            <Row icon={trashOutline} tone="caution" title={t('Delete')} onClick={() => setSheet('delete')} />
           </List>
         ) : (
           <List>
-            <Row icon={flagOutline} tone="caution" title="Report post" onClick={() => setSheet('post')} />
-            <Row icon={personOutline} tone="plain" title="Report this user" onClick={() => setSheet('user')} />
-            <Row icon={banOutline} tone="plain" title="Block this user" onClick={() => setSheet('block')} />
+            <Row icon={flagOutline} tone="caution" title={t('Report post')} onClick={() => setSheet('post')} />
+            <Row icon={personOutline} tone="plain" title={t('Report this user')} onClick={() => setSheet('user')} />
+            <Row icon={banOutline} tone="plain" title={t('Block this user')} onClick={() => setSheet('block')} />
           </List>
         )}
       </Sheet>
       <Confirm
-        title="Delete this post?"
-        action="Delete post"
+        title={t('Delete this post?')}
+        action={t('Delete post')}
         isOpen={sheet === 'delete'}
         onClose={onClose}
         onConfirm={() => feeds.remove(post.id).then(() => compositions.clear(screenOf(post.id)))}
       >
-        Its photo, its smiles and its public page go too. This cannot be undone.
+        {t('Its photo, its smiles and its public page go too. This cannot be undone.')}
       </Confirm>
       <Suspense>
         {sheet === 'post' && (

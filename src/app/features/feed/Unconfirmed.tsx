@@ -3,6 +3,7 @@ import { alertCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isTemporary, Unreachable } from '../../../contract/client.ts';
 import { PostContent } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useStore } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -12,8 +13,8 @@ import { type Draft, screenOf } from './drafts.ts';
 import { createPosting } from './posting.ts';
 
 function headlineOf({ isNew }: Draft, error: unknown): string {
-  if (error && !(error instanceof Unreachable)) return isNew ? 'Not posted.' : 'Your changes were not saved.';
-  return isNew ? 'Your post is not confirmed.' : 'Your changes are not confirmed.';
+  if (error && !(error instanceof Unreachable)) return isNew ? t('Not posted.') : t('Your changes were not saved.');
+  return isNew ? t('Your post is not confirmed.') : t('Your changes are not confirmed.');
 }
 
 function Held({ draft, photo, isSending, sendError }: Composition & { draft: Draft }): ReactNode {
@@ -22,7 +23,7 @@ function Held({ draft, photo, isSending, sendError }: Composition & { draft: Dra
   if (isSending) {
     return (
       <p className="cluster soft" role="status">
-        <IonSpinner name="crescent" aria-hidden="true" /> {draft.isNew ? 'Posting…' : 'Saving your changes…'}
+        <IonSpinner name="crescent" aria-hidden="true" /> {draft.isNew ? t('Posting…') : t('Saving your changes…')}
       </p>
     );
   }
@@ -30,11 +31,11 @@ function Held({ draft, photo, isSending, sendError }: Composition & { draft: Dra
   const actions = (
     <span className="unconfirmed-actions">
       <Button small look="quiet" to={screenOf(draft.id)}>
-        Open draft
+        {t('Open draft')}
       </Button>
       {canRetry && (
         <Button small look="quiet" disabled={!isOnline} onClick={() => void send(draft)}>
-          Try again
+          {t('Try again')}
         </Button>
       )}
     </span>
@@ -42,7 +43,7 @@ function Held({ draft, photo, isSending, sendError }: Composition & { draft: Dra
   return (
     <Notice tone="caution" icon={alertCircleOutline} role="alert" action={actions}>
       <strong>{headlineOf(draft, sendError)}</strong>{' '}
-      {!sendError || sendError instanceof Unreachable ? 'It is kept on this device.' : messageOf(sendError)}
+      {!sendError || sendError instanceof Unreachable ? t('It is kept on this device.') : messageOf(sendError)}
       <p className="unconfirmed-text soft" dir="auto">
         {draft.text}
       </p>

@@ -55,7 +55,7 @@
 
 .compose-photo .btn {
   position: absolute;
-  right: 8px;
+  inset-inline-end: 8px;
   bottom: 8px;
 }
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { MAX_POST_LENGTH, PhotoAlt, type Post, PostText } from '../../../contract/feed.ts';
+import { t } from '../../../contract/language/words.ts';
 import { isWithinReach, type Region } from '../../../contract/regions.ts';
 import { hasVisibleText } from '../../../contract/values/text.ts';
 import type { Device } from '../../ports/device/port.ts';
@@ -55,12 +56,13 @@ export function whyNotReady(
   draft: Draft,
   now: { isOnline: boolean; isSuspended: boolean; hasWaitingPhoto: boolean },
 ): string | undefined {
-  if (now.isSuspended) return 'You can post again when your suspension ends.';
-  if (!now.isOnline) return 'You can post once you are back online.';
-  if (!hasVisibleText(draft.text)) return 'Write a few words first.';
-  if (!PostText.safeParse(draft.text).success) return `Shorten the text to ${MAX_POST_LENGTH} characters first.`;
-  if (!PhotoAlt.safeParse(draft.photoAlt).success) return 'Shorten the photo’s description first.';
-  return now.hasWaitingPhoto ? 'Wait until the photo is added, or remove it.' : undefined;
+  if (now.isSuspended) return t('You can post again when your suspension ends.');
+  if (!now.isOnline) return t('You can post once you are back online.');
+  if (!hasVisibleText(draft.text)) return t('Write a few words first.');
+  if (!PostText.safeParse(draft.text).success)
+    return t('Shorten the text to {max} characters first.', { max: MAX_POST_LENGTH });
+  if (!PhotoAlt.safeParse(draft.photoAlt).success) return t('Shorten the photo’s description first.');
+  return now.hasWaitingPhoto ? t('Wait until the photo is added, or remove it.') : undefined;
 }
 
 /** A photo that is on the device and not yet uploaded, kept under the address of its Compose screen. */

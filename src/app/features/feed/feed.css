@@ -44,7 +44,8 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 8px 4px 8px 12px;
+  padding-block: 8px;
+  padding-inline: 12px 4px;
 }
 
 .post-head > div {

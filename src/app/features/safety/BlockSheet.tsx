@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { safetyApi } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch } from '../../runtime/queries.ts';
@@ -16,13 +17,20 @@ export default function BlockSheet({ person, onBlocked, onClose }: BlockSheetPro
   async function block(): Promise<void> {
     await session.api(safetyApi.block, { params: { id: person.id } });
     void refetch(session, safetyApi.blocked);
-    showToast('Blocked. You can undo this in Profile.');
+    showToast(t('Blocked. You can undo this in Profile.'));
     onBlocked?.();
   }
   return (
-    <Confirm title={`Block ${person.displayName}?`} action="Block" isOpen onClose={onClose} onConfirm={block}>
-      You won’t see each other’s posts or meet in local advice, and an open local chat with them closes. Medical,
-      roadside and emergency help are not affected.
+    <Confirm
+      title={t('Block {name}?', { name: person.displayName })}
+      action={t('Block')}
+      isOpen
+      onClose={onClose}
+      onConfirm={block}
+    >
+      {t(
+        'You won’t see each other’s posts or meet in local advice, and an open local chat with them closes. Medical, roadside and emergency help are not affected.',
+      )}
     </Confirm>
   );
 }

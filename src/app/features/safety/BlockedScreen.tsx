@@ -1,5 +1,6 @@
 import { banOutline, personOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { safetyApi } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch, usePages } from '../../runtime/queries.ts';
@@ -16,13 +17,13 @@ export default function BlockedScreen(): ReactNode {
     await refetch(session, safetyApi.blocked);
   }
   return (
-    <Screen title="Blocked users" back="/profile">
+    <Screen title={t('Blocked users')} back="/profile">
       <Loaded from={blocked}>
         {(people) => (
           <>
             {people.length === 0 && (
-              <Empty icon={banOutline} title="You have blocked nobody">
-                You can block someone from the menu of a post or a chat.
+              <Empty icon={banOutline} title={t('You have blocked nobody')}>
+                {t('You can block someone from the menu of a post or a chat.')}
               </Empty>
             )}
             <List>
@@ -33,8 +34,8 @@ export default function BlockedScreen(): ReactNode {
                   tone="plain"
                   title={displayName}
                   action={
-                    <ActionButton aria-label={`Unblock ${displayName}`} work={() => unblock(id)}>
-                      Unblock
+                    <ActionButton aria-label={t('Unblock {name}', { name: displayName })} work={() => unblock(id)}>
+                      {t('Unblock')}
                     </ActionButton>
                   }
                 />

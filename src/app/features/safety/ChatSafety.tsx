@@ -2,6 +2,7 @@ import { banOutline, flagOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { DELETED_USER } from '../../../contract/account.ts';
 import type { Conversation } from '../../../contract/chat.ts';
+import { t } from '../../../contract/language/words.ts';
 import { isQuotedInReports, QUOTED_MESSAGES } from '../../../contract/safety.ts';
 import { useUser } from '../../runtime/context.ts';
 import { IconButton } from '../../ui/controls/Button.tsx';
@@ -17,15 +18,17 @@ export default function ChatSafety({ conversation }: { conversation: Conversatio
   const onClose = (): void => setSheet(undefined);
   if (!id || !displayName || id === DELETED_USER.id) return null;
   const note = isQuotedInReports(category)
-    ? `The editor sees their last ${QUOTED_MESSAGES} messages, and none of yours.`
-    : 'No message of this chat goes to the editor, so describe what happened.';
+    ? t('The editor sees their last {count, plural, one {# message} other {# messages}}, and none of yours.', {
+        count: QUOTED_MESSAGES,
+      })
+    : t('No message of this chat goes to the editor, so describe what happened.');
   return (
     <>
-      <IconButton icon={flagOutline} label="Report or block" onClick={() => setSheet('menu')} />
+      <IconButton icon={flagOutline} label={t('Report or block')} onClick={() => setSheet('menu')} />
       <Sheet title={displayName} isOpen={sheet === 'menu'} onClose={onClose}>
         <List>
-          <Row icon={flagOutline} tone="caution" title="Report this chat" onClick={() => setSheet('report')} />
-          <Row icon={banOutline} tone="plain" title="Block this user" onClick={() => setSheet('block')} />
+          <Row icon={flagOutline} tone="caution" title={t('Report this chat')} onClick={() => setSheet('report')} />
+          <Row icon={banOutline} tone="plain" title={t('Block this user')} onClick={() => setSheet('block')} />
         </List>
       </Sheet>
       {sheet === 'report' && <ReportSheet about="chat" id={conversation.id} note={note} onClose={onClose} />}

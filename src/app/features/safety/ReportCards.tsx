@@ -1,8 +1,10 @@
 import { isEqual, pick, uniqWith } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { PHOTO_SIZES_PX } from '../../../contract/media.ts';
 import { type Decision, type ReportedPost, safetyApi, type UserReport } from '../../../contract/safety.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { usePrivatePhoto } from '../../runtime/private-photo.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Badge } from '../../ui/feedback/Notice.tsx';
@@ -11,6 +13,7 @@ import { Confirm } from '../../ui/layout/Sheet.tsx';
 import { useRegion, useTimes } from '../regions/index.ts';
 import { ActionButton } from './ActionButton.tsx';
 import { refetchReports } from './queue.ts';
+import { splitReason } from './reasons.ts';
 import { Suspend } from './Suspend.tsx';
 import './safety.css';
 
@@ -20,7 +23,7 @@ const contentOf = (source: Content): Content => pick(source, ['text', 'photoUrl'
 
 function Photo({ url }: { url: string }): ReactNode {
   const source = usePrivatePhoto(url, PHOTO_SIZES_PX[1]);
-  return <span className="evidence-photo">{source && <img src={source} alt="Attached to the post" />}</span>;
+  return <span className="evidence-photo">{source && <img src={source} alt={t('Attached to the post')} />}</span>;
 }
 
 function Evidence({ caption, content }: { caption: string; content: Content }): ReactNode {
@@ -29,17 +32,21 @@ function Evidence({ caption, content }: { caption: string; content: Content }): 
       <figcaption>{caption}</figcaption>
       {content.photoUrl && <Photo url={content.photoUrl} />}
       <FoldedText text={content.text} />
-      {content.photoAlt && <p className="soft">Photo description: {content.photoAlt}</p>}
-      {content.placeName && <p className="soft">Place: {content.placeName}</p>}
+      {content.photoAlt && <p className="soft">{t('Photo description: {photoAlt}', { photoAlt: content.photoAlt })}</p>}
+      {content.placeName && <p className="soft">{t('Place: {placeName}', { placeName: content.placeName })}</p>}
     </figure>
   );
 }
 
 function ReasonLine({ reason, createdAt, regionId }: Pick<UserReport, 'reason' | 'createdAt' | 'regionId'>): ReactNode {
   const times = useTimes(regionId);
+  const { choice, details } = splitReason(reason || t('From an account that was deleted'));
+  const written = <bdi>{details}</bdi>;
   return (
     <p>
-      <bdi>{reason || 'From an account that was deleted'}</bdi>{' '}
+      {choice && details
+        ? withPart(t('{reason}: {details} [of a report]', { reason: choice, details: PART }), written)
+        : (choice ?? written)}{' '}
       <span className="soft">· {times.moment(createdAt)}</span>
     </p>
   );
@@ -70,35 +77,41 @@ export function ReportedPostCard({ post }: { post: ReportedPost }): ReactNode {
       <div className="section-head">
         <Heading name={post.authorName} regionId={post.regionId} />
         <Badge tone={post.hidden ? 'caution' : 'plain'}>
-          {post.deleted ? 'Deleted by its author' : post.hidden ? 'Hidden' : 'Still in the feed'}
+          {post.deleted ? t('Deleted by its author') : post.hidden ? t('Hidden [a post]') : t('Still in the feed')}
         </Badge>
       </div>
       {reported.map((content) => (
-        <Evidence key={JSON.stringify(content)} caption="As reported" content={content} />
+        <Evidence
+          key={JSON.stringify(content)}
+          caption={t('As reported [a post, when someone complained of it]')}
+          content={content}
+        />
       ))}
-      {isChanged && <Evidence caption="Since edited to" content={post} />}
+      {isChanged && <Evidence caption={t('Since edited to [heading of a post’s newer text]')} content={post} />}
       <div>
         {post.reports.map((report) => (
           <ReasonLine key={report.id} {...report} regionId={post.regionId} />
         ))}
       </div>
       <div className="cluster">
-        <ActionButton work={() => decide('kept')}>{post.deleted ? 'Close report' : 'Keep'}</ActionButton>
+        <ActionButton work={() => decide('kept')}>
+          {post.deleted ? t('Close report [finish with a complaint]') : t('Keep [a reported post]')}
+        </ActionButton>
         {!post.deleted && (
           <Button small onClick={() => setIsRemoving(true)}>
-            Remove
+            {t('Remove')}
           </Button>
         )}
         <Suspend id={post.authorId} name={post.authorName} isSuspended={post.authorSuspended} />
       </div>
       <Confirm
-        title="Remove this post?"
-        action="Remove post"
+        title={t('Remove this post?')}
+        action={t('Remove post')}
         isOpen={isRemoving}
         onClose={() => setIsRemoving(false)}
         onConfirm={() => decide('removed')}
       >
-        It leaves the feed for good, its photo is deleted, and its author is told.
+        {t('It leaves the feed for good, its photo is deleted, and its author is told.')}
       </Confirm>
     </article>
   );
@@ -114,11 +127,11 @@ export function UserReportCard({ report }: { report: UserReport }): ReactNode {
     <article className="card stack">
       <div className="section-head">
         <Heading name={report.userName} regionId={report.regionId} />
-        <Badge>{report.about === 'chat' ? 'Chat' : 'User'}</Badge>
+        <Badge>{report.about === 'chat' ? t('Chat [noun]') : t('User')}</Badge>
       </div>
       {report.quotes.length > 0 && (
         <figure className="evidence">
-          <figcaption>Their last messages</figcaption>
+          <figcaption>{t('Their last messages')}</figcaption>
           {report.quotes.map((quote, index) => (
             // biome-ignore lint/suspicious/noArrayIndexKey: a quote is known by its place
             <FoldedText key={index} text={quote} />
@@ -127,7 +140,7 @@ export function UserReportCard({ report }: { report: UserReport }): ReactNode {
       )}
       <ReasonLine {...report} />
       <div className="cluster">
-        <ActionButton work={dismiss}>Close report</ActionButton>
+        <ActionButton work={dismiss}>{t('Close report [finish with a complaint]')}</ActionButton>
         <Suspend id={report.userId} name={report.userName} isSuspended={report.userSuspended} />
       </div>
     </article>

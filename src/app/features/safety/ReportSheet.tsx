@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import * as z from 'zod';
+import { msg, t } from '../../../contract/language/words.ts';
 import { safetyApi } from '../../../contract/safety.ts';
 import { textUpTo } from '../../../contract/values/text.ts';
 import { useEngine, useSession } from '../../runtime/context.ts';
@@ -7,17 +8,12 @@ import { Button } from '../../ui/controls/Button.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { Sheet } from '../../ui/layout/Sheet.tsx';
+import { joinReason, REASONS } from './reasons.ts';
 import './safety.css';
 
-const REASONS = [
-  'Spam or a scam',
-  'Abuse or hate',
-  'Sexual or violent content',
-  'Someone’s private details',
-  'Something else',
-];
+const TITLES = { post: msg('Report this post'), user: msg('Report this user'), chat: msg('Report this chat') };
 const ENDPOINTS = { post: safetyApi.reportPost, user: safetyApi.reportUser, chat: safetyApi.reportChat };
-const Answers = z.object({ choice: z.string().min(1, 'Choose a reason.'), details: textUpTo(300) });
+const Answers = z.object({ choice: z.string().min(1, { error: msg('Choose a reason.') }), details: textUpTo(300) });
 
 /** What was typed, by subject, for a sheet that is closed by a stray tap and opened again. */
 const createUnsent = (): Map<string, z.infer<typeof Answers>> => new Map();
@@ -39,9 +35,9 @@ export default function ReportSheet({ about, id, note, onSent, onClose }: Report
     Answers,
     unsent.get(subject) ?? { choice: '', details: '' },
     async ({ choice, details }) => {
-      await api(ENDPOINTS[about], { params: { id }, body: { reason: details ? `${choice}: ${details}` : choice } });
+      await api(ENDPOINTS[about], { params: { id }, body: { reason: joinReason(choice, details) } });
       unsent.delete(subject);
-      showToast('Thank you. An editor will look at it.');
+      showToast(t('Thank you. An editor will look at it.'));
       onClose();
       onSent?.();
     },
@@ -49,23 +45,25 @@ export default function ReportSheet({ about, id, note, onSent, onClose }: Report
   const { watch, getValues } = form.fields;
   useEffect(() => watch(() => unsent.set(subject, getValues())).unsubscribe, [watch, getValues, unsent, subject]);
   return (
-    <Sheet title={`Report this ${about}`} isOpen onClose={onClose}>
+    <Sheet title={TITLES[about]()} isOpen onClose={onClose}>
       <Form form={form}>
         <fieldset className="reasons">
-          <legend className="soft">Your name is not shown with the report. {note}</legend>
-          {REASONS.map((reason) => (
+          <legend className="soft">
+            {t('Your name is not shown with the report.')} {note}
+          </legend>
+          {Object.entries(REASONS).map(([reason, label]) => (
             <label key={reason}>
               <input type="radio" value={reason} {...form.fields.register('choice')} />
-              {reason}
+              {label()}
             </label>
           ))}
           <p className="field-error" aria-live="polite">
             {form.fields.formState.errors.choice?.message}
           </p>
         </fieldset>
-        <TextField form={form} name="details" label="Details (optional)" rows={2} />
+        <TextField form={form} name="details" label={t('Details (optional)')} rows={2} />
         <Button type="submit" busy={form.isBusy}>
-          Send report
+          {t('Send report')}
         </Button>
       </Form>
     </Sheet>

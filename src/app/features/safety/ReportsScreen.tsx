@@ -1,5 +1,6 @@
 import { personOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { safetyApi } from '../../../contract/safety.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { type FetchedPages, usePages } from '../../runtime/queries.ts';
@@ -39,16 +40,16 @@ export default function ReportsScreen(): ReactNode {
   }
   const { role, dutyRegionId } = useUser();
   const region = useRegion(dutyRegionId ?? '');
-  const [subtitle, back] = role === 'editor' ? [region?.name, '/staff'] : ['Regions with no editor', '/profile'];
+  const [subtitle, back] = role === 'editor' ? [region?.name, '/staff'] : [t('Regions with no editor'), '/profile'];
   return (
-    <Screen title="Report queue" subtitle={subtitle} back={back}>
-      <Queue title="Posts" of={posts} whenEmpty="No post is waiting.">
+    <Screen title={t('Report queue [complaints that wait for an editor]')} subtitle={subtitle} back={back}>
+      <Queue title={t('Posts')} of={posts} whenEmpty={t('No post is waiting.')}>
         {(items) => items.map((post) => <ReportedPostCard key={post.id} post={post} />)}
       </Queue>
-      <Queue title="Users and chats" of={users} whenEmpty="No user or chat is waiting.">
+      <Queue title={t('Users and chats')} of={users} whenEmpty={t('No user or chat is waiting.')}>
         {(items) => items.map((report) => <UserReportCard key={report.id} report={report} />)}
       </Queue>
-      <Queue title="Suspended" of={suspended} whenEmpty="Nobody is suspended.">
+      <Queue title={t('Suspended [heading of a list of users]')} of={suspended} whenEmpty={t('Nobody is suspended.')}>
         {(people) => (
           <List>
             {people.map(({ id, displayName, reason }) => (
@@ -57,10 +58,10 @@ export default function ReportsScreen(): ReactNode {
                 icon={personOutline}
                 tone="plain"
                 title={displayName}
-                detail={reason}
+                detail={<bdi>{reason}</bdi>}
                 action={
-                  <ActionButton aria-label={`Reinstate ${displayName}`} work={() => reinstate(id)}>
-                    Reinstate
+                  <ActionButton aria-label={t('Reinstate {name}', { name: displayName })} work={() => reinstate(id)}>
+                    {t('Reinstate')}
                   </ActionButton>
                 }
               />

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { safetyApi, WithReason } from '../../../contract/safety.ts';
 import { useSession } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -15,21 +16,22 @@ export function Suspend({ id, name, isSuspended }: { id: string; name: string; i
     setIsOpen(false);
     await refetchReports(session);
   });
-  if (isSuspended) return <Badge tone="caution">Suspended</Badge>;
+  if (isSuspended) return <Badge tone="caution">{t('Suspended [a user]')}</Badge>;
   return (
     <>
       <Button small look="quiet" onClick={() => setIsOpen(true)}>
-        Suspend user
+        {t('Suspend user')}
       </Button>
-      <Sheet title={`Suspend ${name}?`} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <Sheet title={t('Suspend {name}?', { name })} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Form form={form}>
           <p>
-            Their posts leave the feed, and they cannot post or use local advice. Medical, roadside and emergency help
-            still work. Signing up again with the same address does not end it.
+            {t(
+              'Their posts leave the feed, and they cannot post or use local advice. Medical, roadside and emergency help still work. Signing up again with the same address does not end it.',
+            )}
           </p>
-          <TextField form={form} name="reason" label="Reason" hint="They see this." rows={2} />
+          <TextField form={form} name="reason" label={t('Reason')} hint={t('They see this.')} rows={2} />
           <Button type="submit" busy={form.isBusy}>
-            Suspend
+            {t('Suspend')}
           </Button>
         </Form>
       </Sheet>

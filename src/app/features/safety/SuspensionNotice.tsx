@@ -1,6 +1,7 @@
 import { pauseCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { SUSPENSION_NOTE } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Notice } from '../../ui/feedback/Notice.tsx';
 import { useSupport } from './support.ts';
@@ -13,9 +14,9 @@ export function SuspensionNotice(): ReactNode {
     <Notice tone="caution" icon={pauseCircleOutline}>
       <p>{SUSPENSION_NOTE()}</p>
       <p>
-        <strong>Reason:</strong> <bdi>{reason}</bdi>
+        <strong>{t('Reason:')}</strong> <bdi>{reason}</bdi>
       </p>
-      {support && <a href={support.href}>Contact support</a>}
+      {support && <a href={support.href}>{t('Contact support')}</a>}
     </Notice>
   );
 }

@@ -22,7 +22,7 @@ export async function tellAuthor(ctx: Context, tx: Transaction, post: PostRow, o
   await ctx.realtime.publish(tx, [post.authorId], postModerated, { postId: post.id, outcome });
   await notify(ctx, tx, [post.authorId], {
     title: 'About your post',
-    body: MODERATION_NOTES[outcome],
+    body: MODERATION_NOTES[outcome](),
     path: '/my-posts',
   });
 }
