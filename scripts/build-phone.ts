@@ -16,7 +16,7 @@ export const FIREBASE_FILES = {
   ios: 'ios/App/App/GoogleService-Info.plist',
 };
 const LINK_HOSTS = {
-  'android/app/src/main/res/values/strings.xml': /(?<="link_host">)[^<]*/,
+  'android/app/src/main/res/values/strings.xml': /(?<="link_host" translatable="false">)[^<]*/,
   'ios/App/App/App.entitlements': /(?<=applinks:)[^<]*/,
 };
 

@@ -7,6 +7,7 @@ import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { syncPhoneProjects } from '../../scripts/build-phone.ts';
 import { findNodeForCapacitor } from '../../scripts/tools.ts';
+import { LANGUAGE_CODES } from '../../src/contract/language/languages.ts';
 import { ANDROID_CHANNELS } from '../../src/contract/notifications.ts';
 import { APP_LINK_PREFIXES } from '../../src/server/http/app-links.ts';
 import { packagePath } from '../../src/server/paths.ts';
@@ -112,6 +113,51 @@ test('iOS declares what the plugins need and nothing else', async () => {
   expect(await sharp(icon).metadata()).toMatchObject({ width: 1024, hasAlpha: false });
 });
 
+/** The same names as in English, each with a text of its own. */
+function expectTranslated(texts, english) {
+  expect(Object.keys(texts)).toEqual(Object.keys(english));
+  expect(Object.keys(texts).filter((name) => !texts[name] || texts[name] === english[name])).toEqual([]);
+}
+
+test('iOS asks for each permission in every language', () => {
+  const pairs = (text, pattern) =>
+    Object.fromEntries([...text.matchAll(pattern)].map(([, key, value]) => [key, value]));
+  const info = readProjectFile('ios/App/App/Info.plist');
+  const project = readProjectFile('ios/App/App.xcodeproj/project.pbxproj').replaceAll('"', '');
+  const english = pairs(info, /<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g);
+  const tags = LANGUAGE_CODES.map((code) => (code === 'zh' ? 'zh-Hans' : code));
+  expect(info.match(/CFBundleLocalizations.*?<\/array>/s)[0].match(/(?<=<string>)[\w-]+/g)).toEqual(tags);
+  expect(project.match(/knownRegions = \((.*?)\)/s)[1].match(/[\w-]+/g)).toEqual(expect.arrayContaining(tags));
+
+  const [, builtId, groupId] = project.match(/(\w+) \/\* InfoPlist.strings in Resources \*\/ = .*fileRef = (\w+)/);
+  expect(project.match(/isa = PBXResourcesBuildPhase;.*?\);/s)[0]).toContain(builtId);
+  const [group] = project.match(new RegExp(`${groupId} [^\\n]*\\s+isa = PBXVariantGroup;.*?\\);`, 's'));
+  for (const tag of tags) {
+    const path = `${tag}.lproj/InfoPlist.strings`;
+    expect(group).toContain(project.match(new RegExp(`(\\w{24}) .*path = ${path};`))[1]);
+    const texts = pairs(readProjectFile(`ios/App/App/${path}`), /^"(\w+)" = "([^"]*)";$/gm);
+    if (tag === 'en') expect(texts).toEqual(english);
+    else expectTranslated(texts, english);
+  }
+});
+
+test('Android has its own texts in every language, and can run right to left', () => {
+  const textsIn = (folder) =>
+    Object.fromEntries(
+      elements(`android/app/src/main/res/${folder}/strings.xml`, 'string')
+        .filter(({ attribs }) => attribs.translatable !== 'false')
+        .map((element) => [element.attribs.name, DomUtils.textContent(element)]),
+    );
+  for (const code of LANGUAGE_CODES.filter((each) => each !== 'en')) {
+    const texts = textsIn(`values-${code}`);
+    expectTranslated(texts, textsIn('values'));
+    // A bare apostrophe stops Android's build.
+    expect(Object.values(texts).join()).not.toMatch(/(?<!\\)'/);
+  }
+  const [{ attribs }] = elements('android/app/src/main/AndroidManifest.xml', 'application');
+  expect(attribs['android:supportsRtl']).toBe('true');
+});
+
 test.skipIf(!findNodeForCapacitor())(
   'cap sync puts the app for one server in both projects, and changes nothing else',
   () => {
@@ -133,7 +179,9 @@ test.skipIf(!findNodeForCapacitor())(
       expect(withoutRoutes(read(path))).toBe(withoutRoutes(readProjectFile(path)));
     expect(JSON.parse(read('android/app/src/main/assets/capacitor.plugins.json'))).toHaveLength(PLUGIN_PACKAGES.length);
     expect(JSON.parse(read('ios/App/App/capacitor.config.json')).packageClassList).toHaveLength(PLUGIN_PACKAGES.length);
-    expect(read('android/app/src/main/res/values/strings.xml')).toContain('"link_host">help.example.net<');
+    expect(read('android/app/src/main/res/values/strings.xml')).toContain(
+      '"link_host" translatable="false">help.example.net<',
+    );
     const { android, server } = JSON.parse(read('android/app/src/main/assets/capacitor.config.json'));
     expect(read(`android/app/src/main/assets/public/${server.errorPath}`)).toContain(
       `${android.minWebViewVersion} or later`,
