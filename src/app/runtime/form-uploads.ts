@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { msg } from '../../contract/language/words.ts';
 import { conflict } from '../../contract/problem.ts';
 import { useEngine, useStore } from './context.ts';
 import { createUploads, type Receiver, type Upload, type UploadTarget } from './uploads.ts';
@@ -66,7 +67,7 @@ export function useFormUploads({ form, path, isReady, onBegin, onUploaded }: For
     async settle() {
       const lacking = await uploads.settle(form);
       // If it has been opened again, the upload went there, and these values still have the old file.
-      if (openForm.current !== form) throw conflict('form_closed', 'The form was closed before its upload ended.');
+      if (openForm.current !== form) throw conflict('form_closed', msg('The form was closed before its upload ended.'));
       return lacking;
     },
     discard(place) {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { audioApi, MAX_AUDIO_BYTES } from '../../contract/audio.ts';
 import { Unreachable } from '../../contract/client.ts';
+import { msg } from '../../contract/language/words.ts';
 import { checkPhotoSize, mediaApi } from '../../contract/media.ts';
 import { invalid, Problem } from '../../contract/problem.ts';
 import type { Recorder } from '../ports/device/audio.ts';
@@ -100,7 +101,8 @@ export function createUploads({ api, saved, device, live }: Session): Uploads {
       checkPhotoSize(file);
       return { url: (await api(mediaApi.upload, { file, signal })).url, durationSec: 0 };
     }
-    if (file.size > MAX_AUDIO_BYTES) throw invalid('file', `Audio can be at most ${MAX_AUDIO_BYTES / 1e6} MB.`);
+    if (file.size > MAX_AUDIO_BYTES)
+      throw invalid('file', msg('Audio can be at most {megabytes} MB.', { megabytes: MAX_AUDIO_BYTES / 1e6 }));
     return api(audioApi.upload, { file, signal });
   }
 

@@ -2,6 +2,7 @@ import { IonPage } from '@ionic/react';
 import { refreshOutline } from 'ionicons/icons';
 import { type ReactNode, type RefObject, Suspense, useCallback, useEffect, useRef, useState } from 'react';
 import { matchPath, useParams } from 'react-router-dom';
+import { t } from '../../contract/language/words.ts';
 import { Boundary } from '../runtime/Boundary.tsx';
 import { MayMoveContext } from '../runtime/navigation.tsx';
 import { IsOnTopContext } from '../runtime/shown.ts';
@@ -13,13 +14,13 @@ import { Screen } from '../ui/layout/Screen.tsx';
 /** A screen that breaks still leaves its header, and with it the emergency number. */
 function Broken(): ReactNode {
   return (
-    <Screen title="Travel Assistant" back="/">
+    <Screen title={t('Travel Assistant')} back="/">
       <Empty
         icon={refreshOutline}
-        title="This screen didn’t open"
-        action={<Button onClick={() => location.reload()}>Reload</Button>}
+        title={t('This screen didn’t open')}
+        action={<Button onClick={() => location.reload()}>{t('Reload')}</Button>}
       >
-        Nothing that you saved or typed is lost.
+        {t('Nothing that you saved or typed is lost.')}
       </Empty>
     </Screen>
   );

@@ -72,7 +72,7 @@ ion-tab-button.tab-selected::after {
     width: 88px;
     height: auto;
     padding-top: calc(60px + var(--ion-safe-area-top));
-    border-right: var(--border);
+    border-inline-end: var(--border);
     border-top: 0;
   }
 
@@ -83,7 +83,8 @@ ion-tab-button.tab-selected::after {
   }
 
   ion-tab-button.tab-selected::after {
-    inset: 14px auto 14px 0;
+    inset-block: 14px;
+    inset-inline: 0 auto;
     width: 3px;
     height: auto;
   }

@@ -10,6 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { matchPath, Navigate, Route, useLocation } from 'react-router-dom';
 import { isStaff } from '../../contract/account.ts';
+import { msg } from '../../contract/language/words.ts';
 import { TabBadge } from '../features/chat/index.ts';
 import { Boundary } from '../runtime/Boundary.tsx';
 import { useUser } from '../runtime/context.ts';
@@ -17,13 +18,13 @@ import { Icon } from '../ui/controls/Icon.tsx';
 import { signedInScreens, toRoute } from './routes.tsx';
 import './Tabs.css';
 
-const ASK = { name: 'ask', label: 'Ask', icon: chatbubblesOutline };
-const STAFF = { name: 'staff', label: 'Staff', icon: briefcaseOutline };
+const ASK = { name: 'ask', label: msg('Ask [a tab, keep it short]'), icon: chatbubblesOutline };
+const STAFF = { name: 'staff', label: msg('Staff [a tab, keep it short]'), icon: briefcaseOutline };
 const OTHER_TABS = [
-  { name: 'explore', label: 'Explore', icon: compassOutline },
-  { name: 'map', label: 'Map', icon: mapOutline },
-  { name: 'feed', label: 'Feed', icon: imagesOutline },
-  { name: 'profile', label: 'Profile', icon: personOutline },
+  { name: 'explore', label: msg('Explore [a tab, keep it short]'), icon: compassOutline },
+  { name: 'map', label: msg('Map'), icon: mapOutline },
+  { name: 'feed', label: msg('Feed [a tab, keep it short]'), icon: imagesOutline },
+  { name: 'profile', label: msg('Profile'), icon: personOutline },
 ];
 
 export function Tabs(): ReactNode {
@@ -40,7 +41,7 @@ export function Tabs(): ReactNode {
         {[home, ...OTHER_TABS].map((tab) => (
           <IonTabButton key={tab.name} tab={tab.name} href={`/${tab.name}`}>
             <Icon icon={tab.icon} />
-            <IonLabel>{tab.label}</IonLabel>
+            <IonLabel>{tab.label()}</IonLabel>
             {tab === home && (
               <Boundary>
                 <TabBadge />

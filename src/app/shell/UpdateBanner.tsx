@@ -1,6 +1,7 @@
 import { sparklesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { SERVER_TIME_HEADER } from '../../contract/client.ts';
+import { t } from '../../contract/language/words.ts';
 import { useOptionalSession, useStore } from '../runtime/context.ts';
 import type { Session } from '../runtime/session.ts';
 import { createStore, type Store } from '../runtime/store.ts';
@@ -33,12 +34,12 @@ function Offer({ session }: { session: Session }): ReactNode {
   if (!useStore(session.engine(watchVersion))) return null;
   const update = (
     <Button look="quiet" small onClick={() => location.reload()}>
-      Update
+      {t('Update [the app]')}
     </Button>
   );
   return (
     <Notice banner icon={sparklesOutline} action={update}>
-      A new version is ready.
+      {t('A new version is ready.')}
     </Notice>
   );
 }

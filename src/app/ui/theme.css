@@ -30,8 +30,10 @@
   /* A tint in the text's own colour, for what a mouse is over. */
   --hover: color-mix(in srgb, currentcolor 8%, transparent);
 
-  --font-title: "Fraunces Variable", georgia, serif;
-  --font-text: "Figtree Variable", system-ui, sans-serif;
+  --font-title: "Fraunces Variable", var(--script-fonts, georgia, serif);
+  --font-text: "Figtree Variable", var(--script-fonts, system-ui, sans-serif);
+  --leading: 1.4;
+  --leading-title: 1.2;
   --text-xs: 0.75rem;
   --text-s: 0.875rem;
   --text-m: 1rem;
@@ -55,6 +57,39 @@
   --ion-tab-bar-background: var(--surface);
   --ion-tab-bar-color: var(--ink-soft);
   --ion-overlay-background-color: var(--surface);
+}
+
+/* Our typefaces have Latin letters alone. The device's own draw the rest, so nothing is downloaded. */
+:root:lang(ja) {
+  --script-fonts: "Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic UI", sans-serif;
+}
+
+:root:lang(zh) {
+  --script-fonts: "PingFang SC", "Noto Sans CJK SC", "Microsoft YaHei UI", sans-serif;
+}
+
+:root:lang(ar) {
+  --script-fonts: system-ui, "Noto Sans Arabic", sans-serif;
+}
+
+:root:is(:lang(ja), :lang(zh), :lang(ar)) {
+  --leading: 1.55;
+  --leading-title: 1.4;
+  line-break: strict;
+}
+
+/* The page's own sides, which hold even inside an element with `dir="auto"`. */
+:root,
+[dir="ltr"] > * {
+  --start: left;
+  --end: right;
+  --forward: 1;
+}
+
+:root[dir="rtl"] {
+  --start: right;
+  --end: left;
+  --forward: -1;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -82,7 +117,7 @@
 
 body {
   font-family: var(--font-text);
-  line-height: 1.4;
+  line-height: var(--leading);
   background: var(--ground);
   color: var(--ink);
   overflow-wrap: anywhere;
@@ -101,7 +136,22 @@ h1,
 h2 {
   font-family: var(--font-title);
   font-weight: 600;
-  line-height: 1.2;
+  line-height: var(--leading-title);
+}
+
+/* Japanese has no spaces, and a short line reads badly when it breaks inside a word. */
+:where(h1, h2, h3, .btn):lang(ja) {
+  word-break: auto-phrase;
+}
+
+:where(h1, h2, h3, .btn):lang(de) {
+  hyphens: auto;
+  hyphenate-limit-chars: 14 4 4;
+}
+
+/* Arabic letters join. */
+:root:lang(ar) .btn {
+  letter-spacing: 0;
 }
 
 h2 {
@@ -150,6 +200,10 @@ button {
   height: 1em;
   fill: currentcolor;
   stroke: currentcolor;
+}
+
+.icon-pointing {
+  scale: var(--forward) 1;
 }
 
 .icon svg {
@@ -205,6 +259,7 @@ button {
 }
 
 .panel h2 {
+  text-align: var(--start);
   margin-bottom: 4px;
   font-size: var(--text-xl);
 }
@@ -224,8 +279,8 @@ button {
   background: currentcolor;
   opacity: 0.16;
   mask:
-    url("./tiles.svg") right top / 56px,
-    linear-gradient(to left, #000 10%, transparent 75%);
+    url("./tiles.svg") var(--end) top / 56px,
+    linear-gradient(to var(--start), #000 10%, transparent 75%);
   mask-composite: intersect;
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { accountApi, type User } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { TermsNote } from '../safety/index.ts';
-import { NEW_PASSWORD } from './new-password.ts';
+import { newPassword } from './new-password.ts';
 
 interface FormProps {
   /** The words on the button. */
@@ -21,14 +22,14 @@ export function SignInForm({ action, onSignedIn, children }: FormProps): ReactNo
   );
   return (
     <Form form={form}>
-      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
-      <TextField form={form} name="password" label="Password" type="password" autoComplete="current-password" />
+      <TextField form={form} name="email" label={t('E-mail')} type="email" autoComplete="username" />
+      <TextField form={form} name="password" label={t('Password')} type="password" autoComplete="current-password" />
       <Button type="submit" busy={form.isBusy}>
         {action}
       </Button>
       {children}
       <Button look="quiet" to="/forgot-password">
-        Forgot your password?
+        {t('Forgot your password?')}
       </Button>
     </Form>
   );
@@ -44,12 +45,12 @@ export function SignUpForm({ action, onSignedIn, children }: FormProps): ReactNo
       <TextField
         form={form}
         name="displayName"
-        label="Display name"
+        label={t('Display name')}
         autoComplete="nickname"
-        hint="Experts and travellers see this."
+        hint={t('Experts and travellers see this.')}
       />
-      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
-      <TextField form={form} name="password" label="Password" {...NEW_PASSWORD} />
+      <TextField form={form} name="email" label={t('E-mail')} type="email" autoComplete="username" />
+      <TextField form={form} name="password" label={t('Password')} {...newPassword()} />
       <TermsNote />
       <Button type="submit" busy={form.isBusy}>
         {action}

@@ -2,6 +2,7 @@ import { unlinkOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useLocation } from 'react-router-dom';
 import { isTemporary } from '../../../contract/client.ts';
+import { t } from '../../../contract/language/words.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import { Empty, Loaded } from '../../ui/feedback/States.tsx';
 
@@ -28,7 +29,7 @@ function Checked<Data>({ token, check, otherwise, children }: LinkProps<Data> & 
   if (!error || isTemporary(error))
     return <Loaded from={{ data, error, retry: ask }}>{(found) => children(found, token)}</Loaded>;
   return (
-    <Empty icon={unlinkOutline} title="This link no longer works" action={otherwise}>
+    <Empty icon={unlinkOutline} title={t('This link no longer works')} action={otherwise}>
       {messageOf(error)}
     </Empty>
   );
@@ -44,8 +45,8 @@ export function CheckedLink<Data>(props: LinkProps<Data>): ReactNode {
   if (pathname === link.pathname && inAddress && inAddress !== link.token) setLink({ pathname, token: inAddress });
   if (link.token) return <Checked key={link.token} token={link.token} {...props} />;
   return (
-    <Empty icon={unlinkOutline} title="This link is incomplete" action={props.otherwise}>
-      Open the whole link, exactly as it was sent to you.
+    <Empty icon={unlinkOutline} title={t('This link is incomplete')} action={props.otherwise}>
+      {t('Open the whole link, exactly as it was sent to you.')}
     </Empty>
   );
 }

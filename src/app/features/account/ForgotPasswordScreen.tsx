@@ -1,6 +1,7 @@
 import { keyOutline, mailOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Empty } from '../../ui/feedback/States.tsx';
@@ -16,17 +17,17 @@ function RequestLink(): ReactNode {
   });
   if (sentTo) {
     return (
-      <Empty icon={mailOutline} title="Check your e-mail">
-        If {sentTo} has an account, a link is on its way. It works for an hour.
+      <Empty icon={mailOutline} title={t('Check your e-mail')}>
+        {t('If {email} has an account, a link is on its way. It works for an hour.', { email: sentTo })}
       </Empty>
     );
   }
   return (
     <Form form={form}>
-      <p>We’ll e-mail you a link to choose a new password.</p>
-      <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+      <p>{t('We’ll e-mail you a link to choose a new password.')}</p>
+      <TextField form={form} name="email" label={t('E-mail')} type="email" autoComplete="username" />
       <Button type="submit" busy={form.isBusy}>
-        Send the link
+        {t('Send the link')}
       </Button>
     </Form>
   );
@@ -34,12 +35,14 @@ function RequestLink(): ReactNode {
 
 export default function ForgotPasswordScreen(): ReactNode {
   return (
-    <Screen title="Reset your password" back="/sign-in">
+    <Screen title={t('Reset your password')} back="/sign-in">
       {useServices().settings.canSendMail ? (
         <RequestLink />
       ) : (
-        <Empty icon={keyOutline} title="Ask for a reset link">
-          This service sends no e-mail. The organisation that runs it can give you a link to choose a new password.
+        <Empty icon={keyOutline} title={t('Ask for a reset link')}>
+          {t(
+            'This service sends no e-mail. The organisation that runs it can give you a link to choose a new password.',
+          )}
         </Empty>
       )}
     </Screen>

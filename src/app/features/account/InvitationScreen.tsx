@@ -2,8 +2,10 @@ import { checkmarkCircleOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { describePost, type InvitationOffer, invitationsApi } from '../../../contract/account/invitations.ts';
 import { isStaff, type User } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useOptionalSession, useServices, useSession, useUser } from '../../runtime/context.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
@@ -22,7 +24,7 @@ function Offer({ offer }: Pick<OfferProps, 'offer'>): ReactNode {
   return (
     <div className="panel tiled">
       <h2>{describePost(offer)}</h2>
-      <p>You are invited to join the team. This link works for one person.</p>
+      <p>{t('You are invited to join the team. This link works for one person.')}</p>
     </div>
   );
 }
@@ -39,9 +41,9 @@ function JoinSignedOut({ offer, token }: OfferProps): ReactNode {
   return (
     <>
       <Offer offer={offer} />
-      <AccountForm action={isNew ? 'Sign up and accept' : 'Sign in and accept'} onSignedIn={accept}>
+      <AccountForm action={isNew ? t('Sign up and accept') : t('Sign in and accept')} onSignedIn={accept}>
         <Button look="outline" onClick={() => setIsNew(!isNew)}>
-          {isNew ? 'I already have an account' : 'Create an account'}
+          {isNew ? t('I already have an account') : t('Create an account')}
         </Button>
       </AccountForm>
     </>
@@ -62,8 +64,8 @@ function JoinSignedIn({ offer, token }: OfferProps): ReactNode {
     return (
       <Empty
         icon={checkmarkCircleOutline}
-        title="Welcome to the team"
-        action={<Button onClick={home}>Continue</Button>}
+        title={t('Welcome to the team')}
+        action={<Button onClick={home}>{t('Continue')}</Button>}
       >
         {describePost(offer)}
       </Empty>
@@ -74,20 +76,18 @@ function JoinSignedIn({ offer, token }: OfferProps): ReactNode {
   return (
     <>
       <Offer offer={offer} />
-      <p>
-        You are signed in as <strong>{user.email}</strong>.
-      </p>
+      <p>{withPart(t('You are signed in as {email}.', { email: PART }), <strong dir="ltr">{user.email}</strong>)}</p>
       {isMoving && (
         <Notice tone="caution">
-          This takes the place of your present role. Your shift ends, and your open work goes back to the queue.
+          {t('This takes the place of your present role. Your shift ends, and your open work goes back to the queue.')}
         </Notice>
       )}
       <Failure error={accept.error} />
       <Button busy={accept.isBusy} onClick={accept.run}>
-        Accept the invitation
+        {t('Accept the invitation')}
       </Button>
       <Button look="quiet" onClick={() => setIsLeaving(true)}>
-        Use another account
+        {t('Use another account')}
       </Button>
       <ConfirmSignOut isOpen={isLeaving} onClose={() => setIsLeaving(false)} />
     </>
@@ -100,11 +100,11 @@ export default function InvitationScreen(): ReactNode {
   const Join = useOptionalSession() ? JoinSignedIn : JoinSignedOut;
   const otherwise = (
     <Button look="outline" onClick={home}>
-      Open the app
+      {t('Open the app')}
     </Button>
   );
   return (
-    <Screen title="Invitation" back="/">
+    <Screen title={t('Invitation')} back="/">
       <CheckedLink check={(token) => api(invitationsApi.check, { body: { token } })} otherwise={otherwise}>
         {(offer, token) => <Join offer={offer} token={token} />}
       </CheckedLink>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { accountApi, DisplayName } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
-import { NEW_PASSWORD } from './new-password.ts';
+import { newPassword } from './new-password.ts';
 
 const Name = z.object({ displayName: DisplayName });
 
@@ -17,9 +18,9 @@ export function NameForm({ onDone }: { onDone(): void }): ReactNode {
   });
   return (
     <Form form={form}>
-      <TextField form={form} name="displayName" label="Display name" autoComplete="nickname" />
+      <TextField form={form} name="displayName" label={t('Display name')} autoComplete="nickname" />
       <Button type="submit" busy={form.isBusy}>
-        Save
+        {t('Save')}
       </Button>
     </Form>
   );
@@ -32,7 +33,7 @@ export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
     { currentPassword: '', password: '' },
     async (passwords) => {
       await identity.changePassword(passwords);
-      showToast('Password changed. Other devices are signed out.');
+      showToast(t('Password changed. Other devices are signed out.'));
       onDone();
     },
   );
@@ -41,13 +42,13 @@ export function PasswordForm({ onDone }: { onDone(): void }): ReactNode {
       <TextField
         form={form}
         name="currentPassword"
-        label="Current password"
+        label={t('Current password')}
         type="password"
         autoComplete="current-password"
       />
-      <TextField form={form} name="password" label="New password" {...NEW_PASSWORD} />
+      <TextField form={form} name="password" label={t('New password')} {...newPassword()} />
       <Button type="submit" busy={form.isBusy}>
-        Save
+        {t('Save')}
       </Button>
     </Form>
   );

@@ -1,6 +1,7 @@
 import { keyOutline, locationOutline, logOutOutline, pencilOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { ROLE_NAMES } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { List, Row, Section } from '../../ui/layout/List.tsx';
@@ -16,32 +17,32 @@ export default function ProfileScreen(): ReactNode {
   const [sheet, setSheet] = useState<'name' | 'password' | 'signOut'>();
   const onClose = (): void => setSheet(undefined);
   return (
-    <Screen title="Profile">
+    <Screen title={t('Profile')}>
       <div className="panel tiled">
         <h2 dir="auto">{user.displayName}</h2>
         <p>
           {ROLE_NAMES[user.role]()}
           <br />
-          {user.email}
+          <bdi>{user.email}</bdi>
         </p>
       </div>
       <List>
-        <Row icon={locationOutline} title="Region" detail={region?.name} to="/region" />
+        <Row icon={locationOutline} title={t('Region')} detail={region?.name} to="/region" />
         <Slot name="profileRows" />
       </List>
       <Slot name="profileSections" />
-      <Section title="Account">
+      <Section title={t('Account')}>
         <List>
-          <Row icon={pencilOutline} tone="plain" title="Edit name" onClick={() => setSheet('name')} />
-          <Row icon={keyOutline} tone="plain" title="Change password" onClick={() => setSheet('password')} />
+          <Row icon={pencilOutline} tone="plain" title={t('Edit name')} onClick={() => setSheet('name')} />
+          <Row icon={keyOutline} tone="plain" title={t('Change password')} onClick={() => setSheet('password')} />
           <Slot name="accountRows" />
-          <Row icon={logOutOutline} tone="plain" title="Sign out" onClick={() => setSheet('signOut')} />
+          <Row icon={logOutOutline} tone="plain" title={t('Sign out')} onClick={() => setSheet('signOut')} />
         </List>
       </Section>
-      <Sheet title="Edit name" isOpen={sheet === 'name'} onClose={onClose}>
+      <Sheet title={t('Edit name')} isOpen={sheet === 'name'} onClose={onClose}>
         <NameForm onDone={onClose} />
       </Sheet>
-      <Sheet title="Change password" isOpen={sheet === 'password'} onClose={onClose}>
+      <Sheet title={t('Change password')} isOpen={sheet === 'password'} onClose={onClose}>
         <PasswordForm onDone={onClose} />
       </Sheet>
       <ConfirmSignOut isOpen={sheet === 'signOut'} onClose={onClose} />

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { useOptionalSession, useServices } from '../../runtime/context.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Notice } from '../../ui/feedback/Notice.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { CheckedLink } from './CheckedLink.tsx';
-import { NEW_PASSWORD } from './new-password.ts';
+import { newPassword } from './new-password.ts';
 import { WhatSignOutDoes } from './SignOut.tsx';
 
 const NewPasswordOnly = accountApi.resetPassword.body.pick({ password: true });
@@ -23,26 +25,25 @@ function NewPassword({ email, token }: { email: string; token: string }): ReactN
   });
   return (
     <Form form={form}>
-      <p>
-        This link is for <strong>{email}</strong>.
-      </p>
+      <p>{withPart(t('This link is for {email}.', { email: PART }), <strong dir="ltr">{email}</strong>)}</p>
       {signedInAs !== email && (
         <Notice tone="caution">
-          You are signed in as {signedInAs}. Saving signs you out of that account. <WhatSignOutDoes />
+          {t('You are signed in as {email}. Saving signs you out of that account.', { email: signedInAs })}{' '}
+          <WhatSignOutDoes />
         </Notice>
       )}
-      <TextField form={form} name="password" label="New password" {...NEW_PASSWORD} />
+      <TextField form={form} name="password" label={t('New password')} {...newPassword()} />
       <Button type="submit" busy={form.isBusy}>
-        Save and sign in
+        {t('Save and sign in')}
       </Button>
     </Form>
   );
 }
 
 export default function ResetPasswordScreen(): ReactNode {
-  const otherwise = !useOptionalSession() && <Button to="/forgot-password">Get a new link</Button>;
+  const otherwise = !useOptionalSession() && <Button to="/forgot-password">{t('Get a new link')}</Button>;
   return (
-    <Screen title="Choose a new password" back="/">
+    <Screen title={t('Choose a new password')} back="/">
       <CheckedLink check={useServices().identity.checkReset} otherwise={otherwise}>
         {(email, token) => <NewPassword email={email} token={token} />}
       </CheckedLink>

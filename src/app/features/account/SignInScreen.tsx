@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
@@ -7,15 +8,15 @@ import { SignInForm } from './AccountForms.tsx';
 
 export function SignInScreen(): ReactNode {
   return (
-    <Screen title="Welcome">
+    <Screen title={t('Welcome')}>
       <div className="panel tiled">
-        <h2>A friend in every city</h2>
-        <p>Ask people who live there, get help at any hour, and keep the city in your pocket.</p>
+        <h2>{t('A friend in every city')}</h2>
+        <p>{t('Ask people who live there, get help at any hour, and keep the city in your pocket.')}</p>
       </div>
       <DemoSignIn />
-      <SignInForm action="Sign in" onSignedIn={useServices().sessions.begin}>
+      <SignInForm action={t('Sign in')} onSignedIn={useServices().sessions.begin}>
         <Button look="outline" to="/sign-up">
-          Create an account
+          {t('Create an account')}
         </Button>
       </SignInForm>
     </Screen>

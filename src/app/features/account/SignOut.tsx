@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Confirm } from '../../ui/layout/Sheet.tsx';
@@ -6,15 +7,15 @@ import { Confirm } from '../../ui/layout/Sheet.tsx';
 export function WhatSignOutDoes(): ReactNode {
   return (
     <>
-      <Slot name="signOutWarning" /> Your chats are removed from this device, and come back when you sign in again.
-      Drafts are deleted.
+      <Slot name="signOutWarning" />{' '}
+      {t('Your chats are removed from this device, and come back when you sign in again. Drafts are deleted.')}
     </>
   );
 }
 
 export function ConfirmSignOut(sheet: { isOpen: boolean; onClose(): void }): ReactNode {
   return (
-    <Confirm title="Sign out?" action="Sign out" onConfirm={useServices().sessions.signOut} {...sheet}>
+    <Confirm title={t('Sign out?')} action={t('Sign out')} onConfirm={useServices().sessions.signOut} {...sheet}>
       <WhatSignOutDoes />
     </Confirm>
   );

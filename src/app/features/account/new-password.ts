@@ -1,7 +1,8 @@
 import { MIN_PASSWORD_LENGTH } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 
-export const NEW_PASSWORD = {
+export const newPassword = (): { type: string; autoComplete: string; hint: string } => ({
   type: 'password',
   autoComplete: 'new-password',
-  hint: `At least ${MIN_PASSWORD_LENGTH} characters.`,
-};
+  hint: t('At least {count, plural, one {# character} other {# characters}}.', { count: MIN_PASSWORD_LENGTH }),
+});

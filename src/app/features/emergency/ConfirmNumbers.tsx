@@ -9,6 +9,7 @@ import {
   listedLines,
   type ServiceArea,
 } from '../../../contract/emergency.ts';
+import { t } from '../../../contract/language/words.ts';
 import { countryName, regionsApi } from '../../../contract/regions.ts';
 import { useSession } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
@@ -27,15 +28,21 @@ function Standing({ area }: { area: ServiceArea }): ReactNode {
   if (area.confirmed) {
     return (
       <Notice tone="good" icon={checkmarkCircleOutline}>
-        Confirmed by {numbers?.source}.
+        {t('Confirmed by {source}.', { source: numbers?.source ?? '' })}
       </Notice>
     );
   }
-  const shown = numbers && [...numbers.first, ...numbers.others].map(({ number }) => number).join(', ');
+  const shown = [...(numbers?.first ?? []), ...(numbers?.others ?? [])].map(({ number }) => number).join(', ');
   return (
     <Notice tone="caution" icon={alertCircleOutline}>
-      <strong>Please confirm these against an official source for {countryName(area.countryCode)}.</strong>{' '}
-      {numbers ? `Until then travellers see ${shown}, from ${numbers.source}.` : 'Until then travellers see no number.'}
+      <strong>
+        {t('Please confirm these against an official source for {country}.', {
+          country: countryName(area.countryCode),
+        })}
+      </strong>{' '}
+      {numbers
+        ? t('Until then travellers see {numbers}, from {source}.', { numbers: shown, source: numbers.source })
+        : t('Until then travellers see no number.')}
     </Notice>
   );
 }
@@ -46,27 +53,27 @@ function NumbersForm({ area }: { area: ServiceArea }): ReactNode {
   const form = useCheckedForm(Typed, { ...lines, serviceRadiusKm: String(area.serviceRadiusKm) }, async (body) => {
     await session.api(emergencyApi.confirm, { params: { id: area.id }, body });
     await Promise.all([refreshServiceAreas(session.api), refetch(session, emergencyApi.areas, regionsApi.list)]);
-    showToast('Emergency numbers confirmed');
+    showToast(t('Emergency numbers confirmed'));
   });
   return (
     <Card>
       <Standing area={area} />
       <Form form={form}>
         <div className="call-fields">
-          <TextField form={form} name="general" label="General number" type="tel" />
-          <TextField form={form} name="police" label="Police" type="tel" />
-          <TextField form={form} name="ambulance" label="Ambulance" type="tel" />
-          <TextField form={form} name="fire" label="Fire" type="tel" />
+          <TextField form={form} name="general" label={t('General number')} type="tel" />
+          <TextField form={form} name="police" label={t('Police')} type="tel" />
+          <TextField form={form} name="ambulance" label={t('Ambulance')} type="tel" />
+          <TextField form={form} name="fire" label={t('Fire [the fire brigade]')} type="tel" />
         </div>
         <TextField
           form={form}
           name="serviceRadiusKm"
-          label="Service radius in km"
-          hint="A request for assistance from further away is refused."
+          label={t('Service radius in km')}
+          hint={t('A request for assistance from further away is refused.')}
           inputMode="numeric"
         />
         <Button type="submit" busy={form.isBusy}>
-          Confirm numbers
+          {t('Confirm numbers')}
         </Button>
       </Form>
     </Card>
@@ -75,7 +82,7 @@ function NumbersForm({ area }: { area: ServiceArea }): ReactNode {
 
 export default function ConfirmNumbers({ regionId }: { regionId: string }): ReactNode {
   return (
-    <Section title="Emergency numbers">
+    <Section title={t('Emergency numbers')}>
       <Loaded from={useApi(emergencyApi.areas, {})}>
         {({ items }) => items.map((area) => area.id === regionId && <NumbersForm key={area.id} area={area} />)}
       </Loaded>

@@ -1,6 +1,7 @@
 import { locateOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo } from 'react';
 import { COUNTRIES_WITH_NUMBERS } from '../../../contract/emergency.ts';
+import { currentVoice, t } from '../../../contract/language/words.ts';
 import { countryName } from '../../../contract/regions.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useAction } from '../../runtime/action.ts';
@@ -20,16 +21,16 @@ export function CountrySelect({
   const countries = useMemo(
     () =>
       COUNTRIES_WITH_NUMBERS.map((code) => ({ code, name: countryName(code) })).sort((a, b) =>
-        a.name.localeCompare(b.name, 'en'),
+        a.name.localeCompare(b.name, currentVoice().locale),
       ),
     [],
   );
   return (
-    <Field label="Country">
+    <Field label={t('Country')}>
       {(control) => (
         <select {...control} value={current} onChange={({ target }) => onChoose(target.value)}>
           <option value="" disabled>
-            Choose a country
+            {t('Choose a country')}
           </option>
           {countries.map(({ code, name }) => (
             <option key={code} value={code}>
@@ -46,14 +47,14 @@ export function CountryChoice({ current, onDone }: { current?: string; onDone():
   const { location } = useServices().device;
   const locate = useAction(async () => {
     if (await trustPosition(await location.getFix())) return onDone();
-    throw new DeviceError('unavailable', 'Your position is not in any country. Choose the nearest.');
+    throw new DeviceError('unavailable', t('Your position is not in any country. Choose the nearest.'));
   });
   return (
     <>
       <CountrySelect current={current} onChoose={chooseCountry} />
       <Failure error={locate.error} />
       <Button look="outline" icon={locateOutline} busy={locate.isBusy} onClick={locate.run}>
-        Use my position
+        {t('Use my position')}
       </Button>
     </>
   );

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { msg, t, type Words } from '../../../contract/language/words.ts';
 import { countryName } from '../../../contract/regions.ts';
 import { Boundary } from '../../runtime/Boundary.tsx';
 import { Slot } from '../../runtime/slots.tsx';
@@ -9,34 +10,36 @@ import { CallButtons, MainNumbers, OffTheMap } from './Numbers.tsx';
 import { type CountryNumbers, useEmergencyNumbers } from './numbers.ts';
 import { IsEmergencyScreen } from './SosButton.tsx';
 
-const HOW_KNOWN: Record<CountryNumbers['from'], string> = {
-  given: '',
-  position: 'Country found from your position.',
-  choice: 'Country chosen by you.',
-  region: 'Country taken from your region.',
-  'time zone': 'Country guessed from your time zone.',
+const HOW_KNOWN: Partial<Record<CountryNumbers['from'], Words>> = {
+  position: msg('Country found from your position.'),
+  choice: msg('Country chosen by you.'),
+  region: msg('Country taken from your region.'),
+  'time zone': msg('Country guessed from your time zone.'),
 };
 
-const LAST_RESORT = 'Many mobile networks put 112 through, but not all. Ask someone nearby if you can.';
+const LAST_RESORT = msg('Many mobile networks put 112 through, but not all. Ask someone nearby if you can.');
 
 function howKnown(first: CountryNumbers, second: CountryNumbers | undefined): string {
-  if (!second) return HOW_KNOWN[first.from];
-  const [one, other] = [countryName(first.countryCode), countryName(second.countryCode)];
+  if (!second) return HOW_KNOWN[first.from]?.() ?? '';
+  const [country, otherCountry] = [countryName(first.countryCode), countryName(second.countryCode)];
   return first.from === 'choice'
-    ? `You chose ${one}, but your position was in ${other}.`
-    : `Your time zone points to ${one}, and your region to ${other}.`;
+    ? t('You chose {country}, but your position was in {otherCountry}.', { country, otherCountry })
+    : t('Your time zone points to {country}, and your region to {otherCountry}.', { country, otherCountry });
 }
 
 function OtherLines({ of: { countryCode, numbers }, isNamed }: { of: CountryNumbers; isNamed: boolean }): ReactNode {
-  if (!numbers) return <p>{LAST_RESORT}</p>;
+  if (!numbers) return <p>{LAST_RESORT()}</p>;
   return (
     <>
-      {isNamed && numbers.others.length > 0 && <p className="call-country">Also in {countryName(countryCode)}</p>}
+      {isNamed && numbers.others.length > 0 && (
+        <p className="call-country">{t('Also in {country}', { country: countryName(countryCode) })}</p>
+      )}
       <CallButtons lines={numbers.others} minor />
       {numbers.standing === 'unconfirmed' && (
         <p>
-          Phones treat these as emergency numbers in {countryName(countryCode)}, but we do not know which service
-          answers.
+          {t('Phones treat these as emergency numbers in {country}, but we do not know which service answers.', {
+            country: countryName(countryCode),
+          })}
         </p>
       )}
     </>
@@ -45,10 +48,12 @@ function OtherLines({ of: { countryCode, numbers }, isNamed }: { of: CountryNumb
 
 function Source({ of: { countryCode, numbers } }: { of: CountryNumbers }): ReactNode {
   if (!numbers) return null;
-  const country = countryName(countryCode);
-  return numbers.standing === 'confirmed'
-    ? `Numbers for ${country} confirmed by ${numbers.source}. `
-    : `Numbers for ${country} from ${numbers.source}. `;
+  const values = { country: countryName(countryCode), source: numbers.source };
+  const sentence =
+    numbers.standing === 'confirmed'
+      ? t('Numbers for {country} confirmed by {source}.', values)
+      : t('Numbers for {country} from {source}.', values);
+  return `${sentence} `;
 }
 
 /** Part of the first screen's code: nothing that it needs for the numbers is fetched. */
@@ -59,11 +64,11 @@ export function EmergencyScreen(): ReactNode {
   const toolbar = first ? (
     <MainNumbers of={countries} />
   ) : (
-    <p className="call-country">Choose your country to see its emergency numbers</p>
+    <p className="call-country">{t('Choose your country to see its emergency numbers')}</p>
   );
   return (
     <IsEmergencyScreen value={true}>
-      <Screen title="Emergency" back="/" toolbar={toolbar}>
+      <Screen title={t('Emergency')} back="/" toolbar={toolbar}>
         <div className="stack">
           {first && isOffTheMap && <OffTheMap />}
           {countries.map((each) => (
@@ -73,11 +78,11 @@ export function EmergencyScreen(): ReactNode {
             <div className="section-head">
               <p className="soft">{howKnown(first, second)}</p>
               <Button look="quiet" small aria-expanded={isChoosing} onClick={() => setIsChoosing(!isChoosing)}>
-                Change country
+                {t('Change country')}
               </Button>
             </div>
           ) : (
-            <p>{LAST_RESORT}</p>
+            <p>{LAST_RESORT()}</p>
           )}
           {(isChoosing || !first) && (
             <CountryChoice
@@ -86,7 +91,7 @@ export function EmergencyScreen(): ReactNode {
             />
           )}
         </div>
-        <Boundary instead={<p>The request form did not load. Calls do not need it.</p>}>
+        <Boundary instead={<p>{t('The request form did not load. Calls do not need it.')}</p>}>
           <Slot name="assist.AskForHelp" />
         </Boundary>
         <p className="soft call-source">

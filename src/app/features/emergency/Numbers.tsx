@@ -1,11 +1,12 @@
 import { call } from 'ionicons/icons';
 import { Fragment, type ReactNode, useState } from 'react';
 import type { EmergencyNumber } from '../../../contract/emergency.ts';
+import { t } from '../../../contract/language/words.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Badge } from '../../ui/feedback/Notice.tsx';
 import { CountrySelect } from './CountryChoice.tsx';
 import { chooseCountry } from './country.ts';
-import { groupsOf } from './groups.ts';
+import { callText, groupsOf } from './groups.ts';
 import { type CountryNumbers, type Elsewhere, useEmergencyNumbers } from './numbers.ts';
 import './emergency.css';
 
@@ -20,11 +21,9 @@ export function CallButtons({ lines, minor }: { lines: EmergencyNumber[]; minor?
           look={minor ? 'outline' : 'emergency'}
           icon={isAlone ? call : undefined}
           href={`tel:${number}`}
+          aria-label={`${callText(number)} ${label}`.trim()}
         >
-          <strong>
-            <span className={isAlone ? '' : 'unseen'}>Call </span>
-            {number}
-          </strong>
+          <strong>{isAlone ? callText(number) : <bdi dir="ltr">{number}</bdi>}</strong>
           {label && <small> {label}</small>}
         </Button>
       ))}
@@ -38,7 +37,7 @@ export function MainNumbers({ of, action }: { of: CountryNumbers[]; action?: Rea
     <Fragment key={heading}>
       <div className="call-head">
         <p className="call-country">
-          {heading} {isUnconfirmed && <Badge tone="caution">Unconfirmed</Badge>}
+          {heading} {isUnconfirmed && <Badge tone="caution">{t('Unconfirmed')}</Badge>}
         </p>
         {index === 0 && action}
       </div>
@@ -48,7 +47,9 @@ export function MainNumbers({ of, action }: { of: CountryNumbers[]; action?: Rea
 }
 
 export function OffTheMap(): ReactNode {
-  return <p className="call-note">Your position is in no country that we have numbers for, so these may not work.</p>;
+  return (
+    <p className="call-note">{t('Your position is in no country that we have numbers for, so these may not work.')}</p>
+  );
 }
 
 /** Each likely country by name, with its call buttons and a way to change it. By default, where this device is. */
@@ -61,7 +62,7 @@ export function EmergencyNumbers({ of }: { of?: Elsewhere }): ReactNode {
   if (!first) {
     return (
       <Button look="emergency" to="/emergency">
-        Find the emergency number
+        {t('Find the emergency number')}
       </Button>
     );
   }
@@ -69,11 +70,11 @@ export function EmergencyNumbers({ of }: { of?: Elsewhere }): ReactNode {
     <Button
       look="quiet"
       small
-      aria-label="Change country"
+      aria-label={t('Change country')}
       aria-expanded={isChoosing}
       onClick={() => setIsChoosing(!isChoosing)}
     >
-      Change
+      {t('Change [verb]')}
     </Button>
   );
   function choose(countryCode: string): void {
@@ -99,7 +100,7 @@ export function CallButton(): ReactNode {
   const target = only && more.length === 0 && !isOffTheMap ? { href: `tel:${only}` } : { to: '/emergency' };
   return (
     <Button look="emergency" small icon={call} {...target}>
-      {target.href ? `Call ${only}` : 'Emergency call'}
+      {target.href && only ? callText(only) : t('Emergency call')}
     </Button>
   );
 }

@@ -1,10 +1,11 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useServices, useStore } from '../../runtime/context.ts';
 import { hasStarted } from '../../runtime/started.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { followDevice, thisMoment, whereabouts } from './country.ts';
 import { ifCurrent } from './evidence.ts';
-import { groupsOf } from './groups.ts';
+import { callText, groupsOf } from './groups.ts';
 import { endLaunch, rememberForLaunch } from './launch.ts';
 import { useKnownNumbers } from './numbers.ts';
 
@@ -26,8 +27,8 @@ function Preparation(): ReactNode {
   useEffect(() => {
     rememberForLaunch(
       groupsOf(countries).map(({ heading, lines, isUnconfirmed }) => ({
-        heading: isUnconfirmed ? `${heading} (unconfirmed)` : heading,
-        lines,
+        heading: isUnconfirmed ? t('{heading} (unconfirmed) [its emergency numbers]', { heading }) : heading,
+        lines: lines.map((line) => ({ ...line, call: callText(line.number) })),
       })),
     );
   }, [countries]);
@@ -43,7 +44,7 @@ export function SosButton(): ReactNode {
       {isStarted && <Preparation />}
       {!use(IsEmergencyScreen) && (
         <Button look="emergency" small className="sos" to="/emergency">
-          SOS
+          {t('SOS')}
         </Button>
       )}
     </>

@@ -1,6 +1,6 @@
 .btn.sos {
   flex: none;
-  margin-left: 4px;
+  margin-inline-start: 4px;
   font-size: min(var(--text-s), 17px);
   font-weight: 800;
   letter-spacing: 0.06em;
@@ -22,7 +22,8 @@
 /* A full-size target that takes no more room than the line beside it. */
 .call-head .btn {
   flex: none;
-  margin: -10px -12px -10px 0;
+  margin-block: -10px;
+  margin-inline-end: -12px;
 }
 
 .call-note {
@@ -58,7 +59,7 @@
 .call-buttons strong {
   font-size: min(1.5rem, 32px);
   font-weight: 750;
-  white-space: nowrap;
+  overflow-wrap: normal;
 }
 
 .call-buttons small {

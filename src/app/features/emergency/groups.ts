@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { EmergencyNumber } from '../../../contract/emergency.ts';
+import { t } from '../../../contract/language/words.ts';
 import { countryName } from '../../../contract/regions.ts';
 import type { CountryNumbers } from './numbers.ts';
 
@@ -9,10 +10,14 @@ export interface CallGroup {
   isUnconfirmed: boolean;
 }
 
+export const callText = (number: string): string => t('Call {number}', { number });
+
 function groupOf({ countryCode, numbers }: CountryNumbers): CallGroup {
   const country = countryName(countryCode);
   return {
-    heading: numbers ? `Emergency services in ${country}` : `No emergency number is known for ${country}`,
+    heading: numbers
+      ? t('Emergency services in {country}', { country })
+      : t('No emergency number is known for {country}', { country }),
     lines: numbers?.first ?? [],
     isUnconfirmed: numbers?.standing === 'unconfirmed',
   };
@@ -22,7 +27,13 @@ function groupOf({ countryCode, numbers }: CountryNumbers): CallGroup {
 export function groupsOf(countries: CountryNumbers[]): CallGroup[] {
   const [first, second] = countries;
   if (!first?.numbers || !second || !isEqual(first.numbers.first, second.numbers?.first)) return countries.map(groupOf);
-  const [one, other] = [first, second].map(({ countryCode }) => countryName(countryCode)).sort();
+  const [country = '', otherCountry = ''] = [first, second].map(({ countryCode }) => countryName(countryCode)).sort();
   const isUnconfirmed = countries.some((each) => groupOf(each).isUnconfirmed);
-  return [{ heading: `Emergency services in ${one} and ${other}`, lines: first.numbers.first, isUnconfirmed }];
+  return [
+    {
+      heading: t('Emergency services in {country} and {otherCountry}', { country, otherCountry }),
+      lines: first.numbers.first,
+      isUnconfirmed,
+    },
+  ];
 }

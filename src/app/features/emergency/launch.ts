@@ -8,20 +8,27 @@ const PAINT_WAIT_MS = 1000;
 
 interface Country {
   heading: string;
-  lines: EmergencyNumber[];
+  /** `call` is the button's text. Version 0.2.0 remembered none. */
+  lines: (EmergencyNumber & { call?: string })[];
 }
 
 /** The likelier country, and the other where there are two. */
 interface Remembered extends Country {
   other?: Country;
   timeZone: string;
+  lang?: string;
+  dir?: string;
 }
 
 export const deviceTimeZone = (): string => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 export function rememberForLaunch([first, other]: Country[]): void {
+  const { lang, dir } = document.documentElement;
   if (first)
-    localStorage.setItem(KEY, JSON.stringify({ ...first, other, timeZone: deviceTimeZone() } satisfies Remembered));
+    localStorage.setItem(
+      KEY,
+      JSON.stringify({ ...first, other, timeZone: deviceTimeZone(), lang, dir } satisfies Remembered),
+    );
   else localStorage.removeItem(KEY);
 }
 
@@ -37,11 +44,12 @@ function element(tag: string, properties: object, ...children: (Node | string)[]
 }
 
 function numbersOf({ heading, lines }: Country): HTMLElement[] {
-  const buttons = lines.map(({ number, label }) =>
+  // untranslated: version 0.2.0 was in English
+  const buttons = lines.map(({ number, label, call = `Call ${number}` }) =>
     element(
       'a',
       { className: 'btn btn-outline', href: `tel:${number}` },
-      element('strong', {}, `Call ${number}`),
+      element('strong', {}, call),
       element('small', {}, label),
     ),
   );
@@ -51,11 +59,14 @@ function numbersOf({ heading, lines }: Country): HTMLElement[] {
   ];
 }
 
-function draw({ timeZone, other, ...first }: Remembered): void {
+function draw({ timeZone, other, lang = 'en', dir = 'ltr', ...first }: Remembered): void {
   // After a flight they are another country's.
   if (timeZone !== deviceTimeZone() || first.lines.length === 0) return;
+  // untranslated: the product's name
   const name = element('p', { className: 'launch-name' }, 'Travel Assistant');
-  document.body.append(element('div', { id: ID }, name, ...numbersOf(first), ...(other ? numbersOf(other) : [])));
+  document.body.append(
+    element('div', { id: ID, lang, dir }, name, ...numbersOf(first), ...(other ? numbersOf(other) : [])),
+  );
 }
 
 /** The build leaves the app's code preloaded but not run, since running it holds up the first paint. */

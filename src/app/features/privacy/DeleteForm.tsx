@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { ORPHANED_CHAT_DAYS } from '../../../contract/privacy/retention.ts';
 import { privacyApi } from '../../../contract/privacy.ts';
 import { useOptionalSession, useServices } from '../../runtime/context.ts';
@@ -19,7 +20,7 @@ export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {
     } finally {
       if (!session) await identity.signOut();
     }
-    showToast('Your account is deleted.');
+    showToast(t('Your account is deleted.'));
     onDeleted?.();
     // The refused token may have ended the session already, which by itself keeps the saved data.
     if (session) await sessions.signOut().finally(() => session.saved.removeAll());
@@ -27,18 +28,20 @@ export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {
   return (
     <Form form={form}>
       <p>
-        <strong>This cannot be undone.</strong> Your posts, smiles, photos, shared positions and what you wrote in
-        medical and roadside chats are erased. Your questions for local advice are shown as from “Deleted user”, and are
-        erased after {ORPHANED_CHAT_DAYS} days. Open chats and requests for help are closed.
+        <strong>{t('This cannot be undone.')}</strong>{' '}
+        {t(
+          'Your posts, smiles, photos, shared positions and what you wrote in medical and roadside chats are erased. Your questions for local advice are shown as from “Deleted user”, and are erased after {days, plural, one {# day} other {# days}}. Open chats and requests for help are closed.',
+          { days: ORPHANED_CHAT_DAYS },
+        )}
       </p>
       {email ? (
-        <p className="soft">Signed in as {email}</p>
+        <p className="soft">{t('Signed in as {email}', { email })}</p>
       ) : (
-        <TextField form={form} name="email" label="E-mail" type="email" autoComplete="username" />
+        <TextField form={form} name="email" label={t('E-mail')} type="email" autoComplete="username" />
       )}
-      <TextField form={form} name="password" label="Password" type="password" autoComplete="current-password" />
+      <TextField form={form} name="password" label={t('Password')} type="password" autoComplete="current-password" />
       <Button type="submit" busy={form.isBusy}>
-        Delete my account
+        {t('Delete my account')}
       </Button>
     </Form>
   );

@@ -1,5 +1,6 @@
 import { checkmarkCircleOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Empty } from '../../ui/feedback/States.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { DeleteForm } from './DeleteForm.tsx';
@@ -8,10 +9,10 @@ import { DeleteForm } from './DeleteForm.tsx';
 export default function DeleteScreen(): ReactNode {
   const [isDeleted, setIsDeleted] = useState(false);
   return (
-    <Screen title="Delete your account" subtitle="Travel Assistant" back="/">
+    <Screen title={t('Delete your account')} subtitle={t('Travel Assistant')} back="/">
       {isDeleted ? (
-        <Empty icon={checkmarkCircleOutline} title="Your account is gone">
-          You are signed out on every device, and your data is being erased.
+        <Empty icon={checkmarkCircleOutline} title={t('Your account is gone')}>
+          {t('You are signed out on every device, and your data is being erased.')}
         </Empty>
       ) : (
         <DeleteForm onDeleted={() => setIsDeleted(true)} />

@@ -1,6 +1,7 @@
 import { IonSpinner } from '@ionic/react';
 import { downloadOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { EXPORT_FILE_NAME, privacyApi } from '../../../contract/privacy.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useSession } from '../../runtime/context.ts';
@@ -18,13 +19,13 @@ export default function PrivacyRows(): ReactNode {
       <Row
         icon={downloadOutline}
         tone="plain"
-        title="Export your data"
+        title={t('Export your data')}
         detail={download.error ? <span role="alert">{messageOf(download.error)}</span> : undefined}
-        end={download.isBusy && <IonSpinner name="crescent" aria-label="Exporting" />}
+        end={download.isBusy && <IonSpinner name="crescent" aria-label={t('Exporting')} />}
         onClick={() => download.isBusy || download.run()}
       />
-      <Row icon={trashOutline} tone="caution" title="Delete account" onClick={() => setIsDeleting(true)} />
-      <Sheet title="Delete your account?" isOpen={isDeleting} onClose={() => setIsDeleting(false)}>
+      <Row icon={trashOutline} tone="caution" title={t('Delete account')} onClick={() => setIsDeleting(true)} />
+      <Sheet title={t('Delete your account?')} isOpen={isDeleting} onClose={() => setIsDeleting(false)}>
         <DeleteForm />
       </Sheet>
     </>

@@ -1,5 +1,6 @@
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { type City, countryName, type Region, regionCovering } from '../../../contract/regions.ts';
 import { Badge } from '../../ui/feedback/Notice.tsx';
 import { Card, List, Row, Section } from '../../ui/layout/List.tsx';
@@ -25,11 +26,12 @@ export function FoundCities({
   const uncovered = tapped ?? (first && !regionCovering(regions, first) ? first : undefined);
   return (
     <Section title={found.title}>
-      {!first && <p role="status">No city was found. Check the spelling, or try a larger town nearby.</p>}
+      {!first && <p role="status">{t('No city was found. Check the spelling, or try a larger town nearby.')}</p>}
       {uncovered && (
         <Card>
           <p role="status">
-            <strong>{uncovered.name} is not covered yet.</strong> You can choose one of the regions below.
+            <strong>{t('{city} is not covered yet.', { city: uncovered.name })}</strong>{' '}
+            {t('You can choose one of the regions below.')}
           </p>
           <UncoveredCity city={uncovered} />
         </Card>
@@ -37,15 +39,19 @@ export function FoundCities({
       <List>
         {found.items.map((city) => {
           const region = regionCovering(regions, city);
-          const served = region && region.name !== city.name ? ` · served from ${region.name}` : '';
+          const country = countryName(city.countryCode);
           return (
             <Row
               key={`${city.lat} ${city.lon} ${city.name}`}
               icon={locationOutline}
               tone={region ? 'info' : 'plain'}
               title={city.name}
-              detail={countryName(city.countryCode) + served}
-              end={!region && <Badge>Not covered</Badge>}
+              detail={
+                region && region.name !== city.name
+                  ? t('{country} · served from {city}', { country, city: region.name })
+                  : country
+              }
+              end={!region && <Badge>{t('Not covered')}</Badge>}
               onClick={() => (region ? onPick(region) : setTapped(city))}
             />
           );

@@ -1,5 +1,6 @@
 import { earthOutline, locateOutline, locationOutline, search } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { countryName, type Region, regionsApi } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useServices, useSession, useUser } from '../../runtime/context.ts';
@@ -27,14 +28,17 @@ export default function RegionPickerScreen(): ReactNode {
   const found = searched ?? here;
 
   const form = useCheckedForm(regionsApi.searchCities.query, { q: '' }, async (query) =>
-    setSearched({ title: `Results for “${query.q}”`, ...(await api(regionsApi.searchCities, { query })) }),
+    setSearched({
+      title: t('Results for “{query}”', { query: query.q }),
+      ...(await api(regionsApi.searchCities, { query })),
+    }),
   );
   const locate = useAction(async () => {
     setSearched(undefined);
     const { lat, lon } = await device.location.getFix();
     // The nearest kilometre names the city as well, and says less about the person.
     const query = { lat: lat.toFixed(2), lon: lon.toFixed(2) };
-    setHere({ title: 'Where you are', ...(await api(regionsApi.cityAt, { query })) });
+    setHere({ title: t('Where you are'), ...(await api(regionsApi.cityAt, { query })) });
   });
   const pick = useAction(async ({ id }: Region) => {
     session.engine(createKeptRegion).set(id);
@@ -45,14 +49,14 @@ export default function RegionPickerScreen(): ReactNode {
   useEffect(() => void device.location.isAllowed().then((isAllowed) => locateUnasked(isAllowed)), [device]);
 
   return (
-    <Screen title="Choose a region" back={regionId ? '/profile' : undefined}>
+    <Screen title={t('Choose a region')} back={regionId ? '/profile' : undefined}>
       <Form form={form}>
         <div className="city-search">
-          <TextField form={form} name="q" label="City" type="search" placeholder="In any language" />
-          <IconButton look="main" type="submit" icon={search} label="Search" busy={form.isBusy} />
+          <TextField form={form} name="q" label={t('City')} type="search" placeholder={t('In any language')} />
+          <IconButton look="main" type="submit" icon={search} label={t('Search [verb]')} busy={form.isBusy} />
         </div>
         <Button look="outline" icon={locateOutline} busy={locate.isBusy} onClick={locate.run}>
-          Use my position
+          {t('Use my position')}
         </Button>
         <Failure error={pick.error ?? locate.error} />
         <Slot name="regionPicker" />
@@ -61,10 +65,10 @@ export default function RegionPickerScreen(): ReactNode {
         {(served) => (
           <>
             {found && <FoundCities key={found.title} found={found} regions={served} onPick={pick.run} />}
-            <Section title="Regions we cover">
+            <Section title={t('Regions we cover')}>
               {served.length === 0 && (
-                <Empty icon={earthOutline} title="No regions yet">
-                  The organisation that runs this service has not added a city.
+                <Empty icon={earthOutline} title={t('No regions yet')}>
+                  {t('The organisation that runs this service has not added a city.')}
                 </Empty>
               )}
               <List>
@@ -74,7 +78,7 @@ export default function RegionPickerScreen(): ReactNode {
                     icon={locationOutline}
                     title={region.name}
                     detail={countryName(region.countryCode)}
-                    end={region.id === regionId && <Badge tone="good">Current</Badge>}
+                    end={region.id === regionId && <Badge tone="good">{t('Current [the region in use]')}</Badge>}
                     onClick={() => pick.run(region)}
                   />
                 ))}
@@ -85,7 +89,7 @@ export default function RegionPickerScreen(): ReactNode {
       </Loaded>
       {!regionId && (
         <Button look="quiet" onClick={() => void sessions.signOut()}>
-          Sign out
+          {t('Sign out')}
         </Button>
       )}
     </Screen>

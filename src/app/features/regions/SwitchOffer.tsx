@@ -1,6 +1,7 @@
 import { close, navigateOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { centreOf, isWithinReach, regionCovering } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { useEngine, useOptionalSession, useSession, useStore } from '../../runtime/context.ts';
@@ -37,16 +38,19 @@ function Offer(): ReactNode {
         busy={change.isBusy}
         {...(here ? { onClick: () => change.run(here.id) } : { to: '/region' })}
       >
-        {here ? `Switch to ${here.name}` : 'Switch region'}
+        {here ? t('Switch to {city}', { city: here.name }) : t('Switch region')}
       </Button>
-      <IconButton icon={close} label={`Stay in ${region.name}`} onClick={() => kept.set(region.id)} />
+      <IconButton icon={close} label={t('Stay in {city}', { city: region.name })} onClick={() => kept.set(region.id)} />
     </>
   );
   return (
     <Notice banner icon={navigateOutline} action={actions}>
       {change.error
         ? messageOf(change.error)
-        : `You are ${formatDistance(distanceM(centreOf(region), fix))} from ${region.name}.`}
+        : t('You are {distance} from {city}.', {
+            distance: formatDistance(distanceM(centreOf(region), fix)),
+            city: region.name,
+          })}
     </Notice>
   );
 }

@@ -1,9 +1,10 @@
+import { t } from '../../../contract/language/words.ts';
 import { DeviceError } from './port.ts';
 
 export const locationDenied = (): DeviceError =>
-  new DeviceError('denied', 'Location is switched off for this app. You can allow it in your settings.');
+  new DeviceError('denied', t('Location is switched off for this app. You can allow it in your settings.'));
 
-export const noPosition = (): DeviceError => new DeviceError('unavailable', 'Your position could not be found.');
+export const noPosition = (): DeviceError => new DeviceError('unavailable', t('Your position could not be found.'));
 
 export const cameraDenied = (): DeviceError =>
-  new DeviceError('denied', 'The camera is switched off for this app. You can allow it in your settings.');
+  new DeviceError('denied', t('The camera is switched off for this app. You can allow it in your settings.'));

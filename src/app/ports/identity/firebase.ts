@@ -10,6 +10,7 @@ import {
   wrongCredentials,
 } from '../../../contract/account.ts';
 import type { Api } from '../../../contract/client.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { forbidden, invalid, Problem } from '../../../contract/problem.ts';
 import { type FirebaseSettings, firebaseUrl } from '../../../contract/system/providers.ts';
 import { systemApi } from '../../../contract/system.ts';
@@ -28,7 +29,9 @@ const SessionEnded = z.object({
 function toProblem(code: string, wrongPassword: Problem): Problem {
   // Such as `auth/requests-from-referer-<empty>-are-blocked.`, which no second try will mend.
   if (/^auth\/requests-.*-are-blocked/.test(code))
-    return forbidden('Sign-in is not set up for this app. Use the website, and tell the organisation that runs it.');
+    return forbidden(
+      msg('Sign-in is not set up for this app. Use the website, and tell the organisation that runs it.'),
+    );
   switch (code.replace('auth/', '')) {
     case 'invalid-credential':
     case 'wrong-password':
@@ -37,17 +40,17 @@ function toProblem(code: string, wrongPassword: Problem): Problem {
     case 'email-already-in-use':
       return emailTaken();
     case 'invalid-email':
-      return invalid('email', 'Enter an e-mail address such as name@example.org.');
+      return invalid('email', msg('Enter an e-mail address such as name@example.org.'));
     case 'weak-password':
     case 'password-does-not-meet-requirements':
-      return invalid('password', 'Choose a stronger password, with capitals, digits and symbols.');
+      return invalid('password', msg('Choose a stronger password, with capitals, digits and symbols.'));
     case 'expired-action-code':
     case 'invalid-action-code':
       return linkExpired();
     case 'user-disabled':
-      return forbidden('This account has been disabled.');
+      return forbidden(msg('This account has been disabled.'));
     case 'too-many-requests':
-      return new Problem(429, 'too_many_requests', 'Too many tries. Try again in a few minutes.');
+      return new Problem(429, 'too_many_requests', msg('Too many tries. Try again in a few minutes.'));
     default:
       return signInUnreachable();
   }

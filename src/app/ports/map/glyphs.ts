@@ -7,6 +7,7 @@ const FONT_PIXELS = 24;
 const ASCENT_PIXELS = 26;
 const RANGE = 256;
 const IDEOGRAPHS = { from: 0x3400, to: 0xd7ff };
+// untranslated: names of fonts
 const FAMILY = '"Figtree Variable", system-ui, sans-serif';
 
 const penFor = memoize(

@@ -82,6 +82,7 @@ export function streetStyle(addresses: { tiles: string; glyphs: string }, isDark
     });
   const streets = (isEdge: boolean): object[] =>
     Object.entries(STREET_WIDTHS).map(([kind, widths]) => {
+      // untranslated: a key
       const colour = colours[`${kind === 'main' ? 'main' : 'street'}${isEdge ? 'Edge' : ''}`];
       return line(`${kind}-${isEdge}`, kind, colour, width(widths, isEdge ? 1.5 : 0));
     });

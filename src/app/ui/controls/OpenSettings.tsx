@@ -1,5 +1,6 @@
 import { isPlatform } from '@ionic/react';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from './Button.tsx';
 
@@ -9,7 +10,7 @@ export function OpenSettings(): ReactNode {
   if (!isPlatform('hybrid')) return null;
   return (
     <Button small look="quiet" onClick={() => void device.openSettings()}>
-      Open settings
+      {t('Open settings')}
     </Button>
   );
 }

@@ -6,14 +6,15 @@
 
 .search-box > .icon {
   position: absolute;
-  left: 12px;
+  inset-inline-start: 12px;
   color: var(--ink-soft);
   font-size: 20px;
   pointer-events: none;
 }
 
 .search-box > .input {
-  padding-inline: 40px 44px;
+  /* Alike on both sides, since the box takes the direction of what is typed. */
+  padding-inline: 44px;
   text-overflow: ellipsis;
   appearance: none;
 }
@@ -24,6 +25,6 @@
 
 .search-box > .btn {
   position: absolute;
-  right: 2px;
+  inset-inline-end: 2px;
   color: var(--ink-soft);
 }

@@ -1,5 +1,6 @@
 import { closeCircle, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useRef } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { IconButton } from './Button.tsx';
 import { Icon } from './Icon.tsx';
 import '../forms/Form.css';
@@ -41,7 +42,7 @@ export function SearchBox({ label, placeholder = label, value, onChange }: Searc
           event.currentTarget.blur();
         }}
       />
-      {value !== '' && <IconButton icon={closeCircle} label="Clear the search" onClick={clear} />}
+      {value !== '' && <IconButton icon={closeCircle} label={t('Clear the search')} onClick={clear} />}
     </div>
   );
 }

@@ -42,11 +42,11 @@
 }
 
 .notice-banner > .btn:not(.btn-icon):last-child {
-  margin-right: 8px;
+  margin-inline-end: 8px;
 }
 
 .notice-banner > .btn + .btn {
-  margin-left: -10px;
+  margin-inline-start: -10px;
 }
 
 .badge {
@@ -75,5 +75,5 @@
 ion-tab-button .count {
   position: absolute;
   top: 4px;
-  left: calc(50% + 6px);
+  inset-inline-start: calc(50% + 6px);
 }

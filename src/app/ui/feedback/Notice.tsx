@@ -1,6 +1,7 @@
 import { alertCircleOutline, close } from 'ionicons/icons';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Unreachable } from '../../../contract/client.ts';
+import { t } from '../../../contract/language/words.ts';
 import { DeviceError } from '../../ports/device/port.ts';
 import { useIsOnline } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
@@ -62,12 +63,12 @@ function ShownFailure({ error, action }: FailureProps): ReactNode {
   const actions = (
     <>
       {action ?? (isDenied && <OpenSettings />)}
-      {passing && <IconButton icon={close} label="Hide this message" onClick={() => dismissFailure(passing)} />}
+      {passing && <IconButton icon={close} label={t('Hide this message')} onClick={() => dismissFailure(passing)} />}
     </>
   );
   return (
     <Notice tone={hasReconnected ? 'info' : 'caution'} icon={alertCircleOutline} role="alert" action={actions}>
-      {hasReconnected ? 'The connection was lost, and is back now. Try again.' : messageOf(error)}
+      {hasReconnected ? t('The connection was lost, and is back now. Try again.') : messageOf(error)}
     </Notice>
   );
 }

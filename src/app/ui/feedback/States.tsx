@@ -1,6 +1,7 @@
 import { IonSpinner } from '@ionic/react';
 import { cloudOfflineOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { messageOf } from '../../runtime/errors.ts';
 import { Button } from '../controls/Button.tsx';
 import { Icon } from '../controls/Icon.tsx';
@@ -33,7 +34,7 @@ export function Empty({ icon, title, action, children }: EmptyProps): ReactNode 
 export function Loading(): ReactNode {
   return (
     <div className="state state-loading">
-      <IonSpinner name="crescent" aria-label="Loading" />
+      <IonSpinner name="crescent" aria-label={t('Loading')} />
     </div>
   );
 }
@@ -49,11 +50,11 @@ export function Loaded<Data>({ from: { data, error, retry }, children }: LoadedP
   if (!error) return <Loading />;
   const again = (
     <Button look="outline" onClick={retry}>
-      Try again
+      {t('Try again')}
     </Button>
   );
   return (
-    <Empty icon={cloudOfflineOutline} title="This didn’t load" action={again}>
+    <Empty icon={cloudOfflineOutline} title={t('This didn’t load')} action={again}>
       {messageOf(error)}
     </Empty>
   );

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { readCoordinates } from '../../../contract/geo/coordinates.ts';
 import { formatPosition, type Position } from '../../../contract/geo.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { Field } from './Form.tsx';
 
-const HINT = 'Tap the map, type the latitude and longitude, or paste a map’s link.';
+const HINT = msg('Tap the map, type the latitude and longitude, or paste a map’s link.');
 
 interface CoordinatesFieldProps {
   /** Shows how to write them. */
@@ -36,14 +37,15 @@ export function CoordinatesField({ example, value, onChange, error }: Coordinate
 
   return (
     <Field
-      label="Coordinates"
-      hint={reading?.value && typed !== shown ? `Read as ${shown}.` : HINT}
+      label={t('Coordinates')}
+      hint={reading?.value && typed !== shown ? t('Read as {coordinates}.', { coordinates: shown }) : HINT()}
       error={fault && !isTyping ? fault : error}
     >
       {(control) => (
         <input
           {...control}
           ref={input}
+          dir="ltr"
           autoComplete="off"
           autoCorrect="off"
           spellCheck={false}

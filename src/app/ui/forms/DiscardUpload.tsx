@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Button } from '../controls/Button.tsx';
 import { Confirm } from '../layout/Sheet.tsx';
 
@@ -7,16 +8,16 @@ export function DiscardUpload({ asksFirst = true, onDiscard }: { asksFirst?: boo
   return (
     <>
       <Button look="quiet" small onClick={asksFirst ? () => setIsAsking(true) : onDiscard}>
-        Discard
+        {t('Discard')}
       </Button>
       <Confirm
-        title="Discard this upload?"
-        action="Discard it"
+        title={t('Discard this upload?')}
+        action={t('Discard it [an upload]')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={async () => onDiscard()}
       >
-        It has not been saved, so it will be lost.
+        {t('It has not been saved, so it will be lost.')}
       </Confirm>
     </>
   );

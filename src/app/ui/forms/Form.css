@@ -38,7 +38,7 @@
 }
 
 select.input {
-  padding-right: 32px;
+  padding-inline-end: 32px;
   background-image:
     linear-gradient(45deg, transparent 50%, var(--ink-soft) 50%),
     linear-gradient(135deg, var(--ink-soft) 50%, transparent 50%);
@@ -49,6 +49,21 @@ select.input {
   background-repeat: no-repeat;
   text-overflow: ellipsis;
   appearance: none;
+}
+
+[dir="rtl"] select.input {
+  background-position:
+    left 12px center,
+    left 18px center;
+}
+
+/* With nothing typed, `dir="auto"` means left to right. */
+[dir="rtl"] .input[dir="auto"]:placeholder-shown {
+  direction: rtl;
+}
+
+input.input {
+  text-align: var(--start);
 }
 
 textarea.input {
@@ -103,7 +118,8 @@ textarea.input[rows="2"] {
 }
 
 .switch button::after {
-  inset: 10px 25px 10px 3px;
+  inset-block: 10px;
+  inset-inline: 3px 25px;
   background: var(--surface);
   transition: translate 0.15s;
 }
@@ -113,5 +129,5 @@ textarea.input[rows="2"] {
 }
 
 .switch [aria-checked="true"]::after {
-  translate: 22px;
+  translate: calc(22px * var(--forward));
 }

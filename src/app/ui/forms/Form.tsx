@@ -125,9 +125,10 @@ export function TextField<Input extends FieldValues, Output>({
 }: TextFieldProps<Input, Output>): ReactNode {
   const { field, fieldState } = useController({ control: form.fields.control, name });
   const Control = rest.rows ? 'textarea' : 'input';
+  const dir = ['email', 'tel', 'url'].includes(rest.type ?? '') ? 'ltr' : 'auto';
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      {(control) => <Control dir="auto" {...control} {...rest} {...field} />}
+      {(control) => <Control dir={dir} {...control} {...rest} {...field} />}
     </Field>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { linesOf } from '../../../contract/values/lines.ts';
 import { Button } from '../controls/Button.tsx';
 
@@ -16,7 +17,7 @@ export function FoldedText({ text, className }: { text: string; className?: stri
       </p>
       {isLong && (
         <Button small look="quiet" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
-          {isOpen ? 'Show less' : 'Read all'}
+          {isOpen ? t('Show less') : t('Read all [unfold a long text]')}
         </Button>
       )}
     </>

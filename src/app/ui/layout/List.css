@@ -8,7 +8,7 @@
 
 .section-head > :first-child {
   flex: 1 1 min(8rem, 100%);
-  text-align: left;
+  text-align: var(--start);
 }
 
 .card,
@@ -73,7 +73,7 @@
 
 .row-title {
   font-weight: 650;
-  text-align: left;
+  text-align: var(--start);
 }
 
 .row-detail {
@@ -95,7 +95,7 @@
 .row-action {
   display: flex;
   flex: none;
-  padding-right: 12px;
+  padding-inline-end: 12px;
 }
 
 .tile {
@@ -142,6 +142,7 @@
   }
 
   .row-action {
-    margin: 0 0 8px auto;
+    margin-block: 0 8px;
+    margin-inline: auto 0;
   }
 }

@@ -1,5 +1,6 @@
 import { chevronForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Button } from '../controls/Button.tsx';
 import { Icon } from '../controls/Icon.tsx';
 import { Pressable, type PressableProps } from '../controls/Pressable.tsx';
@@ -77,7 +78,7 @@ export function ShowMore({ of }: { of: { hasMore: boolean; isLoadingMore: boolea
   if (!of.hasMore) return null;
   return (
     <Button look="quiet" busy={of.isLoadingMore} onClick={of.loadMore}>
-      Show more
+      {t('Show more')}
     </Button>
   );
 }

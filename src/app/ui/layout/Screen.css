@@ -9,12 +9,12 @@
   align-items: center;
   min-height: 60px;
   /* On a desktop the title stands over the column. */
-  margin-left: max(0px, (100% - var(--column)) / 2);
-  padding: 0 12px 0 var(--gap);
+  margin-inline-start: max(0px, (100% - var(--column)) / 2);
+  padding-inline: var(--gap) 12px;
 }
 
 .screen-bar-inner {
-  padding-left: 0;
+  padding-inline-start: 0;
 }
 
 [data-column="narrow"] {
@@ -28,14 +28,15 @@
 .screen-title {
   flex: 1;
   min-width: 0;
-  padding: 3px 4px 4px 0;
+  padding-block: 3px 4px;
+  padding-inline-end: 4px;
   container-type: inline-size;
 }
 
 .screen-title > * {
   display: -webkit-box;
   overflow: hidden;
-  text-align: left;
+  text-align: var(--start);
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
 }
@@ -44,7 +45,7 @@
 .screen-title h1 {
   font-size: min(var(--text-xl), 18cqi);
   /* The box hides what overflows, so it holds the whole of each letter. */
-  line-height: 1.3;
+  line-height: max(1.3, var(--leading-title));
 }
 
 .screen-bar-inner h1 {

@@ -1,6 +1,7 @@
 import { IonContent, IonFooter, IonHeader } from '@ionic/react';
 import { chevronBack } from 'ionicons/icons';
 import { type ReactNode, type Ref, useEffect, useRef } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { useNavigation } from '../../runtime/navigation.tsx';
 import { useIsShown } from '../../runtime/shown.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -43,14 +44,14 @@ export function Screen({
   const body = useRef<HTMLDivElement>(null);
   useSteadyRows(body);
   useEffect(() => {
-    if (isShown) document.title = `${title} · Travel Assistant`;
+    if (isShown) document.title = t('{title} · Travel Assistant', { title });
   }, [isShown, title]);
 
   return (
     <>
       <IonHeader className="screen-header ion-no-border" data-column={column}>
         <div className={`screen-bar ${back ? 'screen-bar-inner' : ''}`}>
-          {back && <IconButton icon={chevronBack} label="Back" onClick={() => navigation.back(back)} />}
+          {back && <IconButton icon={chevronBack} label={t('Back')} onClick={() => navigation.back(back)} />}
           <div className="screen-title">
             <h1 dir="auto">{title}</h1>
             {subtitle && <p className="soft">{subtitle}</p>}

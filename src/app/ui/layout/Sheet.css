@@ -43,14 +43,14 @@
 .sheet-sos {
   position: fixed;
   top: calc(8px + var(--ion-safe-area-top));
-  right: calc(12px + var(--ion-safe-area-right));
+  inset-inline-end: calc(12px + max(var(--ion-safe-area-left), var(--ion-safe-area-right)));
 }
 
 .sheet-head {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  margin-right: -8px;
+  margin-inline-end: -8px;
 }
 
 @media (min-width: 768px) {

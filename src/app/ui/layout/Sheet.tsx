@@ -1,6 +1,7 @@
 import { close } from 'ionicons/icons';
 import { type ReactNode, useEffect, useId, useRef } from 'react';
 import { createPortal } from 'react-dom';
+import { t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { dismissFailure } from '../../runtime/failures.ts';
 import { useIsOnTop } from '../../runtime/shown.ts';
@@ -38,7 +39,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>): Re
           <h2 id={titleId} dir="auto">
             {title}
           </h2>
-          <IconButton icon={close} label="Dismiss" onClick={onClose} />
+          <IconButton icon={close} label={t('Dismiss [close a dialog]')} onClick={onClose} />
         </div>
         {children}
       </div>
@@ -75,7 +76,7 @@ export function Confirm({ action, onConfirm, children, ...sheet }: ConfirmProps)
         {action}
       </Button>
       <Button look="quiet" onClick={cancel}>
-        Cancel
+        {t('Cancel')}
       </Button>
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import { type RefObject, useEffect } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { showToast } from '../feedback/toast.ts';
 
 /** Longer than a double tap, and than it takes to notice that a list has moved. */
@@ -47,7 +48,7 @@ export function useSteadyRows(content: RefObject<HTMLElement | null>): void {
     };
     const explain = (tap: MouseEvent): void => {
       if ((wasHeld || element.hasAttribute(HELD)) && isThroughButton(tap))
-        showToast('The list has just moved. Check the row, then tap again.');
+        showToast(t('The list has just moved. Check the row, then tap again.'));
     };
     element.addEventListener('pointerdown', noteTouch);
     element.addEventListener('click', explain);

@@ -1,6 +1,7 @@
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { once } from 'es-toolkit';
+import { t } from '../../../../contract/language/words.ts';
 import type { FileAddress, Files } from '../audio.ts';
 import { DeviceError } from '../port.ts';
 
@@ -46,7 +47,7 @@ async function writePassing(name: string, content: Blob): Promise<Place> {
     return place;
   } catch {
     await remove(place);
-    throw new DeviceError('unavailable', 'The file could not be saved. This phone may have no storage left.');
+    throw new DeviceError('unavailable', t('The file could not be saved. This phone may have no storage left.'));
   }
 }
 

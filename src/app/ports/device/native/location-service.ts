@@ -1,14 +1,15 @@
-import { BackgroundGeolocation } from '@capgo/background-geolocation';
+import { BackgroundGeolocation, type StartOptions } from '@capgo/background-geolocation';
+import { t } from '../../../../contract/language/words.ts';
 import type { Fix } from '../port.ts';
 
-const OPTIONS = {
-  backgroundTitle: 'On a walkabout',
-  backgroundMessage: 'Each stop starts when you reach it.',
+const options = (): StartOptions => ({
+  backgroundTitle: t('On a walkabout'),
+  backgroundMessage: t('Each stop starts when you reach it.'),
   // It would ask an iPhone for "Always", though "While Using" covers a walk begun in the app.
   requestPermissions: false,
   // Android would otherwise listen to GPS alone.
   networkFallback: true,
-};
+});
 
 let isRunning = false;
 /** The service runs once, so its starts and stops take turns. */
@@ -26,7 +27,7 @@ export function runService(onFix: (fix: Fix) => void): void {
   inTurn(async () => {
     // One may be left from a failure, or from before the page was reloaded.
     await BackgroundGeolocation.stop().catch(() => undefined);
-    await BackgroundGeolocation.start(OPTIONS, (found) => {
+    await BackgroundGeolocation.start(options(), (found) => {
       if (!found) isRunning = false;
       else
         onFix({

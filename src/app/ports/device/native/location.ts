@@ -1,4 +1,5 @@
 import { Geolocation, type Position, type PositionOptions } from '@capacitor/geolocation';
+import { t } from '../../../../contract/language/words.ts';
 import { DeviceError, type Fix, type Locator } from '../port.ts';
 import { locationDenied, noPosition } from '../refusals.ts';
 import { type Access, askForAccess, checkAccess, isGranted } from './location-access.ts';
@@ -26,7 +27,7 @@ function toFix({ coords, timestamp }: Position): Fix {
 }
 
 const switchedOff = (): DeviceError =>
-  new DeviceError('denied', 'Location is switched off on this phone. You can switch it on in your settings.');
+  new DeviceError('denied', t('Location is switched off on this phone. You can switch it on in your settings.'));
 
 function toDeviceError({ code = '' }: { code?: string }): DeviceError {
   if (REFUSED.test(code)) return locationDenied();

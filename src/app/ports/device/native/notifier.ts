@@ -3,6 +3,7 @@ import { Haptics, NotificationType } from '@capacitor/haptics';
 import type { FirebaseMessagingPlugin } from '@capacitor-firebase/messaging';
 import { withTimeout } from 'es-toolkit';
 import * as z from 'zod';
+import { t } from '../../../../contract/language/words.ts';
 import { ANDROID_CHANNELS } from '../../../../contract/notifications.ts';
 import type { Notifier } from '../notifier.ts';
 import { DeviceError } from '../port.ts';
@@ -39,10 +40,10 @@ export function createNativeNotifier(hasPush: boolean): Notifier {
     },
     async subscribe() {
       if ((await Messaging.requestPermissions()).receive !== 'granted')
-        throw new DeviceError('denied', 'Allow notifications for this app in your phone’s settings.');
+        throw new DeviceError('denied', t('Allow notifications for this app in your phone’s settings.'));
       await createChannels();
       const { token } = await withTimeout(() => Messaging.getToken(), TOKEN_WAIT_MS).catch(() => {
-        throw new DeviceError('unavailable', 'This phone could not reach its notification service.');
+        throw new DeviceError('unavailable', t('This phone could not reach its notification service.'));
       });
       localStorage.setItem(ADDRESS_KEY, token);
       return { channel: 'fcm', address: token, showsData: Capacitor.getPlatform() === 'android' };

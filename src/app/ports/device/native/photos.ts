@@ -1,5 +1,6 @@
 import { App } from '@capacitor/app';
 import { Camera, CameraResultType, CameraSource, type Photo } from '@capacitor/camera';
+import { t } from '../../../../contract/language/words.ts';
 import { type Device, DeviceError } from '../port.ts';
 import { cameraDenied } from '../refusals.ts';
 import { pickPhoto as pickInWebView } from '../web/photos.ts';
@@ -19,7 +20,7 @@ async function takePhoto(): Promise<Blob | undefined> {
     // This method's failures have no codes.
     if (/cancelled/.test(String(error))) return undefined;
     if (/denied/.test(String(error))) throw cameraDenied();
-    throw new DeviceError('unavailable', 'The camera could not be used. You can choose a photo instead.');
+    throw new DeviceError('unavailable', t('The camera could not be used. You can choose a photo instead.'));
   }
 }
 

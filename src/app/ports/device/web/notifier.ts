@@ -1,4 +1,5 @@
 import { throttle, withTimeout } from 'es-toolkit';
+import { t } from '../../../../contract/language/words.ts';
 import { PushTarget } from '../../../../contract/notifications.ts';
 import type { Notifier } from '../notifier.ts';
 import { DeviceError } from '../port.ts';
@@ -49,11 +50,11 @@ export const webNotifier: Notifier = {
   },
   async subscribe(webPushKey) {
     if (Notification.permission !== 'granted' && (await Notification.requestPermission()) !== 'granted') {
-      throw new DeviceError('denied', 'Allow notifications for this site in your browser’s settings.');
+      throw new DeviceError('denied', t('Allow notifications for this site in your browser’s settings.'));
     }
     const key = await webPushKey();
     return withTimeout(() => subscribeWith(key), SUBSCRIBE_WAIT_MS).catch(() => {
-      throw new DeviceError('unavailable', 'This browser could not reach its notification service.');
+      throw new DeviceError('unavailable', t('This browser could not reach its notification service.'));
     });
   },
   async unsubscribe() {

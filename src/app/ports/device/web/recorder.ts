@@ -1,3 +1,4 @@
+import { t } from '../../../../contract/language/words.ts';
 import type { Recorder } from '../audio.ts';
 import { DeviceError } from '../port.ts';
 
@@ -10,8 +11,8 @@ async function openMicrophone(): Promise<MediaStream> {
     return await navigator.mediaDevices.getUserMedia({ audio: true });
   } catch (error) {
     throw error instanceof DOMException && error.name === 'NotAllowedError'
-      ? new DeviceError('denied', 'The microphone is switched off for this app. Allow it, or upload a file.')
-      : new DeviceError('unavailable', 'No microphone could be used. You can upload a file instead.');
+      ? new DeviceError('denied', t('The microphone is switched off for this app. Allow it, or upload a file.'))
+      : new DeviceError('unavailable', t('No microphone could be used. You can upload a file instead.'));
   }
 }
 

@@ -1,3 +1,4 @@
+import { t } from '../../../../contract/language/words.ts';
 import { type Device, DeviceError } from '../port.ts';
 
 export const share: Device['share'] = async (link) => {
@@ -11,6 +12,6 @@ export const share: Device['share'] = async (link) => {
     await navigator.clipboard.writeText(link.url);
     return 'copied';
   } catch {
-    throw new DeviceError('unavailable', `This browser cannot share or copy. The link is ${link.url}`);
+    throw new DeviceError('unavailable', t('This browser cannot share or copy. The link is {url}', { url: link.url }));
   }
 };
