@@ -69,6 +69,10 @@
   display: none;
 }
 
+.assist-phone {
+  display: inline-block;
+}
+
 .assist-coordinates {
   font-size: calc(0.5rem + 18px);
   font-weight: 700;

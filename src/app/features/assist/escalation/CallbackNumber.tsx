@@ -3,6 +3,7 @@ import { type Escalation, escalationApi } from '../../../../contract/assist/esca
 import { formatPhone } from '../../../../contract/assist/phone.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { useSession } from '../../../runtime/context.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { refetch } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Form, useCheckedForm } from '../../../ui/forms/Form.tsx';
@@ -38,7 +39,12 @@ export default function CallbackNumber({ escalation }: { escalation: Escalation 
     <div className="assist-spread">
       <p className="soft">
         {phone
-          ? t('An operator may call you on {phone}.', { phone: formatPhone(phone) })
+          ? withPart(
+              t('An operator may call you on {phone}.', { phone: PART }),
+              <bdi dir="ltr" className="assist-phone">
+                {formatPhone(phone)}
+              </bdi>,
+            )
           : t('An operator can call you back.')}
       </p>
       <Button look="quiet" small onClick={() => setIsOpen(true)}>

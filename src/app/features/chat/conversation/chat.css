@@ -113,6 +113,11 @@
   font-weight: 650;
 }
 
+/* Split over two lines from right to left, a number would be read in the wrong order. */
+.bubble p a[href^="tel:"] {
+  display: inline-block;
+}
+
 .bubble footer {
   display: flex;
   align-items: center;
