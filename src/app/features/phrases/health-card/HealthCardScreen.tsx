@@ -1,0 +1,38 @@
+import { createOutline } from 'ionicons/icons';
+import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
+import { useOptionalSession } from '../../../runtime/context.ts';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { Screen } from '../../../ui/layout/Screen.tsx';
+import { useBook, useOwnBook } from '../books.ts';
+import { LanguageChoice, ModelTranslated } from '../LanguageChoice.tsx';
+import { useLocalLanguage } from '../local-language.ts';
+import { CardText } from './CardText.tsx';
+import { FilledCard, NoCard } from './FilledCard.tsx';
+
+export default function HealthCardScreen(): ReactNode {
+  const own = useOwnBook();
+  const local = useBook(useLocalLanguage().language);
+  return (
+    <Screen title={t('Health card')} back="/">
+      {useOptionalSession() ? (
+        <FilledCard>
+          {(card) => (
+            <>
+              <div className="card health-card">
+                <CardText card={card} shown={local} beside={own} />
+              </div>
+              <LanguageChoice />
+              <Button look="outline" icon={createOutline} to="/health-card/edit">
+                {t('Edit your health card')}
+              </Button>
+              <ModelTranslated />
+            </>
+          )}
+        </FilledCard>
+      ) : (
+        <NoCard action={<Button to="/sign-in">{t('Sign in')}</Button>} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { TextToSpeech } from '@capacitor-community/text-to-speech';
+import { chooseVoice, type Speech, speechFailure } from '../speech.ts';
+
+function fail(): never {
+  throw speechFailure();
+}
+
+/** Android's web view has no speech of its own. */
+export const nativeSpeech: Speech = {
+  async speak(text, locale) {
+    const { languages } = await TextToSpeech.getSupportedLanguages().catch(fail);
+    const { lang } = chooseVoice(
+      languages.map((each) => ({ lang: each })),
+      locale,
+    );
+    await TextToSpeech.speak({ text, lang }).catch(fail);
+  },
+  stop: () => void TextToSpeech.stop().catch(() => undefined),
+};
