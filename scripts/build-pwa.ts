@@ -36,8 +36,8 @@ export function pwa(): Plugin[] {
         rollupFormat: 'iife',
         buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'error' }) }] },
         globPatterns: ['index.html', 'icon.svg', 'icon-192.png', 'assets/**/*'],
-        // A provider's SDK is of no use offline, and most services never load it.
-        globIgnores: ['assets/{twilio-client,firebase-sdk}-*', '**/*.gz', '**/*.br'],
+        // A provider's SDK is of no use offline, and most services never load it. The app keeps the phrasebooks in use.
+        globIgnores: ['assets/{twilio-client,firebase-sdk}-*', 'assets/phrases-*.json', '**/*.gz', '**/*.br'],
       },
       manifest: {
         id: '/',

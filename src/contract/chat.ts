@@ -3,6 +3,7 @@ import { ById, ClientId, endpoint, Id, NoReply, Paged, pageOf, queryNumber, type
 import { Lat, Lon } from './geo.ts';
 import { msg } from './language/words.ts';
 import { MediaUrl } from './media.ts';
+import { Phrasing } from './phrases.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText, textUpTo } from './values/text.ts';
 
@@ -91,6 +92,7 @@ export const MessageContent = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('text'),
     body: requiredText(MAX_MESSAGE_LENGTH, msg('Type a message.')),
+    phrasing: Phrasing.optional(),
     lat: NoCoordinate,
     lon: NoCoordinate,
   }),
@@ -117,6 +119,8 @@ export const Message = z.object({
   lon: Lon.nullable(),
   /** Only in a card, whose `body` is the sender's note. */
   card: ChatCard.optional(),
+  /** Only in a text that is a phrase or a health card. */
+  phrasing: Phrasing.optional(),
   sentAt: Timestamp,
   /** Always false from the server. A message is pending only while it is in a device's outbox. */
   pending: z.boolean(),
@@ -124,7 +128,7 @@ export const Message = z.object({
 export type Message = z.infer<typeof Message>;
 
 /** What is left of an erased message. No message that was sent is an empty text. */
-export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null, card: null } as const;
+export const REMOVED_CONTENT = { kind: 'text', body: '', lat: null, lon: null, card: null, phrasing: null } as const;
 export const REMOVED_NOTE = msg('This message was removed');
 
 export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boolean {
@@ -133,7 +137,9 @@ export function isRemoved({ kind, body }: Pick<Message, 'kind' | 'body'>): boole
 
 export const ConversationSummary = Conversation.extend({
   unread: z.number(),
-  lastMessage: Message.pick({ id: true, kind: true, body: true, senderId: true }).partial({ id: true }).nullable(),
+  lastMessage: Message.pick({ id: true, kind: true, body: true, phrasing: true, senderId: true })
+    .partial({ id: true })
+    .nullable(),
 });
 export type ConversationSummary = z.infer<typeof ConversationSummary>;
 

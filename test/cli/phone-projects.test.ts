@@ -21,6 +21,7 @@ const LOCATION = {
 /** What each plugin's README asks the app to declare, for the parts of it that are in use. */
 const NEEDS = {
   '@aparajita/capacitor-secure-storage': {},
+  '@capacitor-community/text-to-speech': {},
   '@capacitor-firebase/messaging': { entitlements: ['aps-environment'], services: ['.NotificationService'] },
   '@capacitor/app': { entitlements: ['com.apple.developer.associated-domains'] },
   '@capacitor/app-launcher': {},

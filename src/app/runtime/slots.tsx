@@ -30,6 +30,7 @@ interface NamedSlots {
   'assist.AskForHelp': object;
   'assist.ChatTop': { conversation: Conversation };
   'emergency.SosButton': object;
+  'phrases.SosLinks': object;
   'private-walks.AskAboutPlace': { listing: Business };
   'private-walks.CardPicker': { regionId: string; placesOnly: boolean; onPick(card: ChatCard): void };
   'private-walks.ChatCard': { card: ChatCard; regionId: string };

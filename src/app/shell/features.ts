@@ -10,6 +10,7 @@ import { explore } from '../features/explore/index.ts';
 import { feed } from '../features/feed/index.ts';
 import { map } from '../features/map/index.ts';
 import { notifications } from '../features/notifications/index.ts';
+import { phrases } from '../features/phrases/index.ts';
 import { privacy } from '../features/privacy/index.ts';
 import { privateWalks } from '../features/private-walks/index.ts';
 import { regions } from '../features/regions/index.ts';
@@ -32,6 +33,7 @@ export const features: AppFeature[] = [
   staffing,
   assist,
   chat,
+  phrases,
   notifications,
   explore,
   editing,

@@ -20,6 +20,7 @@ import * as imports from './migrations/018-imports.ts';
 import * as moderation from './migrations/019-moderation.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import * as language from './migrations/022-language.ts';
+import * as phrases from './migrations/026-phrases.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -45,6 +46,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '019-moderation': moderation,
   '021-jobs': jobs,
   '022-language': language,
+  '026-phrases': phrases,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

@@ -36,6 +36,7 @@ export function fakeOthers(state) {
     NativeSettings: { open: () => ({ status: true }) },
     AppLauncher: { openUrl: () => ({ completed: state.hasOtherApps }) },
     Share: { share: () => state.sharing ?? {} },
+    TextToSpeech: { getSupportedLanguages: () => ({ languages: state.voices ?? [] }), speak: done, stop: done },
     Camera: { getPhoto: () => state.photo },
     SecureStorage: {
       internalGetItem: ({ prefixedKey }) => ({ data: state.secrets.get(prefixedKey) ?? null }),

@@ -10,6 +10,7 @@ export { CallButton, EmergencyNumbers } from './Numbers.tsx';
 /** The administrator's form for one region's numbers and service radius. */
 export const ConfirmNumbers = lazy(() => import('./ConfirmNumbers.tsx'));
 
+export { useKnownNumbers } from './numbers.ts';
 export { UncoveredCity } from './UncoveredCity.tsx';
 
 export const emergency: AppFeature = {

@@ -36,11 +36,19 @@ export interface Secrets {
   remove(key: string): Promise<void>;
 }
 
+/** The device's own voices. */
+export interface Speech {
+  /** Cuts short whatever was being said. Fails with a DeviceError, as when there is no voice for the language. */
+  speak(text: string, locale: string): Promise<void>;
+  stop(): void;
+}
+
 export interface Device {
   location: Locator;
   secrets: Secrets;
   /** Each is one for the whole app, and its code is loaded when it is first asked for. */
   speaker(): Promise<Speaker>;
+  speech(): Promise<Speech>;
   files(): Promise<Files>;
   notifier(): Promise<Notifier>;
   /** Fails with a DeviceError. `onSound` is given all that has been said so far, from time to time. */

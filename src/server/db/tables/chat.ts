@@ -50,8 +50,9 @@ export interface ChatTables {
     body: string;
     lat: number | null;
     lon: number | null;
-    /** JSON. */
+    /** Both are JSON. */
     card: string | null;
+    phrasing: string | null;
     sentAt: EpochMs;
   };
 }

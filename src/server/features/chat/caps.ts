@@ -51,7 +51,7 @@ export async function spendCaps(
   now: number,
 ): Promise<void> {
   for (const { row } of messages) {
-    const isBulky = Buffer.byteLength(row.body + (row.card ?? '')) > BULKY_FROM_BYTES;
+    const isBulky = Buffer.byteLength(row.body + (row.card ?? row.phrasing ?? '')) > BULKY_FROM_BYTES;
     if (isBulky) await spendQuota(tx, BULKY_MESSAGES, row.senderId, now);
   }
   for (const quota of [LOCAL_MESSAGES, URGENT_MESSAGES, STAFF_MESSAGES]) {

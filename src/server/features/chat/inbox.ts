@@ -56,6 +56,7 @@ const readPage = prepare((sql, { userId, isOpen, lastMessageAt, id }: Paged) => 
       'last.id as lastId',
       'last.kind',
       'last.body',
+      'last.phrasing',
       'last.senderId',
       row.parens(countUnread(row, userId)).as('unread'),
     ])
@@ -75,9 +76,11 @@ export async function listConversations(
     CHAT_LIST_PAGE_SIZE,
     (row) => [row.isOpen, row.lastMessageAt, row.id],
     (row) => {
-      const { unread, lastId, kind, body, senderId } = row;
+      const { unread, lastId, kind, body, phrasing, senderId } = row;
       const lastMessage =
-        kind === null || body === null || senderId === null ? null : { id: lastId ?? undefined, kind, body, senderId };
+        kind === null || body === null || senderId === null
+          ? null
+          : { id: lastId ?? undefined, kind, body, senderId, ...(phrasing && { phrasing: JSON.parse(phrasing) }) };
       return Object.assign(toConversation(row), { unread, lastMessage });
     },
   );

@@ -7,7 +7,9 @@ import {
   messageAdded,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
-import { conflict, Problem } from '../../../contract/problem.ts';
+import { msg } from '../../../contract/language/words.ts';
+import { maySendHealthCard } from '../../../contract/phrases/health-card.ts';
+import { conflict, invalid, Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { batched } from '../../db/batched.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -25,12 +27,22 @@ export type NewMessage = Pick<MessageRow, 'id' | 'conversationId' | 'senderId'> 
 /** Rolls the transaction back, so that a repeat uses up no sequence number. */
 class AlreadyStored extends Error {}
 
-export function toMessage({ card, ...row }: MessageRow): Message {
-  return { ...row, ...(card && { card: JSON.parse(card) }), sentAt: toTimestamp(row.sentAt), pending: false };
+export function toMessage({ card, phrasing, ...row }: MessageRow): Message {
+  return {
+    ...row,
+    ...(card && { card: JSON.parse(card) }),
+    ...(phrasing && { phrasing: JSON.parse(phrasing) }),
+    sentAt: toTimestamp(row.sentAt),
+    pending: false,
+  };
 }
 
 function cardOf(message: NewMessage): string | null {
   return message.kind === 'card' ? JSON.stringify(message.card) : null;
+}
+
+function phrasingOf(message: NewMessage): string | null {
+  return message.kind === 'text' && message.phrasing ? JSON.stringify(message.phrasing) : null;
 }
 
 /** Stores all of the messages or none. Each is for a different conversation. */
@@ -62,6 +74,7 @@ async function appendMessages(ctx: Context, tx: Transaction, messages: readonly 
         lat,
         lon,
         card: cardOf(message),
+        phrasing: phrasingOf(message),
         sentAt,
       },
     };
@@ -94,6 +107,9 @@ async function deliver(
     channel.isConfidential = true;
   }
   const message = toMessage(row);
+  // Other chats are kept longer, quoted in reports or carried by a provider.
+  if (message.phrasing?.kind === 'health' && !maySendHealthCard(conversation, row.senderId))
+    throw invalid('phrasing', msg('A health card can be sent only by the traveller in a medical chat.'));
   await ctx.realtime.publish(tx, channel.members, messageAdded, message, channel);
   if (conversation.status === 'queued' && conversation.category === 'local') await announceQueue(ctx, tx, conversation);
   return message;
@@ -115,7 +131,8 @@ async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
     .selectAll()
     .where((row) => row.and({ conversationId, id, senderId, kind, body }))
     .executeTakeFirst();
-  if (stored?.lat === lat && stored.lon === lon && stored.card === cardOf(message)) return toMessage(stored);
+  const hasSameParts = stored?.card === cardOf(message) && stored.phrasing === phrasingOf(message);
+  if (hasSameParts && stored.lat === lat && stored.lon === lon) return toMessage(stored);
   throw refusal;
 }
 

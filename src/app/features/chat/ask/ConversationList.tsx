@@ -10,6 +10,7 @@ import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { Badge, Count } from '../../../ui/feedback/Notice.tsx';
 import { Loaded } from '../../../ui/feedback/States.tsx';
 import { List, Row, ShowMore } from '../../../ui/layout/List.tsx';
+import { Phrased } from '../../phrases/index.ts';
 import { useTimes } from '../../regions/index.ts';
 import { CATEGORIES } from '../categories.ts';
 import { createChats } from '../on-device/chats.ts';
@@ -24,12 +25,18 @@ const STATUS_BADGES = {
   closed: { tone: 'plain', label: msg('Closed [a chat has ended]') },
 } as const;
 
-function previewOf({ kind, body }: Pick<Message, 'kind' | 'body'>): string {
+function previewOf({ kind, body, phrasing }: Pick<Message, 'kind' | 'body' | 'phrasing'>): ReactNode {
   if (isRemoved({ kind, body })) return REMOVED_NOTE();
+  if (phrasing)
+    return (
+      <Phrased phrasing={phrasing} plain>
+        {body}
+      </Phrased>
+    );
   return { text: body, image: t('Photo'), location: t('Location'), card: body || t('A recommendation') }[kind];
 }
 
-function Flagged({ flag, children }: { flag: string; children: string | undefined }): ReactNode {
+function Flagged({ flag, children }: { flag: string; children: ReactNode }): ReactNode {
   return (
     <>
       <strong className="chat-flag">{flag}</strong> <bdi>{children}</bdi>

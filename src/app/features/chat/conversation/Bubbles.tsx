@@ -6,6 +6,7 @@ import { msg, t } from '../../../../contract/language/words.ts';
 import { useServices } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
 import { Icon } from '../../../ui/controls/Icon.tsx';
+import { Phrased } from '../../phrases/index.ts';
 import type { Times } from '../../regions/index.ts';
 import { ChatPhoto } from './ChatPhoto.tsx';
 import { describeLocation } from './location-label.ts';
@@ -16,13 +17,21 @@ const LinkedText = lazy(() =>
   import('./LinkedText.tsx').catch(() => ({ default: ({ text }: { text: string }): ReactNode => text })),
 );
 
-type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card'> &
+type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card' | 'phrasing'> &
   Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string };
 
-export function Content({ conversationId, kind, body, lat, lon, card, regionId }: ContentProps): ReactNode {
+export function Content({ conversationId, kind, body, lat, lon, card, phrasing, regionId }: ContentProps): ReactNode {
   const { device } = useServices();
   if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE()}</em>;
   if (kind === 'image') return <ChatPhoto conversationId={conversationId} url={body} />;
+  if (phrasing)
+    return (
+      <Phrased phrasing={phrasing}>
+        <p lang="en" dir="ltr">
+          {body}
+        </p>
+      </Phrased>
+    );
   if (lat == null || lon == null)
     return (
       <>

@@ -1,8 +1,7 @@
 import { throttle } from 'es-toolkit';
-import { add, arrowUp, cameraOutline, close, imageOutline, locationOutline, storefrontOutline } from 'ionicons/icons';
+import { add, arrowUp, close, locationOutline, storefrontOutline } from 'ionicons/icons';
 import { type FormEvent, type KeyboardEvent, type ReactNode, useMemo, useRef, useState } from 'react';
 import {
-  type ChatCard,
   type Conversation,
   MAX_MESSAGE_LENGTH,
   type MessageContent,
@@ -13,30 +12,26 @@ import { fitsLength, hasVisibleText } from '../../../../contract/values/text.ts'
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useSession, useUser } from '../../../runtime/context.ts';
 import { PART, withPart } from '../../../runtime/language/with-part.tsx';
-import { Slot } from '../../../runtime/slots.tsx';
 import { IconButton } from '../../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
-import { List, Row } from '../../../ui/layout/List.tsx';
-import { Sheet } from '../../../ui/layout/Sheet.tsx';
 import { createChats } from '../on-device/chats.ts';
 import { createDrafts, type Question } from '../on-device/drafts.ts';
 import { useChatDraft } from '../queries.ts';
 import { ExpertTools } from '../staff/ExpertTools.tsx';
-import { type Attachment, useAttach } from './attachments.ts';
+import { type AttachSheet, AttachSheets } from './AttachSheets.tsx';
+import { useAttach } from './attachments.ts';
 
 const TOO_LONG = msg('A message holds at most {max, number} characters.', { max: MAX_MESSAGE_LENGTH });
 
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
   const conversationId = conversation.id;
   const isExpert = conversation.expertId === useUser().id;
-  const pickerTitle = isExpert ? t('Recommend a place, guide or walk') : t('Attach a place');
   const { live } = useSession();
   const { outbox } = useEngine(createChats);
   const drafts = useEngine(createDrafts);
   const { text, place, card } = useChatDraft(conversationId);
   const change = (changes: Partial<Question>): void => drafts.change(conversationId, changes);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const [isPicking, setIsPicking] = useState(false);
+  const [sheet, setSheet] = useState<AttachSheet>();
   const box = useRef<HTMLTextAreaElement>(null);
   const body = hasVisibleText(text) ? text.trim().toWellFormed() : '';
   const isTooLong = !fitsLength(body, MAX_MESSAGE_LENGTH);
@@ -66,21 +61,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
     change({ place: undefined });
   });
   const attach = useAttach(conversationId);
-
-  function choose(what: Attachment): void {
-    setIsChoosing(false);
-    attach.run(what);
-  }
-
-  function openPicker(): void {
-    setIsChoosing(false);
-    setIsPicking(true);
-  }
-
-  function pick(picked: ChatCard): void {
-    change({ card: picked });
-    setIsPicking(false);
-  }
+  const sendReady = useAction((content: MessageContent) => outbox.add(conversationId, { content }));
 
   function submit(event: FormEvent): void {
     event.preventDefault();
@@ -97,7 +78,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   return (
     <div className="chat-bottom">
-      <Failure error={isTooLong ? TOO_LONG() : (send.error ?? attach.error)} />
+      <Failure error={isTooLong ? TOO_LONG() : (send.error ?? attach.error ?? sendReady.error)} />
       {place && (
         <Notice
           icon={locationOutline}
@@ -119,7 +100,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         </Notice>
       )}
       <form className="composer" onSubmit={submit}>
-        <IconButton icon={add} label={t('Attach')} busy={attach.isBusy} onClick={() => setIsChoosing(true)} />
+        <IconButton icon={add} label={t('Attach')} busy={attach.isBusy} onClick={() => setSheet('menu')} />
         {isExpert && (
           <ExpertTools conversation={conversation} insert={(reply) => change({ text: `${body} ${reply}`.trim() })} />
         )}
@@ -140,17 +121,14 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         />
         <IconButton look="main" type="submit" icon={arrowUp} label={t('Send')} disabled={!canSend} />
       </form>
-      <Sheet title={t('Add to the chat')} isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
-        <List>
-          <Row icon={storefrontOutline} title={pickerTitle} onClick={openPicker} />
-          <Row icon={cameraOutline} title={t('Take a photo')} onClick={() => choose('camera')} />
-          <Row icon={imageOutline} title={t('Choose a photo')} onClick={() => choose('gallery')} />
-          <Row icon={locationOutline} title={t('Share my location')} onClick={() => choose('location')} />
-        </List>
-      </Sheet>
-      <Sheet title={pickerTitle} isOpen={isPicking} onClose={() => setIsPicking(false)}>
-        <Slot name="private-walks.CardPicker" regionId={conversation.regionId} placesOnly={!isExpert} onPick={pick} />
-      </Sheet>
+      <AttachSheets
+        conversation={conversation}
+        open={sheet}
+        setOpen={setSheet}
+        onAttach={attach.run}
+        onCard={(picked) => change({ card: picked })}
+        onSend={sendReady.run}
+      />
     </div>
   );
 }

@@ -36,7 +36,7 @@ export async function expireSavedChats(session: Session, outbox: Outbox): Promis
         isPastRetention(conversation.closedAt, settings, now) && copy.messages.some(({ kind }) => kind === 'location');
       if (!losesPositions) return conversation === copy.conversation ? copy : { ...copy, conversation };
       const messages = copy.messages.map((each) =>
-        each.kind === 'location' ? { ...each, ...REMOVED_CONTENT, card: undefined } : each,
+        each.kind === 'location' ? { ...each, ...REMOVED_CONTENT, card: undefined, phrasing: undefined } : each,
       );
       return { conversation, messages };
     });

@@ -10,6 +10,7 @@ import { createNativeNotifier } from './notifier.ts';
 import { onPhotoRestored, pickPhoto } from './photos.ts';
 import { followSystem } from './shell.ts';
 import { nativeSpeaker } from './speaker.ts';
+import { nativeSpeech } from './speech.ts';
 
 /** Readable while the phone is locked during a walk, and never copied to another phone. */
 const ACCESS = KeychainAccess.afterFirstUnlockThisDeviceOnly;
@@ -27,6 +28,7 @@ export async function openNativeDevice(server: HTMLMetaElement): Promise<Device>
       remove: async (key) => void (await SecureStorage.remove(key)),
     },
     speaker: async () => nativeSpeaker,
+    speech: async () => nativeSpeech,
     files: async () => nativeFiles,
     notifier: once(async () => createNativeNotifier(hasPush)),
     // The web view asks for the microphone in the app's name.

@@ -1,5 +1,6 @@
 import { TextToSpeech } from '@capacitor-community/text-to-speech';
-import { chooseVoice, type Speech, speechFailure } from '../speech.ts';
+import type { Speech } from '../port.ts';
+import { chooseVoice, speechFailure } from '../voices.ts';
 
 function fail(): never {
   throw speechFailure();

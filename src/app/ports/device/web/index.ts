@@ -13,6 +13,7 @@ export const webDevice: Device = {
     remove: async (key) => localStorage.removeItem(key),
   },
   speaker: async () => (await import('./speaker.ts')).webSpeaker,
+  speech: async () => (await import('./speech.ts')).webSpeech,
   files: async () => (await import('./files.ts')).webFiles,
   notifier: async () => (await import('./notifier.ts')).webNotifier,
   startRecording: async (onSound) => (await import('./recorder.ts')).startRecording(onSound),

@@ -1,4 +1,5 @@
-import { chooseVoice, type Speech, speechFailure } from '../speech.ts';
+import type { Speech } from '../port.ts';
+import { chooseVoice, speechFailure } from '../voices.ts';
 
 const VOICES_WAIT_MS = 1500;
 const STOPPED = ['canceled', 'interrupted'];

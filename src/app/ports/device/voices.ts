@@ -3,13 +3,6 @@ import { languageOf } from '../../../contract/language/languages.ts';
 import { t } from '../../../contract/language/words.ts';
 import { DeviceError } from './port.ts';
 
-/** The device's own voices. */
-export interface Speech {
-  /** Cuts short whatever was being said. Fails with a DeviceError, as when there is no voice for the language. */
-  speak(text: string, locale: string): Promise<void>;
-  stop(): void;
-}
-
 /** These would read Mandarin's characters as Cantonese. */
 const CANTONESE = /^zh-(Hant-)?(HK|MO|yue)/i;
 
