@@ -1,3 +1,5 @@
+import { saysNothing } from './everyday.ts';
+
 // Words such as "child", "not", "help" and "out" are what a call for help is made of, so they are never ignored by
 // themselves. These are the everyday phrases that hold them. Each is replaced by plain words, or by none.
 
@@ -10,12 +12,18 @@ const APPETITE = 'hungry|starving|famished|peckish|thirsty|bored|vegan|vegetaria
 /** What a companion may be said to do or be. */
 const WISHES = [
   'and (?:i|me)\\b',
-  '(?:both )?(?:would (?:like|love)|wants?|loves?|likes?|fanc(?:y|ies)|needs?|prefers?)\\b',
+  '(?:both )?(?:would (?:like|love)|wants?|loves?|likes?|fanc(?:y|ies)|prefers?)\\b',
+  // What another person needs is usually care, unless it is for sale.
+  'needs? (?:to buy|an? new|new|(?:a|the) (?:toilet|loo|restroom|haircut))\\b',
   `(?:is|are) (?:an? |all |both |very |getting )*(?:${APPETITE}|craving|looking for|visiting|keen)\\b`,
   '(?:is|are) (?:\\w+ )?(?:allergic|intolerant)|(?:has|have) an? (?:\\w+ ){1,2}(?:allergy|intolerance)',
   '(?:doesnt|dont|does not|do not|cant|cannot) (?:eat|like|stand(?! up))\\b|hates?\\b',
   '(?:uses?|is in) a wheelchair',
 ].join('|');
+
+/** To lack one of these is trouble, however lightly it is put. */
+const NOT_VITAL = '(?! (?:\\w+ )?(?:water|food|way)\\b)';
+const MISHAP = /\b(broke|lost) (my|our) (?=(\w+))/g;
 
 const ASIDES: [phrase: string, meant?: string][] = [
   [
@@ -43,15 +51,14 @@ const ASIDES: [phrase: string, meant?: string][] = [
   ],
   ['(?:dont know|do not know|not sure|no idea)(?= (?:where to|what to|which|the (?:area|city|town)))|dont suppose'],
   [
-    '(?:cant|cannot|couldnt) find(?= (?:an?|any) )|(?:dying|desperate) for|could (?:murder|kill for|do with)|feel(?:ing)? like(?! i)',
+    `(?:(?:cant|cannot|couldnt) find(?= (?:an?|any) )|(?:dying|desperate) for)${NOT_VITAL}|could (?:murder|kill for|do with)|feel(?:ing)? like(?! i)`,
     'need',
   ],
   [
-    '(?:run|ran|running|almost|nearly|im|am|were|are|all) out of(?! (?:the|a|it|my|our)\\b)|(?:running )?low on|(?:broke|forgot(?:ten)?(?: to \\w+)?) (?:my|our)',
+    `(?:(?:run|ran|running|almost|nearly|im|am|were|are|all) out of(?! (?:the|a|it|my|our)\\b)|(?:running )?low on)${NOT_VITAL}|forgot(?:ten)?(?: to \\w+)? (?:my|our)`,
     'need',
   ],
-  ['(?:have|got|with) no|(?:dont|do not) have(?: any)?'],
-  ['lost(?= (?:my|our) (?!passport))', 'mislaid'],
+  [`(?:(?:have|got|with) no|(?:dont|do not) have(?: any)?)${NOT_VITAL}`],
   ['do (?:my |our |some |the )?(laundry|washing|shopping)', 'get $1'],
   ['(?:five|ten|fifteen|twenty|thirty) (?:minutes?|mins?)'],
   [
@@ -82,7 +89,18 @@ const ASIDES: [phrase: string, meant?: string][] = [
 const PATTERNS = ASIDES.map(([phrase, meant = '']) => ({ pattern: new RegExp(`\\b(?:${phrase})\\b`, 'g'), meant }));
 const FOR_CHILDREN = new RegExp(`\\b(?:for|with|take|taking|bring) (?:\\w+ ){0,3}?(?:${CHILD})\\b`);
 
+/** Only a thing with a name of its own is harmless to lose or break. "My foot" and "my little one" are made of fillers. */
+function withoutMishaps(text: string): string {
+  return text.replace(MISHAP, (all, verb: string, whose: string, thing: string) => {
+    if (saysNothing(thing) || thing.startsWith('passport')) return all;
+    return verb === 'lost' ? `mislaid ${whose} ` : 'need ';
+  });
+}
+
 export function withoutAsides(text: string): { rest: string; isForChildren: boolean } {
-  const rest = PATTERNS.reduce((each, { pattern, meant }) => each.replace(pattern, meant).replace(/ +/g, ' '), text);
+  const rest = PATTERNS.reduce(
+    (each, { pattern, meant }) => each.replace(pattern, meant).replace(/ +/g, ' '),
+    withoutMishaps(text),
+  );
   return { rest: rest.trim(), isForChildren: FOR_CHILDREN.test(text) };
 }

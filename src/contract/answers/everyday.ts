@@ -72,9 +72,9 @@ export const SEEKING =
 export const ASKING =
   /^(?:is|are|do|does|will|any|rent|hire|book)\b|\b(?:wheres?|which|whats?|hows?|whens?|who|any(?:where|thing)?|some(?:where|thing)(?! (?:is|was|in|on)\b)|(?:do|would|will) you|need\w*|wants?|wanted|wanna|gotta|(?:id|wed|would|feel) (?:\w+ )?(?:like|love|prefer)|fancy|crav\w+|keen|interested|mood|hop(?:ing|ed)|plan\w*|thinking|wonder\w*|look\w* for|search\w*|seeking|find|recommend\w*|suggest\w*|ideas?|tips?|options?|buy|directions?|(?:get|take|show|tell|point|give) (?:me|us)|(?:is|are) there|(?:can|could|should|shall|may) (?:i|we|you)|lets|(?:have|got) to|nearest|closest|(?:im|were|am|are) after)\b/;
 
-/** Something is being done, or has been done to the writer. Everyday words can tell of anything in that form. */
+/** Something is being done, has been done to the writer, or has been swallowed. Everyday words can tell of anything in that form. */
 export const HAPPENING =
-  /(?<!\bi )\b(?:is|was|its|has|keeps?) (?:still |now )?(?!\w*thing|open|clos|rain|park|shopp|morn|even)\w+ing\b|\b\w+(?:ing|ed|takes) (?:me|us)\b/;
+  /(?<!\bi )\b(?:is|was|its|has|keeps?) (?:still |now )?(?!\w*thing|open|clos|rain|park|shopp|morn|even)\w+ing\b|\b\w+(?:ing|ed|takes) (?:me|us)\b|\b(?:i|we|ive|weve) (?:\w+ )?(?:had|ate|drank|drunk|took)\b/;
 
 /** The only statements that may name a kind of place: where one is, and what one has just done or has to do. */
 export const SETTING =

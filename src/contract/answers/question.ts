@@ -3,7 +3,7 @@ import type { HoursRegion } from '../explore/hours.ts';
 import { wordsOf } from '../explore/words.ts';
 import { withoutAsides } from './asides.ts';
 import { type Avoidance, PAUSE, readAvoidance } from './avoidance.ts';
-import { hasUnreadEmoji, isTopic, NOT_FOR_A_PLACE, SEEKING, SENTENCE } from './everyday.ts';
+import { ASKING, hasUnreadEmoji, isTopic, NOT_FOR_A_PLACE, SEEKING, SENTENCE } from './everyday.ts';
 import { type Mention, takePlace } from './mention.ts';
 import { corrected, readPhrases, readTerms, type Term, type Want, type Wish } from './vocabulary.ts';
 import { chooseWants } from './wants.ts';
@@ -110,6 +110,8 @@ export function readQuestion<Place>(
     hasUnread:
       words.length > MAX_WORDS ||
       hasUnreadEmoji(typed) ||
+      // German gives every noun a capital, as in "Hotel in Flammen".
+      (area !== undefined && !ASKING.test(text)) ||
       (where.unknownPlace !== undefined && !isWrittenAsName(where.unknownPlace, typed)),
     mayBeName:
       !isOffTopic && (SEEKING.test(text) || !SENTENCE.test(text) || /\b(?:visit|see|go to|about)\b/.test(text)),

@@ -44,11 +44,18 @@ function isReport(clause: string, kinds: Term[]): boolean {
   );
 }
 
+/** "Open now" and "what now" ask about the time. In "we need a boat now" it is haste. */
+function isHasty(text: string): boolean {
+  return /\bnow\b/.test(text) && !SEEKING.test(text) && !APPETITE.test(text) && !/\b(?:whats?|which)\b/.test(text);
+}
+
 function isRequest({ text, terms, isAboutEating, hasAllergy }: Question): boolean {
   const kinds = terms.filter(({ want }) => want);
   const clauses = clausesOf(text);
-  if (clauses.some((clause) => isReport(clause, kinds))) return false;
+  if (isHasty(text) || clauses.some((clause) => isReport(clause, kinds))) return false;
   const isAsking = clauses.some((clause) => ASKING.test(clause));
+  // Someone in a hurry, or with little English, leaves out the small words: "water in boat".
+  if (!isAsking && kinds.some(({ after }) => /\w (?:in|into|on)$/.test(after))) return false;
   // "A place with a view" asks for one. "I am at the beach, where can I go?" does not.
   if (kinds.length > 0 && kinds.every(isInPassing))
     return (
@@ -80,7 +87,8 @@ export function plainWants({ text, terms, refusedNames, isOffTopic }: Question):
     if (isInPassing(term)) return false;
     const clause = clauses.find((each) => holds(each, term)) ?? text;
     const hasStranger = terms.some((other) => !other.want && holds(clause, other));
-    if (term.isWeak && term.want?.sort !== 'eating') return ASKING.test(clause) && !hasStranger;
+    if (term.isWeak && term.want?.sort !== 'eating')
+      return (ASKING.test(clause) && !hasStranger) || (isLone && terms.length === 1);
     return isLone || ASKING.test(clause) || (clauses.length > 1 && !SENTENCE.test(clause));
   }
   const asked = terms.filter((term) => term.want && isAskedFor(term));
