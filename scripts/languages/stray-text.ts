@@ -20,6 +20,8 @@ const EXEMPTION = 'untranslated:';
 const FILE_EXEMPTION = 'untranslated file:';
 /** A capitalised word, or two words in a row. */
 const PROSE = /^\W*[A-Z][a-z]+(?![\w/-]|\.\w)|[A-Z]\w* [a-z’]{2,}|[a-z] [a-z’]+[.,…?!]/;
+/** A column and its alias, in a query. */
+const ALIAS = /^[\w.]+ as \w+$/;
 const WORD = /\p{L}{2}/u;
 const SHOWN_ATTRIBUTES = /^(aria-label|alt|label|title|placeholder|hint|action|detail)$/;
 const UNSHOWN_KEYS = ['summary', 'help', 'className'];
@@ -79,7 +81,7 @@ export function straysIn(file: string, code: string): Stray[] {
     const isCompared =
       parent?.type === 'SwitchCase' || (parent?.type === 'BinaryExpression' && parent.operator !== '+');
     const text = isId || isCompared ? undefined : textOf(node);
-    if (text && (isShown(node, ancestors) ? WORD : PROSE).test(text)) {
+    if (text && !ALIAS.test(text) && (isShown(node, ancestors) ? WORD : PROSE).test(text)) {
       strays.push({ file, line: code.slice(0, node.start).split('\n').length, text: text.trim(), node, ancestors });
     }
     const isTooEarly =

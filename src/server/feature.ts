@@ -1,4 +1,5 @@
 import type { ChatCategory } from '../contract/chat.ts';
+import type { Language } from '../contract/language/languages.ts';
 import type { Context } from './context.ts';
 import type { Sql, Transaction } from './db/db.ts';
 import type { UserRow } from './db/tables/account.ts';
@@ -19,7 +20,7 @@ export type MediaReaders =
 
 /** All that a feature holds about one user. */
 export interface PersonalData {
-  export(ctx: Context, userId: string): Promise<Record<string, unknown>>;
+  export(ctx: Context, userId: string, language: Language): Promise<Record<string, unknown>>;
   /** Runs ahead of `erase`, in small writes of its own, over what could be too much for that one transaction. */
   eraseBulk?(ctx: Context, userId: string): Promise<void>;
   /** Part of deleting the account. It may run again after a crash. */

@@ -3,8 +3,10 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { compileMessage } from '@lingui/message-utils/compileMessage';
 import { memoize } from 'es-toolkit';
 import Negotiator from 'negotiator';
-import { bestLanguage, type Language } from '../contract/language/languages.ts';
-import { adoptVoice, createVoice, inVoice, type Voice } from '../contract/language/words.ts';
+import { config } from 'zod';
+import { ar, de, en, es, fr, it, ja, pt, zhCN } from 'zod/locales';
+import { bestLanguage, LANGUAGE_CODES, type Language } from '../contract/language/languages.ts';
+import { adoptVoice, createVoice, currentVoice, inVoice, type Voice } from '../contract/language/words.ts';
 import { packagePath } from './paths.ts';
 
 /** English has no catalogue, since each message is its own English. */
@@ -23,9 +25,21 @@ export function adoptLanguage(language: Language): void {
 
 adoptLanguage('en');
 
+const ZOD_LOCALES: Record<Language, typeof en> = { en, de, es, fr, it, pt, ja, zh: zhCN, ar };
+const zodWordsOf = memoize((language: Language) => ZOD_LOCALES[language]().localeError);
+
+// For a rule that has no message of its own.
+config({ localeError: (issue) => zodWordsOf(currentVoice().language)(issue) });
+
 /** Outside of this, the server speaks English. `work` must not be asynchronous. */
 export function inLanguage<Result>(language: Language, work: () => Result): Result {
   return inVoice(voiceOf(language), work);
+}
+
+/** For what cannot stay `Words`, because it leaves the process before its reader is known. */
+export function inEachLanguage<Result>(work: () => Result): Record<Language, Result> {
+  const results = LANGUAGE_CODES.map((language) => [language, inLanguage(language, work)]);
+  return Object.fromEntries(results);
 }
 
 export function languageOfRequest({ headers }: { headers: IncomingHttpHeaders }): Language {

@@ -19,8 +19,11 @@ export const formatNumber = (value: number, options: Intl.NumberFormatOptions = 
 
 export const formatDate = (at: number | Date, options: Intl.DateTimeFormatOptions): string => dates(options).format(at);
 
-export const formatList = (items: string[], type: Intl.ListFormatType = 'conjunction'): string =>
-  lists({ type }).format(items);
+export const formatList = (
+  items: string[],
+  type: Intl.ListFormatType = 'conjunction',
+  style?: Intl.ListFormatStyle,
+): string => lists({ type, style }).format(items);
 
 /** The name of a country or a language, by its code. */
 export const displayName = (type: 'region' | 'language', code: string): string => names({ type }).of(code) ?? code;

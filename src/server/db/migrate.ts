@@ -20,6 +20,7 @@ import * as imports from './migrations/018-imports.ts';
 import * as moderation from './migrations/019-moderation.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import * as language from './migrations/022-language.ts';
+import * as wording from './migrations/023-wording.ts';
 import * as phrases from './migrations/026-phrases.ts';
 import type { Tables } from './tables.ts';
 
@@ -46,6 +47,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '019-moderation': moderation,
   '021-jobs': jobs,
   '022-language': language,
+  '023-wording': wording,
   '026-phrases': phrases,
 };
 

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import type { Page } from '../../contract/endpoint.ts';
+import { msg } from '../../contract/language/words.ts';
 import { invalid } from '../../contract/problem.ts';
 
 /** Reads the sort key of the last row of the page before. */
@@ -11,7 +12,7 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   } catch {
     // Refused below, like a key with characters that no id of ours has.
   }
-  throw invalid('cursor', 'Use the `next` of an earlier page.');
+  throw invalid('cursor', msg('Use the `next` of an earlier page.'));
 }
 
 /** `rows` is the result of a query limited to `size + 1`: the extra row shows that more follow. */

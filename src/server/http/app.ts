@@ -4,6 +4,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { SERVER_TIME_HEADER } from '../../contract/client.ts';
+import { msg } from '../../contract/language/words.ts';
 import { forbidden } from '../../contract/problem.ts';
 import { SOCKET_PATH } from '../../contract/realtime.ts';
 import { MINUTE_MS } from '../clock.ts';
@@ -52,7 +53,7 @@ export async function createHttpApp(ctx: Context, routes: Route[]): Promise<Fast
   const guards = securityHeaders(ctx);
   app.addHook('onRequest', (request, reply, done) => {
     reply.headers(guards).header(SERVER_TIME_HEADER, ctx.clock.now());
-    done(isForeignToDemo(ctx, request.headers) ? forbidden('The demo answers only its own pages.') : undefined);
+    done(isForeignToDemo(ctx, request.headers) ? forbidden(msg('The demo answers only its own pages.')) : undefined);
   });
 
   await app.register(cors, {

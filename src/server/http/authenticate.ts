@@ -1,4 +1,5 @@
 import type { Endpoint } from '../../contract/endpoint.ts';
+import { msg } from '../../contract/language/words.ts';
 import { forbidden, unauthorised } from '../../contract/problem.ts';
 import type { Context } from '../context.ts';
 import { prepare } from '../db/prepared.ts';
@@ -50,7 +51,7 @@ export async function admit(
 ): Promise<UserRow | undefined> {
   if (access === 'public' || (access === 'optional' && !authorization)) return undefined;
   const { user } = await authenticate(ctx, bearerOf(authorization));
-  if (access === 'admin' && !user.admin) throw forbidden('Only an administrator can do that.');
+  if (access === 'admin' && !user.admin) throw forbidden(msg('Only an administrator can do that.'));
   if (typeof access !== 'string' && !access.includes(user.role) && !(user.admin && access.includes('admin')))
     throw forbidden();
   return user;

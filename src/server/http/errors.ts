@@ -1,16 +1,17 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { msg } from '../../contract/language/words.ts';
 import { invalid, Problem, type ProblemBody } from '../../contract/problem.ts';
 import { inLanguage, languageOfRequest } from '../language.ts';
 
 function toProblem(error: FastifyError): Problem {
   if (error instanceof Problem) return error;
   const status = error.statusCode ?? 500;
-  if (status === 413) return new Problem(413, 'too_large', 'The request is larger than the limit of 1 MB.');
-  if (status === 415) return new Problem(415, 'unsupported_type', 'Send the body as application/json.');
-  if (status === 429) return new Problem(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
-  if (error.code?.includes('JSON_BODY')) return invalid('body', 'The body is not valid JSON.');
+  if (status === 413) return new Problem(413, 'too_large', msg('The request is larger than the limit of 1 MB.'));
+  if (status === 415) return new Problem(415, 'unsupported_type', msg('Send the body as application/json.'));
+  if (status === 429) return new Problem(429, 'too_many_requests', msg('Too many requests. Try again in a minute.'));
+  if (error.code?.includes('JSON_BODY')) return invalid('body', msg('The body is not valid JSON.'));
   if (status >= 400 && status < 500) return new Problem(status, 'bad_request', error.message);
-  return new Problem(500, 'internal', 'Something went wrong on our side. Please try again.');
+  return new Problem(500, 'internal', msg('Something went wrong on our side. Please try again.'));
 }
 
 export function sendProblem(error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply): void {

@@ -1,3 +1,4 @@
+// untranslated file: the API's description is for programmers
 import * as z from 'zod';
 import { type Endpoint, FileReply, NoReply } from '../../contract/endpoint.ts';
 import { ProblemBody } from '../../contract/problem.ts';

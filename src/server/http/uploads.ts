@@ -3,6 +3,7 @@ import { type FileHandle, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Mutex, once, partial, Semaphore } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
+import { msg } from '../../contract/language/words.ts';
 import { fieldProblem, invalid, Problem } from '../../contract/problem.ts';
 import { hasRoom, whileThereIsRoom } from '../disk.ts';
 import { callerOf } from './network.ts';
@@ -16,15 +17,20 @@ const MAX_IN_MEMORY = 4;
 export type TakeUpload = <Answer>(request: FastifyRequest, use: (file: Upload) => Promise<Answer>) => Promise<Answer>;
 
 function tooLarge(maxBytes: number): Problem {
-  return fieldProblem(413, 'too_large', 'file', `The file is larger than the limit of ${maxBytes / 1e6} MB.`);
+  return fieldProblem(
+    413,
+    'too_large',
+    'file',
+    msg('The file is larger than the limit of {max} MB.', { max: maxBytes / 1e6 }),
+  );
 }
 
 function incomplete(): Problem {
-  return invalid('file', 'Send the whole file as multipart form data, in the field `file`.');
+  return invalid('file', msg('Send the whole file as multipart form data, in the field `file`.'));
 }
 
 function full(): Problem {
-  return new Problem(507, 'storage_full', 'The server has no room for more files. Text can still be sent.');
+  return new Problem(507, 'storage_full', msg('The server has no room for more files. Text can still be sent.'));
 }
 
 /** It has no name once it is open, so not even a crash leaves it behind. */
@@ -96,7 +102,7 @@ export function createUploads(folder: string, maxBytes: number): TakeUpload {
     let endTurn: (() => void) | undefined;
     try {
       if (++caller.underWay > MAX_UPLOADS_PER_CALLER) {
-        throw new Problem(429, 'too_many_requests', 'Too many uploads at once. Wait for the others to finish.');
+        throw new Problem(429, 'too_many_requests', msg('Too many uploads at once. Wait for the others to finish.'));
       }
       if (!(await hasRoom({ path: folder, bytes: 0 }))) throw full();
       scratch = await openScratchFile(folder);

@@ -2,7 +2,8 @@ import { fork } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Language } from '../../contract/language/languages.ts';
-import { type FieldError, Problem } from '../../contract/problem.ts';
+import { currentVoice } from '../../contract/language/words.ts';
+import { Problem } from '../../contract/problem.ts';
 
 /** The `run` export of a module that does heavy work. It throws a Problem for bad input. */
 export type Task<Input, Output, Progress = never> = (
@@ -10,16 +11,24 @@ export type Task<Input, Output, Progress = never> = (
   report: (progress: Progress) => void,
 ) => Promise<Output>;
 
+type Description = ReturnType<Problem['describe']>;
+
+interface Refusal extends Description {
+  status: number;
+  code: string;
+  translations?: Record<Language, Description>;
+}
+
 export type ChildMessage<Output, Progress> =
   | { type: 'progress'; progress: Progress }
   | { type: 'done'; output: Output }
-  | { type: 'refused'; status: number; code: string; detail: string; errors: FieldError[] }
+  | ({ type: 'refused' } & Refusal)
   | { type: 'failed'; error: Error };
 
 interface SubprocessOptions<Progress> {
   onProgress?(progress: Progress): void;
   signal?: AbortSignal;
-  /** The task words its refusals and results in it. */
+  /** The task words its refusals and results in it. Without it, a refusal comes back in every language. */
   language?: Language;
   /** It gets only the time that nothing else wants, so no request may be waiting for it. */
   isBackground?: boolean;
@@ -30,6 +39,12 @@ interface SubprocessOptions<Progress> {
 const EXTENSION = extname(import.meta.url);
 /** V8 would let the heap grow fourfold between collections, which doubles an import's peak memory. */
 const COLLECT_EARLY = '--heap-growing-percent=50';
+
+function toProblem({ status, code, detail, errors, translations }: Refusal): Problem {
+  const problem = new Problem(status, code, detail, errors);
+  if (translations) problem.describe = () => translations[currentVoice().language];
+  return problem;
+}
 
 /**
  * Runs a task in a process of its own, so that it neither stalls chat nor leaves the server's
@@ -51,7 +66,7 @@ export function runInSubprocess<Input, Output, Progress = never>(
       if (message.type === 'progress') return options.onProgress?.(message.progress);
       if (message.type === 'done') resolve(message.output);
       else if (message.type === 'failed') reject(message.error);
-      else reject(new Problem(message.status, message.code, message.detail, message.errors));
+      else reject(toProblem(message));
       child.kill();
     });
     child.on('error', reject);

@@ -22,6 +22,8 @@ export interface MapTables {
     partsReceived: number;
     progress: string;
     outcome: string;
+    /** The outcome in each language, as JSON. Null while there is none, and in a row from 0.2.0 or before. */
+    outcomes: string | null;
     startedAt: EpochMs;
   };
 }

@@ -20,6 +20,8 @@ export interface StaffingTables {
     at: EpochMs;
     actorId: string | null;
     action: string;
+    /** As JSON. Null in a row from 0.2.0 or before, which has only its English `summary`. */
+    facts: string | null;
     summary: string;
     userId: string | null;
     regionId: string | null;

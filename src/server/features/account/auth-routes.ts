@@ -6,7 +6,6 @@ import type { Context } from '../../context.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import { type Route, route } from '../../http/route.ts';
-import { languageOfRequest } from '../../language.ts';
 import { rememberDevice } from './known-devices.ts';
 import { builtInIdentity, checkPassword, confirmPassword, mailResetLink, setPassword } from './passwords.ts';
 import { signOut, startSession } from './sessions.ts';
@@ -38,10 +37,10 @@ async function ownerOfResetLink(ctx: Context, token: string): Promise<UserRow> {
 }
 
 export const authRoutes: Route[] = [
-  route(accountApi.signUp, async (ctx, { body, ip, headers }) => {
+  route(accountApi.signUp, async (ctx, { body, ip, language }) => {
     builtInIdentity(ctx);
     await ctx.db.write((tx) => spendQuota(tx, SIGN_UPS, ip, ctx.clock.now()));
-    return signIn(ctx, await createUser(ctx, { ...body, language: languageOfRequest({ headers }) }), body.deviceKey);
+    return signIn(ctx, await createUser(ctx, { ...body, language }), body.deviceKey);
   }),
 
   route(accountApi.signIn, async (ctx, { body, ip }) => {
@@ -77,7 +76,7 @@ export const authRoutes: Route[] = [
 
   route(accountApi.requestReset, async (ctx, { body }) => {
     if (!ctx.mail) {
-      throw new Problem(409, 'no_mail', 'This service sends no e-mail. Ask its administrator for a reset link.');
+      throw new Problem(409, 'no_mail', msg('This service sends no e-mail. Ask its administrator for a reset link.'));
     }
     await ctx.db.write(async (tx) => {
       await spendQuota(tx, RESET_MAILS, body.email, ctx.clock.now());

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { notCurrentPassword, type Proof } from '../../../contract/account.ts';
 import type { Endpoint } from '../../../contract/endpoint.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { conflict, invalid, Problem } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -8,6 +9,7 @@ import type { UserRow } from '../../db/tables/account.ts';
 import { bearerOf, sessionIdOf } from '../../http/authenticate.ts';
 import type { Call } from '../../http/route.ts';
 import { defineJob } from '../../jobs/jobs.ts';
+import { inLanguage } from '../../language.ts';
 import type { BuiltInIdentity } from '../../ports/identity/port.ts';
 import { guessPassword } from './guesses.ts';
 import { findKnownDevice } from './known-devices.ts';
@@ -18,7 +20,7 @@ const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
 export function builtInIdentity({ identity }: Context): BuiltInIdentity {
   if (identity.kind === 'built-in') return identity;
-  throw conflict('hosted_sign_in', 'This service signs people in with Firebase. Reload the app.');
+  throw conflict('hosted_sign_in', msg('This service signs people in with Firebase. Reload the app.'));
 }
 
 type SignedInCall = { user: UserRow; headers: Call<Endpoint>['headers'] };
@@ -49,9 +51,9 @@ export async function confirmIdentity(ctx: Context, call: SignedInCall & { body:
   if (ctx.identity.kind === 'hosted') {
     const { signedInAt } = await ctx.identity.readSignIn(bearerOf(String(call.headers.authorization)));
     if (signedInAt > ctx.clock.now() - RECENT_SIGN_IN_MS) return;
-    throw new Problem(403, 'sign_in_again', 'Enter your password again first.');
+    throw new Problem(403, 'sign_in_again', msg('Enter your password again first.'));
   }
-  if (call.body.password === undefined) throw invalid('password', 'Enter your password.');
+  if (call.body.password === undefined) throw invalid('password', msg('Enter your password.'));
   await confirmPassword(ctx, call, 'password', call.body.password);
 }
 
@@ -88,16 +90,22 @@ export const mailResetLink = defineJob({
   payload: z.object({ userId: z.string() }),
   maxAttempts: 10,
   async run(ctx, { userId }) {
-    const user = await ctx.db.sql.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst();
+    const user = await ctx.db.sql
+      .selectFrom('users')
+      .select(['email', 'language'])
+      .where('id', '=', userId)
+      .executeTakeFirst();
     if (!user) return;
-    await ctx.mail?.send({
-      to: user.email,
-      subject: 'Reset your Travel Assistant password',
+    const link = await issueResetLink(ctx, userId);
+    const letter = inLanguage(user.language ?? 'en', () => ({
+      subject: t('Reset your Travel Assistant password'),
+      // The link has a line of its own, where no mark of direction can become part of it.
       text: [
-        'Open this link within an hour to choose a new password:',
-        await issueResetLink(ctx, userId),
-        'If you did not ask for this, ignore it. Your password stays as it is.',
+        t('Open this link within an hour to choose a new password:'),
+        link,
+        t('If you did not ask for this, ignore it. Your password stays as it is.'),
       ].join('\n\n'),
-    });
+    }));
+    await ctx.mail?.send({ to: user.email, ...letter });
   },
 });

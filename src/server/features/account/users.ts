@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { accountChanged, emailTaken, isStaff, type User } from '../../../contract/account.ts';
 import { type Role, toTimestamp } from '../../../contract/endpoint.ts';
 import type { Language } from '../../../contract/language/languages.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -81,7 +82,7 @@ export async function administrators(sql: Sql): Promise<string[]> {
 
 export async function checkRegion(sql: Sql, field: string, id: string | null | undefined): Promise<void> {
   if (!id || (await sql.selectFrom('regions').select('id').where('id', '=', id).executeTakeFirst())) return;
-  throw invalid(field, `There is no region “${id}”.`);
+  throw invalid(field, msg('There is no region “{id}”.', { id }));
 }
 
 /** Undefined if the id or the address is taken. */
@@ -160,7 +161,7 @@ export async function changeUser(ctx: Context, tx: Transaction, id: string, chan
     languageChosen,
     ...plain
   } = changes;
-  if (available && !isStaff({ role })) throw invalid('available', 'Only staff can go on duty.');
+  if (available && !isStaff({ role })) throw invalid('available', msg('Only staff can go on duty.'));
   // They could accept nothing, so travellers must not be told that someone is there.
   if (available && role === 'local_expert') refuseSuspended(before);
   const dutyRegionId = isStaff({ role }) ? region : null;

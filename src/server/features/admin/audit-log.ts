@@ -2,8 +2,10 @@ import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import type { AuditEntry } from '../../../contract/admin.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import type { Sql } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
+import { summaryOf } from '../audit/index.ts';
 
 const PAGE_SIZE = 50;
 const AuditKey = z.tuple([z.int(), z.string()]);
@@ -12,7 +14,11 @@ function nameOf(id: string | null, name: string | null): string | null {
   return id && (name ?? DELETED_USER.displayName);
 }
 
-export async function listAuditLog(sql: Sql, cursor: string | undefined): Promise<Page<AuditEntry>> {
+export async function listAuditLog(
+  sql: Sql,
+  cursor: string | undefined,
+  language: Language,
+): Promise<Page<AuditEntry>> {
   let query = sql
     .selectFrom('auditLog')
     .leftJoin('users as actor', 'actor.id', 'actorId')
@@ -30,6 +36,7 @@ export async function listAuditLog(sql: Sql, cursor: string | undefined): Promis
     (row) => [row.at, row.id],
     (row) => ({
       ...row,
+      summary: summaryOf(row, language),
       at: toTimestamp(row.at),
       actorName: nameOf(row.actorId, row.actorName),
       userName: nameOf(row.userId, row.userName),

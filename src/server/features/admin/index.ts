@@ -25,12 +25,7 @@ export const admin: Feature = {
     route(adminApi.addRegion, async (ctx, { user, body }) => {
       const region = await planRegion(ctx.db.sql, body.name, body.countryCode, body);
       return ctx.db.write(async (tx) => {
-        await audit(ctx, tx, {
-          actorId: user.id,
-          action: 'region.added',
-          summary: 'Added a region',
-          regionId: region.id,
-        });
+        await audit(ctx, tx, { actorId: user.id, action: 'region.added', regionId: region.id });
         return addRegion(tx, region, ctx.clock.now());
       });
     }),
@@ -39,7 +34,7 @@ export const admin: Feature = {
       reportOn(ctx, await loadRegion(ctx.db.sql, params.id), query),
     ),
 
-    route(adminApi.auditLog, ({ db }, { query }) => listAuditLog(db.sql, query.cursor)),
+    route(adminApi.auditLog, ({ db }, { query, language }) => listAuditLog(db.sql, query.cursor, language)),
   ],
 
   async userChanged({ realtime }, tx, before, after) {

@@ -1,8 +1,10 @@
+import { isEqual, pick } from 'es-toolkit';
 import { sql as raw } from 'kysely';
 import * as z from 'zod';
-import { isStaff, ROLE_NAMES, type User } from '../../../contract/account.ts';
+import { isStaff, type User } from '../../../contract/account.ts';
 import type { StaffChanges } from '../../../contract/admin.ts';
 import type { Page } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, forbidden, invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -42,16 +44,10 @@ export async function auditRoleChange(
   after: UserRow,
   before: Appointment = NO_APPOINTMENT,
 ): Promise<void> {
-  const summary = [
-    before.role !== after.role && `Role: ${ROLE_NAMES[before.role]()} → ${ROLE_NAMES[after.role]()}`,
-    before.dutyRegionId !== after.dutyRegionId &&
-      `Duty region: ${before.dutyRegionId ?? 'none'} → ${after.dutyRegionId ?? 'none'}`,
-    before.admin !== after.admin && (after.admin ? 'Made an administrator' : 'No longer an administrator'),
-    before.available && !after.available && 'Shift ended',
-  ]
-    .filter(Boolean)
-    .join('. ');
-  if (summary) await audit(ctx, tx, { actorId, action: 'staff.changed', summary, userId: after.id });
+  const postOf = (user: Appointment) => pick(user, ['role', 'dutyRegionId', 'admin']);
+  const facts = { before: postOf(before), after: postOf(after), endsShift: before.available > after.available };
+  if (isEqual(facts.before, facts.after) && !facts.endsShift) return;
+  await audit(ctx, tx, { actorId, action: 'staff.changed', facts, userId: after.id });
 }
 
 export async function changeStaff(
@@ -63,17 +59,18 @@ export async function changeStaff(
 ): Promise<UserRow> {
   // Both rows, in a fixed order: two administrators who demote each other at once must leave one.
   for (const each of [actorId, id].sort()) await lockUser(tx, each);
-  if (!(await loadUser(tx.sql, actorId)).admin) throw forbidden('Only an administrator can do that.');
+  if (!(await loadUser(tx.sql, actorId)).admin) throw forbidden(msg('Only an administrator can do that.'));
   if (id === actorId && changes.admin === false) {
-    throw conflict('own_administration', 'Ask another administrator to take your administration away.');
+    throw conflict('own_administration', msg('Ask another administrator to take your administration away.'));
   }
   const before = await loadUser(tx.sql, id);
   const after = await changeUser(ctx, tx, id, changes);
   // Nobody checks that an address belongs to the one who signed up with it.
   if (!hasAppointment(before) && hasAppointment(after)) {
-    throw conflict('invitation_needed', 'This account is not on the staff. Send the person an invitation.');
+    throw conflict('invitation_needed', msg('This account is not on the staff. Send the person an invitation.'));
   }
-  if (changes.role && isStaff(after) && !after.dutyRegionId) throw invalid('dutyRegionId', 'Choose a duty region.');
+  if (changes.role && isStaff(after) && !after.dutyRegionId)
+    throw invalid('dutyRegionId', msg('Choose a duty region.'));
   await auditRoleChange(ctx, tx, actorId, after, before);
   return after;
 }

@@ -26,13 +26,16 @@ const DAILY_CORRECTIONS: Quota = {
 
 async function lockOwnRequest(tx: Transaction, travellerId: string, id: string): Promise<AssistRequestRow> {
   const request = await lockLiveRequest(tx, travellerId, id);
-  if (request.travellerId !== travellerId) throw forbidden('Only the traveller can say this.');
+  if (request.travellerId !== travellerId) throw forbidden(msg('Only the traveller can say this.'));
   return request;
 }
 
 async function tellOperators(ctx: Context, tx: Transaction, was: AssistRequestRow, now: AssistRequest): Promise<void> {
   if (now.operatorId) {
-    const news = { title: 'A traveller has changed their request', body: 'Open it for the details.' };
+    const news = {
+      title: msg('A traveller has changed their request'),
+      body: msg('Open it for the details. [a request]'),
+    };
     return callOperators(ctx, tx, [now.operatorId], { ...news, path: screenOf(now) });
   }
   for (const regionId of new Set([was.regionId, now.regionId])) await announceQueue(ctx, tx, regionId);
@@ -78,13 +81,19 @@ export async function reportArrival(
   hasArrived: boolean,
 ): Promise<AssistRequest> {
   const request = await lockOwnRequest(tx, travellerId, id);
-  if (request.status !== 'en_route') throw conflict('not_en_route', 'Nobody is on the way yet.');
+  if (request.status !== 'en_route') throw conflict('not_en_route', msg('Nobody is on the way yet.'));
   if (request.hasArrived === toFlag(hasArrived)) return loadOwnRequest(tx.sql, travellerId, id);
   const now = ctx.clock.now();
   await spendQuota(tx, DAILY_CORRECTIONS, travellerId, now);
   const news = hasArrived
-    ? { title: 'The traveller says that help has arrived', body: 'Resolve the request when the work is done.' }
-    : { title: 'The traveller says that nobody has come', body: 'Give them a new estimate.' };
+    ? {
+        title: msg('The traveller says that help has arrived'),
+        body: msg('Resolve the request when the work is done.'),
+      }
+    : {
+        title: msg('The traveller says that nobody has come'),
+        body: msg('Give them a new estimate. [tell the traveller when help will arrive]'),
+      };
   await callOperators(ctx, tx, [request.operatorId], { ...news, path: screenOf(request) });
   // Turning up is the best sign of life there is.
   const changes = hasArrived ? { operatorActedAt: now, isOverdue: toFlag(false) } : {};

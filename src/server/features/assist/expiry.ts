@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from '../../../contract/language/words.ts';
 import { LAPSES_AFTER_MS, retentionCutoff } from '../../../contract/privacy/retention.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -19,12 +20,11 @@ async function lapse(ctx: Context, tx: Transaction, id: string): Promise<void> {
   await closeRoadsideChat(ctx, tx, request);
   await changeRequest(ctx, tx, request, { status: 'cancelled', isLapsed: 1, endedAt: ctx.clock.now() });
   await notify(ctx, tx, [request.travellerId], {
-    title: 'Your request has lapsed',
-    body: 'If you still need help, send a new one or call the emergency number.',
+    title: msg('Your request has lapsed'),
+    body: msg('If you still need help, send a new one or call the emergency number.'),
     path: screenOf(request),
   });
-  const summary = 'An assist request lapsed in the queue';
-  await audit(ctx, tx, { actorId: null, action: 'assist.lapsed', summary, regionId: request.regionId });
+  await audit(ctx, tx, { actorId: null, action: 'assist.lapsed', regionId: request.regionId });
 }
 
 /** A request is a position, a phone number and often a medical note, so it is deleted. */

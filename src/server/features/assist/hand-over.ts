@@ -1,4 +1,5 @@
 import type { AssistRequest } from '../../../contract/assist.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -11,21 +12,21 @@ import { callOperators } from './alerts.ts';
 import { returnToQueue } from './release.ts';
 import { changeRequest, lockLiveRequest, screenOf } from './requests.ts';
 
-const DETAILS = 'Open it for the details.';
+const DETAILS = msg('Open it for the details. [a request]');
 
 /** Its status and arrival code stay, since the same helper may still be coming. */
 async function giveTo(ctx: Context, tx: Transaction, request: AssistRequestRow, toId: string): Promise<AssistRequest> {
   const changes = { operatorId: toId, operatorActedAt: ctx.clock.now(), isOverdue: 0 } as const;
   const after = await changeRequest(ctx, tx, request, changes);
   await assignRoadsideChat(ctx, tx, { ...request, operatorId: toId });
-  const title = 'Another operator has your request now';
+  const title = msg('Another operator has your request now');
   await notify(ctx, tx, [request.travellerId], { title, body: DETAILS, path: screenOf(after) });
   return after;
 }
 
 async function lockHeldRequest(tx: Transaction, operatorId: string, id: string): Promise<AssistRequestRow> {
   const request = await lockLiveRequest(tx, operatorId, id);
-  if (request.operatorId !== operatorId) throw forbidden('Only the operator who has a request can hand it over.');
+  if (request.operatorId !== operatorId) throw forbidden(msg('Only the operator who has a request can hand it over.'));
   return request;
 }
 
@@ -35,13 +36,12 @@ export async function handOver(ctx: Context, tx: Transaction, fromId: string, id
   const request = await lockHeldRequest(tx, fromId, id);
   const { regionId, travellerId } = request;
   if ([fromId, travellerId].includes(toId) || !(await onDuty(tx.sql, regionId, 'operator')).includes(toId)) {
-    throw invalid('operatorId', 'Choose a colleague who is on duty in this region.');
+    throw invalid('operatorId', msg('Choose a colleague who is on duty in this region.'));
   }
   await giveTo(ctx, tx, request, toId);
-  const title = 'A request was handed over to you';
+  const title = msg('A request was handed over to you');
   await callOperators(ctx, tx, [toId], { title, body: DETAILS, path: screenOf(request) });
-  const summary = 'Handed over an assist request';
-  await audit(ctx, tx, { actorId: fromId, action: 'assist.handed_over', summary, userId: toId, regionId });
+  await audit(ctx, tx, { actorId: fromId, action: 'assist.handed_over', userId: toId, regionId });
 }
 
 export async function handBack(ctx: Context, tx: Transaction, operatorId: string, id: string): Promise<void> {
@@ -57,9 +57,8 @@ export async function takeOver(
 ): Promise<AssistRequest> {
   const { operatorId: fromId, regionId } = request;
   const after = await giveTo(ctx, tx, request, toId);
-  const news = { title: 'A colleague has taken over a request', body: 'It is no longer yours.' };
+  const news = { title: msg('A colleague has taken over a request'), body: msg('It is no longer yours. [a request]') };
   await notify(ctx, tx, [fromId], { ...news, path: '/staff', tag: screenOf(request) });
-  const summary = 'Took over an overdue assist request';
-  await audit(ctx, tx, { actorId: toId, action: 'assist.taken_over', summary, userId: fromId ?? undefined, regionId });
+  await audit(ctx, tx, { actorId: toId, action: 'assist.taken_over', userId: fromId ?? undefined, regionId });
   return after;
 }

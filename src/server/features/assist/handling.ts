@@ -1,5 +1,6 @@
 import { type AssistRequest, canMove, isLive, type StatusChange } from '../../../contract/assist.ts';
 import type { Conversation } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -23,19 +24,22 @@ import {
 import { watch } from './waiting.ts';
 
 const NEWS = {
-  accepted: 'An operator has your request',
-  en_route: 'Help is on the way',
-  resolved: 'Your request is resolved',
+  accepted: msg('An operator has your request'),
+  en_route: msg('Help is on the way'),
+  resolved: msg('Your request is resolved'),
 };
 
 function refuseUnavailable({ available }: UserRow): void {
-  if (!available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
+  if (!available) throw conflict('unavailable', msg('Switch on “Available” before accepting.'));
 }
 
 async function cancel(ctx: Context, tx: Transaction, request: AssistRequestRow): Promise<AssistRequest> {
   if (request.status === 'cancelled') return loadOwnRequest(tx.sql, request.travellerId, request.id);
   if (!canMove(request.status, 'cancelled')) {
-    throw conflict('not_open', 'An operator has already accepted this request. Tell them if you no longer need help.');
+    throw conflict(
+      'not_open',
+      msg('An operator has already accepted this request. Tell them if you no longer need help.'),
+    );
   }
   await closeRoadsideChat(ctx, tx, request);
   return changeRequest(ctx, tx, request, { status: 'cancelled', endedAt: ctx.clock.now() });
@@ -48,10 +52,10 @@ async function advance(
   request: AssistRequestRow,
   { status, etaMinutes, helperName, outcome }: StatusChange,
 ): Promise<AssistRequest> {
-  if (status === 'cancelled') throw forbidden('Only the traveller can cancel a request.');
+  if (status === 'cancelled') throw forbidden(msg('Only the traveller can cancel a request.'));
   const isMove = status !== request.status;
   if (status === 'open' || (isMove && !canMove(request.status, status))) {
-    throw conflict('not_forward', 'A request only moves forward: open, accepted, en route, resolved.');
+    throw conflict('not_forward', msg('A request only moves forward: open, accepted, en route, resolved.'));
   }
   const hasDetails = etaMinutes !== undefined || helperName !== undefined;
   if (!isMove && !(hasDetails && isLive(request))) return loadOwnRequest(tx.sql, operator.id, request.id);
@@ -77,11 +81,18 @@ async function advance(
   }
   if (isLive(after)) await watch(ctx, tx, request.id);
   else await closeRoadsideChat(ctx, tx, request);
-  const title = isMove ? NEWS[status] : 'Your request was updated';
-  await notify(ctx, tx, [after.travellerId], { title, body: 'Open it for the details.', path: screenOf(after) });
+  const title = isMove ? NEWS[status] : msg('Your request was updated');
+  await notify(ctx, tx, [after.travellerId], {
+    title,
+    body: msg('Open it for the details. [a request]'),
+    path: screenOf(after),
+  });
   if (isMove) {
-    const summary = `Set an assist request to ${status.replace('_', ' ')}`;
-    await audit(ctx, tx, { actorId: operator.id, action: `assist.${status}`, summary, regionId: after.regionId });
+    const deed =
+      status === 'resolved'
+        ? ({ action: 'assist.resolved', facts: { onTravellersWord: false } } as const)
+        : ({ action: `assist.${status}` } as const);
+    await audit(ctx, tx, { actorId: operator.id, ...deed, regionId: after.regionId });
   }
   return after;
 }
@@ -97,19 +108,19 @@ export async function setStatus(
   const user = await lockUser(tx, userId);
   const request = await lockRequest(tx, id);
   if (request?.travellerId === user.id) {
-    if (change.status !== 'cancelled') throw forbidden('Only an operator can move a request on.');
+    if (change.status !== 'cancelled') throw forbidden(msg('Only an operator can move a request on.'));
     return cancel(ctx, tx, request);
   }
   if (!request || user.role !== 'operator' || user.dutyRegionId !== request.regionId) throw notFound('request');
   if (request.status === 'cancelled') {
     throw conflict(
       'cancelled',
-      request.isLapsed ? 'This request has lapsed.' : 'The traveller has cancelled this request.',
+      request.isLapsed ? msg('This request has lapsed.') : msg('The traveller has cancelled this request.'),
     );
   }
   if (request.status === 'open' || request.operatorId === user.id) return advance(ctx, tx, user, request, change);
   if (!request.isOverdue || change.status !== 'accepted')
-    throw conflict('taken', 'Someone else has taken this request.');
+    throw conflict('taken', msg('Someone else has taken this request.'));
   refuseUnavailable(user);
   return takeOver(ctx, tx, request, user.id);
 }

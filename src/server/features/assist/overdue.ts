@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -18,8 +19,12 @@ const LOOK_EVERY_MS = MINUTE_MS;
 async function resolveForOperator(ctx: Context, tx: Transaction, request: AssistRequestRow): Promise<void> {
   await changeRequest(ctx, tx, request, { status: 'resolved', isOverdue: 0, endedAt: ctx.clock.now() });
   await closeRoadsideChat(ctx, tx, request);
-  const summary = 'An assist request was resolved on the traveller’s word that help had arrived';
-  await audit(ctx, tx, { actorId: null, action: 'assist.resolved', summary, regionId: request.regionId });
+  await audit(ctx, tx, {
+    actorId: null,
+    action: 'assist.resolved',
+    facts: { onTravellersWord: true },
+    regionId: request.regionId,
+  });
 }
 
 async function remind(
@@ -37,16 +42,16 @@ async function remind(
   await noteReminder(ctx, tx, id);
   const path = screenOf(request);
   await callOperators(ctx, tx, [operatorId], {
-    title: 'A traveller is waiting for news',
-    body: 'Update the request or write to them, or it soon goes to a colleague.',
+    title: msg('A traveller is waiting for news'),
+    body: msg('Update the request or write to them, or it soon goes to a colleague.'),
     path,
   });
   if (asksTraveller) {
-    const body = 'Open your request to tell us.';
-    await notify(ctx, tx, [travellerId], { title: 'Has help arrived?', body, path, urgent: true });
+    const body = msg('Open your request to tell us.');
+    await notify(ctx, tx, [travellerId], { title: msg('Has help arrived?'), body, path, urgent: true });
   }
   if (callsColleagues) {
-    const title = 'A colleague’s traveller has had no answer';
+    const title = msg('A colleague’s traveller has had no answer');
     await alertOperators(ctx, tx, { regionId, title, tag: id, exceptId: operatorId });
   }
 }
@@ -66,11 +71,9 @@ export async function checkOnOperator(ctx: Context, tx: Transaction, request: As
   const isOverdue = toFlag(overdueAt <= now);
   if (isOverdue !== request.isOverdue) await changeRequest(ctx, tx, request, { isOverdue });
   if (isOverdue > request.isOverdue) {
-    const summary = 'An operator left a traveller without news, and colleagues were called';
     await audit(ctx, tx, {
       actorId: null,
       action: 'assist.overdue',
-      summary,
       userId: operatorId ?? undefined,
       regionId,
     });

@@ -1,4 +1,5 @@
 import type { ReturnReason } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
 import type { AssistRequestRow } from '../../db/tables/assist.ts';
@@ -32,15 +33,14 @@ async function reopen(
   });
   await returnRoadsideChat(ctx, tx, request, returnReason);
   await notify(ctx, tx, [travellerId], {
-    title: 'We are finding you another operator',
-    body: 'Your request is back in the queue.',
+    title: msg('We are finding you another operator'),
+    body: msg('Your request is back in the queue.'),
     path: screenOf(request),
     urgent: true,
   });
   await audit(ctx, tx, {
     actorId: returnReason === 'handed_back' ? operatorId : null,
     action: 'assist.returned',
-    summary: 'An assist request returned to the queue',
     userId: operatorId ?? undefined,
     regionId,
   });
@@ -56,8 +56,9 @@ export async function returnToQueue(
   const [first] = requests;
   if (!first) return;
   for (const request of requests) await reopen(ctx, tx, request, reason);
-  const title =
-    requests.length === 1 ? 'A request needs a new operator' : `${requests.length} requests need a new operator`;
+  const title = msg('{count, plural, one {A request needs a new operator} other {# requests need a new operator}}', {
+    count: requests.length,
+  });
   await alertOperators(ctx, tx, { regionId: first.regionId, title, tag: first.id, exceptId: first.operatorId });
 }
 

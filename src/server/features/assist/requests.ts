@@ -8,6 +8,7 @@ import {
   requestQueueChanged,
 } from '../../../contract/assist.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -93,7 +94,7 @@ export function lockRequest({ sql }: Transaction, id: string): Promise<AssistReq
 export async function lockLiveRequest(tx: Transaction, userId: string, id: string): Promise<AssistRequestRow> {
   const request = await lockRequest(tx, id);
   if (!request || !isPartyTo(request, userId)) throw notFound('request');
-  if (!isLive(request)) throw conflict('ended', 'This request has ended.');
+  if (!isLive(request)) throw conflict('ended', msg('This request has ended.'));
   return request;
 }
 

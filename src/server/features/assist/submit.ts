@@ -33,7 +33,7 @@ const DAILY_REQUESTS: Quota = {
 const CONTENT = ['travellerId', 'type', 'note', 'phone', 'vehicle', 'plate', 'lat', 'lon', 'accuracyM'] as const;
 type Content = Pick<AssistRequestRow, (typeof CONTENT)[number]>;
 
-const idReused = (): Problem => conflict('id_reused', 'A different request already has this id.');
+const idReused = (): Problem => conflict('id_reused', msg('A different request already has this id.'));
 
 export async function regionServing(sql: Sql, position: Position): Promise<string> {
   const area = areaServing(await listServiceAreas(sql), position);
@@ -42,7 +42,7 @@ export async function regionServing(sql: Sql, position: Position): Promise<strin
 }
 
 export function alertOfNewRequest(ctx: Context, tx: Transaction, { id, regionId, type }: AssistRequest): Promise<void> {
-  const title = isUrgent(type) ? 'New urgent request' : 'New request for assistance';
+  const title = isUrgent(type) ? msg('New urgent request') : msg('New request for assistance');
   return alertOperators(ctx, tx, { regionId, title, tag: id });
 }
 
@@ -55,7 +55,7 @@ async function store(ctx: Context, tx: Transaction, id: string, content: Content
   if (stored && !isEqual(pick(stored, CONTENT), content)) throw idReused();
   if (stored) return loadOwnRequest(tx.sql, travellerId, id);
   if (await requests.where('travellerId', '=', travellerId).where('endedAt', 'is', null).executeTakeFirst()) {
-    throw conflict('already_live', 'You already have a request under way.');
+    throw conflict('already_live', msg('You already have a request under way.'));
   }
   const regionId = await regionServing(tx.sql, content);
 

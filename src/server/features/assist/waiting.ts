@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { isLive } from '../../../contract/assist.ts';
 import { WAITING_NOTICE_MS } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { HOUR_MS, MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -28,8 +29,8 @@ async function remindOfOpen(ctx: Context, tx: Transaction, request: AssistReques
   await noteReminder(ctx, tx, id);
   if ((remindedAt ?? 0) < firstAt) {
     await notify(ctx, tx, [request.travellerId], {
-      title: 'Nobody has accepted your request yet',
-      body: 'We are still trying. If you are in danger, call the emergency number.',
+      title: msg('Nobody has accepted your request yet'),
+      body: msg('We are still trying. If you are in danger, call the emergency number.'),
       path: screenOf(request),
       urgent: true,
     });
@@ -37,8 +38,12 @@ async function remindOfOpen(ctx: Context, tx: Transaction, request: AssistReques
   if (await fitsQuota(tx, REMINDERS, `${regionId} ${isRoutine}`, now)) {
     const title =
       now - since < 2 * HOUR_MS
-        ? `A request has waited ${Math.floor((now - since) / MINUTE_MS)} minutes`
-        : `A request has waited ${Math.floor((now - since) / HOUR_MS)} hours`;
+        ? msg('A request has waited {minutes, plural, one {# minute} other {# minutes}}', {
+            minutes: Math.floor((now - since) / MINUTE_MS),
+          })
+        : msg('A request has waited {hours, plural, one {# hour} other {# hours}}', {
+            hours: Math.floor((now - since) / HOUR_MS),
+          });
     await alertOperators(ctx, tx, { regionId, title, tag: id });
   }
   return roundAt + REMIND_EVERY_MS;

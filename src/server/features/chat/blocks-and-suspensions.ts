@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -16,7 +17,7 @@ export async function refuseBarred(
   refuseSuspended(staff);
   const traveller = sql.selectFrom('users').select('id').where('id', '=', travellerId);
   if (await traveller.where('id', 'in', blockedWith(staff.id)).executeTakeFirst()) {
-    throw conflict('taken', 'This chat is for another expert.');
+    throw conflict('taken', msg('This chat is for another expert.'));
   }
 }
 

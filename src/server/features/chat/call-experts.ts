@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 import * as z from 'zod';
 import { ANSWERING_ROLE, type ChatCategory } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { SECOND_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -69,8 +70,10 @@ async function call(
   if (runAt) return ctx.jobs.add(tx, callExpertsLater, { queue, chatId: first.id, formerId }, { key, runAt });
   if (chats.length === 1) return notifyOfChat(ctx, tx, experts, first.id, 'queued');
   await notify(ctx, tx, experts, {
-    title: `${chats.length} travellers are waiting`,
-    body: 'Open the queue to see them.',
+    title: msg('{count, plural, one {# traveller is waiting} other {# travellers are waiting}}', {
+      count: chats.length,
+    }),
+    body: msg('Open the queue to see them.'),
     path: '/staff',
     tag: 'queue',
     urgent: true,

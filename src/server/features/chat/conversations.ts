@@ -8,6 +8,7 @@ import {
   queueChanged,
 } from '../../../contract/chat.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -161,6 +162,6 @@ export async function closeConversation(
 export async function lockAnsweredConversation(tx: Transaction, expert: UserRow, id: string): Promise<ConversationRow> {
   const conversation = await lockConversation(tx, id);
   if (conversation.expertId !== expert.id) throw notFound('conversation');
-  if (conversation.status === 'closed') throw conflict('closed', 'This chat has been closed.');
+  if (conversation.status === 'closed') throw conflict('closed', msg('This chat has been closed.'));
   return conversation;
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { conversationLost, FIRST_ANSWER_MS, type ReturnReason, UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -35,7 +36,7 @@ export async function returnToQueue(
 
 export async function handBack(ctx: Context, tx: Transaction, conversation: ConversationRow): Promise<void> {
   if (await isHeld(ctx, tx.sql, conversation)) {
-    throw conflict('has_request', 'This chat goes with the traveller’s request. Hand over the request instead.');
+    throw conflict('has_request', msg('This chat goes with the traveller’s request. Hand over the request instead.'));
   }
   await returnToQueue(ctx, tx, conversation, 'handed_back');
   await callForExperts(ctx, tx, [conversation]);

@@ -1,4 +1,5 @@
 import { canRate, chatApi, isParticipant, typingStarted } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
@@ -82,8 +83,9 @@ export const chat: Feature = {
     route(chatApi.rate, (ctx, { user, params, body }) =>
       ctx.db.write(async (tx) => {
         const conversation = await lockOwnConversation(tx, user, params.id);
-        if (conversation.travellerId !== user.id) throw forbidden('Only the traveller rates a chat.');
-        if (!canRate(conversation, user.id)) throw conflict('not_closed', 'A chat can be rated once it is closed.');
+        if (conversation.travellerId !== user.id) throw forbidden(msg('Only the traveller rates a chat.'));
+        if (!canRate(conversation, user.id))
+          throw conflict('not_closed', msg('A chat can be rated once it is closed.'));
         return changeConversation(ctx, tx, conversation, body);
       }),
     ),

@@ -100,7 +100,8 @@ async function deliver(
   conversation: ConversationRow,
   row: MessageRow,
 ): Promise<Message> {
-  if (conversation.status === 'closed') throw conflict('closed', 'This chat was closed before the message was sent.');
+  if (conversation.status === 'closed')
+    throw conflict('closed', msg('This chat was closed before the message was sent.'));
   const channel = channelOf(conversation);
   if (row.kind === 'image') {
     await attachMedia(tx, { url: row.body, field: 'body' }, row.senderId, { kind: CHAT_MEDIA, id: conversation.id });
@@ -116,7 +117,7 @@ async function deliver(
 }
 
 async function sendAlone(ctx: Context, message: NewMessage): Promise<Message> {
-  let refusal = conflict('id_reused', 'A different message already has this id.');
+  let refusal = conflict('id_reused', msg('A different message already has this id.'));
   try {
     const [sent] = await ctx.db.write((tx) => appendMessages(ctx, tx, [message]));
     if (sent) return sent;

@@ -10,6 +10,7 @@ import {
   type QueueItem,
 } from '../../../contract/chat.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -42,7 +43,7 @@ export async function startConversation(
   { isTaken = false } = {},
 ): Promise<Conversation> {
   if (category === 'local') refuseSuspended(traveller);
-  if (!traveller.regionId) throw conflict('no_region', 'Choose a region first.');
+  if (!traveller.regionId) throw conflict('no_region', msg('Choose a region first.'));
   const now = ctx.clock.now();
   const started = await tx.sql
     .insertInto('conversations')
@@ -148,11 +149,11 @@ export async function acceptConversation(
   const isTheirQueue =
     ANSWERING_ROLE[conversation.category] === staff.role && conversation.regionId === staff.dutyRegionId;
   if (!isTheirQueue || conversation.travellerId === staff.id) throw notFound('conversation');
-  if (conversation.status === 'closed') throw conflict('closed', 'This chat has been closed.');
+  if (conversation.status === 'closed') throw conflict('closed', msg('This chat has been closed.'));
   if (conversation.expertId === staff.id) return changeConversation(ctx, tx, conversation, {});
-  if (conversation.status !== 'queued') throw conflict('taken', 'Someone else has taken this chat.');
+  if (conversation.status !== 'queued') throw conflict('taken', msg('Someone else has taken this chat.'));
   await refuseBarred(tx.sql, staff, conversation);
-  if (!staff.available) throw conflict('unavailable', 'Switch on “Available” before accepting.');
+  if (!staff.available) throw conflict('unavailable', msg('Switch on “Available” before accepting.'));
   const now = ctx.clock.now();
   await ctx.jobs.add(tx, watchExpert, id, { runAt: now + FIRST_ANSWER_MS, key: id });
   await notifyOfChat(ctx, tx, [conversation.travellerId], id, 'accepted');

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { ROLE_NAMES } from '../../../contract/account.ts';
 import { ANSWERING_ROLE, ChatCategory } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { MINUTE_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -36,18 +36,13 @@ export async function isAnyoneWaiting(
 async function tellAdministrators(ctx: Context, tx: Transaction, queue: Queue, hasStaff: boolean): Promise<void> {
   const { regionId, category } = queue;
   const { name } = await loadRegion(tx.sql, regionId);
-  const role = ROLE_NAMES[ANSWERING_ROLE[category]]().toLowerCase();
-  const [action, summary, title] = hasStaff
-    ? [
-        'queue.unanswered',
-        `The ${role} on duty could not or did not answer a traveller`,
-        `Nobody is answering in ${name}`,
-      ]
-    : ['queue.uncovered', `A traveller was waiting with no ${role} on duty`, `Nobody is on duty in ${name}`];
-  await audit(ctx, tx, { actorId: null, action, summary, regionId });
+  const action = hasStaff ? 'queue.unanswered' : 'queue.uncovered';
+  await audit(ctx, tx, { actorId: null, action, facts: { category }, regionId });
   await notify(ctx, tx, await administrators(tx.sql), {
-    title,
-    body: 'A traveller is waiting.',
+    title: hasStaff
+      ? msg('Nobody is answering in {city}', { city: name })
+      : msg('Nobody is on duty in {city}', { city: name }),
+    body: msg('A traveller is waiting.'),
     path: '/admin',
     tag: `uncovered ${nameOfQueue(queue)}`,
     urgent: true,

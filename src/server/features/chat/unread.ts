@@ -44,6 +44,7 @@ function tell(ctx: Context, side: Side, id: string, sentBefore: number): Promise
       .where((row) => needsTelling(row, side, sentBefore))
       .returning(['travellerId', 'expertId'])
       .executeTakeFirst();
+    // untranslated: a column
     if (told) await notifyOfChat(ctx, tx, [told[`${side}Id`]], id, 'message');
   });
 }

@@ -2,6 +2,7 @@ import { limitAsync, throttle } from 'es-toolkit';
 import { editingApi, type ImportReport, type RowsSaved, rowsSaved } from '../../../contract/editing.ts';
 import { ClientId } from '../../../contract/endpoint.ts';
 import type { Language } from '../../../contract/language/languages.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -45,7 +46,7 @@ export const exportListings = limitAsync(
 );
 
 function onDuty<Record extends { regionId: string }>(user: UserRow, record: Record): Record {
-  if (user.dutyRegionId !== record.regionId) throw forbidden('You can edit only your own duty region.');
+  if (user.dutyRegionId !== record.regionId) throw forbidden(msg('You can edit only your own duty region.'));
   return record;
 }
 
@@ -56,7 +57,7 @@ function toSave<Fields>(
 ): Save<Fields> {
   const { regionId, version } = onDuty(user, body);
   // Other ids are kept for imports.
-  if (version === null && !ClientId.safeParse(id).success) throw invalid('id', 'Use a UUID.');
+  if (version === null && !ClientId.safeParse(id).success) throw invalid('id', msg('Use a UUID.'));
   return { id, regionId, editorId: user.id, version, fields: body };
 }
 
@@ -104,9 +105,13 @@ export const editing: Feature = {
       const onSaved = throttle(tell, PROGRESS_EVERY_MS, { edges: ['leading'] });
       const report = await transfer({ settings: ctx.settings, regionId, options }, file.fd, language, onSaved);
       if (!report.dryRun && report.added + report.updated > 0) {
-        const summary = `Imported listings: ${report.added} added, ${report.updated} updated`;
         await ctx.db.write((tx) =>
-          audit(ctx, tx, { actorId: user.id, action: 'listings.imported', summary, regionId }),
+          audit(ctx, tx, {
+            actorId: user.id,
+            action: 'listings.imported',
+            facts: { added: report.added, updated: report.updated },
+            regionId,
+          }),
         );
       }
       return report;

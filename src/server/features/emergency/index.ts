@@ -22,8 +22,12 @@ export const emergency: Feature = {
           .values(row)
           .onConflict((clash) => clash.column('regionId').doUpdateSet(row))
           .execute();
-        const summary = `Confirmed the emergency numbers (${mainNumberOf(body)}) and a radius of ${body.serviceRadiusKm} km`;
-        await audit(ctx, tx, { actorId: user.id, action: 'region.numbers_confirmed', summary, regionId: region.id });
+        await audit(ctx, tx, {
+          actorId: user.id,
+          action: 'region.numbers_confirmed',
+          facts: { number: mainNumberOf(body), radiusKm: body.serviceRadiusKm },
+          regionId: region.id,
+        });
         return toServiceArea(region, row);
       }),
     ),

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, type Problem } from '../../../contract/problem.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ChangeRow } from '../../db/tables/explore.ts';
@@ -41,10 +42,20 @@ export interface Save<Fields> {
   fields: Fields;
 }
 
-export function changedElsewhere(what: string): Problem {
-  return conflict('changed_elsewhere', `Someone else changed this ${what} while you were editing it.`);
+export function changedElsewhere(what: 'guide' | 'listing'): Problem {
+  return conflict(
+    'changed_elsewhere',
+    what === 'guide'
+      ? msg('Someone else changed this guide while you were editing it.')
+      : msg('Someone else changed this listing while you were editing it.'),
+  );
 }
 
-export function deletedElsewhere(what: string): Problem {
-  return conflict('deleted_elsewhere', `This ${what} was deleted while you were editing it.`);
+export function deletedElsewhere(what: 'guide' | 'listing'): Problem {
+  return conflict(
+    'deleted_elsewhere',
+    what === 'guide'
+      ? msg('This guide was deleted while you were editing it.')
+      : msg('This listing was deleted while you were editing it.'),
+  );
 }

@@ -1,5 +1,6 @@
 import { isEqual, uniq } from 'es-toolkit';
 import type { Guide, GuideFields } from '../../../contract/explore.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -54,7 +55,7 @@ async function checkLinks(sql: Sql, regionId: string, ids: string[]): Promise<vo
     .where('regionId', '=', regionId)
     .where('id', 'in', ids)
     .execute();
-  if (known.length < ids.length) throw invalid('businessIds', 'Link only to listings of the guide’s own region.');
+  if (known.length < ids.length) throw invalid('businessIds', msg('Link only to listings of the guide’s own region.'));
 }
 
 /** Refuses with 409 if the guide has changed since `save.version`. Repeating a save is harmless. */

@@ -4,6 +4,7 @@ import { exploreApi } from '../../../contract/explore/api.ts';
 import type { ListingSearch } from '../../../contract/explore/search.ts';
 import { listingTitle } from '../../../contract/explore/types.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
@@ -31,7 +32,7 @@ export async function readingHoursInSteps<Result extends object>(work: () => Res
 
 export function positionIn({ lat, lon }: Partial<Position>): Position | undefined {
   if (lat !== undefined && lon !== undefined) return { lat, lon };
-  if (lat !== lon) throw invalid(lat === undefined ? 'lat' : 'lon', 'Give both lat and lon.');
+  if (lat !== lon) throw invalid(lat === undefined ? 'lat' : 'lon', msg('Give both lat and lon.'));
   return undefined;
 }
 

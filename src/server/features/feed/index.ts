@@ -57,7 +57,9 @@ export const feed: Feature = {
       attribution: geocoder.attribution,
     })),
 
-    route(feedApi.publicPage, (ctx, { params, headers }) => renderPublicPage(ctx, params.id, headers.host)),
+    route(feedApi.publicPage, (ctx, { params, headers, language }) =>
+      renderPublicPage(ctx, params.id, headers.host, language),
+    ),
   ],
   personalData,
   mediaReaders: { [POST_MEDIA]: photoReaders },

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { coarsen, type NearbyPlace, type PostContent } from '../../../contract/feed.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { hasVisibleText } from '../../../contract/values/text.ts';
 import type { Context } from '../../context.ts';
@@ -45,6 +46,6 @@ export async function placeOf(
     .where('id', '=', businessId)
     .$if(businessId !== before?.businessId, (query) => query.where('regionId', '=', regionId))
     .executeTakeFirst();
-  if (!listing) throw invalid('businessId', 'That listing was not found in this region. Choose the place again.');
+  if (!listing) throw invalid('businessId', msg('That listing was not found in this region. Choose the place again.'));
   return listing;
 }

@@ -1,13 +1,21 @@
-import { escape as escapeHtml } from 'es-toolkit';
+import { compact, escape as escapeHtml } from 'es-toolkit';
 import { describeSmiles, type Post, publicPageOf } from '../../../contract/feed.ts';
+import { formatDate } from '../../../contract/language/formats.ts';
+import { directionOf, type Language } from '../../../contract/language/languages.ts';
+import { currentVoice, t } from '../../../contract/language/words.ts';
 import { linesOf } from '../../../contract/values/lines.ts';
 import type { Context } from '../../context.ts';
 import type { RegionRow } from '../../db/tables/regions.ts';
 import type { FileAnswer } from '../../http/route.ts';
+import { inLanguage } from '../../language.ts';
 import { loadRegion } from '../regions/index.ts';
 import { findPost, selectPublicPosts, toPost } from './posts.ts';
 
+// untranslated: the product's name
+const PRODUCT = 'Travel Assistant';
+
 /** The page stands alone, with no script and none of the app's files, so it repeats the theme's colours. */
+// untranslated: CSS
 const STYLE = `
 :root { color-scheme: light dark; --ground: #faf6ee; --surface: #fff; --line: #ddd5c3; --ink: #17213a; --soft: #535b70 }
 @media (prefers-color-scheme: dark) {
@@ -32,32 +40,34 @@ function html(parts: TemplateStringsArray, ...values: (string | number | Markup 
 }
 
 function toAnswer(status: number, title: string, head: Markup[], body: Markup): FileAnswer {
+  const { language } = currentVoice();
   const page = html`<!doctype html>
-<html lang="en">
+<html lang="${language}" dir="${directionOf(language)}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
 <link rel="icon" href="/icon.svg">
-<title>${title} · Travel Assistant</title>
+<title>${title} · ${PRODUCT}</title>
 ${head}
 <style>${new Markup(STYLE)}</style>
 </head>
 <body>
-<header>Travel Assistant</header>
-<main><article>${body}</article><a href="/">Open Travel Assistant</a></main>
+<header>${PRODUCT}</header>
+<main><article>${body}</article><a href="/">${t('Open Travel Assistant')}</a></main>
 </body>
 </html>`;
-  return { status, headers: { 'content-type': 'text/html; charset=utf-8' }, content: String(page) };
+  const headers = { 'content-type': 'text/html; charset=utf-8', 'content-language': language, vary: 'accept-language' };
+  return { status, headers, content: String(page) };
 }
 
 function describePost(post: Post, region: RegionRow, origin: string): FileAnswer {
   const { photo, photoUrl } = post;
-  const title = `${post.authorName} in ${region.name}`;
-  const alt = post.photoAlt || `Photo by ${post.authorName}`;
+  const title = t('{authorName} in {city}', { authorName: post.authorName, city: region.name });
+  const alt = post.photoAlt || t('Photo by {authorName}', { authorName: post.authorName });
   const preview = {
     type: 'article',
-    site_name: 'Travel Assistant',
+    site_name: PRODUCT,
     title,
     description: post.text,
     url: origin + publicPageOf(post.id),
@@ -72,25 +82,35 @@ function describePost(post: Post, region: RegionRow, origin: string): FileAnswer
     html`<meta name="twitter:card" content="${photo ? 'summary_large_image' : 'summary'}">`,
     ...Object.entries(preview).map(([name, value]) => html`<meta property="og:${name}" content="${value}">`),
   ];
-  const facts = [
-    post.sample && 'Sample',
+  const facts = compact([
+    post.sample && t('Sample [made-up content]'),
     post.placeName,
-    new Date(post.createdAt).toLocaleDateString('en-GB', { timeZone: region.timezone, dateStyle: 'long' }),
+    formatDate(new Date(post.createdAt), { timeZone: region.timezone, dateStyle: 'long' }),
     describeSmiles(post.smileCount),
-  ];
+  ]);
   const image = photo
     ? html`<img src="${photoUrl ?? ''}" width="${photo.width}" height="${photo.height}" alt="${alt}">`
     : '';
   const body = html`${image}
-<h1 dir="auto">${title}</h1>
+<h1>${title}</h1>
 <p dir="auto">${linesOf(post.text).join('\n')}</p>
-<p><small>${facts.filter(Boolean).join(' · ')}</small></p>`;
+<p><small>${new Markup(facts.map((fact) => html`<bdi>${fact}</bdi>`).join(' · '))}</small></p>`;
   return toAnswer(200, title, head, body);
 }
 
-export async function renderPublicPage({ db, settings }: Context, id: string, host: unknown): Promise<FileAnswer> {
+function describeGone(): FileAnswer {
+  const title = t('This post is not available');
+  return toAnswer(404, title, [], html`<h1>${title}</h1><p>${t('It may have been deleted or hidden.')}</p>`);
+}
+
+export async function renderPublicPage(
+  { db, settings }: Context,
+  id: string,
+  host: unknown,
+  language: Language,
+): Promise<FileAnswer> {
   const row = await findPost(selectPublicPosts(db.sql), id);
-  const gone = 'This post is not available';
-  if (!row) return toAnswer(404, gone, [], html`<h1>${gone}</h1><p>It may have been deleted or hidden.</p>`);
-  return describePost(toPost(row), await loadRegion(db.sql, row.regionId), settings.PUBLIC_URL ?? `http://${host}`);
+  if (!row) return inLanguage(language, describeGone);
+  const region = await loadRegion(db.sql, row.regionId);
+  return inLanguage(language, () => describePost(toPost(row), region, settings.PUBLIC_URL ?? `http://${host}`));
 }

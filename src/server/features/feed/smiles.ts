@@ -1,5 +1,6 @@
 import { chunk } from 'es-toolkit';
 import { canSmile, type feedApi } from '../../../contract/feed.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import { isOvertaken } from '../../db/call-order.ts';
@@ -30,7 +31,7 @@ export async function setSmile(
   if (smiled) refuseSuspended(user);
   await lockPost(tx, postId);
   const post = await loadPost(selectVisiblePosts(tx.sql, user.id), postId);
-  if (smiled && !canSmile(post, user.id)) throw new Problem(403, 'own_post', 'You cannot smile at your own post.');
+  if (smiled && !canSmile(post, user.id)) throw new Problem(403, 'own_post', msg('You cannot smile at your own post.'));
   if (isLate || post.smiled === smiled) return post;
 
   const smile = { postId, userId: user.id };

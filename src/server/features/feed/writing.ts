@@ -24,7 +24,7 @@ const POSTS: Quota = { name: 'post', max: 1000, windowMs: DAY_MS, refusal: msg('
 export async function lockOwnPost(tx: Transaction, user: UserRow, id: string): Promise<PostRow | undefined> {
   const post = await lockPost(tx, id);
   if (!post || post.authorId === user.id) return post;
-  throw post.hidden ? notFound('post') : forbidden('Only its author can change a post.');
+  throw post.hidden ? notFound('post') : forbidden(msg('Only its author can change a post.'));
 }
 
 export async function savePost(
@@ -37,9 +37,9 @@ export async function savePost(
   refuseSuspended(author);
   const before = await lockOwnPost(tx, author, id);
   if (before && before.deletedAt !== null) throw postDeleted();
-  if (before?.removed) throw conflict('removed', 'An editor removed this post, so it cannot be changed.');
+  if (before?.removed) throw conflict('removed', msg('An editor removed this post, so it cannot be changed.'));
   const regionId = before?.regionId ?? content.regionId ?? author.regionId;
-  if (!regionId) throw conflict('no_region', 'Choose a region first.');
+  if (!regionId) throw conflict('no_region', msg('Choose a region first.'));
   const columns = {
     text: content.text,
     photoAlt: content.photoUrl && hasVisibleText(content.photoAlt) ? content.photoAlt : '',

@@ -1,6 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import {
-  describePost,
   INVITATION_DAYS,
   type Invitation,
   type IssuedInvitation,
@@ -8,6 +7,7 @@ import {
 } from '../../../contract/account/invitations.ts';
 import { isStaff } from '../../../contract/account.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, forbidden } from '../../../contract/problem.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import { DAY_MS } from '../../clock.ts';
@@ -26,6 +26,9 @@ export async function toInvitation(sql: Sql, row: Tables['invitations']): Promis
   const regionName = dutyRegionId && (await loadRegion(sql, dutyRegionId)).name;
   return { id, role, dutyRegionId, regionName, admin: admin === 1, note, expiresAt: toTimestamp(expiresAt) };
 }
+
+/** Without the note, which may name the person. */
+const postOf = ({ role, regionName, admin }: Invitation) => ({ role, regionName, admin });
 
 /** Has the administrators' lists of staff and invitations fetched again. */
 export async function announceChange({ realtime }: Context, tx: Transaction): Promise<void> {
@@ -64,12 +67,16 @@ export function issueInvitation(
   };
   return ctx.db.write(async (tx) => {
     // An administrator's invitations end with their administration, so none may slip in while it is taken away.
-    if (invitedBy && !(await lockUser(tx, invitedBy)).admin) throw forbidden('Only an administrator can do that.');
+    if (invitedBy && !(await lockUser(tx, invitedBy)).admin) throw forbidden(msg('Only an administrator can do that.'));
     await checkRegion(tx.sql, 'dutyRegionId', row.dutyRegionId);
     await tx.sql.insertInto('invitations').values(row).execute();
     const invitation = await toInvitation(tx.sql, row);
-    const summary = `Made an invitation: ${describePost(invitation)}`;
-    await audit(ctx, tx, { actorId: invitedBy, action: 'invitation.made', summary, regionId: row.dutyRegionId });
+    await audit(ctx, tx, {
+      actorId: invitedBy,
+      action: 'invitation.made',
+      facts: postOf(invitation),
+      regionId: row.dutyRegionId,
+    });
     await announceChange(ctx, tx);
     return { ...invitation, url: linkTo(ctx, '/invitation', token, host) };
   });
@@ -81,9 +88,13 @@ export function withdrawInvitation(ctx: Context, actorId: string | null, id: str
     const row = await tx.sql.deleteFrom('invitations').where('id', '=', id).returningAll().executeTakeFirst();
     if (!row) return false;
     if (row.acceptedBy)
-      throw conflict('already_accepted', 'This invitation has been accepted. Change that person’s role instead.');
-    const summary = `Withdrew an invitation: ${describePost(await toInvitation(tx.sql, row))}`;
-    await audit(ctx, tx, { actorId, action: 'invitation.withdrawn', summary, regionId: row.dutyRegionId });
+      throw conflict('already_accepted', msg('This invitation has been accepted. Change that person’s role instead.'));
+    await audit(ctx, tx, {
+      actorId,
+      action: 'invitation.withdrawn',
+      facts: postOf(await toInvitation(tx.sql, row)),
+      regionId: row.dutyRegionId,
+    });
     await announceChange(ctx, tx);
     return true;
   });

@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { type Bounds, contains, type ImportProgress, overlaps, type Tile } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Task } from '../../subprocess/run.ts';
@@ -77,7 +78,7 @@ export const run: Task<Order, Converted, Report> = async ({ region, within, path
   report({ progress: { stage: 'reading', share: 0 } });
   const extract = await readExtract(path, within, interests, (share) => advance({ stage: 'reading', share }));
   if (extract.nodes.size === 0)
-    throw invalid('osm', `The data has nothing in or near ${region.name}. Is it of another place?`);
+    throw invalid('osm', msg('The data has nothing in or near {city}. Is it of another place?', { city: region.name }));
 
   const listings = listingsOf(extract, region.countryCode).filter((listing) => contains(within, listing));
   const progress: ImportProgress = { stage: 'drawing', share: 0 };

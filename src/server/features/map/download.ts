@@ -1,6 +1,7 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { setTimeout as delay } from 'node:timers/promises';
+import { msg } from '../../../contract/language/words.ts';
 import { type Bounds, MAX_OSM_BYTES } from '../../../contract/map.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import { SECOND_MS } from '../../clock.ts';
@@ -54,8 +55,11 @@ export async function download(
   try {
     const { ok, status, headers, body } = await request(url, query);
     if (BUSY.includes(status))
-      throw invalid('osm', `${host} is too busy (HTTP ${status}). Try again later, or use a file.`);
-    if (!ok || !body) throw invalid('osm', `${host} refused the download (HTTP ${status}).`);
+      throw invalid(
+        'osm',
+        msg('{host} is too busy (HTTP {status}). Try again later, or use a file.', { host, status }),
+      );
+    if (!ok || !body) throw invalid('osm', msg('{host} refused the download (HTTP {status}).', { host, status }));
     const size = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
     if (size > MAX_OSM_BYTES) throw tooLarge();
     await expectRoom({ path: to, bytes: size });
@@ -73,6 +77,9 @@ export async function download(
     await pipeline(whileThereIsRoom(to, count(), noRoom), createWriteStream(to));
   } catch (error) {
     if (error instanceof Problem) throw error;
-    throw invalid('osm', `The download from ${host} failed (${reasonOf((error as Error).cause ?? error)}).`);
+    throw invalid(
+      'osm',
+      msg('The download from {host} failed ({reason}).', { host, reason: reasonOf((error as Error).cause ?? error) }),
+    );
   }
 }

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Updateable } from 'kysely';
 import * as z from 'zod';
+import { msg, type Words } from '../../../contract/language/words.ts';
 import { type OsmImport, OsmOrder } from '../../../contract/map/osm-import.ts';
 import { Problem } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
@@ -11,6 +12,7 @@ import { defineJob } from '../../jobs/jobs.ts';
 import { writeDurably } from '../../ports/media/files.ts';
 import { loadRegion } from '../regions/index.ts';
 import { type Imported, type ImportOptions, importOsm } from './import.ts';
+import { toOutcome } from './outcome.ts';
 import { noRoom } from './room.ts';
 
 const REPORT_EVERY_MS = 500;
@@ -48,11 +50,12 @@ async function importOrdered(
   });
 }
 
-function describe({ listings }: Imported): string {
-  const [added, updated, removed] = [listings.added, listings.updated, listings.removed].map((count) =>
-    count.toLocaleString('en'),
-  );
-  return `Imported. Listings: ${added} added, ${updated} updated, ${removed} removed.`;
+function describe({ listings: { added, updated, removed } }: Imported): Words {
+  return msg('Imported. Listings: {added, number} added, {updated, number} updated, {removed, number} removed.', {
+    added,
+    updated,
+    removed,
+  });
 }
 
 /** Progress goes out, and a cancellation comes in, through the row, which every server can reach. */
@@ -76,14 +79,14 @@ async function carryOut(ctx: Context, row: OsmImportRow, stopping: AbortSignal):
       },
       async prepare({ sql }) {
         if (!(await updateRunning(sql, row.id, { id: row.id })))
-          throw new Problem(409, 'cancelled', 'The import was cancelled.');
+          throw new Problem(409, 'cancelled', msg('The import was cancelled.'));
       },
     });
     // A cancellation that waited for the publishing transaction came too late.
     await ctx.db.write(({ sql }) =>
       sql
         .updateTable('osmImports')
-        .set({ status: 'done', outcome: describe(imported) })
+        .set({ status: 'done', ...toOutcome(describe(imported)) })
         .where('id', '=', row.id)
         .execute(),
     );
@@ -94,7 +97,7 @@ async function carryOut(ctx: Context, row: OsmImportRow, stopping: AbortSignal):
     if (!isExpected) ctx.log.error({ err: error }, 'OpenStreetMap import failed');
     await update({
       status: 'failed',
-      outcome: error instanceof Problem ? error.message : 'The import broke off. Nothing was changed.',
+      ...toOutcome(error instanceof Problem ? error : msg('The import broke off. Nothing was changed.')),
     });
   } finally {
     clearInterval(reporting);
@@ -109,7 +112,7 @@ export const finishImport = defineJob({
     const row = await ctx.db.write(async ({ sql }) => {
       await sql
         .updateTable('osmImports')
-        .set({ status: 'failed', outcome: 'The upload was not finished.' })
+        .set({ status: 'failed', ...toOutcome(msg('The upload was not finished.')) })
         .where((each) => each.and({ id, status: 'uploading' }))
         .execute();
       return sql.selectFrom('osmImports').selectAll().where('id', '=', id).executeTakeFirstOrThrow();

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
+import type { Language } from '../../../contract/language/languages.ts';
+import { msg } from '../../../contract/language/words.ts';
 import {
   isUnderWay,
   OSM_PART_BYTES,
@@ -19,17 +21,18 @@ import { notFound } from '../../not-found.ts';
 import { audit } from '../audit/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { finishImport, partKey } from './import-job.ts';
+import { NO_OUTCOME, type Outcome, readOutcome, toOutcome } from './outcome.ts';
 import { noRoom } from './room.ts';
 
 const UPLOAD_WAIT_MS = DAY_MS;
 const FIRST_STAGES = { file: 'uploading', address: 'downloading', overpass: 'downloading' } as const;
 
-function toImport(row: OsmImportRow): OsmImport {
-  return OsmImport.parse({ ...row, progress: JSON.parse(row.progress) });
+function toImport(row: OsmImportRow, language: Language): OsmImport {
+  return OsmImport.parse({ ...row, progress: JSON.parse(row.progress), outcome: readOutcome(row, language) });
 }
 
 function ended(): Problem {
-  return conflict('import_ended', 'This import has ended.');
+  return conflict('import_ended', msg('This import has ended.'));
 }
 
 async function loadImport(sql: Sql, id: string): Promise<OsmImportRow> {
@@ -49,7 +52,7 @@ async function endEarly(
   ctx: Context,
   tx: Transaction,
   id: string,
-  ending: Pick<OsmImportRow, 'status' | 'outcome'>,
+  ending: Pick<OsmImportRow, 'status'> & Outcome,
 ): Promise<void> {
   await tx.sql
     .updateTable('osmImports')
@@ -71,13 +74,14 @@ async function startImport(ctx: Context, tx: Transaction, regionId: string, orde
       status: isUpload ? 'uploading' : 'running',
       partsReceived: 0,
       progress: JSON.stringify({ stage: FIRST_STAGES[order.from], share: isUpload ? 0 : null }),
-      outcome: '',
+      ...NO_OUTCOME,
       startedAt: now,
     })
     .onConflict((clash) => clash.doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!row) throw conflict('import_running', 'This region is already being imported. Wait for that, or cancel it.');
+  if (!row)
+    throw conflict('import_running', msg('This region is already being imported. Wait for that, or cancel it.'));
   await ctx.jobs.add(tx, finishImport, row.id, { key: row.id, runAt: now + (isUpload ? UPLOAD_WAIT_MS : 0) });
   return row;
 }
@@ -88,11 +92,12 @@ async function receivePart(ctx: Context, id: string, index: number, bytes: Buffe
   // A repeat, after a reply that was lost.
   if (index < row.partsReceived) return;
   if (row.status !== 'uploading' || order.from !== 'file') throw ended();
-  if (index > row.partsReceived) throw invalid('index', `Send part ${row.partsReceived} next.`);
+  if (index > row.partsReceived) throw invalid('index', msg('Send part {index} next.', { index: row.partsReceived }));
   const expected = Math.min(OSM_PART_BYTES, order.sizeBytes - index * OSM_PART_BYTES);
-  if (bytes.length !== expected) throw invalid('file', `Part ${index} must hold ${expected} bytes.`);
+  if (bytes.length !== expected)
+    throw invalid('file', msg('Part {index} must hold {expected} bytes.', { index, expected }));
   if (!(await hasRoomForUpload(ctx, order.sizeBytes, index * OSM_PART_BYTES))) {
-    await ctx.db.write((tx) => endEarly(ctx, tx, id, { status: 'failed', outcome: noRoom().message }));
+    await ctx.db.write((tx) => endEarly(ctx, tx, id, { status: 'failed', ...toOutcome(noRoom()) }));
     throw noRoom();
   }
 
@@ -117,17 +122,16 @@ async function receivePart(ctx: Context, id: string, index: number, bytes: Buffe
 }
 
 export const importRoutes: Route[] = [
-  route(osmImportApi.start, async (ctx, { user, params, body }) => {
+  route(osmImportApi.start, async (ctx, { user, params, body, language }) => {
     if (body.from === 'file' && !(await hasRoomForUpload(ctx, body.sizeBytes, 0))) throw noRoom();
     return ctx.db.write(async (tx) => {
       const { id: regionId } = await loadRegion(tx.sql, params.id);
-      const summary = 'Started an OpenStreetMap import';
-      await audit(ctx, tx, { actorId: user.id, action: 'region.import', summary, regionId });
-      return toImport(await startImport(ctx, tx, regionId, body));
+      await audit(ctx, tx, { actorId: user.id, action: 'region.import', regionId });
+      return toImport(await startImport(ctx, tx, regionId, body), language);
     });
   }),
 
-  route(osmImportApi.latest, async ({ db }, { params }) => {
+  route(osmImportApi.latest, async ({ db }, { params, language }) => {
     const row = await db.sql
       .selectFrom('osmImports')
       .selectAll()
@@ -135,7 +139,7 @@ export const importRoutes: Route[] = [
       .orderBy('startedAt', 'desc')
       .limit(1)
       .executeTakeFirst();
-    return { latest: row ? toImport(row) : null };
+    return { latest: row ? toImport(row, language) : null };
   }),
 
   route(osmImportApi.sendPart, async (ctx, { params, file }) =>
@@ -145,7 +149,7 @@ export const importRoutes: Route[] = [
   route(osmImportApi.cancel, (ctx, { params }) =>
     ctx.db.write(async (tx) => {
       const { id } = await loadImport(tx.sql, params.id);
-      await endEarly(ctx, tx, id, { status: 'cancelled', outcome: '' });
+      await endEarly(ctx, tx, id, { status: 'cancelled', ...NO_OUTCOME });
     }),
   ),
 ];

@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { type Bounds, boundsAround, contains, type ImportProgress, StreetMap } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
@@ -40,7 +41,7 @@ function downloadOf({ settings }: Context, source: OsmSource): Order['from'] {
   if (source === 'overpass') return { url: settings.OVERPASS_URL, isOverpass: true };
   if ('file' in source) return undefined;
   if (!/^https?:/i.test(source.url) || !URL.canParse(source.url))
-    throw invalid('osm', 'Use an address that starts with https:// or http://.');
+    throw invalid('osm', msg('Use an address that starts with https:// or http://.'));
   return { url: source.url, isOverpass: false };
 }
 

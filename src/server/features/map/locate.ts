@@ -1,4 +1,5 @@
 import type { Position } from '../../../contract/geo.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { middleOfBounds } from '../../../contract/map.ts';
 import { invalid } from '../../../contract/problem.ts';
 
@@ -11,5 +12,5 @@ export async function locateOsm(path: string): Promise<Position> {
       if (item.type === 'header' && item.bounds) return middleOfBounds(item.bounds);
     }
   }
-  throw invalid('osm', 'The OpenStreetMap file is empty.');
+  throw invalid('osm', msg('The OpenStreetMap file is empty.'));
 }

@@ -1,10 +1,14 @@
+import { msg } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import { hasRoom, type Need } from '../../disk.ts';
 import type { Settings } from '../../settings.ts';
 
 export function noRoom(): Problem {
-  const advice = 'Free some space, or use an extract of a smaller area.';
-  return new Problem(507, 'storage_full', `The server’s disk has no room for this import. ${advice}`);
+  return new Problem(
+    507,
+    'storage_full',
+    msg('The server’s disk has no room for this import. Free some space, or use an extract of a smaller area.'),
+  );
 }
 
 export async function expectRoom(...needs: Need[]): Promise<void> {

@@ -43,6 +43,7 @@ function widen([west, south, east, north]: Bounds, degrees: number): Bounds {
   return [west - degrees, south - degrees, east + degrees, north + degrees];
 }
 
+// untranslated: GeoJSON
 function toFeature(shape: Packed): GeoJSON.Feature {
   const coordinates = shape.lines.map((line) => chunk(line, 2));
   const point = { type: 'MultiPoint' as const, coordinates: coordinates.flat() };

@@ -1,5 +1,6 @@
 import { limitAsync } from 'es-toolkit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
+import { msg, type Words } from '../../../contract/language/words.ts';
 import {
   fitPhoto,
   LARGEST_PHOTO_PX,
@@ -38,7 +39,7 @@ export interface EncodedPhoto {
   colour: string;
 }
 
-function refuse(message: string, status = 400): Problem {
+function refuse(message: Words, status = 400): Problem {
   return fieldProblem(status, status === 413 ? 'too_large' : 'bad_photo', 'file', message);
 }
 
@@ -79,14 +80,17 @@ async function decode(bytes: Buffer): Promise<Pixels> {
       .metadata()
       .catch(() => undefined));
   if (!facts || !FORMATS.has(facts.format))
-    throw refuse('That file is not a photo. Use a JPEG, PNG, WebP or HEIC picture.');
+    throw refuse(msg('That file is not a photo. Use a JPEG, PNG, WebP or HEIC picture.'));
   if (facts.width * facts.height > MAX_PHOTO_PIXELS) {
-    throw refuse(`The photo is larger than the limit of ${MAX_PHOTO_PIXELS / 1e6} megapixels.`, 413);
+    throw refuse(msg('The photo is larger than the limit of {max} megapixels.', { max: MAX_PHOTO_PIXELS / 1e6 }), 413);
   }
   if (Math.max(facts.width, facts.height) > MAX_SIDE_PX) {
-    throw refuse(`A side of the photo is longer than the limit of ${MAX_SIDE_PX.toLocaleString('en')} pixels.`, 413);
+    throw refuse(
+      msg('A side of the photo is longer than the limit of {max, number} pixels.', { max: MAX_SIDE_PX }),
+      413,
+    );
   }
-  return decodeInTurn(bytes, facts).catch(() => Promise.reject(refuse('The photo is damaged or cut short.')));
+  return decodeInTurn(bytes, facts).catch(() => Promise.reject(refuse(msg('The photo is damaged or cut short.'))));
 }
 
 /** Only the upright pixels are carried over, so no copy holds a position or any other metadata. */

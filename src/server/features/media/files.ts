@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
+import { msg } from '../../../contract/language/words.ts';
 import { LARGEST_PHOTO_PX, mediaIdOf, mediaUrl, PHOTO_SIZES_PX, type Photo } from '../../../contract/media.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { MINUTE_MS } from '../../clock.ts';
@@ -82,7 +83,7 @@ export async function attachMedia(
     .where((row) => row.or([row.and(attached), row('ownerId', '=', userId).and('subjectKind', 'is', null)]))
     .returningAll()
     .executeTakeFirst();
-  if (!media) throw invalid(field, 'That upload was not found, or is in use elsewhere. Add the file again.');
+  if (!media) throw invalid(field, msg('That upload was not found, or is in use elsewhere. Add the file again.'));
   return media;
 }
 

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { notificationsApi } from '../../../contract/notifications.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Feature } from '../../feature.ts';
@@ -22,7 +23,7 @@ export const notifications: Feature = {
 
     route(notificationsApi.subscribe, async (ctx, { user, body, headers }) => {
       if (!channelFor(ctx, body)?.accepts(body)) {
-        throw invalid('address', 'This server cannot send notifications through that push service.');
+        throw invalid('address', msg('This server cannot send notifications through that push service.'));
       }
       const sessionId = await sessionIdOf(ctx, headers);
       const device = { userId: user.id, sessionId, target: JSON.stringify(body), subscribedAt: ctx.clock.now() };

@@ -1,5 +1,6 @@
-import { omit } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
 import * as z from 'zod';
+import type { Words } from '../../../contract/language/words.ts';
 import { Notification, notified, PushTarget } from '../../../contract/notifications.ts';
 import { HOUR_MS, SECOND_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
@@ -7,6 +8,7 @@ import type { Transaction } from '../../db/db.ts';
 import { withDeadline } from '../../deadline.ts';
 import { defineJob } from '../../jobs/jobs.ts';
 import { atPriority, type Priority } from '../../jobs/priority.ts';
+import { inLanguage } from '../../language.ts';
 import type { PushChannel } from '../../ports/push/port.ts';
 import type { Recipients } from '../../ports/realtime/port.ts';
 
@@ -14,7 +16,9 @@ import type { Recipients } from '../../ports/realtime/port.ts';
 const LIFETIME_MS = HOUR_MS;
 const SEND_DEADLINE_MS = 10 * SECOND_MS;
 
-export interface Alert extends Notification {
+export interface Alert extends Omit<Notification, 'title' | 'body'> {
+  title: Words;
+  body: Words;
   /** It calls someone to an emergency, so it is sent ahead of everything else. Devices are not told this. */
   emergency?: boolean;
 }
@@ -51,26 +55,35 @@ export const deliverNotification = defineJob({
   },
 });
 
-/** Reaches the users' devices once the transaction has committed, even where the app is closed. */
+/** Reaches the users' devices once the transaction has committed, even where the app is closed, each in their own language. */
 export async function notify(ctx: Context, tx: Transaction, to: Recipients, alert: Alert): Promise<void> {
   const userIds = to.filter((id) => id !== null);
   if (userIds.length === 0) return;
-  const notification = omit(alert, ['emergency']);
   const hurried = atPriority(tx, priorityFor(alert));
-  await ctx.realtime.publish(hurried, userIds, notified, notification);
-  const devices = await tx.sql
-    .selectFrom('pushDevices')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['pushDevices.id as deviceId', 'userId'])
-    .where('userId', 'in', userIds)
-    // A new password signs every other device out.
-    .whereRef('subscribedAt', '>=', 'tokensValidFrom')
+  const reached = await tx.sql
+    .selectFrom('users')
+    .leftJoin('pushDevices', (devices) =>
+      // A new password signs every other device out.
+      devices.onRef('userId', '=', 'users.id').onRef('subscribedAt', '>=', 'tokensValidFrom'),
+    )
+    .select(['users.id as userId', 'language', 'pushDevices.id as deviceId'])
+    .where('users.id', 'in', userIds)
     .execute();
   const expiresAt = ctx.clock.now() + LIFETIME_MS;
-  const deliveries = devices.map((device) => ({
-    payload: { ...device, notification, expiresAt },
-    // A retry of older news must not land on top of newer.
-    key: `${device.deviceId}:${notification.tag ?? notification.path}`,
-  }));
-  await ctx.jobs.addAll(hurried, deliverNotification, deliveries);
+  for (const language of uniq(reached.map((row) => row.language))) {
+    const readers = reached.filter((row) => row.language === language);
+    const words = inLanguage(language ?? 'en', () => ({ title: alert.title(), body: alert.body() }));
+    const notification = { ...omit(alert, ['emergency']), ...words };
+    await ctx.realtime.publish(hurried, uniq(readers.map(({ userId }) => userId)), notified, notification);
+    const deliveries = readers.flatMap(({ deviceId, userId }) =>
+      deviceId
+        ? {
+            payload: { deviceId, userId, notification, expiresAt },
+            // A retry of older news must not land on top of newer.
+            key: `${deviceId}:${alert.tag ?? alert.path}`,
+          }
+        : [],
+    );
+    await ctx.jobs.addAll(hurried, deliverNotification, deliveries);
+  }
 }

@@ -1,3 +1,4 @@
+// untranslated file: metrics are for whoever runs the server
 import { groupBy, keyBy, median, withTimeout } from 'es-toolkit';
 import { ANSWERING_ROLE, CHAT_CATEGORIES } from '../../../contract/chat.ts';
 import { HOUR_MS, SECOND_MS } from '../../clock.ts';

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import { msg } from '../../../contract/language/words.ts';
 import { EXPORT_FILE_NAME } from '../../../contract/privacy.ts';
 import { HOUR_MS } from '../../clock.ts';
@@ -37,10 +38,10 @@ async function* toJson(data: Record<string, unknown>): AsyncGenerator<Buffer> {
   yield Buffer.from('\n}\n');
 }
 
-export async function exportData(ctx: Context, userId: string): Promise<FileAnswer> {
+export async function exportData(ctx: Context, userId: string, language: Language): Promise<FileAnswer> {
   await ctx.db.write((tx) => spendQuota(tx, EXPORTS, userId, ctx.clock.now()));
   const data = { exportedAt: toTimestamp(ctx.clock.now()) };
-  for (const feature of ctx.features) Object.assign(data, await feature.personalData?.export(ctx, userId));
+  for (const feature of ctx.features) Object.assign(data, await feature.personalData?.export(ctx, userId, language));
 
   async function* entries(): AsyncGenerator<ZipEntry> {
     yield { name: 'data.json', input: Readable.from(toJson(data)) };

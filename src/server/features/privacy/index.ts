@@ -9,7 +9,7 @@ export { beginDeletion };
 
 export const privacy: Feature = {
   routes: [
-    route(privacyApi.exportMe, (ctx, { user }) => exportData(ctx, user.id)),
+    route(privacyApi.exportMe, (ctx, { user, language }) => exportData(ctx, user.id, language)),
 
     route(privacyApi.deleteMe, async (ctx, call) => {
       await confirmIdentity(ctx, call);

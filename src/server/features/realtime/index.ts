@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import { realtimeApi } from '../../../contract/realtime.ts';
 import type { Feature } from '../../feature.ts';
@@ -6,7 +7,8 @@ import { route } from '../../http/route.ts';
 export const realtime: Feature = {
   routes: [
     route(realtimeApi.token, async (ctx, { user }) => {
-      if (ctx.realtime.kind !== 'hosted') throw new Problem(404, 'no_provider', 'This service uses its own WebSocket.');
+      if (ctx.realtime.kind !== 'hosted')
+        throw new Problem(404, 'no_provider', msg('This service uses its own WebSocket.'));
       return { token: await ctx.realtime.issueToken(user.id) };
     }),
   ],

@@ -1,6 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { mainNumberIn } from '../../../contract/emergency.ts';
 import { distanceM, type Position } from '../../../contract/geo.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, invalid } from '../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../contract/regions.ts';
 import { fold } from '../../../contract/values/text.ts';
@@ -30,10 +31,20 @@ export async function regionAddedAt(sql: Sql, id: string): Promise<number> {
 export async function planRegion(sql: Sql, name: string, countryCode?: string, near?: Position): Promise<RegionRow> {
   const found = findCities(name).filter((each) => countryCode === undefined || each.countryCode === countryCode);
   const city = near ? minBy(found, (each) => distanceM(each, near)) : found[0];
-  if (!city) throw invalid('name', `No city called “${name}” was found${countryCode ? ` in ${countryCode}` : ''}.`);
+  if (!city)
+    throw invalid(
+      'name',
+      countryCode
+        ? msg('No city called “{name}” was found in {countryCode}.', { name, countryCode })
+        : msg('No city called “{name}” was found.', { name }),
+    );
   const served = await listRegions(sql);
   const same = served.find((region) => distanceM(centreOf(region), city) < 1);
-  if (same) throw conflict('region_exists', `${same.name} is already served, as the region “${same.id}”.`);
+  if (same)
+    throw conflict(
+      'region_exists',
+      msg('{city} is already served, as the region “{id}”.', { city: same.name, id: same.id }),
+    );
 
   const plain = fold(city.name).replaceAll(' ', '-');
   let id = plain;
@@ -56,7 +67,7 @@ export async function addRegion({ sql }: Transaction, region: RegionRow, addedAt
     .onConflict((clash) => clash.doNothing())
     .returning(REGION)
     .executeTakeFirst();
-  if (!added) throw conflict('region_exists', `The region “${region.id}” was added a moment ago.`);
+  if (!added) throw conflict('region_exists', msg('The region “{id}” was added a moment ago.', { id: region.id }));
   return withSubdivision(added);
 }
 

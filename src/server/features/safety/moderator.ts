@@ -1,3 +1,4 @@
+import { msg, type Words } from '../../../contract/language/words.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
@@ -15,8 +16,12 @@ export async function asModerator(sql: Sql, user: UserRow): Promise<Moderator> {
   return { id: user.id, regionIds: regionIds.length > 0 ? regionIds : [''] };
 }
 
-export async function alertModerators(ctx: Context, tx: Transaction, regionId: string, body: string): Promise<void> {
-  await notify(ctx, tx, await moderatorsOf(tx.sql, regionId), { title: 'A report is waiting', body, path: '/reports' });
+export async function alertModerators(ctx: Context, tx: Transaction, regionId: string, body: Words): Promise<void> {
+  await notify(ctx, tx, await moderatorsOf(tx.sql, regionId), {
+    title: msg('A report is waiting'),
+    body,
+    path: '/reports',
+  });
 }
 
 /** The regions in which reports are waiting: about this user, or about anyone. */
@@ -35,5 +40,5 @@ export async function handOverReports(ctx: Context, tx: Transaction, before: Use
   if (!regionId || (after.role === 'editor' && after.dutyRegionId === regionId)) return;
   if ((await hasEditor(tx.sql, regionId)) || !(await regionsWithReports(tx.sql)).includes(regionId)) return;
   await announceReports(ctx, tx, regionId);
-  await alertModerators(ctx, tx, regionId, 'A region has no editor now, so its reports come to you.');
+  await alertModerators(ctx, tx, regionId, msg('A region has no editor now, so its reports come to you.'));
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Page } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { dutyChanged } from '../../../contract/staffing.ts';
 import type { Context } from '../../context.ts';
@@ -14,7 +15,7 @@ const PAGE_SIZE = 100;
 type Person = Pick<UserRow, 'id' | 'displayName'> & { reason: string };
 
 export async function block(ctx: Context, tx: Transaction, userId: string, blockedId: string): Promise<void> {
-  if (userId === blockedId) throw invalid('id', 'You cannot block yourself.');
+  if (userId === blockedId) throw invalid('id', msg('You cannot block yourself.'));
   await loadUser(tx.sql, blockedId);
   await addBlock(tx, userId, blockedId);
   await closeLocalChats(ctx, tx, userId, blockedId);

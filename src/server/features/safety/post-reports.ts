@@ -21,8 +21,8 @@ export const REPORTS: Quota = { name: 'report', max: 100, windowMs: DAY_MS, refu
 export async function tellAuthor(ctx: Context, tx: Transaction, post: PostRow, outcome: Moderation): Promise<void> {
   await ctx.realtime.publish(tx, [post.authorId], postModerated, { postId: post.id, outcome });
   await notify(ctx, tx, [post.authorId], {
-    title: 'About your post',
-    body: MODERATION_NOTES[outcome](),
+    title: msg('About your post'),
+    body: MODERATION_NOTES[outcome],
     path: '/my-posts',
   });
 }
@@ -37,7 +37,7 @@ export async function reportPost(
   refuseSuspended(reporter);
   const post = await lockPost(tx, postId);
   if (!post || post.removed || post.deletedAt !== null) throw notFound('post');
-  if (post.authorId === reporter.id) throw new Problem(403, 'own_post', 'You can edit or delete your own post.');
+  if (post.authorId === reporter.id) throw new Problem(403, 'own_post', msg('You can edit or delete your own post.'));
   const mine = { postId, reporterId: reporter.id };
   const earlier = await tx.sql
     .selectFrom('reports')
@@ -45,7 +45,7 @@ export async function reportPost(
     .where((row) => row.and(mine))
     .executeTakeFirst();
   if (earlier?.status === 'open') return { ...earlier, ...mine };
-  if (earlier) throw conflict('already_kept', 'You reported this post before, and an editor decided to keep it.');
+  if (earlier) throw conflict('already_kept', msg('You reported this post before, and an editor decided to keep it.'));
 
   const now = ctx.clock.now();
   await spendQuota(tx, REPORTS, reporter.id, now);
@@ -66,10 +66,10 @@ export async function reportPost(
   await announceReports(ctx, tx, post.regionId);
   if (hides) {
     await tellAuthor(ctx, tx, post, 'hidden');
-    await alertModerators(ctx, tx, post.regionId, 'A post is hidden until you keep or remove it.');
+    await alertModerators(ctx, tx, post.regionId, msg('A post is hidden until you keep or remove it.'));
   } else if (post.reportedAt === null && !(await hasEditor(tx.sql, post.regionId))) {
     // Administrators watch no queue.
-    await alertModerators(ctx, tx, post.regionId, 'A post was reported in a region that has no editor.');
+    await alertModerators(ctx, tx, post.regionId, msg('A post was reported in a region that has no editor.'));
   }
   return report;
 }

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import * as z from 'zod';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
 import type { Post } from '../../../contract/feed.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import type { Decision, ReportedPost } from '../../../contract/safety.ts';
 import type { Context } from '../../context.ts';
@@ -24,11 +25,6 @@ import { tellAuthor } from './post-reports.ts';
 
 const PAGE_SIZE = 20;
 const QueueKey = z.tuple([z.int32(), z.int(), z.string()]);
-const SUMMARIES = {
-  kept: 'Kept a reported post',
-  removed: 'Removed a reported post',
-  closed: 'Closed the reports of a deleted post',
-};
 
 export async function listReportedPosts(sql: Sql, moderator: Moderator, cursor?: string): Promise<Page<ReportedPost>> {
   const reported = selectPostRows(sql, moderator.id)
@@ -112,12 +108,11 @@ export async function reviewPost(
     await audit(ctx, tx, {
       actorId: moderator.id,
       action: `post.${outcome}`,
-      summary: SUMMARIES[outcome],
       userId: post.authorId,
       regionId: post.regionId,
     });
   } else if (outcome === (post.removed ? 'kept' : 'removed')) {
-    throw conflict('not_reported', 'This post has no open report. Another editor may have decided on it.');
+    throw conflict('not_reported', msg('This post has no open report. Another editor may have decided on it.'));
   }
   return loadPost(selectPostRows(tx.sql, moderator.id), id);
 }

@@ -1,4 +1,5 @@
 import { accountChanged, SUSPENSION_NOTE } from '../../../contract/account.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { forbidden } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -41,13 +42,11 @@ async function setSuspension(
     userId,
     reason ? { suspendedIn: by.regionId, suspensionReason: reason } : NOT_SUSPENDED,
   );
-  const [action, summary, body] = reason
-    ? ['user.suspended', 'Suspended a user', SUSPENSION_NOTE()]
-    : ['user.reinstated', 'Ended a suspension', 'Your suspension has ended.'];
+  const body = reason ? SUSPENSION_NOTE : msg('Your suspension has ended.');
   await ctx.realtime.publish(tx, [userId], accountChanged, toUser(user));
-  await notify(ctx, tx, [userId], { title: 'About your account', body, path: '/profile' });
+  await notify(ctx, tx, [userId], { title: msg('About your account'), body, path: '/profile' });
   await announceReports(ctx, tx, by.regionId);
-  await audit(ctx, tx, { ...by, action, summary, userId });
+  await audit(ctx, tx, { ...by, action: reason ? 'user.suspended' : 'user.reinstated', userId });
 }
 
 export async function suspend(
@@ -60,7 +59,7 @@ export async function suspend(
   const user = await lockUser(tx, id);
   const regionId = await findGrounds(tx.sql, moderator, id);
   if (!regionId) throw notFound('reported user');
-  if (!canBeSuspended(user)) throw forbidden('An editor or an administrator cannot be suspended.');
+  if (!canBeSuspended(user)) throw forbidden(msg('An editor or an administrator cannot be suspended.'));
   if (user.suspendedIn !== null) return;
   // The end of the shift returns their travellers to the queue.
   if (user.role === 'local_expert') await changeUser(ctx, tx, id, { available: false });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { type Page, toTimestamp } from '../../../contract/endpoint.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { conflict, invalid } from '../../../contract/problem.ts';
 import { isQuotedInReports, QUOTED_MESSAGES, type UserReport } from '../../../contract/safety.ts';
 import type { Context } from '../../context.ts';
@@ -25,8 +26,8 @@ type NewReport = Pick<UserReport, 'userId' | 'about' | 'reason' | 'quotes'> & { 
 /** A second report of the same kind replaces the first. */
 export async function reportUser(ctx: Context, tx: Transaction, reporter: UserRow, report: NewReport): Promise<void> {
   const { userId, regionId, about, reason } = report;
-  if (userId === reporter.id) throw invalid('id', 'You cannot report yourself.');
-  if (!regionId) throw conflict('no_region', 'Choose a region first.');
+  if (userId === reporter.id) throw invalid('id', msg('You cannot report yourself.'));
+  if (!regionId) throw conflict('no_region', msg('Choose a region first.'));
   await loadUser(tx.sql, userId);
   const createdAt = ctx.clock.now();
   await spendQuota(tx, REPORTS, reporter.id, createdAt);
@@ -41,7 +42,7 @@ export async function reportUser(ctx: Context, tx: Transaction, reporter: UserRo
     ctx,
     tx,
     regionId,
-    about === 'chat' ? 'Someone has reported a chat.' : 'Someone has reported a user.',
+    about === 'chat' ? msg('Someone has reported a chat.') : msg('Someone has reported a user.'),
   );
 }
 
@@ -54,7 +55,7 @@ export async function reportChat(
 ): Promise<void> {
   const { travellerId, expertId, category, regionId } = await loadOwnConversation(tx.sql, reporter, id);
   const userId = reporter.id === travellerId ? expertId : travellerId;
-  if (!userId || userId === DELETED_USER.id) throw conflict('nobody_there', 'Nobody else is in this chat.');
+  if (!userId || userId === DELETED_USER.id) throw conflict('nobody_there', msg('Nobody else is in this chat.'));
   const latest = tx.sql
     .selectFrom('messages')
     .select('body')
@@ -109,7 +110,6 @@ export async function dismissUserReport(
   await audit(ctx, tx, {
     actorId: moderator.id,
     action: 'report.closed',
-    summary: 'Closed a report of a user',
     ...report,
   });
 }

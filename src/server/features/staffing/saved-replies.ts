@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { conflict } from '../../../contract/problem.ts';
 import { MAX_SAVED_REPLIES, type SavedReply, staffingApi } from '../../../contract/staffing.ts';
 import type { Sql } from '../../db/db.ts';
@@ -29,7 +30,7 @@ export const savedReplyRoutes: Route[] = [
         .onConflict((clash) => clash.columns(['userId', 'id']).doUpdateSet(body))
         .execute();
       if ((await listSavedReplies(tx.sql, user.id)).length > MAX_SAVED_REPLIES) {
-        throw conflict('too_many', `You can keep ${MAX_SAVED_REPLIES} replies. Remove one first.`);
+        throw conflict('too_many', msg('You can keep {max} replies. Remove one first.', { max: MAX_SAVED_REPLIES }));
       }
       return { ...params, ...body };
     }),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { UNREAD_LIMIT_MS } from '../../../contract/chat.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { HOUR_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
@@ -75,7 +76,7 @@ export const lapseShift = defineJob({
       const endsAt = Math.max(planned, (await lastWroteAt(tx.sql, userId)) + UNREAD_LIMIT_MS);
       if (endsAt > ctx.clock.now()) return setShiftEnd(ctx, tx, userId, endsAt);
       await changeUser(ctx, tx, userId, { available: false });
-      const body = 'Switch on “Available” to start another.';
-      await notify(ctx, tx, [userId], { title: 'Your shift has ended', body, path: '/staff' });
+      const body = msg('Switch on “Available” to start another. [a shift]');
+      await notify(ctx, tx, [userId], { title: msg('Your shift has ended'), body, path: '/staff' });
     }),
 });

@@ -36,8 +36,7 @@ export const tips: Feature = {
           .where('regionId', '=', user.dutyRegionId)
           .returning(['regionId', 'authorId'])
           .executeTakeFirstOrThrow(() => notFound('tip'));
-        const summary = body.decision === 'approved' ? 'Approved a tip' : 'Declined a tip';
-        await audit(ctx, tx, { actorId: user.id, action: `tip.${body.decision}`, summary, userId: authorId, regionId });
+        await audit(ctx, tx, { actorId: user.id, action: `tip.${body.decision}`, userId: authorId, regionId });
         return loadTip(tx.sql, params.id);
       }),
     ),

@@ -37,7 +37,7 @@ function refuseTravellersWords(tip: TipText, travellerName: string, cityName: st
         400,
         'travellers_words',
         field,
-        `Leave out “${found}”. A tip may not quote or name the traveller.`,
+        msg('Leave out “{found}”. A tip may not quote or name the traveller.', { found }),
       );
   }
 }
@@ -53,7 +53,7 @@ export async function offerTip({ db, clock }: Context, expert: UserRow, id: stri
   const reply = messages.find((message) => message.id === messageId);
   if (!reply) throw notFound('message');
   if (category !== 'local' || reply.senderId !== expert.id || travellerId === expert.id || reply.kind !== 'text')
-    throw forbidden('Only your own written reply in a local-advice chat can become a tip.');
+    throw forbidden(msg('Only your own written reply in a local-advice chat can become a tip.'));
   const written = messages.flatMap((message) => (message.senderId === travellerId ? message.body : []));
   refuseTravellersWords(offer, travellerName ?? '', (await loadRegion(db.sql, regionId)).name, written);
 
@@ -70,7 +70,7 @@ export async function offerTip({ db, clock }: Context, expert: UserRow, id: stri
       .selectFrom('tips')
       .select('id')
       .where((tip) => tip.and(row))
-      .executeTakeFirstOrThrow(() => conflict('id_reused', 'A different tip already has this id.'));
+      .executeTakeFirstOrThrow(() => conflict('id_reused', msg('A different tip already has this id.')));
     return loadTip(tx.sql, id);
   });
 }

@@ -2,6 +2,7 @@ import { subtle } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { chunk, sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
+import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabouts/drafts.ts';
 import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
@@ -26,7 +27,12 @@ async function readFiles(ctx: Context, draft: Draft): Promise<{ files: WalkFile[
     const bytes = await readMedia(ctx, url, STOP_PICTURE_PX);
     contents.set(url, bytes);
     if (sumBy(recordings(), ({ length }) => length) > MAX_WALK_AUDIO_MIN * 60 * AUDIO_BYTES_PER_SEC)
-      throw invalid('stops', `A walkabout holds at most ${MAX_WALK_AUDIO_MIN / 60} hours of audio.`);
+      throw invalid(
+        'stops',
+        msg('A walkabout holds at most {hours, plural, one {# hour} other {# hours}} of audio.', {
+          hours: MAX_WALK_AUDIO_MIN / 60,
+        }),
+      );
     return { url, sizeBytes: bytes.length, sha256: Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex') };
   }
   const files: WalkFile[] = [];
@@ -51,7 +57,7 @@ export async function assemble(
   draft: Draft,
 ): Promise<{ walkabout: Walkabout; recordings: Buffer[] }> {
   const [first] = draft.stops;
-  if (!first) throw invalid('stops', 'Add a stop first.');
+  if (!first) throw invalid('stops', msg('Add a stop first.'));
   const [{ files, recordings }, way] = await Promise.all([
     readFiles(ctx, draft),
     draft.line ? routeAlong(draft.line) : routeThrough(ctx, known.regionId, draft.stops),

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { AUDIO_TYPE } from '../../../contract/audio.ts';
-import { conflict, invalid, type Problem } from '../../../contract/problem.ts';
+import { msg } from '../../../contract/language/words.ts';
+import { conflict, type Problem } from '../../../contract/problem.ts';
 import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
@@ -11,7 +12,7 @@ import { notFound } from '../../not-found.ts';
 import { attachMedia, storeFile } from '../media/index.ts';
 import { assemble, joinRecordings, publishedColumns } from './assemble.ts';
 import { attachFiles, DRAFT_FILES, publishedOf, removeFiles, retireTrack, sortFiles } from './files.ts';
-import { dutyRegionOf, refuseOutside } from './routes.ts';
+import { dutyRegionOf, refuseIf, refuseOutside } from './routes.ts';
 
 export function findEditable(sql: Sql, user: UserRow, id: string): Promise<WalkaboutRow | undefined> {
   return sql
@@ -36,7 +37,7 @@ export function toSavedDraft(row: Pick<WalkaboutRow, 'id' | 'revision' | 'publis
 }
 
 function editedElsewhere(): Problem {
-  return conflict('edited_elsewhere', 'Someone else has saved this walkabout since you opened it.');
+  return conflict('edited_elsewhere', msg('Someone else has saved this walkabout since you opened it.'));
 }
 
 export async function saveDraft(
@@ -88,8 +89,7 @@ const audioOf = ({ stops }: Walkabout): (string | null)[] => stops.map(({ audioU
 export async function publish(ctx: Context, user: UserRow, id: string, revision: number): Promise<SavedDraft> {
   const before = await loadEditable(ctx.db.sql, user, id);
   if (before.revision !== revision) throw editedElsewhere();
-  const missing = whatIsMissing(JSON.parse(before.draft));
-  if (missing) throw invalid('stops', missing);
+  refuseIf('stops', () => whatIsMissing(JSON.parse(before.draft)));
   if (before.publishedRevision === revision) return toSavedDraft(before);
 
   const { walkabout, recordings } = await assembleDraft(ctx, before);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg, type Values, type Words } from '../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import { type Draft, nameOfStop } from '../../../contract/walkabouts/drafts.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
@@ -48,22 +49,27 @@ export const removeFormerTracks = defineJob({
 export async function attachFiles(tx: Transaction, userId: string, id: string, { stops }: Draft): Promise<void> {
   await moveMedia(tx, { kind: PUBLIC_FILES, id }, DRAFT_FILES);
   for (const [index, stop] of stops.entries()) {
-    const attach = (url: string, name: string, type: 'audio' | 'image', whenGone: string): Promise<unknown> => {
+    const attach = (url: string, name: string, type: 'audio' | 'image', whenGone: Words): Promise<unknown> => {
       const field = `stops.${index}.${name}`;
       return attachMedia(tx, { url, field, type }, userId, { kind: DRAFT_FILES, id }).catch((error: unknown) => {
         throw error instanceof Problem ? invalid(field, whenGone) : error;
       });
     };
-    const which = nameOfStop(stop, index);
+    const which = (): Values => ({ stop: nameOfStop(stop, index) });
     if (stop.audio)
       await attach(
         stop.audio.url,
         'audio',
         'audio',
-        `${which} has audio that was not found. Record or upload it again.`,
+        msg('{stop} has audio that was not found. Record or upload it again.', which),
       );
     if (stop.imageUrl)
-      await attach(stop.imageUrl, 'imageUrl', 'image', `${which} has a picture that was not found. Add it again.`);
+      await attach(
+        stop.imageUrl,
+        'imageUrl',
+        'image',
+        msg('{stop} has a picture that was not found. Add it again.', which),
+      );
   }
 }
 

@@ -1,3 +1,4 @@
+import { msg } from '../../../contract/language/words.ts';
 import { forbidden } from '../../../contract/problem.ts';
 import { draftsApi, type ImportedDraft } from '../../../contract/walkabouts/drafts.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
@@ -90,7 +91,7 @@ export const walkabouts: Feature = {
     }),
 
     route(draftsApi.readTrack, async ({ db }, { user, params, file, language }) => {
-      if (params.id !== user.dutyRegionId) throw forbidden('You can edit only your duty region.');
+      if (params.id !== user.dutyRegionId) throw forbidden(msg('You can edit only your duty region.'));
       const input = { bytes: await file.read(), region: await dutyRegionOf(db.sql, user) };
       return runInSubprocess<typeof input, ImportedDraft>(new URL('./track-file', import.meta.url), input, {
         language,

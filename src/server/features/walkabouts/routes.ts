@@ -1,4 +1,5 @@
 import type { Position } from '../../../contract/geo.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { forbidden, invalid } from '../../../contract/problem.ts';
 import type { Region } from '../../../contract/regions.ts';
 import { nameOfStop, routeAlong, whyOutside } from '../../../contract/walkabouts/drafts.ts';
@@ -10,8 +11,13 @@ import { walkThrough } from '../map/index.ts';
 import { loadRegion } from '../regions/index.ts';
 
 export async function dutyRegionOf(sql: Sql, { dutyRegionId }: UserRow): Promise<Region> {
-  if (!dutyRegionId) throw forbidden('You have no duty region yet. Ask an administrator to set one.');
+  if (!dutyRegionId) throw forbidden(msg('You have no duty region yet. Ask an administrator to set one.'));
   return loadRegion(sql, dutyRegionId);
+}
+
+/** `why` is asked again in the caller's language. */
+export function refuseIf(field: string, why: () => string | undefined): void {
+  if (why()) throw invalid(field, () => why() ?? '');
 }
 
 export function refuseOutside(
@@ -19,12 +25,10 @@ export function refuseOutside(
   { stops, line }: { stops: (Position & { title: string })[]; line: Coordinates | null },
 ): void {
   for (const [index, stop] of stops.entries()) {
-    const reason = whyOutside(region, nameOfStop(stop, index), stop);
-    if (reason) throw invalid(`stops.${index}`, reason);
+    refuseIf(`stops.${index}`, () => whyOutside(region, nameOfStop(stop, index), stop));
   }
   for (const point of toPositions(line ?? [])) {
-    const reason = whyOutside(region, 'Part of the track', point);
-    if (reason) throw invalid('line', reason);
+    refuseIf('line', () => whyOutside(region, t('Part of the track'), point));
   }
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type AppOptions, type Credential, cert, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import * as z from 'zod';
+import { msg } from '../../../contract/language/words.ts';
 import { fieldProblem, Problem } from '../../../contract/problem.ts';
 import { type FirebaseSettings, firebaseUrl } from '../../../contract/system/providers.ts';
 import type { Clock } from '../../clock.ts';
@@ -40,10 +41,16 @@ function unlessMissing(error: SdkError): undefined {
 
 function explain(error: SdkError): never {
   if (error.code === 'auth/email-already-exists') {
-    const advice = 'If its owner cannot sign in here with it, delete it in the Firebase console and try again.';
-    throw fieldProblem(409, 'email_taken', 'email', `Firebase has an account with this address. ${advice}`);
+    throw fieldProblem(
+      409,
+      'email_taken',
+      'email',
+      msg(
+        'Firebase has an account with this address. If its owner cannot sign in here with it, delete it in the Firebase console and try again.',
+      ),
+    );
   }
-  throw new Problem(503, 'firebase_failed', `Firebase did not do it: ${reasonOf(error)}`);
+  throw new Problem(503, 'firebase_failed', msg('Firebase did not do it: {reason}', { reason: reasonOf(error) }));
 }
 
 export function createFirebaseIdentity(

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 import { delay } from 'es-toolkit';
+import { msg } from '../../../contract/language/words.ts';
 import { Problem } from '../../../contract/problem.ts';
 import { SECOND_MS } from '../../clock.ts';
 import { withDeadline, withoutStalls } from '../../deadline.ts';
@@ -28,7 +29,7 @@ interface Call {
 
 /** Callers are told only to try again. The cause is for `doctor` and the commands. */
 function unavailable(error: unknown): Problem {
-  const problem = new Problem(503, 'store_unavailable', 'Files cannot be reached just now. Please try again.');
+  const problem = new Problem(503, 'store_unavailable', msg('Files cannot be reached just now. Please try again.'));
   return Object.assign(problem, { cause: (error as Error).cause ?? error });
 }
 

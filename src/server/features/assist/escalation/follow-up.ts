@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ESCALATION_LISTED_MS } from '../../../../contract/assist/escalation.ts';
 import type { Conversation } from '../../../../contract/chat.ts';
+import { msg, type Words } from '../../../../contract/language/words.ts';
 import { conflict } from '../../../../contract/problem.ts';
 import type { Context } from '../../../context.ts';
 import type { Transaction } from '../../../db/db.ts';
@@ -21,7 +22,7 @@ export async function callForFollowUp(
   ctx: Context,
   tx: Transaction,
   { id, regionId }: Pick<ConversationRow, 'id' | 'regionId'>,
-  title: string,
+  title: Words,
 ): Promise<void> {
   await alertOperators(ctx, tx, { regionId, title, tag: id });
   await ctx.jobs.add(tx, watchEscalation, id, { key: id, runAt: ctx.clock.now() + REMIND_EVERY_MS });
@@ -36,7 +37,7 @@ export const watchEscalation = defineJob({
       const escalation = await findEscalation(tx.sql, id);
       if (!escalation || escalation.operatorId) return;
       if (ctx.clock.now() - escalation.escalatedAt >= ESCALATION_LISTED_MS) return;
-      await callForFollowUp(ctx, tx, await lockConversation(tx, id), 'Nobody is following up an escalation');
+      await callForFollowUp(ctx, tx, await lockConversation(tx, id), msg('Nobody is following up an escalation'));
     }),
 });
 
@@ -66,12 +67,19 @@ export async function followUp(
   const { chat, followerId } = await lockListed(ctx, tx, operatorId, id);
   const { travellerId, regionId } = chat;
   if (followerId === operatorId) return;
-  if (followerId && !isTakingOver) throw conflict('taken', 'Someone else is following this up.');
+  if (followerId && !isTakingOver) throw conflict('taken', msg('Someone else is following this up.'));
   await changeEscalation(ctx, tx, chat, { operatorId });
-  const summary = followerId ? 'Took over the follow-up of an escalation' : 'Followed up an escalation';
-  await audit(ctx, tx, { actorId: operatorId, action: 'chat.escalation_followed', summary, regionId });
+  await audit(ctx, tx, {
+    actorId: operatorId,
+    action: 'chat.escalation_followed',
+    facts: { isTakenOver: followerId !== null },
+    regionId,
+  });
   if (!followerId) return;
-  const news = { title: 'A colleague has taken over an escalation', body: 'It is no longer yours.' };
+  const news = {
+    title: msg('A colleague has taken over an escalation'),
+    body: msg('It is no longer yours. [an escalation]'),
+  };
   await notify(ctx, tx, [followerId], { ...news, path: '/staff', tag: id });
   const open = await lockRoadsideChat(tx, travellerId);
   if (open?.expertId === followerId && !(await goesWithRequest(tx.sql, open))) {
@@ -91,7 +99,7 @@ export async function reachTraveller(
   const { travellerId, regionId } = chat;
   const otherId = (await lockRoadsideChat(tx, travellerId))?.expertId;
   if (otherId && otherId !== operatorId)
-    throw conflict('taken', 'A colleague is already in a chat with this traveller.');
+    throw conflict('taken', msg('A colleague is already in a chat with this traveller.'));
   return assignRoadsideChat(ctx, tx, { travellerId, operatorId, regionId });
 }
 
@@ -114,6 +122,6 @@ export async function releaseEscalations(ctx: Context, tx: Transaction, operator
   await tx.sql.updateTable('escalations').set({ operatorId: null }).where('operatorId', '=', operatorId).execute();
   for (const chat of chats) {
     await announce(ctx, tx, chat);
-    await callForFollowUp(ctx, tx, chat, 'An escalation needs a new operator');
+    await callForFollowUp(ctx, tx, chat, msg('An escalation needs a new operator'));
   }
 }

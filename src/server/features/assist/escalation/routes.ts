@@ -5,6 +5,7 @@ import {
   escalationApi,
 } from '../../../../contract/assist/escalation.ts';
 import { toTimestamp } from '../../../../contract/endpoint.ts';
+import { msg } from '../../../../contract/language/words.ts';
 import { forbidden } from '../../../../contract/problem.ts';
 import { DAY_MS } from '../../../clock.ts';
 import type { Context } from '../../../context.ts';
@@ -39,15 +40,15 @@ async function escalate(ctx: Context, tx: Transaction, chat: ConversationRow): P
   await announce(ctx, tx, chat);
   await ctx.realtime.publish(tx, [travellerId], callAdvised, { conversationId: id });
   await notify(ctx, tx, [travellerId], {
-    title: 'Call emergency services now',
-    body: 'Open this for the number.',
+    title: msg('Call emergency services now'),
+    body: msg('Open this for the number. [tap the notification to see the emergency number]'),
     path: `/chat/${id}`,
     tag: `escalation ${id}`,
     urgent: true,
     emergency: true,
   });
-  await callForFollowUp(ctx, tx, chat, 'A chat was escalated');
-  await audit(ctx, tx, { actorId: expertId, action: 'chat.escalated', summary: 'Escalated a medical chat', regionId });
+  await callForFollowUp(ctx, tx, chat, msg('A chat was escalated'));
+  await audit(ctx, tx, { actorId: expertId, action: 'chat.escalated', regionId });
 }
 
 async function readEscalation(sql: Sql, reader: UserRow, id: string): Promise<Escalation | undefined> {
@@ -57,7 +58,7 @@ async function readEscalation(sql: Sql, reader: UserRow, id: string): Promise<Es
 
 async function lockOwnEscalatedChat(tx: Transaction, traveller: UserRow, id: string): Promise<ConversationRow> {
   const chat = await lockOwnConversation(tx, traveller, id);
-  if (chat.travellerId !== traveller.id) throw forbidden('Only the traveller can say this.');
+  if (chat.travellerId !== traveller.id) throw forbidden(msg('Only the traveller can say this.'));
   if (!(await findEscalation(tx.sql, id))) throw notFound('escalation');
   return chat;
 }

@@ -4,6 +4,7 @@ import type { FileHandle } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { inflate } from 'node:zlib';
 import Pbf from 'pbf';
+import { msg } from '../../../../contract/language/words.ts';
 import type { Bounds } from '../../../../contract/map.ts';
 import { invalid } from '../../../../contract/problem.ts';
 import type { OsmHeader, OsmItem, Tags } from './items.ts';
@@ -35,7 +36,7 @@ function readHeader(bytes: Uint8Array): OsmHeader {
     },
     4(pbf) {
       if (pbf.readString() === 'HistoricalInformation')
-        throw invalid('osm', 'That is a history file. Use a plain extract.');
+        throw invalid('osm', msg('That is a history file. Use a plain extract.'));
     },
     32: (pbf) => (header.madeAt = pbf.readVarint() * 1000),
   });
@@ -141,7 +142,7 @@ export async function* readPbf(file: FileHandle, sizeBytes: number): AsyncGenera
     if (!bytes)
       throw invalid(
         'osm',
-        'The file is not compressed with zlib, as extracts usually are. Convert it with “osmium cat”.',
+        msg('The file is not compressed with zlib, as extracts usually are. Convert it with “osmium cat”.'),
       );
     yield [blob.type === 'OSMHeader' ? [readHeader(bytes)] : blob.type === 'OSMData' ? readBlock(bytes) : [], position];
   }

@@ -1,5 +1,6 @@
 import type { FileHandle } from 'node:fs/promises';
 import { SaxesParser } from 'saxes';
+import { msg } from '../../../../contract/language/words.ts';
 import type { Bounds } from '../../../../contract/map.ts';
 import { invalid, type Problem } from '../../../../contract/problem.ts';
 import type { OsmItem, OsmNode, OsmRelation, OsmWay } from './items.ts';
@@ -7,7 +8,7 @@ import type { OsmItem, OsmNode, OsmRelation, OsmWay } from './items.ts';
 export function notOsm(): Problem {
   return invalid(
     'osm',
-    'That is not OpenStreetMap data. Use a .osm.pbf or .osm file, and unpack it first if it is an archive.',
+    msg('That is not OpenStreetMap data. Use a .osm.pbf or .osm file, and unpack it first if it is an archive.'),
   );
 }
 
@@ -50,7 +51,9 @@ export async function* readXml(file: FileHandle): AsyncGenerator<[OsmItem[], num
     if (name === 'remark' && text.includes('runtime error'))
       throw invalid(
         'osm',
-        `Overpass could not finish (${text.trim().slice(0, 200)}). Try a smaller radius, or a file.`,
+        msg('Overpass could not finish ({reason}). Try a smaller radius, or a file.', {
+          reason: text.trim().slice(0, 200),
+        }),
       );
     if (name !== current?.type) return;
     batch.push(current);
