@@ -107,7 +107,7 @@ test('a file in an older encoding is never misread: it asks for the encoding', a
 test('a file that is read in many pieces loses no letter, line end or row number between them', async () => {
   const rows = Array.from({ length: 9000 }, (_, index) => `"${'ü'.repeat(index % 7)}\r\n${index}",food,41.1,-8.6`);
   const { rows: read } = await readListingFile(Buffer.from(['name,category,lat,lon', ...rows].join('\r\n')));
-  expect(read.map(({ where, cells }) => where + cells.name)).toEqual(
+  expect(read.map(({ where, cells }) => `Row ${where.number}${cells.name}`)).toEqual(
     rows.map((_, index) => `Row ${index + 2}${'ü'.repeat(index % 7)}\n${index}`),
   );
 });

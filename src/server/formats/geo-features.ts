@@ -1,4 +1,5 @@
 import { Position } from '../../contract/geo.ts';
+import { t } from '../../contract/language/words.ts';
 import { withoutHtml } from './html.ts';
 import { tooMany } from './limits.ts';
 import type { XmlElement } from './xml.ts';
@@ -65,7 +66,11 @@ export function collectInto(file: GeoFile): Collector {
       const [latDeg, lonDeg] = [lat, lon].map((text) => (text.trim() === '' ? Number.NaN : Number(text)));
       const { data } = Position.safeParse({ lat: latDeg, lon: lonDeg });
       if (data) draft.shapes.at(-1)?.positions.push(data);
-      else draft.fault ??= `Latitude “${lat.slice(0, 30)}” and longitude “${lon.slice(0, 30)}” are not a position.`;
+      else
+        draft.fault ??= t('Latitude “{lat}” and longitude “{lon}” are not a position.', {
+          lat: lat.slice(0, 30),
+          lon: lon.slice(0, 30),
+        });
     },
     finish({ feature, shapes, stops, fault }) {
       const drawn = fault ? [] : shapes.filter(({ positions }) => positions.length > 0);
@@ -80,7 +85,7 @@ export function collectInto(file: GeoFile): Collector {
       if (area && !drawn.some(({ kind }) => kind === 'point'))
         file.areas.push({ ...feature, positions: area.positions });
       if (file.points.length + file.lines.length + file.areas.length + file.faults.length > MAX_FEATURES) {
-        throw tooMany(MAX_FEATURES, 'points and lines');
+        throw tooMany(MAX_FEATURES, 'shapes');
       }
     },
   };

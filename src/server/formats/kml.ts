@@ -1,3 +1,4 @@
+import { t } from '../../contract/language/words.ts';
 import { addDetail, type Collector, type Draft, startDraft } from './geo-features.ts';
 import type { XmlElement, XmlVisitor } from './xml.ts';
 
@@ -18,7 +19,8 @@ export function readKml({ addPosition, finish }: Collector): XmlVisitor {
     const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
     for (const [tuple] of tuples.matchAll(/\S+/g)) {
       const [lon, lat, , extra] = tuple.split(',', 4);
-      if (extra !== undefined) to.fault ??= `“${tuple.slice(0, 60)}” is not a position. Use decimal points.`;
+      if (extra !== undefined)
+        to.fault ??= t('“{text}” is not a position. Use decimal points.', { text: tuple.slice(0, 60) });
       addPosition(to, lat, lon);
     }
   }
@@ -34,7 +36,7 @@ export function readKml({ addPosition, finish }: Collector): XmlVisitor {
       if (!draft) return;
       if (name === 'Placemark') {
         const isDrawn = draft.shapes.some(({ positions }) => positions.length > 0);
-        if (!isDrawn) draft.fault ??= 'It has no point, line or area.';
+        if (!isDrawn) draft.fault ??= t('It has no point, line or area.');
         finish(draft);
         draft = undefined;
       } else if (name === 'coordinates') addCoordinates(draft, element);

@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { t } from '../../contract/language/words.ts';
 import { badFile } from './bad-file.ts';
 import type { Bytes } from './decode.ts';
 import { refuseOverLimits } from './limits.ts';
@@ -111,9 +112,10 @@ export async function readWorkbook(zip: Zip, maxRows: number): Promise<Sheet[]> 
   function count(cells: string[]): void {
     cellCount += cells.length;
     characterCount += cells.reduce((sum, cell) => sum + cell.length, 0);
-    if (cellCount > MAX_CELLS) throw badFile(`The workbook holds more than ${MAX_CELLS / 1e6} million cells.`);
+    if (cellCount > MAX_CELLS)
+      throw badFile(t('The workbook holds more than {millions} million cells.', { millions: MAX_CELLS / 1e6 }));
     if (characterCount > MAX_CHARACTERS)
-      throw badFile(`The workbook holds more than ${MAX_CHARACTERS / 1e6} MB of text.`);
+      throw badFile(t('The workbook holds more than {megabytes} MB of text.', { megabytes: MAX_CHARACTERS / 1e6 }));
   }
   const sheets: Sheet[] = [];
   for (const [part, name] of names) sheets.push({ name, rows: await readRows(zip.read(part), shared, count) });

@@ -1,4 +1,5 @@
 import { SaxesParser } from 'saxes';
+import { t } from '../../contract/language/words.ts';
 import { badFile } from './bad-file.ts';
 
 import { type Bytes, decodePieces } from './decode.ts';
@@ -32,16 +33,24 @@ export async function walkXml(bytes: Bytes, visitor: XmlVisitor): Promise<void> 
     if (!current) return;
     current.text += piece;
     if (current.text.length > MAX_TEXT_LENGTH && /\S/.test(piece)) {
-      throw badFile(`The element at line ${current.line} holds more than ${MAX_TEXT_LENGTH / 1e6} MB of text.`);
+      throw badFile(
+        t('The element at line {line} holds more than {megabytes} MB of text.', {
+          line: current.line,
+          megabytes: MAX_TEXT_LENGTH / 1e6,
+        }),
+      );
     }
   };
   parser.on('text', addText);
   parser.on('cdata', addText);
   parser.on('doctype', (doctype) => {
-    if (doctype.includes('<!ENTITY')) throw badFile('The file declares XML entities, which are not allowed.');
+    if (doctype.includes('<!ENTITY')) throw badFile(t('The file declares XML entities, which are not allowed.'));
   });
   parser.on('opentag', ({ name, attributes }) => {
-    if (++depth > MAX_DEPTH) throw badFile(`The file nests its XML more than ${MAX_DEPTH} levels deep.`);
+    if (++depth > MAX_DEPTH)
+      throw badFile(
+        t('The file nests its XML more than {most, plural, one {# level} other {# levels}} deep.', { most: MAX_DEPTH }),
+      );
     const line = parser.line + skippedLines;
     current = { name: name.slice(name.indexOf(':') + 1), attributes, text: '', line, parent: current };
     visitor.open?.(current);
@@ -53,7 +62,7 @@ export async function walkXml(bytes: Bytes, visitor: XmlVisitor): Promise<void> 
   });
   parser.on('error', ({ message }) => {
     const cause = message.replace(/^\d+:\d+: /, '').slice(0, 200);
-    throw badFile(`The file is not valid XML at line ${parser.line + skippedLines}: ${cause}`);
+    throw badFile(t('The file is not valid XML at line {line}: {cause}', { line: parser.line + skippedLines, cause }));
   });
   for await (const piece of decodePieces(bytes)) {
     // Blank lines before the declaration are not valid XML, but editors and templates leave them.

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { type Entry, fromBufferPromise } from 'yauzl';
+import { t } from '../../contract/language/words.ts';
 import { Problem } from '../../contract/problem.ts';
 import { badFile } from './bad-file.ts';
 
@@ -19,12 +20,12 @@ export function isZip(bytes: Buffer): boolean {
 }
 
 function refuseDamaged(error: unknown): never {
-  throw error instanceof Problem ? error : badFile('The file is damaged or cut short. Save it again.');
+  throw error instanceof Problem ? error : badFile(t('The file is damaged or cut short. Save it again.'));
 }
 
 async function open(bytes: Buffer): Promise<Zip> {
   const zip = await fromBufferPromise(bytes);
-  if (zip.entryCount > MAX_ENTRIES) throw badFile(`The file holds more than ${MAX_ENTRIES} parts.`);
+  if (zip.entryCount > MAX_ENTRIES) throw badFile(t('The file holds more than {most} parts.', { most: MAX_ENTRIES }));
   const entries = new Map<string, Entry>();
   for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
   const allowedBytes = Math.min(MAX_UNPACKED_BYTES, Math.max(ANY_RATIO_BELOW_BYTES, bytes.length * MAX_RATIO));
@@ -34,11 +35,15 @@ async function open(bytes: Buffer): Promise<Zip> {
     names: [...entries.keys()],
     async *read(name) {
       const entry = entries.get(name);
-      if (!entry) throw badFile(`The file lacks its part ${name}. Save it again.`);
+      if (!entry) throw badFile(t('The file lacks its part {name}. Save it again.', { name }));
       // yauzl stops a part that outgrows its stated size, so that size can be trusted.
       unpacked.add(entry);
       if (sumBy([...unpacked], ({ uncompressedSize }) => uncompressedSize) > allowedBytes) {
-        throw badFile(`The file unpacks to more than ${Math.floor(allowedBytes / 1e6)} MB, the limit for its size.`);
+        throw badFile(
+          t('The file unpacks to more than {megabytes} MB, the limit for its size.', {
+            megabytes: Math.floor(allowedBytes / 1e6),
+          }),
+        );
       }
       try {
         yield* await zip.openReadStreamPromise(entry);

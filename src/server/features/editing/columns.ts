@@ -1,6 +1,8 @@
 import { fold } from '../../../contract/values/text.ts';
+import type { Where } from './where.ts';
 
 /** Each column's usual names, best first. `group` and `location` are hints that may hold anything. */
+// untranslated: the headings that files use, whatever the editor's language
 const COLUMN_NAMES = {
   id: 'id, listing id, place id, poi id, external id',
   version: 'version',
@@ -39,7 +41,7 @@ export type Cells = Partial<Record<Column, string>>;
 
 /** One place as its file gives it, whatever the format. */
 export interface FileRow {
-  where: string;
+  where: Where;
   cells: Cells;
   /** Why it cannot be used, where the format's reader can already tell. */
   fault?: string;

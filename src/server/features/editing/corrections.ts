@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { distanceM, formatDistance, formatPosition } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { isWithinReach, type Region } from '../../../contract/regions.ts';
 import { quote } from '../../../contract/values/text.ts';
 import { groupInMap } from './group.ts';
@@ -73,9 +74,16 @@ export function matchCorrections(
       const isLikely = isAlike || isOfThisSheet(entry, listing) || haveSame('phone', place, was);
       if (wasFlagged && isLikely) match(entry, listing);
       else if (wasFlagged || haveSame('address', place, was) || (pairs.length === 1 && isLikely)) {
-        match(entry, listing, `It is taken for the listing of this name that was imported ${gap} away.`);
+        match(
+          entry,
+          listing,
+          t('It is taken for the listing of this name that was imported {distance} away.', { distance: gap }),
+        );
       } else if (pairs.length === 1 && !listing.removedBy) {
-        entry.doubt = `A listing of this name was imported ${gap} away. If they are one place, delete that one.`;
+        entry.doubt = t(
+          'A listing of this name was imported {distance} away. If they are one place, delete that one.',
+          { distance: gap },
+        );
       }
     }
   });
@@ -84,6 +92,6 @@ export function matchCorrections(
     // A new tenant may take the place of one that an editor deleted.
     if (!pair || others.length > 0 || pair.listing.removedBy || !isOfThisSheet(pair.entry, pair.listing)) return;
     const name = quote(pair.listing.name || pair.listing.type);
-    match(pair.entry, pair.listing, `It is taken for ${name}, which was imported at this very position.`);
+    match(pair.entry, pair.listing, t('It is taken for {name}, which was imported at this very position.', { name }));
   });
 }

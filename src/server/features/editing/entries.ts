@@ -1,3 +1,4 @@
+import { t } from '../../../contract/language/words.ts';
 import { BadRow } from './bad-row.ts';
 import type { FileRow } from './columns.ts';
 import { groupInMap } from './group.ts';
@@ -6,6 +7,7 @@ import type { Entry } from './matching.ts';
 import { importedId, isPlace } from './places.ts';
 import type { Target } from './plan.ts';
 import { isExportedRow, readFields, visibleText } from './row-fields.ts';
+import { describeRepeat } from './where.ts';
 
 const MAX_ID_LENGTH = 200;
 
@@ -30,8 +32,8 @@ export function readEntries(
   const entries = rows.flatMap((row) => {
     try {
       const entry = readEntry(row, target, byId);
-      const earlier = firsts.get(entry.newId)?.where.replace(/^(?:Row|Line|Feature) /, (word) => word.toLowerCase());
-      if (earlier) throw new BadRow(`It repeats ${earlier}.`);
+      const earlier = firsts.get(entry.newId);
+      if (earlier) throw new BadRow(describeRepeat(earlier.where));
       if (entry.newId) firsts.set(entry.newId, row);
       return entry;
     } catch (error) {
@@ -43,6 +45,6 @@ export function readEntries(
 
   const sharing = [...groupInMap(entries, ({ ownId }) => ownId).values()].filter(({ length }) => length > 1).flat();
   for (const entry of sharing) entry.ownId = '';
-  const note = `Rows that share an id, and so are matched by name and position: ${sharing.length}.`;
+  const note = t('Rows that share an id, and so are matched by name and position: {count}.', { count: sharing.length });
   return { entries, faults, notes: sharing.length > 0 ? [note] : [] };
 }

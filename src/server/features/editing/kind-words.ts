@@ -1,3 +1,4 @@
+// untranslated file: the words that files use, whatever the editor's language
 import type { ListingCategory } from '../../../contract/explore.ts';
 
 /**

@@ -1,4 +1,5 @@
 import { distanceM } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { quote } from '../../../contract/values/text.ts';
 import { groupInMap } from './group.ts';
 import { type Known, placeInSheet } from './known.ts';
@@ -35,7 +36,11 @@ export function matchOwnIds({ entries, listings, isFree, match }: Matching): voi
     for (const pair of ofSheet) {
       const { entry, listing } = pair;
       if (!isOpen(pair) || !(isSameSheet || (ofSheet.length === 1 && !ROW_NUMBER.test(entry.ownId)))) continue;
-      match(entry, listing, `It has the id of ${quote(listing.name || listing.type)}, and so updates that listing.`);
+      match(
+        entry,
+        listing,
+        t('It has the id of {name}, and so updates that listing.', { name: quote(listing.name || listing.type) }),
+      );
     }
   }
 }

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import type { RowRemark } from '../../../contract/editing.ts';
 import type { ListingCategory, ListingFields } from '../../../contract/explore.ts';
 import { distanceM, formatDistance } from '../../../contract/geo.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { BadRow, HeldBack } from './bad-row.ts';
 import type { FileRow } from './columns.ts';
@@ -12,8 +13,9 @@ import { type Entry, matchEntries } from './matching.ts';
 import { digestOf } from './places.ts';
 import { visibleText } from './row-fields.ts';
 import { impliedKind } from './row-kind.ts';
+import { describeWhere } from './where.ts';
 
-const NO_CATEGORY = 'Nothing tells its category, so it is listed under Sights. Give it one and import again.';
+const NO_CATEGORY = msg('Nothing tells its category, so it is listed under Sights. Give it one and import again.');
 
 export interface Target extends Omit<Importing, 'sheet'> {
   /** Deleted ones included. */
@@ -45,16 +47,27 @@ export interface Plan {
 }
 
 export function remarkOn({ where, cells }: FileRow, reason: string): RowRemark {
-  return { where, name: visibleText((cells.name ?? '').slice(0, 80)).replace(/\s+/g, ' '), reason };
+  return {
+    where: describeWhere(where),
+    name: visibleText((cells.name ?? '').slice(0, 80)).replace(/\s+/g, ' '),
+    reason,
+  };
 }
 
 function warningsOf(entry: Entry, { fields, changes, kept }: Decision, region: Region): string[] {
   const names = uniq(kept.map((name) => (name === 'lat' || name === 'lon' ? 'position' : name))).join(', ');
   const isFar = changes.length > 0 && !isWithinReach(region, fields);
   return [
-    kept.length > 0 ? `The listing has been edited, and keeps its own values for: ${names}.` : '',
+    kept.length > 0
+      ? t('The listing has been edited, and keeps its own values for: {columns}.', { columns: names })
+      : '',
     changes.length > 0 ? (entry.doubt ?? '') : '',
-    isFar ? `It is ${formatDistance(distanceM(centreOf(region), fields))} from ${region.name}.` : '',
+    isFar
+      ? t('It is {distance} from {city}.', {
+          distance: formatDistance(distanceM(centreOf(region), fields)),
+          city: region.name,
+        })
+      : '',
   ].filter(Boolean);
 }
 
@@ -88,7 +101,7 @@ export function planImport(rows: FileRow[], target: Target): Plan {
     if (kept.length > 0) plan.heldBack++;
     if (implied.isFromName && changes.includes('category')) namedCount++;
     for (const warning of warningsOf(entry, decision, region)) plan.warnings.push(remarkOn(row, warning));
-    if (!before && !given.category) uncategorised.push(remarkOn(row, NO_CATEGORY));
+    if (!before && !given.category) uncategorised.push(remarkOn(row, NO_CATEGORY()));
   }
 
   for (const entry of entries) {
@@ -103,6 +116,6 @@ export function planImport(rows: FileRow[], target: Target): Plan {
   // There may be thousands of these, and they must not hide the rest.
   plan.warnings = plan.warnings.concat(uncategorised);
   plan.problems = rows.flatMap((row) => (faults.has(row) ? remarkOn(row, faults.get(row) ?? '') : []));
-  if (namedCount > 0) notes.push(`Places whose category was told from their name: ${namedCount}.`);
+  if (namedCount > 0) notes.push(t('Places whose category was told from their name: {count}.', { count: namedCount }));
   return plan;
 }

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
+import { t } from '../../../contract/language/words.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import { tooMany } from '../../formats/limits.ts';
 import type { SheetRow } from '../../formats/xlsx.ts';
@@ -39,13 +40,17 @@ function isFilled({ cells }: SheetRow): boolean {
 function parseRows(pieces: AsyncIterable<string>, delimiter: string, visit: (row: SheetRow) => void): Promise<void> {
   let [number, unparsed] = [0, 0];
   const unclosed = (at: number): Error =>
-    badFile(`Row ${at} has a quote that is not closed. Write a quote inside a quoted cell as two quotes.`);
+    badFile(
+      t('Row {number} has a quote that is not closed. Write a quote inside a quoted cell as two quotes.', {
+        number: at,
+      }),
+    );
 
   async function* watched(): AsyncGenerator<string> {
     for await (const piece of withPlainLineEnds(pieces)) {
       unparsed += piece.length;
       if (unparsed > MAX_ROW_LENGTH)
-        throw badFile(`Row ${number + 1} never ends. It may have a quote that is not closed.`);
+        throw badFile(t('Row {number} never ends. It may have a quote that is not closed.', { number: number + 1 }));
       yield piece;
     }
   }

@@ -1,5 +1,6 @@
 import { isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
+import { t } from '../../../contract/language/words.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import { middleOf } from '../../formats/outline.ts';
 import type { Cells, FileRow } from './columns.ts';
@@ -14,6 +15,7 @@ function middleOfRing(ring: z.infer<typeof Ring> = []): string[] {
   return [String(lon), String(lat)];
 }
 
+// untranslated: GeoJSON's own names
 const LonLat = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: Pair.transform(([lon, lat]) => [lon, lat]) }),
   z.object({ type: z.literal('MultiPoint'), coordinates: z.tuple([Pair]).transform(([[lon, lat]]) => [lon, lat]) }),
@@ -28,6 +30,7 @@ const Feature = z.object({
   geometry: z.unknown(),
   properties: z.record(z.string(), z.unknown()).nullish(),
 });
+// untranslated: GeoJSON's own names
 const Collection = z.union([
   z.object({ features: z.array(z.unknown()), crs: z.unknown().optional() }),
   z.array(z.unknown()).transform((features) => ({ features, crs: undefined })),
@@ -53,13 +56,15 @@ export function parseFeatures(text: string): unknown[] {
   try {
     json = JSON.parse(text);
   } catch (error) {
-    throw badFile(`The file is not valid JSON: ${(error as Error).message}`);
+    throw badFile(t('The file is not valid JSON: {cause}', { cause: (error as Error).message }));
   }
   const { data } = Collection.safeParse(json);
-  if (!data) throw badFile('The file is JSON, but not GeoJSON: it has no “features”.');
+  if (!data) throw badFile(t('The file is JSON, but not GeoJSON: it has no “features”.'));
   const system = z.object({ properties: z.object({ name: z.string() }) }).safeParse(data.crs).data?.properties.name;
   if (system && !/CRS:?84|4326|4258|4269/.test(system)) {
-    throw badFile(`The coordinates are in ${system.slice(0, 60)}. Export them as WGS 84 (EPSG:4326).`);
+    throw badFile(
+      t('The coordinates are in {system}. Export them as WGS 84 (EPSG:4326).', { system: system.slice(0, 60) }),
+    );
   }
   return data.features;
 }
@@ -68,8 +73,8 @@ export function featureToRow(value: unknown, index: number, cellsOf: (fields: [s
   const { id, geometry, properties } = Feature.safeParse(value).data ?? {};
   const [lon, lat] = LonLat.safeParse(geometry).data?.coordinates ?? [];
   const cells = cellsOf([...fieldsOf(properties ?? {}), ['id', textOf(id)]]);
-  const where = `Feature ${index + 1}`;
+  const where = { unit: 'feature', number: index + 1 } as const;
   // Google writes 0, 0 for a place of which it gives only the link.
   if (lat === '0' && lon === '0' && (cells.lat || cells.mapLink)) return { where, cells };
-  return { where, cells: { ...cells, lat, lon }, fault: lat === undefined ? 'It has no point or area.' : undefined };
+  return { where, cells: { ...cells, lat, lon }, fault: lat === undefined ? t('It has no point or area.') : undefined };
 }

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { isMapLink } from '../../../contract/geo/links.ts';
+import { t } from '../../../contract/language/words.ts';
 import { badFile } from '../../formats/bad-file.ts';
 import type { Sheet, SheetRow } from '../../formats/xlsx.ts';
 import { type Column, type FileRow, findColumns, type ListingFile, toCells } from './columns.ts';
@@ -7,6 +8,8 @@ import { type Column, type FileRow, findColumns, type ListingFile, toCells } fro
 /** Titles and notes may stand above the header. */
 export const HEADER_WITHIN_ROWS = 30;
 const MAX_HEADINGS = 500;
+
+type Missing = [column: Column, other?: Column];
 
 interface Header {
   row: SheetRow;
@@ -36,12 +39,26 @@ function rejoinCutLink(cells: string[], index: number | undefined, width: number
   return isMapLink(link) && /^\S+\d,[-+]?\d\S*$/.test(link) ? cells.toSpliced(index, pieces, link) : cells;
 }
 
-function missingFrom(header: Header | undefined): string | undefined {
+/** The one column, or the two, that a sheet still needs. */
+function missingFrom(header: Header | undefined): Missing | undefined {
   const has = (column: Column): boolean => header?.columns.has(column) ?? false;
-  if (!has('name') && !has('nameEn')) return 'a “name” column';
+  if (!has('name') && !has('nameEn')) return ['name'];
   if ((has('lat') && has('lon')) || has('wkt') || has('latLon') || has('mapLink') || has('id')) return undefined;
-  if (has('lat') || has('lon')) return has('lat') ? 'a “lon” column' : 'a “lat” column';
-  return has('location') ? undefined : '“lat” and “lon” columns';
+  if (has('lat') || has('lon')) return [has('lat') ? 'lon' : 'lat'];
+  return has('location') ? undefined : ['lat', 'lon'];
+}
+
+function describeUnusable({ number, cells }: SheetRow, [column, other]: Missing): string {
+  const facts = { column, number, headings: cells.slice(0, 20).join(', ').slice(0, 200) };
+  return other
+    ? t('The file needs “{column}” and “{other}” columns. Row {number} has: {headings}', { ...facts, other })
+    : t('The file needs a “{column}” column. Row {number} has: {headings}', facts);
+}
+
+function describeLeftOut(sheet: string, [column, other]: Missing): string {
+  return other
+    ? t('The sheet “{sheet}” was left out: it needs “{column}” and “{other}” columns.', { sheet, column, other })
+    : t('The sheet “{sheet}” was left out: it needs a “{column}” column.', { sheet, column });
 }
 
 /** Google My Maps leaves line breaks unquoted, which cuts a row into short ones. Only the first has a geometry. */
@@ -57,7 +74,7 @@ function rejoinCutRows(rows: SheetRow[], width: number): SheetRow[] {
   return joined;
 }
 
-function rowsBelow({ row: heading, columns }: Header, rows: SheetRow[], label: string, isCsv: boolean): FileRow[] {
+function rowsBelow({ row: heading, columns }: Header, rows: SheetRow[], isCsv: boolean, sheet?: string): FileRow[] {
   const width = heading.cells.length;
   const below = rows.filter(({ number }) => number > heading.number);
   const isHeading = (cells: string[]): boolean => heading.cells.every((cell, index) => cell === cells[index]);
@@ -68,11 +85,14 @@ function rowsBelow({ row: heading, columns }: Header, rows: SheetRow[], label: s
       cells: isCsv ? rejoinCutLink(cells, columns.get('mapLink'), width) : cells,
     }))
     .map(({ number, cells }) => ({
-      where: `${label} ${number}`,
+      where: { unit: 'row', number, sheet },
       cells: toCells(columns, cells),
       fault:
         isCsv && cells.slice(width).some((cell) => cell.trim() !== '')
-          ? `It has ${cells.length} cells, and the header has ${width}. Put quotes around text that holds the separator.`
+          ? t(
+              'It has {count, plural, one {# cell} other {# cells}}, and the header has {width}. Put quotes around text that holds the separator.',
+              { count: cells.length, width },
+            )
           : undefined,
     }));
 }
@@ -85,19 +105,21 @@ export function readTables(sheets: Sheet[], isCsv = false): ListingFile {
   const usable = tables.filter(({ header }) => !missingFrom(header));
   if (usable.length === 0) {
     const header = maxBy(tables, (table) => table.header?.columns.size ?? 0)?.header;
-    if (!header) throw badFile('The file is empty.');
-    const headings = header.row.cells.slice(0, 20).join(', ').slice(0, 200);
-    throw badFile(`The file needs ${missingFrom(header)}. Row ${header.row.number} has: ${headings}`);
+    const missing = missingFrom(header);
+    throw badFile(header && missing ? describeUnusable(header.row, missing) : t('The file is empty.'));
   }
 
   const notes = tables.flatMap(({ name, header }) => {
-    if (!header || missingFrom(header)) return [`The sheet “${name}” was left out: it needs ${missingFrom(header)}.`];
+    const missing = missingFrom(header);
+    if (!header || missing) return [describeLeftOut(name, missing ?? ['name'])];
     const used = new Set(header.columns.values());
     const unused = header.row.cells.filter((cell, index) => cell.trim() !== '' && !used.has(index));
-    return unused.length > 0 ? [`Columns not used: ${unused.slice(0, 30).join(', ').slice(0, 500)}.`] : [];
+    return unused.length > 0
+      ? [t('Columns not used: {columns}.', { columns: unused.slice(0, 30).join(', ').slice(0, 500) })]
+      : [];
   });
   const rows = usable.flatMap(({ name, header, rows: all }) =>
-    header ? rowsBelow(header, all, usable.length > 1 ? `${name}, row` : 'Row', isCsv) : [],
+    header ? rowsBelow(header, all, isCsv, usable.length > 1 ? name : undefined) : [],
   );
   return { rows, notes };
 }

@@ -2,6 +2,8 @@ import { stripVTControlCharacters } from 'node:util';
 import { FACILITIES, readFacility } from '../../../contract/explore/facilities.ts';
 import type { ListingFields } from '../../../contract/explore.ts';
 import { isMapLink } from '../../../contract/geo/links.ts';
+import { formatList } from '../../../contract/language/formats.ts';
+import { t } from '../../../contract/language/words.ts';
 import { quote } from '../../../contract/values/text.ts';
 import { withoutHtml } from '../../formats/html.ts';
 import { BadRow } from './bad-row.ts';
@@ -11,6 +13,7 @@ import { kindInLabel, kindOfType } from './kinds.ts';
 import { looksLikePosition, readPosition } from './row-position.ts';
 
 const TEXT_FIELDS = ['name', 'nameEn', 'type', 'description', 'address', 'phone', 'website', 'hours'] as const;
+const CATEGORY_WORDS = ['food', 'stay', 'shop', 'sight', 'transport', 'health'];
 /** Excel's own limit, and far above any field's. */
 const MAX_CELL_LENGTH = 32_767;
 const SPREADSHEET_ERROR = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|ERROR!)$/;
@@ -32,9 +35,17 @@ export function visibleText(text: string): string {
 }
 
 function tidy(field: keyof ListingFields, cell: string): string {
-  if (SPREADSHEET_ERROR.test(cell)) throw new BadRow(`Its ${field} is the spreadsheet error ${cell}.`);
+  if (SPREADSHEET_ERROR.test(cell))
+    throw new BadRow(
+      t('Its {column} is the spreadsheet error {error}. [column: an English heading, such as phone]', {
+        column: field,
+        error: cell,
+      }),
+    );
   if (field === 'phone' && /^\d[.,]\d+E\+\d+$/i.test(cell)) {
-    throw new BadRow(`A spreadsheet has rounded its phone number to ${cell}. Format that column as text.`);
+    throw new BadRow(
+      t('A spreadsheet has rounded its phone number to {number}. Format that column as text.', { number: cell }),
+    );
   }
   if (NOTHING.test(cell)) return '';
   const text = withoutHtml(cell);
@@ -57,7 +68,10 @@ function withAddress(cells: Cells): Cells {
 /** The fields that a row gives. One that it leaves out stays as it is in a listing that exists. */
 export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<ListingFields> {
   const [overlong] = Object.entries(given).find(([, cell]) => (cell?.length ?? 0) > MAX_CELL_LENGTH) ?? [];
-  if (overlong) throw new BadRow(`Its ${overlong} is far too long.`);
+  if (overlong)
+    throw new BadRow(
+      t('Its {column} is far too long. [column: an English heading, such as phone]', { column: overlong }),
+    );
   const cells = withAddress(given);
   const isExported = isExportedRow(cells);
   const fields: Partial<ListingFields> = { ...readPosition(cells) };
@@ -78,7 +92,7 @@ export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<
     const value = readFacility(field, cells[field]);
     // In other people's sheets, a column called Access may hold directions.
     if (value === undefined && isExported)
-      throw new BadRow(`${quote(cells[field] ?? '')} is not a value for ${field}.`);
+      throw new BadRow(t('{text} is not a value for {column}.', { text: quote(cells[field] ?? ''), column: field }));
     if (value || (isExported && field in cells)) Object.assign(fields, { [field]: value });
   }
   if (!fields.name && fields.nameEn && !('name' in cells)) fields.name = fields.nameEn;
@@ -87,7 +101,12 @@ export function readFields(given: Cells, hasFallbackCategory: boolean): Partial<
   const category = kindInLabel(named)?.category;
   if (category) fields.category = category;
   else if (named !== '' && !NOTHING.test(named) && !hasFallbackCategory) {
-    throw new BadRow(`${quote(named)} is not a category. Use food, stay, shop, sight, transport or health.`);
+    throw new BadRow(
+      t('{text} is not a category. Use {categories}.', {
+        text: quote(named),
+        categories: formatList(CATEGORY_WORDS, 'disjunction'),
+      }),
+    );
   }
   return fields;
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../contract/geo/coordinates.ts';
 import { isMapLink } from '../../../contract/geo/links.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { BadRow } from './bad-row.ts';
 import type { Cells } from './columns.ts';
 
@@ -33,5 +34,5 @@ export function readPosition(cells: Cells): Position | undefined {
 }
 
 export function whyNoPosition({ mapLink = '', website = '', location = '' }: Cells): string {
-  return [mapLink, website, location].some(isMapLink) ? NO_POSITION_IN_LINK() : 'It has no position.';
+  return [mapLink, website, location].some(isMapLink) ? NO_POSITION_IN_LINK() : t('It has no position.');
 }

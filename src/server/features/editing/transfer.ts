@@ -1,18 +1,20 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { chunk, pick } from 'es-toolkit';
 import type { ImportOptions, ImportReport, RowsSaved } from '../../../contract/editing.ts';
+import { msg } from '../../../contract/language/words.ts';
 import type { Db } from '../../db/db.ts';
 import { saveListings } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { loadKnown, remember } from './known.ts';
 import { type Change, type Plan, planImport, remarkOn } from './plan.ts';
 import { readListingFile } from './read-file.ts';
+import { describeWhere } from './where.ts';
 
 const PREVIEW_ROWS = 20;
 /** Other writers wait for one batch at most, and the pause lets them in. An import that is cut short can be run again. */
 const ROWS_PER_WRITE = 250;
 const PAUSE_MS = 10;
-const CHANGED_MEANWHILE = 'This listing was changed while the import ran. Import the file again.';
+const CHANGED_MEANWHILE = msg('This listing was changed while the import ran. Import the file again.');
 
 /** Returns the ids that an editor changed while the import ran, which keep their edit. */
 async function write(
@@ -45,7 +47,7 @@ async function write(
 
 function toPreview({ row, version, fields, changes }: Change): ImportReport['preview'][number] {
   return {
-    where: row.where,
+    where: describeWhere(row.where),
     name: fields.name || fields.type,
     ...(version === null ? { outcome: 'added', changes: [] } : { outcome: 'updated', changes }),
     ...pick(fields, ['category', 'type', 'lat', 'lon', 'hours', 'phone', 'description']),
@@ -67,7 +69,7 @@ export async function importListings(
   const refused = dryRun ? new Set<string>() : await write(db, regionId, plan, report);
   const made = plan.changes.filter(({ id }) => !refused.has(id));
   const problems = plan.problems.concat(
-    plan.changes.filter(({ id }) => refused.has(id)).map(({ row }) => remarkOn(row, CHANGED_MEANWHILE)),
+    plan.changes.filter(({ id }) => refused.has(id)).map(({ row }) => remarkOn(row, CHANGED_MEANWHILE())),
   );
   const added = made.filter(({ version }) => version === null).length;
   return {

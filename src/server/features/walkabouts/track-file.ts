@@ -1,5 +1,6 @@
 import { maxBy, minBy, sortBy } from 'es-toolkit';
 import { distanceM, type Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import type { Region } from '../../../contract/regions.ts';
 import {
   Draft,
@@ -7,7 +8,6 @@ import {
   lineLengthM,
   MAX_LINE_POINTS,
   MAX_STOPS,
-  TOO_MANY_STOPS,
 } from '../../../contract/walkabouts/drafts.ts';
 import { stopsOffLine } from '../../../contract/walkabouts/off-line.ts';
 import { toCoordinates } from '../../../contract/walkabouts.ts';
@@ -58,20 +58,36 @@ function placesOf({ points, lines }: GeoFile, line: Position[]): Place[] {
   const named = points.length > 0 ? points : lines.flatMap(({ stops }) => stops);
   // Route planners name every bend, and those are not stops.
   if (named.length > MAX_STOPS && points.length > 0)
-    throw badFile(`The file has ${named.length} waypoints. ${TOO_MANY_STOPS}`);
+    throw badFile(
+      t(
+        'The file has {count, plural, one {# waypoint} other {# waypoints}}. A walkabout has at most {most, plural, one {# stop} other {# stops}}.',
+        { count: named.length, most: MAX_STOPS },
+      ),
+    );
   if (named.length > 0 && named.length <= MAX_STOPS) return inWalkingOrder(named, line);
   const ends = [...line.slice(0, 1), ...line.slice(1).slice(-1)];
-  return ends.map((end, index) => ({ ...end, name: index === 0 ? 'Start' : 'Finish', description: '' }));
+  return ends.map((end, index) => ({
+    ...end,
+    name: index === 0 ? t('Start [name of a walk’s first stop]') : t('Finish [name of a walk’s last stop]'),
+    description: '',
+  }));
 }
 
 export const run: Task<{ bytes: Buffer; region: Region }, ImportedDraft> = async ({ bytes, region }) => {
   const file = await readGeoFile(bytes);
   const [fault] = file.faults;
-  if (fault) throw badFile(`${fault.name || 'The place or track'} at line ${fault.line}: ${fault.reason}`);
+  if (fault) {
+    const { name, line, reason } = fault;
+    throw badFile(
+      name
+        ? t('{name} at line {line}: {reason}', { name, line, reason })
+        : t('The place or track at line {line}: {reason}', { line, reason }),
+    );
+  }
   // My Maps makes an area of a line that ends where it began.
   const loops = file.lines.length === 0 ? file.areas : [];
   const walks = [...joinLines(file.lines), ...loops];
-  if (file.points.length + walks.length === 0) throw badFile('The file has no points: no track and no waypoints.');
+  if (file.points.length + walks.length === 0) throw badFile(t('The file has no points: no track and no waypoints.'));
   const longest = maxBy(walks, ({ positions }) => lineLengthM(positions));
   const line = thin(longest?.positions ?? []);
   const stops = placesOf(file, line).map(({ lat, lon, name, description }) => ({
@@ -85,7 +101,10 @@ export const run: Task<{ bytes: Buffer; region: Region }, ImportedDraft> = async
     stops,
     line: line.length > 1 ? toCoordinates(line) : null,
   });
-  if (!draft.success) throw badFile(`A name or description in the file is too long. ${draft.error.issues[0]?.message}`);
+  if (!draft.success)
+    throw badFile(
+      t('A name or description in the file is too long. {reason}', { reason: draft.error.issues[0]?.message ?? '' }),
+    );
   refuseOutside(region, draft.data);
   const tracksLeftOut = Math.max(0, walks.length - 1) + file.areas.length - loops.length;
   return { ...draft.data, tracksLeftOut, warnings: stopsOffLine(stops, line) };
