@@ -36,10 +36,16 @@ test('an administrator sees an uncovered queue, staffs it, reads the reports, an
   await follow(page, /^Staff/);
   await button(page, 'Invite staff').click();
   await field(page, 'Who it is for').fill('A mistake');
+  await field(page, 'Role').selectOption('Assistance operator');
   await button(page, 'Make the link').click();
   const withdrawn = await field(page, 'Invitation link').inputValue();
   await button(page, 'Dismiss').click();
   await checkScreen(page, 'admin-invited');
+  const usual = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 640 });
+  const hiddenPx = await text(page, 'Works until').evaluate((detail) => detail.scrollHeight - detail.clientHeight);
+  expect(hiddenPx).toBe(0);
+  await page.setViewportSize(usual);
   await button(page, 'Withdraw').click();
   await button(page, 'Withdraw it').click();
   await expect(text(page, 'A mistake')).toHaveCount(0);
