@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, NoReply, pageOf, queryNumber } from './endpoint.ts';
 import { Business, Guide, GuideFields, ListingCategory, ListingFields, Version } from './explore.ts';
+import { MAX_TRANSLATED_BODY_BYTES } from './language/translations.ts';
 import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 
@@ -148,6 +149,7 @@ export const editingApi = {
     access: EDITORS,
     params: ById,
     body: PublishableGuide.safeExtend(Started),
+    maxBodyBytes: MAX_TRANSLATED_BODY_BYTES,
     reply: Guide,
   }),
   deleteGuide: endpoint({

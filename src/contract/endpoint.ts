@@ -23,6 +23,8 @@ export interface Endpoint {
   readonly params?: z.ZodObject;
   readonly query?: z.ZodObject;
   readonly body?: z.ZodType;
+  /** For a body that may pass the usual limit. */
+  readonly maxBodyBytes?: number;
   /** Takes one file, in the multipart field `file`. */
   readonly upload?: { readonly maxBytes: number };
   readonly reply: z.ZodType;

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { Id } from './endpoint.ts';
 import { Facilities } from './explore/facilities.ts';
+import { NameKey } from './explore/names.ts';
 import { Lat, Lon } from './geo.ts';
+import { byLanguage, USUAL_LANGUAGE, WrittenIn } from './language/translations.ts';
 import { MediaUrl } from './media.ts';
 import { requiredText, textUpTo } from './values/text.ts';
 
@@ -19,6 +21,7 @@ export const LISTING_CATEGORY_LABELS: Record<ListingCategory, string> = {
 };
 
 export const MAX_GUIDE_IMAGES = 20;
+const MAX_GUIDE_TITLE_LENGTH = 120;
 const MAX_GUIDE_LISTINGS = 100;
 
 const Website = textUpTo(500).refine(
@@ -33,6 +36,8 @@ export const ListingFields = z.object({
   name: textUpTo(200),
   /** The English name, where it differs. */
   nameEn: textUpTo(200).default(''),
+  /** In other languages, where they differ. A save that leaves this out keeps them. */
+  names: z.partialRecord(NameKey, textUpTo(200)).optional(),
   category: ListingCategory,
   /** The OpenStreetMap value, such as `pharmacy` or `cafe`. */
   type: textUpTo(60).default(''),
@@ -62,6 +67,8 @@ export const Business = z.object({
   regionId: Id,
   name: z.string(),
   nameEn: z.string(),
+  /** Left out where there are none, as for most listings. */
+  names: z.partialRecord(NameKey, z.string()).optional(),
   category: ListingCategory,
   type: z.string(),
   description: z.string(),
@@ -84,12 +91,22 @@ export type Business = z.infer<typeof Business>;
 export const GuideStatus = z.enum(['draft', 'published']);
 export type GuideStatus = z.infer<typeof GuideStatus>;
 
-export const GuideFields = z.object({
-  title: requiredText(120, 'Give the guide a title.'),
+/** A guide's words in one language. A translation may be unfinished. */
+export const GuideText = z.object({
+  title: textUpTo(MAX_GUIDE_TITLE_LENGTH),
   /** One or two sentences for the list. */
   summary: textUpTo(300).default(''),
   /** Markdown. It may show any of `imageUrls`, and link to a `listingPath`. */
   body: textUpTo(50_000),
+});
+export type GuideText = z.output<typeof GuideText>;
+
+export const GuideFields = z.object({
+  ...GuideText.shape,
+  title: requiredText(MAX_GUIDE_TITLE_LENGTH, 'Give the guide a title.'),
+  /** Of the original, above. A save that leaves out this or `translations` keeps what is stored. */
+  language: WrittenIn.optional(),
+  translations: byLanguage(GuideText).optional(),
   /** The first is the cover. Those that the body does not show follow it. */
   imageUrls: z.array(MediaUrl).max(MAX_GUIDE_IMAGES, `Use at most ${MAX_GUIDE_IMAGES} images.`).default([]),
   businessIds: z.array(Id).max(MAX_GUIDE_LISTINGS, `Link at most ${MAX_GUIDE_LISTINGS} places.`).default([]),
@@ -98,12 +115,14 @@ export const GuideFields = z.object({
 });
 export type GuideFields = z.output<typeof GuideFields>;
 
+const StoredText = z.object({ title: z.string(), summary: z.string(), body: z.string() });
+
 export const Guide = z.object({
   id: Id,
   regionId: Id,
-  title: z.string(),
-  summary: z.string(),
-  body: z.string(),
+  ...StoredText.shape,
+  language: WrittenIn.default(USUAL_LANGUAGE),
+  translations: byLanguage(StoredText).default({}),
   imageUrls: z.array(z.string()),
   businessIds: z.array(z.string()),
   audioUrl: z.string().nullable(),

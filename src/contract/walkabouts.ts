@@ -2,10 +2,14 @@ import { round } from 'es-toolkit';
 import * as z from 'zod';
 import { ById, endpoint, Id, NoReply, pageOf } from './endpoint.ts';
 import { Lat, Lon, Position } from './geo.ts';
+import { byLanguage, USUAL_LANGUAGE, WrittenIn } from './language/translations.ts';
 import { MediaUrl, PHOTO_SIZES_PX } from './media.ts';
 
 /** The copy of a stop's picture that is shown and downloaded. */
 export const STOP_PICTURE_PX = PHOTO_SIZES_PX[1];
+
+/** What a list shows of a walk in another language. */
+const TranslatedSummary = z.object({ title: z.string(), description: z.string(), durationMin: z.number() });
 
 export const WalkaboutSummary = z.object({
   id: Id,
@@ -21,6 +25,8 @@ export const WalkaboutSummary = z.object({
   imageUrl: MediaUrl.nullable(),
   /** Rises each time it is published. */
   version: z.number(),
+  language: WrittenIn.default(USUAL_LANGUAGE),
+  translations: byLanguage(TranslatedSummary).optional(),
 });
 export type WalkaboutSummary = z.infer<typeof WalkaboutSummary>;
 
@@ -36,6 +42,9 @@ export const Stop = Position.extend({
   durationSec: z.number(),
   /** In a private walk, the opening hours of the listing that it was made from. */
   hours: z.string().optional(),
+  /** In a translation, the original's language where this stop's words or its audio are still the original's. */
+  textLanguage: WrittenIn.optional(),
+  audioLanguage: WrittenIn.optional(),
 });
 export type Stop = z.infer<typeof Stop>;
 
@@ -53,14 +62,21 @@ export type WalkRoute = z.infer<typeof WalkRoute>;
 export const WalkFile = z.object({ url: MediaUrl, sizeBytes: z.number(), sha256: z.string() });
 export type WalkFile = z.infer<typeof WalkFile>;
 
-export const Walkabout = WalkaboutSummary.extend({
-  ...WalkRoute.shape,
+/** The parts of a walk that differ by language. */
+const Telling = TranslatedSummary.extend({
   stops: z.array(Stop),
   /** The audio of all the stops as one file, for streaming. A draft has none. */
   trackUrl: MediaUrl.nullable(),
   /** What a download holds beside the map. */
   files: z.array(WalkFile),
+});
+export type Telling = z.infer<typeof Telling>;
+
+export const Walkabout = WalkaboutSummary.extend({
+  ...WalkRoute.shape,
+  ...Telling.shape,
   isPrivate: z.boolean(),
+  translations: byLanguage(Telling).optional(),
 });
 export type Walkabout = z.infer<typeof Walkabout>;
 

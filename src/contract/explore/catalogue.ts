@@ -4,8 +4,8 @@ import { type Api, isTemporary } from '../client.ts';
 import { Business, Guide } from '../explore.ts';
 import { type CatalogueChanges, exploreApi } from './api.ts';
 
-/** Rises when listings gain a field. An older app dropped that field, so its copy is shown but fetched again whole. */
-const FORMAT = 2;
+/** Rises when listings or guides gain a field. An older app dropped that field, so its copy is shown but fetched again whole. */
+const FORMAT = 3;
 const RETRY_AFTER_MS = [0, 1000];
 const PAGE_TIMEOUT_MS = 120_000;
 

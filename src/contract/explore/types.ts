@@ -1,44 +1,9 @@
+import { once } from 'es-toolkit';
 import { type Business, LISTING_CATEGORY_LABELS } from '../explore.ts';
+import { createVoice, currentVoice, inVoice } from '../language/words.ts';
+import { FOOD_LABELS, TYPE_LABELS } from './labels.ts';
 
-/** Where an OpenStreetMap value does not read well as it is. */
-const LABELS = new Map(
-  Object.entries({
-    alcohol: 'Wine and spirits',
-    apartment: 'Holiday flat',
-    art: 'Art shop',
-    artwork: 'Public art',
-    atm: 'Cash machine',
-    beauty: 'Beauty salon',
-    beverages: 'Drinks shop',
-    bicycle: 'Bicycle shop',
-    biergarten: 'Beer garden',
-    books: 'Bookshop',
-    bureau_de_change: 'Currency exchange',
-    cafe: 'Café',
-    camp_site: 'Campsite',
-    car: 'Car dealer',
-    chemist: 'Drugstore',
-    clothes: 'Clothes shop',
-    confectionery: 'Sweet shop',
-    convenience: 'Convenience store',
-    doctors: 'Doctor',
-    fuel: 'Petrol station',
-    gift: 'Gift shop',
-    halt: 'Station',
-    information: 'Tourist information',
-    jewelry: 'Jeweller',
-    mall: 'Shopping centre',
-    marketplace: 'Market',
-    mobile_phone: 'Phone shop',
-    pastry: 'Pastry shop',
-    shoes: 'Shoe shop',
-    subway_entrance: 'Metro entrance',
-    veterinary: 'Vet',
-    wine: 'Wine shop',
-  }),
-);
-
-/** Other words that people search a type by. */
+// untranslated: other English words that people search a type by; `search-words` has those of other languages
 const ALSO_CALLED = new Map(
   Object.entries({
     alcohol: 'liquor beer',
@@ -76,15 +41,23 @@ const ALSO_CALLED = new Map(
   }),
 );
 
-type Kind = Pick<Business, 'type' | 'category'>;
+type Kind = Pick<Business, 'type' | 'category'> & Partial<Pick<Business, 'sourceId'>>;
 
 /** "gluten_free" reads "Gluten free". */
 export function tagLabel(value: string): string {
   return value.charAt(0).toUpperCase() + value.slice(1).replaceAll('_', ' ');
 }
 
-export function typeLabel({ type, category }: Kind): string {
-  return type === '' ? LISTING_CATEGORY_LABELS[category] : (LABELS.get(type) ?? tagLabel(type));
+/** A diet or a cuisine. */
+export function foodLabel(value: string): string {
+  return FOOD_LABELS.get(value)?.() ?? tagLabel(value);
+}
+
+/** A rare OpenStreetMap value is an English word, so other readers get something broader. What an editor typed stays. */
+export function typeLabel({ type, category, sourceId }: Kind): string {
+  const isForeign = Boolean(sourceId) && currentVoice().language !== 'en';
+  const label = TYPE_LABELS.get(type) ?? (isForeign ? TYPE_LABELS.get(category) : undefined);
+  return label?.() ?? (type === '' || isForeign ? LISTING_CATEGORY_LABELS[category] : tagLabel(type));
 }
 
 /** What to call a listing. One with no name goes by its type. */
@@ -92,6 +65,10 @@ export function listingTitle(listing: Kind & Pick<Business, 'name' | 'nameEn'>):
   return listing.name || listing.nameEn || typeLabel(listing);
 }
 
-export function typeWords(kind: Kind): string {
-  return `${kind.type} ${typeLabel(kind)} ${ALSO_CALLED.get(kind.type) ?? ''}`;
+const english = once(() => createVoice('en', {}));
+
+/** In English, and as the reader sees it. */
+export function typeWords({ type, category }: Kind): string {
+  const label = (): string => typeLabel({ type, category });
+  return `${type} ${inVoice(english(), label)} ${label()} ${ALSO_CALLED.get(type) ?? ''}`;
 }

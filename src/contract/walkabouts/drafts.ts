@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { MAX_TRANSCRIPT_LENGTH, Recording } from '../audio.ts';
 import { ById, ClientId, endpoint, Id, pageOf } from '../endpoint.ts';
 import { distanceM, formatDistance, Position } from '../geo.ts';
+import { byLanguage, MAX_TRANSLATED_BODY_BYTES, WrittenIn } from '../language/translations.ts';
 import { MediaUrl } from '../media.ts';
 import { centreOf, isWithinReach, REGION_REACH_M, type Region } from '../regions.ts';
 import { hasVisibleText, textUpTo } from '../values/text.ts';
@@ -18,21 +19,38 @@ const MAX_TRACK_FILE_BYTES = 20_000_000;
 const METRES_PER_MINUTE = 4000 / 60;
 export const TOO_MANY_STOPS = `A walkabout has at most ${MAX_STOPS} stops.`;
 
-export const DraftStop = Position.extend({
+const StopWords = z.object({
   title: textUpTo(MAX_TITLE_LENGTH),
   transcript: textUpTo(MAX_TRANSCRIPT_LENGTH).default(''),
-  imageUrl: MediaUrl.nullable().default(null),
   audio: Recording.nullable().default(null),
+});
+export type StopWords = z.infer<typeof StopWords>;
+
+const WalkWords = z.object({
+  title: textUpTo(MAX_TITLE_LENGTH),
+  description: textUpTo(MAX_DESCRIPTION_LENGTH).default(''),
+});
+export type WalkWords = z.infer<typeof WalkWords>;
+
+// Drafts are compared as text, so the fields keep the order in which they have been stored.
+export const DraftStop = Position.extend({
+  title: StopWords.shape.title,
+  transcript: StopWords.shape.transcript,
+  imageUrl: MediaUrl.nullable().default(null),
+  audio: StopWords.shape.audio,
+  translations: byLanguage(StopWords).optional(),
 });
 export type DraftStop = z.infer<typeof DraftStop>;
 
 /** It may be unfinished. `whatIsMissing` says whether it can be published. */
-export const Draft = z.object({
-  title: textUpTo(MAX_TITLE_LENGTH),
-  description: textUpTo(MAX_DESCRIPTION_LENGTH).default(''),
+export const Draft = WalkWords.extend({
   stops: z.array(DraftStop).max(MAX_STOPS, TOO_MANY_STOPS),
   /** An imported line, which takes the place of the route over the streets. */
   line: Coordinates.min(2).max(MAX_LINE_POINTS).nullable().default(null),
+  /** Of the original. English if it is left out. */
+  language: WrittenIn.optional(),
+  /** One is published once it has a title. */
+  translations: byLanguage(WalkWords).optional(),
 });
 export type Draft = z.infer<typeof Draft>;
 
@@ -111,13 +129,15 @@ export const draftsApi = {
     access: ['editor'],
     params: z.object({ id: ClientId }),
     body: Draft.extend(AtRevision.shape),
+    maxBodyBytes: MAX_TRANSLATED_BODY_BYTES,
     reply: SavedDraft,
   }),
   preview: endpoint({
     ...EDITORS,
     method: 'GET',
     path: '/walkabouts/:id/preview',
-    summary: 'Read a draft as travellers would',
+    summary: 'Read a draft as travellers would, in the original or in one `language`',
+    query: z.object({ language: WrittenIn.optional() }),
     reply: Walkabout,
   }),
   publish: endpoint({

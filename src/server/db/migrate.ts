@@ -21,6 +21,7 @@ import * as moderation from './migrations/019-moderation.ts';
 import * as jobs from './migrations/021-jobs.ts';
 import * as language from './migrations/022-language.ts';
 import * as wording from './migrations/023-wording.ts';
+import * as translations from './migrations/024-translations.ts';
 import * as phrases from './migrations/026-phrases.ts';
 import type { Tables } from './tables.ts';
 
@@ -48,6 +49,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '021-jobs': jobs,
   '022-language': language,
   '023-wording': wording,
+  '024-translations': translations,
   '026-phrases': phrases,
 };
 

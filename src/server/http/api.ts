@@ -35,6 +35,7 @@ export function mountApi(app: FastifyInstance, ctx: Context, routes: Route[]): v
     const options: RouteOptions = {
       method: endpoint.method,
       url: `/api${endpoint.path}`,
+      bodyLimit: endpoint.maxBodyBytes,
       onRequest: [
         async (request) => {
           request.user = await admit(ctx, endpoint.access, request.headers.authorization);

@@ -4,8 +4,9 @@ import { editingApi } from '../../../contract/editing.ts';
 import { tagLabel } from '../../../contract/explore/types.ts';
 import { Business, Guide, ListingCategory } from '../../../contract/explore.ts';
 import { Position } from '../../../contract/geo.ts';
-import { msg, type Words } from '../../../contract/language/words.ts';
+import { currentVoice, msg, type Words } from '../../../contract/language/words.ts';
 import { parseInput } from '../../../contract/problem.ts';
+import { GUIDE_PART_LABELS, NAME_FIELDS, TRANSLATED_BODIES, TRANSLATION_FIELDS } from './language-fields.ts';
 
 export interface Stored<Values> {
   version: number;
@@ -51,7 +52,8 @@ export interface Kind<Values> {
 
 const RECORD = { id: true, regionId: true, version: true } as const;
 
-const ListingValues = Business.omit({ ...RECORD, sourceId: true, lat: true, lon: true }).extend({
+const ListingValues = Business.omit({ ...RECORD, sourceId: true, names: true, lat: true, lon: true }).extend({
+  ...NAME_FIELDS.shape,
   category: ListingCategory.nullable(),
   cuisine: z.string(),
   diet: z.string(),
@@ -70,12 +72,14 @@ export const LISTING: Kind<ListingValues> = {
   schema: ListingValues,
   empty: {
     ...{ name: '', nameEn: '', type: '', description: '', address: '', phone: '', website: '', hours: '' },
+    ...NAME_FIELDS.from(),
     ...{ wheelchair: '', emergency: '', access: '' },
     ...{ cuisine: '', diet: '', category: null, audioUrl: null, position: null },
   },
   labels: {
     name: msg('Name [of a place]'),
     nameEn: msg('English name'),
+    ...NAME_FIELDS.labels,
     category: msg('Category'),
     type: msg('Type [kind of place]'),
     description: msg('Description'),
@@ -106,35 +110,46 @@ export const LISTING: Kind<ListingValues> = {
   async read(api, id) {
     const { version, lat, lon, cuisine, diet, ...rest } = await api(editingApi.readListing, { params: { id } });
     const values = { ...rest, position: { lat, lon }, cuisine: fromTags(cuisine), diet: fromTags(diet) };
-    return { version, values: ListingValues.parse(values) };
+    return { version, values: ListingValues.parse({ ...values, ...NAME_FIELDS.from(rest.names) }) };
   },
   save(api, { id, ...start }, { position, type, cuisine, diet, website, ...rest }) {
     const tags = { type: toTag(type), cuisine: toTags(cuisine), diet: toTags(diet) };
     const address = /^[^:]+\.[^:]+$/.test(website) ? `https://${website.trim()}` : website;
-    const body = parseInput(editingApi.saveListing.body, { ...rest, ...tags, website: address, ...position, ...start });
+    const fields = { ...rest, ...tags, names: NAME_FIELDS.to(rest), website: address, ...position };
+    const body = parseInput(editingApi.saveListing.body, { ...fields, ...start });
     return api(editingApi.saveListing, { params: { id }, body });
   },
   remove: (api, id, version) => api(editingApi.deleteListing, { params: { id }, query: { version } }),
 };
 
-const GuideValues = Guide.omit(RECORD);
+const GuideValues = Guide.omit({ ...RECORD, translations: true }).extend(TRANSLATION_FIELDS.shape);
 export type GuideValues = z.infer<typeof GuideValues>;
 
 export const GUIDE: Kind<GuideValues> = {
   name: 'guide',
   listPath: '/staff/guides',
   schema: GuideValues,
-  empty: { title: '', summary: '', body: '', imageUrls: [], businessIds: [], audioUrl: null, status: 'draft' },
+  get empty(): GuideValues {
+    const original = { title: '', summary: '', body: '', language: currentVoice().language };
+    return {
+      ...original,
+      ...TRANSLATION_FIELDS.from(),
+      imageUrls: [],
+      businessIds: [],
+      audioUrl: null,
+      status: 'draft',
+    };
+  },
   labels: {
-    title: msg('Title'),
-    summary: msg('Summary'),
-    body: msg('Text'),
+    ...GUIDE_PART_LABELS,
+    ...TRANSLATION_FIELDS.labels,
+    language: msg('Language of the original'),
     imageUrls: msg('Images'),
     businessIds: msg('Places'),
     audioUrl: msg('Audio'),
     status: msg('Status'),
   },
-  prose: ['body'],
+  prose: ['body', ...TRANSLATED_BODIES],
   noFiles: { audioUrl: null, imageUrls: [] },
   texts: {
     create: msg('New guide'),
@@ -149,9 +164,14 @@ export const GUIDE: Kind<GuideValues> = {
   withPicture: ({ imageUrls }, url) => ({ imageUrls: [...imageUrls, url] }),
   async read(api, id) {
     const guide = await api(editingApi.readGuide, { params: { id } });
-    return { version: guide.version, values: GuideValues.parse(guide) };
+    return {
+      version: guide.version,
+      values: GuideValues.parse({ ...guide, ...TRANSLATION_FIELDS.from(guide.translations) }),
+    };
   },
-  save: (api, { id, ...start }, values) =>
-    api(editingApi.saveGuide, { params: { id }, body: parseInput(editingApi.saveGuide.body, { ...values, ...start }) }),
+  save(api, { id, ...start }, values) {
+    const fields = { ...values, translations: TRANSLATION_FIELDS.to(values), ...start };
+    return api(editingApi.saveGuide, { params: { id }, body: parseInput(editingApi.saveGuide.body, fields) });
+  },
   remove: (api, id, version) => api(editingApi.deleteGuide, { params: { id }, query: { version } }),
 };

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Facilities } from '../../../contract/explore/facilities.ts';
 import type { GuideStatus, ListingCategory } from '../../../contract/explore.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 
 /** A JSON array of strings. */
 type List = string;
@@ -21,6 +22,8 @@ export interface ExploreTables {
     sourceId: string | null;
     name: string;
     nameEn: string;
+    /** A JSON object, by language. */
+    names: string;
     category: ListingCategory;
     type: string;
     description: string;
@@ -48,6 +51,9 @@ export interface ExploreTables {
     title: string;
     summary: string;
     body: string;
+    language: Language;
+    /** A JSON object, by language. */
+    translations: string;
     imageUrls: List;
     businessIds: List;
     audioUrl: string | null;

@@ -3,6 +3,8 @@ import { isEqual } from 'es-toolkit';
 import type { Answerer } from '../../../contract/answers/answerer.ts';
 import type { ReadingIndex } from '../../../contract/answers/readings.ts';
 import { answersApi } from '../../../contract/answers.ts';
+import { guideIn } from '../../../contract/explore/guide-languages.ts';
+import { walkIn } from '../../../contract/walkabouts/languages.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
@@ -26,7 +28,12 @@ async function readingsOf(sql: Sql, regionId: string, answerer: Answerer, mark: 
   if (last && isEqual(last.source, source)) return last.index;
   const { createReadingIndex } = await import('../../../contract/answers/readings.ts');
   const guides = (await listGuides(sql, regionId)).filter(({ status }) => status === 'published');
-  const index = createReadingIndex({ walkabouts, tips, guides });
+  const index = createReadingIndex({
+    tips,
+    // Questions are in English.
+    walkabouts: walkabouts.map((walk) => walkIn(walk, 'en')),
+    guides: guides.map((guide) => guideIn(guide, 'en')),
+  });
   while (index.prepare()) await nextTurn();
   lastReadings.set(answerer, { source, index });
   return index;

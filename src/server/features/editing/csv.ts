@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { FACILITIES } from '../../../contract/explore/facilities.ts';
-import type { Business } from '../../../contract/explore.ts';
+import type { Business, ListingFields } from '../../../contract/explore.ts';
 
 /**
  * Where a spreadsheet would start a formula: at the start of a cell, or after a character at which it splits cells in
@@ -37,7 +37,7 @@ export function unguard(cell: string): string {
   return cell.includes("'") ? cell.replace(GUARDED, '$1$2$3') : cell;
 }
 
-export function cellOf(value: string | number | string[] | null): string {
+export function cellOf(value: ListingFields[keyof ListingFields]): string {
   return Array.isArray(value) ? value.join(';') : String(value ?? '');
 }
 

@@ -1,5 +1,6 @@
-import { isEqual, uniq } from 'es-toolkit';
+import { isEqual, pick, uniq } from 'es-toolkit';
 import type { Guide, GuideFields } from '../../../contract/explore.ts';
+import { languagesOf, USUAL_LANGUAGE } from '../../../contract/language/translations.ts';
 import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import type { Context } from '../../context.ts';
@@ -13,6 +14,7 @@ import { beginChange, changedElsewhere, deletedElsewhere, type Save } from './ch
 export function toGuide(row: GuideRow): Guide {
   return {
     ...row,
+    translations: JSON.parse(row.translations),
     imageUrls: JSON.parse(row.imageUrls),
     businessIds: JSON.parse(row.businessIds),
     status: row.status === 'published' ? 'published' : 'draft',
@@ -58,6 +60,15 @@ async function checkLinks(sql: Sql, regionId: string, ids: string[]): Promise<vo
   if (known.length < ids.length) throw invalid('businessIds', msg('Link only to listings of the guide’s own region.'));
 }
 
+/** Whichever of the two a save leaves out stays as it is. */
+function languageColumns(fields: GuideFields, before: Guide | undefined): Pick<GuideRow, 'language' | 'translations'> {
+  const { language = before?.language ?? USUAL_LANGUAGE, translations = before?.translations ?? {} } = fields;
+  const begun = languagesOf(translations).filter((each) => Object.values(translations[each] ?? {}).some(Boolean));
+  if (begun.includes(language))
+    throw invalid(`translations.${language}`, msg('A translation cannot be in the language of the original.'));
+  return { language, translations: JSON.stringify(pick(translations, begun)) };
+}
+
 /** Refuses with 409 if the guide has changed since `save.version`. Repeating a save is harmless. */
 export async function saveGuide(ctx: Context, tx: Transaction, save: Save<GuideFields>): Promise<Guide> {
   const { id, regionId } = save;
@@ -68,7 +79,8 @@ export async function saveGuide(ctx: Context, tx: Transaction, save: Save<GuideF
   if (before?.status === 'deleted') throw deletedElsewhere('guide');
   const links = uniq(save.fields.businessIds);
   const lists = { imageUrls: JSON.stringify(uniq(save.fields.imageUrls)), businessIds: JSON.stringify(links) };
-  const row: GuideRow = { id, regionId, title, summary, body, audioUrl, status, ...lists, version };
+  const languages = languageColumns(save.fields, before && toGuide(before));
+  const row: GuideRow = { id, regionId, title, summary, body, audioUrl, status, ...lists, ...languages, version };
   if (before && isEqual({ ...before, version }, row)) return toGuide(before);
   if ((before?.version ?? null) !== save.version) throw changedElsewhere('guide');
 
@@ -95,7 +107,15 @@ export async function deleteGuide(ctx: Context, tx: Transaction, id: string, ver
   await removeMedia(ctx, tx, { subjectKind: mediaKindOf(before), subjectId: id });
   await tx.sql
     .updateTable('guides')
-    .set({ status: 'deleted', summary: '', body: '', imageUrls: '[]', audioUrl: null, version: change })
+    .set({
+      status: 'deleted',
+      summary: '',
+      body: '',
+      translations: '{}',
+      imageUrls: '[]',
+      audioUrl: null,
+      version: change,
+    })
     .where('id', '=', id)
     .execute();
 }

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunk, pick } from 'es-toolkit';
+import { chunk, pick, pickBy } from 'es-toolkit';
 import type { OnConflictBuilder, OnConflictDatabase, OnConflictTables, OnConflictUpdateBuilder } from 'kysely';
+import { NameKey, type Names } from '../../../contract/explore/names.ts';
 import { type Business, LISTING_FIELDS, type ListingFields } from '../../../contract/explore.ts';
 import type { Sql, Transaction } from '../../db/db.ts';
 import type { ListingRow } from '../../db/tables/explore.ts';
@@ -14,16 +15,25 @@ const ROWS_PER_STATEMENT = 250;
 /** A few milliseconds' worth, since SQLite reads on the event loop. */
 const ROWS_PER_READ = 500;
 
+const NO_NAMES = '{}';
+
+/** In one order and with none empty, since columns are compared as text. */
+function namesColumn(names: Names | undefined): string {
+  return names ? JSON.stringify(pickBy(names, Boolean), NameKey.options) : NO_NAMES;
+}
+
 export function toColumns(fields: ListingFields): FieldColumns {
   return {
     ...pick(fields, LISTING_FIELDS),
+    names: namesColumn(fields.names),
     cuisine: JSON.stringify(fields.cuisine),
     diet: JSON.stringify(fields.diet),
   };
 }
 
 export function toBusiness({ edited: _edited, removedBy: _removedBy, ...row }: ListingRow): Business {
-  return { ...row, cuisine: JSON.parse(row.cuisine), diet: JSON.parse(row.diet) };
+  const names = row.names === NO_NAMES ? undefined : JSON.parse(row.names);
+  return { ...row, names, cuisine: JSON.parse(row.cuisine), diet: JSON.parse(row.diet) };
 }
 
 export function differences(one: FieldColumns, other: FieldColumns): FieldName[] {

@@ -62,7 +62,7 @@ function editedRow(
   { id, regionId, fields }: Pick<Save<ListingFields>, 'id' | 'regionId' | 'fields'>,
   version: number,
 ): ListingRow {
-  const columns = toColumns(fields);
+  const columns = { ...toColumns(fields), ...(before && !fields.names && { names: before.names }) };
   const edited = JSON.stringify(before ? union(editedFields(before), differences(before, columns)) : []);
   return { id, regionId, sourceId: before?.sourceId ?? null, ...columns, edited, removedBy: null, version };
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { CatalogueChanges } from '../../../contract/explore/api.ts';
+import { forReaders } from '../../../contract/explore/guide-languages.ts';
 import type { Sql } from '../../db/db.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import type { ChangeRow } from '../../db/tables/explore.ts';
@@ -59,7 +60,7 @@ export async function changesSince(
     next,
     isWhole: seen === 0,
     removedIds: items.filter((row) => row.removedBy).map((row) => row.id),
-    guides: guides.filter((row) => row.status === 'published').map(toGuide),
+    guides: guides.filter((row) => row.status === 'published').map((row) => forReaders(toGuide(row))),
     removedGuideIds: guides.filter((row) => seen > 0 && row.status !== 'published').map((row) => row.id),
     mark: markOf(latest),
     osmDate: latest?.osmDate ?? null,

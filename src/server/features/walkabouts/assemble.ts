@@ -1,10 +1,12 @@
 import { subtle } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { chunk, sumBy, uniq } from 'es-toolkit';
+import { chunk, compact, sumBy, uniq } from 'es-toolkit';
 import { AUDIO_BYTES_PER_SEC } from '../../../contract/audio.ts';
+import type { Language } from '../../../contract/language/languages.ts';
 import { msg } from '../../../contract/language/words.ts';
 import { invalid } from '../../../contract/problem.ts';
 import { type Draft, MAX_WALK_AUDIO_MIN, routeAlong, walkMinutes } from '../../../contract/walkabouts/drafts.ts';
+import { draftIn } from '../../../contract/walkabouts/languages.ts';
 import { STOP_PICTURE_PX, type Walkabout, WalkaboutSummary } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import { readMedia } from '../media/index.ts';
@@ -13,7 +15,11 @@ import { routeThrough } from './routes.ts';
 const FILES_AT_ONCE = 4;
 
 export function urlsOf({ stops }: Draft): string[] {
-  return uniq(stops.flatMap(({ audio, imageUrl }) => [audio?.url ?? [], imageUrl ?? []].flat()));
+  return uniq(
+    stops.flatMap(({ audio, imageUrl, translations = {} }) =>
+      compact([audio?.url, imageUrl, ...Object.values(translations).map((words) => words.audio?.url)]),
+    ),
+  );
 }
 
 type WalkFile = Walkabout['files'][number];
@@ -50,12 +56,14 @@ export async function joinRecordings(recordings: Buffer[]): Promise<Buffer> {
   return track;
 }
 
-/** A draft as travellers read it, and the audio of its stops in order. */
+/** A draft as travellers read it in one language, and the audio of its stops in order. */
 export async function assemble(
   ctx: Context,
   known: Pick<Walkabout, 'id' | 'regionId' | 'version' | 'isPrivate'>,
-  draft: Draft,
+  whole: Draft,
+  language?: Language,
 ): Promise<{ walkabout: Walkabout; recordings: Buffer[] }> {
+  const draft = draftIn(whole, language);
   const [first] = draft.stops;
   if (!first) throw invalid('stops', msg('Add a stop first.'));
   const [{ files, recordings }, way] = await Promise.all([
@@ -71,6 +79,7 @@ export async function assemble(
   const walkabout = {
     ...known,
     ...way,
+    language: draft.language,
     title: draft.title,
     description: draft.description,
     durationMin: walkMinutes(

@@ -1,18 +1,17 @@
-import { isEqual } from 'es-toolkit';
-import { AUDIO_TYPE } from '../../../contract/audio.ts';
+import { difference } from 'es-toolkit';
 import { msg } from '../../../contract/language/words.ts';
 import { conflict, type Problem } from '../../../contract/problem.ts';
 import { type Draft, type SavedDraft, whatIsMissing } from '../../../contract/walkabouts/drafts.ts';
-import type { Walkabout } from '../../../contract/walkabouts.ts';
 import type { Context } from '../../context.ts';
 import type { Sql } from '../../db/db.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { WalkaboutRow } from '../../db/tables/walkabouts.ts';
 import { notFound } from '../../not-found.ts';
-import { attachMedia, storeFile } from '../media/index.ts';
-import { assemble, joinRecordings, publishedColumns } from './assemble.ts';
-import { attachFiles, DRAFT_FILES, publishedOf, removeFiles, retireTrack, sortFiles } from './files.ts';
+import { attachMedia } from '../media/index.ts';
+import { publishedColumns } from './assemble.ts';
+import { attachFiles, DRAFT_FILES, publishedOf, removeFiles, retireTrack, sortFiles, tracksOf } from './files.ts';
 import { dutyRegionOf, refuseIf, refuseOutside } from './routes.ts';
+import { assembleForPublishing } from './tellings.ts';
 
 export function findEditable(sql: Sql, user: UserRow, id: string): Promise<WalkaboutRow | undefined> {
   return sql
@@ -79,36 +78,26 @@ export async function saveDraft(
   });
 }
 
-export function assembleDraft(ctx: Context, row: WalkaboutRow): ReturnType<typeof assemble> {
-  const known = { id: row.id, regionId: row.regionId, version: row.revision, isPrivate: false };
-  return assemble(ctx, known, JSON.parse(row.draft));
-}
-
-const audioOf = ({ stops }: Walkabout): (string | null)[] => stops.map(({ audioUrl }) => audioUrl);
-
 export async function publish(ctx: Context, user: UserRow, id: string, revision: number): Promise<SavedDraft> {
   const before = await loadEditable(ctx.db.sql, user, id);
   if (before.revision !== revision) throw editedElsewhere();
   refuseIf('stops', () => whatIsMissing(JSON.parse(before.draft)));
   if (before.publishedRevision === revision) return toSavedDraft(before);
 
-  const { walkabout, recordings } = await assembleDraft(ctx, before);
-  const former = publishedOf(before);
-  const keptUrl = former && isEqual(audioOf(former), audioOf(walkabout)) ? former.trackUrl : null;
-  const trackUrl = keptUrl ?? (await storeFile(ctx, user.id, AUDIO_TYPE, await joinRecordings(recordings)));
+  const walkabout = await assembleForPublishing(ctx, user.id, before);
+  const [formerTracks, tracks] = [tracksOf(publishedOf(before)), tracksOf(walkabout)];
   return ctx.db.write(async (tx) => {
     const row = await tx.sql
       .updateTable('walkabouts')
-      .set({ publishedRevision: revision, ...publishedColumns({ ...walkabout, trackUrl }) })
+      .set({ publishedRevision: revision, ...publishedColumns(walkabout) })
       .where('id', '=', id)
       .where('revision', '=', revision)
       .returningAll()
       .executeTakeFirst();
     if (!row) throw editedElsewhere();
-    if (!keptUrl) {
-      await attachMedia(tx, { url: trackUrl, field: 'stops', type: 'audio' }, user.id, { kind: DRAFT_FILES, id });
-      if (former?.trackUrl) await retireTrack(ctx, tx, id, former.trackUrl);
-    }
+    for (const url of difference(tracks, formerTracks))
+      await attachMedia(tx, { url, field: 'stops', type: 'audio' }, user.id, { kind: DRAFT_FILES, id });
+    for (const url of difference(formerTracks, tracks)) await retireTrack(ctx, tx, id, url);
     await sortFiles(ctx, tx, row);
     return toSavedDraft(row);
   });

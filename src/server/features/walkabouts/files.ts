@@ -1,8 +1,9 @@
+import { uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { msg, type Values, type Words } from '../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../contract/problem.ts';
 import { type Draft, nameOfStop } from '../../../contract/walkabouts/drafts.ts';
-import type { Walkabout } from '../../../contract/walkabouts.ts';
+import type { Telling, Walkabout } from '../../../contract/walkabouts.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import type { Transaction } from '../../db/db.ts';
@@ -22,6 +23,15 @@ const FORMER_TRACK_LIFE_MS = DAY_MS;
 
 export function publishedOf({ published }: WalkaboutRow): Walkabout | undefined {
   return published ? JSON.parse(published) : undefined;
+}
+
+/** The original, then each translation. */
+export function tellingsOf(walk: Walkabout | undefined): Telling[] {
+  return walk ? [walk, ...Object.values(walk.translations ?? {})] : [];
+}
+
+export function tracksOf(walk: Walkabout | undefined): string[] {
+  return uniq(tellingsOf(walk).flatMap(({ trackUrl }) => trackUrl ?? []));
 }
 
 export const removeDroppedFiles = defineJob({
@@ -56,13 +66,10 @@ export async function attachFiles(tx: Transaction, userId: string, id: string, {
       });
     };
     const which = (): Values => ({ stop: nameOfStop(stop, index) });
-    if (stop.audio)
-      await attach(
-        stop.audio.url,
-        'audio',
-        'audio',
-        msg('{stop} has audio that was not found. Record or upload it again.', which),
-      );
+    const audioGone = msg('{stop} has audio that was not found. Record or upload it again.', which);
+    if (stop.audio) await attach(stop.audio.url, 'audio', 'audio', audioGone);
+    for (const [language, { audio }] of Object.entries(stop.translations ?? {}))
+      if (audio) await attach(audio.url, `translations.${language}.audio`, 'audio', audioGone);
     if (stop.imageUrl)
       await attach(
         stop.imageUrl,
@@ -76,8 +83,8 @@ export async function attachFiles(tx: Transaction, userId: string, id: string, {
 /** What is published is public, and the rest is for the walk's editors. What it no longer uses goes later. */
 export async function sortFiles(ctx: Context, tx: Transaction, row: WalkaboutRow): Promise<void> {
   const { id } = row;
-  const { files = [], trackUrl } = publishedOf(row) ?? {};
-  const published = [...files.map(({ url }) => url), ...(trackUrl ? [trackUrl] : [])];
+  const walk = publishedOf(row);
+  const published = uniq([...tellingsOf(walk).flatMap(({ files }) => files.map(({ url }) => url)), ...tracksOf(walk)]);
   await moveMedia(tx, { kind: PUBLIC_FILES, id }, DRAFT_FILES);
   await moveMedia(tx, { kind: DRAFT_FILES, id }, PUBLIC_FILES, published);
   if (!row.published) await removeMedia(ctx, tx, { subjectKind: FORMER_TRACKS, subjectId: id });

@@ -1,26 +1,18 @@
 import { msg } from '../../../contract/language/words.ts';
 import { forbidden } from '../../../contract/problem.ts';
 import { draftsApi, type ImportedDraft } from '../../../contract/walkabouts/drafts.ts';
-import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
+import { WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { notFound } from '../../not-found.ts';
 import { runInSubprocess } from '../../subprocess/run.ts';
 import { loadRegion } from '../regions/index.ts';
-import {
-  assembleDraft,
-  findEditable,
-  loadEditable,
-  publish,
-  removeWalkabout,
-  saveDraft,
-  toSavedDraft,
-  unpublish,
-} from './drafts.ts';
+import { findEditable, loadEditable, publish, removeWalkabout, saveDraft, toSavedDraft, unpublish } from './drafts.ts';
 import { DRAFT_FILES, FORMER_TRACKS, PUBLIC_FILES, removeDroppedFiles, removeFormerTracks } from './files.ts';
 import { listPrivateWalks, privateWalks } from './private.ts';
 import { dutyRegionOf, refuseOutside, routeThrough } from './routes.ts';
+import { assembleDraft } from './tellings.ts';
 
 export { publish, saveDraft } from './drafts.ts';
 export { savePrivateWalk } from './private.ts';
@@ -33,7 +25,7 @@ export async function listWalkabouts(sql: Sql, regionId: string): Promise<Walkab
     .where('ownerId', 'is', null)
     .orderBy('createdAt')
     .execute();
-  return rows.flatMap(({ summary }) => (summary ? [JSON.parse(summary)] : []));
+  return rows.flatMap(({ summary }) => (summary ? [WalkaboutSummary.parse(JSON.parse(summary))] : []));
 }
 
 export const walkabouts: Feature = {
@@ -79,8 +71,8 @@ export const walkabouts: Feature = {
     route(draftsApi.publish, (ctx, { user, params, body }) => publish(ctx, user, params.id, body.revision)),
     route(draftsApi.unpublish, (ctx, { user, params }) => unpublish(ctx, user, params.id)),
 
-    route(draftsApi.preview, async (ctx, { user, params }) => {
-      const { walkabout } = await assembleDraft(ctx, await loadEditable(ctx.db.sql, user, params.id));
+    route(draftsApi.preview, async (ctx, { user, params, query }) => {
+      const { walkabout } = await assembleDraft(ctx, await loadEditable(ctx.db.sql, user, params.id), query.language);
       return walkabout;
     }),
 

@@ -8,10 +8,11 @@ import { isClosed, polygonsOf } from './areas.ts';
 import type { Extract } from './extract.ts';
 import type { Tags } from './items.ts';
 import { accessOf, listingKindOf, nameOf } from './listing-kinds.ts';
+import { namesOf } from './names.ts';
 
 const SAME_PLACE_M = 60;
 const TREATING = new Set(['hospital', 'clinic', 'doctors']);
-const TWINS_SHARE = ['nameEn', 'description', 'address', 'phone', 'website', 'hours', ...FACILITIES] as const;
+const TWINS_SHARE = ['nameEn', 'names', 'description', 'address', 'phone', 'website', 'hours', ...FACILITIES] as const;
 const NUMBER_FIRST = new Set('US CA GB IE AU NZ FR LU ZA IN SG MY PH TH VN HK MA TN'.split(' '));
 
 function listOf(value = ''): string[] {
@@ -59,6 +60,7 @@ function toListing(sourceId: string, tags: Tags, locate: () => Point | undefined
     ...kind,
     name,
     nameEn: nameEn === name ? '' : nameEn,
+    names: namesOf(tags, name, nameEn),
     description: tags['description:en'] ?? tags.description,
     address: addressOf(tags, countryCode),
     phone: first('phone', 'contact:phone', 'contact:mobile', 'mobile'),
