@@ -7,6 +7,7 @@ import { CONTENT_SECURITY_POLICY } from '../src/server/http/security-headers.ts'
 import { packagePath } from '../src/server/paths.ts';
 import { readSettings } from '../src/server/settings.ts';
 import { SetupError } from '../src/server/setup-error.ts';
+import { cannotStartPage } from './languages/cannot-start.ts';
 import { findNodeForCapacitor } from './tools.ts';
 
 /** Android's build also fails on a file beside its compressed twin. */
@@ -47,7 +48,7 @@ export function buildPhoneApp(root: string, serverUrl: string): string {
   const folder = join(root, 'dist/phone');
   rmSync(folder, { recursive: true, force: true });
   cpSync(packagePath('dist/app'), folder, { recursive: true, filter: (path) => !FOR_BROWSERS_ONLY.test(path) });
-  cpSync(packagePath('src/app/cannot-start.html'), join(folder, 'cannot-start.html'));
+  writeFileSync(join(folder, 'cannot-start.html'), cannotStartPage());
   const withPush = Object.entries(FIREBASE_FILES).flatMap(([name, file]) => (existsSync(join(root, file)) ? name : []));
   const tags = `
     <meta http-equiv="content-security-policy" content="${policyFor(serverUrl)}" />

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { compileMessageOrThrow } from '@lingui/message-utils/compileMessage';
 import { difference, pick } from 'es-toolkit';
 import type { Plugin, Rolldown } from 'vite';
+import { LANGUAGE_CODES } from '../../src/contract/language/languages.ts';
 import { englishOf } from '../../src/contract/language/words.ts';
 import { compileCatalogue, TRANSLATED } from './catalogues.ts';
 import { messagesIn } from './messages.ts';
@@ -62,7 +63,9 @@ export function catalogues(): Plugin {
       for (const [name, source] of files)
         this.emitFile({ type: 'asset', fileName: `${folder.slice(1)}/${name}`, source });
     },
-    transformIndexHtml: () => [{ tag: 'meta', attrs: { name: 'catalogues', content: folder } }],
+    transformIndexHtml: () => [
+      { tag: 'meta', attrs: { name: 'catalogues', content: folder, 'data-languages': LANGUAGE_CODES.join() } },
+    ],
     configureServer({ middlewares }) {
       for (const language of TRANSLATED) {
         middlewares.use(`${folder}/${language}-rest.json`, (_request, response) => response.end('{}'));

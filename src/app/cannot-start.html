@@ -1,5 +1,5 @@
 <!doctype html>
-<!-- The Android app shows this on a WebView that is too old, or when the app's page fails. So it has no script. -->
+<!-- The Android app shows this on a WebView that is too old, or when the app's page fails. So it is whole without its script. -->
 <html lang="en">
   <head>
     <meta charset="utf-8" />
@@ -22,5 +22,19 @@
     <p>Call the local emergency number. If you do not know it, most mobile networks connect one of these.</p>
     <a href="tel:112">Call 112</a>
     <a href="tel:911">Call 911</a>
+    <script>
+      // Written for the oldest WebViews.
+      var languages = {/* languages */};
+      var code = /^[a-z]{2}$/.exec(localStorage.getItem('language')) || navigator.language.slice(0, 2);
+      var language = languages[code];
+      function translateLine(line) {
+        line.textContent = language.texts[line.textContent];
+      }
+      if (language) {
+        document.documentElement.lang = code;
+        document.documentElement.dir = language.dir;
+        [].forEach.call(document.querySelectorAll('h1, h2, p, a'), translateLine);
+      }
+    </script>
   </body>
 </html>

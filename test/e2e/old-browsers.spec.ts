@@ -1,12 +1,14 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import config from '../../capacitor.config.ts';
 import { buildPhoneApp } from '../../scripts/build-phone.ts';
+import { TRANSLATED } from '../../scripts/languages/catalogues.ts';
 import { seedMap } from '../../src/server/demo/map.ts';
 import { checkScreen, expect, link, linkWith, openTab, test, text } from '../support/browser.ts';
 import { putListing } from '../support/listings.ts';
+import { wordsOf } from '../support/words.ts';
 import { drawn, shareOfWater } from './map-steps.ts';
 
 /** Takes away the built-ins that came after Chromium 119 and Safari 17.4. */
@@ -49,6 +51,15 @@ test('the map draws on the oldest supported WebView; an older browser gets the l
     await expect(text(page, `version ${config.android.minWebViewVersion} or later`)).toBeVisible();
     await expect(link(page, 'Call 112')).toBeVisible();
     await checkScreen(page, 'cannot-start');
+
+    const lines = page.locator('h1, h2, p, a');
+    const english = await lines.allTextContents();
+    await page.evaluate(() => localStorage.setItem('language', 'ar'));
+    await page.reload();
+    await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+    await expect(lines).toHaveText(english.map((line) => wordsOf('ar')(line)));
+    const catalogues = readdirSync(join(root, 'dist/phone/languages'), { recursive: true }).join();
+    for (const code of TRANSLATED) expect(catalogues).toMatch(new RegExp(`${code}-first.json.*${code}-rest.json`));
   } finally {
     rmSync(root, { recursive: true });
   }

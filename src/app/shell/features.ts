@@ -8,6 +8,7 @@ import { editing } from '../features/editing/index.ts';
 import { emergency } from '../features/emergency/index.ts';
 import { explore } from '../features/explore/index.ts';
 import { feed } from '../features/feed/index.ts';
+import { language } from '../features/language/index.ts';
 import { map } from '../features/map/index.ts';
 import { notifications } from '../features/notifications/index.ts';
 import { phrases } from '../features/phrases/index.ts';
@@ -29,6 +30,7 @@ export const features: AppFeature[] = [
   { name: 'update', slots: { banner: part(() => import('./UpdateBanner.tsx')) } },
   account,
   regions,
+  language,
   emergency,
   staffing,
   assist,

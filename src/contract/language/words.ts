@@ -25,7 +25,8 @@ export function createVoice(
   locale: string = LANGUAGES[language].locale,
 ): Voice {
   // Phone numbers, coordinates and street signs have Western digits, so the figures beside them do too.
-  const withDigits = new Intl.Locale(locale, { numberingSystem: 'latn' }).toString();
+  // Timetables and tickets have Gregorian dates, which are not the default in Saudi Arabia.
+  const withDigits = new Intl.Locale(locale, { numberingSystem: 'latn', calendar: 'gregory' }).toString();
   const i18n = setupI18n({ locale: language, locales: withDigits, messages: { [language]: messages } });
   return { language, locale: withDigits, i18n };
 }

@@ -11,7 +11,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
-      const isNamedByContent = path.startsWith(`${root}${sep}assets${sep}`);
+      const isNamedByContent = ['assets', 'languages'].some((folder) => path.startsWith(root + sep + folder + sep));
       reply.header('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-cache');
     },
   });

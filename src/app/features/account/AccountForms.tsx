@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { accountApi, type User } from '../../../contract/account.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
+import { forgetTyped, typedBeforeReload } from '../../runtime/language/typed.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Form, TextField, useCheckedForm } from '../../ui/forms/Form.tsx';
 import { TermsNote } from '../safety/index.ts';
@@ -17,8 +18,10 @@ interface FormProps {
 
 export function SignInForm({ action, onSignedIn, children }: FormProps): ReactNode {
   const { identity } = useServices();
-  const form = useCheckedForm(accountApi.signIn.body, { email: '', password: '' }, async (credentials) =>
-    onSignedIn(await identity.signIn(credentials)),
+  const form = useCheckedForm(
+    accountApi.signIn.body,
+    { email: typedBeforeReload('email'), password: '' },
+    async (credentials) => onSignedIn(await identity.signIn(credentials).finally(forgetTyped)),
   );
   return (
     <Form form={form}>
@@ -37,8 +40,10 @@ export function SignInForm({ action, onSignedIn, children }: FormProps): ReactNo
 
 export function SignUpForm({ action, onSignedIn, children }: FormProps): ReactNode {
   const { identity } = useServices();
-  const form = useCheckedForm(accountApi.signUp.body, { displayName: '', email: '', password: '' }, async (details) =>
-    onSignedIn(await identity.signUp(details)),
+  const form = useCheckedForm(
+    accountApi.signUp.body,
+    { displayName: typedBeforeReload('displayName'), email: typedBeforeReload('email'), password: '' },
+    async (details) => onSignedIn(await identity.signUp(details).finally(forgetTyped)),
   );
   return (
     <Form form={form}>

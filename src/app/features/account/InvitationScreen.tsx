@@ -11,6 +11,7 @@ import { Button } from '../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../ui/feedback/Notice.tsx';
 import { Empty } from '../../ui/feedback/States.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { LanguageButton } from '../language/index.ts';
 import { SignInForm, SignUpForm } from './AccountForms.tsx';
 import { CheckedLink } from './CheckedLink.tsx';
 import { ConfirmSignOut } from './SignOut.tsx';
@@ -97,14 +98,15 @@ function JoinSignedIn({ offer, token }: OfferProps): ReactNode {
 export default function InvitationScreen(): ReactNode {
   const { api } = useServices();
   const { home } = useNavigation();
-  const Join = useOptionalSession() ? JoinSignedIn : JoinSignedOut;
+  const session = useOptionalSession();
+  const Join = session ? JoinSignedIn : JoinSignedOut;
   const otherwise = (
     <Button look="outline" onClick={home}>
       {t('Open the app')}
     </Button>
   );
   return (
-    <Screen title={t('Invitation')} back="/">
+    <Screen title={t('Invitation')} actions={!session && <LanguageButton />} back="/">
       <CheckedLink check={(token) => api(invitationsApi.check, { body: { token } })} otherwise={otherwise}>
         {(offer, token) => <Join offer={offer} token={token} />}
       </CheckedLink>

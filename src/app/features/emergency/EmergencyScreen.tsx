@@ -2,9 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { msg, t, type Words } from '../../../contract/language/words.ts';
 import { countryName } from '../../../contract/regions.ts';
 import { Boundary } from '../../runtime/Boundary.tsx';
+import { useOptionalSession } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { LanguageButton } from '../language/index.ts';
 import { CountryChoice } from './CountryChoice.tsx';
 import { CallButtons, MainNumbers, OffTheMap } from './Numbers.tsx';
 import { type CountryNumbers, useEmergencyNumbers } from './numbers.ts';
@@ -60,6 +62,7 @@ function Source({ of: { countryCode, numbers } }: { of: CountryNumbers }): React
 export function EmergencyScreen(): ReactNode {
   const { countries, isOffTheMap } = useEmergencyNumbers();
   const [first, second] = countries;
+  const isSignedOut = !useOptionalSession();
   const [isChoosing, setIsChoosing] = useState(false);
   const toolbar = first ? (
     <MainNumbers of={countries} />
@@ -99,6 +102,7 @@ export function EmergencyScreen(): ReactNode {
             <Source key={each.countryCode} of={each} />
           ))}
         </p>
+        <Boundary>{isSignedOut && <LanguageButton />}</Boundary>
       </Screen>
     </IsEmergencyScreen>
   );

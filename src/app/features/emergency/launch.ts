@@ -77,7 +77,21 @@ function runApp(): void {
   document.head.append(element('script', { type: 'module', src: preload.href }));
 }
 
+/** On a first visit the first screen's texts come beside the app's code, not after it. */
+function preloadTexts(): void {
+  const catalogues = document.querySelector<HTMLMetaElement>('meta[name=catalogues]');
+  if (!catalogues || localStorage.getItem('catalogue')) return;
+  const ours = catalogues.dataset.languages?.split(',') ?? [];
+  const language = [sessionStorage.getItem('language') ?? localStorage.getItem('language'), ...navigator.languages]
+    .map((tag) => tag?.split('-')[0] ?? '')
+    .find((code) => ours.includes(code));
+  if (!language || language === 'en') return;
+  const href = `${catalogues.content}/${language}-first.json`;
+  document.head.append(element('link', { rel: 'preload', as: 'fetch', crossOrigin: 'anonymous', href }));
+}
+
 try {
+  preloadTexts();
   draw(JSON.parse(localStorage.getItem(KEY) ?? ''));
 } catch {
   // Nothing readable is remembered, as on a first visit.
