@@ -94,6 +94,9 @@ export function EmergencyScreen(): ReactNode {
             />
           )}
         </div>
+        <Boundary>
+          <Slot name="phrases.SosLinks" />
+        </Boundary>
         <Boundary instead={<p>{t('The request form did not load. Calls do not need it.')}</p>}>
           <Slot name="assist.AskForHelp" />
         </Boundary>
