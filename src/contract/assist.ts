@@ -150,6 +150,8 @@ export const WaitingRequest = AssistRequest.pick({
   lon: true,
   createdAt: true,
 }).extend({
+  /** The language of the traveller's app. */
+  language: z.string().nullable().default(null),
   /** Given for one that a silent colleague holds. */
   isOverdue: z.literal(true).optional(),
 });

@@ -13,6 +13,8 @@ const MAX_SAVED_REPLY_LENGTH = 1000;
 export const Cover = z.object({
   category: ChatCategory,
   isOnDuty: z.boolean(),
+  /** The codes of the languages that those on duty have listed. */
+  languages: z.array(z.string()).default([]),
   /** The median of recent waits. Null until there are enough of them to go by. */
   usualWaitMs: z.number().nullable(),
 });

@@ -21,6 +21,7 @@ export const PublicSettings = z.object({
   firebase: FirebaseSettings.optional(),
   twilio: TwilioSettings.optional(),
   esri: EsriSettings.optional(),
+  translator: z.object({ isOwn: z.boolean() }).optional(),
 });
 export type PublicSettings = z.infer<typeof PublicSettings>;
 

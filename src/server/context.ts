@@ -11,6 +11,7 @@ import type { MediaStore } from './ports/media/port.ts';
 import type { Provider } from './ports/provider.ts';
 import type { Push } from './ports/push/port.ts';
 import type { Realtime } from './ports/realtime/port.ts';
+import type { Translator } from './ports/translator/port.ts';
 import type { Settings } from './settings.ts';
 
 /** What handlers, jobs and commands work with. */
@@ -30,5 +31,6 @@ export interface Context {
   /** For the hooks by which one feature tells those that it cannot import. */
   features: readonly Feature[];
   mail: Mail | undefined;
+  translator: Translator | undefined;
   demo: Demo | undefined;
 }

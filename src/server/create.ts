@@ -19,7 +19,7 @@ import { createFileStore } from './ports/media/files.ts';
 import type { MediaStore } from './ports/media/port.ts';
 import { createWebPush } from './ports/push/web-push.ts';
 import { createWebSocketRealtime } from './ports/realtime/websocket.ts';
-import { openEsri, openFcm, openFirebase, openNominatim, openTwilio } from './providers.ts';
+import { openEsri, openFcm, openFirebase, openNominatim, openTranslator, openTwilio } from './providers.ts';
 import type { Settings } from './settings.ts';
 import { reasonOf, SetupError } from './setup-error.ts';
 import { createSteadyClock } from './steady-clock.ts';
@@ -73,6 +73,7 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     openNominatim(settings, parts),
   ]);
   const fcm = openFcm(settings, parts);
+  const translator = openTranslator(settings, parts);
   const mail = SMTP_URL && MAIL_FROM ? createSmtpMail(SMTP_URL, MAIL_FROM) : undefined;
   return {
     ...parts,
@@ -80,12 +81,13 @@ export async function openContext(settings: Settings, overrides: Overrides = {})
     demo,
     features,
     push: { web: createWebPush(db, settings), fcm },
-    providers: compact([firebase, twilio, nominatim, openEsri(settings), fcm, mail]),
+    providers: compact([firebase, twilio, nominatim, openEsri(settings), fcm, mail, translator]),
     identity: firebase ?? (await createBuiltInIdentity(db, clock)),
     realtime: twilio ?? createWebSocketRealtime(db.bus, clock),
     geocoder: nominatim ?? gazetteer,
     media: await openMediaStore(settings),
     mail,
+    translator,
   };
 }
 

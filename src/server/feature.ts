@@ -57,6 +57,10 @@ export interface Feature {
   holdsChat?(sql: Sql, chat: ConversationRow): Promise<boolean>;
   /** Runs in the transaction that erases a chat's content, for what else was recorded about that chat. */
   chatErased?(tx: Transaction, conversationId: string): Promise<void>;
+  /** Runs in the transaction that replaces some messages of these chats by "removed", with the chats locked. */
+  messagesRemoved?(tx: Transaction, conversationIds: string[]): Promise<void>;
+  /** Runs in the transaction that changes or empties a post's text, with the post locked. */
+  postTextChanged?(tx: Transaction, postId: string): Promise<void>;
   /** Whether the user is getting or giving help that no allowance should stop. */
   isInEmergency?(sql: Sql, userId: string): Promise<boolean>;
   /** The addresses of photos that a post had, and that are still needed here. */

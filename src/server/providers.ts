@@ -7,6 +7,11 @@ import type { Provider } from './ports/provider.ts';
 import { createFcm, type Fcm, readKeyFile } from './ports/push/fcm.ts';
 import type { HostedRealtime } from './ports/realtime/port.ts';
 import type { TwilioAccount } from './ports/realtime/twilio-api.ts';
+import { createDeepL } from './ports/translator/deepl.ts';
+import { createLibreTranslate } from './ports/translator/libretranslate.ts';
+import { createOpenAi } from './ports/translator/openai.ts';
+import type { Translator, TranslatorAdapter } from './ports/translator/port.ts';
+import { createTranslator } from './ports/translator/translator.ts';
 import type { Settings } from './settings.ts';
 
 type Parts = Pick<Context, 'db' | 'clock' | 'jobs' | 'log'>;
@@ -43,6 +48,18 @@ export async function openNominatim({ NOMINATIM_URL, NOMINATIM_CONTACT }: Settin
 export function openEsri(settings: Settings): Provider | undefined {
   const { ESRI_API_KEY, ESRI_URL } = settings;
   return ESRI_API_KEY ? createEsri({ origin: ESRI_URL, apiKey: ESRI_API_KEY }, settings) : undefined;
+}
+
+export function translatorAdapterOf(settings: Settings): TranslatorAdapter | undefined {
+  const { TRANSLATOR: kind, TRANSLATOR_URL: url, TRANSLATOR_KEY: key, TRANSLATOR_MODEL: model } = settings;
+  if (kind === 'libretranslate' && url) return createLibreTranslate(url, key);
+  if (kind === 'deepl' && key) return createDeepL(key, url);
+  return kind === 'openai' && url && model ? createOpenAi(url, model, key) : undefined;
+}
+
+export function openTranslator(settings: Settings, { clock }: Parts): (Translator & Provider) | undefined {
+  const adapter = translatorAdapterOf(settings);
+  return adapter && createTranslator(adapter, { isOwn: settings.TRANSLATOR_IS_OWN === true, clock });
 }
 
 export function openFcm({ FCM_KEY_FILE }: Settings, { clock }: Parts): Fcm | undefined {

@@ -13,6 +13,11 @@ const twilioSid = (prefix: string): z.ZodOptional<z.ZodString> =>
     .optional();
 const TWILIO_KEYS = ['TWILIO_ACCOUNT_SID', 'TWILIO_API_KEY', 'TWILIO_API_SECRET', 'TWILIO_SERVICE_SID'] as const;
 const S3_KEYS = ['S3_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const;
+const TRANSLATOR_NEEDS = {
+  libretranslate: ['TRANSLATOR_URL'],
+  deepl: ['TRANSLATOR_KEY'],
+  openai: ['TRANSLATOR_URL', 'TRANSLATOR_MODEL'],
+} as const;
 
 const Environment = z
   .object({
@@ -85,6 +90,18 @@ const Environment = z
       .string()
       .regex(/^(?=.*(@|:\/\/))[ -~]+$/, 'must be an e-mail or web address, in ASCII')
       .optional(),
+    TRANSLATOR: z.enum(['libretranslate', 'deepl', 'openai'], 'must be libretranslate, deepl or openai').optional(),
+    TRANSLATOR_URL: webAddress.refine((address) => !/[?#@]/.test(address), 'must hold no password or query').optional(),
+    TRANSLATOR_KEY: z
+      .string()
+      .regex(/^[!-~]+$/, 'must be letters, digits and signs')
+      .optional(),
+    TRANSLATOR_MODEL: z.string().optional(),
+    TRANSLATOR_IS_OWN: z.stringbool('must be true or false').optional(),
+    TRANSLATOR_DAILY_CHARACTERS: count
+      .min(2000, 'must be at least 2000')
+      .max(100_000_000, 'must be at most 100000000')
+      .default(50_000),
   })
   .superRefine((settings, check) => {
     const needs = (given: keyof typeof settings, needed: (keyof typeof settings)[]): void => {
@@ -101,6 +118,10 @@ const Environment = z
     needs('ANDROID_APP_ID', ['ANDROID_CERT_SHA256']);
     needs('ANDROID_CERT_SHA256', ['ANDROID_APP_ID']);
     needs('NOMINATIM_URL', ['NOMINATIM_CONTACT']);
+    if (settings.TRANSLATOR) needs('TRANSLATOR', [...TRANSLATOR_NEEDS[settings.TRANSLATOR]]);
+    for (const name of ['TRANSLATOR_URL', 'TRANSLATOR_KEY'] as const) needs(name, ['TRANSLATOR']);
+    if (settings.TRANSLATOR === 'deepl' && settings.TRANSLATOR_IS_OWN)
+      check.addIssue({ code: 'custom', path: ['TRANSLATOR_IS_OWN'], message: 'cannot be true of DeepL' });
     needs('SMTP_URL', ['MAIL_FROM', 'PUBLIC_URL']);
   });
 

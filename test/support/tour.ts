@@ -38,7 +38,7 @@ export const TOURS = {
     '/blocked',
     '/delete-account',
   ],
-  expert: ['/staff', '/saved-replies', '/staff/tips'],
+  expert: ['/staff', '/saved-replies', '/spoken-languages', '/staff/tips'],
   operator: ['/staff', '/assist/:id request'],
   editor: [
     '/staff',

@@ -11,6 +11,7 @@ import type { RegionTables } from './tables/regions.ts';
 import type { ServiceTables } from './tables/services.ts';
 import type { StaffingTables } from './tables/staffing.ts';
 import type { TipTables } from './tables/tips.ts';
+import type { TranslationTables } from './tables/translation.ts';
 import type { WalkaboutTables } from './tables/walkabouts.ts';
 
 export type Tables = CoreTables &
@@ -26,4 +27,5 @@ export type Tables = CoreTables &
   EditingTables &
   MapTables &
   TipTables &
+  TranslationTables &
   WalkaboutTables;

@@ -23,6 +23,7 @@ import { safety } from './safety/index.ts';
 import { staffing } from './staffing/index.ts';
 import { createSystemFeature } from './system/index.ts';
 import { tips } from './tips/index.ts';
+import { translation } from './translation/index.ts';
 import { walkabouts } from './walkabouts/index.ts';
 
 const product: Feature[] = [
@@ -47,6 +48,7 @@ const product: Feature[] = [
   tips,
   answers,
   feed,
+  translation,
   safety,
   privacy,
   operations,

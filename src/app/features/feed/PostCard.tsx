@@ -19,6 +19,7 @@ import { Badge, Notice } from '../../ui/feedback/Notice.tsx';
 import { showToast } from '../../ui/feedback/toast.ts';
 import { FoldedText } from '../../ui/layout/FoldedText.tsx';
 import type { Times } from '../regions/index.ts';
+import { Translatable } from '../translation/index.ts';
 import { createFeeds } from './feeds.ts';
 import { PostPhoto } from './PostPhoto.tsx';
 import type { OpenSheet } from './PostSheets.tsx';
@@ -26,6 +27,7 @@ import { withWanted } from './smiles.ts';
 import './feed.css';
 
 const showFailure = (error: unknown): void => showToast(messageOf(error));
+const showText = (text: string): ReactNode => <FoldedText className="post-text" text={text} />;
 
 function Smile({ post }: { post: Post }): ReactNode {
   const { smiles, recheck } = useEngine(createFeeds);
@@ -115,7 +117,13 @@ export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCard
             {MODERATION_NOTES[post.removed ? 'removed' : 'hidden']()}
           </Notice>
         )}
-        <FoldedText className="post-text" text={post.text} />
+        {post.authorId === id ? (
+          showText(post.text)
+        ) : (
+          <Translatable id={post.id} text={post.text} isSensitive={false} show={showText}>
+            {showText(post.text)}
+          </Translatable>
+        )}
         {post.placeName && (
           <p className="post-place soft">
             <Icon icon={locationOutline} />

@@ -20,6 +20,10 @@
   background: currentcolor;
 }
 
+.cover-languages[data-is-known="false"] {
+  visibility: hidden;
+}
+
 .cover-wait {
   text-align: center;
 }

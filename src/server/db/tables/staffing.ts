@@ -12,6 +12,7 @@ export interface StaffingTables {
     endsAt: EpochMs;
     isOpen: Flag;
   };
+  spokenLanguages: { userId: string; language: string };
   savedReplies: { id: string; userId: string; text: string; createdAt: EpochMs };
   /** A row goes with the session that subscribed. */
   pushDevices: { id: string; userId: string; sessionId: string | null; target: string; subscribedAt: EpochMs };

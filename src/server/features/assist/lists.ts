@@ -47,6 +47,7 @@ export async function listQueue(
   let query = sql
     .selectFrom('assistRequests')
     .select(['id', 'type', 'lat', 'lon', 'isRoutine', 'isOverdue', 'createdAt'])
+    .select((row) => row.selectFrom('users').select('language').whereRef('users.id', '=', 'travellerId').as('language'))
     .where('regionId', '=', operator.dutyRegionId)
     .where('status', 'in', ['open', 'accepted', 'en_route'])
     .where((row) => row('status', '=', 'open').or(row('isOverdue', '=', 1).and('operatorId', '<>', operator.id)))

@@ -36,6 +36,7 @@ export {
   lockConversation,
   lockOwnConversation,
 } from './conversations.ts';
+export { findMessage } from './find-message.ts';
 export { returnChatsOf } from './hand-back.ts';
 export { listCards } from './messages.ts';
 export { alertUncovered, isAnyoneWaiting } from './uncovered.ts';

@@ -3,7 +3,8 @@ import { chunk } from 'es-toolkit';
 import { type Expression, type ExpressionBuilder, sql as raw, type SqlBool } from 'kysely';
 import { DELETED_USER } from '../../../contract/account.ts';
 import { isParticipant, type Message, REMOVED_CONTENT } from '../../../contract/chat.ts';
-import type { Sql } from '../../db/db.ts';
+import type { Context } from '../../context.ts';
+import type { Sql, Transaction } from '../../db/db.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { PersonalData } from '../../feature.ts';
 import { removeMedia } from '../media/index.ts';
@@ -50,13 +51,17 @@ async function messagesOf(sql: Sql, userId: string): Promise<Message[]> {
   return messages;
 }
 
-async function disown(sql: Sql, isSent: Expression<SqlBool>): Promise<void> {
+async function disown(ctx: Context, tx: Transaction, isSent: Expression<SqlBool>): Promise<void> {
+  const { sql } = tx;
   // So that devices fetch these chats again, those that an expert had passed on included.
-  await sql
+  const chats = await sql
     .updateTable('conversations')
     .set((row) => ({ removals: row('removals', '+', 1), version: row('version', '+', 1) }))
     .where('id', 'in', sql.selectFrom('messages').select('conversationId').where(isSent))
+    .returning('id')
     .execute();
+  const ids = chats.map(({ id }) => id);
+  for (const feature of ctx.features) await feature.messagesRemoved?.(tx, ids);
   const sent = sql.updateTable('messages').where(isSent);
   // Blanked, not deleted: devices rely on sequence numbers having no gaps.
   await sent
@@ -81,7 +86,8 @@ export const personalData: PersonalData = {
   },
 
   /** What they wrote as staff. */
-  async eraseBulk({ db }, userId) {
+  async eraseBulk(ctx, userId) {
+    const { db } = ctx;
     const some = db.sql
       .selectFrom('messages')
       .innerJoin('conversations', 'conversations.id', 'conversationId')
@@ -92,7 +98,7 @@ export const personalData: PersonalData = {
     for (let keys = await some.execute(); keys.length > 0; keys = await some.execute()) {
       const list = raw.join(keys.map(({ conversationId, seq }) => raw`(${conversationId}, cast(${seq} as integer))`));
       const isListed = raw<boolean>`("conversationId", seq) in (select * from (values ${list}) as listed)`;
-      await db.write(({ sql }) => disown(sql, isListed));
+      await db.write((tx) => disown(ctx, tx, isListed));
     }
   },
 
@@ -107,7 +113,7 @@ export const personalData: PersonalData = {
       const conversation = await lockConversation(tx, id);
       if (isParticipant(conversation, userId)) await closeConversation(ctx, tx, conversation);
     }
-    await disown(tx.sql, raw`"senderId" = ${userId}`);
+    await disown(ctx, tx, raw`"senderId" = ${userId}`);
     for (const { id } of own) {
       const conversation = await lockConversation(tx, id);
       if (!isParticipant(conversation, userId)) continue;

@@ -98,6 +98,7 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
     .selectFrom('conversations')
     .select(['id', 'category', 'queuedAt', 'returnReason'])
     .select((row) => row.case().when('returnReason', 'is', null).then(1).else(0).end().as('isNew'))
+    .select((row) => row.selectFrom('users').select('language').whereRef('users.id', '=', 'travellerId').as('language'))
     .select((row) =>
       row
         .selectFrom('messages')

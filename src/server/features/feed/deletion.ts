@@ -17,6 +17,7 @@ async function empty(ctx: Context, tx: Transaction, post: PostRow): Promise<void
     .where('id', '=', post.id)
     .execute();
   await tx.sql.deleteFrom('smiles').where('postId', '=', post.id).execute();
+  for (const feature of ctx.features) await feature.postTextChanged?.(tx, post.id);
   await prunePhotos(ctx, tx, post.id);
   if (post.reportedAt !== null) await announceReports(ctx, tx, post.regionId);
 }

@@ -6,7 +6,7 @@ import { deletePost } from './deletion.ts';
 import { personalData } from './personal-data.ts';
 import { POST_MEDIA, photoReaders } from './photos.ts';
 import { findNearbyListings } from './places.ts';
-import { findPost, loadPost, readFeed, readOwnPosts, selectPosts, selectVisiblePosts, toPost } from './posts.ts';
+import { loadReadablePost, readFeed, readOwnPosts, selectVisiblePosts, toPost } from './posts.ts';
 import { renderPublicPage } from './public-page.ts';
 import { answerSmile } from './smiles.ts';
 import { answerSave } from './writing.ts';
@@ -15,7 +15,7 @@ export { passOnReportedPosts } from './deletion.ts';
 export { moderatePost } from './moderation.ts';
 export { announceReports, hasEditor, moderatorsOf, regionsModeratedBy } from './moderators.ts';
 export { prunePhotos } from './photos.ts';
-export { loadPost, lockPost, selectPostRows, toPost } from './posts.ts';
+export { loadPost, loadReadablePost, lockPost, selectPostRows, toPost } from './posts.ts';
 export { setSmile } from './smiles.ts';
 export { savePost } from './writing.ts';
 
@@ -34,10 +34,7 @@ export const feed: Feature = {
       return { items: rows.map(toPost), next: null };
     }),
 
-    route(feedApi.get, async ({ db }, { user, params }) => {
-      const own = await findPost(selectPosts(db.sql, user.id).where('authorId', '=', user.id), params.id);
-      return own ? toPost(own) : loadPost(selectVisiblePosts(db.sql, user.id), params.id);
-    }),
+    route(feedApi.get, ({ db }, { user, params }) => loadReadablePost(db.sql, user.id, params.id)),
 
     route(feedApi.save, answerSave),
 

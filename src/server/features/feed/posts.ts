@@ -110,6 +110,12 @@ export async function loadPost(posts: PostQuery, id: string): Promise<Post> {
   return toPost(post);
 }
 
+/** One's own post, even while it is hidden, or another's that is in one's feed. */
+export async function loadReadablePost(sql: Sql, readerId: string, id: string): Promise<Post> {
+  const own = await findPost(selectPosts(sql, readerId).where('authorId', '=', readerId), id);
+  return own ? toPost(own) : loadPost(selectVisiblePosts(sql, readerId), id);
+}
+
 /** Holds the row until the transaction ends. Without it, simultaneous reports would each count too few. */
 export function lockPost({ sql }: Transaction, id: string): Promise<PostRow | undefined> {
   return sql

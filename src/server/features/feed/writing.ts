@@ -66,6 +66,7 @@ export async function savePost(
       .set({ ...columns, edited: 1 })
       .where('id', '=', id)
       .execute();
+    if (columns.text !== before.text) for (const feature of ctx.features) await feature.postTextChanged?.(tx, id);
     await prunePhotos(ctx, tx, id);
     if (before.reportedAt !== null) await announceReports(ctx, tx, before.regionId);
   }

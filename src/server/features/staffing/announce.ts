@@ -6,6 +6,7 @@ import type { UserRow } from '../../db/tables/account.ts';
 import { EVERYONE } from '../../ports/realtime/port.ts';
 import { administrators, onDuty } from '../account/index.ts';
 import { alertUncovered, isAnyoneWaiting, keptApartFrom, listWaiting } from '../chat/index.ts';
+import { languagesSpokenBy } from './languages.ts';
 
 /** After someone has begun or ended a shift in this role and region. Whoever might now be told otherwise of its queue hears of it. */
 export async function announceDuty(
@@ -28,8 +29,9 @@ export async function announceDuty(
     dutyChanged,
     null,
   );
+  const bringsLanguages = (await languagesSpokenBy(tx.sql, [staffId])).length > 0;
   // Unseen here, that colleague may be leaving at this same moment, so a departure is announced whoever stays.
-  if (!colleagueId || !working.includes(staffId))
+  if (!colleagueId || !working.includes(staffId) || bringsLanguages)
     await ctx.realtime.publish(tx, [EVERYONE], coverChanged, { regionId });
   if (working.length === 0 && (await isAnyoneWaiting(ctx, tx.sql, queue))) await alertUncovered(ctx, tx, queue);
 }

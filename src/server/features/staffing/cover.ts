@@ -4,6 +4,7 @@ import type { Cover } from '../../../contract/staffing.ts';
 import { DAY_MS } from '../../clock.ts';
 import type { Context } from '../../context.ts';
 import { expertsFor } from '../chat/index.ts';
+import { languagesSpokenBy } from './languages.ts';
 
 const HISTORY_MS = 30 * DAY_MS;
 const MIN_WAITS = 3;
@@ -25,9 +26,11 @@ export async function coverOf(
     .limit(MAX_WAITS)
     .execute();
   const waits = recent.flatMap(({ waitedMs }) => waitedMs ?? []);
+  const experts = await expertsFor(db.sql, { regionId, category }, travellerId);
   return {
     category,
-    isOnDuty: (await expertsFor(db.sql, { regionId, category }, travellerId)).length > 0,
+    isOnDuty: experts.length > 0,
+    languages: await languagesSpokenBy(db.sql, experts),
     usualWaitMs: waits.length < MIN_WAITS ? null : median(waits),
   };
 }

@@ -1,10 +1,12 @@
 import { CHAT_CATEGORIES } from '../../../contract/chat.ts';
 import { toTimestamp } from '../../../contract/endpoint.ts';
+import { spokenLanguagesApi } from '../../../contract/spoken-languages.ts';
 import { staffingApi } from '../../../contract/staffing.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
 import { loadRegion } from '../regions/index.ts';
 import { coverOf } from './cover.ts';
+import { forgetLanguages, languagesSpokenBy, setLanguages } from './languages.ts';
 import { listSavedReplies, savedReplyRoutes } from './saved-replies.ts';
 import { beginShift, endShift, lapseShift, renewShift, shiftEndOf } from './shifts.ts';
 
@@ -29,6 +31,15 @@ export const staffing: Feature = {
       endsAt: toTimestamp(await ctx.db.write((tx) => renewShift(ctx, tx, user.id))),
     })),
 
+    route(spokenLanguagesApi.get, async ({ db }, { user }) => ({
+      languages: await languagesSpokenBy(db.sql, [user.id]),
+    })),
+
+    route(spokenLanguagesApi.set, async (ctx, { user, body }) => {
+      await ctx.db.write((tx) => setLanguages(ctx, tx, user.id, body.languages));
+      return body;
+    }),
+
     ...savedReplyRoutes,
   ],
 
@@ -46,6 +57,7 @@ export const staffing: Feature = {
       const shifts = await db.sql.selectFrom('shifts').selectAll().where('userId', '=', userId).execute();
       return {
         savedReplies: await listSavedReplies(db.sql, userId),
+        spokenLanguages: await languagesSpokenBy(db.sql, [userId]),
         shifts: shifts.map(({ role, regionId, startedAt, endsAt }) => ({
           role,
           regionId,
@@ -57,6 +69,7 @@ export const staffing: Feature = {
     async erase(ctx, tx, userId) {
       await endShift(ctx, tx, userId);
       await tx.sql.deleteFrom('savedReplies').where('userId', '=', userId).execute();
+      await forgetLanguages(tx, userId);
       // The hours stay on record as covered.
       await tx.sql.updateTable('shifts').set({ userId: null }).where('userId', '=', userId).execute();
     },

@@ -8,6 +8,7 @@ import { Slot } from '../../../runtime/slots.tsx';
 import { Icon } from '../../../ui/controls/Icon.tsx';
 import { Phrased } from '../../phrases/index.ts';
 import type { Times } from '../../regions/index.ts';
+import { Translatable } from '../../translation/index.ts';
 import { ChatPhoto } from './ChatPhoto.tsx';
 import { describeLocation } from './location-label.ts';
 
@@ -18,9 +19,26 @@ const LinkedText = lazy(() =>
 );
 
 type ContentProps = Pick<Message, 'conversationId' | 'kind' | 'body' | 'card' | 'phrasing'> &
-  Partial<Pick<Message, 'lat' | 'lon'>> & { regionId: string };
+  Partial<Pick<Message, 'lat' | 'lon'>> & {
+    regionId: string;
+    /** Given for someone else's message, which is shown in the reader's language. */
+    foreign?: { id: string; isSensitive: boolean };
+  };
 
-export function Content({ conversationId, kind, body, lat, lon, card, phrasing, regionId }: ContentProps): ReactNode {
+// With no links, since a translator may have changed a number or an address.
+const showTranslation = (text: string): ReactNode => <p dir="auto">{text}</p>;
+
+export function Content({
+  conversationId,
+  kind,
+  body,
+  lat,
+  lon,
+  card,
+  phrasing,
+  regionId,
+  foreign,
+}: ContentProps): ReactNode {
   const { device } = useServices();
   if (isRemoved({ kind, body })) return <em>{REMOVED_NOTE()}</em>;
   if (kind === 'image') return <ChatPhoto conversationId={conversationId} url={body} />;
@@ -32,19 +50,27 @@ export function Content({ conversationId, kind, body, lat, lon, card, phrasing, 
         </p>
       </Phrased>
     );
-  if (lat == null || lon == null)
+  if (lat == null || lon == null) {
+    const words = body && (
+      <p dir="auto">
+        <Suspense fallback={body}>
+          {MAY_HOLD_LINK.test(body) ? <LinkedText text={body} regionId={regionId} /> : body}
+        </Suspense>
+      </p>
+    );
     return (
       <>
         {card && <Slot name="private-walks.ChatCard" card={card} regionId={regionId} />}
-        {body && (
-          <p dir="auto">
-            <Suspense fallback={body}>
-              {MAY_HOLD_LINK.test(body) ? <LinkedText text={body} regionId={regionId} /> : body}
-            </Suspense>
-          </p>
+        {foreign ? (
+          <Translatable {...foreign} conversationId={conversationId} text={body} show={showTranslation}>
+            {words}
+          </Translatable>
+        ) : (
+          words
         )}
       </>
     );
+  }
   return (
     <button type="button" className="bubble-place tiled" onClick={() => device.openDirections({ lat, lon }, body)}>
       <Icon icon={location} />
@@ -67,6 +93,7 @@ const MARKS = {
 interface SentProps {
   message: Message;
   regionId: string;
+  isSensitive: boolean;
   times: Times;
   sender: string;
   /** Labelled for all to see, lest whoever takes over read it as the traveller's words. */
@@ -78,6 +105,7 @@ interface SentProps {
 export const SentBubble = memo(function SentBubble({
   message,
   regionId,
+  isSensitive,
   times,
   sender,
   isEarlierExpert,
@@ -90,7 +118,7 @@ export const SentBubble = memo(function SentBubble({
       ) : (
         <span className="unseen">{sender}: </span>
       )}
-      <Content {...message} regionId={regionId} />
+      <Content {...message} regionId={regionId} foreign={mark ? undefined : { id: message.id, isSensitive }} />
       <footer>
         <time dateTime={message.sentAt}>{times.clock(message.sentAt)}</time>
         {mark && <Icon icon={MARKS[mark].icon} />}

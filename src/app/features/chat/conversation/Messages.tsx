@@ -3,6 +3,7 @@ import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { shownName } from '../../../../contract/account.ts';
 import { type Conversation, isParticipant } from '../../../../contract/chat.ts';
 import { t } from '../../../../contract/language/words.ts';
+import { isSensitive } from '../../../../contract/translation.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -104,6 +105,7 @@ export function Messages({
                     <SentBubble
                       message={message}
                       regionId={conversation.regionId}
+                      isSensitive={isSensitive(conversation.category)}
                       times={times}
                       sender={isMine ? t('You') : otherName}
                       isEarlierExpert={isEarlierExpert}

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { displayName } from '../../../../contract/language/formats.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { describeDuration } from '../../../../contract/staffing.ts';
 import type { Action } from '../../../runtime/action.ts';
@@ -20,7 +21,7 @@ interface WaitingListProps<Item> {
 }
 
 /** A queue as staff see it, of chats or of requests. */
-export function WaitingList<Item extends { id: string }>({
+export function WaitingList<Item extends { id: string; language: string | null }>({
   queue,
   accept,
   describe,
@@ -35,7 +36,11 @@ export function WaitingList<Item extends { id: string }>({
       <Row
         key={item.id}
         {...look}
-        detail={[t('Waiting {duration}', { duration: describeDuration(now - Date.parse(since)) }), note]
+        detail={[
+          t('Waiting {duration}', { duration: describeDuration(now - Date.parse(since)) }),
+          item.language && displayName('language', item.language),
+          note,
+        ]
           .filter(Boolean)
           .join(' · ')}
         action={
