@@ -32,7 +32,7 @@ export const Answer = z.object({
   /** Wheelchair access was asked for, so each place's own should be shown. */
   needsWheelchair: z.boolean(),
   items: z.array(z.union([PlaceItem, ReadingItem])),
-  /** What distances are measured from: "you", "the centre" or a place's name. */
+  /** What distances are measured from: "you", "the centre" or a place's name. The first two are the same in every language. */
   measuredFrom: z.string(),
   /** The time that was asked about, unless that is now. */
   askedFor: Timestamp.nullable(),

@@ -4,31 +4,33 @@ import { Facilities } from './explore/facilities.ts';
 import { NameKey } from './explore/names.ts';
 import { Lat, Lon } from './geo.ts';
 import { byLanguage, USUAL_LANGUAGE, WrittenIn } from './language/translations.ts';
+import { msg, type Words } from './language/words.ts';
 import { MediaUrl } from './media.ts';
 import { requiredText, textUpTo } from './values/text.ts';
 
 export const LISTING_CATEGORIES = ['food', 'stay', 'shop', 'sight', 'transport', 'health'] as const;
-export const ListingCategory = z.enum(LISTING_CATEGORIES, 'Choose food, stay, shop, sight, transport or health.');
+export const ListingCategory = z.enum(LISTING_CATEGORIES, {
+  error: msg('Choose food, stay, shop, sight, transport or health. [the six values stay in English]'),
+});
 export type ListingCategory = z.infer<typeof ListingCategory>;
 
-export const LISTING_CATEGORY_LABELS: Record<ListingCategory, string> = {
-  food: 'Food',
-  stay: 'Stay',
-  shop: 'Shops',
-  sight: 'Sights',
-  transport: 'Transport',
-  health: 'Health',
+export const LISTING_CATEGORY_LABELS: Record<ListingCategory, Words> = {
+  food: msg('Food'),
+  stay: msg('Stay [category: hotels and other places to sleep]'),
+  shop: msg('Shops'),
+  sight: msg('Sights'),
+  transport: msg('Transport'),
+  health: msg('Health [category: pharmacies, doctors and hospitals]'),
 };
 
 export const MAX_GUIDE_IMAGES = 20;
 const MAX_GUIDE_TITLE_LENGTH = 120;
 const MAX_GUIDE_LISTINGS = 100;
 
-const Website = textUpTo(500).refine(
-  (text) => text === '' || z.httpUrl().safeParse(text).success,
-  'Use an address that starts with https:// or http://.',
-);
-const Tags = z.array(requiredText(60, 'A tag cannot be empty.')).max(30);
+const Website = textUpTo(500).refine((text) => text === '' || z.httpUrl().safeParse(text).success, {
+  error: msg('Use an address that starts with https:// or http://.'),
+});
+const Tags = z.array(requiredText(60, msg('A tag cannot be empty.'))).max(30);
 
 /** What an editor or an import may set. Text that is not known is empty. */
 export const ListingFields = z.object({
@@ -103,13 +105,25 @@ export type GuideText = z.output<typeof GuideText>;
 
 export const GuideFields = z.object({
   ...GuideText.shape,
-  title: requiredText(MAX_GUIDE_TITLE_LENGTH, 'Give the guide a title.'),
+  title: requiredText(MAX_GUIDE_TITLE_LENGTH, msg('Give the guide a title.')),
   /** Of the original, above. A save that leaves out this or `translations` keeps what is stored. */
   language: WrittenIn.optional(),
   translations: byLanguage(GuideText).optional(),
   /** The first is the cover. Those that the body does not show follow it. */
-  imageUrls: z.array(MediaUrl).max(MAX_GUIDE_IMAGES, `Use at most ${MAX_GUIDE_IMAGES} images.`).default([]),
-  businessIds: z.array(Id).max(MAX_GUIDE_LISTINGS, `Link at most ${MAX_GUIDE_LISTINGS} places.`).default([]),
+  imageUrls: z
+    .array(MediaUrl)
+    .max(MAX_GUIDE_IMAGES, {
+      error: msg('{max, plural, one {Use at most # image.} other {Use at most # images.}}', { max: MAX_GUIDE_IMAGES }),
+    })
+    .default([]),
+  businessIds: z
+    .array(Id)
+    .max(MAX_GUIDE_LISTINGS, {
+      error: msg('{max, plural, one {Link at most # place.} other {Link at most # places.}}', {
+        max: MAX_GUIDE_LISTINGS,
+      }),
+    })
+    .default([]),
   audioUrl: MediaUrl.nullable().default(null),
   status: GuideStatus.default('draft'),
 });

@@ -2,12 +2,14 @@ import { clamp, range } from 'es-toolkit';
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, queryNumber } from './endpoint.ts';
 import type { Position } from './geo.ts';
+import { formatDate } from './language/formats.ts';
 import { msg } from './language/words.ts';
 
 export const MIN_TILE_ZOOM = 8;
 /** Closer views enlarge these tiles, which are exact to about 30 cm. */
 export const MAX_TILE_ZOOM = 15;
 export const MAX_OSM_BYTES = 2_000_000_000;
+// untranslated: the credit as the data’s licence words it
 export const OSM_CREDIT = '© OpenStreetMap contributors';
 export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
@@ -79,7 +81,7 @@ export function contains(bounds: Bounds, { lat, lon }: Position): boolean {
 
 /** Such as "19 July 2020". */
 export function formatDataDate(date: string): string {
-  return new Date(date).toLocaleDateString('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
+  return formatDate(new Date(date), { dateStyle: 'long', timeZone: 'UTC' });
 }
 
 export const IMPORT_STAGES = {

@@ -93,11 +93,6 @@ export function toCoordinates(positions: Position[]): Coordinates {
   return positions.map(({ lat, lon }) => [round(lon, 6), round(lat, 6)]);
 }
 
-export function formatMinutes(minutes: number): string {
-  if (minutes < 60) return `${minutes} min`;
-  return `${Math.floor(minutes / 60)} h${minutes % 60 > 0 ? ` ${minutes % 60} min` : ''}`;
-}
-
 export const walkaboutsApi = {
   list: endpoint({
     method: 'GET',

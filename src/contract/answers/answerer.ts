@@ -1,3 +1,4 @@
+import { t } from '../language/words.ts';
 import { memoize, partition } from 'es-toolkit';
 import type { Answer, PlaceItem, ReadingItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
@@ -116,7 +117,7 @@ export function createAnswerer(region: Region, listings: readonly Business[]): A
       distanceM: Math.round(distanceM(from, listing)),
       openNow: openStateAt(listing.hours, region, now)?.isOpen ?? null,
       openThen: stateOf(listing)?.isOpen ?? null,
-      hoursNote: stateOf(listing)?.summary ?? 'Hours not known',
+      hoursNote: stateOf(listing)?.summary ?? t('Hours not known'),
     });
 
     const { named, isSurelyName } = findNamed(index, question, preferences);

@@ -1,3 +1,5 @@
+// untranslated file: the English that answers listen for, which is never shown
+
 import { saysNothing } from './everyday.ts';
 
 // Words such as "child", "not", "help" and "out" are what a call for help is made of, so they are never ignored by

@@ -1,3 +1,5 @@
+// untranslated file: the English that answers listen for, which is never shown
+
 // Patterns, one a line, over folded text. " ~ " stands for up to four words.
 
 const CANNOT =

@@ -1,3 +1,5 @@
+// untranslated file: the English that answers listen for, which is never shown
+
 /** The ways to ask for the use of each of these things. */
 function hiring(things: string): string {
   const ways = ['% rental', '% hire', 'rental %', '% for rent', '% for hire', '% to rent', '% to hire'];

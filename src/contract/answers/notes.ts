@@ -1,10 +1,12 @@
+import { formatList } from '../language/formats.ts';
+import { t } from '../language/words.ts';
 import type { PlaceItem } from '../answers.ts';
 import { typeLabel } from '../explore/types.ts';
 import type { Question } from './question.ts';
 import { standsIn } from './ranking.ts';
 import type { Needs } from './suitability.ts';
 
-const quoted = (words: string[]): string => words.map((each) => `“${each}”`).join(', ');
+const quoted = (words: string[]): string => words.map((word) => t('“{word}”', { word })).join(', ');
 
 interface Outcome {
   places: PlaceItem[];
@@ -23,24 +25,24 @@ export function notesOn(question: Question, needs: Needs, { places, isByName, op
   const notes = [
     question.hasAllergy &&
       isForFood &&
-      'The listings cannot tell whether any place is safe for an allergy. Tell the staff before you order.',
+      t('The listings cannot tell whether any place is safe for an allergy. Tell the staff before you order.'),
     needs.isEmergency &&
       hospitals.length > 0 &&
       !hospitals.some(({ emergency }) => emergency === 'yes') &&
-      'No hospital here is known to have an emergency department.',
+      t('No hospital here is known to have an emergency department.'),
     needs.needsWheelchair &&
       !places.some(({ wheelchair }) => wheelchair === 'yes') &&
-      'None of these is known to have full wheelchair access.',
-    question.unchecked.length > 0 && `The listings do not say which places fit ${quoted(question.unchecked)}.`,
+      t('None of these is known to have full wheelchair access.'),
+    question.unchecked.length > 0 && t('The listings do not say which places fit {wishes}.', { wishes: quoted(question.unchecked) }),
     question.unwanted.length > 0 &&
       !(question.hasAllergy && isForFood) &&
-      `The listings cannot rule out ${quoted(question.unwanted)}.`,
+      t('The listings cannot rule out {unwanted}.', { unwanted: quoted(question.unwanted) }),
     only &&
       others.length === 0 &&
       standsIn(best, only) &&
-      `No close match for “${typeLabel({ ...best, type: only.values[0] ?? '' })}”, so these are the next best.`,
-    question.unknownPlace && `“${question.unknownPlace}” is not in the listings.`,
-    openWhen && !places.some(({ openThen }) => openThen) && `None nearby is known to be open ${openWhen}.`,
+      t('No close match for “{kind}”, so these are the next best.', { kind: typeLabel({ ...best, type: only.values[0] ?? '' }) }),
+    question.unknownPlace && t('“{place}” is not in the listings.', { place: question.unknownPlace }),
+    openWhen && !places.some(({ openThen }) => openThen) && (openWhen === 'now' ? t('None nearby is known to be open now.') : t('None nearby is known to be open then.')),
   ];
   return notes.filter((note) => typeof note === 'string');
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { ById, CallOrder, Cursor, endpoint, Id, NoReply, pageOf, queryNumber } from '../endpoint.ts';
 import { Business, Guide, ListingCategory } from '../explore.ts';
 import { Lat, Lon } from '../geo.ts';
+import { msg } from '../language/words.ts';
 import { textUpTo } from '../values/text.ts';
 
 const MAX_QUERY_LENGTH = 200;
@@ -10,9 +11,9 @@ const MAX_QUERY_LENGTH = 200;
 export const QueryTime = z
   .string()
   .transform((text) => text.replace(/ (?=\d\d:\d\d$)/, '+').replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00'))
-  .pipe(z.iso.datetime({ offset: true, error: 'Use a time with its zone, such as 2027-01-09T18:30:00Z.' }))
+  .pipe(z.iso.datetime({ offset: true, error: msg('Use a time with its zone, such as 2027-01-09T18:30:00Z.') }))
   .transform((text) => Date.parse(text))
-  .refine((at) => at >= 0 && at < Date.UTC(3000), 'Use a time from 1970 to 2999.');
+  .refine((at) => at >= 0 && at < Date.UTC(3000), { error: msg('Use a time from 1970 to 2999.') });
 
 export const FoundListing = Business.extend({
   /** Null when the hours are unknown or cannot be read. */

@@ -1,21 +1,36 @@
 import * as z from 'zod';
+import { msg, type Words } from '../language/words.ts';
 
 /** OpenStreetMap's tags of the same names. Empty means not known, which is never taken for a yes. */
 export const Facilities = z.object({
-  wheelchair: z.enum(['', 'yes', 'limited', 'no'], 'Use yes, limited or no, or leave it empty.').default(''),
+  wheelchair: z
+    .enum(['', 'yes', 'limited', 'no'], {
+      error: msg('Use yes, limited or no, or leave it empty. [the values stay in English]'),
+    })
+    .default(''),
   /** Whether a hospital or clinic takes emergencies. */
-  emergency: z.enum(['', 'yes', 'no'], 'Use yes or no, or leave it empty.').default(''),
+  emergency: z
+    .enum(['', 'yes', 'no'], { error: msg('Use yes or no, or leave it empty. [the values stay in English]') })
+    .default(''),
   /** Who may go in. */
-  access: z.enum(['', 'yes', 'customers', 'private'], 'Use yes, customers or private, or leave it empty.').default(''),
+  access: z
+    .enum(['', 'yes', 'customers', 'private'], {
+      error: msg('Use yes, customers or private, or leave it empty. [the values stay in English]'),
+    })
+    .default(''),
 });
 export type Facilities = z.output<typeof Facilities>;
 export type Facility = keyof Facilities;
 export const FACILITIES = Facilities.keyof().options;
 
-export const FACILITY_LABELS: { [Name in Facility]: Record<Exclude<Facilities[Name], ''>, string> } = {
-  emergency: { yes: 'Emergency department', no: 'No emergency department' },
-  access: { yes: 'Open to the public', customers: 'Customers only', private: 'Not open to the public' },
-  wheelchair: { yes: 'Wheelchair access', limited: 'Limited wheelchair access', no: 'No wheelchair access' },
+export const FACILITY_LABELS: { [Name in Facility]: Record<Exclude<Facilities[Name], ''>, Words> } = {
+  emergency: { yes: msg('Emergency department'), no: msg('No emergency department') },
+  access: { yes: msg('Open to the public'), customers: msg('Customers only'), private: msg('Not open to the public') },
+  wheelchair: {
+    yes: msg('Wheelchair access'),
+    limited: msg('Limited wheelchair access'),
+    no: msg('No wheelchair access'),
+  },
 };
 
 const SAME_AS: Record<Facility, [words: RegExp, value: string][]> = {
@@ -44,7 +59,7 @@ export interface FacilityNote {
 /** What is known of a place, the most important first. */
 export function facilitiesOf(place: Facilities): FacilityNote[] {
   return (['emergency', 'access', 'wheelchair'] as const).flatMap((name) => {
-    const label = (FACILITY_LABELS[name] as Record<string, string>)[place[name]];
+    const label = (FACILITY_LABELS[name] as Record<string, Words>)[place[name]]?.();
     return label ? { name, label, isGood: place[name] === 'yes' } : [];
   });
 }

@@ -1,5 +1,7 @@
 import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
+import { formatClock, formatDate } from '../language/formats.ts';
+import { t } from '../language/words.ts';
 import type { Region } from '../regions.ts';
 import { DAY_MS } from '../values/time.ts';
 import { type WallMs, wallTime } from '../values/wall-time.ts';
@@ -25,11 +27,36 @@ export interface DayHours {
 }
 
 const DAYS_AHEAD = 8;
-const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 const dayOf = (wall: WallMs): WallMs => Math.floor(wall / DAY_MS) * DAY_MS;
-const clockText = (wall: WallMs): string => new Date(wall).toISOString().slice(11, 16);
-const weekday = (wall: WallMs): string => WEEKDAYS[new Date(wall).getUTCDay()] ?? '';
+const clockText = (wall: WallMs): string => formatClock(wall, 'UTC');
+const weekday = (wall: WallMs, length: 'long' | 'short'): string =>
+  formatDate(wall, { weekday: length, timeZone: 'UTC' });
+
+function wordsFor(isOpen: boolean, change: WallMs, needsDay: boolean): Pick<OpenState, 'summary' | 'next'> {
+  const time = clockText(change);
+  if (!needsDay)
+    return isOpen
+      ? { summary: t('Open until {time}', { time }), next: t('Closes {time}', { time }) }
+      : { summary: t('Closed, opens {time}', { time }), next: t('Opens {time}', { time }) };
+  const when = { weekday: weekday(change, 'short'), time };
+  return isOpen
+    ? { summary: t('Open until {weekday} {time}', when), next: t('Closes {weekday} {time}', when) }
+    : { summary: t('Closed, opens {weekday} {time}', when), next: t('Opens {weekday} {time}', when) };
+}
+
+/** Worded only when read, since ranking and filtering ask about thousands of places and show a few. */
+function stateUntil(isOpen: boolean, change: WallMs, needsDay: boolean): OpenState {
+  return {
+    isOpen,
+    get summary(): string {
+      return wordsFor(isOpen, change, needsDay).summary;
+    },
+    get next(): string {
+      return wordsFor(isOpen, change, needsDay).next;
+    },
+  };
+}
 
 const known = new LRUCache<string, Span[] | false>({ max: 30_000 });
 
@@ -68,16 +95,11 @@ export function openStateAt(text: string, region: HoursRegion, at: number, prese
   const spans = spansAround(text, region, readAt);
   if (!spans) return undefined;
   const span = spans.find(({ to }) => to > now);
-  if (!span) return { isOpen: false, summary: 'Closed', next: '' };
-  const withDay = (wall: WallMs): string => `${weekday(wall).slice(0, 3)} ${clockText(wall)}`;
-  if (span.from > now) {
-    const opens = dayOf(span.from) === dayOf(now) ? clockText(span.from) : withDay(span.from);
-    return { isOpen: false, summary: `Closed, opens ${opens}`, next: `Opens ${opens}` };
-  }
+  if (!span) return { isOpen: false, summary: t('Closed [a shop is closed]'), next: '' };
+  if (span.from > now) return stateUntil(false, span.from, dayOf(span.from) !== dayOf(now));
   if (span.doubt !== undefined) return undefined;
-  if (span.to >= dayOf(readAt) + DAYS_AHEAD * DAY_MS) return { isOpen: true, summary: 'Open 24 hours', next: '' };
-  const closes = span.to - now < DAY_MS ? clockText(span.to) : withDay(span.to);
-  return { isOpen: true, summary: `Open until ${closes}`, next: `Closes ${closes}` };
+  if (span.to >= dayOf(readAt) + DAYS_AHEAD * DAY_MS) return { isOpen: true, summary: t('Open 24 hours'), next: '' };
+  return stateUntil(true, span.to, span.to - now >= DAY_MS);
 }
 
 /** A night out is listed under the day on which it starts. A longer span is cut at each midnight. */
@@ -85,10 +107,17 @@ function timesOn(day: WallMs, span: Span): string[] {
   const isLong = span.to - span.from >= DAY_MS;
   const [from, to] = isLong ? [Math.max(span.from, day), Math.min(span.to, day + DAY_MS)] : [span.from, span.to];
   if (dayOf(from) !== day || to <= from) return [];
-  if (span.doubt?.includes('open end')) return [`From ${clockText(from)}`];
-  const times = `${clockText(from)}–${to === day + DAY_MS ? '24:00' : clockText(to)}`;
-  if (span.doubt === undefined) return [to - from === DAY_MS ? 'Open 24 hours' : times];
-  return [`${times} (${span.doubt || 'not certain'})`];
+  if (span.doubt?.includes('open end'))
+    return [t('From {time} [opening hours with no fixed end]', { time: clockText(from) })];
+  // A 24-hour clock ends the day at 24:00.
+  const end = to === day + DAY_MS ? clockText(to).replace(/^0?0(?=\D)/, '24') : clockText(to);
+  const times = t('{from}–{to} [opening hours]', { from: clockText(from), to: end });
+  if (span.doubt === undefined) return [to - from === DAY_MS ? t('Open 24 hours') : times];
+  return [
+    span.doubt
+      ? t('{hours} ({remark})', { hours: times, remark: span.doubt })
+      : t('{hours} (not certain)', { hours: times }),
+  ];
 }
 
 /** Seven days from the region's today, with holidays applied. Undefined when the hours cannot be read. */
@@ -98,5 +127,5 @@ export function weekFrom(text: string, region: HoursRegion, at: number): DayHour
   if (!spans) return undefined;
   return range(7)
     .map((offset) => dayOf(now) + offset * DAY_MS)
-    .map((day) => ({ day: weekday(day), times: spans.flatMap((span) => timesOn(day, span)) }));
+    .map((day) => ({ day: weekday(day, 'long'), times: spans.flatMap((span) => timesOn(day, span)) }));
 }

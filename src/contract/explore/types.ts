@@ -57,7 +57,7 @@ export function foodLabel(value: string): string {
 export function typeLabel({ type, category, sourceId }: Kind): string {
   const isForeign = Boolean(sourceId) && currentVoice().language !== 'en';
   const label = TYPE_LABELS.get(type) ?? (isForeign ? TYPE_LABELS.get(category) : undefined);
-  return label?.() ?? (type === '' || isForeign ? LISTING_CATEGORY_LABELS[category] : tagLabel(type));
+  return label?.() ?? (type === '' || isForeign ? LISTING_CATEGORY_LABELS[category]() : tagLabel(type));
 }
 
 /** What to call a listing. One with no name goes by its type. */

@@ -1,3 +1,4 @@
+import { msg, t } from '../language/words.ts';
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 import { MAX_TRANSCRIPT_LENGTH, Recording } from '../audio.ts';
@@ -17,7 +18,7 @@ export const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_TRACK_FILE_BYTES = 20_000_000;
 /** An unhurried 4 km/h. */
 const METRES_PER_MINUTE = 4000 / 60;
-export const TOO_MANY_STOPS = `A walkabout has at most ${MAX_STOPS} stops.`;
+export const TOO_MANY_STOPS = msg('{max, plural, one {A walkabout has at most # stop.} other {A walkabout has at most # stops.}}', { max: MAX_STOPS });
 
 const StopWords = z.object({
   title: textUpTo(MAX_TITLE_LENGTH),
@@ -44,7 +45,7 @@ export type DraftStop = z.infer<typeof DraftStop>;
 
 /** It may be unfinished. `whatIsMissing` says whether it can be published. */
 export const Draft = WalkWords.extend({
-  stops: z.array(DraftStop).max(MAX_STOPS, TOO_MANY_STOPS),
+  stops: z.array(DraftStop).max(MAX_STOPS, { error: TOO_MANY_STOPS }),
   /** An imported line, which takes the place of the route over the streets. */
   line: Coordinates.min(2).max(MAX_LINE_POINTS).nullable().default(null),
   /** Of the original. English if it is left out. */
@@ -69,24 +70,25 @@ export const SavedDraft = DraftState.extend({ draft: Draft });
 export type SavedDraft = z.infer<typeof SavedDraft>;
 
 export function nameOfStop(stop: { title: string }, index: number): string {
-  return `Stop ${index + 1}${stop.title ? ` (${stop.title})` : ''}`;
+  const number = index + 1;
+return stop.title ? t('Stop {number} ({title})', { number, title: stop.title }) : t('Stop {number}', { number });
 }
 
 /** Why this place cannot be part of a walkabout in the region, if it cannot. */
 export function whyOutside(region: Region, name: string, position: Position): string | undefined {
   if (isWithinReach(region, position)) return undefined;
-  const away = formatDistance(distanceM(centreOf(region), position));
-  return `${name} is ${away} from ${region.name}. A walkabout stays within ${formatDistance(REGION_REACH_M)} of its region’s centre.`;
+  const distance = formatDistance(distanceM(centreOf(region), position));
+  return t('{place} is {distance} from {city}. A walkabout stays within {maxDistance} of its region’s centre.', { place: name, distance, city: region.name, maxDistance: formatDistance(REGION_REACH_M) });
 }
 
 export function whatIsMissing({ title, stops }: Draft): string | undefined {
-  if (!hasVisibleText(title)) return 'Give the walkabout a title.';
-  if (stops.length < 2) return 'Add at least two stops.';
+  if (!hasVisibleText(title)) return t('Give the walkabout a title.');
+  if (stops.length < 2) return t('Add at least two stops.');
   for (const [index, stop] of stops.entries()) {
-    if (!hasVisibleText(stop.title)) return `Stop ${index + 1} needs a title.`;
-    if (!stop.audio) return `${nameOfStop(stop, index)} needs audio.`;
+    if (!hasVisibleText(stop.title)) return t('Stop {number} needs a title.', { number: index + 1 });
+    if (!stop.audio) return t('{stop} needs audio.', { stop: nameOfStop(stop, index) });
     if (!hasVisibleText(stop.transcript))
-      return `${nameOfStop(stop, index)} needs a transcript, for those who cannot listen.`;
+      return t('{stop} needs a transcript, for those who cannot listen.', { stop: nameOfStop(stop, index) });
   }
   return undefined;
 }
@@ -160,7 +162,7 @@ export const draftsApi = {
     path: '/walkabout-routes',
     summary: 'Work out the way through some stops in your duty region',
     access: ['editor'],
-    body: z.object({ stops: z.array(Position).max(MAX_STOPS, TOO_MANY_STOPS) }),
+    body: z.object({ stops: z.array(Position).max(MAX_STOPS, { error: TOO_MANY_STOPS }) }),
     reply: WalkRoute,
   }),
   readTrack: endpoint({

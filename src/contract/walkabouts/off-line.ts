@@ -1,3 +1,4 @@
+import { t } from '../language/words.ts';
 import { clamp } from 'es-toolkit';
 import { distanceM, formatDistance, type Position } from '../geo.ts';
 import { nameOfStop } from './drafts.ts';
@@ -20,6 +21,6 @@ export function stopsOffLine(stops: (Position & { title: string })[], line: Posi
   return stops.flatMap((stop, index) => {
     const gaps = line.map((point, at) => distanceM(stop, nearestBetween(point, line[at + 1] ?? point, stop)));
     const gapM = Math.min(...gaps);
-    return gapM > NEAR_LINE_M ? `${nameOfStop(stop, index)} is ${formatDistance(gapM)} from the line.` : [];
+    return gapM > NEAR_LINE_M ? t('{stop} is {distance} from the line. [the route drawn on the map]', { stop: nameOfStop(stop, index), distance: formatDistance(gapM) }) : [];
   });
 }

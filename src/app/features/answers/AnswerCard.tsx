@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { bookOutline, footstepsOutline, navigateOutline, sparklesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Answer, PlaceItem, ReadingItem } from '../../../contract/answers.ts';
@@ -6,7 +5,10 @@ import { type FacilityNote, facilitiesOf, mainFacilitiesOf } from '../../../cont
 import { tagLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { guidePath, listingPath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
-import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
+import { formatDate } from '../../../contract/language/formats.ts';
+import { currentVoice, t } from '../../../contract/language/words.ts';
+import { formatMinutes } from '../../../contract/values/duration.ts';
+import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
 import type { Fetched } from '../../runtime/queries.ts';
 import { Button, IconButton } from '../../ui/controls/Button.tsx';
@@ -19,13 +21,11 @@ import { useRegion, useTimes } from '../regions/index.ts';
 import { TipRow } from '../tips/index.ts';
 import './answers.css';
 
-const weekdaysIn = memoize((timeZone?: string) => new Intl.DateTimeFormat('en-GB', { weekday: 'long', timeZone }));
-
 function withWheelchair(place: PlaceItem): FacilityNote[] {
   const known = facilitiesOf(place).find(({ name }) => name === 'wheelchair');
   return [
     ...mainFacilitiesOf(place),
-    known ?? { name: 'wheelchair', label: 'Wheelchair access not known', isGood: false },
+    known ?? { name: 'wheelchair', label: t('Wheelchair access not known'), isGood: false },
   ];
 }
 
@@ -49,7 +49,7 @@ function PlaceRow({ place, needsWheelchair }: { place: PlaceItem; needsWheelchai
         <IconButton
           look="outline"
           icon={navigateOutline}
-          label={`Directions to ${name}`}
+          label={t('Directions to {name}', { name })}
           onClick={() => device.openDirections(place, name)}
         />
       }
@@ -61,15 +61,31 @@ function ReadingRow({ item, regionId }: { item: ReadingItem; regionId: string })
   const { id, name, description } = item;
   if (item.kind === 'tip') return <TipRow tip={{ ...item, regionId, title: name, body: description }} />;
   if (item.kind === 'guide')
-    return <Row icon={bookOutline} title={name} detail={description || 'Guide'} to={guidePath(id)} />;
-  const detail = `Walkabout · ${formatMinutes(item.durationMin)}`;
+    return (
+      <Row
+        icon={bookOutline}
+        title={name}
+        detail={description || t('Guide [an article]')}
+        to={guidePath(id)}
+      />
+    );
+  const detail = `${t('Walkabout')} · ${formatMinutes(item.durationMin)}`;
   return <Row icon={footstepsOutline} tone="caution" title={name} detail={detail} to={walkaboutPath(id)} />;
 }
 
-function nothingIn({ offerHelp }: Answer, regionName = 'this region'): string {
-  return !offerHelp
-    ? `There is nothing on that in the listings for ${regionName}.`
-    : 'This needs a person to answer it.';
+function nothingIn({ offerHelp }: Answer, city: string | undefined): string {
+  if (offerHelp)
+    return currentVoice().language === 'en'
+      ? t('This needs a person to answer it.')
+      : t('This needs a person to answer it. Automatic answers understand only English.');
+  return city
+    ? t('There is nothing on that in the listings for {city}.', { city })
+    : t('There is nothing on that in the listings for this region.');
+}
+
+function distancesFrom(place: Answer['measuredFrom']): string {
+  if (place === 'you') return t('Distances are from you.');
+  return place === 'the centre' ? t('Distances are from the centre.') : t('Distances are from {place}.', { place });
 }
 
 function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; limit?: number }): ReactNode {
@@ -80,13 +96,18 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const items = answer.items.slice(0, limit);
   const places = items.filter((item) => item.kind === 'listing');
   if (items.length === 0) return <p role="status">{nothingIn(answer, name)}</p>;
-  const then = askedFor && `${weekdaysIn(timeZone).format(new Date(askedFor))} ${clock(askedFor)} ${zoneNote}`;
-  const facts = [then && `Hours are for ${then.trim()}.`, `Distances are from ${measuredFrom}.`];
+  const then = askedFor && {
+    weekday: formatDate(new Date(askedFor), { weekday: 'long', timeZone }),
+    time: `${clock(askedFor)} ${zoneNote}`.trim(),
+  };
+  const facts = [then && t('Hours are for {weekday} {time}.', then), distancesFrom(measuredFrom)];
   return (
     <>
       {notes.length > 0 && <p className="answer-caveat">{notes.join(' ')}</p>}
       <p className="soft" role="status">
-        {places.length > 0 ? facts.filter(Boolean).join(' ') : `From ${name}’s guides, walks and tips.`}
+        {places.length > 0
+          ? facts.filter(Boolean).join(' ')
+          : t('From {city}’s guides, walks and tips.', { city: name ?? '' })}
       </p>
       <List>
         {items.map((item, rank) =>
@@ -115,15 +136,15 @@ interface AnswerCardProps {
 export function AnswerCard({ answer: { data, error, retry }, action, children, ...found }: AnswerCardProps): ReactNode {
   const again = (
     <Button look="quiet" small onClick={retry}>
-      Try again
+      {t('Try again')}
     </Button>
   );
   return (
-    <section className="answer" aria-label="Automatic answer">
+    <section className="answer" aria-label={t('Automatic answer')}>
       <header>
         <h2>
           <Icon icon={sparklesOutline} />
-          Automatic answer
+          {t('Automatic answer')}
         </h2>
         {action}
       </header>

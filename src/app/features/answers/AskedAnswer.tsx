@@ -1,6 +1,7 @@
 import { carOutline, chatbubbleEllipsesOutline, close, locateOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { hasDanger } from '../../../contract/answers/danger.ts';
+import { msg, t } from '../../../contract/language/words.ts';
 import { useAction } from '../../runtime/action.ts';
 import { usePosition } from '../../runtime/position.ts';
 import { Button, IconButton } from '../../ui/controls/Button.tsx';
@@ -13,8 +14,8 @@ import { HelpOffer } from './HelpOffer.tsx';
 
 /** The medical chat's button is in the offer of help. */
 const CHAT_BUTTONS = {
-  local: { label: 'Ask a local', icon: chatbubbleEllipsesOutline },
-  roadside: { label: 'Open a roadside chat', icon: carOutline },
+  local: { label: msg('Ask a local'), icon: chatbubbleEllipsesOutline },
+  roadside: { label: msg('Open a roadside chat'), icon: carOutline },
   medical: undefined,
 };
 
@@ -40,7 +41,7 @@ export default function AskedAnswer({ q, onDismiss }: { q: string; onDismiss(): 
         <HelpOffer isUrgent={isUrgent} text={q}>
           {isUrgent && (
             <Button look="quiet" small onClick={() => setCalmedQ(q)}>
-              It’s not an emergency
+              {t('It’s not an emergency')}
             </Button>
           )}
         </HelpOffer>
@@ -50,18 +51,18 @@ export default function AskedAnswer({ q, onDismiss }: { q: string; onDismiss(): 
         <AnswerCard
           answer={{ ...fetched, data }}
           regionId={regionId}
-          action={<IconButton icon={close} label="Dismiss the answer" onClick={onDismiss} />}
+          action={<IconButton icon={close} label={t('Dismiss the answer')} onClick={onDismiss} />}
         >
           <Failure error={askExpert.error ?? locating.error} />
           <div className="answer-actions">
             {lacksPosition && (
               <Button look="outline" small icon={locateOutline} busy={locating.isBusy} onClick={locating.run}>
-                Near me
+                {t('Near me')}
               </Button>
             )}
             {chatButton && (
               <Button small icon={chatButton.icon} busy={askExpert.isBusy} onClick={() => askExpert.run({ text: q })}>
-                {chatButton.label}
+                {chatButton.label()}
               </Button>
             )}
           </div>

@@ -1,5 +1,6 @@
 import { medkitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure } from '../../ui/feedback/Notice.tsx';
 import { useAskExpert } from '../chat/index.ts';
@@ -17,14 +18,16 @@ interface HelpOfferProps {
 export function HelpOffer({ isUrgent, text, children }: HelpOfferProps): ReactNode {
   const askMedical = useAskExpert('medical');
   return (
-    <section className="answer-help" data-urgent={isUrgent} aria-label="Help">
+    <section className="answer-help" data-urgent={isUrgent} aria-label={t('Help')}>
       {isUrgent ? (
         <p role="alert">
-          <strong>If anyone is in danger, call now.</strong> This message is automatic, and nobody has been called.
+          <strong>{t('If anyone is in danger, call now.')}</strong>{' '}
+          {t('This message is automatic, and nobody has been called.')}
         </p>
       ) : (
         <p role="status">
-          <strong>Is anyone hurt, ill or in danger?</strong> An automatic answer can’t tell. Nobody has been called.
+          <strong>{t('Is anyone hurt, ill or in danger?')}</strong>{' '}
+          {t('An automatic answer can’t tell. Nobody has been called.')}
         </p>
       )}
       <EmergencyNumbers />
@@ -36,7 +39,7 @@ export function HelpOffer({ isUrgent, text, children }: HelpOfferProps): ReactNo
           busy={askMedical.isBusy}
           onClick={() => askMedical.run({ text })}
         >
-          Open a medical chat
+          {t('Open a medical chat')}
         </Button>
       )}
       <Failure error={askMedical.error} />

@@ -2,6 +2,7 @@ import { arrowForward } from 'ionicons/icons';
 import { type FormEvent, lazy, type ReactNode, Suspense, useEffect, useRef, useState } from 'react';
 import * as z from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../../../contract/chat.ts';
+import { currentVoice, t } from '../../../contract/language/words.ts';
 import { useStore } from '../../runtime/context.ts';
 import { useDraft } from '../../runtime/draft.ts';
 import { useIsShown } from '../../runtime/shown.ts';
@@ -14,6 +15,8 @@ import './answers.css';
 const READY_AFTER_MS = 1000;
 const AskedAnswer = lazy(() => import('./AskedAnswer.tsx'));
 const Text = z.string();
+// untranslated: answers understand only English
+const EXAMPLE = { example: 'pharmacy open now' };
 
 /** The code and the index behind it are made ready once Ask is at rest or the box is tapped, so Ask starts no slower. */
 export function QuestionBox(): ReactNode {
@@ -57,13 +60,23 @@ export function QuestionBox(): ReactNode {
           enterKeyHint="search"
           autoComplete="off"
           maxLength={MAX_MESSAGE_LENGTH}
-          aria-label="Your question"
-          placeholder="Just ask: “pharmacy open now”"
+          aria-label={t('Your question')}
+          placeholder={
+            currentVoice().language === 'en'
+              ? t('Just ask: “{example}”', EXAMPLE)
+              : t('In English: “{example}”', EXAMPLE)
+          }
           value={text}
           onFocus={() => setAsked(asked ?? '')}
           onChange={({ target }) => (target.value === '' ? dismiss() : setText(target.value))}
         />
-        <IconButton look="main" type="submit" icon={arrowForward} label="Get an answer" disabled={text.trim() === ''} />
+        <IconButton
+          look="main"
+          type="submit"
+          icon={arrowForward}
+          label={t('Get an answer')}
+          disabled={text.trim() === ''}
+        />
       </form>
       <Suspense fallback={asked && <Loading />}>
         {asked !== undefined && <AskedAnswer q={asked} onDismiss={dismiss} />}

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
+import { formatDate } from '../../../contract/language/formats.ts';
+import { t } from '../../../contract/language/words.ts';
 import { OSM_COPYRIGHT_URL, OSM_CREDIT } from '../../../contract/map.ts';
+import { PART, withPart } from '../../runtime/language/with-part.tsx';
 import { Pressable } from '../../ui/controls/Pressable.tsx';
 
-const dates = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
-
 export function DataCredit({ osmDate }: { osmDate: string | null }): ReactNode {
+  const date = osmDate && formatDate(new Date(osmDate), { dateStyle: 'medium', timeZone: 'UTC' });
+  const sentence = date
+    ? t('Data {credit}, as of {date}', { credit: PART, date })
+    : t('Data {credit}', { credit: PART });
   return (
     <p className="soft data-credit">
-      Data <Pressable href={OSM_COPYRIGHT_URL}>{OSM_CREDIT}</Pressable>
-      {osmDate && `, as of ${dates.format(new Date(osmDate))}`}
+      {withPart(sentence, <Pressable href={OSM_COPYRIGHT_URL}>{OSM_CREDIT}</Pressable>)}
     </p>
   );
 }

@@ -1,6 +1,7 @@
 import { footstepsOutline, listOutline, mapOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useLocation, useNavigate } from 'react-router-dom';
+import { t } from '../../../contract/language/words.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { useLivePosition } from '../../runtime/position.ts';
 import { IconButton } from '../../ui/controls/Button.tsx';
@@ -45,33 +46,35 @@ function Places({ region }: { region: Region }): ReactNode {
     <div className="map-list">
       <div className="screen-column">
         {note}
-        <p className="soft">Nearest to {near ? 'you' : `the centre of ${region.name}`} first</p>
+        <p className="soft">
+          {near ? t('Nearest to you first') : t('Nearest to the centre of {city} first', { city: region.name })}
+        </p>
         <Loaded from={catalogue}>{() => <PlaceList key={filter} places={places} from={from} />}</Loaded>
       </div>
     </div>
   );
   const filters = (
-    <Chips label="Categories">
+    <Chips label={t('Categories')}>
       <CategoryChips value={filter} onChange={setFilter} />
       <Chip
         icon={footstepsOutline}
         isOn={filter === 'walkabout'}
         onChange={(isOn) => setFilter(isOn ? 'walkabout' : undefined)}
       >
-        Walkabouts
+        {t('Walkabouts')}
       </Chip>
     </Chips>
   );
   const toggle = (
     <IconButton
       icon={isList ? mapOutline : listOutline}
-      label={isList ? 'Show the map' : 'Show as a list'}
+      label={isList ? t('Show the map') : t('Show as a list')}
       onClick={() => setIsList(!isList)}
     />
   );
 
   return (
-    <Screen title="Map" subtitle={region.name} actions={toggle} toolbar={filters} fill column="whole">
+    <Screen title={t('Map')} subtitle={region.name} actions={toggle} toolbar={filters} fill column="whole">
       {isList && list()}
       <div className="screen-fill" hidden={isList}>
         {!catalogue.data && !catalogue.error ? (
@@ -85,7 +88,7 @@ function Places({ region }: { region: Region }): ReactNode {
             focus={asked && { position: asked, key: focus.key }}
             own={own}
             near={near}
-            fallback={list(<Notice>The map can’t be shown, so here are the places by distance.</Notice>)}
+            fallback={list(<Notice>{t('The map can’t be shown, so here are the places by distance.')}</Notice>)}
           >
             {!catalogue.data && <Failure error={catalogue.error} />}
           </RegionMap>
@@ -100,7 +103,7 @@ export default function MapScreen(): ReactNode {
   const regions = useRegions();
   if (region) return <Places key={region.id} region={region} />;
   return (
-    <Screen title="Map">
+    <Screen title={t('Map')}>
       <Loaded from={{ ...regions, data: undefined }}>{() => null}</Loaded>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { navigateOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { listingPath } from '../../../contract/explore.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -26,14 +27,18 @@ export function PlaceCard({ places, from, onClose }: PlaceCardProps): ReactNode 
       ref={card}
       className="map-panel map-card"
       tabIndex={-1}
-      aria-label={places.length > 1 ? `${places.length} places here` : first.label}
+      aria-label={
+        places.length > 1
+          ? t('{count, plural, one {# place here} other {# places here}}', { count: places.length })
+          : first.label
+      }
     >
       <div className="map-card-list">
         <PlaceList places={places} from={from} />
       </div>
       <div className="map-card-actions">
         <Button small look="quiet" onClick={onClose}>
-          Close
+          {t('Close')}
         </Button>
         {places.length === 1 && (
           <Button
@@ -41,11 +46,11 @@ export function PlaceCard({ places, from, onClose }: PlaceCardProps): ReactNode 
             look="outline"
             to={'listing' in first ? listingPath(first.id) : walkaboutPath(first.walkabout.id)}
           >
-            Details
+            {t('Details')}
           </Button>
         )}
         <Button small icon={navigateOutline} onClick={() => device.openDirections(first, first.label)}>
-          Directions
+          {t('Directions')}
         </Button>
       </div>
     </section>

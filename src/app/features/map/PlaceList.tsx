@@ -2,7 +2,9 @@ import { sortBy } from 'es-toolkit';
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { distanceM, formatDistance, type Position } from '../../../contract/geo.ts';
-import { formatMinutes, walkaboutPath } from '../../../contract/walkabouts.ts';
+import { t } from '../../../contract/language/words.ts';
+import { formatMinutes } from '../../../contract/values/duration.ts';
+import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { Empty } from '../../ui/feedback/States.tsx';
 import { List, Row, ShowMore } from '../../ui/layout/List.tsx';
 import { ListingRow, useHours } from '../explore/index.ts';
@@ -21,8 +23,8 @@ export function PlaceList({ places, from }: { places: Place[]; from: Position | 
 
   if (places.length === 0)
     return (
-      <Empty icon={locationOutline} title="Nothing to show here">
-        Try another filter, or ask a local in a chat.
+      <Empty icon={locationOutline} title={t('Nothing to show here')}>
+        {t('Try another filter, or ask a local in a chat.')}
       </Empty>
     );
   return (
@@ -38,7 +40,11 @@ export function PlaceList({ places, from }: { places: Place[]; from: Position | 
                 key={place.id}
                 icon={place.icon}
                 title={place.label}
-                detail={`Walkabout · ${formatDistance(place.walkabout.distanceM)} · ${formatMinutes(place.walkabout.durationMin)}`}
+                detail={[
+                  t('Walkabout'),
+                  formatDistance(place.walkabout.distanceM),
+                  formatMinutes(place.walkabout.durationMin),
+                ].join(' · ')}
                 end={from && formatDistance(metres)}
                 to={walkaboutPath(place.walkabout.id)}
               />

@@ -2,6 +2,7 @@ import { medianBy } from 'es-toolkit';
 import { locateOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { centreOf, isWithinReach, type Region } from '../../../contract/regions.ts';
 import { useAction } from '../../runtime/action.ts';
 import { messageOf } from '../../runtime/errors.ts';
@@ -62,7 +63,7 @@ export function RegionMap({
     try {
       const fix = await own.locate();
       if (isWithinReach(region, fix)) camera?.moveTo({ centre: fix, zoom: CLOSE_ZOOM - 1 });
-      else showToast(`You are not in ${region.name} now.`);
+      else showToast(t('You are not in {city} now.', { city: region.name }));
     } catch (error) {
       showToast(messageOf(error));
     }
@@ -72,7 +73,7 @@ export function RegionMap({
     <MapView
       ref={setCamera}
       fill
-      label={`Map of ${region.name}`}
+      label={t('Map of {city}', { city: region.name })}
       regionId={region.id}
       centre={centre}
       zoom={START_ZOOM}
@@ -82,7 +83,7 @@ export function RegionMap({
       onTap={() => onChoose([])}
       ownPosition={own.fix}
       controls={
-        <IconButton icon={locateOutline} label="Show where I am" busy={locating.isBusy} onClick={locating.run} />
+        <IconButton icon={locateOutline} label={t('Show where I am')} busy={locating.isBusy} onClick={locating.run} />
       }
       fallback={fallback}
     >
@@ -93,7 +94,11 @@ export function RegionMap({
         ) : streets ? (
           <SaveMap regionId={region.id} map={streets} />
         ) : (
-          streets === null && <p className="map-panel map-note soft">No street map of {region.name} is available</p>
+          streets === null && (
+            <p className="map-panel map-note soft">
+              {t('No street map of {city} is available', { city: region.name })}
+            </p>
+          )
         )}
       </div>
     </MapView>

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { checkmarkCircle, downloadOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import type { StreetMap } from '../../../contract/map.ts';
 import { formatBytes } from '../../../contract/values/bytes.ts';
 import { useEngine, useIsOnline, useStore } from '../../runtime/context.ts';
@@ -34,12 +35,15 @@ export function SaveMap({ regionId, map }: { regionId: string; map: StreetMap })
     return (
       <div className="map-panel map-saving">
         <Progress
-          label={`Saving the map: ${formatBytes(running.doneBytes)} of ${formatBytes(running.totalBytes)}`}
+          label={t('Saving the map: {doneSize} of {totalSize}', {
+            doneSize: formatBytes(running.doneBytes),
+            totalSize: formatBytes(running.totalBytes),
+          })}
           value={running.doneBytes}
           max={running.totalBytes}
         />
         <Button small look="quiet" onClick={saver.cancel}>
-          Cancel
+          {t('Cancel')}
         </Button>
       </div>
     );
@@ -47,10 +51,10 @@ export function SaveMap({ regionId, map }: { regionId: string; map: StreetMap })
     return (
       <p className="map-panel map-note soft" role="status">
         {copy?.isWhole && <Icon icon={checkmarkCircle} />}
-        {copy?.isWhole ? 'Saved for offline' : 'This street map is not saved, so parts may be missing'}
+        {copy?.isWhole ? t('Saved for offline') : t('This street map is not saved, so parts may be missing')}
       </p>
     );
-  const verb = copy ? (copy.isWhole ? 'Update the saved map' : 'Finish saving the map') : 'Save for offline';
+  const verb = copy ? (copy.isWhole ? t('Update the saved map') : t('Finish saving the map')) : t('Save for offline');
   return (
     <>
       <Failure error={error ?? (failed?.regionId === regionId ? failed.error : undefined)} />

@@ -1,5 +1,6 @@
 import { mapOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../contract/language/words.ts';
 import { formatBytes } from '../../../contract/values/bytes.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
 import { IconButton } from '../../ui/controls/Button.tsx';
@@ -19,19 +20,23 @@ function SavedMap({ regionId, sizeBytes, isWhole }: SavedStreets): ReactNode {
         icon={mapOutline}
         tone={isWhole ? 'info' : 'caution'}
         title={name}
-        detail={isWhole ? formatBytes(sizeBytes) : 'Not finished. Open the map to resume.'}
+        detail={isWhole ? formatBytes(sizeBytes) : t('Not finished. Open the map to resume.')}
         action={
-          <IconButton icon={trashOutline} label={`Remove the map of ${name}`} onClick={() => setIsAsking(true)} />
+          <IconButton
+            icon={trashOutline}
+            label={t('Remove the map of {city}', { city: name })}
+            onClick={() => setIsAsking(true)}
+          />
         }
       />
       <Confirm
-        title="Remove this map?"
-        action="Remove"
+        title={t('Remove this map?')}
+        action={t('Remove')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={() => saver.remove(regionId)}
       >
-        The streets of {name} will need a connection again. Its places and guides stay saved.
+        {t('The streets of {city} will need a connection again. Its places and guides stay saved.', { city: name })}
       </Confirm>
     </>
   );
@@ -42,7 +47,7 @@ export default function SavedMaps(): ReactNode {
   const maps = saved?.filter(({ regionId }) => regionId !== running?.regionId);
   if (!maps?.length) return null;
   return (
-    <Section title="Saved maps">
+    <Section title={t('Saved maps')}>
       <List>
         {maps.map((each) => (
           <SavedMap key={each.owner} {...each} />

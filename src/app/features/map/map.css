@@ -53,7 +53,8 @@
   align-items: center;
   gap: 8px;
   width: 100%;
-  padding: 8px 4px 8px 12px;
+  padding-block: 8px;
+  padding-inline: 12px 4px;
 }
 
 .map-card {

@@ -1,6 +1,6 @@
 import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { countOf } from '../../../contract/values/text.ts';
+import { t } from '../../../contract/language/words.ts';
 import { type WalkaboutSummary, walkaboutPath, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useEngine, useSession, useStore } from '../../runtime/context.ts';
 import { refetch, useApi } from '../../runtime/queries.ts';
@@ -24,18 +24,22 @@ function PrivateWalkRow({ walk: { id, title, regionId, stopCount } }: { walk: Wa
       <Row
         icon={footstepsOutline}
         title={title}
-        detail={[region?.name, countOf(stopCount, 'stop')].filter(Boolean).join(' · ')}
+        detail={[region?.name, t('{count, plural, one {# stop} other {# stops}}', { count: stopCount })]
+          .filter(Boolean)
+          .join(' · ')}
         to={walkaboutPath(id)}
-        action={<IconButton icon={trashOutline} label={`Delete ${title}`} onClick={() => setIsAsking(true)} />}
+        action={
+          <IconButton icon={trashOutline} label={t('Delete {title}', { title })} onClick={() => setIsAsking(true)} />
+        }
       />
       <Confirm
-        title="Delete this walk?"
-        action="Delete"
+        title={t('Delete this walk?')}
+        action={t('Delete')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={remove}
       >
-        “{title}” is deleted for good.
+        {t('“{title}” is deleted for good.', { title })}
       </Confirm>
     </>
   );
@@ -48,7 +52,7 @@ export function PrivateWalks(): ReactNode {
   const walks = downloads && data?.items.filter(({ id }) => !downloads.some((each) => each.id === id));
   if (!walks?.length) return null;
   return (
-    <Section title="Walks you made">
+    <Section title={t('Walks you made')}>
       <List>
         {walks.map((walk) => (
           <PrivateWalkRow key={walk.id} walk={walk} />

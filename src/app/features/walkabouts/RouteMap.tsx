@@ -1,5 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import type { Position } from '../../../contract/geo.ts';
+import { formatList } from '../../../contract/language/formats.ts';
+import { t } from '../../../contract/language/words.ts';
 import { boundsOf } from '../../../contract/map.ts';
 import { type Coordinates, toPositions } from '../../../contract/walkabouts.ts';
 import { MapView } from '../map/index.ts';
@@ -33,7 +35,9 @@ function Sketch({ line, stops, currentStop, ownPosition }: RouteMapProps & { lin
       className="walk-sketch"
       viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
       role="img"
-      aria-label={`The route, with ${stops.length} stops`}
+      aria-label={t('{count, plural, one {The route, with # stop} other {The route, with # stops}}', {
+        count: stops.length,
+      })}
     >
       <polyline points={line.map(place).join(' ')} />
       {stops.map((stop, index) => (
@@ -61,7 +65,7 @@ export function RouteMap(props: RouteMapProps): ReactNode {
   return (
     <MapView
       {...rest}
-      label="Route map"
+      label={t('Route map')}
       route={line}
       fit={[...line, ...stops]}
       stops={stops.map(({ lat, lon, title }) => ({ lat, lon, label: title }))}
@@ -72,8 +76,16 @@ export function RouteMap(props: RouteMapProps): ReactNode {
 
 export function StraightLines({ to }: { to: number[] }): ReactNode {
   if (to.length === 0) return null;
-  const stops = `${to.length === 1 ? 'stop' : 'stops'} ${new Intl.ListFormat('en-GB').format(to.map(String))}`;
+  const numbers = formatList(to.map(String));
   return (
-    <p className="soft">No path is known to {stops}, so the map shows a straight line. The real way may be longer.</p>
+    <p className="soft">
+      {to.length === 1
+        ? t('No path is known to stop {number}, so the map shows a straight line. The real way may be longer.', {
+            number: numbers,
+          })
+        : t('No path is known to stops {numbers}, so the map shows a straight line. The real way may be longer.', {
+            numbers,
+          })}
+    </p>
   );
 }

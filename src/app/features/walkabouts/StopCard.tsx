@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isStaff } from '../../../contract/account.ts';
+import { t } from '../../../contract/language/words.ts';
 import { mediaApi, mediaIdOf } from '../../../contract/media.ts';
 import { STOP_PICTURE_PX, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
 import { useSession, useUser } from '../../runtime/context.ts';
@@ -30,7 +31,7 @@ export function StopCard({ walk, stop }: { walk: Walkabout; stop: Stop }): React
   const askLocal = useAskLocal();
   const ask = (): void =>
     askLocal.run({
-      text: `I have a question about ${title}, on the walk “${walk.title}”. `,
+      text: `${t('I have a question about {stop}, on the walk “{walk}”.', { stop: title, walk: walk.title })} `,
       place: { name: title, lat, lon },
     });
   return (
@@ -49,7 +50,7 @@ export function StopCard({ walk, stop }: { walk: Walkabout; stop: Stop }): React
       <Failure error={askLocal.error} />
       {!isStaff(useUser()) && (
         <Button look="outline" icon={chatbubbleEllipsesOutline} busy={askLocal.isBusy} onClick={ask}>
-          Ask a local about this stop
+          {t('Ask a local about this stop')}
         </Button>
       )}
     </Card>

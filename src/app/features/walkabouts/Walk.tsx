@@ -2,7 +2,9 @@ import { checkmark, flagOutline, volumeHigh } from 'ionicons/icons';
 import { type ReactNode, useRef } from 'react';
 import { formatClock } from '../../../contract/audio.ts';
 import { formatDistance } from '../../../contract/geo.ts';
-import { formatMinutes, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
+import { t } from '../../../contract/language/words.ts';
+import { formatMinutes } from '../../../contract/values/duration.ts';
+import type { Stop, Walkabout } from '../../../contract/walkabouts.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
@@ -28,10 +30,8 @@ function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking;
       <Failure error={opening.error} />
       <div className="walk-progress">
         <p dir="auto">
-          <strong>{stop.title}</strong>
-          <span className="soft">
-            Stop {stop.order} of {walk.stopCount}
-          </span>
+          <strong dir="auto">{stop.title}</strong>
+          <span className="soft">{t('Stop {number} of {total}', { number: stop.order, total: walk.stopCount })}</span>
         </p>
         <div aria-hidden="true">
           {walk.stops.map(({ order }) => (
@@ -51,10 +51,10 @@ function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking;
       ) : (
         <div className="walk-steps">
           <Button look="outline" disabled={!onPrevious} onClick={onPrevious}>
-            Previous stop
+            {t('Previous stop')}
           </Button>
           <Button disabled={!onNext} onClick={onNext}>
-            Next stop
+            {t('Next stop')}
           </Button>
         </div>
       )}
@@ -74,7 +74,7 @@ function StopRow({ stop, walking, onClick }: { stop: Stop; walking: Walking; onC
           {stop.title}
         </span>
         {isHeard && <Icon icon={isPlaying ? volumeHigh : checkmark} />}
-        {isHeard && <span className="unseen">{isPlaying ? 'Playing' : 'Played'}</span>}
+        {isHeard && <span className="unseen">{isPlaying ? t('Playing') : t('Played')}</span>}
         {stop.audioUrl && <span className="soft">{formatClock(stop.durationSec)}</span>}
       </Pressable>
     </li>
@@ -100,7 +100,11 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
 
   const isReached = walking.place?.started.includes(stop.order) || (position.fix && isAt(position.fix, stop));
   const heading = (isReached && !listening?.isFinished && walk.stops[stop.order]) || stop;
-  const facts = [formatDistance(walk.distanceM), formatMinutes(walk.durationMin), `${walk.stopCount} stops`];
+  const facts = [
+    formatDistance(walk.distanceM),
+    formatMinutes(walk.durationMin),
+    t('{count, plural, one {# stop} other {# stops}}', { count: walk.stopCount }),
+  ];
   function choose(order: number): void {
     walking.goTo(order);
     card.current?.scrollIntoView({ block: 'nearest' });
@@ -125,7 +129,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
         />
         {listening?.isFinished ? (
           <Notice tone="good" icon={flagOutline}>
-            That was the last stop. Press play to begin again.
+            {t('That was the last stop. Press play to begin again.')}
           </Notice>
         ) : (
           <Guidance position={position} stop={heading} isLast={heading.order === walk.stopCount} />
@@ -136,13 +140,13 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
         {walk.stops.some(({ audioUrl }) => audioUrl) && (
           <Card>
             <Switch
-              label="Start each stop when I arrive"
+              label={t('Start each stop when I arrive')}
               detail={
                 listening?.startsOnArrival
                   ? stayInBackground
-                    ? 'It waits after each stop, also with the screen locked.'
-                    : 'It waits after each stop. Keep the app open.'
-                  : 'Off: it plays straight through, also with the screen locked.'
+                    ? t('It waits after each stop, also with the screen locked.')
+                    : t('It waits after each stop. Keep the app open.')
+                  : t('Off: it plays straight through, also with the screen locked.')
               }
               checked={listening?.startsOnArrival === true}
               onChange={walking.setStartsOnArrival}
@@ -154,7 +158,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
       <div ref={card}>
         <StopCard walk={walk} stop={stop} />
       </div>
-      <Section title="Stops">
+      <Section title={t('Stops [of a walk]')}>
         <List>
           {walk.stops.map((each) => (
             <StopRow key={each.order} stop={each} walking={walking} onClick={() => choose(each.order)} />
@@ -162,7 +166,7 @@ export function Walk({ walk, path, back, children }: WalkProps): ReactNode {
         </List>
       </Section>
       {walk.description && (
-        <Section title="About this walk">
+        <Section title={t('About this walk')}>
           <p className="walk-transcript" dir="auto">
             {walk.description}
           </p>

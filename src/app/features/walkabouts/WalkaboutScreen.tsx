@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { t } from '../../../contract/language/words.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
 import { Loaded } from '../../ui/feedback/States.tsx';
@@ -19,7 +20,7 @@ export default function WalkaboutScreen(): ReactNode {
   const walk = downloads && (isRemade ? fetched.data : (copy ?? fetched.data));
   if (!walk) {
     return (
-      <Screen title="Walkabout" back="/explore">
+      <Screen title={t('Walkabout')} back="/explore">
         <Loaded from={{ ...fetched, data: undefined, error: downloads && fetched.error }}>{() => null}</Loaded>
       </Screen>
     );

@@ -1,3 +1,4 @@
+import { inLanguage } from '../../language.ts';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isEqual } from 'es-toolkit';
 import type { Answerer } from '../../../contract/answers/answerer.ts';
@@ -41,13 +42,13 @@ async function readingsOf(sql: Sql, regionId: string, answerer: Answerer, mark: 
 
 export const answers: Feature = {
   routes: [
-    route(answersApi.answer, async ({ db: { sql }, clock }, { params, query }) => {
+    route(answersApi.answer, async ({ db: { sql }, clock }, { params, query, language }) => {
       const { q, category, at = clock.now() } = query;
       const near = positionIn(query);
       const region = await loadRegion(sql, params.id);
       const { index: answerer, mark } = await answererOf(sql, region);
       const readings = await readingsOf(sql, region.id, answerer, mark);
-      return readingHoursInSteps(() => answerer.answer({ q, near, at, category }, readings));
+      return readingHoursInSteps(() => inLanguage(language, () => answerer.answer({ q, near, at, category }, readings)));
     }),
   ],
 };

@@ -17,7 +17,7 @@ export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNod
       isOn={value === category}
       onChange={(isOn) => onChange(isOn ? category : undefined)}
     >
-      {LISTING_CATEGORY_LABELS[category]}
+      {LISTING_CATEGORY_LABELS[category]()}
     </Chip>
   ));
 }

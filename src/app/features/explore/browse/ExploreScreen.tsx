@@ -1,5 +1,6 @@
 import { bookOutline, footstepsOutline } from 'ionicons/icons';
 import { memo, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useStore } from '../../../runtime/context.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
 import { Chip, Chips } from '../../../ui/controls/Chips.tsx';
@@ -16,13 +17,13 @@ import { Guides, Walkabouts } from './Readings.tsx';
 import './explore.css';
 
 const READINGS = [
-  { kind: 'guides', label: 'Guides', icon: bookOutline },
-  { kind: 'walkabouts', label: 'Walkabouts', icon: footstepsOutline },
+  { kind: 'guides', label: msg('Guides'), icon: bookOutline },
+  { kind: 'walkabouts', label: msg('Walkabouts'), icon: footstepsOutline },
 ] as const;
 
 const Kinds = memo(function Kinds({ only, onChange }: Pick<Filters, 'only'> & { onChange: ChangeFilters }): ReactNode {
   return (
-    <Chips label="Categories">
+    <Chips label={t('Categories')}>
       <CategoryChips value={only} onChange={(category) => onChange({ only: category })} />
       {READINGS.map(({ kind, label, icon }) => (
         <Chip
@@ -31,7 +32,7 @@ const Kinds = memo(function Kinds({ only, onChange }: Pick<Filters, 'only'> & { 
           isOn={only === kind}
           onChange={(isOn) => onChange({ only: isOn ? kind : undefined })}
         >
-          {label}
+          {label()}
         </Chip>
       ))}
     </Chips>
@@ -48,8 +49,8 @@ function Toolbar({ store, onChange }: PartProps): ReactNode {
   return (
     <div className="explore-toolbar">
       <SearchBox
-        label="Search"
-        placeholder="Places, guides and walkabouts"
+        label={t('Search [verb]')}
+        placeholder={t('Places, guides and walkabouts')}
         value={q}
         onChange={(text) => onChange({ q: text })}
       />
@@ -112,7 +113,7 @@ export default function ExploreScreen(): ReactNode {
 
   const toolbar = <Toolbar store={store} onChange={changeFromTop} />;
   return (
-    <Screen title="Explore" subtitle={useRegion()?.name} toolbar={toolbar} contentRef={content}>
+    <Screen title={t('Explore [a tab, keep it short]')} subtitle={useRegion()?.name} toolbar={toolbar} contentRef={content}>
       <Loaded from={catalogue}>{(data) => <Results catalogue={data} store={store} onChange={change} />}</Loaded>
     </Screen>
   );

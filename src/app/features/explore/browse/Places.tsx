@@ -2,8 +2,8 @@ import { heartOutline, navigateOutline, searchOutline, storefrontOutline, timeOu
 import { memo, type ReactNode, useMemo } from 'react';
 import type { ListingSearch } from '../../../../contract/explore/search.ts';
 import type { Business, ListingCategory } from '../../../../contract/explore.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
-import { countOf } from '../../../../contract/values/text.ts';
 import { useAction } from '../../../runtime/action.ts';
 import type { KnownPosition } from '../../../runtime/position.ts';
 import { Slot } from '../../../runtime/slots.tsx';
@@ -56,18 +56,18 @@ function NoPlaces({ filters, onChange }: Omit<PlacesProps, 'sources'>): ReactNod
   const { q, only, openNow, favourites } = filters;
   const showAll = (
     <Button look="outline" onClick={() => onChange(NO_FILTERS)}>
-      Show all places
+      {t('Show all places')}
     </Button>
   );
   if (favourites && q === '' && !only && !openNow)
     return (
-      <Empty icon={heartOutline} title="No favourites here yet" action={showAll}>
-        Tap Save on a place to keep it in this list.
+      <Empty icon={heartOutline} title={t('No favourites here yet')} action={showAll}>
+        {t('Tap Save on a place to keep it in this list.')}
       </Empty>
     );
   return (
-    <Empty icon={searchOutline} title="No places found" action={showAll}>
-      {openNow ? 'Open now leaves out places whose hours are not known.' : 'Try other words or fewer filters.'}
+    <Empty icon={searchOutline} title={t('No places found')} action={showAll}>
+      {openNow ? t('Open now leaves out places whose hours are not known.') : t('Try other words or fewer filters.')}
     </Empty>
   );
 }
@@ -85,21 +85,21 @@ const FilterChips = memo(function FilterChips(props: FilterChipsProps): ReactNod
   }
   return (
     <>
-      <Chips label="Filters">
+      <Chips label={t('Filters')}>
         <Chip icon={navigateOutline} isOn={nearestFirst} onChange={sortByDistance}>
-          Nearest
+          {t('Nearest [sort by distance]')}
         </Chip>
         <Chip icon={timeOutline} isOn={openNow} onChange={(openNow) => onChange({ openNow })}>
-          Open now
+          {t('Open now [filter: places that are open]')}
         </Chip>
         <Chip icon={heartOutline} isOn={favourites} onChange={(favourites) => onChange({ favourites })}>
-          Favourites
+          {t('Favourites')}
         </Chip>
       </Chips>
       {nearestFirst && !fix && !locating.isBusy && (
         <>
           <Failure error={locating.error} />
-          <p className="soft">Distances are from the centre of {region?.name}.</p>
+          <p className="soft">{t('Distances are from the centre of {city}.', { city: region?.name ?? '' })}</p>
         </>
       )}
     </>
@@ -122,17 +122,17 @@ export function Places({ sources, filters, onChange }: PlacesProps): ReactNode {
 
   if (catalogue.listings.length === 0)
     return (
-      <Empty icon={storefrontOutline} title="No places here yet">
-        They appear as soon as the editors add them. Until then, a local can answer in a chat.
+      <Empty icon={storefrontOutline} title={t('No places here yet')}>
+        {t('They appear as soon as the editors add them. Until then, a local can answer in a chat.')}
       </Empty>
     );
   const count = (
     <span className="soft" role="status">
-      {found && countOf(found.length, 'place')}
+      {found && t('{count, plural, one {# place} other {# places}}', { count: found.length })}
     </span>
   );
   return (
-    <Section title="Places" action={count}>
+    <Section title={t('Places')} action={count}>
       <FilterChips {...{ nearestFirst, openNow, favourites, region, locate, onChange }} fix={near} />
       {favourites && found && q === '' && !category && !openNow && (
         <Slot name="private-walks.FavouritesWalk" regionId={catalogue.regionId} count={found.length} />

@@ -4,8 +4,10 @@ import type { Page } from '../../../../contract/endpoint.ts';
 import { createTextIndex, searchAmong, type Texts } from '../../../../contract/explore/text-index.ts';
 import { type Guide, guidePath } from '../../../../contract/explore.ts';
 import { formatDistance } from '../../../../contract/geo.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
+import { formatMinutes } from '../../../../contract/values/duration.ts';
 import type { WalkaboutSummary } from '../../../../contract/walkabouts.ts';
-import { formatMinutes, walkaboutPath } from '../../../../contract/walkabouts.ts';
+import { walkaboutPath } from '../../../../contract/walkabouts.ts';
 import type { Fetched } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Pressable } from '../../../ui/controls/Pressable.tsx';
@@ -29,7 +31,7 @@ interface ReadingsProps {
 function SeeAll({ label, onSeeAll }: Pick<ReadingsProps, 'onSeeAll'> & { label: string }): ReactNode {
   return (
     <Button small look="quiet" aria-label={label} onClick={onSeeAll}>
-      See all
+      {t('See all')}
     </Button>
   );
 }
@@ -79,10 +81,16 @@ function GuideCards({ guides, className }: { guides: readonly Guide[]; className
   );
 }
 
-function NoneFound({ icon, what, q }: { icon: string; what: string; q: string }): ReactNode {
+const NONE = {
+  guides: { icon: bookOutline, yet: msg('No guides here yet'), found: msg('No guides found') },
+  walkabouts: { icon: footstepsOutline, yet: msg('No walkabouts here yet'), found: msg('No walkabouts found') },
+};
+
+function NoneFound({ what, q }: { what: keyof typeof NONE; q: string }): ReactNode {
+  const { icon, yet, found } = NONE[what];
   return (
-    <Empty icon={icon} title={q === '' ? `No ${what} here yet` : `No ${what} found`}>
-      {q === '' ? 'They appear as soon as the editors publish them.' : 'Try other words.'}
+    <Empty icon={icon} title={q === '' ? yet() : found()}>
+      {q === '' ? t('They appear as soon as the editors publish them.') : t('Try other words.')}
     </Empty>
   );
 }
@@ -91,11 +99,14 @@ export function Guides({ guides, ...search }: ReadingsProps & { guides: readonly
   const { q, isAlone } = search;
   // A word in passing is no reason to push the places down.
   const found = useMatching(guides, isAlone ? wholeGuideTexts : guideTexts, search);
-  if (found.length === 0) return isAlone && <NoneFound icon={bookOutline} what="guides" q={q} />;
+  if (found.length === 0) return isAlone && <NoneFound what="guides" q={q} />;
   if (isAlone) return <GuideCards className="guide-grid" guides={found} />;
   const shown = found.slice(0, q === '' ? CARDS_ABOVE_PLACES : ROWS_ABOVE_PLACES);
   return (
-    <Section title="Guides" action={shown.length < found.length && <SeeAll label="See all guides" {...search} />}>
+    <Section
+      title={t('Guides')}
+      action={shown.length < found.length && <SeeAll label={t('See all guides')} {...search} />}
+    >
       {q === '' ? <GuideCards className="guide-shelf" guides={shown} /> : <GuideRows guides={shown} />}
     </Section>
   );
@@ -117,24 +128,24 @@ export function Walkabouts({
             icon={footstepsOutline}
             tone="caution"
             title={title}
-            detail={`${formatDistance(distanceM)} · ${formatMinutes(durationMin)} · ${stopCount} stops`}
+            detail={[
+              formatDistance(distanceM),
+              formatMinutes(durationMin),
+              t('{count, plural, one {# stop} other {# stops}}', { count: stopCount }),
+            ].join(' · ')}
             to={walkaboutPath(id)}
           />
         ))}
     </List>
   );
-  const seeAll = found.length > ROWS_ABOVE_PLACES && <SeeAll label="See all walkabouts" {...search} />;
+  const seeAll = found.length > ROWS_ABOVE_PLACES && <SeeAll label={t('See all walkabouts')} {...search} />;
   if (!isAlone)
     return (
       found.length > 0 && (
-        <Section title="Walkabouts" action={seeAll}>
+        <Section title={t('Walkabouts')} action={seeAll}>
           {rows}
         </Section>
       )
     );
-  return (
-    <Loaded from={walkabouts}>
-      {() => (found.length > 0 ? rows : <NoneFound icon={footstepsOutline} what="walkabouts" q={q} />)}
-    </Loaded>
-  );
+  return <Loaded from={walkabouts}>{() => (found.length > 0 ? rows : <NoneFound what="walkabouts" q={q} />)}</Loaded>;
 }

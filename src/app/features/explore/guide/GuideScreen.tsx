@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
 import { guidePath } from '../../../../contract/explore.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { Slot } from '../../../runtime/slots.tsx';
 import { List, Section } from '../../../ui/layout/List.tsx';
 import { Screen } from '../../../ui/layout/Screen.tsx';
@@ -19,7 +20,7 @@ export default function GuideScreen(): ReactNode {
   const { fix } = useNear(regionId);
   const catalogue = useCatalogue(regionId).data;
   const guide = catalogue?.guides.find((each) => each.id === id);
-  if (!catalogue || !guide) return <Missing id={id} what="Guide" />;
+  if (!catalogue || !guide) return <Missing id={id} what="guide" />;
 
   const places = guide.businessIds.flatMap((placeId) => catalogue.listing(placeId) ?? []);
   return (
@@ -34,7 +35,7 @@ export default function GuideScreen(): ReactNode {
       </div>
       <GuideBody guide={guide} />
       {places.length > 0 && (
-        <Section title="Places in this guide">
+        <Section title={t('Places in this guide')}>
           <List>
             {places.map((listing) => (
               <ListingRow key={listing.id} listing={listing} from={fix} hours={hours} />

@@ -3,19 +3,21 @@ import { useParams } from 'react-router-dom';
 import { listingTitle } from '../../../../contract/explore/types.ts';
 import { listingPath } from '../../../../contract/explore.ts';
 import { formatPosition } from '../../../../contract/geo.ts';
+import { currentVoice, t } from '../../../../contract/language/words.ts';
 import { Screen } from '../../../ui/layout/Screen.tsx';
 import { useRegion } from '../../regions/index.ts';
 import { Missing } from '../Missing.tsx';
 import { useCatalogue, useRegionOf } from '../queries.ts';
 import './listing.css';
 
-const REQUEST = 'Please take me here';
 /** Written by a language model, and not checked by native speakers. */
+// untranslated: these are in the driver’s language, whatever the traveller’s is
 const REQUESTS: Record<string, string> = {
   ar: 'من فضلك خذني إلى هذا المكان',
   cs: 'Odvezte mě prosím sem',
   de: 'Bitte bringen Sie mich zu dieser Adresse',
   el: 'Παρακαλώ, πηγαίνετέ με εδώ',
+  en: 'Please take me here',
   es: 'Por favor, lléveme a este lugar',
   fr: 'Conduisez-moi ici, s’il vous plaît',
   id: 'Tolong antar saya ke sini',
@@ -38,19 +40,17 @@ export default function DriverScreen(): ReactNode {
   const { regionId } = useRegionOf(id);
   const region = useRegion(regionId);
   const listing = useCatalogue(regionId).data?.listing(id);
-  if (!listing || !region) return <Missing id={id} what="Place" />;
+  if (!listing || !region) return <Missing id={id} what="place" />;
   const { language } = new Intl.Locale('und', { region: region.countryCode }).maximize();
-  const request = REQUESTS[language];
+  const spoken = language in REQUESTS ? language : 'en';
   return (
-    <Screen title="Show a driver" back={listingPath(id)} fill>
+    <Screen title={t('Show a driver')} back={listingPath(id)} fill>
       <div className="driver-card">
         <div>
-          {request && (
-            <p className="driver-request" lang={language} dir="auto">
-              {request}
-            </p>
-          )}
-          <p className={request ? 'soft' : 'driver-request'}>{REQUEST}</p>
+          <p className="driver-request" lang={spoken} dir="auto">
+            {REQUESTS[spoken]}
+          </p>
+          {spoken !== currentVoice().language && <p className="soft">{t('Please take me here')}</p>}
         </div>
         <div className="stack" lang={language}>
           <h2 dir="auto">{listingTitle(listing)}</h2>
@@ -58,7 +58,7 @@ export default function DriverScreen(): ReactNode {
             {listing.address}
           </p>
         </div>
-        <p>
+        <p dir="ltr">
           {listing.phone && <span className="driver-phone">{listing.phone}</span>}
           {formatPosition(listing)}
         </p>

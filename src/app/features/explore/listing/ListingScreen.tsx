@@ -6,6 +6,7 @@ import { phonesIn } from '../../../../contract/explore/phones.ts';
 import { listingTitle, tagLabel, typeLabel } from '../../../../contract/explore/types.ts';
 import { type Business, LISTING_CATEGORY_LABELS, listingPath } from '../../../../contract/explore.ts';
 import { distanceM, formatDistance } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { useServices } from '../../../runtime/context.ts';
 import { Slot } from '../../../runtime/slots.tsx';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -34,7 +35,7 @@ function Heading({ listing }: { listing: Business }): ReactNode {
   const { fix } = useNear(listing.regionId);
   const region = useRegion(listing.regionId);
   const elsewhere = useRegionId() === listing.regionId ? [] : [region?.name];
-  const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category], typeLabel(listing), ...elsewhere]);
+  const kinds = new Set([LISTING_CATEGORY_LABELS[listing.category](), typeLabel(listing), ...elsewhere]);
   return (
     <div className="panel tiled">
       <p className="listing-kind">
@@ -46,10 +47,16 @@ function Heading({ listing }: { listing: Business }): ReactNode {
       <p className="cluster listing-state">
         {state && (
           <Badge tone={state.isOpen ? 'good' : 'caution'}>
-            {state.next ? (state.isOpen ? 'Open' : 'Closed') : state.summary}
+            {state.next
+              ? state.isOpen
+                ? t('Open [a shop is open now]')
+                : t('Closed [a shop is closed]')
+              : state.summary}
           </Badge>
         )}
-        {[state?.next, fix && `${formatDistance(distanceM(fix, listing))} away`].filter(Boolean).join(' · ')}
+        {[state?.next, fix && t('{distance} away', { distance: formatDistance(distanceM(fix, listing)) })]
+          .filter(Boolean)
+          .join(' · ')}
       </p>
     </div>
   );
@@ -73,19 +80,19 @@ function Actions({ listing }: { listing: Business }): ReactNode {
     <div className="listing-actions">
       {call && (
         <Action icon={callOutline} href={call.href}>
-          Call
+          {t('Call [verb: telephone a place]')}
         </Action>
       )}
       {isOnMap && (
         <Action icon={mapOutline} to={`/map?listing=${encodeURIComponent(listing.id)}`}>
-          Show on map
+          {t('Show on map')}
         </Action>
       )}
       <Action icon={carOutline} to={`${listingPath(listing.id)}/driver`}>
-        Show a driver
+        {t('Show a driver')}
       </Action>
       <Action icon={isFavourite ? heart : heartOutline} onClick={() => favourites.set(listing.id, !isFavourite)}>
-        {isFavourite ? 'Saved' : 'Save'}
+        {isFavourite ? t('Saved [among my favourites]') : t('Save [add to my favourites]')}
       </Action>
     </div>
   );
@@ -98,7 +105,7 @@ export default function ListingScreen(): ReactNode {
   const { zoneNote } = useTimes(regionId);
   const catalogue = useCatalogue(regionId).data;
   const listing = catalogue?.listing(id);
-  if (!catalogue || !listing) return <Missing id={id} what="Place" />;
+  if (!catalogue || !listing) return <Missing id={id} what="place" />;
 
   const title = listingTitle(listing);
   const tags = [...new Set([...listing.cuisine, ...listing.diet])];
@@ -106,7 +113,7 @@ export default function ListingScreen(): ReactNode {
   const guides = catalogue.guides.filter((guide) => guide.businessIds.includes(id));
   const directions = (
     <Button icon={navigateOutline} onClick={() => device.openDirections(listing, title)}>
-      Directions
+      {t('Directions')}
     </Button>
   );
   return (
@@ -133,9 +140,9 @@ export default function ListingScreen(): ReactNode {
           </p>
         </div>
       )}
-      <Section title="Opening hours" action={listing.hours !== '' && <span className="soft">{zoneNote}</span>}>
+      <Section title={t('Opening hours')} action={listing.hours !== '' && <span className="soft">{zoneNote}</span>}>
         {listing.hours === '' ? (
-          <p className="soft">Not known.</p>
+          <p className="soft">{t('Not known.')}</p>
         ) : (
           <Card>
             <WeekHours text={listing.hours} regionId={regionId} />
@@ -145,7 +152,7 @@ export default function ListingScreen(): ReactNode {
       <Contact listing={listing} />
       <Slot name="private-walks.AskAboutPlace" listing={listing} />
       {guides.length > 0 && (
-        <Section title="In these guides">
+        <Section title={t('In these guides')}>
           <GuideRows guides={guides} />
         </Section>
       )}

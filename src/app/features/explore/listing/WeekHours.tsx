@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { useHours } from './hours.ts';
 import './week.css';
 
@@ -12,7 +13,9 @@ export function WeekHours({ text, regionId }: { text: string; regionId?: string 
         {week.map(({ day, times }, index) => (
           <tr key={day} aria-current={index === 0 ? 'date' : undefined}>
             <th scope="row">{day}</th>
-            <td className={times.length === 0 ? 'week-closed' : ''}>{times.join('\n') || 'Closed'}</td>
+            <td className={times.length === 0 ? 'week-closed' : ''}>
+              {times.join('\n') || t('Closed [a shop is closed]')}
+            </td>
           </tr>
         ))}
       </tbody>

@@ -47,6 +47,8 @@
   font-size: var(--text-xs);
   font-weight: 650;
   line-height: 1.2;
+  hyphens: auto;
+  overflow-wrap: anywhere;
   text-align: center;
   text-decoration: none;
 }

@@ -9,9 +9,13 @@
 }
 
 .week th {
-  padding-right: 12px;
+  padding-inline-end: 12px;
   text-align: start;
   white-space: nowrap;
+}
+
+.week th::first-letter {
+  text-transform: uppercase;
 }
 
 .week td {

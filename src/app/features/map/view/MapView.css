@@ -46,7 +46,7 @@
 .map-controls {
   position: absolute;
   top: 8px;
-  right: 8px;
+  inset-inline-end: 8px;
   display: flex;
   flex-direction: column;
   overflow: hidden;
@@ -169,5 +169,6 @@
 .map-place {
   position: absolute;
   top: 8px;
-  left: 8px;
+  inset-inline-start: 8px;
+  max-width: calc(100% - 72px);
 }

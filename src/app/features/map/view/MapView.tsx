@@ -2,6 +2,7 @@ import { add, remove } from 'ionicons/icons';
 import { type ReactNode, type Ref, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { createPortal } from 'react-dom';
 import type { Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { boundsOf } from '../../../../contract/map.ts';
 import type { LiveMap } from '../../../ports/map/port.ts';
 import { IconButton } from '../../../ui/controls/Button.tsx';
@@ -72,15 +73,15 @@ export function MapView({
     <>
       {state === 'failed' && fallback}
       <div className={fill ? 'map map-fill' : 'map'} hidden={state === 'failed'}>
-        <div ref={frame} className="map-frame" />
+        <div ref={frame} className="map-frame" dir="ltr" />
         {state === 'loading' && <Loading />}
         {map && (
           <>
             {createPortal(<Markers map={map} {...markers} />, map.overlay)}
             <div className="map-controls">
               {controls}
-              <IconButton icon={add} label="Zoom in" onClick={() => zoomBy(1)} />
-              <IconButton icon={remove} label="Zoom out" onClick={() => zoomBy(-1)} />
+              <IconButton icon={add} label={t('Zoom in')} onClick={() => zoomBy(1)} />
+              <IconButton icon={remove} label={t('Zoom out')} onClick={() => zoomBy(-1)} />
             </div>
             {children}
           </>

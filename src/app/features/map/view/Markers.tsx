@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { Position } from '../../../../contract/geo.ts';
+import { formatNumber } from '../../../../contract/language/formats.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { Icon } from '../../../ui/controls/Icon.tsx';
 import { type Cluster, clusterPins, type Pin } from './clusters.ts';
 import type { OpenedMap } from './live-map.ts';
@@ -73,6 +75,12 @@ function ringOf({ byCategory, count }: Cluster): string {
   return `conic-gradient(${arcs.join()})`;
 }
 
+function shortCount(count: number): string {
+  if (count < 1000) return String(count);
+  const thousands = formatNumber(count / 1000, { maximumFractionDigits: count < 9950 ? 1 : 0 });
+  return t('{thousands}k [thousands; only one letter fits]', { thousands });
+}
+
 function useView(map: OpenedMap): ReturnType<OpenedMap['camera']> {
   const [view, setView] = useState(map.camera);
   useEffect(() => {
@@ -122,12 +130,12 @@ export function Markers({
             key={each.id}
             map={map}
             at={each}
-            label={`${each.count} places`}
+            label={t('{count, plural, one {# place} other {# places}}', { count: each.count })}
             className="map-cluster"
             onTap={() => open(each)}
           >
             <span style={{ background: ringOf(each) }}>
-              <b>{each.count < 1000 ? each.count : `${(each.count / 1000).toFixed(each.count < 9950 ? 1 : 0)}k`}</b>
+              <b>{shortCount(each.count)}</b>
             </span>
           </Marker>
         ) : (
@@ -152,7 +160,7 @@ export function Markers({
           key={index}
           map={map}
           at={stop}
-          label={`Stop ${index + 1}: ${stop.label}`}
+          label={t('Stop {number}: {title}', { number: index + 1, title: stop.label })}
           className={index === currentStop ? 'map-stop map-chosen' : 'map-stop'}
           onTap={onStopTap && (() => onStopTap(index))}
         >
@@ -160,7 +168,7 @@ export function Markers({
         </Marker>
       ))}
       {ownPosition && (
-        <Marker map={map} at={ownPosition} label="You are here" className="map-own">
+        <Marker map={map} at={ownPosition} label={t('You are here')} className="map-own">
           <span />
         </Marker>
       )}

@@ -1,7 +1,9 @@
 import { addOutline, arrowBack, arrowDown, arrowForward, arrowUp, location, pinOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { distanceM, formatDistance, formatPosition, type Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { boundsAround, contains } from '../../../../contract/map.ts';
+import { PART, withPart } from '../../../runtime/language/with-part.tsx';
 import { Button, IconButton } from '../../../ui/controls/Button.tsx';
 import { Icon } from '../../../ui/controls/Icon.tsx';
 import { CoordinatesField } from '../../../ui/forms/CoordinatesField.tsx';
@@ -25,28 +27,33 @@ function Steps({ centre, value, onChange }: PositionPickerProps): ReactNode {
   const from = value ?? centre;
   const [west, south, east, north] = boundsAround(from, STEP_M);
   const steps = [
-    { side: 'west', icon: arrowBack, to: { ...from, lon: west } },
-    { side: 'north', icon: arrowUp, to: { ...from, lat: north } },
-    { side: 'south', icon: arrowDown, to: { ...from, lat: south } },
-    { side: 'east', icon: arrowForward, to: { ...from, lon: east } },
+    { label: t('Move the pin west'), icon: arrowBack, to: { ...from, lon: west } },
+    { label: t('Move the pin north'), icon: arrowUp, to: { ...from, lat: north } },
+    { label: t('Move the pin south'), icon: arrowDown, to: { ...from, lat: south } },
+    { label: t('Move the pin east'), icon: arrowForward, to: { ...from, lon: east } },
   ];
   return (
     <Card>
-      <p>The map can’t be shown here. Type the coordinates, or move the pin in steps of {STEP_M} m.</p>
-      <div className="cluster">
-        {steps.map(({ side, icon, to }) => (
-          <IconButton
-            key={side}
-            look="outline"
-            icon={icon}
-            label={`Move the pin ${side}`}
-            onClick={() => onChange(to)}
-          />
+      <p>
+        {t('The map can’t be shown here. Type the coordinates, or move the pin in steps of {distance}.', {
+          distance: formatDistance(STEP_M),
+        })}
+      </p>
+      <div className="cluster" dir="ltr">
+        {steps.map(({ label, icon, to }) => (
+          <IconButton key={label} look="outline" icon={icon} label={label} onClick={() => onChange(to)} />
         ))}
       </div>
       <p className="soft" role="status">
-        {value ? `The pin is ${formatDistance(distanceM(centre, value))} from` : 'The pin starts at'}{' '}
-        {formatPosition(centre)}.
+        {withPart(
+          value
+            ? t('The pin is {distance} from {coordinates}.', {
+                distance: formatDistance(distanceM(centre, value)),
+                coordinates: PART,
+              })
+            : t('The pin starts at {coordinates}.', { coordinates: PART }),
+          <bdi dir="ltr">{formatPosition(centre)}</bdi>,
+        )}
       </p>
     </Card>
   );
@@ -57,7 +64,7 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
   const { regionId, centre, value, onChange, error } = props;
   const map = useRef<MapCamera>(undefined);
   const pins = useMemo(
-    () => (value ? [{ ...value, id: 'pin', label: 'Your pin', category: 'pin', icon: location }] : []),
+    () => (value ? [{ ...value, id: 'pin', label: t('Your pin'), category: 'pin', icon: location }] : []),
     [value],
   );
   // The map follows the pin only when it is out of sight, so that it holds still under a finger.
@@ -72,7 +79,7 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
     <div className="stack">
       <MapView
         ref={map}
-        label="Map. Arrow keys move it"
+        label={t('Map. Arrow keys move it')}
         regionId={regionId}
         centre={aim.current}
         zoom={15}
@@ -90,7 +97,7 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
           icon={pinOutline}
           onClick={() => map.current && onChange(map.current.camera().centre)}
         >
-          Put the pin here
+          {t('Put the pin here')}
         </Button>
       </MapView>
       <CoordinatesField example={centre} value={value} onChange={onChange} error={error} />

@@ -39,8 +39,10 @@ export function clusterPins(pins: readonly Pin[]): (bounds: Bounds, zoom: number
     },
   }).load(
     clustered.map((pin) => ({
+      // untranslated: GeoJSON
       type: 'Feature',
       properties: pin,
+      // untranslated: GeoJSON
       geometry: { type: 'Point', coordinates: [pin.lon, pin.lat] },
     })),
   );

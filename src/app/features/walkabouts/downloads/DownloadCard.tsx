@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { checkmarkCircle, cloudDownloadOutline, refreshOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { formatBytes } from '../../../../contract/values/bytes.ts';
 import type { Walkabout } from '../../../../contract/walkabouts.ts';
 import { useEngine, useIsOnline, useSession, useStore } from '../../../runtime/context.ts';
@@ -33,19 +34,22 @@ export function DownloadCard({ latest }: { latest: Walkabout }): ReactNode {
     return (
       <Card>
         <Progress
-          label={`Downloading: ${formatBytes(doneBytes)} of ${formatBytes(totalBytes)}`}
+          label={t('Downloading: {doneSize} of {totalSize}', {
+            doneSize: formatBytes(doneBytes),
+            totalSize: formatBytes(totalBytes),
+          })}
           value={doneBytes}
           max={totalBytes}
         />
         <Button look="outline" small onClick={() => downloads.cancel(latest.id)}>
-          Cancel
+          {t('Cancel')}
         </Button>
       </Card>
     );
   }
   const update = (
     <Button look="quiet" small disabled={!isOnline} onClick={start}>
-      Update
+      {t('Update [verb]')}
     </Button>
   );
   return (
@@ -53,19 +57,19 @@ export function DownloadCard({ latest }: { latest: Walkabout }): ReactNode {
       <Failure error={error} />
       {!whole && (
         <Button look="outline" icon={cloudDownloadOutline} disabled={!isOnline} onClick={start}>
-          {partial ? 'Resume download' : 'Download for offline'}
+          {partial ? t('Resume download') : t('Download for offline')}
           {sizeBytes !== undefined && <span className="walk-size">{formatBytes(sizeBytes)}</span>}
         </Button>
       )}
-      {!whole && !isOnline && <p className="soft">This walk isn’t downloaded, so it needs a connection.</p>}
+      {!whole && !isOnline && <p className="soft">{t('This walk isn’t downloaded, so it needs a connection.')}</p>}
       {whole &&
         (whole.walk.version < latest.version ? (
           <Notice icon={refreshOutline} action={update}>
-            This walk has changed. Your copy keeps working until the update is complete.
+            {t('This walk has changed. Your copy keeps working until the update is complete.')}
           </Notice>
         ) : (
           <Notice tone="good" icon={checkmarkCircle}>
-            Downloaded · {formatBytes(whole.sizeBytes)} · works with no signal
+            {t('Downloaded · {size} · works with no signal', { size: formatBytes(whole.sizeBytes) })}
           </Notice>
         ))}
     </div>

@@ -1,5 +1,6 @@
 import { footstepsOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { formatBytes } from '../../../../contract/values/bytes.ts';
 import { type Walkabout, walkaboutPath } from '../../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
@@ -11,9 +12,14 @@ import { PrivateWalks } from '../PrivateWalks.tsx';
 import { createDownloads, type DownloadState } from './downloads.ts';
 
 function describe({ whole, progress }: DownloadState, latestVersion: number): string {
-  if (progress) return `Downloading: ${formatBytes(progress.doneBytes)} of ${formatBytes(progress.totalBytes)}`;
-  if (!whole) return 'Not finished. Open it to resume.';
-  return `${formatBytes(whole.sizeBytes)}${whole.walk.version < latestVersion ? ' · Update available' : ''}`;
+  if (progress)
+    return t('Downloading: {doneSize} of {totalSize}', {
+      doneSize: formatBytes(progress.doneBytes),
+      totalSize: formatBytes(progress.totalBytes),
+    });
+  if (!whole) return t('Not finished. Open it to resume.');
+  const size = formatBytes(whole.sizeBytes);
+  return whole.walk.version < latestVersion ? `${size} · ${t('Update available')}` : size;
 }
 
 function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkabout }): ReactNode {
@@ -28,16 +34,22 @@ function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkab
         title={walk.title}
         detail={describe(download, latest?.version ?? 0)}
         to={walkaboutPath(walk.id)}
-        action={<IconButton icon={trashOutline} label={`Remove ${walk.title}`} onClick={() => setIsAsking(true)} />}
+        action={
+          <IconButton
+            icon={trashOutline}
+            label={t('Remove {title}', { title: walk.title })}
+            onClick={() => setIsAsking(true)}
+          />
+        }
       />
       <Confirm
-        title="Remove this download?"
-        action="Remove"
+        title={t('Remove this download?')}
+        action={t('Remove')}
         isOpen={isAsking}
         onClose={() => setIsAsking(false)}
         onConfirm={() => downloads.remove(walk.id)}
       >
-        “{walk.title}” will need a connection again.
+        {t('“{title}” will need a connection again.', { title: walk.title })}
       </Confirm>
     </>
   );
@@ -51,9 +63,11 @@ export default function DownloadList(): ReactNode {
   });
   return (
     <>
-      <Section title="Downloads">
+      <Section title={t('Downloads')}>
         <List>{rows}</List>
-        {rows?.length === 0 && <p className="soft">Download a walkabout from Explore, and it plays with no signal.</p>}
+        {rows?.length === 0 && (
+          <p className="soft">{t('Download a walkabout from Explore, and it plays with no signal.')}</p>
+        )}
       </Section>
       <PrivateWalks />
     </>

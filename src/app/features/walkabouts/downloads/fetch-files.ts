@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { msg } from '../../../../contract/language/words.ts';
 import { mediaApi, mediaIdOf } from '../../../../contract/media.ts';
 import { conflict } from '../../../../contract/problem.ts';
 import { STOP_PICTURE_PX, type WalkFile } from '../../../../contract/walkabouts.ts';
@@ -21,7 +22,7 @@ export async function fetchFiles(
       const input = { params: { id: mediaIdOf(file.url) }, query: { size: STOP_PICTURE_PX }, signal, fresh: true };
       const content = await api(mediaApi.read, input);
       if (bytesToHex(sha256(new Uint8Array(await content.arrayBuffer()))) !== file.sha256)
-        throw conflict('damaged', 'A file was damaged on its way here. Try again.');
+        throw conflict('damaged', msg('A file was damaged on its way here. Try again.'));
       await files.write(file.sha256, content);
     }
     doneBytes += file.sizeBytes;

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { cloudUploadOutline, micOutline, stop, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { mediaApi, mediaIdOf } from '../../../../contract/media.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
@@ -27,7 +28,7 @@ function ListenTo({ url }: { url: string }): ReactNode {
     queryFn: () => api(mediaApi.read, { params: { id: mediaIdOf(url) } }),
     staleTime: Number.POSITIVE_INFINITY,
   });
-  return <Listen sound={data} label="The recording" />;
+  return <Listen sound={data} label={t('The recording')} />;
 }
 
 /** Leaving frees the microphone and keeps what was said, also when the microphone opens only afterwards. */
@@ -61,30 +62,30 @@ export default function AudioField({ audioUrl, upload, onRemove }: AudioFieldPro
   const isHeld = state !== undefined && !isRecording && state !== 'refused';
   return (
     <fieldset className="walk-field stack">
-      <legend>Audio</legend>
+      <legend>{t('Audio')}</legend>
       {isHeld && (
         <div className="walk-audio">
-          <Listen sound={file} label="The new recording" />
+          <Listen sound={file} label={t('The new recording')} />
         </div>
       )}
       {audioUrl && !isHeld && (
         <div className="walk-audio">
           <ListenTo url={audioUrl} />
-          <IconButton icon={trashOutline} label="Remove the audio" onClick={() => setIsRemoving(true)} />
+          <IconButton icon={trashOutline} label={t('Remove the audio')} onClick={() => setIsRemoving(true)} />
         </div>
       )}
       <Confirm
-        title="Remove this audio?"
-        action="Remove it"
+        title={t('Remove this audio?')}
+        action={t('Remove it')}
         isOpen={isRemoving}
         onClose={() => setIsRemoving(false)}
         onConfirm={async () => onRemove()}
       >
-        You would have to record or upload it again.
+        {t('You would have to record or upload it again.')}
       </Confirm>
       <UploadState upload={upload} />
       <Failure error={record.error} />
-      {isRecording && <Notice icon={micOutline}>Recording…</Notice>}
+      {isRecording && <Notice icon={micOutline}>{t('Recording…')}</Notice>}
       {!isHeld && (
         <div className="cluster">
           <Button
@@ -94,7 +95,7 @@ export default function AudioField({ audioUrl, upload, onRemove }: AudioFieldPro
             disabled={record.isBusy}
             onClick={isRecording ? upload.finishRecording : record.run}
           >
-            {isRecording ? 'Stop recording' : 'Record'}
+            {isRecording ? t('Stop recording') : t('Record [verb: record audio]')}
           </Button>
           {!isRecording && (
             <FileButton
@@ -104,7 +105,7 @@ export default function AudioField({ audioUrl, upload, onRemove }: AudioFieldPro
               accept="audio/*,.mp3,.m4a,.wav,.ogg,.opus,.webm"
               onPick={upload.add}
             >
-              Upload audio
+              {t('Upload audio')}
             </FileButton>
           )}
         </div>

@@ -2,7 +2,8 @@ import { add, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
-import { countOf, requiredText } from '../../../../contract/values/text.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
+import { requiredText } from '../../../../contract/values/text.ts';
 import { draftsApi, MAX_TITLE_LENGTH } from '../../../../contract/walkabouts/drafts.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { useNavigation } from '../../../runtime/navigation.tsx';
@@ -16,7 +17,7 @@ import { Screen } from '../../../ui/layout/Screen.tsx';
 import { Sheet } from '../../../ui/layout/Sheet.tsx';
 import { EDITOR_PATH, receive, STATUS_NAMES } from './editing.ts';
 
-const NewWalk = z.object({ title: requiredText(MAX_TITLE_LENGTH, 'Give the walkabout a title.') });
+const NewWalk = z.object({ title: requiredText(MAX_TITLE_LENGTH, msg('Give the walkabout a title.')) });
 
 function NewWalkForm({ onDone }: { onDone(): void }): ReactNode {
   const session = useSession();
@@ -29,9 +30,9 @@ function NewWalkForm({ onDone }: { onDone(): void }): ReactNode {
   });
   return (
     <Form form={form}>
-      <TextField form={form} name="title" label="Title" />
+      <TextField form={form} name="title" label={t('Title')} />
       <Button type="submit" busy={form.isBusy}>
-        Start the draft
+        {t('Start the draft')}
       </Button>
     </Form>
   );
@@ -42,16 +43,16 @@ export default function DraftsScreen(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const footer = (
     <Button icon={add} onClick={() => setIsAdding(true)}>
-      New walkabout
+      {t('New walkabout')}
     </Button>
   );
   return (
-    <Screen title="Walkabouts" back="/staff" footer={footer}>
+    <Screen title={t('Walkabouts')} back="/staff" footer={footer}>
       <Loaded from={drafts}>
         {({ items }) =>
           items.length === 0 ? (
-            <Empty icon={footstepsOutline} title="No walkabouts yet">
-              Place some stops and tell their stories. The route is worked out for you.
+            <Empty icon={footstepsOutline} title={t('No walkabouts yet')}>
+              {t('Place some stops and tell their stories. The route is worked out for you.')}
             </Empty>
           ) : (
             <List>
@@ -60,11 +61,14 @@ export default function DraftsScreen(): ReactNode {
                   key={id}
                   icon={footstepsOutline}
                   tone="caution"
-                  title={title || 'Untitled'}
-                  detail={[countOf(stopCount, 'stop'), status === 'changed' && STATUS_NAMES.changed]
+                  title={title || t('Untitled')}
+                  detail={[
+                    t('{count, plural, one {# stop} other {# stops}}', { count: stopCount }),
+                    status === 'changed' && STATUS_NAMES.changed(),
+                  ]
                     .filter(Boolean)
                     .join(' · ')}
-                  end={status === 'draft' ? <Badge>Draft</Badge> : <Badge tone="good">Published</Badge>}
+                  end={status === 'draft' ? <Badge>{t('Draft')}</Badge> : <Badge tone="good">{t('Published')}</Badge>}
                   to={`${EDITOR_PATH}/${id}`}
                 />
               ))}
@@ -72,7 +76,7 @@ export default function DraftsScreen(): ReactNode {
           )
         }
       </Loaded>
-      <Sheet title="New walkabout" isOpen={isAdding} onClose={() => setIsAdding(false)}>
+      <Sheet title={t('New walkabout')} isOpen={isAdding} onClose={() => setIsAdding(false)}>
         <NewWalkForm onDone={() => setIsAdding(false)} />
       </Sheet>
     </Screen>

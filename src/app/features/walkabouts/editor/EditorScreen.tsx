@@ -1,6 +1,7 @@
 import { cloudUploadOutline, eyeOffOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../../contract/problem.ts';
 import type { Region } from '../../../../contract/regions.ts';
 import {
@@ -32,8 +33,8 @@ import './editor.css';
 
 type Deed = 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs';
 
-const NOT_PUBLISHED = 'The walkabout was not published. Open it to try again.';
-const NOT_SAVED = 'The walkabout was not saved. Open it to try again.';
+const NOT_PUBLISHED = msg('The walkabout was not published. Open it to try again.');
+const NOT_SAVED = msg('The walkabout was not saved. Open it to try again.');
 
 function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   const session = useSession();
@@ -49,17 +50,20 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
     }
     const { revision, draft, leftOut } = await editing.save();
     if (leftOut)
-      throw invalid('stops', `${leftOut} has an upload that failed. Open it to try again. The rest is saved.`);
-    if (what === 'save' || what === 'keepMine') return showToast('Draft saved.');
+      throw invalid(
+        'stops',
+        t('{stop} has an upload that failed. Open it to try again. The rest is saved.', { stop: leftOut }),
+      );
+    if (what === 'save' || what === 'keepMine') return showToast(t('Draft saved.'));
     if (what === 'preview') return navigation.open(`${EDITOR_PATH}/${id}/preview`);
     const missing = whatIsMissing(draft);
-    if (missing) throw invalid('stops', `${missing} The draft is saved.`);
+    if (missing) throw invalid('stops', `${missing} ${t('The draft is saved.')}`);
     receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
-    showToast('Published.');
+    showToast(t('Published.'));
   }
   const act = useAction((what: Deed) =>
     perform(what).catch((error: unknown) => {
-      tellIfGone(what === 'publish' ? NOT_PUBLISHED : NOT_SAVED);
+      tellIfGone(what === 'publish' ? NOT_PUBLISHED() : NOT_SAVED());
       throw error;
     }),
   );
@@ -71,17 +75,19 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
   return (
     <>
       <Failure error={act.error} />
-      {act.isBusy && editing.uploads.hasAny() && <Notice icon={cloudUploadOutline}>Waiting for an upload…</Notice>}
+      {act.isBusy && editing.uploads.hasAny() && (
+        <Notice icon={cloudUploadOutline}>{t('Waiting for an upload…')}</Notice>
+      )}
       {act.error instanceof Problem && act.error.code === 'edited_elsewhere' ? (
         <div className="walk-actions">
-          {action('takeTheirs', 'Use their version')}
-          {action('keepMine', 'Replace it with mine')}
+          {action('takeTheirs', t('Use their version'))}
+          {action('keepMine', t('Replace it with mine'))}
         </div>
       ) : (
         <div className="walk-actions">
-          {action('save', 'Save draft')}
-          {action('preview', 'Preview')}
-          {action('publish', 'Publish', 'main')}
+          {action('save', t('Save draft'))}
+          {action('preview', t('Preview'))}
+          {action('publish', t('Publish'), 'main')}
         </div>
       )}
     </>
@@ -105,27 +111,27 @@ function Withdraw({ saved: { id, status }, editing }: { saved: SavedDraft; editi
     <>
       <List>
         {status !== 'draft' && (
-          <Row icon={eyeOffOutline} tone="plain" title="Unpublish" onClick={() => setAsking('unpublish')} />
+          <Row icon={eyeOffOutline} tone="plain" title={t('Unpublish')} onClick={() => setAsking('unpublish')} />
         )}
-        <Row icon={trashOutline} tone="plain" title="Delete this walkabout" onClick={() => setAsking('delete')} />
+        <Row icon={trashOutline} tone="plain" title={t('Delete this walkabout')} onClick={() => setAsking('delete')} />
       </List>
       <Confirm
-        title="Unpublish?"
-        action="Unpublish it"
+        title={t('Unpublish?')}
+        action={t('Unpublish it')}
         isOpen={asking === 'unpublish'}
         onClose={onClose}
         onConfirm={unpublish}
       >
-        Travellers will no longer find it. Your draft and their downloads stay.
+        {t('Travellers will no longer find it. Your draft and their downloads stay.')}
       </Confirm>
       <Confirm
-        title="Delete this walkabout?"
-        action="Delete"
+        title={t('Delete this walkabout?')}
+        action={t('Delete')}
         isOpen={asking === 'delete'}
         onClose={onClose}
         onConfirm={remove}
       >
-        Its stops, audio and pictures are deleted for good.
+        {t('Its stops, audio and pictures are deleted for good.')}
       </Confirm>
     </>
   );
@@ -138,13 +144,13 @@ function Editor({ saved, region }: { saved: SavedDraft; region: Region }): React
   const { edits, change, isUnsaved } = editing;
   return (
     <Screen
-      title="Edit walkabout"
-      subtitle={isUnsaved ? 'Changes kept on this device' : STATUS_NAMES[saved.status]}
+      title={t('Edit walkabout')}
+      subtitle={isUnsaved ? t('Changes kept on this device') : STATUS_NAMES[saved.status]()}
       back={EDITOR_PATH}
       footer={<Actions id={saved.id} editing={editing} />}
     >
       <div className="form">
-        <Field label="Title">
+        <Field label={t('Title')}>
           {(control) => (
             <input
               {...control}
@@ -155,7 +161,7 @@ function Editor({ saved, region }: { saved: SavedDraft; region: Region }): React
             />
           )}
         </Field>
-        <Field label="Description" hint="What it shows, and any steps or steep streets.">
+        <Field label={t('Description')} hint={t('What it shows, and any steps or steep streets.')}>
           {(control) => (
             <textarea
               {...control}
@@ -181,7 +187,7 @@ export default function EditorScreen(): ReactNode {
   const fetched = useApi(draftsApi.get, { params: { id } }, { save: 'private' });
   if (fetched.data && region) return <Editor key={id} saved={fetched.data} region={region} />;
   return (
-    <Screen title="Edit walkabout" back={EDITOR_PATH}>
+    <Screen title={t('Edit walkabout')} back={EDITOR_PATH}>
       <Loaded from={{ ...fetched, data: undefined }}>{() => null}</Loaded>
     </Screen>
   );

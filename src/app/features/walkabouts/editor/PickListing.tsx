@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { Business } from '../../../../contract/explore.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { SearchBox } from '../../../ui/controls/SearchBox.tsx';
 import { Loaded } from '../../../ui/feedback/States.tsx';
 import { List } from '../../../ui/layout/List.tsx';
@@ -20,7 +21,7 @@ export function PickListing({ regionId, near, onPick }: PickListingProps): React
   const found = useListingSearch(regionId)?.find({ q, near }).slice(0, SHOWN);
   return (
     <>
-      <SearchBox label="Search the listings" value={q} onChange={setQ} />
+      <SearchBox label={t('Search the listings')} value={q} onChange={setQ} />
       <Loaded from={useCatalogue(regionId)}>
         {() => (
           <List>
@@ -30,7 +31,9 @@ export function PickListing({ regionId, near, onPick }: PickListingProps): React
           </List>
         )}
       </Loaded>
-      {found?.length === 0 && <p className="soft">No listing matches. You can add the stop on the map instead.</p>}
+      {found?.length === 0 && (
+        <p className="soft">{t('No listing matches. You can add the stop on the map instead.')}</p>
+      )}
     </>
   );
 }

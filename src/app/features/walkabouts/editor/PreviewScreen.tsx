@@ -1,6 +1,7 @@
 import { eyeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
+import { t } from '../../../../contract/language/words.ts';
 import { draftsApi } from '../../../../contract/walkabouts/drafts.ts';
 import { useApi } from '../../../runtime/queries.ts';
 import { Notice } from '../../../ui/feedback/Notice.tsx';
@@ -15,14 +16,14 @@ export default function PreviewScreen(): ReactNode {
   const back = `${EDITOR_PATH}/${id}`;
   if (!fetched.data) {
     return (
-      <Screen title="Preview" back={back}>
+      <Screen title={t('Preview')} back={back}>
         <Loaded from={fetched}>{() => null}</Loaded>
       </Screen>
     );
   }
   return (
     <Walk walk={fetched.data} path={`${back}/preview`} back={back}>
-      <Notice icon={eyeOutline}>This is a preview of your draft.</Notice>
+      <Notice icon={eyeOutline}>{t('This is a preview of your draft.')}</Notice>
     </Walk>
   );
 }

@@ -2,11 +2,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { alertCircleOutline, documentOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { formatDistance } from '../../../../contract/geo.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { invalid } from '../../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
+import { formatMinutes } from '../../../../contract/values/duration.ts';
 import { draftsApi, routeAlong, walkMinutes } from '../../../../contract/walkabouts/drafts.ts';
 import { stopsOffLine } from '../../../../contract/walkabouts/off-line.ts';
-import { formatMinutes, toPositions } from '../../../../contract/walkabouts.ts';
+import { toPositions } from '../../../../contract/walkabouts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -48,21 +50,27 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
     if (stops.length > 0 && !read.line)
       throw invalid(
         'file',
-        'The file has no track, and this walkabout has its stops already. Import it into a new one.',
+        msg('The file has no track, and this walkabout has its stops already. Import it into a new one.'),
       );
     editing.change({ line: read.line, ...(stops.length === 0 && { stops: read.stops.map(newStop) }) });
-    const track = read.tracksLeftOut > 0 ? `the longest of ${read.tracksLeftOut + 1} separate tracks` : 'the file';
-    setImported(`Imported ${track}.${stops.length > 0 ? ' Your stops are unchanged.' : ''}`);
+    const done =
+      read.tracksLeftOut > 0
+        ? t(
+            '{count, plural, one {Imported the longest of # separate track.} other {Imported the longest of # separate tracks.}}',
+            { count: read.tracksLeftOut + 1 },
+          )
+        : t('Imported the file.');
+    setImported(stops.length > 0 ? `${done} ${t('Your stops are unchanged.')}` : done);
   });
 
   const useStreets = (
     <Button look="quiet" small onClick={() => editing.change({ line: null })}>
-      Use the streets
+      {t('Use the streets')}
     </Button>
   );
   return (
     <Section
-      title="Route"
+      title={t('Route')}
       action={
         way &&
         stops.length > 1 && (
@@ -80,17 +88,21 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
         onStopTap={(index) => onOpen(stops[index]?.key)}
       />
       <StraightLines to={way?.straightTo ?? []} />
-      {line && <Notice action={useStreets}>{imported} This line stays as it is when stops change.</Notice>}
+      {line && (
+        <Notice action={useStreets}>
+          {imported} {t('This line stays as it is when stops change.')}
+        </Notice>
+      )}
       {offLine.length > 0 && (
         <Notice tone="caution" icon={alertCircleOutline}>
           {offLine.slice(0, OFF_LINE_SHOWN).join(' ')}{' '}
-          {offLine.length > OFF_LINE_SHOWN && 'Other stops are far from it too. '}
-          Move or remove such stops, or use the streets.
+          {offLine.length > OFF_LINE_SHOWN && `${t('Other stops are far from it too.')} `}
+          {t('Move or remove such stops, or use the streets.')}
         </Notice>
       )}
       <Failure error={importFile.error ?? (!line && worked.error)} />
       <FileButton look="quiet" small icon={documentOutline} busy={importFile.isBusy} onPick={importFile.run}>
-        Import GPX or KML
+        {t('Import GPX or KML')}
       </FileButton>
     </Section>
   );

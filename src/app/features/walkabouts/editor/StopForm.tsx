@@ -2,6 +2,7 @@ import { imageOutline, locationOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { MAX_TRANSCRIPT_LENGTH } from '../../../../contract/audio.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 import type { Region } from '../../../../contract/regions.ts';
 import { type DraftStop, MAX_TITLE_LENGTH, whyOutside } from '../../../../contract/walkabouts/drafts.ts';
 import { useAction } from '../../../runtime/action.ts';
@@ -24,7 +25,7 @@ interface PlaceStopProps {
 
 export function PlaceStop({ region, centre, initial, onPlace }: PlaceStopProps): ReactNode {
   const [position, setPosition] = useState(initial);
-  const error = position && whyOutside(region, 'That place', position);
+  const error = position && whyOutside(region, t('That place'), position);
   return (
     <>
       <PositionPicker regionId={region.id} centre={centre} value={position} onChange={setPosition} error={error} />
@@ -32,7 +33,7 @@ export function PlaceStop({ region, centre, initial, onPlace }: PlaceStopProps):
         disabled={!position || error !== undefined}
         onClick={() => position && onPlace({ lat: position.lat, lon: position.lon })}
       >
-        Use this place
+        {t('Use this place')}
       </Button>
     </>
   );
@@ -62,7 +63,7 @@ export function StopForm({ region, stop, audio, picture, onChange, onRemove, onD
   if (isMoving) return <PlaceStop region={region} centre={stop} initial={stop} onPlace={moveTo} />;
   return (
     <>
-      <Field label="Name of the stop">
+      <Field label={t('Name of the stop')}>
         {(control) => (
           <input
             {...control}
@@ -73,7 +74,7 @@ export function StopForm({ region, stop, audio, picture, onChange, onRemove, onD
           />
         )}
       </Field>
-      <Field label="Transcript" hint="The words of the audio. You can read from it as you record.">
+      <Field label={t('Transcript')} hint={t('The words of the audio. You can read from it as you record.')}>
         {(control) => (
           <textarea
             {...control}
@@ -86,7 +87,7 @@ export function StopForm({ region, stop, audio, picture, onChange, onRemove, onD
         )}
       </Field>
       <AudioField audioUrl={stop.audio?.url ?? null} upload={audio} onRemove={() => onChange({ audio: null })} />
-      {stop.imageUrl && <StopPicture url={stop.imageUrl} title="The stop’s picture" />}
+      {stop.imageUrl && <StopPicture url={stop.imageUrl} title={t('The stop’s picture')} />}
       <UploadState upload={picture} />
       <Failure error={pickPicture.error} />
       <div className="cluster">
@@ -97,16 +98,16 @@ export function StopForm({ region, stop, audio, picture, onChange, onRemove, onD
           busy={pickPicture.isBusy}
           onClick={stop.imageUrl ? () => onChange({ imageUrl: null }) : pickPicture.run}
         >
-          {stop.imageUrl ? 'Remove the picture' : 'Add a picture'}
+          {stop.imageUrl ? t('Remove the picture') : t('Add a picture')}
         </Button>
         <Button look="quiet" small icon={locationOutline} onClick={() => setIsMoving(true)}>
-          Move
+          {t('Move [verb: move a stop on the map]')}
         </Button>
         <Button look="quiet" small icon={trashOutline} onClick={onRemove}>
-          Remove
+          {t('Remove')}
         </Button>
       </div>
-      <Button onClick={onDone}>Done</Button>
+      <Button onClick={onDone}>{t('Done')}</Button>
     </>
   );
 }

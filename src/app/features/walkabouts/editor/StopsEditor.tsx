@@ -1,6 +1,7 @@
 import { arrowDown, arrowUp, locationOutline, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { formatClock } from '../../../../contract/audio.ts';
+import { t } from '../../../../contract/language/words.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
 import { hasVisibleText } from '../../../../contract/values/text.ts';
 import { MAX_STOPS, MAX_TITLE_LENGTH, TOO_MANY_STOPS } from '../../../../contract/walkabouts/drafts.ts';
@@ -16,9 +17,10 @@ import { PlaceStop, StopForm } from './StopForm.tsx';
 
 function describe({ key, audio, transcript }: KeyedStop, uploads: FormUploads): ReactNode {
   const states = [uploads.at(key, 'audio'), uploads.at(key, 'picture')].flatMap(({ current }) => current?.state ?? []);
-  if (states.some(needsAttention)) return <Badge tone="caution">Not uploaded</Badge>;
-  if (states.length > 0) return 'Uploading…';
-  return `${audio ? formatClock(audio.durationSec) : 'No audio'}${hasVisibleText(transcript) ? '' : ' · No transcript'}`;
+  if (states.some(needsAttention)) return <Badge tone="caution">{t('Not uploaded')}</Badge>;
+  if (states.length > 0) return t('Uploading…');
+  const length = audio ? formatClock(audio.durationSec) : t('No audio');
+  return hasVisibleText(transcript) ? length : `${length} · ${t('No transcript')}`;
 }
 
 interface StopsEditorProps {
@@ -55,7 +57,11 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
     return (
       <IconButton
         icon={step === 1 ? arrowDown : arrowUp}
-        label={`Move stop ${index + 1} ${step === 1 ? 'later' : 'earlier'}`}
+        label={
+          step === 1
+            ? t('Move stop {number} later', { number: index + 1 })
+            : t('Move stop {number} earlier', { number: index + 1 })
+        }
         disabled={!stops[index + step]}
         onClick={() => editing.change({ stops: stops.toSpliced(index, 1).toSpliced(index + step, 0, stop) })}
       />
@@ -63,12 +69,12 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
   }
 
   return (
-    <Section title="Stops">
+    <Section title={t('Stops [of a walk]')}>
       <List>
         {stops.map((stop, index) => (
           <Row
             key={stop.key}
-            title={`${index + 1}. ${stop.title || 'Unnamed stop'}`}
+            title={`${index + 1}. ${stop.title || t('Unnamed stop')}`}
             detail={describe(stop, uploads)}
             onClick={() => onOpen(stop.key)}
             action={
@@ -80,19 +86,19 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
           />
         ))}
       </List>
-      {isFull && <p className="soft">{TOO_MANY_STOPS}</p>}
+      {isFull && <p className="soft">{TOO_MANY_STOPS()}</p>}
       <div className="cluster">
         <Button look="outline" small icon={locationOutline} disabled={isFull} onClick={() => setSheet('map')}>
-          Add on the map
+          {t('Add on the map')}
         </Button>
         <Button look="outline" small icon={searchOutline} disabled={isFull} onClick={() => setSheet('listing')}>
-          Add a listing
+          {t('Add a listing')}
         </Button>
       </div>
-      <Sheet title="Add a stop" isOpen={sheet === 'map'} onClose={onClose}>
+      <Sheet title={t('Add a stop')} isOpen={sheet === 'map'} onClose={onClose}>
         <PlaceStop region={region} centre={stops.at(-1) ?? centreOf(region)} onPlace={add} />
       </Sheet>
-      <Sheet title="Add a listing" isOpen={sheet === 'listing'} onClose={onClose}>
+      <Sheet title={t('Add a listing')} isOpen={sheet === 'listing'} onClose={onClose}>
         <PickListing
           regionId={region.id}
           near={stops.at(-1)}
@@ -100,7 +106,7 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
         />
       </Sheet>
       {open && (
-        <Sheet title={`Stop ${stops.indexOf(open) + 1}`} isOpen onClose={() => onOpen(undefined)}>
+        <Sheet title={t('Stop {number}', { number: stops.indexOf(open) + 1 })} isOpen onClose={() => onOpen(undefined)}>
           <StopForm
             region={region}
             stop={open}
@@ -113,13 +119,13 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
         </Sheet>
       )}
       <Confirm
-        title="Remove this stop?"
-        action="Remove the stop"
+        title={t('Remove this stop?')}
+        action={t('Remove the stop')}
         isOpen={sheet === 'remove'}
         onClose={onClose}
         onConfirm={removeOpen}
       >
-        Its audio, transcript and picture go with it.
+        {t('Its audio, transcript and picture go with it.')}
       </Confirm>
     </Section>
   );

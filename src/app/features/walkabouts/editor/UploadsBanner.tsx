@@ -1,6 +1,7 @@
 import { cloudUploadOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useLocation } from 'react-router-dom';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useEngine, useOptionalSession, useStore, useUser } from '../../../runtime/context.ts';
 import { createUploads } from '../../../runtime/uploads.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -8,8 +9,14 @@ import { Notice } from '../../../ui/feedback/Notice.tsx';
 import { DiscardUpload } from '../../../ui/forms/DiscardUpload.tsx';
 
 const WORDS = {
-  audio: { uploaded: 'Your recording is uploaded, but not saved yet.', failed: 'A recording has not been uploaded.' },
-  picture: { uploaded: 'Your picture is uploaded, but not saved yet.', failed: 'A picture has not been uploaded.' },
+  audio: {
+    uploaded: msg('Your recording is uploaded, but not saved yet.'),
+    failed: msg('A recording has not been uploaded.'),
+  },
+  picture: {
+    uploaded: msg('Your picture is uploaded, but not saved yet.'),
+    failed: msg('A picture has not been uploaded.'),
+  },
 };
 
 function Waiting({ isTab }: { isTab: boolean }): ReactNode {
@@ -24,14 +31,14 @@ function Waiting({ isTab }: { isTab: boolean }): ReactNode {
   const actions = (
     <>
       <Button look="quiet" small to={upload.path}>
-        Open
+        {t('Open [verb]')}
       </Button>
       <DiscardUpload onDiscard={() => uploads.discard(upload)} />
     </>
   );
   return (
     <Notice banner tone={upload.stored ? 'info' : 'caution'} icon={cloudUploadOutline} action={actions}>
-      {WORDS[upload.kind][upload.stored ? 'uploaded' : 'failed']}
+      {WORDS[upload.kind][upload.stored ? 'uploaded' : 'failed']()}
     </Notice>
   );
 }

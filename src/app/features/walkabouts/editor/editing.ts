@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
+import { msg } from '../../../../contract/language/words.ts';
 import { Draft, DraftStop, draftsApi, nameOfStop, type SavedDraft } from '../../../../contract/walkabouts/drafts.ts';
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useSession } from '../../../runtime/context.ts';
@@ -11,7 +12,7 @@ import { queryKeyOf, refetch } from '../../../runtime/queries.ts';
 import type { Session } from '../../../runtime/session.ts';
 
 export const EDITOR_PATH = '/staff/walkabouts';
-export const STATUS_NAMES = { draft: 'Draft', published: 'Published', changed: 'Changes not published' };
+export const STATUS_NAMES = { draft: msg('Draft'), published: msg('Published'), changed: msg('Changes not published') };
 
 /** The key finds a stop again after it has moved, as when an upload ends. The server ignores it. */
 const KeyedStop = DraftStop.extend({ key: z.string() });

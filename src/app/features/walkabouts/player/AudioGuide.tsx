@@ -1,5 +1,6 @@
 import { headsetOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -28,13 +29,13 @@ export default function AudioGuide({
   if (!listening) {
     return (
       <Button look="outline" icon={headsetOutline} onClick={start.run}>
-        Listen to the audio guide
+        {t('Listen to the audio guide')}
       </Button>
     );
   }
   return (
     <Card>
-      <h3>Audio guide</h3>
+      <h3>{t('Audio guide')}</h3>
       <Controls
         listening={listening}
         atSec={listening.atSec}

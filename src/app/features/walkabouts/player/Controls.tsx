@@ -1,6 +1,8 @@
 import { pause, play, playSkipBack, playSkipForward } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { formatClock } from '../../../../contract/audio.ts';
+import { formatNumber } from '../../../../contract/language/formats.ts';
+import { msg, t } from '../../../../contract/language/words.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { Button, IconButton } from '../../../ui/controls/Button.tsx';
 import { Failure } from '../../../ui/feedback/Notice.tsx';
@@ -12,8 +14,8 @@ const RATES = [1, 1.25, 1.5, 2, 0.75];
 const REWIND_SEC = 15;
 
 const TROUBLES = {
-  unreachable: 'The audio couldn’t be played. Check your connection, then press play.',
-  withdrawn: 'This audio is no longer available.',
+  unreachable: msg('The audio couldn’t be played. Check your connection, then press play.'),
+  withdrawn: msg('This audio is no longer available.'),
 };
 
 interface ControlsProps {
@@ -42,13 +44,16 @@ export function Controls({
   const isPlaying = listening?.isPlaying === true;
   return (
     <div className={listening ? 'player player-current' : 'player'}>
-      <Failure error={listening?.trouble && TROUBLES[listening.trouble]} />
-      <div className="player-time soft">
+      <Failure error={listening?.trouble && TROUBLES[listening.trouble]()} />
+      <div className="player-time soft" dir="ltr">
         <span>{formatClock(inSec)}</span>
         <input
           type="range"
-          aria-label="Position"
-          aria-valuetext={`${formatClock(inSec)} of ${formatClock(lengthSec)}`}
+          aria-label={t('Position [within a recording]')}
+          aria-valuetext={t('{elapsed} of {length} [of a recording]', {
+            elapsed: formatClock(inSec),
+            length: formatClock(lengthSec),
+          })}
           max={Math.max(0, Math.ceil(lengthSec) - 1)}
           value={Math.floor(inSec)}
           disabled={!listening}
@@ -56,19 +61,19 @@ export function Controls({
         />
         <span>{lengthSec > 0 ? formatClock(lengthSec) : '–:––'}</span>
       </div>
-      <div className="player-buttons">
+      <div className="player-buttons" dir="ltr">
         <Button
           look="quiet"
           small
-          aria-label={`Speed: ${rate}×`}
+          aria-label={t('Speed: {rate, number}×', { rate })}
           onClick={() => player.setRate(RATES[RATES.indexOf(rate) + 1] ?? 1)}
         >
-          {rate}×
+          {formatNumber(rate)}×
         </Button>
         {skips && (
           <IconButton
             icon={playSkipBack}
-            label="Previous stop"
+            label={t('Previous stop')}
             disabled={!skips.onPrevious}
             onClick={skips.onPrevious}
           />
@@ -77,22 +82,22 @@ export function Controls({
           <IconButton
             look="main"
             icon={isPlaying ? pause : play}
-            label={isPlaying ? 'Pause' : 'Play'}
+            label={isPlaying ? t('Pause') : t('Play [audio]')}
             busy={isBusy}
             onClick={isPlaying ? player.pause : onPlay}
           />
         </span>
         {skips && (
-          <IconButton icon={playSkipForward} label="Next stop" disabled={!skips.onNext} onClick={skips.onNext} />
+          <IconButton icon={playSkipForward} label={t('Next stop')} disabled={!skips.onNext} onClick={skips.onNext} />
         )}
         <Button
           look="quiet"
           small
-          aria-label={`Back ${REWIND_SEC} seconds`}
+          aria-label={t('{seconds, plural, one {Back # second} other {Back # seconds}}', { seconds: REWIND_SEC })}
           disabled={!listening}
           onClick={() => player.seek(startSec + Math.max(0, inSec - REWIND_SEC))}
         >
-          −{REWIND_SEC} s
+          {t('−{seconds} s [rewind by seconds; very short]', { seconds: REWIND_SEC })}
         </Button>
       </div>
     </div>

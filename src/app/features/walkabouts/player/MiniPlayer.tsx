@@ -1,6 +1,7 @@
 import { close, pause, play } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { useLocation } from 'react-router-dom';
+import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useOptionalSession, useStore } from '../../../runtime/context.ts';
 import { IconButton } from '../../../ui/controls/Button.tsx';
 import { Pressable } from '../../../ui/controls/Pressable.tsx';
@@ -12,10 +13,12 @@ import './player.css';
 
 function captionOf({ programme, started, startsOnArrival, trouble }: Listening, chapter: Chapter | undefined): string {
   if (trouble)
-    return trouble === 'withdrawn' ? 'This audio is no longer available.' : 'Couldn’t play. Check your connection.';
-  if (!chapter) return 'Audio guide';
-  if (startsOnArrival && !started.includes(chapter.order)) return 'Starts when you arrive';
-  return `Stop ${chapter.order} · ${programme.title}`;
+    return trouble === 'withdrawn'
+      ? t('This audio is no longer available.')
+      : t('Couldn’t play. Check your connection.');
+  if (!chapter) return t('Audio guide');
+  if (startsOnArrival && !started.includes(chapter.order)) return t('Starts when you arrive');
+  return t('Stop {number} · {walk}', { number: chapter.order, walk: programme.title });
 }
 
 function Bar(): ReactNode {
@@ -28,18 +31,18 @@ function Bar(): ReactNode {
   const chapter = chapterAt(programme, atSec);
   const { startSec, endSec } = chapter ?? { startSec: 0, endSec: now.durationSec };
   return (
-    <section className="mini-player" aria-label="Now playing">
+    <section className="mini-player" aria-label={t('Now playing')}>
       <span className="mini-player-line" style={{ scale: `${endSec && (atSec - startSec) / (endSec - startSec)} 1` }} />
       <IconButton
         icon={isPlaying ? pause : play}
-        label={isPlaying ? 'Pause' : 'Play'}
+        label={isPlaying ? t('Pause') : t('Play [audio]')}
         onClick={isPlaying ? player.pause : player.play}
       />
       <Pressable className="mini-player-text" to={pathname === programme.path ? undefined : programme.path}>
         <strong dir="auto">{chapter?.title ?? programme.title}</strong>
         <span>{captionOf(now, chapter)}</span>
       </Pressable>
-      <IconButton icon={close} label="Close the player" onClick={player.close} />
+      <IconButton icon={close} label={t('Close the player')} onClick={player.close} />
     </section>
   );
 }

@@ -1,5 +1,6 @@
+import { t } from '../../../../contract/language/words.ts';
 import { partition } from 'es-toolkit';
-import { distanceM, type Position } from '../../../../contract/geo.ts';
+import { distanceM, formatDistance, type Position } from '../../../../contract/geo.ts';
 
 const ARRIVAL_RADIUS_M = 30;
 const MAX_ACCURACY_M = 50;
@@ -43,13 +44,27 @@ export function approach(before: Approach, fix: Sighting, waiting: (Position & {
   return { trusted, near: { order: stop.order, dueAt: fix.takenAt + (isJump ? SETTLE_MS : DWELL_MS) } };
 }
 
-const WINDS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 /** Over the length of a walk, the ground is flat enough. */
-export function directionTo(from: Position, to: Position): { degrees: number; name: string } {
+export function degreesTo(from: Position, to: Position): number {
   const east = (((to.lon - from.lon + 540) % 360) - 180) * Math.cos((from.lat * Math.PI) / 180);
-  const degrees = ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
-  return { degrees, name: WINDS[Math.round(degrees / 45) % WINDS.length] ?? '' };
+  return ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
+  }
+
+/** Such as "350 m north-east". */
+function wayTo(from: Position, to: Position): string {
+const distance = formatDistance(distanceM(from, to));
+  const ways = [
+    t('{distance} north', { distance }),
+    t('{distance} north-east', { distance }),
+    t('{distance} east', { distance }),
+    t('{distance} south-east', { distance }),
+    t('{distance} south', { distance }),
+    t('{distance} south-west', { distance }),
+    t('{distance} west', { distance }),
+    t('{distance} north-west', { distance }),
+  ];
+  return ways[Math.round(degreesTo(from, to) / 45) % ways.length] ?? distance;
 }
 
 export function isAt(fix: Sighting, stop: Position): boolean {

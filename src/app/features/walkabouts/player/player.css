@@ -78,7 +78,7 @@
   color: inherit;
   font-size: var(--text-s);
   line-height: 1.3;
-  text-align: left;
+  text-align: var(--start);
   text-decoration: none;
 }
 
