@@ -1,4 +1,3 @@
-import { t } from '../language/words.ts';
 import { memoize, partition } from 'es-toolkit';
 import type { Answer, PlaceItem, ReadingItem } from '../answers.ts';
 import type { ChatCategory } from '../chat.ts';
@@ -8,6 +7,7 @@ import type { Revisable } from '../explore/search.ts';
 import { listingTitle } from '../explore/types.ts';
 import type { Business } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
+import { t } from '../language/words.ts';
 import { centreOf, isWithinReach, type Region } from '../regions.ts';
 import { hasDanger } from './danger.ts';
 import { isPleasantry } from './everyday.ts';

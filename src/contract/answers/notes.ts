@@ -1,7 +1,6 @@
-import { formatList } from '../language/formats.ts';
-import { t } from '../language/words.ts';
 import type { PlaceItem } from '../answers.ts';
 import { typeLabel } from '../explore/types.ts';
+import { t } from '../language/words.ts';
 import type { Question } from './question.ts';
 import { standsIn } from './ranking.ts';
 import type { Needs } from './suitability.ts';
@@ -33,16 +32,21 @@ export function notesOn(question: Question, needs: Needs, { places, isByName, op
     needs.needsWheelchair &&
       !places.some(({ wheelchair }) => wheelchair === 'yes') &&
       t('None of these is known to have full wheelchair access.'),
-    question.unchecked.length > 0 && t('The listings do not say which places fit {wishes}.', { wishes: quoted(question.unchecked) }),
+    question.unchecked.length > 0 &&
+      t('The listings do not say which places fit {wishes}.', { wishes: quoted(question.unchecked) }),
     question.unwanted.length > 0 &&
       !(question.hasAllergy && isForFood) &&
       t('The listings cannot rule out {unwanted}.', { unwanted: quoted(question.unwanted) }),
     only &&
       others.length === 0 &&
       standsIn(best, only) &&
-      t('No close match for “{kind}”, so these are the next best.', { kind: typeLabel({ ...best, type: only.values[0] ?? '' }) }),
+      t('No close match for “{kind}”, so these are the next best.', {
+        kind: typeLabel({ ...best, type: only.values[0] ?? '' }),
+      }),
     question.unknownPlace && t('“{place}” is not in the listings.', { place: question.unknownPlace }),
-    openWhen && !places.some(({ openThen }) => openThen) && (openWhen === 'now' ? t('None nearby is known to be open now.') : t('None nearby is known to be open then.')),
+    openWhen &&
+      !places.some(({ openThen }) => openThen) &&
+      (openWhen === 'now' ? t('None nearby is known to be open now.') : t('None nearby is known to be open then.')),
   ];
   return notes.filter((note) => typeof note === 'string');
 }

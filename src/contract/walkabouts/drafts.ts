@@ -1,10 +1,10 @@
-import { msg, t } from '../language/words.ts';
 import { sumBy } from 'es-toolkit';
 import * as z from 'zod';
 import { MAX_TRANSCRIPT_LENGTH, Recording } from '../audio.ts';
 import { ById, ClientId, endpoint, Id, pageOf } from '../endpoint.ts';
 import { distanceM, formatDistance, Position } from '../geo.ts';
 import { byLanguage, MAX_TRANSLATED_BODY_BYTES, WrittenIn } from '../language/translations.ts';
+import { msg, t } from '../language/words.ts';
 import { MediaUrl } from '../media.ts';
 import { centreOf, isWithinReach, REGION_REACH_M, type Region } from '../regions.ts';
 import { hasVisibleText, textUpTo } from '../values/text.ts';
@@ -18,7 +18,10 @@ export const MAX_DESCRIPTION_LENGTH = 2000;
 const MAX_TRACK_FILE_BYTES = 20_000_000;
 /** An unhurried 4 km/h. */
 const METRES_PER_MINUTE = 4000 / 60;
-export const TOO_MANY_STOPS = msg('{max, plural, one {A walkabout has at most # stop.} other {A walkabout has at most # stops.}}', { max: MAX_STOPS });
+export const TOO_MANY_STOPS = msg(
+  '{max, plural, one {A walkabout has at most # stop.} other {A walkabout has at most # stops.}}',
+  { max: MAX_STOPS },
+);
 
 const StopWords = z.object({
   title: textUpTo(MAX_TITLE_LENGTH),
@@ -71,14 +74,19 @@ export type SavedDraft = z.infer<typeof SavedDraft>;
 
 export function nameOfStop(stop: { title: string }, index: number): string {
   const number = index + 1;
-return stop.title ? t('Stop {number} ({title})', { number, title: stop.title }) : t('Stop {number}', { number });
+  return stop.title ? t('Stop {number} ({title})', { number, title: stop.title }) : t('Stop {number}', { number });
 }
 
 /** Why this place cannot be part of a walkabout in the region, if it cannot. */
 export function whyOutside(region: Region, name: string, position: Position): string | undefined {
   if (isWithinReach(region, position)) return undefined;
   const distance = formatDistance(distanceM(centreOf(region), position));
-  return t('{place} is {distance} from {city}. A walkabout stays within {maxDistance} of its region’s centre.', { place: name, distance, city: region.name, maxDistance: formatDistance(REGION_REACH_M) });
+  return t('{place} is {distance} from {city}. A walkabout stays within {maxDistance} of its region’s centre.', {
+    place: name,
+    distance,
+    city: region.name,
+    maxDistance: formatDistance(REGION_REACH_M),
+  });
 }
 
 export function whatIsMissing({ title, stops }: Draft): string | undefined {

@@ -1,6 +1,6 @@
-import { t } from '../language/words.ts';
 import { clamp } from 'es-toolkit';
 import { distanceM, formatDistance, type Position } from '../geo.ts';
+import { t } from '../language/words.ts';
 import { nameOfStop } from './drafts.ts';
 
 /** A pin in the middle of a palace or a park may lie this far from the street that passes it. */
@@ -21,6 +21,11 @@ export function stopsOffLine(stops: (Position & { title: string })[], line: Posi
   return stops.flatMap((stop, index) => {
     const gaps = line.map((point, at) => distanceM(stop, nearestBetween(point, line[at + 1] ?? point, stop)));
     const gapM = Math.min(...gaps);
-    return gapM > NEAR_LINE_M ? t('{stop} is {distance} from the line. [the route drawn on the map]', { stop: nameOfStop(stop, index), distance: formatDistance(gapM) }) : [];
+    return gapM > NEAR_LINE_M
+      ? t('{stop} is {distance} from the line. [the route drawn on the map]', {
+          stop: nameOfStop(stop, index),
+          distance: formatDistance(gapM),
+        })
+      : [];
   });
 }

@@ -61,14 +61,7 @@ function ReadingRow({ item, regionId }: { item: ReadingItem; regionId: string })
   const { id, name, description } = item;
   if (item.kind === 'tip') return <TipRow tip={{ ...item, regionId, title: name, body: description }} />;
   if (item.kind === 'guide')
-    return (
-      <Row
-        icon={bookOutline}
-        title={name}
-        detail={description || t('Guide [an article]')}
-        to={guidePath(id)}
-      />
-    );
+    return <Row icon={bookOutline} title={name} detail={description || t('Guide [an article]')} to={guidePath(id)} />;
   const detail = `${t('Walkabout')} · ${formatMinutes(item.durationMin)}`;
   return <Row icon={footstepsOutline} tone="caution" title={name} detail={detail} to={walkaboutPath(id)} />;
 }

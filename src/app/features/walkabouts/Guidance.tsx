@@ -81,8 +81,7 @@ export function Guidance({
   const { device } = useServices();
   const { fix, ask } = position;
   useNow(FRESH_MS / 6);
-  const degrees =
-    fix && ageOf(fix) <= FRESH_MS && !isRough(fix) && !isAt(fix, stop) ? degreesTo(fix, stop) : undefined;
+  const degrees = fix && ageOf(fix) <= FRESH_MS && !isRough(fix) && !isAt(fix, stop) ? degreesTo(fix, stop) : undefined;
   return (
     <div className="walk-guidance">
       <span className="walk-arrow" style={{ rotate: `${degrees ?? 0}deg` }}>

@@ -1,4 +1,3 @@
-import { inLanguage } from '../../language.ts';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isEqual } from 'es-toolkit';
 import type { Answerer } from '../../../contract/answers/answerer.ts';
@@ -9,6 +8,7 @@ import { walkIn } from '../../../contract/walkabouts/languages.ts';
 import type { Sql } from '../../db/db.ts';
 import type { Feature } from '../../feature.ts';
 import { route } from '../../http/route.ts';
+import { inLanguage } from '../../language.ts';
 import { keptCurrent, listGuides, positionIn, readingHoursInSteps } from '../explore/index.ts';
 import { loadRegion } from '../regions/index.ts';
 import { approvedTips } from '../tips/index.ts';
@@ -48,7 +48,9 @@ export const answers: Feature = {
       const region = await loadRegion(sql, params.id);
       const { index: answerer, mark } = await answererOf(sql, region);
       const readings = await readingsOf(sql, region.id, answerer, mark);
-      return readingHoursInSteps(() => inLanguage(language, () => answerer.answer({ q, near, at, category }, readings)));
+      return readingHoursInSteps(() =>
+        inLanguage(language, () => answerer.answer({ q, near, at, category }, readings)),
+      );
     }),
   ],
 };

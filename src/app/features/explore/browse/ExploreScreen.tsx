@@ -113,7 +113,12 @@ export default function ExploreScreen(): ReactNode {
 
   const toolbar = <Toolbar store={store} onChange={changeFromTop} />;
   return (
-    <Screen title={t('Explore [a tab, keep it short]')} subtitle={useRegion()?.name} toolbar={toolbar} contentRef={content}>
+    <Screen
+      title={t('Explore [a tab, keep it short]')}
+      subtitle={useRegion()?.name}
+      toolbar={toolbar}
+      contentRef={content}
+    >
       <Loaded from={catalogue}>{(data) => <Results catalogue={data} store={store} onChange={change} />}</Loaded>
     </Screen>
   );

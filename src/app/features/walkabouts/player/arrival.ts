@@ -1,6 +1,6 @@
-import { t } from '../../../../contract/language/words.ts';
 import { partition } from 'es-toolkit';
 import { distanceM, formatDistance, type Position } from '../../../../contract/geo.ts';
+import { t } from '../../../../contract/language/words.ts';
 
 const ARRIVAL_RADIUS_M = 30;
 const MAX_ACCURACY_M = 50;
@@ -44,16 +44,15 @@ export function approach(before: Approach, fix: Sighting, waiting: (Position & {
   return { trusted, near: { order: stop.order, dueAt: fix.takenAt + (isJump ? SETTLE_MS : DWELL_MS) } };
 }
 
-
 /** Over the length of a walk, the ground is flat enough. */
 export function degreesTo(from: Position, to: Position): number {
   const east = (((to.lon - from.lon + 540) % 360) - 180) * Math.cos((from.lat * Math.PI) / 180);
   return ((Math.atan2(east, to.lat - from.lat) * 180) / Math.PI + 360) % 360;
-  }
+}
 
 /** Such as "350 m north-east". */
-function wayTo(from: Position, to: Position): string {
-const distance = formatDistance(distanceM(from, to));
+export function wayTo(from: Position, to: Position): string {
+  const distance = formatDistance(distanceM(from, to));
   const ways = [
     t('{distance} north', { distance }),
     t('{distance} north-east', { distance }),
