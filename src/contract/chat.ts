@@ -146,6 +146,8 @@ export type ConversationSummary = z.infer<typeof ConversationSummary>;
 /** All that staff may know of a conversation before they accept it. */
 export const QueueItem = Conversation.pick({ id: true, category: true, queuedAt: true, returnReason: true }).extend({
   question: z.string().nullable(),
+  /** Where the question is a phrase. */
+  phrasing: Phrasing.optional(),
   /** The language of the traveller's app. */
   language: z.string().nullable().default(null),
 });

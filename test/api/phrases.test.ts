@@ -29,6 +29,16 @@ test('a phrase arrives once, as an English text that names its phrase', async ({
   expect((await expert.api(chatApi.list)).items[0].lastMessage).toMatchObject(content);
 });
 
+test('the queue names the phrase of a local question, and nothing of a medical one', async ({ world }) => {
+  const traveller = await world.person();
+  const [local, medical] = [await world.person('local_expert'), await world.person('medical_expert')];
+  await traveller.send(await traveller.ask(), phrase('basics-toilet'));
+  await traveller.send(await traveller.ask('medical'), CARD);
+  expect((await local.api(chatApi.queue)).items).toMatchObject([{ phrasing: { id: 'basics-toilet' } }]);
+  const { items } = await medical.api(chatApi.queue);
+  expect(items.map(({ question, phrasing }) => [question, phrasing])).toEqual([[null, undefined]]);
+});
+
 test('a health card goes only from the traveller, into a medical chat', async ({ world }) => {
   for (const category of ['local', 'roadside', 'medical']) {
     const { traveller, expert, chat } = await world.activeChat(category);

@@ -78,6 +78,7 @@ test('a Japanese traveller and a Portuguese expert talk in phrases, and the heal
   await button(desk, 'Tem alguma alergia?').click();
   await expect(bubbles(page).last()).toContainText('アレルギーはありますか？');
   await add(page, ja, 'Health card');
+  await expect(page.getByRole('dialog')).toContainText(BOOKS.ja['allergy-peanuts']);
   await checkScreen(page, 'health-card-send');
   expect(JSON.stringify(await expert.read(chat))).not.toMatch(/peanuts/i);
   await button(page, ja('Send to this chat')).click();

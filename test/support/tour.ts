@@ -23,6 +23,10 @@ export const TOURS = {
     '/ask',
     '/chat/:id chat',
     '/emergency',
+    '/phrases',
+    '/phrases/:id phrase',
+    '/health-card',
+    '/health-card/edit',
     '/explore',
     '/explore/listings/:id listing',
     '/explore/listings/:id/driver listing',
@@ -88,6 +92,7 @@ export async function setStage(world) {
     listing: await first('listings'),
     guide: await first('guides'),
     walkabout: await first('walkabouts'),
+    phrase: { id: 'allergies-shellfish' },
     region: { id: 'porto' },
   };
   function addressOf(stop) {

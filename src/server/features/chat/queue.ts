@@ -99,19 +99,18 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
     .select(['id', 'category', 'queuedAt', 'returnReason'])
     .select((row) => row.case().when('returnReason', 'is', null).then(1).else(0).end().as('isNew'))
     .select((row) => row.selectFrom('users').select('language').whereRef('users.id', '=', 'travellerId').as('language'))
-    .select((row) =>
-      row
+    .select((row) => {
+      const first = row
         .selectFrom('messages')
-        .select('body')
         .whereRef('conversationId', '=', 'conversations.id')
         .whereRef('senderId', '=', 'travellerId')
         .where('kind', '=', 'text')
         // What a traveller wrote of their health or their car is for whoever accepts.
         .where('category', '=', 'local')
         .orderBy('seq')
-        .limit(1)
-        .as('question'),
-    )
+        .limit(1);
+      return [first.select('body').as('question'), first.select('phrasing').as('phrasing')];
+    })
     .where('regionId', '=', staff.dutyRegionId)
     .where('category', '=', category)
     .where('status', '=', 'queued')
@@ -129,7 +128,11 @@ export async function listQueue(sql: Sql, staff: UserRow, cursor: string | undef
     await query.execute(),
     PAGE_SIZE,
     (row) => [row.isNew, row.queuedAt, row.id],
-    (row) => ({ ...row, queuedAt: toTimestamp(row.queuedAt) }),
+    ({ phrasing, ...row }) => ({
+      ...row,
+      ...(phrasing && { phrasing: JSON.parse(phrasing) }),
+      queuedAt: toTimestamp(row.queuedAt),
+    }),
   );
 }
 

@@ -4,6 +4,7 @@ import { t } from '../../../../contract/language/words.ts';
 import { useUser } from '../../../runtime/context.ts';
 import { Empty } from '../../../ui/feedback/States.tsx';
 import { Section } from '../../../ui/layout/List.tsx';
+import { Phrased } from '../../phrases/index.ts';
 import { CATEGORIES } from '../categories.ts';
 import { useAccept, useQueue } from '../queries.ts';
 import { WaitingList } from './WaitingList.tsx';
@@ -16,10 +17,20 @@ export function Queue({ onOpen }: { onOpen(id: string): void }): ReactNode {
       <WaitingList
         queue={useQueue()}
         accept={useAccept(onOpen)}
-        describe={({ category, question, queuedAt, returnReason }) => ({
+        describe={({ category, question, phrasing, queuedAt, returnReason }) => ({
           icon: CATEGORIES[category].icon,
           tone: CATEGORIES[category].tone,
-          title: <span className="queue-question">{question ?? CATEGORIES[category].label()}</span>,
+          title: (
+            <span className="queue-question">
+              {phrasing ? (
+                <Phrased phrasing={phrasing} plain>
+                  {question}
+                </Phrased>
+              ) : (
+                (question ?? CATEGORIES[category].label())
+              )}
+            </span>
+          ),
           since: queuedAt,
           note: returnReason && t('back in the queue [said of a chat]'),
         })}
