@@ -1,12 +1,10 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 import { accountApi } from '../../src/contract/account.ts';
 import { createClient } from '../../src/contract/client.ts';
 import { CLOSE_TOKEN_REFUSED } from '../../src/contract/realtime.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/server/clock.ts';
 import { expectProblem, openWorld, test } from '../support/api.ts';
+import { startMailServer } from '../support/mail-server.ts';
 import { openSocket, PASSWORD } from '../support/people.ts';
 
 const DETAILS = { email: 'traveller@example.org', password: PASSWORD, displayName: 'Test traveller' };
@@ -100,26 +98,6 @@ test('changing the password signs other devices out at once, open sockets too', 
   await expectProblem(signIn(world), 401, 'wrong_password');
   expect((await holding(world, session)(accountApi.getMe)).id).toBe(other.user.id);
 });
-
-async function startMailServer() {
-  const inbox = [];
-  const state = { isDown: false };
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onMailFrom: (_from, _session, done) => done(state.isDown ? new Error('Try later') : null),
-    onData: (stream, _session, done) => void simpleParser(stream).then((mail) => inbox.push(mail) && done()),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
-  const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  return {
-    inbox,
-    state,
-    environment: { SMTP_URL, MAIL_FROM: 'help@example.org', PUBLIC_URL: 'https://travel.example.org' },
-  };
-}
 
 test('a reset link is mailed despite an outage, and works once within the hour', async () => {
   const { inbox, state, environment } = await startMailServer();
