@@ -6,6 +6,10 @@ import { isMessageCall } from './messages.ts';
 
 // Finds text for people that does not go through the catalogues: npx tsx scripts/languages/stray-text.ts [FOLDER…]
 
+/** Of the texts in these, only the refusals reach the app. */
+const REFUSING_FOLDERS = ['src/server/db', 'src/server/ports'];
+const REFUSALS = /^(Problem|fieldProblem|invalid|forbidden|conflict)$/;
+
 /** The commands, logs and settings are for whoever runs the server, and are in English. */
 export const TRANSLATED_FOLDERS = [
   'src/app',
@@ -13,6 +17,7 @@ export const TRANSLATED_FOLDERS = [
   'src/server/features',
   'src/server/formats',
   'src/server/http',
+  ...REFUSING_FOLDERS,
 ];
 
 /** In a comment, with the reason: it exempts the statement or property below it. At the top, with "file", a whole file. */
@@ -100,7 +105,10 @@ export function straysIn(file: string, code: string): Stray[] {
   }
 
   visit(program, []);
-  return strays;
+  if (!REFUSING_FOLDERS.some((folder) => file.startsWith(folder))) return strays;
+  return strays.filter(({ ancestors }) =>
+    ancestors.some((node) => 'callee' in node && REFUSALS.test(source(node.callee))),
+  );
 }
 
 export function findStrayText(folders: string[] = TRANSLATED_FOLDERS): string[] {

@@ -38,9 +38,16 @@ test('callers at the same moment are each refused in their own language, with on
   );
 
   const complaint = async (language) =>
-    (await askIn(language, world, person, accountApi.signIn.path, { email: person.email, password: 'wrong', deviceKey: 5 }))
-      .errors;
-  expect(await complaint('de')).toEqual([{ field: 'deviceKey', message: expect.stringContaining('Ungültige Eingabe') }]);
+    (
+      await askIn(language, world, person, accountApi.signIn.path, {
+        email: person.email,
+        password: 'wrong',
+        deviceKey: 5,
+      })
+    ).errors;
+  expect(await complaint('de')).toEqual([
+    { field: 'deviceKey', message: expect.stringContaining('Ungültige Eingabe') },
+  ]);
   expect(await complaint('en')).toEqual([{ field: 'deviceKey', message: expect.stringContaining('Invalid input') }]);
 
   const guess = () => askIn('ja', world, person, accountApi.signIn.path, { email: person.email, password: 'wrong' });
