@@ -1,10 +1,14 @@
 import type { Business, ListingCategory } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
+import type { Language } from '../language/languages.ts';
+import { allNamesOf } from './names.ts';
 import { createTextIndex, MAX_SCORE, type Texts } from './text-index.ts';
 import { typeWords } from './types.ts';
 
 export interface ListingQuery {
   q?: string;
+  /** The reader's, in which a half-typed type is understood. Whole ones are understood in every language. */
+  language?: Language;
   category?: ListingCategory;
   /** The person's position. Distances are from the region's centre without it. */
   near?: Position;
@@ -29,13 +33,15 @@ export const MAX_INTEREST = 5;
 /** A place is never found by what it is known to lack. */
 function facilityWords({ type, emergency, wheelchair }: Business): string[] {
   const takesEmergencies = emergency === 'yes' || (emergency === '' && type === 'hospital');
-  return [takesEmergencies ? 'emergency' : [], wheelchair === 'yes' ? 'wheelchair accessible' : []].flat();
+  return [takesEmergencies ? 'emergency' : [], wheelchair === 'yes' ? ['wheelchair', 'accessible'] : []].flat();
 }
 
 function textsOf(listing: Business): Texts {
+  const traits = [...listing.cuisine, ...listing.diet, ...facilityWords(listing)];
   return {
-    names: [listing.name, listing.nameEn],
-    kinds: [typeWords(listing), ...listing.cuisine, ...listing.diet, ...facilityWords(listing)].join(' '),
+    names: allNamesOf(listing),
+    kinds: [typeWords(listing), ...traits].join(' '),
+    tags: [listing.type, listing.category, ...traits],
     rest: `${listing.category} ${listing.address} ${listing.description}`,
   };
 }
@@ -49,7 +55,7 @@ export function interestOf({ name, nameEn, description, audioUrl, hours, website
 }
 
 /** The first runs of each way through the search are many times slower than later ones. */
-const REHEARSALS = ['a rehearsal', 'resturant', 'cafe s', 'b', 'c'];
+const REHEARSALS = ['a rehearsal', 'resturant', 'cafe s', '東京の駅', 'b', 'c'];
 const RANKS = (MAX_SCORE + 1) * (MAX_INTEREST + 1);
 
 // The next three run over every listing at each keystroke. They are small, and loop over typed arrays without looking
@@ -112,8 +118,8 @@ export function createListingSearch(initial: readonly Business[], centre: Positi
     return sorted.order;
   }
 
-  function find({ q = '', category, near, nearestFirst, keep }: ListingQuery): Business[] {
-    const matches = index.score(q);
+  function find({ q = '', language, category, near, nearestFirst, keep }: ListingQuery): Business[] {
+    const matches = index.score(q, { language });
     const scores = matches ?? new Uint8Array(listings.length).fill(1);
     for (const at of dropped) scores[at] = 0;
     if (category || keep)

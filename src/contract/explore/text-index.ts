@@ -1,22 +1,28 @@
-import { memoize, uniq, zip } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
+import type { Language } from '../language/languages.ts';
+import { currentVoice } from '../language/words.ts';
+import { keysOf } from './search-words/lexicon.ts';
+import { type Piece, prepareLexicons, understand } from './search-words/understand.ts';
 import { createVocabulary, type Likeness } from './vocabulary.ts';
-import { wordsOf } from './words.ts';
+import { arabicWordsOf, bareWordsOf } from './words.ts';
 
 /** What an item can be found by. */
 export interface Texts {
   names: string[];
   /** What sort of thing it is. These are found in the plural too. */
   kinds: string;
+  /** The same, as the values that `search-words` has other languages' words for. */
+  tags?: string[];
   rest: string;
 }
 
+const FIELDS = ['kinds', 'names', 'rest'] as const;
 /** The kind leads, so that "bar" lists bars ahead of a hotel that is called Bar. */
-const POINTS: Record<keyof Texts, Record<Likeness, number>> = {
+const POINTS: Record<(typeof FIELDS)[number], Record<Likeness, number>> = {
   kinds: { same: 7, start: 4, part: 3 },
   names: { same: 6, start: 4, part: 3 },
   rest: { same: 2, start: 1, part: 1 },
 };
-const FIELDS = ['kinds', 'names', 'rest'] as const;
 const MAX_TERMS = 8;
 /** Given for typing a whole name. */
 export const MAX_SCORE = MAX_TERMS * POINTS.kinds.same + 1;
@@ -28,7 +34,7 @@ export interface TextIndex {
   /** Nothing finds the item at that position any more. Its successor, if any, is pushed onto `items`. */
   drop(position: number): void;
   /** For each item in order, 0 unless it has every word of the query. Undefined for a query with no words. */
-  score(query: string, forgivesSlip?: boolean): Uint8Array | undefined;
+  score(query: string, options?: { forgivesSlip?: boolean; language?: Language }): Uint8Array | undefined;
 }
 
 function addWhereBoth(total: Uint8Array, scores: Uint8Array): Uint8Array {
@@ -39,6 +45,13 @@ function addWhereBoth(total: Uint8Array, scores: Uint8Array): Uint8Array {
     if (sum && score) sums[position] = sum + score;
   }
   return sums;
+}
+
+function raiseTo(scores: Uint8Array, others: Uint8Array): void {
+  for (let position = 0; position < scores.length; position++) {
+    const other = others[position] ?? 0;
+    if (other > (scores[position] ?? 0)) scores[position] = other;
+  }
 }
 
 function hasAny(scores: Uint8Array): boolean {
@@ -56,7 +69,8 @@ function raise(scores: Uint8Array, positions: readonly number[], points: number)
 export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: Item) => Texts): TextIndex {
   const words = { kinds: createVocabulary(), names: createVocabulary(), rest: createVocabulary() };
   const wholeNames = createVocabulary();
-  const wordsOfPiece = memoize(wordsOf);
+  const tagged = createVocabulary();
+  const wordsOfPiece = memoize(bareWordsOf);
   const wordsIn = (text: string): string[] => text.split(' ').flatMap((piece) => wordsOfPiece(piece));
   const kindsIn = memoize((text: string) =>
     uniq(wordsIn(text).flatMap((word) => [word, word.endsWith('y') ? `${word.slice(0, -1)}ies` : `${word}s`])),
@@ -67,16 +81,19 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
 
   function file(position: number, how: 'add' | 'remove'): void {
     if (lastScores.size > 0) lastScores = new Map();
-    const { names, kinds, rest } = textsOf(items[position] as Item);
+    const { names, kinds, tags = [], rest } = textsOf(items[position] as Item);
     for (const name of names.map(wordsIn)) {
       if (name.length > 0) wholeNames[how](name.join(' '), position);
       for (const word of name) words.names[how](word, position);
     }
+    for (const word of names.flatMap(arabicWordsOf)) words.names[how](word, position);
+    for (const tag of tags) tagged[how](tag, position);
     for (const word of kindsIn(kinds)) words.kinds[how](word, position);
     for (const word of wordsIn(rest)) words.rest[how](word, position);
   }
 
   function prepare(): boolean {
+    if (prepareLexicons()) return true;
     if (indexed === items.length) return false;
     for (const end = Math.min(items.length, indexed + ITEMS_PER_STEP); indexed < end; indexed++) file(indexed, 'add');
     if (indexed === items.length) for (const field of FIELDS) words[field].close();
@@ -95,20 +112,45 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
     return scores;
   }
 
-  function score(query: string, forgivesSlip = true): Uint8Array | undefined {
-    const terms = wordsOf(query).slice(0, MAX_TERMS);
+  /** Each word of a piece is found as it is typed, or by the kinds that the piece names. */
+  function scorePieces(pieces: Piece[], scoreWord: (word: string) => Uint8Array): Uint8Array[] {
+    return pieces.flatMap(({ text, kinds, isGuess }) =>
+      bareWordsOf(text).map((word) => {
+        const scores = scoreWord(word).slice();
+        for (const kind of kinds) raise(scores, tagged.positionsOf(kind), POINTS.kinds[isGuess ? 'start' : 'same']);
+        return scores;
+      }),
+    );
+  }
+
+  const score: TextIndex['score'] = (query, { forgivesSlip = true, language = currentVoice().language } = {}) => {
+    const terms = bareWordsOf(query).slice(0, MAX_TERMS);
     if (terms.length === 0) return undefined;
     while (prepare());
-    const each = terms.map((term) => lastScores.get(term) ?? scoreTerm(term, 'visitLike'));
-    lastScores = new Map(zip(terms, each));
-    const scores = each.reduce(addWhereBoth).slice();
+    const before = lastScores;
+    lastScores = new Map();
+    const like = memoize((term: string) => before.get(term) ?? scoreTerm(term, 'visitLike'), { cache: lastScores });
+
+    function bestOf(pieces: Piece[], scoreWord: (word: string) => Uint8Array): Uint8Array {
+      const scores = terms.map(scoreWord).reduce(addWhereBoth).slice();
+      const understood = scorePieces(pieces, scoreWord).slice(0, MAX_TERMS);
+      if (understood.length > 0) raiseTo(scores, understood.reduce(addWhereBoth));
+      return scores;
+    }
+
+    const pieces = understand(query, language, false);
+    const scores = bestOf(pieces, like);
+    const isKind = pieces.length === 1 && !pieces[0]?.isGuess && keysOf(query).join(' ') === pieces[0]?.text;
     // Only as a last resort, or "cafe" would find cakes.
     if (forgivesSlip && !hasAny(scores))
-      return terms.map((term, at) => scoreTerm(term, 'visitSlips', each[at]?.slice())).reduce(addWhereBoth);
-    if (terms.some((term) => words.kinds.positionsOf(term).length === 0))
+      return bestOf(
+        understand(query, language, true),
+        memoize((term) => scoreTerm(term, 'visitSlips', like(term).slice())),
+      );
+    if (!isKind && terms.some((term) => words.kinds.positionsOf(term).length === 0))
       raise(scores, wholeNames.positionsOf(terms.join(' ')), MAX_SCORE);
     return scores;
-  }
+  };
 
   function drop(position: number): void {
     while (prepare());
@@ -125,7 +167,7 @@ export function searchAmong<Item>(
   query: string,
   forgivesSlip: boolean,
 ): readonly Item[] {
-  const scores = index.score(query, forgivesSlip);
+  const scores = index.score(query, { forgivesSlip });
   if (!scores) return items;
   return items
     .map((item, position) => ({ item, score: scores[position] ?? 0 }))

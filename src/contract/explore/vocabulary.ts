@@ -1,7 +1,7 @@
 import { inRange, range } from 'es-toolkit';
 
 /** Scripts that put no spaces between words. */
-const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
+export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}]/u;
 const MIN_LETTERS_INSIDE = 4;
 const MIN_LETTERS_FOR_SLIP = 4;
 const MAX_LETTERS_FOR_SLIP = 30;

@@ -9,6 +9,7 @@ import { invalid } from '../../../contract/problem.ts';
 import { centreOf } from '../../../contract/regions.ts';
 import { readCursor, toPage } from '../../db/paging.ts';
 import { route } from '../../http/route.ts';
+import { inLanguage } from '../../language.ts';
 import { loadRegion } from '../regions/index.ts';
 import { keptCurrent } from './kept-indexes.ts';
 
@@ -36,14 +37,14 @@ export function positionIn({ lat, lon }: Partial<Position>): Position | undefine
   return undefined;
 }
 
-export const searchRoute = route(exploreApi.search, async ({ db, clock }, { params, query }) => {
+export const searchRoute = route(exploreApi.search, async ({ db, clock }, { params, query, language }) => {
   const { q, category, at = clock.now() } = query;
   const near = positionIn(query);
   const start = readCursor(query.cursor, z.int().nonnegative()) ?? 0;
   const region = await loadRegion(db.sql, params.id);
   const { openStateAt } = await import('../../../contract/explore/hours.ts');
   const { index } = await searchOf(db.sql, region);
-  const found = index.find({ q, category, near, nearestFirst: near && q === '' });
+  const found = index.find({ q, language, category, near, nearestFirst: near && q === '' });
   const page = found.slice(start, start + PAGE_SIZE + 1);
   return readingHoursInSteps(() =>
     toPage(
@@ -52,7 +53,7 @@ export const searchRoute = route(exploreApi.search, async ({ db, clock }, { para
       () => start + PAGE_SIZE,
       (listing) => ({
         ...listing,
-        name: listingTitle(listing),
+        name: inLanguage(language, () => listingTitle(listing)),
         openNow: openStateAt(listing.hours, region, at)?.isOpen ?? null,
         distanceM: near ? Math.round(distanceM(near, listing)) : null,
       }),
