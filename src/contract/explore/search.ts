@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { Business, ListingCategory } from '../explore.ts';
 import { distanceM, type Position } from '../geo.ts';
 import type { Language } from '../language/languages.ts';
@@ -36,11 +37,11 @@ function facilityWords({ type, emergency, wheelchair }: Business): string[] {
   return [takesEmergencies ? 'emergency' : [], wheelchair === 'yes' ? ['wheelchair', 'accessible'] : []].flat();
 }
 
-function textsOf(listing: Business): Texts {
+function textsOf(listing: Business, wordsOfType: typeof typeWords): Texts {
   const traits = [...listing.cuisine, ...listing.diet, ...facilityWords(listing)];
   return {
     names: allNamesOf(listing),
-    kinds: [typeWords(listing), ...traits].join(' '),
+    kinds: [wordsOfType(listing), ...traits].join(' '),
     tags: [listing.type, listing.category, ...traits],
     rest: `${listing.category} ${listing.address} ${listing.description}`,
   };
@@ -100,7 +101,8 @@ function byRank(listings: readonly Business[], order: Uint32Array, ranks: Uint16
 /** The one search, which runs on the device and behind the API. */
 export function createListingSearch(initial: readonly Business[], centre: Position): ListingSearch {
   const listings = [...initial];
-  const index = createTextIndex(listings, textsOf);
+  const wordsOfType = memoize(typeWords, { getCacheKey: ({ type, category }) => type || category });
+  const index = createTextIndex(listings, (listing) => textsOf(listing, wordsOfType));
   let interests = Uint8Array.from(listings.map(interestOf));
   const dropped = new Set<number>();
   const rehearsals = [...REHEARSALS];

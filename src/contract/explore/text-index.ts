@@ -86,7 +86,7 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
       if (name.length > 0) wholeNames[how](name.join(' '), position);
       for (const word of name) words.names[how](word, position);
     }
-    for (const word of names.flatMap(arabicWordsOf)) words.names[how](word, position);
+    for (const word of arabicWordsOf(names.join(' '))) words.names[how](word, position);
     for (const tag of tags) tagged[how](tag, position);
     for (const word of kindsIn(kinds)) words.kinds[how](word, position);
     for (const word of wordsIn(rest)) words.rest[how](word, position);
@@ -138,15 +138,15 @@ export function createTextIndex<Item>(items: readonly Item[], textsOf: (item: It
       return scores;
     }
 
-    const pieces = understand(query, language, false);
+    const pieces = understand(query, language);
     const scores = bestOf(pieces, like);
     const isKind = pieces.length === 1 && !pieces[0]?.isGuess && keysOf(query).join(' ') === pieces[0]?.text;
-    // Only as a last resort, or "cafe" would find cakes.
-    if (forgivesSlip && !hasAny(scores))
-      return bestOf(
-        understand(query, language, true),
-        memoize((term) => scoreTerm(term, 'visitSlips', like(term).slice())),
-      );
+    // Only as a last resort, or "cafe" would find cakes, and "car" a carnicería.
+    if (forgivesSlip && !hasAny(scores)) {
+      const nearly = memoize((term: string) => scoreTerm(term, 'visitSlips', like(term).slice()));
+      const forgiven = bestOf(understand(query, 'any'), nearly);
+      return hasAny(forgiven) ? forgiven : bestOf(understand(query, 'slips'), nearly);
+    }
     if (!isKind && terms.some((term) => words.kinds.positionsOf(term).length === 0))
       raise(scores, wholeNames.positionsOf(terms.join(' ')), MAX_SCORE);
     return scores;

@@ -1,3 +1,4 @@
+import { mapValues, pick as pickFields } from 'es-toolkit';
 import { add, close, enterOutline, imageOutline, starOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { listingTitle } from '../../../contract/explore/types.ts';
@@ -15,6 +16,7 @@ import { GuidePicture, ListingRow, useCatalogue } from '../explore/index.ts';
 import type { Editor } from './editor.ts';
 import type { GuideValues } from './kinds.ts';
 import { ListingFinder } from './ListingFinder.tsx';
+import { TRANSLATED_BODIES } from './language-fields.ts';
 import { withoutImage } from './markdown.ts';
 
 interface GuideImagesProps {
@@ -34,7 +36,10 @@ export function GuideImages({ editor, urls, onInsert }: GuideImagesProps): React
   const isWaiting = picture.current !== undefined && picture.current.state !== 'refused';
   const others = (url: string): string[] => urls.filter((each) => each !== url);
   const remove = (url: string): void =>
-    editor.change(({ body }) => ({ imageUrls: others(url), body: withoutImage(body, url) }));
+    editor.change((values) => ({
+      imageUrls: others(url),
+      ...mapValues(pickFields(values, ['body', ...TRANSLATED_BODIES]), (text) => withoutImage(text, url)),
+    }));
   const addButton = (
     <Button
       small

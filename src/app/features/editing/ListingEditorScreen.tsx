@@ -18,6 +18,8 @@ import { LISTING, type ListingValues } from './kinds.ts';
 // untranslated: OpenStreetMap's notation, which is the same in every language
 const HOURS_EXAMPLE = 'Mo-Fr 09:00-18:00; Sa 10:00-14:00';
 
+import { NameFields } from './NameFields.tsx';
+
 interface PartProps {
   editor: Editor<ListingValues>;
   values: ListingValues;
@@ -134,6 +136,7 @@ function ListingEditor({ region, id }: { region: Region; id: string }): ReactNod
             <Text editor={editor} name="phone" type="tel" hint={t('With the country code, for foreign phones.')} />
             <Text editor={editor} name="website" type="url" />
             <Text editor={editor} name="nameEn" hint={t('Where it differs from the name on the sign.')} />
+            <NameFields editor={editor} values={values} />
             {values.category === 'food' && (
               <>
                 <Text

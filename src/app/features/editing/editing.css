@@ -16,6 +16,13 @@
   font-weight: 650;
 }
 
+.editor-names {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(10rem, 1fr));
+  gap: 12px;
+  margin-bottom: 12px;
+}
+
 .editor-chips {
   display: flex;
   flex-wrap: wrap;

@@ -59,6 +59,7 @@ interface SaveState<Values> {
   obstacle?: Obstacle<Values>;
 }
 
+const isWithin = (field: string, name: string): boolean => `${field}.`.startsWith(`${name}.`);
 const isCode = (error: unknown, code: string): boolean => error instanceof Problem && error.code === code;
 
 /** Keeps what is typed on the device until it is saved, and joins it with what others saved meanwhile. */
@@ -178,14 +179,14 @@ export function useEditor<Values extends object>(kind: Kind<Values>, regionId: s
     obstacle: state.obstacle,
     audio: uploads.at('guide', 'audio'),
     picture: uploads.at('guide', 'picture'),
-    errorOf: (name) => errors.find(({ field }) => field.split('.')[0] === name)?.message,
+    errorOf: (name) => errors.find(({ field }) => isWithin(field, name))?.message,
     change(update) {
       const now = latest.current;
       if (!now) return;
       const changes = typeof update === 'function' ? update(now.values) : update;
       keep({ ...now, values: { ...now.values, ...changes } });
       const fixed = 'position' in changes ? ['lat', 'lon'] : Object.keys(changes);
-      const left = errors.filter(({ field }) => !fixed.includes(field.split('.')[0] ?? ''));
+      const left = errors.filter(({ field }) => !fixed.some((name) => isWithin(field, name)));
       if (left.length < errors.length) setState({ errors: left });
     },
     save: (extra = {}) => draft && run(() => save(extra)),

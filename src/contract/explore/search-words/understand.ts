@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import type { Language } from '../../language/languages.ts';
 import { UNSPACED } from '../vocabulary.ts';
 import { SEARCH_WORDS } from './index.ts';
-import { keysOf, type Lexicon, lexiconOf } from './lexicon.ts';
+import { keysOf, type Lexicon, lexiconOf, type SearchWords } from './lexicon.ts';
 
 /** A stretch of a query, and the kinds that it names, if any. */
 export interface Piece {
@@ -11,6 +11,9 @@ export interface Piece {
   /** The kinds are a guess, as it is half typed or has a slip. */
   isGuess?: boolean;
 }
+
+/** A half-typed kind is taken in the reader's language, in any, or in any and with a slip. */
+export type Leniency = Language | 'any' | 'slips';
 
 const MAX_PHRASE_WORDS = 4;
 const MAX_PHRASE_CHARACTERS = 12;
@@ -63,6 +66,11 @@ function cut(text: string): string[] {
   return [...words, ...(unknown.match(RUNS) ?? [])];
 }
 
+function wordsToGuessFrom(leniency: Leniency): SearchWords[] {
+  if (leniency === 'any' || leniency === 'slips') return ALL;
+  return leniency === 'en' ? [] : [SEARCH_WORDS[leniency]];
+}
+
 function guess(word: string, lexicons: Lexicon[], forgivesSlip: boolean): string[] {
   if (word.length < MIN_LETTERS_TO_GUESS && !UNSPACED.test(word)) return [];
   const starting = lexicons.flatMap((lexicon) => lexicon.kindsStarting(word));
@@ -70,19 +78,16 @@ function guess(word: string, lexicons: Lexicon[], forgivesSlip: boolean): string
   return lexicons.flatMap((lexicon) => lexicon.kindsNearly(word));
 }
 
-/**
- * The query as the kinds that it names, in any language, and the words that are left. Empty where that tells nothing.
- * A half-typed kind is guessed only in the reader's language, or "car" would find a carnicería; `loosely` guesses in all.
- */
-export function understand(query: string, readers: Language, loosely: boolean): Piece[] {
+/** The query as the kinds that it names, in any language, and the words that are left. Empty where that tells nothing. */
+export function understand(query: string, leniency: Leniency): Piece[] {
   const typed = keysOf(query);
   const words = typed.flatMap((word) => (UNSPACED.test(word) ? cut(word) : word));
-  const guessing = (loosely ? ALL : readers === 'en' ? [] : [SEARCH_WORDS[readers]]).map(lexiconOf);
+  const guessing = wordsToGuessFrom(leniency).map(lexiconOf);
   const pieces: Piece[] = [];
   for (let at = 0; at < words.length; ) {
     const count = longestAt(words, at, MAX_PHRASE_WORDS, (phrase) => kindsOf(phrase).length > 0);
     const rest = words.slice(at);
-    const guessed = count < rest.length ? guess(rest.join(''), guessing, loosely && count === 0) : [];
+    const guessed = count < rest.length ? guess(rest.join(''), guessing, leniency === 'slips' && count === 0) : [];
     // What is being typed may go on from a shorter phrase, as "cajero auto" does.
     if (guessed.length > 0) {
       pieces.push({ text: rest.join(' '), kinds: guessed, isGuess: true });
