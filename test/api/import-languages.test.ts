@@ -9,7 +9,7 @@ async function preview(world, editor, lines) {
   body.set('file', new Blob([lines.join('\n')]));
   const response = await fetch(`${world.url}/api/editor/regions/porto/import?dryRun=true`, {
     method: 'POST',
-    headers: { authorization: `Bearer ${editor.token}`, 'accept-language': 'ar' },
+    headers: { authorization: `Bearer ${await editor.getToken()}`, 'accept-language': 'ar' },
     body,
   });
   return response.json();

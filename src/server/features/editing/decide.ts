@@ -1,6 +1,7 @@
 import { isEqual, omit, pick } from 'es-toolkit';
 import { LISTING_FIELDS, ListingFields } from '../../../contract/explore.ts';
 import type { Position } from '../../../contract/geo.ts';
+import { t } from '../../../contract/language/words.ts';
 import { isWithinReach, type Region } from '../../../contract/regions.ts';
 import { BadRow, HeldBack } from './bad-row.ts';
 import { cellOf } from './csv.ts';
@@ -34,21 +35,27 @@ export interface Decision {
 /** Refuses a position that a known slip has moved out of the region. */
 function checkPosition(region: Region, { lat, lon }: Position): void {
   if (isWithinReach(region, { lat, lon })) return;
-  if (lat === 0 && lon === 0) throw new BadRow('Its position is 0, 0, which stands for unknown.');
+  if (lat === 0 && lon === 0) throw new BadRow(t('Its position is 0, 0, which stands for unknown.'));
   const isNear = (north: number, east: number): boolean => isWithinReach(region, { lat: north, lon: east });
-  if (isNear(lon, lat)) throw new BadRow('Its latitude and longitude are swapped.');
+  if (isNear(lon, lat)) throw new BadRow(t('Its latitude and longitude are swapped.'));
   if (isNear(-lat, lon) || isNear(lat, -lon) || isNear(-lat, -lon)) {
-    throw new BadRow(`Its latitude or longitude has the wrong sign for ${region.name}.`);
+    throw new BadRow(t('Its latitude or longitude has the wrong sign for {city}.', { city: region.name }));
   }
 }
 
 /** What is stored already passes as it is, even if an editor could not have typed it. */
 function check(region: Region, merged: Given, changes: FieldName[]): void {
-  if (changes.length > 0 && !merged.name && !merged.type) throw new BadRow('It has no name.');
+  if (changes.length > 0 && !merged.name && !merged.type) throw new BadRow(t('It has no name.'));
   if (changes.includes('lat') || changes.includes('lon')) checkPosition(region, merged as Position);
   for (const name of changes) {
     const issue = ListingFields.shape[name].safeParse(merged[name]).error?.issues[0];
-    if (issue) throw new BadRow(`Its ${name} is refused. ${issue.message}`);
+    if (issue)
+      throw new BadRow(
+        t('Its {column} is refused. {reason} [column: an English heading, such as phone]', {
+          column: name,
+          reason: issue.message,
+        }),
+      );
   }
 }
 
@@ -83,7 +90,9 @@ function decideOnKnown(entry: Entry, before: Known, importing: Importing): Decis
   const earlier = kind === 'sheet' || before.export?.file === file ? before[kind] : undefined;
   const isCurrent = importing.overwrite || version === '' || Number(version) === before.version;
   if (kind === 'export' && differing.length > 0 && !isCurrent && !earlier) {
-    throw new HeldBack('This listing was changed after the export. Export again, or clear its version to overwrite.');
+    throw new HeldBack(
+      t('This listing was changed after the export. Export again, or clear its version to overwrite.'),
+    );
   }
 
   const kept = isCurrent ? [] : changedSince(earlier, before, differing);
@@ -106,7 +115,7 @@ function decideOnKnown(entry: Entry, before: Known, importing: Importing): Decis
 export function decide(entry: Entry, id: string, importing: Importing): Decision {
   const { given, before, ownId } = entry;
   if (before?.removedBy && !importing.overwrite) {
-    throw new HeldBack('This listing was deleted, and stays so. Import with “overwrite” to bring it back.');
+    throw new HeldBack(t('This listing was deleted, and stays so. Import with “overwrite” to bring it back.'));
   }
   if (before) return decideOnKnown(entry, before, importing);
   if (given.lat === undefined) throw new BadRow(whyNoPosition(entry.row.cells));
