@@ -5,6 +5,7 @@ import { inlineIcons } from './scripts/build-icons.ts';
 import { launchScreen } from './scripts/build-launch.ts';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
+import { withoutJsonSchema } from './scripts/build-zod.ts';
 import { catalogues } from './scripts/languages/plugin.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
@@ -19,6 +20,7 @@ export default defineConfig({
     catalogues(),
     react(),
     inlineIcons,
+    withoutJsonSchema,
     launchScreen(),
     pwa(),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),

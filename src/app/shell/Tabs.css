@@ -28,6 +28,8 @@ ion-tab-button .icon {
 ion-tab-button ion-label {
   margin: 0;
   font-size: inherit;
+  line-height: 1.4;
+  white-space: nowrap;
 }
 
 ion-tab-button.tab-selected::after {

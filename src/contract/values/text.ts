@@ -79,11 +79,6 @@ export function shorten(text: string, max: number): string {
   return `${kept.join('')}…`;
 }
 
-/** "1 stop" or "1,200 stops", for a noun whose plural takes an s. */
-export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** The start of what someone wrote, for a message about it. */
 export function quote(text: string): string {
   return t('“{text}” [quotation marks]', { text: shorten(text, 60) });
