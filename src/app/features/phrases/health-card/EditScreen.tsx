@@ -1,5 +1,5 @@
 import { xor } from 'es-toolkit';
-import { checkmark, lockClosedOutline } from 'ionicons/icons';
+import { lockClosedOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { PHONE_RULE, toInternational } from '../../../../contract/assist/phone.ts';
 import { msg, t, type Words } from '../../../../contract/language/words.ts';
@@ -38,12 +38,7 @@ function PartFields({ part, card: { terms, notes }, change }: Editing & { part: 
     <Section title={title()}>
       <fieldset className="health-terms" aria-label={title()}>
         {idsUnder(ENGLISH, part).map((id) => (
-          <Chip
-            key={id}
-            icon={terms.includes(id) ? checkmark : undefined}
-            isOn={terms.includes(id)}
-            onChange={() => change({ terms: xor(terms, [id]) })}
-          >
+          <Chip key={id} isOn={terms.includes(id)} onChange={() => change({ terms: xor(terms, [id]) })}>
             {book[id]}
           </Chip>
         ))}

@@ -43,7 +43,7 @@
 
 .health-card dd {
   margin-top: 10px;
-  font-size: var(--text-xl);
+  font-size: min(var(--text-xl), 9vw);
   font-weight: 750;
   line-height: 1.2;
 }
