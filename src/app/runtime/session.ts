@@ -23,6 +23,8 @@ export interface Sessions {
   current: Store<Session | undefined>;
   /** Whoever else was signed in here is signed out. */
   begin(user: User): void;
+  /** For the demo, where one person plays several: the account before stays signed in for its other windows. */
+  beginBeside(user: User): void;
   /** For refused tokens. Copies of chats and replies go. Unsent messages stay, for the same user's next sign-in. */
   expire(): void;
   signOut(): Promise<void>;
@@ -106,8 +108,13 @@ export function createSessions(services: Services): Sessions {
   }
 
   function begin(user: User): void {
+    if (current.get()?.user.get().id !== user.id) leave(EVERYTHING).catch(() => undefined);
+    beginBeside(user);
+  }
+
+  function beginBeside(user: User): void {
     if (current.get()?.user.get().id === user.id) return;
-    leave(EVERYTHING).catch(() => undefined);
+    ending.abort();
     ending = new AbortController();
     services.identity.resume(user.id);
     for (const storage of [sessionStorage, localStorage]) storage.setItem(ACCOUNT_KEY, user.id);
@@ -130,5 +137,11 @@ export function createSessions(services: Services): Sessions {
   void services.identity.sendSignOuts();
   isOnline.subscribe(() => isOnline.get() && void services.identity.sendSignOuts());
 
-  return { current, begin, expire, signOut: () => leave(EVERYTHING).finally(() => current.set(undefined)) };
+  return {
+    current,
+    begin,
+    beginBeside,
+    expire,
+    signOut: () => leave(EVERYTHING).finally(() => current.set(undefined)),
+  };
 }
