@@ -1,8 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_FLAGS, findChromium } from './scripts/tools.ts';
+import { CHROMIUM_FLAGS, findChromium, findHeadlessShell } from './scripts/tools.ts';
 
 export default defineConfig({
-  testDir: 'test/e2e',
   fullyParallel: true,
   workers: '100%',
   forbidOnly: true,
@@ -18,6 +17,25 @@ export default defineConfig({
     reducedMotion: 'reduce',
     timezoneId: 'Europe/Lisbon',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS },
+    launchOptions: { executablePath: findHeadlessShell() ?? findChromium(), args: CHROMIUM_FLAGS },
   },
+  projects: [
+    {
+      // The acceptance checks again, and outages, with Firebase, Twilio, Nominatim and Esri switched on.
+      name: 'services',
+      testDir: 'test',
+      testMatch: '{e2e,services}/*.spec.ts',
+      grep: /services\/|acceptance [1-46]:/,
+      use: { withServices: true },
+      // Each worker would start an emulator of its own. The other projects run beside it.
+      workers: 1,
+    },
+    {
+      name: 'notifications',
+      testDir: 'test/e2e',
+      grep: /@notifications/,
+      use: { launchOptions: { executablePath: findChromium(), args: CHROMIUM_FLAGS } },
+    },
+    { name: 'app', testDir: 'test/e2e', grepInvert: /@notifications/ },
+  ],
 });

@@ -16,6 +16,9 @@ export function findChromium(): string | undefined {
   return installed ?? (existsSync(downloaded) ? downloaded : undefined);
 }
 
+/** Chromium without its windows, in which a page costs a quarter less. It shows no notifications. */
+export const findHeadlessShell = (): string | undefined => findOnPath('chromium-headless-shell');
+
 /** The folder of `initdb` and `postgres`, which Debian keeps off the PATH. */
 export function findPostgres(): string | undefined {
   const versions = existsSync(DEBIAN_POSTGRES) ? readdirSync(DEBIAN_POSTGRES).sort().reverse() : [];

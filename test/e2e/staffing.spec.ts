@@ -140,7 +140,11 @@ function standInForBrowserServices({ address, keys }) {
   };
 }
 
-test('a new medical chat gives a sound, a badge and a notification that opens it', async ({ world, phone, push }) => {
+test('a new medical chat gives a sound, a badge and a notification that opens it', { tag: '@notifications' }, async ({
+  world,
+  phone,
+  push,
+}) => {
   const expert = await world.person('medical_expert');
   const device = push.newDevice();
   const desk = await phone(expert, {

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { findViolations } from './axe.ts';
 import { PASSWORD } from './people.ts';
 import { startEsri } from './services/esri.ts';
 import { startFirebase } from './services/firebase.ts';
@@ -7,7 +7,7 @@ import { startNominatim } from './services/nominatim.ts';
 import { isTwilioNoise } from './services/twilio-noise.ts';
 import { startWorld } from './world.ts';
 
-export { expect };
+export { expect, findViolations };
 
 export const test = base.extend({
   worldOptions: [{}, { option: true }],
@@ -95,24 +95,6 @@ export async function signIn(page, { email }, password = PASSWORD) {
   await button(page, 'Sign in').click();
   const choice = page.getByRole('heading', { name: 'Choose a region' });
   await expect(page.getByRole('tab', { name: 'Profile' }).or(choice)).toBeVisible();
-}
-
-/** What axe finds against WCAG 2.2 AA, or against the given rules alone. */
-export async function findViolations(page, rules = undefined) {
-  const axe = new AxeBuilder({ page }).setLegacyMode();
-  if (rules) axe.withRules(rules);
-  else axe.withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
-  const found = (await axe.analyze()).violations.flatMap(({ id, nodes }) => nodes.map((node) => ({ id, ...node })));
-  // WCAG exempts map pins from its target size, since they must lie where their places are, even under a button.
-  return page.evaluate(
-    (all) =>
-      all
-        .filter(
-          ({ id, target }) => !(id === 'target-size' && document.querySelector(target[0])?.closest('.map-marker')),
-        )
-        .map(({ id, html }) => `${id} ${html}`),
-    found,
-  );
 }
 
 /** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */
