@@ -2,7 +2,8 @@ import { bookOutline, footstepsOutline, navigateOutline, sparklesOutline } from 
 import type { ReactNode } from 'react';
 import type { Answer, PlaceItem, ReadingItem } from '../../../contract/answers.ts';
 import { type FacilityNote, facilitiesOf, mainFacilitiesOf } from '../../../contract/explore/facilities.ts';
-import { tagLabel, typeLabel } from '../../../contract/explore/types.ts';
+import { readersNameOf } from '../../../contract/explore/names.ts';
+import { foodLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { guidePath, listingPath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import { formatDate } from '../../../contract/language/formats.ts';
@@ -32,14 +33,21 @@ function withWheelchair(place: PlaceItem): FacilityNote[] {
 function PlaceRow({ place, needsWheelchair }: { place: PlaceItem; needsWheelchair: boolean }): ReactNode {
   const { device } = useServices();
   const { id, name, distanceM, openThen, hoursNote } = place;
-  const about = [formatDistance(distanceM ?? 0), typeLabel(place), ...[...place.diet, ...place.cuisine].map(tagLabel)];
+  const about = [
+    formatDistance(distanceM ?? 0),
+    readersNameOf(place),
+    typeLabel(place),
+    ...[...place.diet, ...place.cuisine].map(foodLabel),
+  ];
   return (
     <Row
       icon={iconOf(place)}
       title={name}
       detail={
         <>
-          <span className="answer-about">{[...new Set(about)].filter((each) => each !== name).join(' · ')}</span>
+          <span className="answer-about">
+            {[...new Set(about)].filter((each) => each && each !== name).join(' · ')}
+          </span>
           <FacilityLines notes={(needsWheelchair ? withWheelchair : mainFacilitiesOf)(place)} />
           <span data-open={openThen}>{hoursNote}</span>
         </>

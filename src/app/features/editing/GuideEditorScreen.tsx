@@ -105,7 +105,7 @@ function GuidePreview({ values, regionId, language }: PartProps): ReactNode {
         {summary !== '' && <p dir="auto">{summary}</p>}
       </div>
       <Suspense fallback={<Loading />}>
-        <GuideBody guide={{ ...values, body }} />
+        <GuideBody guide={{ ...values, body, language }} />
       </Suspense>
       <GuidePlaces regionId={regionId} ids={values.businessIds} />
     </>

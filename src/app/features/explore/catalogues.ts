@@ -2,7 +2,9 @@ import { chunk, delay, isEqual, memoize } from 'es-toolkit';
 import * as z from 'zod';
 import type { CatalogueChanges } from '../../../contract/explore/api.ts';
 import { CatalogueCopy, updateCopy } from '../../../contract/explore/catalogue.ts';
-import type { Business, Guide } from '../../../contract/explore.ts';
+import { guideIn, type ReadGuide } from '../../../contract/explore/guide-languages.ts';
+import type { Business } from '../../../contract/explore.ts';
+import { currentVoice } from '../../../contract/language/words.ts';
 import type { Session } from '../../runtime/session.ts';
 import { createStore, type Store } from '../../runtime/store.ts';
 import { savePictures } from './guide/pictures.ts';
@@ -21,8 +23,8 @@ const SavedIds = z.object({ listings: Ids, guides: Ids });
 export interface Catalogue {
   regionId: string;
   listings: readonly Business[];
-  /** The last changed first. */
-  guides: readonly Guide[];
+  /** In the reader's language where they have it, the last changed first. */
+  guides: readonly ReadGuide[];
   osmDate: string | null;
   listing(id: string): Business | undefined;
 }
@@ -35,7 +37,9 @@ export interface RegionCatalogue {
 
 function toCatalogue(regionId: string, { listings, guides, osmDate }: CatalogueCopy): Catalogue {
   const byId = new Map(listings.map((listing) => [listing.id, listing]));
-  const newestFirst = guides.toSorted((one, other) => other.version - one.version);
+  const newestFirst = guides
+    .map((guide) => guideIn(guide, currentVoice().language))
+    .toSorted((one, other) => other.version - one.version);
   return { regionId, listings, guides: newestFirst, osmDate, listing: (id) => byId.get(id) };
 }
 

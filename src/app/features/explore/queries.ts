@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { Page } from '../../../contract/endpoint.ts';
 import { createListingSearch, type ListingSearch } from '../../../contract/explore/search.ts';
+import { currentVoice } from '../../../contract/language/words.ts';
 import { centreOf } from '../../../contract/regions.ts';
+import { walkIn } from '../../../contract/walkabouts/languages.ts';
 import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
 import { useEngine, useSession, useStore } from '../../runtime/context.ts';
 import { type Fetched, useApi } from '../../runtime/queries.ts';
@@ -37,9 +39,19 @@ export function useRegionOf(id: string): { regionId: string; isLooking: boolean 
   return { regionId: openedId ?? saved.data ?? browsedId, isLooking: !openedId && saved.isPending };
 }
 
+/** Each in the reader's language where it has it. */
 export function useWalkabouts(regionId?: string): Fetched<Page<WalkaboutSummary>> {
   const browsedId = useRegionId();
-  return useApi(walkaboutsApi.list, { params: { id: regionId ?? browsedId } }, { save: 'shared', live: true });
+  const { data: page, ...rest } = useApi(
+    walkaboutsApi.list,
+    { params: { id: regionId ?? browsedId } },
+    { save: 'shared', live: true },
+  );
+  const data = useMemo(
+    () => page && { ...page, items: page.items.map((walk) => walkIn(walk, currentVoice().language)) },
+    [page],
+  );
+  return { ...rest, data };
 }
 
 const searches = new WeakMap<Catalogue, ListingSearch>();

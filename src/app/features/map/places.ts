@@ -2,9 +2,8 @@ import { footstepsOutline } from 'ionicons/icons';
 import { useMemo } from 'react';
 import { listingTitle } from '../../../contract/explore/types.ts';
 import type { Business, ListingCategory } from '../../../contract/explore.ts';
-import { type WalkaboutSummary, walkaboutsApi } from '../../../contract/walkabouts.ts';
-import { useApi } from '../../runtime/queries.ts';
-import { iconOf } from '../explore/index.ts';
+import type { WalkaboutSummary } from '../../../contract/walkabouts.ts';
+import { iconOf, useWalkabouts } from '../explore/index.ts';
 import type { Pin } from './view/MapView.tsx';
 
 export type Place = Pin & ({ listing: Business } | { walkabout: WalkaboutSummary });
@@ -12,8 +11,7 @@ export type Filter = ListingCategory | 'walkabout' | undefined;
 
 /** The region's listings and the starts of its walkabouts. */
 export function usePlaces(regionId: string, listings: readonly Business[] | undefined): Place[] {
-  const walkabouts = useApi(walkaboutsApi.list, { params: { id: regionId } }, { save: 'shared', live: true }).data
-    ?.items;
+  const walkabouts = useWalkabouts(regionId).data?.items;
   return useMemo(
     () => [
       ...(walkabouts ?? []).map((walkabout) => {

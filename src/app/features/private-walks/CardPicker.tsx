@@ -25,7 +25,10 @@ function ReadingRows({ regionId, q, onPick }: Omit<CardPickerProps, 'placesOnly'
       ...(walkabouts ?? []).map(({ id, title }) => ({ kind: 'walkabout' as const, id, title })),
       ...(guides ?? []).map(({ id, title }) => ({ kind: 'guide' as const, id, title })),
     ];
-    return { cards, index: createTextIndex(cards, ({ title, kind }) => ({ names: [title], kinds: kind, rest: '' })) };
+    return {
+      cards,
+      index: createTextIndex(cards, ({ title, kind }) => ({ names: [title], kinds: kind, tags: [kind], rest: '' })),
+    };
   }, [guides, walkabouts]);
   return searchAmong(cards, index, q, false).map((card) => {
     const { icon, label } = CARD_KINDS[card.kind];

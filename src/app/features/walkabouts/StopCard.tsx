@@ -9,6 +9,7 @@ import { useSession, useUser } from '../../runtime/context.ts';
 import { useObjectUrl } from '../../runtime/object-url.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure } from '../../ui/feedback/Notice.tsx';
+import { OtherLanguage } from '../../ui/feedback/OtherLanguage.tsx';
 import { Card } from '../../ui/layout/List.tsx';
 import { useAskLocal } from '../chat/index.ts';
 
@@ -42,8 +43,13 @@ export function StopCard({ walk, stop }: { walk: Walkabout; stop: Stop }): React
       <h2 dir="auto">
         {stop.order}. {title}
       </h2>
+      <OtherLanguage text={stop.textLanguage} audio={stop.audioLanguage} readers={walk.language} />
       {transcript && (
-        <p className="walk-transcript" dir="auto">
+        <p
+          className="walk-transcript"
+          dir="auto"
+          lang={walk.isPrivate ? undefined : (stop.textLanguage ?? walk.language)}
+        >
           {transcript}
         </p>
       )}

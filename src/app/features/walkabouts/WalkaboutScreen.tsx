@@ -3,6 +3,7 @@ import { useParams } from 'react-router-dom';
 import { t } from '../../../contract/language/words.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
 import { useEngine, useStore } from '../../runtime/context.ts';
+import { OtherLanguage } from '../../ui/feedback/OtherLanguage.tsx';
 import { Loaded } from '../../ui/feedback/States.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { DownloadCard } from './downloads/DownloadCard.tsx';
@@ -27,6 +28,7 @@ export default function WalkaboutScreen(): ReactNode {
   }
   return (
     <Walk key={id} walk={walk} path={walkaboutPath(id)} back="/explore">
+      {!walk.isPrivate && <OtherLanguage text={walk.language} />}
       <DownloadCard latest={fetched.data ?? walk} />
     </Walk>
   );

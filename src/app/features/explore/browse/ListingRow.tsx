@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { mainFacilitiesOf } from '../../../../contract/explore/facilities.ts';
-import { listingTitle, tagLabel, typeLabel } from '../../../../contract/explore/types.ts';
+import { readersNameOf } from '../../../../contract/explore/names.ts';
+import { foodLabel, listingTitle, typeLabel } from '../../../../contract/explore/types.ts';
 import { type Business, listingPath } from '../../../../contract/explore.ts';
 import { distanceM, formatDistance, type Position } from '../../../../contract/geo.ts';
 import { Row } from '../../../ui/layout/List.tsx';
@@ -21,12 +22,19 @@ interface ListingRowProps {
   action?: ReactNode;
 }
 
-function aboutOf(listing: Business): string {
-  const { name, nameEn, cuisine, address } = listing;
+function aboutOf(listing: Business): ReactNode {
+  const { cuisine, address } = listing;
   const kind = listingTitle(listing) === typeLabel(listing) ? '' : typeLabel(listing);
-  const english = name !== '' && !name.includes(nameEn) ? nameEn : '';
-  const more = cuisine[0] === undefined ? address.split(',')[0] : tagLabel(cuisine[0]);
-  return (english ? [english, kind] : [kind, more]).filter(Boolean).join(' · ');
+  const readersName = readersNameOf(listing);
+  const more = cuisine[0] === undefined ? address.split(',')[0] : foodLabel(cuisine[0]);
+  const [first, second] = (readersName ? [readersName, kind] : [kind, more]).filter(Boolean);
+  return (
+    <>
+      <bdi>{first}</bdi>
+      {second && ' · '}
+      {second && <bdi>{second}</bdi>}
+    </>
+  );
 }
 
 /** A row of a `List`. */

@@ -2,6 +2,7 @@ import { bookOutline, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo } from 'react';
 import type { Page } from '../../../../contract/endpoint.ts';
 import { createTextIndex, searchAmong, type Texts } from '../../../../contract/explore/text-index.ts';
+import { UNSPACED } from '../../../../contract/explore/vocabulary.ts';
 import { type Guide, guidePath } from '../../../../contract/explore.ts';
 import { formatDistance } from '../../../../contract/geo.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
@@ -11,6 +12,8 @@ import { walkaboutPath } from '../../../../contract/walkabouts.ts';
 import type { Fetched } from '../../../runtime/queries.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Pressable } from '../../../ui/controls/Pressable.tsx';
+import { Badge } from '../../../ui/feedback/Notice.tsx';
+import { foreignLanguage } from '../../../ui/feedback/OtherLanguage.tsx';
 import { Empty, Loaded } from '../../../ui/feedback/States.tsx';
 import { List, Row, Section } from '../../../ui/layout/List.tsx';
 import { GuidePicture } from '../guide/GuidePicture.tsx';
@@ -42,22 +45,37 @@ function useMatching<Item>(
   { q, isAlone }: ReadingsProps,
 ): readonly Item[] {
   const index = useMemo(() => items && createTextIndex(items, textsOf), [items, textsOf]);
-  if (!items || !index || (!isAlone && q !== '' && q.length < MIN_LETTERS_ABOVE_PLACES)) return [];
+  if (!items || !index || (!isAlone && q !== '' && q.length < MIN_LETTERS_ABOVE_PLACES && !UNSPACED.test(q))) return [];
   return searchAmong(items, index, q, isAlone === true);
 }
 
-const guideTexts = ({ title, summary }: Guide): Texts => ({ names: [title], kinds: 'guide', rest: summary });
+const guideTexts = ({ title, summary }: Guide): Texts => ({
+  names: [title],
+  kinds: 'guide',
+  tags: ['guide'],
+  rest: summary,
+});
 const wholeGuideTexts = (guide: Guide): Texts => ({ ...guideTexts(guide), rest: `${guide.summary} ${guide.body}` });
 
 function walkaboutTexts({ title, description }: WalkaboutSummary): Texts {
-  return { names: [title], kinds: 'walkabout walk walking tour audio', rest: description };
+  return { names: [title], kinds: 'walkabout walk walking tour audio', tags: ['walkabout'], rest: description };
+}
+
+/** Led by its language, where that is not the reader's. */
+function summaryOf({ language, summary }: Guide): ReactNode {
+  const foreign = foreignLanguage(language);
+  return (
+    <>
+      {foreign && <Badge>{foreign}</Badge>} <bdi lang={language}>{summary}</bdi>
+    </>
+  );
 }
 
 export function GuideRows({ guides }: { guides: readonly Guide[] }): ReactNode {
   return (
     <List>
-      {guides.map(({ id, title, summary }) => (
-        <Row key={id} icon={bookOutline} title={title} detail={summary} to={guidePath(id)} />
+      {guides.map((guide) => (
+        <Row key={guide.id} icon={bookOutline} title={guide.title} detail={summaryOf(guide)} to={guidePath(guide.id)} />
       ))}
     </List>
   );
@@ -66,14 +84,14 @@ export function GuideRows({ guides }: { guides: readonly Guide[] }): ReactNode {
 function GuideCards({ guides, className }: { guides: readonly Guide[]; className: string }): ReactNode {
   return (
     <ul className={className}>
-      {guides.map(({ id, title, summary, imageUrls }) => (
-        <li key={id}>
-          <Pressable className="guide-card" to={guidePath(id)}>
-            <GuidePicture url={imageUrls[0]} />
-            <strong dir="auto">{title}</strong>
-            <span className="soft" dir="auto">
-              {summary}
-            </span>
+      {guides.map((guide) => (
+        <li key={guide.id}>
+          <Pressable className="guide-card" to={guidePath(guide.id)}>
+            <GuidePicture url={guide.imageUrls[0]} />
+            <strong dir="auto" lang={guide.language}>
+              {guide.title}
+            </strong>
+            <span className="soft">{summaryOf(guide)}</span>
           </Pressable>
         </li>
       ))}
@@ -122,7 +140,7 @@ export function Walkabouts({
     <List>
       {found
         .slice(0, isAlone ? undefined : ROWS_ABOVE_PLACES)
-        .map(({ id, title, distanceM, durationMin, stopCount }) => (
+        .map(({ id, title, distanceM, durationMin, stopCount, language }) => (
           <Row
             key={id}
             icon={footstepsOutline}
@@ -132,7 +150,10 @@ export function Walkabouts({
               formatDistance(distanceM),
               formatMinutes(durationMin),
               t('{count, plural, one {# stop} other {# stops}}', { count: stopCount }),
-            ].join(' · ')}
+              foreignLanguage(language),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             to={walkaboutPath(id)}
           />
         ))}

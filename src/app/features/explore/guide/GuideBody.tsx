@@ -11,7 +11,7 @@ function Link({ href = '', children }: { href?: string; children?: ReactNode }):
 }
 
 /** A guide's Markdown, then the images that neither it nor the cover shows. HTML in it stays text. */
-export default function GuideBody({ guide }: { guide: Pick<Guide, 'body' | 'imageUrls'> }): ReactNode {
+export default function GuideBody({ guide }: { guide: Pick<Guide, 'body' | 'imageUrls' | 'language'> }): ReactNode {
   const { body, imageUrls } = guide;
   const components = useMemo<Components>(
     () => ({
@@ -25,7 +25,7 @@ export default function GuideBody({ guide }: { guide: Pick<Guide, 'body' | 'imag
   );
   const unshown = imageUrls.slice(1).filter((url) => !body.includes(`(${url}`));
   return (
-    <div className="guide-body" dir="auto">
+    <div className="guide-body" dir="auto" lang={guide.language}>
       <Markdown components={components}>{body}</Markdown>
       {unshown.map((url) => (
         <GuidePicture key={url} url={url} />

@@ -3,6 +3,7 @@ import { useParams } from 'react-router-dom';
 import { guidePath } from '../../../../contract/explore.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { Slot } from '../../../runtime/slots.tsx';
+import { OtherLanguage } from '../../../ui/feedback/OtherLanguage.tsx';
 import { List, Section } from '../../../ui/layout/List.tsx';
 import { Screen } from '../../../ui/layout/Screen.tsx';
 import { ListingRow } from '../browse/ListingRow.tsx';
@@ -27,8 +28,15 @@ export default function GuideScreen(): ReactNode {
     <Screen title={guide.title} back="/explore">
       <div className="stack guide-heading">
         {guide.imageUrls.length > 0 && <GuidePicture url={guide.imageUrls[0]} />}
-        <h2 dir="auto">{guide.title}</h2>
-        {guide.summary !== '' && <p dir="auto">{guide.summary}</p>}
+        <h2 dir="auto" lang={guide.language}>
+          {guide.title}
+        </h2>
+        {guide.summary !== '' && (
+          <p dir="auto" lang={guide.language}>
+            {guide.summary}
+          </p>
+        )}
+        <OtherLanguage text={guide.language} audio={guide.audioUrl ? guide.originalLanguage : undefined} />
         {guide.audioUrl && (
           <Slot name="walkabouts.AudioGuide" audioUrl={guide.audioUrl} title={guide.title} path={guidePath(id)} />
         )}

@@ -2,8 +2,9 @@ import { callOutline, carOutline, heart, heartOutline, mapOutline, navigateOutli
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router-dom';
 import { facilitiesOf } from '../../../../contract/explore/facilities.ts';
+import { readersNameOf } from '../../../../contract/explore/names.ts';
 import { phonesIn } from '../../../../contract/explore/phones.ts';
-import { listingTitle, tagLabel, typeLabel } from '../../../../contract/explore/types.ts';
+import { foodLabel, listingTitle, typeLabel } from '../../../../contract/explore/types.ts';
 import { type Business, LISTING_CATEGORY_LABELS, listingPath } from '../../../../contract/explore.ts';
 import { distanceM, formatDistance } from '../../../../contract/geo.ts';
 import { t } from '../../../../contract/language/words.ts';
@@ -31,6 +32,7 @@ import './listing.css';
 
 function Heading({ listing }: { listing: Business }): ReactNode {
   const title = listingTitle(listing);
+  const readersName = readersNameOf(listing);
   const state = useHours(listing.regionId)?.stateOf(listing.hours);
   const { fix } = useNear(listing.regionId);
   const region = useRegion(listing.regionId);
@@ -43,7 +45,11 @@ function Heading({ listing }: { listing: Business }): ReactNode {
         {[...kinds].join(' · ')}
       </p>
       <h2 dir="auto">{title}</h2>
-      {!title.includes(listing.nameEn) && <p>{listing.nameEn}</p>}
+      {readersName && (
+        <p>
+          <bdi>{readersName}</bdi>
+        </p>
+      )}
       <p className="cluster listing-state">
         {state && (
           <Badge tone={state.isOpen ? 'good' : 'caution'}>
@@ -135,7 +141,7 @@ export default function ListingScreen(): ReactNode {
               </Badge>
             ))}
             {tags.map((tag) => (
-              <Badge key={tag}>{tagLabel(tag)}</Badge>
+              <Badge key={tag}>{foodLabel(tag)}</Badge>
             ))}
           </p>
         </div>

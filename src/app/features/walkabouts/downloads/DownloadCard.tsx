@@ -9,6 +9,7 @@ import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
 import { Progress } from '../../../ui/feedback/Progress.tsx';
 import { Card } from '../../../ui/layout/List.tsx';
+import { lacksLanguage } from '../latest.ts';
 import { createDownloads, sizeOfFiles } from './downloads.ts';
 import { planMap } from './walk-map.ts';
 
@@ -63,9 +64,11 @@ export function DownloadCard({ latest }: { latest: Walkabout }): ReactNode {
       )}
       {!whole && !isOnline && <p className="soft">{t('This walk isn’t downloaded, so it needs a connection.')}</p>}
       {whole &&
-        (whole.walk.version < latest.version ? (
+        (whole.walk.version < latest.version || lacksLanguage(whole.walk, latest) ? (
           <Notice icon={refreshOutline} action={update}>
-            {t('This walk has changed. Your copy keeps working until the update is complete.')}
+            {lacksLanguage(whole.walk, latest)
+              ? t('Update your copy to get this walk in your language.')
+              : t('This walk has changed. Your copy keeps working until the update is complete.')}
           </Notice>
         ) : (
           <Notice tone="good" icon={checkmarkCircle}>

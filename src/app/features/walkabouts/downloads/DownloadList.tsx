@@ -7,11 +7,11 @@ import { useEngine, useStore } from '../../../runtime/context.ts';
 import { IconButton } from '../../../ui/controls/Button.tsx';
 import { List, Row, Section } from '../../../ui/layout/List.tsx';
 import { Confirm } from '../../../ui/layout/Sheet.tsx';
-import { useLatestWalk } from '../latest.ts';
+import { lacksLanguage, useLatestWalk } from '../latest.ts';
 import { PrivateWalks } from '../PrivateWalks.tsx';
 import { createDownloads, type DownloadState } from './downloads.ts';
 
-function describe({ whole, progress }: DownloadState, latestVersion: number): string {
+function describe({ whole, progress }: DownloadState, latest: Walkabout | undefined): string {
   if (progress)
     return t('Downloading: {doneSize} of {totalSize}', {
       doneSize: formatBytes(progress.doneBytes),
@@ -19,7 +19,8 @@ function describe({ whole, progress }: DownloadState, latestVersion: number): st
     });
   if (!whole) return t('Not finished. Open it to resume.');
   const size = formatBytes(whole.sizeBytes);
-  return whole.walk.version < latestVersion ? `${size} · ${t('Update available')}` : size;
+  const isOutdated = latest && (whole.walk.version < latest.version || lacksLanguage(whole.walk, latest));
+  return isOutdated ? `${size} · ${t('Update available')}` : size;
 }
 
 function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkabout }): ReactNode {
@@ -32,7 +33,7 @@ function DownloadRow({ download, walk }: { download: DownloadState; walk: Walkab
         icon={footstepsOutline}
         tone={download.whole ? 'info' : 'caution'}
         title={walk.title}
-        detail={describe(download, latest?.version ?? 0)}
+        detail={describe(download, latest)}
         to={walkaboutPath(walk.id)}
         action={
           <IconButton

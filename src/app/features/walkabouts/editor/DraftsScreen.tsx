@@ -2,7 +2,7 @@ import { add, footstepsOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
-import { msg, t } from '../../../../contract/language/words.ts';
+import { currentVoice, msg, t } from '../../../../contract/language/words.ts';
 import { requiredText } from '../../../../contract/values/text.ts';
 import { draftsApi, MAX_TITLE_LENGTH } from '../../../../contract/walkabouts/drafts.ts';
 import { useSession } from '../../../runtime/context.ts';
@@ -24,7 +24,8 @@ function NewWalkForm({ onDone }: { onDone(): void }): ReactNode {
   const navigation = useNavigation();
   const [id] = useState(() => newId());
   const form = useCheckedForm(NewWalk, { title: '' }, async ({ title }) => {
-    receive(session, await session.api(draftsApi.save, { params: { id }, body: { title, stops: [], revision: 0 } }));
+    const body = { title, language: currentVoice().language, stops: [], revision: 0 };
+    receive(session, await session.api(draftsApi.save, { params: { id }, body }));
     onDone();
     navigation.open(`${EDITOR_PATH}/${id}`);
   });

@@ -1,16 +1,12 @@
 import { cloudUploadOutline, eyeOffOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
+import type { Language } from '../../../../contract/language/languages.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../../contract/problem.ts';
 import type { Region } from '../../../../contract/regions.ts';
-import {
-  draftsApi,
-  MAX_DESCRIPTION_LENGTH,
-  MAX_TITLE_LENGTH,
-  type SavedDraft,
-  whatIsMissing,
-} from '../../../../contract/walkabouts/drafts.ts';
+import { draftsApi, type SavedDraft, whatIsMissing } from '../../../../contract/walkabouts/drafts.ts';
+import { originalLanguageOf } from '../../../../contract/walkabouts/languages.ts';
 import { walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession, useUser } from '../../../runtime/context.ts';
@@ -20,7 +16,6 @@ import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure, Notice } from '../../../ui/feedback/Notice.tsx';
 import { Loaded } from '../../../ui/feedback/States.tsx';
 import { showToast } from '../../../ui/feedback/toast.ts';
-import { Field } from '../../../ui/forms/Form.tsx';
 import { List, Row } from '../../../ui/layout/List.tsx';
 import { Screen } from '../../../ui/layout/Screen.tsx';
 import { Confirm } from '../../../ui/layout/Sheet.tsx';
@@ -29,6 +24,9 @@ import { useRegion } from '../../regions/index.ts';
 import { EDITOR_PATH, type Editing, receive, STATUS_NAMES, useEditing } from './editing.ts';
 import { RouteEditor } from './RouteEditor.tsx';
 import { StopsEditor } from './StopsEditor.tsx';
+import { StopTranslations } from './StopTranslations.tsx';
+import type { Translation } from './translating.ts';
+import { WalkFields } from './WalkFields.tsx';
 import './editor.css';
 
 type Deed = 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs';
@@ -36,7 +34,7 @@ type Deed = 'save' | 'preview' | 'publish' | 'keepMine' | 'takeTheirs';
 const NOT_PUBLISHED = msg('The walkabout was not published. Open it to try again.');
 const NOT_SAVED = msg('The walkabout was not saved. Open it to try again.');
 
-function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
+function Actions({ id, editing, translation }: { id: string; editing: Editing; translation: Translation }): ReactNode {
   const session = useSession();
   const navigation = useNavigation();
   const params = { id };
@@ -55,7 +53,8 @@ function Actions({ id, editing }: { id: string; editing: Editing }): ReactNode {
         t('{stop} has an upload that failed. Open it to try again. The rest is saved.', { stop: leftOut }),
       );
     if (what === 'save' || what === 'keepMine') return showToast(t('Draft saved.'));
-    if (what === 'preview') return navigation.open(`${EDITOR_PATH}/${id}/preview`);
+    if (what === 'preview')
+      return navigation.open(`${EDITOR_PATH}/${id}/preview${translation ? `?language=${translation}` : ''}`);
     const missing = whatIsMissing(draft);
     if (missing) throw invalid('stops', `${missing} ${t('The draft is saved.')}`);
     receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
@@ -140,43 +139,27 @@ function Withdraw({ saved: { id, status }, editing }: { saved: SavedDraft; editi
 function Editor({ saved, region }: { saved: SavedDraft; region: Region }): ReactNode {
   const editing = useEditing(saved);
   const [openKey, setOpenKey] = useState<string>();
+  const [language, setLanguage] = useState<Language>();
   if (!editing) return null;
-  const { edits, change, isUnsaved } = editing;
+  const { edits, isUnsaved } = editing;
+  const translation = language === originalLanguageOf(edits) ? undefined : language;
   return (
     <Screen
       title={t('Edit walkabout')}
       subtitle={isUnsaved ? t('Changes kept on this device') : STATUS_NAMES[saved.status]()}
       back={EDITOR_PATH}
-      footer={<Actions id={saved.id} editing={editing} />}
+      footer={<Actions translation={translation} id={saved.id} editing={editing} />}
     >
-      <div className="form">
-        <Field label={t('Title')}>
-          {(control) => (
-            <input
-              {...control}
-              dir="auto"
-              maxLength={MAX_TITLE_LENGTH}
-              value={edits.title}
-              onChange={({ target }) => change({ title: target.value })}
-            />
-          )}
-        </Field>
-        <Field label={t('Description')} hint={t('What it shows, and any steps or steep streets.')}>
-          {(control) => (
-            <textarea
-              {...control}
-              dir="auto"
-              rows={2}
-              maxLength={MAX_DESCRIPTION_LENGTH}
-              value={edits.description}
-              onChange={({ target }) => change({ description: target.value })}
-            />
-          )}
-        </Field>
-      </div>
-      <StopsEditor region={region} editing={editing} openKey={openKey} onOpen={setOpenKey} />
-      <RouteEditor region={region} editing={editing} onOpen={setOpenKey} />
-      <Withdraw saved={saved} editing={editing} />
+      <WalkFields editing={editing} translation={translation} onLanguage={setLanguage} />
+      {translation ? (
+        <StopTranslations editing={editing} language={translation} openKey={openKey} onOpen={setOpenKey} />
+      ) : (
+        <>
+          <StopsEditor region={region} editing={editing} openKey={openKey} onOpen={setOpenKey} />
+          <RouteEditor region={region} editing={editing} onOpen={setOpenKey} />
+          <Withdraw saved={saved} editing={editing} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { eyeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
-import { useParams } from 'react-router-dom';
+import { useLocation, useParams } from 'react-router-dom';
+import { languageOf } from '../../../../contract/language/languages.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { draftsApi } from '../../../../contract/walkabouts/drafts.ts';
 import { useApi } from '../../../runtime/queries.ts';
@@ -12,7 +13,8 @@ import { EDITOR_PATH } from './editing.ts';
 
 export default function PreviewScreen(): ReactNode {
   const { id = '' } = useParams();
-  const fetched = useApi(draftsApi.preview, { params: { id }, timeoutMs: 60_000 });
+  const language = languageOf(new URLSearchParams(useLocation().search).get('language'));
+  const fetched = useApi(draftsApi.preview, { params: { id }, query: { language }, timeoutMs: 60_000 });
   const back = `${EDITOR_PATH}/${id}`;
   if (!fetched.data) {
     return (

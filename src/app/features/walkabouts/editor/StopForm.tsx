@@ -1,20 +1,18 @@
 import { imageOutline, locationOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { MAX_TRANSCRIPT_LENGTH } from '../../../../contract/audio.ts';
 import type { Position } from '../../../../contract/geo.ts';
 import { t } from '../../../../contract/language/words.ts';
 import type { Region } from '../../../../contract/regions.ts';
-import { type DraftStop, MAX_TITLE_LENGTH, whyOutside } from '../../../../contract/walkabouts/drafts.ts';
+import { type DraftStop, whyOutside } from '../../../../contract/walkabouts/drafts.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useSession } from '../../../runtime/context.ts';
 import type { FieldUpload } from '../../../runtime/form-uploads.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Failure } from '../../../ui/feedback/Notice.tsx';
-import { Field } from '../../../ui/forms/Form.tsx';
 import { UploadState } from '../../../ui/forms/UploadState.tsx';
 import { PositionPicker } from '../../map/index.ts';
 import { StopPicture } from '../StopCard.tsx';
-import AudioField from './AudioField.tsx';
+import { StopWordsFields } from './StopWordsFields.tsx';
 
 interface PlaceStopProps {
   region: Region;
@@ -63,30 +61,7 @@ export function StopForm({ region, stop, audio, picture, onChange, onRemove, onD
   if (isMoving) return <PlaceStop region={region} centre={stop} initial={stop} onPlace={moveTo} />;
   return (
     <>
-      <Field label={t('Name of the stop')}>
-        {(control) => (
-          <input
-            {...control}
-            dir="auto"
-            maxLength={MAX_TITLE_LENGTH}
-            value={stop.title}
-            onChange={({ target }) => onChange({ title: target.value })}
-          />
-        )}
-      </Field>
-      <Field label={t('Transcript')} hint={t('The words of the audio. You can read from it as you record.')}>
-        {(control) => (
-          <textarea
-            {...control}
-            dir="auto"
-            rows={4}
-            maxLength={MAX_TRANSCRIPT_LENGTH}
-            value={stop.transcript}
-            onChange={({ target }) => onChange({ transcript: target.value })}
-          />
-        )}
-      </Field>
-      <AudioField audioUrl={stop.audio?.url ?? null} upload={audio} onRemove={() => onChange({ audio: null })} />
+      <StopWordsFields words={stop} audio={audio} onChange={onChange} />
       {stop.imageUrl && <StopPicture url={stop.imageUrl} title={t('The stop’s picture')} />}
       <UploadState upload={picture} />
       <Failure error={pickPicture.error} />

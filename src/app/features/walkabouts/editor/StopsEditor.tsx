@@ -1,27 +1,16 @@
 import { arrowDown, arrowUp, locationOutline, searchOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
-import { formatClock } from '../../../../contract/audio.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
-import { hasVisibleText } from '../../../../contract/values/text.ts';
 import { MAX_STOPS, MAX_TITLE_LENGTH, TOO_MANY_STOPS } from '../../../../contract/walkabouts/drafts.ts';
-import type { FormUploads } from '../../../runtime/form-uploads.ts';
-import { needsAttention } from '../../../runtime/uploads.ts';
 import { Button, IconButton } from '../../../ui/controls/Button.tsx';
-import { Badge } from '../../../ui/feedback/Notice.tsx';
 import { List, Row, Section } from '../../../ui/layout/List.tsx';
 import { Confirm, Sheet } from '../../../ui/layout/Sheet.tsx';
+import { describeStop } from './describe-stop.tsx';
 import { type Editing, type KeyedStop, newStop } from './editing.ts';
 import { PickListing } from './PickListing.tsx';
 import { PlaceStop, StopForm } from './StopForm.tsx';
-
-function describe({ key, audio, transcript }: KeyedStop, uploads: FormUploads): ReactNode {
-  const states = [uploads.at(key, 'audio'), uploads.at(key, 'picture')].flatMap(({ current }) => current?.state ?? []);
-  if (states.some(needsAttention)) return <Badge tone="caution">{t('Not uploaded')}</Badge>;
-  if (states.length > 0) return t('Uploading…');
-  const length = audio ? formatClock(audio.durationSec) : t('No audio');
-  return hasVisibleText(transcript) ? length : `${length} · ${t('No transcript')}`;
-}
+import { uploadPlacesOf } from './translating.ts';
 
 interface StopsEditorProps {
   region: Region;
@@ -49,7 +38,7 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
   }
 
   async function removeOpen(): Promise<void> {
-    if (open) uploads.discard(open.key);
+    for (const place of open ? uploadPlacesOf(open.key) : []) uploads.discard(place);
     editing.change({ stops: stops.filter((stop) => stop !== open) });
   }
 
@@ -75,7 +64,7 @@ export function StopsEditor({ region, editing, openKey, onOpen }: StopsEditorPro
           <Row
             key={stop.key}
             title={`${index + 1}. ${stop.title || t('Unnamed stop')}`}
-            detail={describe(stop, uploads)}
+            detail={describeStop(stop, uploads)}
             onClick={() => onOpen(stop.key)}
             action={
               <>

@@ -10,6 +10,7 @@ import { useDraft } from '../../../runtime/draft.ts';
 import { type FormUploads, useFormUploads } from '../../../runtime/form-uploads.ts';
 import { queryKeyOf, refetch } from '../../../runtime/queries.ts';
 import type { Session } from '../../../runtime/session.ts';
+import { readUploadPlace, rewordStop } from './translating.ts';
 
 export const EDITOR_PATH = '/staff/walkabouts';
 export const STATUS_NAMES = { draft: msg('Draft'), published: msg('Published'), changed: msg('Changes not published') };
@@ -37,7 +38,7 @@ export interface Editing {
   isUnsaved: boolean;
   change(changes: Partial<Edits>): void;
   changeStop(key: string, changes: Partial<DraftStop>): void;
-  /** Each stop's recording and picture, by its key. */
+  /** Each stop's recordings and picture, by its `uploadPlace`. */
   uploads: FormUploads;
   /** Waits for the uploads. `leftOut` names a stop whose upload has failed, and so is not in what was saved. */
   save(): Promise<SavedDraft & { leftOut: string | undefined }>;
@@ -63,8 +64,12 @@ export function useEditing({ id, revision, draft }: SavedDraft): Editing | undef
     isReady: unsaved !== undefined,
     // The stops' keys must be on the device for as long as an upload is.
     onBegin: () => change({}),
-    onUploaded: ({ place, kind }, stored) =>
-      changeStop(place, kind === 'audio' ? { audio: stored } : { imageUrl: stored.url }),
+    onUploaded({ place, kind }, stored) {
+      const { key, translation } = readUploadPlace(place);
+      const stop = latest.current.stops.find((each) => each.key === key);
+      if (stop)
+        changeStop(key, kind === 'audio' ? rewordStop(stop, translation, { audio: stored }) : { imageUrl: stored.url });
+    },
   });
 
   function change(changes: Partial<Edits>): void {
@@ -84,7 +89,7 @@ export function useEditing({ id, revision, draft }: SavedDraft): Editing | undef
     if (isEqual(latest.current, sent) && !uploads.hasAny()) setUnsaved(null);
     else change({ revision: saved.revision });
     const [leftOut] = sent.stops.flatMap((stop, index) =>
-      waiting.some(({ place }) => place === stop.key) ? nameOfStop(stop, index) : [],
+      waiting.some(({ place }) => readUploadPlace(place).key === stop.key) ? nameOfStop(stop, index) : [],
     );
     return { ...saved, leftOut };
   }

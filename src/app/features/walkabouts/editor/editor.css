@@ -34,3 +34,10 @@
   flex: 1 1 auto;
   padding-inline: 8px;
 }
+
+.walk-original summary {
+  padding-block: 11px;
+  color: var(--cobalt);
+  font-weight: 600;
+  cursor: pointer;
+}

@@ -1,4 +1,6 @@
+import { currentVoice } from '../../../../contract/language/words.ts';
 import { Problem } from '../../../../contract/problem.ts';
+import { walkIn } from '../../../../contract/walkabouts/languages.ts';
 import { type Walkabout, walkaboutPath, walkaboutsApi } from '../../../../contract/walkabouts.ts';
 import { queryKeyOf } from '../../../runtime/queries.ts';
 import type { Session } from '../../../runtime/session.ts';
@@ -11,7 +13,7 @@ export async function fetchWalk({ api, queries }: Session, id: string): Promise<
   const input = { params: { id } };
   const walk = await api(walkaboutsApi.get, input);
   queries.setQueryData(queryKeyOf(walkaboutsApi.get, input), walk);
-  return walk;
+  return walkIn(walk, currentVoice().language);
 }
 
 export const isGone = (error: unknown): boolean => error instanceof Problem && error.status === 404;

@@ -3,7 +3,7 @@ import type { Session } from '../../../runtime/session.ts';
 import { latestOf } from './editions.ts';
 import { createPlaces, type Place, placeIn } from './places.ts';
 import { createPlayback, type Transport } from './playback.ts';
-import { isSame, Programme } from './programme.ts';
+import { isOlder, isSame, Programme } from './programme.ts';
 
 export interface Player extends Transport {
   /** Readies a downloaded one, so that a tap sounds at once. Whatever is in the player stays there. */
@@ -66,7 +66,7 @@ export function createPlayer(session: Session): Player {
   function renew(programme: Programme, isDownloaded = false): void {
     const now = listening.get();
     // A screen may show an older saved copy while it fetches the walk.
-    if (now?.programme.path !== programme.path || Number(programme.edition) < Number(now.programme.edition)) return;
+    if (now?.programme.path !== programme.path || isOlder(programme, now.programme)) return;
     if (isDownloaded && output.isStreaming()) output.unload();
     // A draft's audio has to be fetched before it can play.
     take(programme, now, now.isPlaying && (programme.streamUrl !== null || output.holds(programme)));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Position } from '../../../../contract/geo.ts';
+import { USUAL_LANGUAGE } from '../../../../contract/language/translations.ts';
 import type { Walkabout } from '../../../../contract/walkabouts.ts';
 
 /** A seek can land a frame short of where it was aimed. */
@@ -16,7 +17,7 @@ export type Chapter = z.infer<typeof Chapter>;
 export const Programme = z.object({
   /** The screen that it belongs to. */
   path: z.string(),
-  /** A walk's version, or the address of an audio guide. */
+  /** A walk's version, with its language unless that is English, or the address of an audio guide. */
   edition: z.string(),
   title: z.string(),
   streamUrl: z.string().nullable(),
@@ -36,12 +37,17 @@ export function programmeOf(walk: Walkabout, path: string): Programme {
     endSec += durationSec;
     return { order, title, lat, lon, startSec, endSec };
   });
-  return { path, edition: String(walk.version), title: walk.title, streamUrl: walk.trackUrl, fileNames, chapters };
+  const edition = walk.language === USUAL_LANGUAGE ? String(walk.version) : `${walk.version} ${walk.language}`;
+  return { path, edition, title: walk.title, streamUrl: walk.trackUrl, fileNames, chapters };
 }
 
 /** A walk that is withdrawn and published again keeps its edition, but its old stream is gone. */
 export function isSame(a: Programme | undefined, b: Programme): boolean {
   return a?.path === b.path && a.edition === b.edition && a.streamUrl === b.streamUrl;
+}
+
+export function isOlder(a: Programme, b: Programme): boolean {
+  return Number.parseInt(a.edition, 10) < Number.parseInt(b.edition, 10);
 }
 
 export function hasSameAudio(a: Programme, b: Programme): boolean {
