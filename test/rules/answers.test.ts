@@ -1,3 +1,4 @@
+import { compileMessage } from '@lingui/message-utils/compileMessage';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createAnswerer } from '../../src/contract/answers/answerer.ts';
@@ -8,6 +9,7 @@ import { Answer } from '../../src/contract/answers.ts';
 import { openStateAt } from '../../src/contract/explore/hours.ts';
 import { ListingFields } from '../../src/contract/explore.ts';
 import { distanceM } from '../../src/contract/geo.ts';
+import { createVoice, inVoice } from '../../src/contract/language/words.ts';
 import { closedStops, walkingOrder } from '../../src/contract/private-walks.ts';
 import { QUESTIONS } from '../answers/evaluation.ts';
 
@@ -204,4 +206,13 @@ test('a stop is warned of if it closes before one gets there, and never for unkn
       ({ stop }) => stop.order,
     );
   expect([closedFrom(1), closedFrom(3)]).toEqual([[3], [4]]);
+});
+
+test('a message in another language gets the offer of help, even where its words are English too', () => {
+  const offersHelp = (q) => answerer.answer({ q, at: NOW }, readings).offerHelp;
+  const german = createVoice('de', {});
+  german.i18n.setMessagesCompiler(compileMessage);
+  expect(['me duele el pecho', 'Feuer im Hotel', 'hotel 火事', 'bar حريق'].filter((q) => !offersHelp(q))).toEqual([]);
+  expect(inVoice(german, () => ['Kind Gift', 'pharmacy open now'].map(offersHelp))).toEqual([true, false]);
+  expect(offersHelp('gift')).toBe(false);
 });
