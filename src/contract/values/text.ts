@@ -41,11 +41,13 @@ export const tooLong = (count: number): Words =>
 
 /** Trimmed text of at most `max` characters, which may be empty. */
 export function textUpTo(max: number): z.ZodString {
+  // untranslated: for the API's reference
+  const description = `At most ${max} characters, counted as graphemes`;
   return z
     .string()
     .trim()
     .refine((text) => fitsLength(text, max), { error: tooLong(max) })
-    .meta({ description: `At most ${max} characters, counted as graphemes` });
+    .meta({ description });
 }
 
 /** Without the characters that draw nothing, not even a gap. For comparing: emoji and some scripts need them. */
