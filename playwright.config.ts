@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_FLAGS, findChromium, findHeadlessShell } from './scripts/tools.ts';
 
+process.env.BUILT_SUBPROCESSES = '1';
+
 export default defineConfig({
   fullyParallel: true,
   workers: '100%',

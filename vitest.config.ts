@@ -7,6 +7,7 @@ const SHARING_MODULES = { isolate: false, restoreMocks: true, unstubEnvs: true }
 export default defineConfig({
   test: {
     maxWorkers: '100%',
+    env: { BUILT_SUBPROCESSES: '1' },
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true },

@@ -124,3 +124,30 @@ export function findOverflow(page) {
       .map((node) => node.outerHTML.slice(0, 120)),
   );
 }
+
+/** Each line of the screen that is shown, and the names that only a screen reader says. */
+export function shownTexts(page) {
+  return page.evaluate(() => {
+    const screen = document.querySelector('.ion-page:not(.ion-page-hidden):not(:has(.ion-page))');
+    const named = [...screen.querySelectorAll('[aria-label], [placeholder], [alt]')];
+    const names = named.map((node) => node.ariaLabel ?? node.getAttribute('placeholder') ?? node.alt);
+    return [...document.body.innerText.split('\n'), ...names].map((line) => line.trim());
+  });
+}
+
+/** Those of our own texts that are cut off or end in an ellipsis. What people wrote may be. */
+export function findClipped(page, ownTexts) {
+  return page.evaluate(
+    (texts) =>
+      [...document.querySelectorAll('body *')]
+        .filter((node) => node.checkVisibility() && node.clientWidth > 1 && texts.includes(node.textContent.trim()))
+        .filter((node) => {
+          const { overflowY, lineHeight } = getComputedStyle(node);
+          const isLineHidden =
+            overflowY === 'hidden' && node.scrollHeight - node.clientHeight > Number.parseFloat(lineHeight) / 2;
+          return node.scrollWidth > node.clientWidth + 1 || isLineHidden;
+        })
+        .map((node) => `clipped: ${node.outerHTML.slice(0, 120)}`),
+    ownTexts,
+  );
+}

@@ -1,9 +1,10 @@
 import { fork } from 'node:child_process';
-import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { basename, extname } from 'node:path';
+import { pathToFileURL } from 'node:url';
 import type { Language } from '../../contract/language/languages.ts';
 import { currentVoice } from '../../contract/language/words.ts';
 import { Problem } from '../../contract/problem.ts';
+import { packagePath } from '../paths.ts';
 
 /** The `run` export of a module that does heavy work. It throws a Problem for bad input. */
 export type Task<Input, Output, Progress = never> = (
@@ -36,9 +37,13 @@ interface SubprocessOptions<Progress> {
   fd?: number;
 }
 
-const EXTENSION = extname(import.meta.url);
+/** `npm run dev` runs tasks from the source. Tests ask for the built ones, which start several times sooner. */
+const FROM_SOURCE = extname(import.meta.url) === '.ts' && !process.env.BUILT_SUBPROCESSES;
 /** V8 would let the heap grow fourfold between collections, which doubles an import's peak memory. */
 const COLLECT_EARLY = '--heap-growing-percent=50';
+
+const addressOf = (module: URL): URL =>
+  FROM_SOURCE ? new URL(`${module}.ts`) : pathToFileURL(packagePath(`dist/server/${basename(module.pathname)}.js`));
 
 function toProblem({ status, code, detail, errors, translations }: Refusal): Problem {
   const problem = new Problem(status, code, detail, errors);
@@ -55,8 +60,8 @@ export function runInSubprocess<Input, Output, Progress = never>(
   input: Input,
   options: SubprocessOptions<Progress> = {},
 ): Promise<Output> {
-  const child = fork(fileURLToPath(new URL('./child', import.meta.url)) + EXTENSION, [module.href + EXTENSION], {
-    execArgv: [COLLECT_EARLY, ...(EXTENSION === '.ts' ? ['--import', 'tsx'] : [])],
+  const child = fork(addressOf(new URL('./child', import.meta.url)), [addressOf(module).href], {
+    execArgv: [COLLECT_EARLY, ...(FROM_SOURCE ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     signal: options.signal,
     stdio: [options.fd ?? 'ignore', 'inherit', 'inherit', 'ipc'],
