@@ -131,6 +131,7 @@ export function shownTexts(page) {
     const screen = document.querySelector('.ion-page:not(.ion-page-hidden):not(:has(.ion-page))');
     const named = [...screen.querySelectorAll('[aria-label], [placeholder], [alt]')];
     const names = named.map((node) => node.ariaLabel ?? node.getAttribute('placeholder') ?? node.alt);
+    // biome-ignore lint/performance/useDomNodeTextContent: only what is shown counts
     return [...document.body.innerText.split('\n'), ...names].map((line) => line.trim());
   });
 }
