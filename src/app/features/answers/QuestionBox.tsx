@@ -16,7 +16,7 @@ const READY_AFTER_MS = 1000;
 const AskedAnswer = lazy(() => import('./AskedAnswer.tsx'));
 const Text = z.string();
 // untranslated: answers understand only English
-const EXAMPLE = { example: 'pharmacy open now' };
+const EXAMPLE = { example: 'pharmacy' };
 
 /** The code and the index behind it are made ready once Ask is at rest or the box is tapped, so Ask starts no slower. */
 export function QuestionBox(): ReactNode {
@@ -63,7 +63,7 @@ export function QuestionBox(): ReactNode {
           aria-label={t('Your question')}
           placeholder={
             currentVoice().language === 'en'
-              ? t('Just ask: “{example}”', EXAMPLE)
+              ? t('Just ask: “pharmacy open now”')
               : t('In English: “{example}”', EXAMPLE)
           }
           value={text}

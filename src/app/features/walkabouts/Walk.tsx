@@ -29,11 +29,11 @@ function Transport({ walk, walking, stop }: { walk: Walkabout; walking: Walking;
     <>
       <Failure error={opening.error} />
       <div className="walk-progress">
-        <p dir="auto">
+        <p>
           <strong dir="auto">{stop.title}</strong>
           <span className="soft">{t('Stop {number} of {total}', { number: stop.order, total: walk.stopCount })}</span>
         </p>
-        <div aria-hidden="true">
+        <div aria-hidden="true" dir="ltr">
           {walk.stops.map(({ order }) => (
             <span key={order} data-state={order === stop.order ? 'now' : order < stop.order ? 'done' : 'ahead'} />
           ))}
