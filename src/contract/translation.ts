@@ -32,7 +32,7 @@ export const Translation = z.discriminatedUnion('outcome', [
   }),
   /** It is in that language already, or has no words. */
   z.object({ outcome: z.literal('unneeded') }),
-  /** The server has no translator that may read it. */
+  /** The server has no translator that may read it, or failed on what is probably in that language already. */
   z.object({ outcome: z.literal('unavailable') }),
 ]);
 export type Translation = z.infer<typeof Translation>;

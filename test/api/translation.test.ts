@@ -75,6 +75,10 @@ test('messages flow while the translator is silent, and an outage costs no allow
   release();
   await waiting;
   expect((await ofMessage(expert, long)).outcome).toBe('translated');
+
+  fake.isDown = true;
+  await traveller.api(accountApi.updateMe, { body: { language: 'pt' } });
+  expect(await ofMessage(expert, await traveller.send(chat, pharmacy.pt))).toEqual({ outcome: 'unavailable' });
 });
 
 test('an account’s use is capped by the day, apart from its medical chats and what is translated already', async () => {

@@ -9,10 +9,11 @@ import { openWorld } from '../support/api.ts';
 import { runCommand } from '../support/cli.ts';
 import { startEsri } from '../support/services/esri.ts';
 import { startNominatim } from '../support/services/nominatim.ts';
+import { startTranslator } from '../support/services/translators.ts';
 import { startTwilio } from '../support/services/twilio.ts';
 
 async function startFakes() {
-  const fakes = await Promise.all([startTwilio({ isSetUp: false }), startNominatim(), startEsri()]);
+  const fakes = await Promise.all([startTwilio({ isSetUp: false }), startNominatim(), startEsri(), startTranslator()]);
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'travel-doctor-'));
   onTestFinished(async () => {
     await Promise.all(fakes.map((fake) => fake.close()));
@@ -29,7 +30,9 @@ async function startFakes() {
 
 async function doctor(environment) {
   const { code, stdout } = await runCommand(['doctor', '--json'], environment);
-  const providers = JSON.parse(stdout).items.filter(({ name }) => ['Twilio', 'Nominatim', 'Esri'].includes(name));
+  const providers = JSON.parse(stdout).items.filter(({ name }) =>
+    ['Twilio', 'Nominatim', 'Esri', 'LibreTranslate'].includes(name),
+  );
   return { code, ...Object.fromEntries(providers.map(({ name, ok, detail }) => [name, ok || detail])) };
 }
 
@@ -41,6 +44,7 @@ test('doctor says what to fix for each provider, and the set-up command locks Tw
     Twilio: expect.stringContaining('TWILIO_API_SECRET'),
     Nominatim: expect.stringContaining('NOMINATIM_URL'),
     Esri: expect.stringContaining('ESRI_API_KEY'),
+    LibreTranslate: true,
   });
   nominatim.comeBack();
   expect(await doctor({ ...environment, PUBLIC_URL: 'https://travel.example.org' })).toEqual({
@@ -48,12 +52,13 @@ test('doctor says what to fix for each provider, and the set-up command locks Tw
     Twilio: expect.stringContaining('travel-assistant twilio set-up'),
     Nominatim: true,
     Esri: true,
+    LibreTranslate: true,
   });
 
   const setUp = await runCommand(['twilio', 'set-up'], environment);
   expect(setUp.stdout).toMatch(/service user +editOwnUserInfo\n/);
   expect(twilio.roles.flatMap(({ permissions }) => permissions).join()).not.toMatch(/send|create|join|add|delete/i);
-  expect(await doctor(environment)).toMatchObject({ Twilio: true, Nominatim: true, Esri: true });
+  expect(await doctor(environment)).toMatchObject({ Twilio: true, Nominatim: true, Esri: true, LibreTranslate: true });
 });
 
 test('a key that is restricted by referrer fails the check of a phone app that it would refuse', async () => {

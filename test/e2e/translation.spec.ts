@@ -84,7 +84,8 @@ test('two people who share no language talk, whether the translator works, hangs
   await expect(answer).toContainText(ja('This could not be translated just now.'));
   await checkScreen(traveller.page, 'chat-translator-down');
   translator.isDown = false;
-  await button(answer, ja('Try again')).click();
+  // The app may have tried again by itself, and then there is no button.
+  await button(answer, ja('Try again')).evaluateAll((found) => found[0]?.click());
   await expect(answer).toContainText(corner.ja);
   await checkScreen(traveller.page, 'chat-translated');
 

@@ -22,7 +22,7 @@ import * as jobs from './migrations/021-jobs.ts';
 import * as language from './migrations/022-language.ts';
 import * as wording from './migrations/023-wording.ts';
 import * as translations from './migrations/024-translations.ts';
-import * as translation from './migrations/025-translation.ts';
+import * as machineTranslation from './migrations/025-machine-translation.ts';
 import * as phrases from './migrations/026-phrases.ts';
 import type { Tables } from './tables.ts';
 
@@ -51,7 +51,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '022-language': language,
   '023-wording': wording,
   '024-translations': translations,
-  '025-translation': translation,
+  '025-machine-translation': machineTranslation,
   '026-phrases': phrases,
 };
 

@@ -34,6 +34,7 @@ function Download({ download }: { download(): Promise<unknown> }): ReactNode {
 
 function Offered({ children, show, ...original }: Props): ReactNode {
   const { read } = useEngine(createTranslations);
+  const { queries } = useSession();
   const isOnline = useIsOnline();
   const [wantsOriginal, setWantsOriginal] = useState(false);
   const [isSeen, setIsSeen] = useState(false);
@@ -47,13 +48,22 @@ function Offered({ children, show, ...original }: Props): ReactNode {
     return () => observer.disconnect();
   }, []);
   // In memory and under the original's words, so it is never saved, and never shown once they have changed or gone.
-  const { data, error, isFetching, refetch } = useQuery({
+  const {
+    data,
+    error: latestError,
+    isFetching,
+  } = useQuery({
     queryKey: [QUERY, original],
     queryFn: ({ signal }) => read(original, signal),
     enabled: isSeen,
     staleTime: Number.POSITIVE_INFINITY,
   });
+  // A query forgets its error while it tries again, which would make the note blink.
+  const [error, setError] = useState(latestError);
+  if (latestError && latestError !== error) setError(latestError);
   const translation = data?.outcome === 'translated' ? data : undefined;
+  const retryAll = (): void =>
+    void queries.invalidateQueries({ queryKey: [QUERY], predicate: ({ state }) => state.status === 'error' });
   const isCapped = error instanceof Problem && error.code === 'daily_limit';
   return (
     <div ref={box} className="translatable">
@@ -80,7 +90,7 @@ function Offered({ children, show, ...original }: Props): ReactNode {
         <p className="translation-note">
           <span>{isCapped ? error.message : t('This could not be translated just now.')}</span>
           {!isCapped && (
-            <Pressable disabled={isFetching} onClick={() => void refetch()}>
+            <Pressable disabled={isFetching} onClick={retryAll}>
               {t('Try again')}
             </Pressable>
           )}

@@ -8,10 +8,11 @@ import type { Sql, Transaction } from '../../db/db.ts';
 import { type Quota, spendQuota } from '../../db/quotas.ts';
 import type { UserRow } from '../../db/tables/account.ts';
 import type { KeptTranslation } from '../../db/tables/translation.ts';
-import type { Translator } from '../../ports/translator/port.ts';
+import type { Order, Translator } from '../../ports/translator/port.ts';
 
 /** A shorter text counts as this, since each one is a call. */
 const LEAST_CHARACTERS = 20;
+const FAILED = msg('This could not be translated just now.');
 
 /** A text that the caller may read. */
 export interface Original {
@@ -44,49 +45,56 @@ async function translateAfresh(
   translator: Translator,
   reader: UserRow,
   original: Original,
-  language: Language,
-): Promise<KeptTranslation | undefined> {
+  order: Order,
+): Promise<KeptTranslation> {
   const characters = Math.max(original.text.length, LEAST_CHARACTERS);
   const spend = (amount: number): Promise<void> =>
     ctx.db.write((tx) => spendQuota(tx, allowanceFor(ctx, original), reader.id, ctx.clock.now(), amount));
   await spend(characters);
-  const likelyFrom = await languageOfWriter(ctx.db.sql, original);
-  const order = { text: original.text, to: language, likelyFrom, isUrgent: original.isSensitive };
   const { text, from } = await translator.translate(order).catch(async (error: unknown) => {
     ctx.log.warn({ err: error }, 'The translator gave no translation');
     // The app tries again by itself, and an outage must not use up the reader's day.
     await spend(-characters);
-    throw new Problem(503, 'translator_failed', msg('This could not be translated just now.'));
+    throw new Problem(503, 'translator_failed', FAILED);
   });
-  const isNeeded = from !== language && !readsTheSame(original.text, text);
-  const translation = { language, source: from, text: isNeeded ? text : null };
-  return (await ctx.db.write((tx) => original.keep(tx, translation))) ? translation : undefined;
+  const isNeeded = from !== order.to && !readsTheSame(original.text, text);
+  const translation = { language: order.to, source: from, text: isNeeded ? text : null };
+  if (await ctx.db.write((tx) => original.keep(tx, translation))) return translation;
+  throw new Problem(409, 'changed', FAILED);
 }
 
 /** Those who ask for the same at once share one call. */
-const underWay = new Map<string, Promise<KeptTranslation | undefined>>();
+const underWay = new Map<string, Promise<KeptTranslation>>();
 
-export async function translate(
-  ctx: Context,
-  reader: UserRow,
-  original: Original,
-  language: Language,
-): Promise<Translation> {
-  const { translator } = ctx;
+function shared(key: string, work: () => Promise<KeptTranslation>): Promise<KeptTranslation> {
+  const joined = underWay.get(key);
+  // Another reader's spent allowance is no reason to refuse this one.
+  if (joined) return joined.catch((error) => (error.code === 'daily_limit' ? work() : Promise.reject(error)));
+  const own = work().finally(() => underWay.delete(key));
+  underWay.set(key, own);
+  return own;
+}
+
+function toTranslation(original: Original, { text, source }: KeptTranslation): Translation {
+  return text === null
+    ? { outcome: 'unneeded' }
+    : { outcome: 'translated', text, from: source, original: original.text };
+}
+
+export async function translate(ctx: Context, reader: UserRow, original: Original, to: Language): Promise<Translation> {
+  const { translator, db } = ctx;
   if (!hasWords(original.text)) return { outcome: 'unneeded' };
   if (!translator || !mayTranslate(translator, original.isSensitive)) return { outcome: 'unavailable' };
-  let found = await original.findKept(ctx.db.sql, language);
-  if (!found) {
-    const key = `${original.key} ${language} ${original.text}`;
-    const shared = underWay.get(key);
-    const own = (): Promise<KeptTranslation | undefined> =>
-      translateAfresh(ctx, translator, reader, original, language);
-    // Another reader's spent allowance is no reason to refuse this one.
-    const asking = shared?.catch((error) => (error.code === 'daily_limit' ? own() : Promise.reject(error))) ?? own();
-    if (!shared) underWay.set(key, asking);
-    found = await asking.finally(() => shared || underWay.delete(key));
+  const kept = await original.findKept(db.sql, to);
+  if (kept) return toTranslation(original, kept);
+  const likelyFrom = await languageOfWriter(db.sql, original);
+  const order = { text: original.text, to, likelyFrom, isUrgent: original.isSensitive };
+  try {
+    const key = `${original.key} ${to} ${original.text}`;
+    return toTranslation(original, await shared(key, () => translateAfresh(ctx, translator, reader, original, order)));
+  } catch (error) {
+    // Two people who use the app in one language need not hear of an outage under every message.
+    if (error instanceof Problem && likelyFrom === to) return { outcome: 'unavailable' };
+    throw error;
   }
-  if (!found) throw new Problem(409, 'changed', msg('This could not be translated just now.'));
-  if (found.text === null) return { outcome: 'unneeded' };
-  return { outcome: 'translated', text: found.text, from: found.source, original: original.text };
 }
