@@ -5,7 +5,6 @@ import { inlineIcons } from './scripts/build-icons.ts';
 import { launchScreen } from './scripts/build-launch.ts';
 import { mapSdkFolder } from './scripts/build-map-sdk.ts';
 import { pwa } from './scripts/build-pwa.ts';
-import { withoutJsonSchema } from './scripts/build-zod.ts';
 import { catalogues } from './scripts/languages/plugin.ts';
 
 const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
@@ -13,6 +12,8 @@ const IONIC_COMPONENT = /(@ionic\/core|ionicons)\/components\//;
 const OWN_MODULE = /\/src\/(contract|app\/features)\/.*\.tsx?$/;
 /** Kept apart from `assets`, all of which a browser saves for offline use. */
 const PHONE_MODULE = /\/ports\/device\/native\/|\/node_modules\/[^/]*(\/[^/]*)?(capacitor|capgo)/;
+/** The bundler cannot tell that these are unused, since `ui` has an icon and a Back button of its own. */
+const UNUSED_ELEMENT = /^(ionicons\/components\/ion-icon|@ionic\/core\/components\/ion-back-button)\.js$/;
 
 export default defineConfig({
   root: `${import.meta.dirname}/src/app`,
@@ -20,11 +21,12 @@ export default defineConfig({
     catalogues(),
     react(),
     inlineIcons,
-    withoutJsonSchema,
+
     launchScreen(),
     pwa(),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
   ],
+  resolve: { alias: [{ find: UNUSED_ELEMENT, replacement: `${import.meta.dirname}/scripts/unused-ionic-element.ts` }] },
   define: { MAP_CODE_FOLDER: JSON.stringify(mapSdkFolder()) },
   server: { proxy: { '^/(api|p|map-sdk)/': { target: `http://127.0.0.1:${process.env.PORT ?? 8080}`, ws: true } } },
   build: {

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { msg } from './language/words.ts';
 
 export const ROLES = ['traveller', 'local_expert', 'medical_expert', 'operator', 'editor'] as const;
 export const Role = z.enum(ROLES);
@@ -36,7 +37,7 @@ export function endpoint<const E extends Endpoint>(definition: E): E {
 
 export const Id = z.string().min(1).max(128);
 /** Clients make the ids of what they create, so that a retry is harmless. */
-export const ClientId = z.uuid('Use a UUID.').toLowerCase();
+export const ClientId = z.uuid({ error: msg('Use a UUID.') }).toLowerCase();
 export const ById = z.object({ id: Id });
 export const Timestamp = z.string().meta({ format: 'date-time' });
 export const Cursor = z.string().max(400).optional();
@@ -55,7 +56,16 @@ export function pageOf<Item extends z.ZodType>(
 
 /** A number in a query string. An empty value is refused rather than read as zero. */
 export function queryNumber(schema: z.ZodNumber): z.ZodType<number, number | string> {
-  return z.union([z.number(), z.string().trim().min(1, 'Give a number.').transform(Number)]).pipe(schema);
+  return z
+    .union([
+      z.number(),
+      z
+        .string()
+        .trim()
+        .min(1, { error: msg('Give a number.') })
+        .transform(Number),
+    ])
+    .pipe(schema);
 }
 
 /** For a switch that is set by one call and cleared by another, so that a delayed call cannot undo a later one. */
@@ -66,7 +76,7 @@ export const CallOrder = z
   })
   .refine(({ sender, seq }) => (sender === undefined) === (seq === undefined), {
     path: ['seq'],
-    error: 'Give both sender and seq.',
+    error: msg('Give both sender and seq.'),
   });
 export type CallOrder = z.infer<typeof CallOrder>;
 

@@ -35,7 +35,7 @@ function signIn(retentionDays = 90) {
   for (const name of ['localStorage', 'sessionStorage']) vi.stubGlobal(name, storage);
   for (const name of ['window', 'document']) vi.stubGlobal(name, new EventTarget());
   const sessions = createSessions({
-    identity: { resume: vi.fn() },
+    identity: { resume: vi.fn(), signOut: vi.fn(), sendSignOuts: vi.fn() },
     realtime: { connect: () => ({}) },
     connection: { isOnline: createStore(false), now: Date.now },
     settings: { retentionDays },
