@@ -5,6 +5,7 @@ import type { Tags } from './items.ts';
 
 /** Plain `name:zh` is as often in traditional characters. */
 const SIMPLIFIED = ['name:zh-Hans', 'name:zh-CN', 'name:zh'];
+// untranslated: OpenStreetMap's keys
 const OTHERS = `short_name alt_name short_name:en alt_name:en loc_name official_name int_name name:zh name:zh-Hant
   name:ja-Hira name:ja_kana name:ja-Latn name:ja_rm`.split(/\s+/);
 
