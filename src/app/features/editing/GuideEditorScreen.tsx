@@ -64,6 +64,13 @@ function GuideForm({ editor, values, regionId, language, onLanguage }: FormProps
           rows={2}
           hint={t('One or two sentences, shown in Explore.')}
         />
+        {original?.body && !values[body] && (
+          <div className="cluster">
+            <Button small look="quiet" icon={copyOutline} onClick={() => editor.change({ [body]: original.body })}>
+              {t('Start from the original’s text')}
+            </Button>
+          </div>
+        )}
         <div>
           <Text editor={editor} name={body} rows={12} areaRef={area} />
           <fieldset className="editor-formats" aria-label={t('Format the text')}>
@@ -76,11 +83,6 @@ function GuideForm({ editor, values, regionId, language, onLanguage }: FormProps
               {t('Place link [a link to a place]')}
             </Button>
           </fieldset>
-          {original?.body && !values[body] && (
-            <Button small look="quiet" icon={copyOutline} onClick={() => editor.change({ [body]: original.body })}>
-              {t('Start from the original’s text')}
-            </Button>
-          )}
         </div>
       </div>
       <GuideImages editor={editor} urls={values.imageUrls} onInsert={(url) => format(imageOf(url))} />

@@ -61,12 +61,15 @@ function walkaboutTexts({ title, description }: WalkaboutSummary): Texts {
   return { names: [title], kinds: 'walkabout walk walking tour audio', tags: ['walkabout'], rest: description };
 }
 
-/** Led by its language, where that is not the reader's. */
-function summaryOf({ language, summary }: Guide): ReactNode {
+function LanguageBadge({ language }: Pick<Guide, 'language'>): ReactNode {
   const foreign = foreignLanguage(language);
+  return foreign && <Badge>{foreign}</Badge>;
+}
+
+function summaryOf({ language, summary }: Guide): ReactNode {
   return (
     <>
-      {foreign && <Badge>{foreign}</Badge>} <bdi lang={language}>{summary}</bdi>
+      <LanguageBadge language={language} /> <bdi lang={language}>{summary}</bdi>
     </>
   );
 }
@@ -91,7 +94,10 @@ function GuideCards({ guides, className }: { guides: readonly Guide[]; className
             <strong dir="auto" lang={guide.language}>
               {guide.title}
             </strong>
-            <span className="soft">{summaryOf(guide)}</span>
+            <LanguageBadge language={guide.language} />
+            <span className="soft" dir="auto" lang={guide.language}>
+              {guide.summary}
+            </span>
           </Pressable>
         </li>
       ))}

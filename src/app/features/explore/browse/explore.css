@@ -43,6 +43,7 @@
 }
 
 .guide-card {
+  position: relative;
   display: flex;
   flex-direction: column;
   gap: 4px;
@@ -103,4 +104,10 @@
 
 .data-credit a {
   text-decoration: underline;
+}
+
+.guide-card .badge {
+  position: absolute;
+  inset-block-start: 8px;
+  inset-inline-start: 8px;
 }
