@@ -31,7 +31,7 @@ const WORD = /\p{L}{2}/u;
 const SHOWN_ATTRIBUTES = /^(aria-label|alt|label|title|placeholder|hint|action|detail)$/;
 const UNSHOWN_KEYS = ['summary', 'help', 'className'];
 const UNSHOWN_CALLS =
-  /^(Error|TypeError|SetupError|RegExp|sql|raw|String\.raw|.*\b(log|console)\.\w+|[^]*\.(meta|describe|querySelector|matches|closest))$/;
+  /^(Error|TypeError|SetupError|RegExp|sql|raw|String\.raw|.*\b(log|console)\.\w+|.*\.(meta|describe|querySelector|matches|closest))$/s;
 
 type Node = ESTree.Node;
 
