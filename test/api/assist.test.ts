@@ -122,7 +122,14 @@ test('the queue has accidents and medical emergencies first, and nothing that id
   expect(queue.map(({ type }) => type)).toEqual(['medical', 'accident', 'flat_tyre', 'other']);
   const headers = { authorization: `Bearer ${await operator.getToken()}` };
   const { items } = await (await fetch(`${world.url}/api/assist-queue`, { headers })).json();
-  expect(items[0]).toEqual({ id: queue[0].id, type: 'medical', lat: 41.15, lon: -8.61, createdAt: queue[0].createdAt });
+  expect(items[0]).toEqual({
+    id: queue[0].id,
+    type: 'medical',
+    lat: 41.15,
+    lon: -8.61,
+    language: null,
+    createdAt: queue[0].createdAt,
+  });
   await expectProblem(setStatus(operator, queue[0], 'accepted'), 409, 'unavailable');
 });
 

@@ -35,7 +35,12 @@ test('an accident’s push goes, and timers run, while mail and every other push
   for (const { email } of people) await world.api(accountApi.requestReset, { body: { email } });
   await world.ctx.db.write(async (tx) => {
     for (const n of range(200))
-      await notify(world.ctx, tx, [expert.id], { title: 'News', body: '', path: `/${n}`, urgent: n % 2 === 0 });
+      await notify(world.ctx, tx, [expert.id], {
+        title: () => 'News',
+        body: () => '',
+        path: `/${n}`,
+        urgent: n % 2 === 0,
+      });
   });
   await mail.asked(8);
   await expect.poll(() => hung.requests.length, { timeout: 9000 }).toBe(32);
@@ -83,7 +88,7 @@ test('a push that hangs is given up after ten seconds, and sent again', async ()
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
   await world.ctx.db.write((tx) =>
-    notify(world.ctx, tx, [person.id], { title: 'News', body: '', path: '/', urgent: false }),
+    notify(world.ctx, tx, [person.id], { title: () => 'News', body: () => '', path: '/', urgent: false }),
   );
   await hanging;
   vi.advanceTimersByTime(10 * SECOND_MS);
@@ -102,7 +107,7 @@ test('an emergency that a dead server had begun is taken over after 15 seconds, 
     for (const title of ['Accident', 'News'])
       await notify(world.ctx, tx, [person.id], {
         title,
-        body: '',
+        body: () => '',
         path: `/${title}`,
         urgent: true,
         emergency: title === 'Accident',

@@ -55,7 +55,7 @@ test('on Android an urgent alert is neither replaced nor held up by a run of cha
   const { world, fcm, expert, ask } = await expertWithPhone({ ...PHONE, showsData: true });
   async function chatter(count) {
     for (let sent = 0; sent < count; sent++) {
-      const news = { title: 'New message', body: 'Open the chat.', path: '/chat/another' };
+      const news = { title: () => 'New message', body: () => 'Open the chat.', path: '/chat/another' };
       await world.ctx.db.write((tx) => notify(world.ctx, tx, [expert.id], news));
       await world.advance();
     }

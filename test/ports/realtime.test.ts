@@ -40,7 +40,7 @@ describe.for([
     const { world } = await start();
     const person = await world.person('operator');
     const device = await openDevice(world, person);
-    const notification = { title: 'A request', body: 'Someone is waiting', path: '/', urgent: true };
+    const notification = { title: () => 'A request', body: () => 'Someone is waiting', path: '/', urgent: true };
     await untilHeard(device, notified.type, () =>
       world.ctx.db.write((tx) => notify(world.ctx, tx, [person.id], notification)),
     );

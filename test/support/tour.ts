@@ -118,6 +118,7 @@ export function findOverflow(page) {
       .filter((node) => {
         if (!node.checkVisibility() || node.parentElement.closest('.chips, .map, .guide-shelf, .unseen, svg'))
           return false;
+        if (getComputedStyle(node.parentElement).textOverflow === 'ellipsis') return false;
         const { left, right, width } = node.getBoundingClientRect();
         return width > 1 && (left < -1 || right > innerWidth + 1);
       })

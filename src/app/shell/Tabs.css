@@ -29,6 +29,8 @@ ion-tab-button ion-label {
   margin: 0;
   font-size: inherit;
   line-height: 1.4;
+  /* Arabic has dots below the line. */
+  overflow: visible;
   white-space: nowrap;
 }
 

@@ -103,6 +103,7 @@
 
 .editor-images figcaption {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-around;
   font-size: var(--text-s);
