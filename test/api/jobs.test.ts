@@ -106,7 +106,7 @@ test('an emergency that a dead server had begun is taken over after 15 seconds, 
   await db.write(async (tx) => {
     for (const title of ['Accident', 'News'])
       await notify(world.ctx, tx, [person.id], {
-        title,
+        title: () => title,
         body: () => '',
         path: `/${title}`,
         urgent: true,
