@@ -18,12 +18,12 @@ import * as erasure from './migrations/016-erasure.ts';
 import * as facilities from './migrations/017-facilities.ts';
 import * as imports from './migrations/018-imports.ts';
 import * as moderation from './migrations/019-moderation.ts';
-import * as jobs from './migrations/021-jobs.ts';
-import * as language from './migrations/022-language.ts';
-import * as wording from './migrations/023-wording.ts';
-import * as translations from './migrations/024-translations.ts';
-import * as machineTranslation from './migrations/025-machine-translation.ts';
-import * as phrases from './migrations/026-phrases.ts';
+import * as jobs from './migrations/020-jobs.ts';
+import * as language from './migrations/021-language.ts';
+import * as wording from './migrations/022-wording.ts';
+import * as translations from './migrations/023-translations.ts';
+import * as machineTranslation from './migrations/024-machine-translation.ts';
+import * as phrases from './migrations/025-phrases.ts';
 import type { Tables } from './tables.ts';
 
 /** Run in the order of their names. A released one is never edited. */
@@ -47,12 +47,12 @@ const MIGRATIONS: Record<string, Migration> = {
   '017-facilities': facilities,
   '018-imports': imports,
   '019-moderation': moderation,
-  '021-jobs': jobs,
-  '022-language': language,
-  '023-wording': wording,
-  '024-translations': translations,
-  '025-machine-translation': machineTranslation,
-  '026-phrases': phrases,
+  '020-jobs': jobs,
+  '021-language': language,
+  '022-wording': wording,
+  '023-translations': translations,
+  '024-machine-translation': machineTranslation,
+  '025-phrases': phrases,
 };
 
 export const MIGRATION_NAMES: string[] = Object.keys(MIGRATIONS);

@@ -15,15 +15,16 @@ async function loadByToken(sql: Sql, token: string, now: number, userId?: string
   return row;
 }
 
-function holdsPost(user: UserRow, post: Tables['invitations']): boolean {
-  const hasRole = !isStaff(post) || (user.role === post.role && user.dutyRegionId === post.dutyRegionId);
-  return hasRole && user.admin >= post.admin;
+function holdsAppointment(user: UserRow, appointment: Tables['invitations']): boolean {
+  const hasRole =
+    !isStaff(appointment) || (user.role === appointment.role && user.dutyRegionId === appointment.dutyRegionId);
+  return hasRole && user.admin >= appointment.admin;
 }
 
 export async function checkInvitation({ db, clock }: Context, token: string, user?: UserRow): Promise<InvitationOffer> {
   const row = await loadByToken(db.sql, token, clock.now(), user?.id);
-  // Whoever has lost the post since must not be welcomed to it.
-  if (row.acceptedBy && user && !holdsPost(user, row)) throw invitationGone();
+  // Whoever has lost the appointment since must not be welcomed to it.
+  if (row.acceptedBy && user && !holdsAppointment(user, row)) throw invitationGone();
   return { ...(await toInvitation(db.sql, row)), isAccepted: row.acceptedBy !== null };
 }
 
