@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ANSWERING_ROLES, ChatCategory } from './chat.ts';
 import { ById, ClientId, endpoint, Id, NoReply, pageOf, Timestamp } from './endpoint.ts';
-import { msg } from './language/words.ts';
+import { msg, t } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 import { requiredText } from './values/text.ts';
 import { MINUTE_MS } from './values/time.ts';
@@ -29,8 +29,10 @@ export type SavedReply = z.infer<typeof SavedReply>;
 /** "under a minute", "4 min" or "3 h" */
 export function describeDuration(ms: number): string {
   const minutes = Math.round(ms / MINUTE_MS);
-  if (ms < MINUTE_MS) return 'under a minute';
-  return minutes < 120 ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
+  if (ms < MINUTE_MS) return t('under a minute [a wait, inside a sentence]');
+  return minutes < 120
+    ? t('{minutes, number} min', { minutes })
+    : t('{hours, number} h', { hours: Math.round(minutes / 60) });
 }
 
 /** Sent to waiting travellers, to administrators, and to those for whom a block changes who is on duty. */

@@ -146,7 +146,7 @@ h2 {
 
 :where(h1, h2, h3, .btn):lang(de) {
   hyphens: auto;
-  hyphenate-limit-chars: 14 4 4;
+  hyphenate-limit-chars: 10 4 3;
 }
 
 /* Arabic letters join. */

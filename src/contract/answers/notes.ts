@@ -1,11 +1,17 @@
 import type { PlaceItem } from '../answers.ts';
 import { typeLabel } from '../explore/types.ts';
+import { formatList } from '../language/formats.ts';
 import { t } from '../language/words.ts';
 import type { Question } from './question.ts';
 import { standsIn } from './ranking.ts';
 import type { Needs } from './suitability.ts';
 
-const quoted = (words: string[]): string => words.map((word) => t('“{word}”', { word })).join(', ');
+const quoted = (words: string[]): string =>
+  formatList(
+    words.map((word) => t('“{word}”', { word })),
+    'conjunction',
+    'narrow',
+  );
 
 interface Outcome {
   places: PlaceItem[];

@@ -13,6 +13,8 @@ import { readWhen } from './when.ts';
 const MAX_WORDS = 120;
 /** Not the stop in "St. Peter" or "7.30". */
 const END_OF_CLAUSE = /[,;!?\n()]| [-–—] |(?<=\p{L}{3})[.:]/u;
+/** Outside a name it is not English, even if "hotel火" is one slip from a hotel, or its Latin spelling is a word of ours. */
+const OTHER_SCRIPT = /(?![\p{sc=Latin}\p{sc=Common}])\p{L}/u;
 
 /** What is meant when no kind of place is named. */
 const IMPLIED: [words: RegExp, meant: string[]][] = [
@@ -38,6 +40,8 @@ export interface Question extends Avoidance {
   unchecked: string[];
   /** A part of it is in no term: it is too long, or has a picture or an unknown place that may mean anything. */
   hasUnread: boolean;
+  /** A word was read as a mistyped English one. */
+  hasSlip: boolean;
   /** It could be asking for a place by name. */
   mayBeName: boolean;
   isOffTopic: boolean;
@@ -110,9 +114,11 @@ export function readQuestion<Place>(
     hasUnread:
       words.length > MAX_WORDS ||
       hasUnreadEmoji(typed) ||
+      (OTHER_SCRIPT.test(typed) && !where.place && terms.every(({ want }) => want)) ||
       // German gives every noun a capital, as in "Hotel in Flammen".
       (area !== undefined && !ASKING.test(text)) ||
       (where.unknownPlace !== undefined && !isWrittenAsName(where.unknownPlace, typed)),
+    hasSlip: wordsOf(rest).some((word) => corrected(word) !== word) || whole.some((word, at) => word !== words[at]),
     mayBeName:
       !isOffTopic && (SEEKING.test(text) || !SENTENCE.test(text) || /\b(?:visit|see|go to|about)\b/.test(text)),
     isOffTopic,

@@ -1,7 +1,7 @@
 import type { ChatCategory } from '../chat.ts';
-import { currentVoice } from '../language/words.ts';
 import { isIngredient, PAUSE } from './avoidance.ts';
 import { ASKING, HAPPENING, SEEKING, SENTENCE, SETTING } from './everyday.ts';
+import { mayBeForeign } from './foreign.ts';
 import { TROUBLE } from './kinds.ts';
 import type { Question } from './question.ts';
 import { corrected, type Term, type Want } from './vocabulary.ts';
@@ -71,13 +71,10 @@ function isRequest({ text, terms, isAboutEating, hasAllergy }: Question): boolea
   return !hasAllergy && !kinds.some(isInPassing);
 }
 
-/** To a German, "Gift" is poison. */
-const hasFalseFriend = ({ text }: Question): boolean => currentVoice().language === 'de' && /\bgift\b/.test(text);
-
 /** Whether every word is accounted for as part of an everyday request. `isKnown` vouches for a name or a subject. */
 export function isEveryday(question: Question, isKnown: (term: Term) => boolean): boolean {
   const { terms, subjects, hasUnread } = question;
-  if (hasFalseFriend(question)) return false;
+  if (mayBeForeign(question)) return false;
   if (hasUnread || (terms.length === 0 && !subjects.some(isKnown)) || troubleOf(question)) return false;
   return terms.every((term) => (term.want && !question.isOffTopic) || isKnown(term)) && isRequest(question);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useOptionalSession, useServices } from '../../runtime/context.ts';
 import { PART, withPart } from '../../runtime/language/with-part.tsx';
@@ -28,7 +29,8 @@ function NewPassword({ email, token }: { email: string; token: string }): ReactN
       <p>{withPart(t('This link is for {email}.', { email: PART }), <strong dir="ltr">{email}</strong>)}</p>
       {signedInAs !== email && (
         <Notice tone="caution">
-          {t('You are signed in as {email}. Saving signs you out of that account.', { email: signedInAs })}{' '}
+          {t('You are signed in as {email}. Saving signs you out of that account.', { email: signedInAs })}
+          {sentenceGap()}
           <WhatSignOutDoes />
         </Notice>
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useServices } from '../../runtime/context.ts';
 import { Slot } from '../../runtime/slots.tsx';
@@ -7,7 +8,8 @@ import { Confirm } from '../../ui/layout/Sheet.tsx';
 export function WhatSignOutDoes(): ReactNode {
   return (
     <>
-      <Slot name="signOutWarning" />{' '}
+      <Slot name="signOutWarning" />
+      {sentenceGap()}
       {t('Your chats are removed from this device, and come back when you sign in again. Drafts are deleted.')}
     </>
   );

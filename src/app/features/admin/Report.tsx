@@ -20,9 +20,11 @@ function hours(ms: number): string {
 function byDay(days: Day[], measure: (day: Day) => [value: number, text: string]): Column[] {
   const format = (day: string, options: Intl.DateTimeFormatOptions): string =>
     formatDate(new Date(day), { timeZone: 'UTC', ...options });
+  // Arabic and Portuguese have no short names for weekdays.
+  const weekday = days.every(({ day }) => format(day, { weekday: 'short' }).length <= 4) ? 'short' : 'narrow';
   return days.map((each) => {
     const [value, text] = measure(each);
-    const label = format(each.day, days.length > 7 ? { day: 'numeric' } : { weekday: 'short' });
+    const label = format(each.day, days.length > 7 ? { day: 'numeric' } : { weekday });
     return {
       label,
       value,

@@ -7,6 +7,7 @@ import { foodLabel, typeLabel } from '../../../contract/explore/types.ts';
 import { guidePath, listingPath } from '../../../contract/explore.ts';
 import { formatDistance } from '../../../contract/geo.ts';
 import { formatDate } from '../../../contract/language/formats.ts';
+import { joinSentences } from '../../../contract/language/sentences.ts';
 import { currentVoice, t } from '../../../contract/language/words.ts';
 import { formatMinutes } from '../../../contract/values/duration.ts';
 import { walkaboutPath } from '../../../contract/walkabouts.ts';
@@ -69,7 +70,14 @@ function ReadingRow({ item, regionId }: { item: ReadingItem; regionId: string })
   const { id, name, description } = item;
   if (item.kind === 'tip') return <TipRow tip={{ ...item, regionId, title: name, body: description }} />;
   if (item.kind === 'guide')
-    return <Row icon={bookOutline} title={name} detail={description || t('Guide [an article]')} to={guidePath(id)} />;
+    return (
+      <Row
+        icon={bookOutline}
+        title={name}
+        detail={<bdi>{description || t('Guide [an article]')}</bdi>}
+        to={guidePath(id)}
+      />
+    );
   const detail = `${t('Walkabout')} · ${formatMinutes(item.durationMin)}`;
   return <Row icon={footstepsOutline} tone="caution" title={name} detail={detail} to={walkaboutPath(id)} />;
 }
@@ -104,11 +112,9 @@ function Found({ answer, regionId, limit }: { answer: Answer; regionId: string; 
   const facts = [then && t('Hours are for {weekday} {time}.', then), distancesFrom(measuredFrom)];
   return (
     <>
-      {notes.length > 0 && <p className="answer-caveat">{notes.join(' ')}</p>}
+      {notes.length > 0 && <p className="answer-caveat">{joinSentences(notes)}</p>}
       <p className="soft" role="status">
-        {places.length > 0
-          ? facts.filter(Boolean).join(' ')
-          : t('From {city}’s guides, walks and tips.', { city: name ?? '' })}
+        {places.length > 0 ? joinSentences(facts) : t('From {city}’s guides, walks and tips.', { city: name ?? '' })}
       </p>
       <List>
         {items.map((item, rank) =>

@@ -1,5 +1,6 @@
 import { medkitOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Failure } from '../../ui/feedback/Notice.tsx';
@@ -21,12 +22,14 @@ export function HelpOffer({ isUrgent, text, children }: HelpOfferProps): ReactNo
     <section className="answer-help" data-urgent={isUrgent} aria-label={t('Help')}>
       {isUrgent ? (
         <p role="alert">
-          <strong>{t('If anyone is in danger, call now.')}</strong>{' '}
+          <strong>{t('If anyone is in danger, call now.')}</strong>
+          {sentenceGap()}
           {t('This message is automatic, and nobody has been called.')}
         </p>
       ) : (
         <p role="status">
-          <strong>{t('Is anyone hurt, ill or in danger?')}</strong>{' '}
+          <strong>{t('Is anyone hurt, ill or in danger?')}</strong>
+          {sentenceGap()}
           {t('An automatic answer can’t tell. Nobody has been called.')}
         </p>
       )}

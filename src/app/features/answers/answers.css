@@ -6,8 +6,16 @@
 
 .question-box > .input {
   min-height: 56px;
-  padding-inline-end: 56px;
   text-overflow: ellipsis;
+}
+
+/* The button keeps its side of the page, while the box takes the direction of what is typed. */
+:root:not([dir="rtl"]) .question-box > .input {
+  padding-right: 56px;
+}
+
+:root[dir="rtl"] .question-box > .input {
+  padding-left: 56px;
 }
 
 .question-box > .btn {

@@ -9,6 +9,7 @@ import {
   listedLines,
   type ServiceArea,
 } from '../../../contract/emergency.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { countryName, regionsApi } from '../../../contract/regions.ts';
 import { useSession } from '../../runtime/context.ts';
@@ -39,7 +40,8 @@ function Standing({ area }: { area: ServiceArea }): ReactNode {
         {t('Please confirm these against an official source for {country}.', {
           country: countryName(area.countryCode),
         })}
-      </strong>{' '}
+      </strong>
+      {sentenceGap()}
       {numbers
         ? t('Until then travellers see {numbers}, from {source}.', { numbers: shown, source: numbers.source })
         : t('Until then travellers see no number.')}

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { cloudOfflineOutline, earthOutline, locationOutline, trashOutline } from 'ionicons/icons';
 import { type ReactNode, useId, useState } from 'react';
 import { postDeleted } from '../../../contract/feed.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useUser } from '../../runtime/context.ts';
 import { PART, withPart } from '../../runtime/language/with-part.tsx';
@@ -74,7 +75,9 @@ export function Composer({ screen, composition, untouched, isDeleted, onDone }: 
         <SuspensionNotice />
         {isDeleted && (
           <Notice tone="caution" icon={trashOutline} role="alert">
-            <strong>{postDeleted().message}</strong> {t('What you wrote is still here.')}
+            <strong>{postDeleted().message}</strong>
+            {sentenceGap()}
+            {t('What you wrote is still here.')}
           </Notice>
         )}
         {!isOnline && (

@@ -90,9 +90,7 @@ export const PostCard = memo(function PostCard({ post, times, onOpen }: PostCard
           {post.authorName.match(/[\p{L}\p{N}]/u)?.[0]}
         </span>
         <div>
-          <h2>
-            <bdi>{post.authorName}</bdi>
-          </h2>
+          <h2 dir="auto">{post.authorName}</h2>
           <p className="soft">
             <time dateTime={post.createdAt}>{times.moment(post.createdAt)}</time>
             {post.edited && ` · ${t('edited [a post]')}`}

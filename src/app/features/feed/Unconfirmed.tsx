@@ -3,6 +3,7 @@ import { alertCircleOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isTemporary, Unreachable } from '../../../contract/client.ts';
 import { PostContent } from '../../../contract/feed.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useStore } from '../../runtime/context.ts';
 import { messageOf } from '../../runtime/errors.ts';
@@ -42,7 +43,8 @@ function Held({ draft, photo, isSending, sendError }: Composition & { draft: Dra
   );
   return (
     <Notice tone="caution" icon={alertCircleOutline} role="alert" action={actions}>
-      <strong>{headlineOf(draft, sendError)}</strong>{' '}
+      <strong>{headlineOf(draft, sendError)}</strong>
+      {sentenceGap()}
       {!sendError || sendError instanceof Unreachable ? t('It is kept on this device.') : messageOf(sendError)}
       <p className="unconfirmed-text soft" dir="auto">
         {draft.text}

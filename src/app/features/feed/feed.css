@@ -58,7 +58,8 @@
   overflow: hidden;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
-  font: 650 var(--text-m) / 1.25 var(--font-text);
+  font: 650 var(--text-m) / max(1.25, var(--leading-title)) var(--font-text);
+  text-align: var(--start);
 }
 
 .post-initial {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { accountApi } from '../../../contract/account.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { ORPHANED_CHAT_DAYS } from '../../../contract/privacy/retention.ts';
 import { privacyApi } from '../../../contract/privacy.ts';
@@ -28,7 +29,8 @@ export function DeleteForm({ onDeleted }: { onDeleted?(): void }): ReactNode {
   return (
     <Form form={form}>
       <p>
-        <strong>{t('This cannot be undone.')}</strong>{' '}
+        <strong>{t('This cannot be undone.')}</strong>
+        {sentenceGap()}
         {t(
           'Your posts, smiles, photos, shared positions and what you wrote in medical and roadside chats are erased. Your questions for local advice are shown as from “Deleted user”, and are erased after {days, plural, one {# day} other {# days}}. Open chats and requests for help are closed.',
           { days: ORPHANED_CHAT_DAYS },

@@ -2,6 +2,7 @@ import { timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { toTimestamp } from '../../../contract/endpoint.ts';
 import { openStateAt } from '../../../contract/explore/hours.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { closedStops, MINUTES_AT_A_STOP } from '../../../contract/private-walks.ts';
 import type { Walkabout } from '../../../contract/walkabouts.ts';
@@ -29,7 +30,8 @@ export default function ClosedStops({ walk, fromOrder }: { walk: Walkabout; from
               time: [clock(toTimestamp(at)), zoneNote].filter(Boolean).join(' '),
             }),
             <strong dir="auto">{stop.title}</strong>,
-          )}{' '}
+          )}
+          {sentenceGap()}
           {state.next && t('{statement}. [ends a statement with a full stop]', { statement: state.next })}
         </p>
       ))}

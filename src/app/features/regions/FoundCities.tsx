@@ -1,5 +1,6 @@
 import { locationOutline } from 'ionicons/icons';
 import { type ReactNode, useState } from 'react';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { type City, countryName, type Region, regionCovering } from '../../../contract/regions.ts';
 import { Badge } from '../../ui/feedback/Notice.tsx';
@@ -30,7 +31,8 @@ export function FoundCities({
       {uncovered && (
         <Card>
           <p role="status">
-            <strong>{t('{city} is not covered yet.', { city: uncovered.name })}</strong>{' '}
+            <strong>{t('{city} is not covered yet.', { city: uncovered.name })}</strong>
+            {sentenceGap()}
             {t('You can choose one of the regions below.')}
           </p>
           <UncoveredCity city={uncovered} />

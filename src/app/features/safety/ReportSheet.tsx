@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import * as z from 'zod';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { msg, t } from '../../../contract/language/words.ts';
 import { safetyApi } from '../../../contract/safety.ts';
 import { textUpTo } from '../../../contract/values/text.ts';
@@ -49,7 +50,9 @@ export default function ReportSheet({ about, id, note, onSent, onClose }: Report
       <Form form={form}>
         <fieldset className="reasons">
           <legend className="soft">
-            {t('Your name is not shown with the report.')} {note}
+            {t('Your name is not shown with the report.')}
+            {sentenceGap()}
+            {note}
           </legend>
           {Object.entries(REASONS).map(([reason, label]) => (
             <label key={reason}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { categoryAnsweredBy } from '../../../contract/chat.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { useUser } from '../../runtime/context.ts';
 import { useHeldRequests } from '../assist/index.ts';
@@ -11,8 +12,9 @@ export default function OnDutyWarning(): ReactNode {
     <strong>
       {available &&
         categoryAnsweredBy(role) &&
-        ` ${t('Unless you are signed in on another device, your shift ends and your open chats go back to the queue.')}`}
-      {hasRequests && ` ${t('A traveller is still relying on you: hand over your requests first.')}`}
+        sentenceGap() +
+          t('Unless you are signed in on another device, your shift ends and your open chats go back to the queue.')}
+      {hasRequests && sentenceGap() + t('A traveller is still relying on you: hand over your requests first.')}
     </strong>
   );
 }

@@ -1,6 +1,7 @@
 import { moonOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../contract/chat.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { describeDuration } from '../../../contract/staffing.ts';
 import { Notice } from '../../ui/feedback/Notice.tsx';
@@ -12,9 +13,10 @@ export default function WaitingCover({ conversation }: { conversation: Conversat
   if (cover?.isOnDuty === false) {
     return (
       <Notice tone="caution" icon={moonOutline}>
-        <strong>{t('Nobody is on duty right now.')}</strong>{' '}
+        <strong>{t('Nobody is on duty right now.')}</strong>
+        {sentenceGap()}
         {t('Your question is kept for the next person who comes on.')}
-        {conversation.category !== 'local' && ` ${t('If it cannot wait, call the emergency number.')}`}
+        {conversation.category !== 'local' && sentenceGap() + t('If it cannot wait, call the emergency number.')}
       </Notice>
     );
   }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { chatbubbleEllipsesOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { isStaff } from '../../../contract/account.ts';
+import { sentenceGap } from '../../../contract/language/sentences.ts';
 import { t } from '../../../contract/language/words.ts';
 import { mediaApi, mediaIdOf } from '../../../contract/media.ts';
 import { STOP_PICTURE_PX, type Stop, type Walkabout } from '../../../contract/walkabouts.ts';
@@ -32,7 +33,8 @@ export function StopCard({ walk, stop }: { walk: Walkabout; stop: Stop }): React
   const askLocal = useAskLocal();
   const ask = (): void =>
     askLocal.run({
-      text: `${t('I have a question about {stop}, on the walk “{walk}”.', { stop: title, walk: walk.title })} `,
+      text:
+        t('I have a question about {stop}, on the walk “{walk}”.', { stop: title, walk: walk.title }) + sentenceGap(),
       place: { name: title, lat, lon },
     });
   return (

@@ -48,6 +48,16 @@
   line-height: max(1.3, var(--leading-title));
 }
 
+/* The dots under Arabic letters hang lower than any Latin letter. */
+.screen-title h1:lang(ar) {
+  line-height: 1.65;
+}
+
+/* German words are long, and not every browser can hyphenate them. */
+.screen-bar:not(.screen-bar-inner) h1:lang(de) {
+  font-size: min(var(--text-xl), 15cqi);
+}
+
 .screen-bar-inner h1 {
   font-size: clamp(16px, 10cqi + 0.375rem - 6px, var(--text-l));
 }

@@ -1,6 +1,7 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { type Escalation, escalationApi } from '../../../../contract/assist/escalation.ts';
 import { type Conversation, messageAdded } from '../../../../contract/chat.ts';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { Boundary } from '../../../runtime/Boundary.tsx';
 import { useEvent, useSession, useUser } from '../../../runtime/context.ts';
@@ -47,7 +48,10 @@ function Escalated({ escalation }: { escalation: Escalation }): ReactNode {
   return (
     <div className="assist-alarm assist-band stack">
       <p role="status">
-        <strong>{t('Escalated.')}</strong> {t('The traveller is told to call.')}{' '}
+        <strong>{t('Escalated.')}</strong>
+        {sentenceGap()}
+        {t('The traveller is told to call.')}
+        {sentenceGap()}
         {follower ? t('{statement}. [ends a statement with a full stop]', { statement: follower }) : operators}
       </p>
       <Whereabouts escalation={escalation} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { EmergencyNumbers } from '../../emergency/index.ts';
 import '../assist.css';
@@ -7,7 +8,8 @@ export function CallFirst(): ReactNode {
   return (
     <div className="assist-alarm stack">
       <p role="alert">
-        <strong>{t('If anyone is hurt or in danger, call first.')}</strong>{' '}
+        <strong>{t('If anyone is hurt or in danger, call first.')}</strong>
+        {sentenceGap()}
         {t('A request reaches our operators, and does not call an ambulance.')}
       </p>
       <EmergencyNumbers />

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { areaServing } from '../../../../contract/assist.ts';
 import type { ServiceArea } from '../../../../contract/emergency.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { joinSentences } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { centreOf } from '../../../../contract/regions.ts';
 import { useUser } from '../../../runtime/context.ts';
@@ -56,7 +57,7 @@ export function PositionField({ areas, locating, pin, onPin }: PositionFieldProp
             )}
             <p role="status" className="assist-status-line">
               {isSearching && t('Finding your position…')}
-              {trouble && `${trouble} ${t('Place a pin where you are.')}`}
+              {trouble && joinSentences([trouble, t('Place a pin where you are.')])}
             </p>
             {locating.isDenied && <OpenSettings />}
           </>

@@ -2,6 +2,7 @@ import { cloudOfflineOutline, helpCircleOutline, syncOutline } from 'ionicons/ic
 import { type ReactNode, useEffect, useState } from 'react';
 import { type AssistType, areaServing, isUrgent, OUT_OF_AREA } from '../../../../contract/assist.ts';
 import type { Position } from '../../../../contract/geo.ts';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useIsOnline, useStore, useUser } from '../../../runtime/context.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
@@ -21,14 +22,18 @@ function Unconfirmed({ landed, isRetrying }: SendingState): ReactNode {
   if (landed) {
     return (
       <Notice tone="caution" icon={syncOutline} role="alert">
-        <strong>{t('Your request has reached us, but not all of your changes.')}</strong>{' '}
+        <strong>{t('Your request has reached us, but not all of your changes.')}</strong>
+        {sentenceGap()}
         {t('They are sent as soon as they are complete.')}
       </Notice>
     );
   }
   return (
     <Notice tone="caution" icon={helpCircleOutline} role="alert">
-      <strong>{t('Your request is not confirmed.')}</strong> {t('It may not have reached us.')}{' '}
+      <strong>{t('Your request is not confirmed.')}</strong>
+      {sentenceGap()}
+      {t('It may not have reached us.')}
+      {sentenceGap()}
       {isRetrying ? t('Trying again…') : t('Send it again, or call the emergency number.')}
     </Notice>
   );

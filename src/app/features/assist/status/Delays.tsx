@@ -2,6 +2,7 @@ import { arrowUndoOutline, timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import { type AssistRequest, estimateEndsAt } from '../../../../contract/assist.ts';
 import { type ReturnReason, WAITING_NOTICE_MS } from '../../../../contract/chat.ts';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import type { Words } from '../../../../contract/language/words.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
@@ -33,8 +34,8 @@ export function Unaccepted({ request: { createdAt, isAnyoneOnDuty, returnReason 
   return (
     <Notice tone="caution" icon={timeOutline} role="alert">
       <strong>
-        {isOverdue && `${t('Nobody has accepted your request yet.')} `}
-        {!isAnyoneOnDuty && `${t('No operator is on duty right now.')} `}
+        {isOverdue && t('Nobody has accepted your request yet.') + sentenceGap()}
+        {!isAnyoneOnDuty && t('No operator is on duty right now.') + sentenceGap()}
       </strong>
       {t('It stays in the queue. If you are in danger, call the emergency number.')}
     </Notice>
@@ -44,7 +45,8 @@ export function Unaccepted({ request: { createdAt, isAnyoneOnDuty, returnReason 
 export function Returned({ reason }: { reason: ReturnReason }): ReactNode {
   return (
     <Notice tone="caution" icon={arrowUndoOutline} role="alert">
-      <strong>{RETURNED[reason]()}</strong>{' '}
+      <strong>{RETURNED[reason]()}</strong>
+      {sentenceGap()}
       {t('Your request is back in the queue, and the old arrival code no longer counts.')}
     </Notice>
   );
@@ -53,7 +55,8 @@ export function Returned({ reason }: { reason: ReturnReason }): ReactNode {
 export function SilentOperator(): ReactNode {
   return (
     <Notice tone="caution" icon={timeOutline} role="alert">
-      <strong>{t('Your operator has not answered.')}</strong>{' '}
+      <strong>{t('Your operator has not answered.')}</strong>
+      {sentenceGap()}
       {t('We are looking for a colleague to take over. If you are in danger, call the emergency number.')}
     </Notice>
   );

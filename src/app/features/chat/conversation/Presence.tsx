@@ -9,6 +9,7 @@ import {
   typingStarted,
   WAITING_NOTICE_MS,
 } from '../../../../contract/chat.ts';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import type { Words } from '../../../../contract/language/words.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
 import { useEvent, useUser } from '../../../runtime/context.ts';
@@ -34,7 +35,9 @@ export function Waiting({ conversation, texts }: { conversation: Conversation; t
       </div>
       {conversation.returnReason && (
         <Notice icon={arrowUndoOutline}>
-          {RETURN_NOTICES[conversation.returnReason]()} {t('You are back at the head of the queue.')}
+          {RETURN_NOTICES[conversation.returnReason]()}
+          {sentenceGap()}
+          {t('You are back at the head of the queue.')}
         </Notice>
       )}
       {waitedMs >= WAITING_NOTICE_MS && (

@@ -1,6 +1,7 @@
 import { timeOutline } from 'ionicons/icons';
 import type { ReactNode } from 'react';
 import type { Conversation } from '../../../../contract/chat.ts';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { useAction } from '../../../runtime/action.ts';
 import { useEngine, useUser } from '../../../runtime/context.ts';
@@ -45,7 +46,9 @@ function Refused({ message, conversation }: InChat & { message: Unsent }): React
   return (
     <div className="bubble-refusal">
       <p role="alert">
-        <strong>{t('Not sent.')}</strong> {code === 'not_found' ? t('The chat was no longer yours.') : reason}
+        <strong>{t('Not sent.')}</strong>
+        {sentenceGap()}
+        {code === 'not_found' ? t('The chat was no longer yours.') : reason}
       </p>
       <div className="cluster">
         <Button small look="quiet" onClick={() => void outbox.discard(message.id)}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { sentenceGap } from '../../../../contract/language/sentences.ts';
 import { t } from '../../../../contract/language/words.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
 import { useUnsent } from '../queries.ts';
@@ -13,7 +14,8 @@ export function UnsentInChat({ id }: { id: string }): ReactNode {
       {t(
         '{count, plural, one {# message of yours has not been sent yet, and will not reach this chat.} other {# messages of yours have not been sent yet, and will not reach this chat.}}',
         { count: length },
-      )}{' '}
+      )}
+      {sentenceGap()}
     </strong>
   );
 }

@@ -51,14 +51,15 @@ function useMatching<Item>(
 
 const guideTexts = ({ title, summary }: Guide): Texts => ({
   names: [title],
-  kinds: 'guide',
+  kinds: `guide ${t('Guides')}`,
   tags: ['guide'],
   rest: summary,
 });
 const wholeGuideTexts = (guide: Guide): Texts => ({ ...guideTexts(guide), rest: `${guide.summary} ${guide.body}` });
 
 function walkaboutTexts({ title, description }: WalkaboutSummary): Texts {
-  return { names: [title], kinds: 'walkabout walk walking tour audio', tags: ['walkabout'], rest: description };
+  const kinds = `walkabout walk walking tour audio ${t('Walkabout')} ${t('Walkabouts')}`;
+  return { names: [title], kinds, tags: ['walkabout'], rest: description };
 }
 
 function LanguageBadge({ language }: Pick<Guide, 'language'>): ReactNode {

@@ -107,18 +107,22 @@
 }
 
 .map-cluster span {
-  width: 38px;
+  /* A long count, such as "1,2 mil", widens it. */
+  width: max-content;
+  min-width: 38px;
   height: 38px;
+  padding-inline: 3px;
   border-width: 1px;
-  border-radius: 50%;
+  border-radius: 19px;
 }
 
 .map-cluster b {
   display: grid;
   place-items: center;
-  width: 29px;
+  min-width: 29px;
   height: 29px;
-  border-radius: 50%;
+  padding-inline: 3px;
+  border-radius: 15px;
   background: var(--surface);
   color: var(--ink);
   font-size: 12px;

@@ -75,12 +75,6 @@ function ringOf({ byCategory, count }: Cluster): string {
   return `conic-gradient(${arcs.join()})`;
 }
 
-function shortCount(count: number): string {
-  if (count < 1000) return String(count);
-  const thousands = formatNumber(count / 1000, { maximumFractionDigits: count < 9950 ? 1 : 0 });
-  return t('{thousands}k [thousands; only one letter fits]', { thousands });
-}
-
 function useView(map: OpenedMap): ReturnType<OpenedMap['camera']> {
   const [view, setView] = useState(map.camera);
   useEffect(() => {
@@ -135,7 +129,7 @@ export function Markers({
             onTap={() => open(each)}
           >
             <span style={{ background: ringOf(each) }}>
-              <b>{shortCount(each.count)}</b>
+              <b>{formatNumber(each.count, { notation: 'compact' })}</b>
             </span>
           </Marker>
         ) : (

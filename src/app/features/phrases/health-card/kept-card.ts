@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { EMPTY_CARD } from '../../../../contract/phrases/health-card.ts';
 import { HealthCard } from '../../../../contract/phrases.ts';
 import { useEngine, useStore } from '../../../runtime/context.ts';
+import { openSaved } from '../../../runtime/saved.ts';
 import type { Session } from '../../../runtime/session.ts';
 import { createStore, type Store } from '../../../runtime/store.ts';
+import { lastUserKey } from '../../../runtime/user-keys.ts';
 
 /** It is no copy of anything on the server, so an expired session leaves it. */
 const KEY = 'health card';
@@ -14,7 +17,7 @@ interface KeptCard {
   save(card: HealthCard): Promise<void>;
 }
 
-function keepCard({ saved }: Session): KeptCard {
+function keepCard({ saved }: Pick<Session, 'saved'>): KeptCard {
   const state = createStore<ReturnType<KeptCard['state']['get']>>({ data: undefined, error: undefined });
   function read(): void {
     saved.get(KEY, HealthCard).then(
@@ -41,5 +44,11 @@ export interface OwnCard extends Pick<KeptCard, 'save'> {
 
 export function useHealthCard(): OwnCard {
   const { state, read, save } = useEngine(keepCard);
+  return { ...useStore(state), retry: read, save };
+}
+
+/** With nobody signed in: the card that an expired session left. Its owner may be in no state to type a password. */
+export function useLeftCard(): OwnCard {
+  const [{ state, read, save }] = useState(() => keepCard({ saved: openSaved(lastUserKey()) }));
   return { ...useStore(state), retry: read, save };
 }

@@ -2,6 +2,7 @@ import { cloudUploadOutline, eyeOffOutline, trashOutline } from 'ionicons/icons'
 import { type ReactNode, useState } from 'react';
 import { useParams } from 'react-router-dom';
 import type { Language } from '../../../../contract/language/languages.ts';
+import { joinSentences } from '../../../../contract/language/sentences.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
 import { invalid, Problem } from '../../../../contract/problem.ts';
 import type { Region } from '../../../../contract/regions.ts';
@@ -56,7 +57,7 @@ function Actions({ id, editing, translation }: { id: string; editing: Editing; t
     if (what === 'preview')
       return navigation.open(`${EDITOR_PATH}/${id}/preview${translation ? `?language=${translation}` : ''}`);
     const missing = whatIsMissing(draft);
-    if (missing) throw invalid('stops', `${missing} ${t('The draft is saved.')}`);
+    if (missing) throw invalid('stops', joinSentences([missing, t('The draft is saved.')]));
     receive(session, await session.api(draftsApi.publish, { params, body: { revision } }));
     showToast(t('Published.'));
   }

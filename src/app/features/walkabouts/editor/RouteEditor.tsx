@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { alertCircleOutline, documentOutline } from 'ionicons/icons';
 import { type ReactNode, useMemo, useState } from 'react';
 import { formatDistance } from '../../../../contract/geo.ts';
+import { joinSentences } from '../../../../contract/language/sentences.ts';
 import { msg, t } from '../../../../contract/language/words.ts';
 import { invalid } from '../../../../contract/problem.ts';
 import { centreOf, type Region } from '../../../../contract/regions.ts';
@@ -60,7 +61,7 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
             { count: read.tracksLeftOut + 1 },
           )
         : t('Imported the file.');
-    setImported(stops.length > 0 ? `${done} ${t('Your stops are unchanged.')}` : done);
+    setImported(joinSentences([done, stops.length > 0 && t('Your stops are unchanged.')]));
   });
 
   const useStreets = (
@@ -95,9 +96,11 @@ export function RouteEditor({ region, editing, onOpen }: RouteEditorProps): Reac
       )}
       {offLine.length > 0 && (
         <Notice tone="caution" icon={alertCircleOutline}>
-          {offLine.slice(0, OFF_LINE_SHOWN).join(' ')}{' '}
-          {offLine.length > OFF_LINE_SHOWN && `${t('Other stops are far from it too.')} `}
-          {t('Move or remove such stops, or use the streets.')}
+          {joinSentences([
+            ...offLine.slice(0, OFF_LINE_SHOWN),
+            offLine.length > OFF_LINE_SHOWN && t('Other stops are far from it too.'),
+            t('Move or remove such stops, or use the streets.'),
+          ])}
         </Notice>
       )}
       <Failure error={importFile.error ?? (!line && worked.error)} />

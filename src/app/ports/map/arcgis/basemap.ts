@@ -7,7 +7,8 @@ import { offerStreets } from './own-tiles.ts';
 
 function creditFor({ dataDate }: StreetMap): string {
   const link = `<a href="${OSM_COPYRIGHT_URL}" target="_blank" rel="noreferrer">${OSM_CREDIT}</a>`;
-  return dataDate ? `${link}, ${formatDataDate(dataDate)}` : link;
+  // The marks keep an Arabic date apart from the Latin letters before it.
+  return dataDate ? `${link}, \u2068${formatDataDate(dataDate)}\u2069` : link;
 }
 
 function createOwnBasemap(sdk: Sdk, { streets, isDark }: Backdrop): InstanceType<Sdk['Basemap']> {
