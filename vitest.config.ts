@@ -1,18 +1,34 @@
 import { defineConfig } from 'vitest/config';
 
 const ON_BOTH_DATABASES = ['test/api/**/*.test.ts'];
-/** Loading the server anew for each file would take longer than most files' tests. So these may mock no module. */
+/** These mock a module, stop the timers or bind the whole process to an emulator, so each has a process of its own. */
+const ALONE = [
+  'test/chaos/*.test.ts',
+  'test/ports/{deadlines,firebase-signatures,heartbeat,identity,saved-copies,upload-turns}.test.ts',
+];
+/** Loading the server anew for each file would take longer than most files' tests. */
 const SHARING_MODULES = { isolate: false, restoreMocks: true, unstubEnvs: true };
 
 export default defineConfig({
   test: {
     maxWorkers: '100%',
+    // Every core is busy, so the garbage collector's helper threads would only add work.
+    execArgv: ['--max-semi-space-size=64', '--single-threaded-gc'],
     env: { BUILT_SUBPROCESSES: '1' },
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true },
     projects: [
-      { extends: true, test: { name: 'rules', include: ['test/{rules,ports,cli,install,chaos}/**/*.test.ts'] } },
+      { extends: true, test: { name: 'alone', include: ALONE } },
+      {
+        extends: true,
+        test: {
+          name: 'rules',
+          ...SHARING_MODULES,
+          include: ['test/{rules,ports,media,cli,install}/**/*.test.ts'],
+          exclude: ALONE,
+        },
+      },
       { extends: true, test: { name: 'sqlite', ...SHARING_MODULES, include: ON_BOTH_DATABASES } },
       {
         extends: true,

@@ -1,6 +1,5 @@
 import { packagePath } from '../src/server/paths.ts';
 import { SetupError } from '../src/server/setup-error.ts';
-import { syncPhoneProjects } from './build-phone.ts';
 
 const USAGE =
   'Give the server’s https address, with no path, since phones refuse plain http: npm run phone -- https://travel.example.org';
@@ -13,6 +12,8 @@ function readServerUrl(given = ''): string {
 
 try {
   const serverUrl = readServerUrl(process.argv[2]);
+  // It takes seconds to load, which a mistyped address should not wait for.
+  const { syncPhoneProjects } = await import('./build-phone.ts');
   syncPhoneProjects(packagePath('.'), serverUrl);
   console.log(`Both projects now hold the app for ${serverUrl}.`);
   console.log('Open android/ in Android Studio, or ios/App/App.xcodeproj in Xcode.');

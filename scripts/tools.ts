@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, realpathSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { chromium } from '@playwright/test';
 import which from 'which';
 
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
@@ -11,6 +11,8 @@ export function findOnPath(...names: string[]): string | undefined {
 }
 
 export function findChromium(): string | undefined {
+  // Playwright takes a second to load, and most who import this file do not need it.
+  const { chromium }: typeof import('@playwright/test') = createRequire(import.meta.url)('@playwright/test');
   const downloaded = chromium.executablePath();
   const installed = process.env.CHROMIUM_PATH ?? findOnPath('chromium', 'chromium-browser', 'google-chrome');
   return installed ?? (existsSync(downloaded) ? downloaded : undefined);

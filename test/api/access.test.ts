@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { systemApi } from '../../src/contract/system.ts';
 import { openWorld, test } from '../support/api.ts';
-import { createCast, demote, EVERYONE } from './access/cast.ts';
+import { ARRANGERS, createCast, demote, EVERYONE } from './access/cast.ts';
 import { matrix } from './access/matrix.ts';
 
 const nameOf = ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, '{$1}')}`.toLowerCase();
@@ -21,7 +21,7 @@ function refusalOf({ endpoint: { access }, refusals = {} }, name, { id, role, ad
   return isKeptOut ? 403 : 404;
 }
 
-async function checkRow(world, row) {
+async function checkRow(world, row, extras) {
   const { endpoint, allowed, staffRole, arrange = async () => ({}) } = row;
   // Those who are refused go first and share one record, which a refusal must leave usable.
   const callers = [
@@ -31,17 +31,18 @@ async function checkRow(world, row) {
   // Wherever the role gave something, losing it takes that away.
   if (allowed.includes('assigned') && !allowed.includes('stranger')) callers.push('formerStaff');
   const [outcomes, expected] = [{}, {}];
-  let cast = null;
-  let input = null;
+  let cast = await createCast(world, staffRole);
+  let input = await arrange(cast, world);
+  let isUsedUp = false;
   for (const name of callers) {
-    if (!cast) {
-      cast = await createCast(world, staffRole);
+    if (isUsedUp || !(cast[name] || name === 'formerStaff')) {
+      cast = await createCast(world, staffRole, [...ARRANGERS, ...extras, name]);
       input = await arrange(cast, world);
     }
     const caller = name === 'formerStaff' ? await demote(world, cast.assigned) : cast[name];
     outcomes[name] = await attempt(caller, endpoint, input);
     expected[name] = allowed.includes(name) ? 'allowed' : refusalOf(row, name, caller);
-    if (outcomes[name] === 'allowed' && endpoint.method !== 'GET') cast = null;
+    isUsedUp = outcomes[name] === 'allowed' && endpoint.method !== 'GET';
   }
   expect.soft(outcomes, nameOf(endpoint)).toEqual(expected);
 }
@@ -58,8 +59,8 @@ test('every endpoint has a row in the authorisation matrix', async ({ world }) =
 test.for(matrix)(
   'only those named may call the endpoints of %s',
   { timeout: 240_000 },
-  async ([, { rows, worldOptions }]) => {
+  async ([, { rows, extras = [], worldOptions }]) => {
     const world = await openWorld(worldOptions);
-    for (const row of rows) await checkRow(world, row);
+    for (const row of rows) await checkRow(world, row, extras);
   },
 );

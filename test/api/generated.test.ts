@@ -4,7 +4,7 @@ import { expect, onTestFinished } from 'vitest';
 import { FileReply } from '../../src/contract/endpoint.ts';
 import { openWorld, test } from '../support/api.ts';
 import { listenOnLoopback } from '../support/services/gate.ts';
-import { createCast } from './access/cast.ts';
+import { ARRANGERS, createCast } from './access/cast.ts';
 import { matrix } from './access/matrix.ts';
 import { damagedFiles, variationsOf } from './generated/inputs.ts';
 import { sendRaw } from './generated/send.ts';
@@ -27,16 +27,17 @@ async function openDecoy() {
 }
 
 /** Calls as the first of those whom the row allows, on records that exist. */
-async function attempt(world, { endpoint, allowed, staffRole, arrange = async () => ({}) }, address) {
+async function attempt(world, { endpoint, allowed, staffRole, arrange = async () => ({}) }, extras, address) {
   const answers = [];
   let token = null;
   let working = null;
   let hasWritten = false;
 
   async function rearrange() {
-    const cast = await createCast(world, staffRole);
+    const [caller = 'owner'] = allowed;
+    const cast = await createCast(world, staffRole, [...ARRANGERS, ...extras, caller]);
     working = await arrange(cast, world);
-    token = await cast[allowed[0] ?? 'owner'].getToken?.();
+    token = await cast[caller].getToken?.();
     hasWritten = false;
   }
 
@@ -74,7 +75,7 @@ function readBack(world, token, params = {}) {
 test.for(matrix)(
   'generated requests for %s get no 500, and only an administrator’s address is called',
   { timeout: 900_000 },
-  async ([, { rows, worldOptions: { environment = {}, ...options } = {} }]) => {
+  async ([, { rows, extras = [], worldOptions: { environment = {}, ...options } = {} }]) => {
     const [service, forbidden] = [await openDecoy(), await openDecoy()];
     const outside = {
       OVERPASS_URL: `http://${service.host}`,
@@ -86,7 +87,7 @@ test.for(matrix)(
     });
     for (const row of rows) {
       const { host } = row.endpoint.access === 'admin' ? service : forbidden;
-      const answers = await attempt(world, row, `https://${host}/`);
+      const answers = await attempt(world, row, extras, `https://${host}/`);
       expect.soft(answers.filter(({ status }) => status >= 500).slice(0, 5)).toEqual([]);
     }
     await world.advance();

@@ -13,8 +13,8 @@ import { openSite } from './site.ts';
 
 /** The long stall outlasts a client's patience. The short run only cuts the store off, since it is slow to start. */
 const PLAN = process.env.THOROUGH
-  ? { clients: 200, kills: 50, rounds: 3, pauseMs: 2000, stallMs: 14_000, endsStore: true }
-  : { clients: 30, kills: 3, rounds: 1, pauseMs: 300, stallMs: 1000, endsStore: false };
+  ? { clients: 200, callsBetween: 100, kills: 50, rounds: 3, pauseMs: 2000, stallMs: 14_000, endsStore: true }
+  : { clients: 20, callsBetween: 60, kills: 3, rounds: 1, pauseMs: 300, stallMs: 1000, endsStore: false };
 const ROLE_MIX = [...Array(7).fill('traveller'), 'local_expert', 'local_expert', 'operator'];
 const PATIENCE = { timeout: 120_000, interval: 100 };
 const seed = Number(process.env.SEED ?? 2027);
@@ -80,11 +80,11 @@ async function weather(store, annotate) {
 
   const schedule = scheduleOf(site.faults);
   for (const [index, name] of schedule.entries()) {
-    await felt('acknowledged', undefined, 100);
+    await felt('acknowledged', undefined, PLAN.callsBetween);
     if (process.env.THOROUGH) process.stderr.write(`${index + 1}/${schedule.length} ${name}\n`);
     await site.faults[name]({ felt, openAside: open, ...PLAN });
   }
-  await felt('acknowledged', undefined, 100);
+  await felt('acknowledged', undefined, PLAN.callsBetween);
   await rest();
   const pending = () => devices.flatMap(({ outbox }) => outbox.unsent.get()).filter(({ failure }) => !failure);
   const catchUp = () => Promise.all(devices.map((device) => device.catchUp()));

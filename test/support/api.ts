@@ -1,6 +1,7 @@
 import { test as base, expect, inject, onTestFinished } from 'vitest';
 import { createDatabase } from './postgres.ts';
 import { startPushService } from './push-service.ts';
+import { QUICK_FOLDER } from './scratch.ts';
 import { startWorld } from './world.ts';
 
 /** The settings for an empty database of the kind that this run is on. */
@@ -14,7 +15,11 @@ async function databaseEnvironment() {
 
 /** For a test that needs settings of its own. */
 export async function openWorld({ environment = {}, ...options } = {}) {
-  const world = await startWorld({ environment: { ...(await databaseEnvironment()), ...environment }, ...options });
+  const world = await startWorld({
+    inside: QUICK_FOLDER,
+    environment: { ...(await databaseEnvironment()), ...environment },
+    ...options,
+  });
   onTestFinished(world.close);
   return world;
 }

@@ -28,8 +28,8 @@ export function populate(url, getCtx, environment) {
       { region = 'porto', name = `Test ${role} ${people + 1}`, admin = false, available = role !== 'traveller' } = {},
     ) {
       const details = { email: `person${++people}@example.org`, displayName: name, password: PASSWORD };
-      const { id } = await createUser(withSharedPassword(getCtx()), { ...details, role, admin, dutyRegionId: region });
-      const user = await getCtx().db.write((tx) => changeUser(getCtx(), tx, id, { available }));
+      const made = await createUser(withSharedPassword(getCtx()), { ...details, role, admin, dutyRegionId: region });
+      const user = available ? await getCtx().db.write((tx) => changeUser(getCtx(), tx, made.id, { available })) : made;
       const signIn = async () =>
         getCtx().identity.kind === 'hosted'
           ? firebaseToken(environment, { email: user.email, password: PASSWORD })

@@ -15,15 +15,15 @@ export function unprivilegedUser() {
 }
 
 /** A throw-away server on loopback. Benchmarks ask for a `durable` one. */
-export async function startPostgres({ durable = false } = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'travel-postgres-'));
+export async function startPostgres({ durable = false, settings = [], inside = tmpdir() } = {}) {
+  const folder = mkdtempSync(join(inside, 'travel-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const run = (program, ...args) =>
     execFileSync(join(findPostgres(), program), ['-D', 'data', ...args], { cwd: folder, ...user });
   const port = await freePort();
   const options = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=200 -c fsync=${durable ? 'on' : 'off'}`;
-  const start = () => run('pg_ctl', '-l', 'log', '-o', options, '-w', 'start');
+  const start = () => run('pg_ctl', '-l', 'log', '-o', [options, ...settings].join(' -c '), '-w', 'start');
   const halt = () => run('pg_ctl', '-m', 'immediate', 'stop');
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
   start();

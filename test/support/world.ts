@@ -1,7 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { once } from 'es-toolkit';
 import { createServer } from '../../src/server/create.ts';
+import { sqliteFileOf } from '../../src/server/db/open.ts';
+import { openSqlite } from '../../src/server/db/sqlite.ts';
 import { addRegion, planRegion } from '../../src/server/features/regions/index.ts';
 import { readSettings } from '../../src/server/settings.ts';
 import { populate } from './population.ts';
@@ -11,9 +14,26 @@ export const MUNICH = { lat: 48.13743, lon: 11.57549 };
 /** Too far from either to be served. */
 export const LISBON = { lat: 38.72, lon: -9.14 };
 
+/** Migrated once in each process. Copying it is much quicker, and the commands' tests still start from nothing. */
+const emptyDatabase = once(async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'travel-template-'));
+  const file = join(folder, 'template.sqlite');
+  await (await openSqlite(file, 'migrate')).close();
+  const bytes = readFileSync(file);
+  rmSync(folder, { recursive: true });
+  return bytes;
+});
+
 /** A real server with a clock that can be moved, serving the regions `porto` and `munich`. */
-export async function startWorld({ environment = {}, overrides = {}, regions = ['Porto', 'Munich'] } = {}) {
-  const folder = mkdtempSync(join(tmpdir(), 'travel-test-'));
+export async function startWorld({
+  environment = {},
+  overrides = {},
+  regions = ['Porto', 'Munich'],
+  inside = tmpdir(),
+} = {}) {
+  const folder = mkdtempSync(join(inside, 'travel-test-'));
+  if (!environment.DATABASE_URL && !environment.DATA_DIR)
+    writeFileSync(sqliteFileOf({ DATA_DIR: folder }), await emptyDatabase(), { mode: 0o600 });
   let aheadMs = 0;
   const clock = { now: () => Date.now() + aheadMs, isSteady: true };
   const start = (PORT) =>

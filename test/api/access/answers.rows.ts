@@ -10,6 +10,8 @@ import { inPorto, SIGNED_IN, STAFF } from './cast.ts';
 const twoPlaces = (world) => Promise.all([putListing(world), putListing(world, { lat: 41.15 })]);
 const chatOf = async ({ owner, assigned }) => ({ expert: assigned, chat: await assigned.accept(await owner.ask()) });
 
+export const extras = SIGNED_IN;
+
 export const rows = [
   { endpoint: answersApi.answer, allowed: SIGNED_IN, arrange: inPorto },
   {

@@ -5,6 +5,8 @@ import { BREAKDOWN, requestHelp, setStatus } from '../../support/assist.ts';
 import { forbiddenTo, SIGNED_IN, STAFF, TRAVELLERS } from './cast.ts';
 
 const PARTIES = ['owner', 'assigned'];
+export const extras = ['unassigned', 'otherRole'];
+
 const IN_REGION = ['assigned', 'unassigned'];
 
 const open =

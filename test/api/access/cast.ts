@@ -10,17 +10,22 @@ export const TRAVELLERS = ['owner', 'stranger', 'admin'];
 export const SIGNED_IN = [...TRAVELLERS, ...STAFF, 'otherRole'];
 export const EVERYONE = [...SIGNED_IN, 'signedOut'];
 
-export async function createCast(world, staffRole = 'local_expert') {
-  const [owner, stranger, admin, assigned, unassigned, otherRegion, otherRole] = await Promise.all([
-    world.person(),
-    world.person(),
-    world.person('traveller', { admin: true }),
-    world.person(staffRole),
-    world.person(staffRole),
-    world.person(staffRole, { region: 'munich' }),
-    world.person(staffRole === 'medical_expert' ? 'local_expert' : 'medical_expert'),
-  ]);
-  return { owner, stranger, admin, assigned, unassigned, otherRegion, otherRole, signedOut: { api: world.api } };
+/** Whom any row may use to arrange its record. A file of rows that needs others exports their names as `extras`. */
+export const ARRANGERS = ['owner', 'assigned', 'admin'];
+
+export async function createCast(world, staffRole = 'local_expert', names = SIGNED_IN) {
+  const parts = {
+    owner: () => world.person(),
+    stranger: () => world.person(),
+    admin: () => world.person('traveller', { admin: true }),
+    assigned: () => world.person(staffRole),
+    unassigned: () => world.person(staffRole),
+    otherRegion: () => world.person(staffRole, { region: 'munich' }),
+    otherRole: () => world.person(staffRole === 'medical_expert' ? 'local_expert' : 'medical_expert'),
+  };
+  const wanted = SIGNED_IN.filter((name) => names.includes(name));
+  const people = await Promise.all(wanted.map(async (name) => [name, await parts[name]()]));
+  return { ...Object.fromEntries(people), signedOut: { api: world.api } };
 }
 
 /** They keep the token that they had. */

@@ -20,6 +20,8 @@ async function reportedOwner({ owner, stranger }) {
   return input;
 }
 
+export const extras = ['stranger'];
+
 export const rows = [
   { endpoint: feedApi.list, allowed: SIGNED_IN, arrange: () => ({ params: { id: 'porto' } }) },
   { endpoint: feedApi.own, allowed: SIGNED_IN },

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import { RawJson } from './inputs.ts';
 
 function toJson(value) {
@@ -12,6 +13,18 @@ function toUrlPart(value) {
   // Short of Node's limit on a request's head, so that it reaches our code.
   const text = (typeof value === 'string' ? value : String(toJson(value))).slice(0, 1200);
   return text.isWellFormed() ? encodeURIComponent(text) : '%ED%A0%80';
+}
+
+/** `fetch` costs more than the server's answer does, so it is used only to encode a form. */
+async function statusOf(url, init) {
+  if (init.body instanceof FormData) {
+    const response = await fetch(url, init);
+    await response.arrayBuffer();
+    return response.status;
+  }
+  const { statusCode, body } = await request(url, { ...init, headers: { ...init.headers, 'accept-encoding': 'gzip' } });
+  await body.arrayBuffer();
+  return statusCode;
 }
 
 /** Sends what the typed client would refuse to. A list in the query repeats its name. */
@@ -29,7 +42,6 @@ export async function sendRaw(serverUrl, token, endpoint, { params = {}, query =
     init.body = toJson(body);
   }
   const address = `/api${path}?${pairs.join('&')}`;
-  const response = await fetch(serverUrl + address, init);
-  await response.arrayBuffer();
-  return { status: response.status, request: `${init.method} ${address} ${init.body ?? ''}`.slice(0, 1500) };
+  const status = await statusOf(serverUrl + address, init);
+  return { status, request: `${init.method} ${address} ${init.body ?? ''}`.slice(0, 1500) };
 }
