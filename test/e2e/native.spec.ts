@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { accountApi } from '../../src/contract/account.ts';
 import { SAMPLE_WALKS } from '../../src/server/demo/walk-scripts.ts';
 import { button, expect, field, link, openTab, text } from '../support/browser.ts';
 import { sidewaysPhoto } from '../support/files.ts';
@@ -8,6 +9,7 @@ import { Rejection } from '../support/native/bridge.ts';
 import { test } from '../support/native/phone.ts';
 import { postPhoto, readFeed } from '../support/posts.ts';
 import { shownOnAndroid, startFcm } from '../support/services/fcm.ts';
+import { wordsOf } from '../support/words.ts';
 import { askWithLocationDenied } from './assist-steps.ts';
 import { bubbles } from './chat-steps.ts';
 import { cards } from './feed-steps.ts';
@@ -112,6 +114,13 @@ test('Back closes a dialog, then a screen, then a tab; a photo outlives the app;
   expect(page.native.callsTo('App.minimizeApp')).toEqual([]);
   await pressBack(page);
   await expectCalls(page, 'App.minimizeApp').toHaveLength(1);
+
+  await traveller.api(accountApi.updateMe, { body: { language: 'de' } });
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('language'))).toBe('de');
+  await page.goto('/blocked');
+  await expect(button(page, wordsOf('de')('Back'))).toBeVisible();
+  await pressBack(page);
+  await expect(page).toHaveURL('/profile');
 });
 
 for (const platform of ['android', 'ios']) {

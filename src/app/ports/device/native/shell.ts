@@ -5,7 +5,7 @@ import { Keyboard } from '@capacitor/keyboard';
 import { Network } from '@capacitor/network';
 import { dial } from './handover.ts';
 
-const SHOWN_BACK_BUTTON = '.ion-page:not(.ion-page-hidden) > .screen-header button[aria-label=Back]';
+const SHOWN_BACK_BUTTON = '.ion-page:not(.ion-page-hidden) > .screen-header .screen-bar-inner > button:first-child';
 
 /** Closes a dialog, then leaves a screen, then goes to the first tab, and only then leaves the app. */
 function goBack(): void {
