@@ -17,7 +17,7 @@ for (const [language, { name, question, answer }] of Object.entries(PEOPLE))
         .first()
         .click();
     async function write(on, message) {
-      await field(on, words('Message')).fill(message);
+      await on.getByRole('textbox', { name: words('Message') }).fill(message);
       await button(on, words('Send')).click();
     }
 

@@ -55,8 +55,11 @@ test('acceptance 3: an accepted chat is active, and messages arrive live on both
   await expect(traveller.getByRole('heading', { name: 'Test expert' })).toBeVisible();
   await expect(text(traveller, 'Waiting for an expert…')).toBeHidden();
 
-  await field(expert, 'Message').fill('Olá');
-  await expect(text(traveller, 'Test expert is typing…')).toBeVisible();
+  // A key that is pressed before both sides have joined the chat at Twilio shows nothing, so the expert types on.
+  await expect(async () => {
+    await field(expert, 'Message').press('a');
+    await expect(text(traveller, 'Test expert is typing…')).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 30_000 });
   await write(expert, 'Olá! <b>How</b> can I help?');
   await expect(bubbles(traveller)).toHaveText([/Olá! <b>How<\/b> can I help\?/]);
   await write(traveller, 'What is this building?');

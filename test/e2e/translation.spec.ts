@@ -29,7 +29,7 @@ async function phoneIn(language, phone, { email }) {
   await field(page, words('Password')).fill(PASSWORD);
   await field(page, words('Password')).press('Enter');
   async function write(message) {
-    await field(page, words('Message')).fill(message);
+    await page.getByRole('textbox', { name: words('Message') }).fill(message);
     await button(page, words('Send')).click();
   }
   return { page, write };
