@@ -76,6 +76,18 @@ test('a half-typed type is taken in the reader’s language, and in another only
   expect(found('apoth')).toEqual(PHARMACIES);
 });
 
+test.for([
+  ['ja', 'パン屋さん', ['Forno']],
+  ['ja', '薬局を探しています', PHARMACIES],
+  ['zh', '药店哪里有', PHARMACIES],
+  ['zh', '离我最近的药店怎么走', PHARMACIES],
+  ['ar', 'أبحث عن صيدلية', PHARMACIES],
+  ['de', 'wo finde ich eine Apotheke', PHARMACIES],
+  ['fr', 'je cherche une pharmacie de garde', PHARMACIES],
+])('a reader of %s who asks “%s” is not misled by the words around the type', ([language, q, names]) => {
+  expect(found(q, language)).toEqual(names);
+});
+
 test('every search word finds the kinds that it is listed for, all of which exist', () => {
   const others = ['emergency', 'wheelchair', 'guide', 'walkabout'];
   const kinds = [...new Set([...TYPE_LABELS.keys(), ...FOOD_LABELS.keys(), ...LISTING_CATEGORIES, ...others])];

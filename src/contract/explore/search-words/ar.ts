@@ -2,7 +2,7 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const ar: SearchWords = {
-  fillers: 'في من أين أقرب قريب قريبة مني هنا يوجد أريد',
+  fillers: 'في من أين أقرب قريب قريبة مني هنا يوجد أريد أبحث عن بالقرب أجد هل',
   endings: [
     [/ة$/, 'ات'],
     [/([^ةى])$/, '$1ات'],
@@ -29,7 +29,7 @@ export const ar: SearchWords = {
     guest_house: 'بيت ضيافة, دار ضيافة',
     apartment: 'شقة, شقق, شقة مفروشة, شقق مفروشة',
     'camp_site caravan_site': 'مخيم, تخييم',
-    pharmacy: 'صيدلية, دواء, أدوية',
+    pharmacy: 'صيدلية, دواء, أدوية, صيدلية مناوبة',
     chemist: 'مستلزمات العناية',
     hospital: 'مستشفى, مستشفيات, مشفى',
     emergency: 'طوارئ, قسم الطوارئ, إسعاف',
@@ -39,7 +39,7 @@ export const ar: SearchWords = {
     veterinary: 'بيطري, طبيب بيطري, عيادة بيطرية',
     optician: 'نظارات, محل نظارات, بصريات',
     defibrillator: 'مزيل رجفان',
-    toilets: 'حمام, مرحاض, مراحيض, دورة مياه, تواليت',
+    toilets: 'حمام, مرحاض, مراحيض, دورة مياه, تواليت, حمام عمومي',
     'drinking_water water_point': 'مياه شرب, ماء شرب, ماء, مياه',
     shower: 'دش',
     police: 'شرطة, مركز شرطة, قسم شرطة, مخفر',

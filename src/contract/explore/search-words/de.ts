@@ -2,7 +2,8 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const de: SearchWords = {
-  fillers: 'der die das ein eine einen wo ist gibt es in im am nähe nächste nächster nächstes hier',
+  fillers:
+    'der die das ein eine einen wo ist gibt es in im am nähe nächste nächster nächstes hier ich finde suche brauche zum zur',
   endings: [
     [/e$/, 'en'],
     [/(ei|ung|thek|keit|schaft|tion|tur)$/, '$1en'],
@@ -33,23 +34,23 @@ export const de: SearchWords = {
     guest_house: 'pension, gästehaus',
     apartment: 'ferienwohnung',
     'camp_site caravan_site': 'campingplatz, campingplätze, zeltplatz',
-    pharmacy: 'apotheke, medikament, medikamente',
+    pharmacy: 'apotheke, medikament, medikamente, notapotheke, notdienstapotheke, apothekennotdienst',
     chemist: 'drogerie, drogeriemarkt',
     hospital: 'krankenhaus, krankenhäuser, klinik, klinikum, spital',
-    emergency: 'notaufnahme, notfall, notfallambulanz',
+    emergency: 'notaufnahme, notfall, notfallambulanz, notarzt',
     clinic: 'klinik, ärztehaus, arzt',
     doctors: 'arzt, ärzte, ärztin, hausarzt, arztpraxis',
     dentist: 'zahnarzt, zahnärzte, zahnärztin, zahnarztpraxis',
     veterinary: 'tierarzt, tierärzte, tierklinik',
     optician: 'optiker, brille',
     defibrillator: 'defibrillator, defi',
-    toilets: 'toilette, klo',
+    toilets: 'toilette, klo, öffentliche toilette, öffentliche toiletten',
     'drinking_water water_point': 'trinkwasser, trinkbrunnen, wasser',
     shower: 'dusche',
     police: 'polizei, polizeiwache, polizeirevier',
     fire_station: 'feuerwehr, feuerwache',
     embassy: 'botschaft, konsulat',
-    'station halt': 'bahnhof, bahnhöfe, zug, bahn, s-bahn, u-bahn',
+    'station halt': 'bahnhof, bahnhöfe, zug, bahn, s-bahn, u-bahn, hauptbahnhof',
     subway_entrance: 'u-bahn, u-bahnhof, u-bahn-station',
     station: 'u-bahnhof, u-bahn-station',
     tram_stop: 'straßenbahn, straßenbahnhaltestelle, haltestelle',

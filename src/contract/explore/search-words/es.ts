@@ -2,7 +2,7 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const es: SearchWords = {
-  fillers: 'el la los las un una de del en dónde hay está cerca cercano cercana más mí aquí',
+  fillers: 'el la los las un una de del en dónde hay está cerca cercano cercana más mí aquí busco necesito',
   endings: [
     [/([aeiouáéó])$/, '$1s'],
     [/([lnrd])$/, '$1es'],
@@ -21,7 +21,7 @@ export const es: SearchWords = {
     pub: 'taberna, cervecería',
     biergarten: 'cervecería al aire libre',
     ice_cream: 'helado, heladería',
-    bakery: 'panadería',
+    bakery: 'panadería, pan',
     pastry: 'pastelería',
     'winery wine_cellar': 'bodega',
     hotel: 'hotel',
@@ -29,7 +29,7 @@ export const es: SearchWords = {
     guest_house: 'pensión, hostal, casa de huéspedes',
     apartment: 'apartamento',
     'camp_site caravan_site': 'camping, campamento',
-    pharmacy: 'farmacia, medicamento',
+    pharmacy: 'farmacia, medicamento, farmacia de guardia, farmacia de turno',
     chemist: 'droguería',
     hospital: 'hospital',
     emergency: 'urgencias, emergencia',
@@ -39,7 +39,7 @@ export const es: SearchWords = {
     veterinary: 'veterinario',
     optician: 'óptica, gafas',
     defibrillator: 'desfibrilador',
-    toilets: 'baño, aseo, lavabo',
+    toilets: 'baño, aseo, lavabo, servicios, baño público, aseo público',
     'drinking_water water_point': 'agua potable, agua',
     shower: 'ducha',
     police: 'policía, comisaría',

@@ -2,7 +2,7 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const fr: SearchWords = {
-  fillers: 'le la les un une de du des à où est près proche plus proximité moi ici',
+  fillers: 'le la les un une de du des à où est près proche plus proximité moi ici je cherche trouver sont',
   endings: [
     [/al$/, 'aux'],
     [/eau$/, 'eaux'],
@@ -22,7 +22,7 @@ export const fr: SearchWords = {
     pub: 'pub, taverne, bar à bière',
     biergarten: 'brasserie en plein air',
     ice_cream: 'glace, glacier',
-    bakery: 'boulangerie',
+    bakery: 'boulangerie, pain',
     pastry: 'pâtisserie',
     'winery wine_cellar': 'cave à vin, domaine viticole',
     hotel: 'hôtel',
@@ -30,7 +30,7 @@ export const fr: SearchWords = {
     guest_house: 'chambre d’hôtes, maison d’hôtes',
     apartment: 'appartement, location de vacances',
     'camp_site caravan_site': 'camping',
-    pharmacy: 'pharmacie, médicament',
+    pharmacy: 'pharmacie, médicament, pharmacie de garde',
     chemist: 'droguerie, parapharmacie',
     hospital: 'hôpital',
     emergency: 'urgences',
@@ -40,7 +40,7 @@ export const fr: SearchWords = {
     veterinary: 'vétérinaire',
     optician: 'opticien, lunettes',
     defibrillator: 'défibrillateur',
-    toilets: 'toilettes, sanitaires',
+    toilets: 'toilettes, sanitaires, toilettes publiques',
     'drinking_water water_point': 'eau potable, point d’eau, eau',
     shower: 'douche',
     police: 'police, commissariat, gendarmerie',
@@ -61,7 +61,7 @@ export const fr: SearchWords = {
     bicycle_rental: 'location de vélos, vélo',
     bicycle: 'magasin de vélos, vélo',
     car_rental: 'location de voitures',
-    car_repair: 'garagiste, mécanicien, réparation automobile',
+    car_repair: 'garagiste, mécanicien, réparation automobile, garage',
     tyres: 'pneu',
     'left_luggage luggage_locker': 'consigne, bagage',
     atm: 'distributeur de billets, distributeur automatique, distributeur, guichet automatique, dab, retrait',

@@ -2,7 +2,7 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const it: SearchWords = {
-  fillers: 'il lo la i gli le un uno una di del della dove dov’è c’è vicino vicina più qui a me',
+  fillers: 'il lo la i gli le un uno una di del della dove dov’è c’è vicino vicina più qui a me cerco trovo',
   endings: [
     [/([cg])a$/, '$1he'],
     [/([cg])o$/, '$1hi'],
@@ -31,7 +31,7 @@ export const it: SearchWords = {
     guest_house: 'pensione, affittacamere',
     apartment: 'appartamento, casa vacanze',
     'camp_site caravan_site': 'campeggio',
-    pharmacy: 'farmacia, farmaco, medicine',
+    pharmacy: 'farmacia, farmaco, medicine, farmacia di turno',
     chemist: 'parafarmacia, drogheria',
     hospital: 'ospedale',
     emergency: 'pronto soccorso, emergenza',
@@ -41,7 +41,7 @@ export const it: SearchWords = {
     veterinary: 'veterinario',
     optician: 'ottico, occhiali',
     defibrillator: 'defibrillatore',
-    toilets: 'bagno, toilette, servizi igienici, gabinetto',
+    toilets: 'bagno, toilette, servizi igienici, gabinetto, bagno pubblico, bagni pubblici',
     'drinking_water water_point': 'acqua potabile, fontanella, acqua',
     shower: 'doccia',
     police: 'polizia, carabinieri, questura, commissariato',

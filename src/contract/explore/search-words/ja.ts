@@ -2,7 +2,8 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const ja: SearchWords = {
-  fillers: 'の は が を に で どこ ですか ありますか この 一番 近く 近い 近所 付近 周辺 最寄り おすすめ 屋 さん 店',
+  fillers:
+    'の は が を に で どこ ですか ありますか この 一番 近く 近い 近所 付近 周辺 最寄り おすすめ 屋 さん 店 へ です どこか 行きたい したい 探して 探しています 教えて ください おいしい 美味しい',
   endings: [],
   kinds: {
     food: '食事, グルメ, ご飯, 飲食店',
@@ -12,7 +13,7 @@ export const ja: SearchWords = {
     transport: '交通, 交通機関',
     health: '医療, 健康',
     restaurant: 'レストラン, 食堂, 料理店',
-    cafe: 'カフェ, 喫茶店, 喫茶, コーヒー, 珈琲',
+    cafe: 'カフェ, 喫茶店, 喫茶, コーヒー, 珈琲, コーヒーショップ',
     fast_food: 'ファストフード, ファーストフード',
     bar: 'バー, 居酒屋, 飲み屋',
     pub: 'パブ, 居酒屋, 飲み屋',
@@ -26,9 +27,9 @@ export const ja: SearchWords = {
     guest_house: 'ゲストハウス, 民宿, 旅館, ペンション',
     apartment: '民泊, アパートメント',
     'camp_site caravan_site': 'キャンプ場, キャンプ',
-    pharmacy: '薬局, 薬屋, ドラッグストア, 薬',
+    pharmacy: '薬局, 薬屋, ドラッグストア, 薬, くすり, やっきょく',
     chemist: 'ドラッグストア',
-    hospital: '病院, 総合病院',
+    hospital: '病院, 総合病院, びょういん',
     emergency: '救急, 救急病院, 救急外来, 急患',
     clinic: 'クリニック, 診療所, 医院, 医者, 病院',
     doctors: '医者, 医師, 内科, 診療所, クリニック, 医院',

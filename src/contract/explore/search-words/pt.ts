@@ -2,7 +2,7 @@
 import type { SearchWords } from './lexicon.ts';
 
 export const pt: SearchWords = {
-  fillers: 'o a os as um uma de do da em no na onde há fica perto próximo próxima mais mim aqui',
+  fillers: 'o a os as um uma de do da em no na onde há fica perto próximo próxima mais mim aqui procuro preciso',
   endings: [
     [/ão$/, 'ões'],
     [/l$/, 'is'],
@@ -32,7 +32,7 @@ export const pt: SearchWords = {
     guest_house: 'pensão, residencial, pousada, casa de hóspedes',
     apartment: 'apartamento, alojamento local',
     'camp_site caravan_site': 'parque de campismo, campismo',
-    pharmacy: 'farmácia, medicamento, remédio, drogaria',
+    pharmacy: 'farmácia, medicamento, remédio, drogaria, farmácia de serviço, farmácia de plantão',
     chemist: 'drogaria, parafarmácia',
     hospital: 'hospital',
     emergency: 'urgência, emergência, pronto-socorro',
@@ -42,7 +42,7 @@ export const pt: SearchWords = {
     veterinary: 'veterinário',
     optician: 'ótica, óptica, oculista, óculos',
     defibrillator: 'desfibrilhador, desfibrilador',
-    toilets: 'casa de banho, banheiro, sanitário',
+    toilets: 'casa de banho, banheiro, sanitário, sanitário público, casa de banho pública, banheiro público',
     'drinking_water water_point': 'água potável, bebedouro, água',
     shower: 'duche, chuveiro',
     police: 'polícia, esquadra, delegacia',

@@ -87,7 +87,9 @@ export function understand(query: string, leniency: Leniency): Piece[] {
   for (let at = 0; at < words.length; ) {
     const count = longestAt(words, at, MAX_PHRASE_WORDS, (phrase) => kindsOf(phrase).length > 0);
     const rest = words.slice(at);
-    const guessed = count < rest.length ? guess(rest.join(''), guessing, leniency === 'slips' && count === 0) : [];
+    // After other words, the さん of パン屋さん is not the start of a sandwich.
+    const mayGoOn = count < rest.length && !(pieces.length > 0 && rest.every(isFiller));
+    const guessed = mayGoOn ? guess(rest.join(''), guessing, leniency === 'slips' && count === 0) : [];
     // What is being typed may go on from a shorter phrase, as "cajero auto" does.
     if (guessed.length > 0) {
       pieces.push({ text: rest.join(' '), kinds: guessed, isGuess: true });
