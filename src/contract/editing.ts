@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { ById, endpoint, FileReply, Id, NoReply, pageOf, queryNumber } from './endpoint.ts';
 import { Business, Guide, GuideFields, ListingCategory, ListingFields, Version } from './explore.ts';
-import { MAX_TRANSLATED_BODY_BYTES } from './language/translations.ts';
 import { msg } from './language/words.ts';
 import { eventKind } from './realtime.ts';
 
@@ -149,7 +148,6 @@ export const editingApi = {
     access: EDITORS,
     params: ById,
     body: PublishableGuide.safeExtend(Started),
-    maxBodyBytes: MAX_TRANSLATED_BODY_BYTES,
     reply: Guide,
   }),
   deleteGuide: endpoint({

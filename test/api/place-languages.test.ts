@@ -87,9 +87,23 @@ test('readers get a guide’s finished translations, and else the original', asy
 });
 
 test('a guide of the greatest length can be saved in every language', async ({ world }) => {
-  const text = { title: '題', summary: '', body: '語'.repeat(50_000) };
-  const translations = Object.fromEntries(LANGUAGE_CODES.slice(1).map((language) => [language, text]));
-  expect((await addGuide(await world.person('editor'), { ...text, translations })).translations.ar).toEqual(text);
+  const letters = { ja: '語', zh: '语', ar: 'ع' };
+  const textIn = (language) => ({ title: 'A', summary: '', body: (letters[language] ?? 'a').repeat(50_000) });
+  const translations = Object.fromEntries(LANGUAGE_CODES.slice(1).map((language) => [language, textIn(language)]));
+  const saved = await addGuide(await world.person('editor'), { ...textIn('en'), translations });
+  expect(saved.translations).toEqual(translations);
+});
+
+test('only a walk’s draft may pass 1 MB, and each refusal names its own limit', async ({ world }) => {
+  const editor = await world.person('editor');
+  const saved = await saveWalk(world, editor);
+  const words = { title: '駅', transcript: '語'.repeat(10_000) };
+  const translations = Object.fromEntries(LANGUAGE_CODES.slice(1).map((language) => [language, words]));
+  const withStops = (count) =>
+    change(editor, saved, { stops: Array(count).fill({ ...saved.draft.stops[0], translations }) });
+  expect((await withStops(10)).draft.stops).toHaveLength(10);
+  await expect(withStops(21)).rejects.toThrow('The request is larger than the limit of 5 MB.');
+  await expect(addGuide(editor, { body: 'a'.repeat(1_000_000) })).rejects.toThrow('the limit of 1 MB.');
 });
 
 test('a guide or a walk that a device saved before it had a language opens as English', async ({ world }) => {

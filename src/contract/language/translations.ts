@@ -3,8 +3,6 @@ import { LANGUAGE_CODES, type Language } from './languages.ts';
 
 /** What editors wrote is in English unless they say otherwise. */
 export const USUAL_LANGUAGE = 'en';
-/** Room for a guide or a walk in every language. */
-export const MAX_TRANSLATED_BODY_BYTES = 5_000_000;
 
 export const WrittenIn = z.enum(LANGUAGE_CODES);
 

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { MAX_TRANSCRIPT_LENGTH, Recording } from '../audio.ts';
 import { ById, ClientId, endpoint, Id, pageOf } from '../endpoint.ts';
 import { distanceM, formatDistance, Position } from '../geo.ts';
-import { byLanguage, MAX_TRANSLATED_BODY_BYTES, WrittenIn } from '../language/translations.ts';
+import { byLanguage, WrittenIn } from '../language/translations.ts';
 import { msg, t } from '../language/words.ts';
 import { MediaUrl } from '../media.ts';
 import { centreOf, isWithinReach, REGION_REACH_M, type Region } from '../regions.ts';
@@ -15,6 +15,8 @@ export const MAX_LINE_POINTS = 10_000;
 export const MAX_WALK_AUDIO_MIN = 240;
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_DESCRIPTION_LENGTH = 2000;
+/** The transcripts of four hours of audio, in every language, are over 2 MB. */
+const MAX_DRAFT_BYTES = 5_000_000;
 const MAX_TRACK_FILE_BYTES = 20_000_000;
 /** An unhurried 4 km/h. */
 const METRES_PER_MINUTE = 4000 / 60;
@@ -139,7 +141,7 @@ export const draftsApi = {
     access: ['editor'],
     params: z.object({ id: ClientId }),
     body: Draft.extend(AtRevision.shape),
-    maxBodyBytes: MAX_TRANSLATED_BODY_BYTES,
+    maxBodyBytes: MAX_DRAFT_BYTES,
     reply: SavedDraft,
   }),
   preview: endpoint({
