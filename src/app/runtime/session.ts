@@ -5,6 +5,7 @@ import { readJson } from './local.ts';
 import { COPIES, openSaved, type Saved } from './saved.ts';
 import type { Services } from './services.ts';
 import { createStore, type Store } from './store.ts';
+import { ACCOUNT_KEY, lastUserKey, userKey } from './user-keys.ts';
 
 /** All that belongs to one signed-in user. It ends as a whole, so nothing reaches the next one. */
 export interface Session extends Services {
@@ -30,9 +31,6 @@ export interface Sessions {
   signOut(): Promise<void>;
 }
 
-const userKey = (id: string): string => `user ${id}`;
-/** Each window keeps its own choice of account, and a new one starts with the latest. */
-const ACCOUNT_KEY = 'account';
 /** The prefix of every key. */
 const EVERYTHING = [''];
 
@@ -126,8 +124,7 @@ export function createSessions(services: Services): Sessions {
     current.set(undefined);
   }
 
-  const lastId = sessionStorage.getItem(ACCOUNT_KEY) ?? localStorage.getItem(ACCOUNT_KEY) ?? '';
-  const last = readJson(localStorage.getItem(userKey(lastId)), User);
+  const last = readJson(localStorage.getItem(lastUserKey()), User);
   if (last) begin(last);
   // The same user signed out in another window. A window that slept may hear of it after they have signed in again.
   window.addEventListener('storage', ({ key }) => {
