@@ -1,20 +1,20 @@
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { answersApi } from '../../src/contract/answers.ts';
-import { audioApi } from '../../src/contract/audio.ts';
-import { editingApi } from '../../src/contract/editing.ts';
-import { exploreApi } from '../../src/contract/explore/api.ts';
-import { CatalogueCopy, updateCopy } from '../../src/contract/explore/catalogue.ts';
-import { guideIn } from '../../src/contract/explore/guide-languages.ts';
-import { LANGUAGE_CODES } from '../../src/contract/language/languages.ts';
-import { draftsApi } from '../../src/contract/walkabouts/drafts.ts';
-import { walkIn } from '../../src/contract/walkabouts/languages.ts';
-import { Walkabout, walkaboutsApi } from '../../src/contract/walkabouts.ts';
-import { expectProblem, test } from '../support/api.ts';
-import { addGuide, saveGuide, saveListing } from '../support/editing.ts';
-import { importListings } from '../support/listings.ts';
-import { createTown, importInto, toXml } from '../support/osm.ts';
-import { change, publish, publishWalk, saveWalk, tone } from '../support/walks.ts';
+import { answersApi } from '../../../src/contract/answers.ts';
+import { audioApi } from '../../../src/contract/audio.ts';
+import { editingApi } from '../../../src/contract/editing.ts';
+import { exploreApi } from '../../../src/contract/explore/api.ts';
+import { CatalogueCopy, updateCopy } from '../../../src/contract/explore/catalogue.ts';
+import { guideIn } from '../../../src/contract/explore/guide-languages.ts';
+import { LANGUAGE_CODES } from '../../../src/contract/language/languages.ts';
+import { draftsApi } from '../../../src/contract/walkabouts/drafts.ts';
+import { walkIn } from '../../../src/contract/walkabouts/languages.ts';
+import { Walkabout, walkaboutsApi } from '../../../src/contract/walkabouts.ts';
+import { expectProblem, test } from '../../support/api.ts';
+import { addGuide, saveGuide, saveListing } from '../../support/editing.ts';
+import { importListings } from '../../support/listings.ts';
+import { createTown, importInto, toXml } from '../../support/osm.ts';
+import { change, publish, publishWalk, saveWalk, tone } from '../../support/walks.ts';
 
 const porto = { params: { id: 'porto' } };
 const search = async ({ api }, q) =>
