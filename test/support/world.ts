@@ -38,7 +38,11 @@ export async function startWorld({
   const clock = { now: () => Date.now() + aheadMs, isSteady: true };
   const start = (PORT) =>
     createServer(readSettings({ DATA_DIR: folder, LOG_LEVEL: 'error', PORT, ...environment }), { clock, ...overrides });
-  let server = await start('0');
+  const removeFolder = () => rmSync(folder, { recursive: true, force: true });
+  let server = await start('0').catch((error) => {
+    removeFolder();
+    throw error;
+  });
   const { url } = server;
 
   const world = {
@@ -65,7 +69,7 @@ export async function startWorld({
     },
     async close() {
       await world.stop();
-      rmSync(folder, { recursive: true, force: true });
+      removeFolder();
     },
   };
 
