@@ -6,7 +6,6 @@ import { button, checkScreen, expect, field, openTab, test, text } from '../supp
 import { importListings, putGuide, putListing } from '../support/listings.ts';
 import { PORTO } from '../support/world.ts';
 import { attach, bubbles, write } from './chat-steps.ts';
-import { withoutMap } from './walk-steps.ts';
 
 const north = (metres) => ({ lat: PORTO.lat + metres / 111_195 });
 const HERE = { permissions: ['geolocation'], geolocation: { latitude: PORTO.lat, longitude: PORTO.lon } };
@@ -133,10 +132,7 @@ test('a local’s cards become a downloaded walk, and so do favourites', async (
     places.push(await putListing(world, { name, type: 'restaurant', hours, ...north(metres) }));
   await putGuide(world, { title: 'Eating like a local' });
   const { traveller, expert, chat } = await world.activeChat();
-  const [page, desk] = await Promise.all([
-    phone(traveller, { ...HERE, serviceWorkers: 'allow', prepare: withoutMap }),
-    phone(expert),
-  ]);
+  const [page, desk] = await Promise.all([phone(traveller, { ...HERE, serviceWorkers: 'allow' }), phone(expert)]);
 
   await page.goto(`/explore/listings/${places[2].id}`);
   await button(page, 'Ask a local about this place').click();

@@ -71,7 +71,7 @@ test('what is changed after “not confirmed” reaches the operator, even after
   phone,
 }) => {
   const traveller = await world.person();
-  const page = await phone(traveller, { permissions: [] });
+  const page = await phone(traveller, { permissions: [], map: 'blank' });
   const stored = async () => (await traveller.api(assistApi.list)).items;
   await link(page, 'SOS').click();
   await page.getByRole('radio', { name: 'Flat tyre' }).check();

@@ -60,7 +60,7 @@ test('acceptance 6: the operator sets a request to en route and the traveller’
   const traveller = await world.person('traveller', { name: 'Sample traveller' });
   const [page, desk] = await Promise.all([
     phone(traveller, at(PORTO)),
-    phone(await world.person('operator', { name: 'Sample operator' })),
+    phone(await world.person('operator', { name: 'Sample operator' }), { map: 'blank' }),
   ]);
   const colleague = await world.person('operator', { name: 'Sample colleague' });
   await link(page, 'SOS').click();

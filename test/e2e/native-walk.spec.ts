@@ -1,7 +1,7 @@
 import { button, expect, field, text } from '../support/browser.ts';
 import { test } from '../support/native/phone.ts';
 import { publishWalk, STOPS } from '../support/walks.ts';
-import { expectSound, openWalk, speaker, withoutMap } from './walk-steps.ts';
+import { expectSound, openWalk, speaker } from './walk-steps.ts';
 
 const startOnArrival = (page) => page.getByRole('switch', { name: 'Start each stop when I arrive' }).click();
 const element = (page) => page.locator('body > audio');
@@ -10,7 +10,7 @@ const comeBack = (page) => page.native.setLocked(false);
 
 async function arrange(world, phone) {
   const walk = await publishWalk(world, await world.person('editor'), { seconds: 30 });
-  const page = await phone(await world.person(), { prepare: withoutMap });
+  const page = await phone(await world.person());
   return { walk, page, native: page.native };
 }
 

@@ -45,7 +45,7 @@ test('Back works after Show on map, a closed card stays closed, and every walkab
   const editor = await world.person('editor');
   const stops = [STOPS[0], { title: 'North-east', lat: STOPS[0].lat + 0.005, lon: STOPS[0].lon + 0.008 }];
   for (const number of [1, 2, 3, 4]) await publishWalk(world, editor, { title: `Walk ${number}`, stops });
-  const page = await phone(await world.person());
+  const page = await phone(await world.person(), { map: 'blank' });
   await openTab(page, 'Explore');
   const title = page.getByRole('heading', { name: 'Explore' });
   expect(await title.evaluate((box) => box.scrollHeight - box.clientHeight), 'its letters are whole').toBe(0);

@@ -35,7 +35,10 @@ test('the map draws on the oldest supported WebView; an older browser gets the l
   await seedMap(world.ctx);
   // One on each bank, so that the river is in view.
   for (const lat of [41.1436, 41.1372]) await putListing(world, { name: `At ${lat}`, lat, lon: -8.6131 });
-  const page = await phone(await world.person(), { prepare: (fresh) => fresh.addInitScript(asOldestSupported) });
+  const page = await phone(await world.person(), {
+    map: 'drawn',
+    prepare: (fresh) => fresh.addInitScript(asOldestSupported),
+  });
   await openTab(page, 'Map');
   await drawn(page);
   await expect.poll(() => shareOfWater(page), { timeout: 60_000 }).toBeGreaterThan(0.05);

@@ -4,7 +4,7 @@ import { button, checkScreen, expect, field, linkWith, test, text } from '../sup
 import { putGuide, putListing } from '../support/listings.ts';
 import { publishWalk, tone } from '../support/walks.ts';
 import { wordsOf } from '../support/words.ts';
-import { download, expectSound, openWalk, pickFile, stopRow, withoutMap } from './walk-steps.ts';
+import { download, expectSound, openWalk, pickFile, stopRow } from './walk-steps.ts';
 
 const ja = wordsOf('ja');
 const IN_ENGLISH = ja('This is in {language}.', { language: '英語' });
@@ -19,7 +19,7 @@ test('what an editor translates reaches a Japanese reader, offline too, and the 
   await putGuide(world, { title: 'A first day', summary: 'From the station to the river.' });
   await putListing(world, { name: 'Vitália', category: 'health', type: 'pharmacy', names: { ja: 'ヴィタリア' } });
 
-  const desk = await phone(editor, { prepare: withoutMap });
+  const desk = await phone(editor);
   await desk.goto(`/staff/guides/${guide.id}`);
   await field(desk, 'Language').selectOption('ja');
   await field(desk, 'Title (Japanese)').fill('青いタイル');
@@ -48,7 +48,7 @@ test('what an editor translates reaches a Japanese reader, offline too, and the 
   await button(desk, 'Publish').click();
   await expect(text(desk, 'Published.')).toBeVisible();
 
-  const page = await phone(await world.person(), { prepare: withoutMap, serviceWorkers: 'allow' });
+  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
   await openWalk(page, walk);
   await download(page);
   await page.goto('/profile');

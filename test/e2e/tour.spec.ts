@@ -1,6 +1,6 @@
 import { readCatalogue } from '../../scripts/languages/catalogues.ts';
 import { englishOf } from '../../src/contract/language/words.ts';
-import { expect, findViolations, signIn, test, text } from '../support/browser.ts';
+import { expect, findViolations, test, text } from '../support/browser.ts';
 import { declaredRoutes, findClipped, findOverflow, setStage, shownTexts, TOURS, visit } from '../support/tour.ts';
 import { wordsOf } from '../support/words.ts';
 
@@ -9,9 +9,9 @@ test('the tour stops at every route', () => {
   expect(new Set(toured)).toEqual(new Set(declaredRoutes()));
 });
 
-// German has the longest words, and Arabic runs from right to left.
-for (const language of ['de', 'ar'])
-  test(`every screen is in ${language} and fits 320 px, also with 200% text`, async ({ world, newPage }) => {
+// German has the longest words, and Arabic runs from right to left. One sees the maps, the other what stands in for them.
+for (const [language, map] of Object.entries({ de: 'blank', ar: 'none' }))
+  test(`every screen is in ${language} and fits 320 px, also with 200% text`, async ({ world, phone }) => {
     test.setTimeout(600_000);
     const words = wordsOf(language);
     const catalogue = await readCatalogue(language);
@@ -25,12 +25,10 @@ for (const language of ['de', 'ar'])
     const { people, addressOf } = await setStage(world);
 
     async function tour([who, stops]) {
-      const page = await newPage(world.url, { viewport: { width: 320, height: 640 }, locale: language });
+      const page = await phone(people[who], { viewport: { width: 320, height: 640 }, locale: language, map });
       page.setDefaultTimeout(120_000);
       const devtools = await page.context().newCDPSession(page);
       const setTextSize = (standard) => devtools.send('Page.setFontSizes', { fontSizes: { standard } });
-      await page.goto('/');
-      if (people[who]) await signIn(page, people[who]);
       for (const address of stops.map(addressOf)) {
         const where = `${who} at ${address}`;
         await setTextSize(16);

@@ -7,7 +7,7 @@ import { removeMedia } from '../../src/server/features/media/index.ts';
 import { button, checkScreen, expect, field, openTab, test, text } from '../support/browser.ts';
 import { addListing } from '../support/editing.ts';
 import { change, gpx, STOPS, tone } from '../support/walks.ts';
-import { expectSound, pickFile, withMicrophone, withoutMap } from './walk-steps.ts';
+import { expectSound, pickFile, withMicrophone } from './walk-steps.ts';
 
 test('an editor builds, previews and publishes a walk, and no bad file or clash loses the draft', async ({
   world,
@@ -16,7 +16,7 @@ test('an editor builds, previews and publishes a walk, and no bad file or clash 
   const editor = await world.person('editor');
   await addListing(editor, { name: 'Ribeira', category: 'sight', lat: STOPS[2].lat, lon: STOPS[2].lon });
   const page = await phone(editor, {
-    prepare: (each) => Promise.all([withoutMap(each), withMicrophone(each)]),
+    prepare: withMicrophone,
     viewport: { width: 320, height: 640 },
   });
   const sheet = page.getByRole('dialog');
@@ -90,7 +90,7 @@ test('a listing’s audio guide plays in the same player, on from tab to tab, an
   const editor = await world.person('editor');
   const { url } = await editor.api(audioApi.upload, { file: new Blob([tone(90)]) });
   const listing = await addListing(editor, { name: 'The tower', category: 'sight', audioUrl: url });
-  const page = await phone(await world.person(), { prepare: withoutMap });
+  const page = await phone(await world.person());
   await page.goto(listingPath(listing.id));
   await button(page, 'Listen to the audio guide').click();
   await expectSound(page, 'The tower');

@@ -8,16 +8,7 @@ import { button, checkScreen, expect, field, link, linkWith, openTab, test, text
 import { addListing } from '../support/editing.ts';
 import { sidewaysPhoto } from '../support/files.ts';
 import { change, publish, publishWalk, STOPS, tone } from '../support/walks.ts';
-import {
-  download,
-  expectSound,
-  openWalk,
-  pickFile,
-  speaker,
-  stopRow,
-  withMicrophone,
-  withoutMap,
-} from './walk-steps.ts';
+import { download, expectSound, openWalk, pickFile, speaker, stopRow, withMicrophone } from './walk-steps.ts';
 
 const UPLOADS = '**/api/recordings';
 
@@ -47,7 +38,7 @@ test('a take outlives a failed upload, its screen and the app, and nothing is pu
   const listing = await addListing(editor, { name: 'The tower', category: 'sight' });
   const lengths = async () =>
     (await editor.api(walkaboutsApi.get, { params: walk })).stops.map(({ durationSec }) => Math.floor(durationSec));
-  const page = await phone(editor, { prepare: (each) => Promise.all([withoutMap(each), withMicrophone(each)]) });
+  const page = await phone(editor, { prepare: withMicrophone });
   const sheet = page.getByRole('dialog');
   async function speak(seconds) {
     await button(page, 'Record').click();
@@ -115,7 +106,7 @@ test('a Publish that is left waiting never sends the old audio, and what is unsa
   const walk = await publishWalk(world, editor, { seconds: 30 });
   const published = () => editor.api(walkaboutsApi.get, { params: walk });
   const before = await published();
-  const page = await phone(editor, { prepare: withoutMap });
+  const page = await phone(editor);
   const sheet = page.getByRole('dialog');
   const edit = () => linkWith(page, /^Down to the river/).click();
 
@@ -165,7 +156,7 @@ test('a listener keeps their place when the player is closed or the walk is publ
   const walk = await publishWalk(world, editor, { seconds: 30 });
   const own = { id: randomUUID(), ownerId: traveller.id, regionId: 'porto', title: 'My day', stops: STOPS };
   await savePrivateWalk(world.ctx, own);
-  const page = await phone(traveller, { prepare: withoutMap });
+  const page = await phone(traveller);
   const mini = page.getByRole('region', { name: 'Now playing' });
   const reopen = () => linkWith(page, /^Down to the river/).click();
 

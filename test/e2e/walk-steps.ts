@@ -34,12 +34,6 @@ export async function download(page) {
 
 export const stopRow = (page, title) => page.getByRole('listitem').getByRole('button', { name: title });
 
-/** Leaves a page with no WebGL, so that it draws the sketch, which is far quicker than the map. */
-export const withoutMap = (page) =>
-  page.addInitScript(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
-  });
-
 /** Hands the test the lock screen's buttons and the position watch. */
 export const withFakePhone = (page) =>
   page.addInitScript(() => {
@@ -77,7 +71,7 @@ async function pixelsOf(page, hex) {
 export async function downloadSampleWalk(world, phone) {
   await world.person('editor');
   await Promise.all([seedMap(world.ctx), seedWalkabouts(world.ctx)]);
-  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  const page = await phone(await world.person(), { serviceWorkers: 'allow', map: 'drawn' });
   await openTab(page, 'Explore');
   await page.getByRole('link', { name: new RegExp(SAMPLE_WALKS[0].title) }).click();
   await download(page);

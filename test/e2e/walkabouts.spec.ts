@@ -13,10 +13,9 @@ import {
   speaker,
   stopRow,
   withFakePhone,
-  withoutMap,
 } from './walk-steps.ts';
 
-const prepare = (page) => Promise.all([withoutMap(page), withFakePhone(page)]);
+const prepare = withFakePhone;
 const seekTo = (page, seconds) => field(page, 'Position').fill(String(seconds));
 
 const storedFiles = (page, { removeOne = false } = {}) =>

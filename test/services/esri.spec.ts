@@ -20,7 +20,7 @@ test('Esri’s basemap shows with its credit and is never stored; when it is ref
 }) => {
   test.slow();
   await seedMap(world.ctx);
-  const page = await phone(await world.person());
+  const page = await phone(await world.person(), { map: 'drawn' });
   await openTab(page, 'Map');
   await expect(text(page, ESRI_CREDIT)).toBeVisible(DRAWING);
   await expect(text(page, /Powered by/)).toBeVisible();
@@ -50,7 +50,7 @@ test('offline, a saved map’s own streets take Esri’s place until the connect
   await seedMap(world.ctx);
   // One on each bank, so that the river is in view.
   for (const lat of [41.1436, 41.1372]) await putListing(world, { lat, lon: -8.6131 });
-  const page = await phone(await world.person(), { serviceWorkers: 'allow' });
+  const page = await phone(await world.person(), { serviceWorkers: 'allow', map: 'drawn' });
   await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
   await openTab(page, 'Map');
   await button(page, /^Save for offline/).click();

@@ -10,13 +10,10 @@ export async function findViolations(page, rules = undefined) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   return page.evaluate(
     async (runOnly) => {
-      const { violations } = await window.axe.run({
-        runOnly,
-        resultTypes: ['violations'],
-        selectors: false,
-        elementRef: true,
-        preload: false,
-      });
+      const { violations } = await window.axe.run(
+        { exclude: '.ion-page-hidden' },
+        { runOnly, resultTypes: ['violations'], selectors: false, elementRef: true, preload: false },
+      );
       // WCAG exempts map pins from its target size, since they must lie where their places are, even under a button.
       const isExempt = (id, element) => id === 'target-size' && element.closest('.map-marker');
       return violations.flatMap(({ id, nodes }) =>

@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
+import { toUser } from '../../src/server/features/account/index.ts';
 import { findViolations } from './axe.ts';
+import { limitMaps } from './maps.ts';
 import { PASSWORD } from './people.ts';
 import { startEsri } from './services/esri.ts';
 import { startFirebase } from './services/firebase.ts';
@@ -53,9 +55,10 @@ export const test = base.extend({
   async newPage({ browser }, use) {
     const contexts = [];
     const faults = [];
-    await use(async (url, options = {}) => {
+    await use(async (url, { map = 'none', ...options } = {}) => {
       const context = await browser.newContext({ baseURL: url, ...options });
       contexts.push(context);
+      await limitMaps(context, map);
       context.on('weberror', (webError) => {
         if (!isTwilioNoise(webError.error())) faults.push(webError.error().stack || webError.error().message);
       });
@@ -74,8 +77,8 @@ export const test = base.extend({
     await use(async (person, { prepare = async (_page) => {}, ...options } = {}) => {
       const page = await newPage(world.url, options);
       await prepare(page);
-      await page.goto('/');
-      if (person) await signIn(page, person);
+      if (person) await openSignedIn(page, world, person);
+      else await page.goto('/');
       return page;
     });
   },
@@ -98,6 +101,25 @@ export async function signIn(page, { email }, password = PASSWORD) {
   await button(page, words('Sign in')).click();
   const choice = page.getByRole('heading', { name: words('Choose a region') });
   await expect(page.getByRole('tab', { name: words('Profile') }).or(choice)).toBeVisible();
+}
+
+/** Starts the app as one who signed in on this device before, which costs less than the form does. */
+async function openSignedIn(page, { ctx }, person) {
+  if (ctx.identity.kind === 'hosted') {
+    await page.goto('/');
+    return signIn(page, person);
+  }
+  const row = await ctx.db.sql.selectFrom('users').selectAll().where('id', '=', person.id).executeTakeFirstOrThrow();
+  const tokens = await ctx.db.write((tx) => ctx.identity.startSession(tx, row));
+  const saved = {
+    account: row.id,
+    [`user ${row.id}`]: JSON.stringify(toUser(row)),
+    [`tokens ${row.id}`]: JSON.stringify(tokens),
+  };
+  const saving = await page.addInitScript((entries) => Object.assign(localStorage, entries), saved);
+  await page.goto('/');
+  await saving.dispose();
+  await page.getByRole('heading', { level: 1, name: /\S/ }).waitFor();
 }
 
 /** Checks the screen with axe in light and dark, and saves both pictures when SCREENSHOTS names a folder. */
