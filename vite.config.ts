@@ -21,7 +21,6 @@ export default defineConfig({
     catalogues(),
     react(),
     inlineIcons,
-
     launchScreen(),
     pwa(),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
