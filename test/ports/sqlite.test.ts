@@ -32,3 +32,11 @@ test('the log shrinks again after a backup has held it open', async ({ world }) 
   await fill(world, 'after', 3);
   expect(logBytes(world)).toBeLessThan(20_000_000);
 });
+
+test('values keep their names when a table gains a column under a running server', async ({ world }) => {
+  const { db } = world.ctx;
+  const read = () => db.sql.selectFrom('regions').selectAll().select('id as last').executeTakeFirst();
+  const before = await read();
+  await db.write((tx) => sql`alter table regions add column added text default 'new'`.execute(tx.sql));
+  expect(await read()).toEqual({ ...before, added: 'new' });
+});

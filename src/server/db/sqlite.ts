@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { zipObject } from 'es-toolkit';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Transaction } from './db.ts';
@@ -30,12 +31,32 @@ interface Connection {
   checkpoint(mode: 'noop' | 'passive' | 'truncate'): Checkpoint;
 }
 
+/** Reads rows as arrays and names their values here, which takes half as long as the driver's own objects. */
+function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
+  const statement = database.prepare<[readonly unknown[]], unknown[]>(text);
+  if (!statement.reader) return statement;
+  statement.raw();
+  let names: string[] = [];
+  function all(parameters: readonly unknown[]): unknown[] {
+    const rows = statement.all(parameters);
+    // Not only at first: a `*` widens when a table gains a column, as in a restore.
+    if (rows[0] && rows[0].length !== names.length) names = statement.columns().map(({ name }) => name);
+    return rows.map((values) => zipObject(names, values));
+  }
+  return {
+    reader: true,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 function connect(file: string, pragmas: string[]): Connection {
   const database = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of pragmas) database.pragma(pragma);
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => database.prepare(text),
+    memoMethod: (text) => prepareOn(database, text),
   });
   const prepare = (text: string): SqliteStatement => statements.memo(text);
   const dialect = new SqliteDialect({ database: { prepare, close: () => database.close() } });
