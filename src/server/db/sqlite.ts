@@ -2,7 +2,6 @@ import { EventEmitter } from 'node:events';
 import { closeSync, openSync } from 'node:fs';
 import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
-import { zipObject } from 'es-toolkit';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Transaction } from './db.ts';
@@ -37,11 +36,21 @@ function prepareOn(database: Sqlite.Database, text: string): SqliteStatement {
   if (!statement.reader) return statement;
   statement.raw();
   let names: string[] = [];
+  let blank: Record<string, unknown> = {};
+  // A wide row that gained its fields one by one would become a hash table, which is slow to read and copy.
+  function toRow(values: unknown[]): unknown {
+    const row = { ...blank };
+    for (let index = 0; index < names.length; index++) row[names[index] as string] = values[index];
+    return row;
+  }
   function all(parameters: readonly unknown[]): unknown[] {
     const rows = statement.all(parameters);
     // Not only at first: a `*` widens when a table gains a column, as in a restore.
-    if (rows[0] && rows[0].length !== names.length) names = statement.columns().map(({ name }) => name);
-    return rows.map((values) => zipObject(names, values));
+    if (rows[0] && rows[0].length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    return rows.map(toRow);
   }
   return {
     reader: true,
